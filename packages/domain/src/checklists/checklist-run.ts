@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { droneTypeSchema } from '../fleet/drone';
+import { idSchema, type SyncedRecord } from '../sync/record-stamp';
+import { createTextSchema, nameSchema } from '../values/text';
+import { timestampSchema } from '../values/time';
+import { checklistTemplateSchema, itemKeySchema } from './checklist-template';
+import { isOutcomeConsistent, isRiskScoreConsistent } from './run-progress';
+
+export const MAX_ANSWER_NOTE_LENGTH = 2000;
+
+export const ANSWER_RESULTS = ['pass', 'fail', 'na'] as const;
+export type AnswerResult = (typeof ANSWER_RESULTS)[number];
+
+export const ANSWER_RESULT_LABELS: Record<AnswerResult, string> = {
+  pass: 'Pass',
+  fail: 'Fail',
+  na: 'N/A',
+};
+
+export const RUN_OUTCOMES = ['inProgress', 'go', 'noGo'] as const;
+export type RunOutcome = (typeof RUN_OUTCOMES)[number];
+
+export const RUN_OUTCOME_LABELS: Record<RunOutcome, string> = {
+  inProgress: 'In progress',
+  go: 'Go',
+  noGo: 'No-go',
+};
+
+const checklistAnswerSchema = z.object({
+  /** Null while the item has a note but no result. */
+  result: z.enum(ANSWER_RESULTS).nullable(),
+  note: createTextSchema(MAX_ANSWER_NOTE_LENGTH),
+  answeredAt: timestampSchema.nullable(),
+});
+export type ChecklistAnswer = z.infer<typeof checklistAnswerSchema>;
+
+const riskRatingSchema = z.int().min(1).max(5).nullable();
+
+/** A run copies the pilot, the aircraft and the item wording, so later edits cannot change it. */
+const runShapeSchema = z.object({
+  templateId: nameSchema,
+  pilotName: nameSchema,
+  certificateNumber: nameSchema,
+  droneId: idSchema.nullable(),
+  droneNickname: nameSchema,
+  droneModel: nameSchema,
+  droneType: droneTypeSchema,
+  registration: nameSchema,
+  startedAt: timestampSchema,
+  completedAt: timestampSchema.nullable(),
+  sections: checklistTemplateSchema.shape.sections,
+  answers: z.record(itemKeySchema, checklistAnswerSchema),
+  riskSeverity: riskRatingSchema,
+  riskLikelihood: riskRatingSchema,
+  riskScore: z.int().min(1).max(25).nullable(),
+  metarSnapshot: createTextSchema(1000).nullable(),
+  outcome: z.enum(RUN_OUTCOMES),
+});
+
+export type ChecklistRunFields = z.infer<typeof runShapeSchema>;
+export type ChecklistRun = SyncedRecord<ChecklistRunFields>;
+
+export const checklistRunFieldsSchema = runShapeSchema
+  .refine(isOutcomeConsistent, {
+    path: ['outcome'],
+    error: "The result doesn't match the answers.",
+  })
+  .refine(isRiskScoreConsistent, {
+    path: ['riskScore'],
+    error: "The risk score doesn't match its ratings.",
+  });

@@ -1,0 +1,66 @@
+import type { Drone } from '../fleet/drone';
+import type { ProfileFields } from '../profile/profile';
+import type { ChecklistAnswer, ChecklistRunFields } from './checklist-run';
+import type { ChecklistTemplate } from './checklist-template';
+import { computeRiskScore, type RiskRating } from './risk';
+import { computeRunOutcome, findCompletionBlocker } from './run-progress';
+
+interface NewRunOptions {
+  template: ChecklistTemplate;
+  profile: ProfileFields;
+  drone: Drone | null;
+  currentTime: Date;
+}
+
+const EMPTY_ANSWER: ChecklistAnswer = { result: null, note: '', answeredAt: null };
+
+export function createRun({
+  template,
+  profile,
+  drone,
+  currentTime,
+}: NewRunOptions): ChecklistRunFields {
+  return {
+    templateId: template.id,
+    pilotName: profile.displayName,
+    certificateNumber: profile.certificateNumber ?? '',
+    droneId: drone?.id ?? null,
+    droneNickname: drone?.nickname ?? '',
+    droneModel: drone?.model ?? '',
+    droneType: template.aircraftType,
+    registration: drone?.registration ?? '',
+    startedAt: currentTime.toISOString(),
+    completedAt: null,
+    sections: template.sections,
+    answers: {},
+    riskSeverity: null,
+    riskLikelihood: null,
+    riskScore: null,
+    metarSnapshot: null,
+    outcome: 'inProgress',
+  };
+}
+
+export function updateAnswer(
+  run: ChecklistRunFields,
+  itemKey: string,
+  update: Partial<ChecklistAnswer>,
+): ChecklistRunFields {
+  const answer = { ...EMPTY_ANSWER, ...run.answers[itemKey], ...update };
+  return { ...run, answers: { ...run.answers, [itemKey]: answer } };
+}
+
+export function setRiskRating(run: ChecklistRunFields, rating: RiskRating): ChecklistRunFields {
+  return {
+    ...run,
+    riskSeverity: rating.severity,
+    riskLikelihood: rating.likelihood,
+    riskScore: computeRiskScore(rating),
+  };
+}
+
+export function completeRun(run: ChecklistRunFields, currentTime: Date): ChecklistRunFields {
+  const blocker = findCompletionBlocker(run);
+  if (blocker) throw new Error(`run cannot be completed: ${blocker.reason}`);
+  return { ...run, completedAt: currentTime.toISOString(), outcome: computeRunOutcome(run) };
+}

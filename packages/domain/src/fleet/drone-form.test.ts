@@ -1,0 +1,30 @@
+import { buildDrone } from '@drone-pilot/test/support/record-builders';
+import { expect, it } from 'vitest';
+import { convertDroneToForm, parseDroneForm } from './drone-form';
+
+const VALID_VALUES = convertDroneToForm(buildDrone());
+
+it('parses an unedited form to the original fields', () => {
+  expect(parseDroneForm(VALID_VALUES)).toEqual({ isValid: true, fields: buildDrone() });
+});
+
+it('accepts a weight with a thousands separator', () => {
+  expect(parseDroneForm({ ...VALID_VALUES, weightGrams: '6,470' })).toHaveProperty(
+    'fields.weightGrams',
+    6470,
+  );
+});
+
+it.each([
+  ['nickname', ' '],
+  ['model', ''],
+  ['weightGrams', ''],
+  ['weightGrams', '0'],
+  ['weightGrams', '1,5'],
+  ['maxWindKt', '100'],
+])('rejects %s of %j', (fieldName, text) => {
+  expect(parseDroneForm({ ...VALID_VALUES, [fieldName]: text })).toHaveProperty([
+    'fieldErrors',
+    fieldName,
+  ]);
+});

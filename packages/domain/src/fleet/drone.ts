@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import type { SyncedRecord } from '../sync/record-stamp';
+import { nameSchema } from '../values/text';
+import { calendarDateSchema } from '../values/time';
+
+export const DRONE_TYPES = ['multirotor', 'fixedWing', 'vtol', 'singleRotor'] as const;
+export const droneTypeSchema = z.enum(DRONE_TYPES, 'Choose a drone type.');
+export type DroneType = z.infer<typeof droneTypeSchema>;
+
+export const DRONE_TYPE_LABELS: Record<DroneType, string> = {
+  multirotor: 'Multirotor',
+  fixedWing: 'Fixed-wing',
+  vtol: 'VTOL hybrid',
+  singleRotor: 'Single-rotor',
+};
+
+export const droneFieldsSchema = z.object({
+  nickname: nameSchema.min(1, 'Enter a nickname.'),
+  model: nameSchema.min(1, 'Enter the model.'),
+  type: droneTypeSchema,
+  // Any format is accepted: Part 48 numbers start with FA, but N-numbers are valid too.
+  registration: nameSchema,
+  serial: nameSchema.nullable(),
+  // The maximum exceeds the 55 lb of 14 CFR 107.3 because exempted spray drones are heavier.
+  weightGrams: z.int('Enter the weight in whole grams, such as 249.').min(1).max(1_000_000),
+  retired: z.boolean(),
+  maxWindKt: z.int('Enter whole knots from 1 to 99.').min(1).max(99).nullable().default(null),
+  registrationExpiryDate: calendarDateSchema.nullable().default(null),
+});
+
+export type DroneFields = z.infer<typeof droneFieldsSchema>;
+export type Drone = SyncedRecord<DroneFields>;

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { SyncedRecord } from '../sync/record-stamp';
+import { nameSchema } from '../values/text';
+import { calendarDateSchema } from '../values/time';
+
+/** An account has one profile, so every device writes it under the same record ID. */
+export const PROFILE_ID = '00000000-0000-0000-0000-000000000000';
+
+export const PILOT_CATEGORIES = ['part107', 'recreational'] as const;
+export type PilotCategory = (typeof PILOT_CATEGORIES)[number];
+
+export const PILOT_CATEGORY_LABELS: Record<PilotCategory, string> = {
+  part107: 'Part 107',
+  recreational: 'Recreational',
+};
+
+export const profileFieldsSchema = z.object({
+  displayName: nameSchema.min(1, 'Enter your name.'),
+  certificateNumber: nameSchema.nullable(),
+  pilotCategory: z.enum(PILOT_CATEGORIES, 'Choose a pilot category.'),
+  /** Date of the last knowledge test or recurrent training (14 CFR 107.65). */
+  trainingDate: calendarDateSchema.nullable().default(null),
+});
+
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;
+export type Profile = SyncedRecord<ProfileFields>;
