@@ -1,0 +1,51 @@
+import type { ConflictState } from '@drone-pilot/domain/sync/record-stamp';
+import type { RecordType } from '@drone-pilot/domain/sync/record-types';
+import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
+import { isNotNull, sql } from 'drizzle-orm';
+import { partition } from 'remeda';
+import { runs } from '../schema/runs';
+import { tombstones } from '../schema/sync';
+import type { SyncStatus } from '../schema/sync-columns';
+import { buildInCondition, replaceRows } from '../sqlite/batch-statements';
+import type { QueryExecutor } from '../sqlite/local-database';
+import { RECORD_TABLES } from './record-tables';
+
+/** Returns the state of each record or tombstone among `ids`, by ID. */
+export async function readConflictStates(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  ids: string[],
+): Promise<Map<string, ConflictState>> {
+  const states = new Map<string, ConflictState>();
+  for (const table of [RECORD_TABLES[recordType], tombstones]) {
+    const isImmutable = (table === runs ? isNotNull(runs.completedAt) : sql`0`).mapWith(Boolean);
+    const rows = await executor
+      .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, isImmutable })
+      .from(table)
+      .where(buildInCondition(table.id, ids));
+    for (const row of rows) states.set(row.id, row);
+  }
+  return states;
+}
+
+/** Stores `changes`, all of `recordType`, and removes the records or tombstones they replace. */
+export async function writeChanges(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  changes: SyncChange[],
+  syncStatus: SyncStatus,
+): Promise<void> {
+  const recordTable = RECORD_TABLES[recordType];
+  const [deletions, edits] = partition(changes, (change) => change.fields === null);
+  const groups = [
+    { group: edits, targetTable: recordTable, replacedTable: tombstones },
+    { group: deletions, targetTable: tombstones, replacedTable: recordTable },
+  ];
+  for (const { group, targetTable, replacedTable } of groups) {
+    if (group.length === 0) continue;
+    const ids = group.map((change) => change.id);
+    const rows = group.map((change) => Object.assign({}, change.fields, change, { syncStatus }));
+    await executor.delete(replacedTable).where(buildInCondition(replacedTable.id, ids));
+    await replaceRows(executor, targetTable, rows);
+  }
+}

@@ -1,0 +1,102 @@
+import { computeUpdatedAt } from '@drone-pilot/domain/sync/record-stamp';
+import {
+  FIELD_SCHEMAS,
+  type FieldsByRecordType,
+  type RecordType,
+} from '@drone-pilot/domain/sync/record-types';
+import { eq } from 'drizzle-orm';
+import type { LocalStore } from '../local-store';
+import type { QueryExecutor } from '../sqlite/local-database';
+import { readConflictStates, writeChanges } from './change-storage';
+import { RECORD_TABLES, type LocalRecord } from './record-tables';
+
+export interface RecordEdit<Type extends RecordType> {
+  id: string;
+  /** Null deletes the record. */
+  fields: FieldsByRecordType[Type] | null;
+}
+
+export interface EditTransaction<Type extends RecordType> {
+  executor: QueryExecutor;
+  /** Validates and stamps `edits`, and stores them as pending changes. */
+  writeEdits: (edits: RecordEdit<Type>[]) => Promise<void>;
+}
+
+/** Runs `operation` in one transaction. Every user write to a synced table goes through here. */
+export async function runEditTransaction<Type extends RecordType, Result>(
+  store: LocalStore,
+  recordType: Type,
+  operation: (transaction: EditTransaction<Type>) => Promise<Result>,
+): Promise<Result> {
+  async function writeEdits(executor: QueryExecutor, edits: RecordEdit<Type>[]): Promise<void> {
+    const ids = edits.map((edit) => edit.id);
+    const previousStates = await readConflictStates(executor, recordType, ids);
+    const currentTime = store.clock.getCurrentTime();
+    const changes = edits.map(({ id, fields }) => {
+      const previousState = previousStates.get(id);
+      if (previousState?.isImmutable) throw new Error(`${recordType} ${id} is immutable`);
+      return {
+        recordType,
+        id,
+        updatedAt: computeUpdatedAt(currentTime, previousState?.updatedAt),
+        changeId: store.generateId(),
+        fields: fields && FIELD_SCHEMAS[recordType].parse(fields),
+      };
+    });
+    await writeChanges(executor, recordType, changes, 'pending');
+  }
+
+  const result = await store.database.runTransaction((executor) =>
+    operation({ executor, writeEdits: (edits) => writeEdits(executor, edits) }),
+  );
+  store.events.emit({ topic: recordType, origin: 'user' });
+  return result;
+}
+
+async function readRecord<Type extends RecordType>(
+  executor: QueryExecutor,
+  recordType: Type,
+  id: string,
+): Promise<LocalRecord<Type> | null> {
+  const table: (typeof RECORD_TABLES)[RecordType] = RECORD_TABLES[recordType];
+  const [row] = await executor.select().from(table).where(eq(table.id, id));
+  return (row as LocalRecord<Type> | undefined) ?? null;
+}
+
+export function findRecord<Type extends RecordType>(
+  store: LocalStore,
+  recordType: Type,
+  id: string,
+): Promise<LocalRecord<Type> | null> {
+  return store.database.runQuery((executor) => readRecord(executor, recordType, id));
+}
+
+/** Creates or replaces the record `id`. */
+export function saveRecord<Type extends RecordType>(
+  store: LocalStore,
+  recordType: Type,
+  id: string,
+  fields: FieldsByRecordType[Type],
+): Promise<void> {
+  return runEditTransaction(store, recordType, ({ writeEdits }) => writeEdits([{ id, fields }]));
+}
+
+/** Applies `updateFields` to the stored record atomically, so that concurrent updates compose. */
+export function updateRecord<Type extends RecordType>(
+  store: LocalStore,
+  recordType: Type,
+  id: string,
+  updateFields: (fields: FieldsByRecordType[Type]) => FieldsByRecordType[Type],
+): Promise<void> {
+  return runEditTransaction(store, recordType, async ({ executor, writeEdits }) => {
+    const record = await readRecord(executor, recordType, id);
+    if (!record) throw new Error(`${recordType} ${id} does not exist`);
+    await writeEdits([{ id, fields: updateFields(record) }]);
+  });
+}
+
+export function deleteRecord(store: LocalStore, recordType: RecordType, id: string): Promise<void> {
+  return runEditTransaction(store, recordType, ({ writeEdits }) =>
+    writeEdits([{ id, fields: null }]),
+  );
+}

@@ -1,0 +1,60 @@
+import { buildLog } from '@drone-pilot/test/support/record-builders';
+import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
+import { times } from 'remeda';
+import { beforeAll, expect, it } from 'vitest';
+import {
+  getFilterOptions,
+  getLogbookTotals,
+  iterateLogPages,
+  listRecentLogs,
+} from './log-repository';
+
+let store;
+beforeAll(async () => {
+  store = await openTestStore();
+  await addRecords(store, 'log', [
+    buildLog({ date: '2026-01-01', totalMinutes: 1 }),
+    buildLog({ date: '2026-04-01', totalMinutes: 2, droneType: 'fixedWing', droneModel: 'eBee X' }),
+    buildLog({ date: '2026-02-01', totalMinutes: 4, operationType: 'training' }),
+    buildLog({ date: '2026-03-01', totalMinutes: 8, isSimulator: true, droneModel: '' }),
+  ]);
+});
+
+it.each([
+  [{}, 7],
+  [{ droneType: 'multirotor' }, 5],
+  [{ droneModel: 'eBee X' }, 2],
+  [{ operationType: 'part107', droneType: 'multirotor' }, 1],
+  [{ startDate: '2026-02-01', endDate: '2026-02-01' }, 4],
+  [{ droneType: 'vtol' }, 0],
+])('totals the filter %j as %i flight minutes', async (filter, expectedMinutes) => {
+  expect((await getLogbookTotals(store, filter)).flightMinutes).toBe(expectedMinutes);
+});
+
+it('lists the most recent entries by date', async () => {
+  const entries = await listRecentLogs(store, 3);
+  expect(entries.map((entry) => entry.date)).toEqual(['2026-04-01', '2026-03-01', '2026-02-01']);
+});
+
+it('offers the filter values that occur in the logbook', async () => {
+  expect(await getFilterOptions(store)).toEqual({
+    droneTypes: ['multirotor', 'fixedWing'],
+    operationTypes: ['part107', 'training'],
+    droneModels: ['eBee X', 'Mavic 3'],
+  });
+});
+
+it('pages through entries with equal sort keys exactly once', async () => {
+  const largeStore = await openTestStore();
+  const expectedIds = await addRecords(
+    largeStore,
+    'log',
+    times(1200, () => buildLog()),
+  );
+
+  const ids = [];
+  for await (const page of iterateLogPages(largeStore, {}))
+    ids.push(...page.map((entry) => entry.id));
+
+  expect(ids.sort()).toEqual(expectedIds.sort());
+});

@@ -1,0 +1,98 @@
+import {
+  collectFilterOptions,
+  type FilterOptions,
+  type LogbookFilter,
+} from '@drone-pilot/domain/logbook/logbook-filter';
+import {
+  computeLogbookTotals,
+  type LogbookTotals,
+} from '@drone-pilot/domain/logbook/logbook-totals';
+import { and, desc, eq, sql, sum } from 'drizzle-orm';
+import { sortBy } from 'remeda';
+import type { LocalStore } from '../local-store';
+import type { LocalRecord } from '../records/record-tables';
+import { logs } from '../schema/logs';
+import { buildFilterCondition } from './log-filter-condition';
+
+export type LocalFlightLog = LocalRecord<'log'>;
+
+/** The sort key of the last entry of the previous page. */
+export type LogPageCursor = Pick<LocalFlightLog, 'date' | 'createdAt' | 'id'>;
+
+interface LogPageQuery {
+  filter: LogbookFilter;
+  isSimulator: boolean;
+  limit: number;
+  cursor?: LogPageCursor | null;
+}
+
+const ITERATION_PAGE_SIZE = 500;
+
+/** Lists one page of entries, newest first. */
+export function listLogPage(
+  store: LocalStore,
+  { filter, isSimulator, limit, cursor }: LogPageQuery,
+): Promise<LocalFlightLog[]> {
+  const cursorCondition = cursor
+    ? sql`(${logs.date}, ${logs.createdAt}, ${logs.id}) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`
+    : undefined;
+  return store.database.runQuery((executor) =>
+    executor
+      .select()
+      .from(logs)
+      .where(and(eq(logs.isSimulator, isSimulator), buildFilterCondition(filter), cursorCondition))
+      .orderBy(desc(logs.date), desc(logs.createdAt), desc(logs.id))
+      .limit(limit),
+  );
+}
+
+/** Yields every entry that matches `filter` in pages: real flights, then simulator flights. */
+export async function* iterateLogPages(
+  store: LocalStore,
+  filter: LogbookFilter,
+): AsyncGenerator<LocalFlightLog[]> {
+  for (const isSimulator of [false, true]) {
+    const query = { filter, isSimulator, limit: ITERATION_PAGE_SIZE };
+    let page = await listLogPage(store, query);
+    while (page.length > 0) {
+      yield page;
+      page = await listLogPage(store, { ...query, cursor: page.at(-1) });
+    }
+  }
+}
+
+/** Lists the newest `limit` entries among real and simulator flights. */
+export async function listRecentLogs(store: LocalStore, limit: number): Promise<LocalFlightLog[]> {
+  const pages = await Promise.all(
+    [false, true].map((isSimulator) => listLogPage(store, { filter: {}, isSimulator, limit })),
+  );
+  return sortBy(pages.flat(), [(entry) => entry.date + entry.createdAt, 'desc']).slice(0, limit);
+}
+
+export async function getLogbookTotals(
+  store: LocalStore,
+  filter: LogbookFilter,
+): Promise<LogbookTotals> {
+  const subtotals = await store.database.runQuery((executor) =>
+    executor
+      .select({
+        isSimulator: logs.isSimulator,
+        totalMinutes: sum(logs.totalMinutes).mapWith(Number),
+        picMinutes: sum(logs.picMinutes).mapWith(Number),
+        remotePicMinutes: sum(logs.remotePicMinutes).mapWith(Number),
+      })
+      .from(logs)
+      .where(buildFilterCondition(filter))
+      .groupBy(logs.isSimulator),
+  );
+  return computeLogbookTotals(subtotals);
+}
+
+export async function getFilterOptions(store: LocalStore): Promise<FilterOptions> {
+  // The columns are a prefix of the logs_totals index, so DISTINCT needs no sort.
+  const { isSimulator, droneModel, droneType, operationType } = logs;
+  const rows = await store.database.runQuery((executor) =>
+    executor.selectDistinct({ isSimulator, droneModel, droneType, operationType }).from(logs),
+  );
+  return collectFilterOptions(rows);
+}

@@ -1,0 +1,38 @@
+import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import { desc, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
+import { pick } from 'remeda';
+import type { LocalStore } from '../local-store';
+import { runs } from '../schema/runs';
+
+const SUMMARY_FIELD_NAMES = [
+  'id',
+  'droneNickname',
+  'droneType',
+  'startedAt',
+  'completedAt',
+  'outcome',
+] as const;
+
+export type RunSummary = Pick<ChecklistRun, (typeof SUMMARY_FIELD_NAMES)[number]>;
+
+export function listRunsInProgress(store: LocalStore): Promise<ChecklistRun[]> {
+  return store.database.runQuery((executor) =>
+    executor.select().from(runs).where(isNull(runs.completedAt)).orderBy(desc(runs.startedAt)),
+  );
+}
+
+/** Lists one page of completed runs, newest first. */
+export function listCompletedRuns(
+  store: LocalStore,
+  { limit, offset }: { limit: number; offset: number },
+): Promise<RunSummary[]> {
+  return store.database.runQuery((executor) =>
+    executor
+      .select(pick(getTableColumns(runs), SUMMARY_FIELD_NAMES))
+      .from(runs)
+      .where(isNotNull(runs.completedAt))
+      .orderBy(desc(runs.completedAt), desc(runs.id))
+      .limit(limit)
+      .offset(offset),
+  );
+}

@@ -1,0 +1,16 @@
+import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { syncColumns } from './sync-columns';
+
+export const drones = sqliteTable('drones', {
+  ...syncColumns,
+  nickname: text().notNull(),
+  model: text().notNull(),
+  type: text({ enum: DRONE_TYPES }).notNull(),
+  registration: text().notNull(),
+  serial: text(),
+  weightGrams: integer().notNull(),
+  retired: integer({ mode: 'boolean' }).notNull(),
+  maxWindKt: integer(),
+  registrationExpiryDate: text(),
+});

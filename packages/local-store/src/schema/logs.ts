@@ -1,0 +1,49 @@
+import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
+import { OPERATION_TYPES } from '@drone-pilot/domain/logbook/flight-log';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createUnsyncedIndex, syncColumns } from './sync-columns';
+
+export const logs = sqliteTable(
+  'logs',
+  {
+    ...syncColumns,
+    date: text().notNull(),
+    locationName: text().notNull(),
+    lat: real(),
+    lon: real(),
+    droneId: text(),
+    droneModel: text().notNull(),
+    droneType: text({ enum: DRONE_TYPES }).notNull(),
+    totalMinutes: integer().notNull(),
+    picMinutes: integer().notNull(),
+    remotePicMinutes: integer().notNull(),
+    flightCount: integer().notNull(),
+    operationType: text({ enum: OPERATION_TYPES }).notNull(),
+    registration: text().notNull(),
+    certificateNumber: text().notNull(),
+    crewSize: integer().notNull(),
+    isSimulator: integer({ mode: 'boolean' }).notNull(),
+    companyId: text(),
+    checklistRunId: text(),
+    createdAt: text().notNull(),
+    startTime: text(),
+    isNight: integer({ mode: 'boolean' }).notNull(),
+    jobReference: text().notNull(),
+    authorizationReference: text().notNull(),
+    notes: text().notNull(),
+  },
+  (table) => [
+    createUnsyncedIndex('logs', table.syncStatus),
+    index('logs_page').on(table.isSimulator, table.date, table.createdAt, table.id),
+    // Covers the totals under any combination of chips, and the list of models.
+    index('logs_totals').on(
+      table.isSimulator,
+      table.droneModel,
+      table.droneType,
+      table.operationType,
+      table.totalMinutes,
+      table.picMinutes,
+      table.remotePicMinutes,
+    ),
+  ],
+);

@@ -1,0 +1,35 @@
+import {
+  RUN_OUTCOMES,
+  type ChecklistRunFields,
+} from '@drone-pilot/domain/checklists/checklist-run';
+import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createUnsyncedIndex, syncColumns } from './sync-columns';
+
+export const runs = sqliteTable(
+  'runs',
+  {
+    ...syncColumns,
+    templateId: text().notNull(),
+    pilotName: text().notNull(),
+    certificateNumber: text().notNull(),
+    droneId: text(),
+    droneNickname: text().notNull(),
+    droneModel: text().notNull(),
+    droneType: text({ enum: DRONE_TYPES }).notNull(),
+    registration: text().notNull(),
+    startedAt: text().notNull(),
+    completedAt: text(),
+    riskSeverity: integer(),
+    riskLikelihood: integer(),
+    riskScore: integer(),
+    metarSnapshot: text(),
+    outcome: text({ enum: RUN_OUTCOMES }).notNull(),
+    sections: text({ mode: 'json' }).$type<ChecklistRunFields['sections']>().notNull(),
+    answers: text({ mode: 'json' }).$type<ChecklistRunFields['answers']>().notNull(),
+  },
+  (table) => [
+    createUnsyncedIndex('runs', table.syncStatus),
+    index('runs_page').on(table.completedAt, table.id),
+  ],
+);

@@ -1,0 +1,92 @@
+import { RECORD_TYPES } from '@drone-pilot/domain/sync/record-types';
+import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
+import { and, count, getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { groupBy, keys, omit, zip } from 'remeda';
+import type { LocalStore } from '../local-store';
+import { RECORD_TABLES, SYNCED_TABLES } from '../records/record-tables';
+import { tombstones } from '../schema/sync';
+import { IS_UNSYNCED, syncColumns } from '../schema/sync-columns';
+import { buildInCondition } from '../sqlite/batch-statements';
+import type { QueryExecutor } from '../sqlite/local-database';
+
+const IS_PENDING = sql`${IS_UNSYNCED} and sync_status = 'pending'`;
+
+export interface UnsyncedCounts {
+  pendingCount: number;
+  rejectedCount: number;
+}
+
+/** Reads up to `limit` pending changes: edits in RECORD_TYPES order, then tombstones. */
+export async function readPendingChanges(
+  executor: QueryExecutor,
+  limit: number,
+): Promise<SyncChange[]> {
+  const changes: SyncChange[] = [];
+  for (const recordType of RECORD_TYPES) {
+    const table = RECORD_TABLES[recordType];
+    const fields = omit(getTableColumns(table), keys(syncColumns));
+    const rows = await executor
+      .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, fields })
+      .from(table)
+      .where(IS_PENDING)
+      .limit(limit - changes.length);
+    for (const row of rows) changes.push({ recordType, ...row });
+  }
+
+  const rows = await executor
+    .select()
+    .from(tombstones)
+    .where(IS_PENDING)
+    .limit(limit - changes.length);
+  for (const { recordType, id, updatedAt, changeId } of rows) {
+    changes.push({ recordType, id, updatedAt, changeId, fields: null });
+  }
+  return changes;
+}
+
+/**
+ * Records `results[n]` for `changes[n]`. A row that was edited during the push has another
+ * `changeId` by now, so it stays pending.
+ */
+export async function acknowledgeChanges(
+  executor: QueryExecutor,
+  changes: SyncChange[],
+  results: PushResult[],
+): Promise<void> {
+  const acknowledgements = zip(changes, results).map(([change, result]) => ({
+    change,
+    table: change.fields === null ? tombstones : RECORD_TABLES[change.recordType],
+    rejectionReason: result.status === 'rejected' ? result.reason : null,
+  }));
+  const groups = groupBy(
+    acknowledgements,
+    ({ table, rejectionReason }) => `${getTableName(table)} ${rejectionReason}`,
+  );
+
+  for (const group of Object.values(groups)) {
+    const [{ table, rejectionReason }] = group;
+    const ids = group.map(({ change }) => change.id);
+    const changeIds = group.map(({ change }) => change.changeId);
+    await executor
+      .update(table)
+      .set({ syncStatus: rejectionReason === null ? 'synced' : 'rejected', rejectionReason })
+      .where(and(buildInCondition(table.id, ids), buildInCondition(table.changeId, changeIds)));
+  }
+}
+
+export function countUnsyncedChanges(store: LocalStore): Promise<UnsyncedCounts> {
+  return store.database.runQuery(async (executor) => {
+    const counts = { pendingCount: 0, rejectedCount: 0 };
+    for (const table of SYNCED_TABLES) {
+      const rows = await executor
+        .select({ syncStatus: table.syncStatus, rowCount: count() })
+        .from(table)
+        .where(IS_UNSYNCED)
+        .groupBy(table.syncStatus);
+      for (const { syncStatus, rowCount } of rows) {
+        counts[syncStatus === 'pending' ? 'pendingCount' : 'rejectedCount'] += rowCount;
+      }
+    }
+    return counts;
+  });
+}

@@ -1,0 +1,38 @@
+import type { LocalStore } from '../local-store';
+import { SYNCED_TABLES } from '../records/record-tables';
+import { syncCheckpoints } from '../schema/sync';
+import type { QueryExecutor } from '../sqlite/local-database';
+
+const CHECKPOINT_ROW_ID = 1;
+
+export interface SyncCheckpoint {
+  epoch: string;
+  cursor: number;
+}
+
+export async function findCheckpoint(store: LocalStore): Promise<SyncCheckpoint | null> {
+  const [row] = await store.database.runQuery((executor) =>
+    executor.select().from(syncCheckpoints),
+  );
+  return row ?? null;
+}
+
+export async function writeCheckpoint(
+  executor: QueryExecutor,
+  { epoch, cursor }: SyncCheckpoint,
+): Promise<void> {
+  await executor
+    .insert(syncCheckpoints)
+    .values({ id: CHECKPOINT_ROW_ID, epoch, cursor })
+    .onConflictDoUpdate({ target: syncCheckpoints.id, set: { epoch, cursor } });
+}
+
+/** Marks every row pending and clears the checkpoint, since a restored server may lack any row. */
+export function resetSyncState(store: LocalStore): Promise<void> {
+  return store.database.runTransaction(async (executor) => {
+    await executor.delete(syncCheckpoints);
+    for (const table of SYNCED_TABLES) {
+      await executor.update(table).set({ syncStatus: 'pending', rejectionReason: null });
+    }
+  });
+}

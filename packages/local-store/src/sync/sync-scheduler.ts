@@ -1,0 +1,97 @@
+import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
+import { MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
+import { createEventChannel } from '../event-channel';
+import { synchronizeStore, type SyncContext } from './sync-engine';
+
+/** Saves within this interval, such as consecutive checklist answers, share one sync. */
+const SAVE_DELAY_MS = 500;
+const MIN_RETRY_DELAY_MS = 2 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+export type SyncState =
+  | { status: 'idle' }
+  | { status: 'syncing'; downloadFraction: number | null }
+  | { status: 'failed'; error: unknown }
+  /** The server answered 401. The scheduler stays paused until `resumeSync` is called. */
+  | { status: 'unauthenticated'; error: unknown };
+
+export interface SyncScheduler {
+  /** Resolves after a sync attempt that started after this call. Failures appear in the state. */
+  requestSync: () => Promise<void>;
+  /** Like `requestSync`, and also ends the pause after a 401. Call it after a new sign-in. */
+  resumeSync: () => Promise<void>;
+  getState: () => SyncState;
+  subscribe: (listener: (state: SyncState) => void) => () => void;
+  stop: () => void;
+}
+
+/** Runs one sync at a time: on request, after each save, and with exponential backoff on failure. */
+export function startSyncScheduler(context: SyncContext): SyncScheduler {
+  const stateEvents = createEventChannel<SyncState>();
+  let state: SyncState = { status: 'idle' };
+  let isStopped = false;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastAttempt = Promise.resolve();
+  let isAttemptQueued = false;
+
+  function setState(nextState: SyncState): void {
+    state = nextState;
+    stateEvents.emit(state);
+  }
+
+  function scheduleSync(delayMs: number): void {
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(() => void requestSync(), delayMs);
+  }
+
+  async function attemptSync(): Promise<void> {
+    isAttemptQueued = false;
+    if (isStopped || state.status === 'unauthenticated') return;
+    clearTimeout(timer);
+    setState({ status: 'syncing', downloadFraction: null });
+    try {
+      await synchronizeStore({
+        ...context,
+        onDownloadProgress: (downloadFraction) => setState({ status: 'syncing', downloadFraction }),
+      });
+      retryDelayMs = MIN_RETRY_DELAY_MS;
+      setState({ status: 'idle' });
+    } catch (error) {
+      if (hasStatusCode(error, 401)) return setState({ status: 'unauthenticated', error });
+      scheduleSync(retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      setState({ status: 'failed', error });
+    }
+  }
+
+  function requestSync(): Promise<void> {
+    if (!isAttemptQueued) {
+      isAttemptQueued = true;
+      lastAttempt = lastAttempt.then(attemptSync);
+    }
+    return lastAttempt;
+  }
+
+  const unsubscribeFromStore = context.store.events.subscribe(({ topic, origin }) => {
+    const isRecordTopic = topic !== 'draft' && topic !== 'preference';
+    if (origin === 'user' && isRecordTopic) scheduleSync(SAVE_DELAY_MS);
+  });
+
+  return {
+    requestSync,
+    async resumeSync() {
+      // An attempt in flight still uses the expired token, so it must end first.
+      await lastAttempt;
+      if (state.status === 'unauthenticated') setState({ status: 'idle' });
+      await requestSync();
+    },
+    getState: () => state,
+    subscribe: stateEvents.subscribe,
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      unsubscribeFromStore();
+    },
+  };
+}
