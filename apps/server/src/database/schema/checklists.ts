@@ -1,0 +1,63 @@
+import {
+  RUN_OUTCOMES,
+  type ChecklistRunFields,
+} from '@drone-pilot/domain/checklists/checklist-run';
+import {
+  SECTION_KEYS,
+  type ChecklistSection,
+} from '@drone-pilot/domain/checklists/checklist-template';
+import { sql } from 'drizzle-orm';
+import { check, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { droneTypeEnum, isoTimestamp } from './column-types';
+import { createSyncConstraints, syncColumns } from './sync-columns';
+
+export const runOutcomeEnum = pgEnum('run_outcome', RUN_OUTCOMES);
+export const sectionKeyEnum = pgEnum('section_key', SECTION_KEYS);
+
+export const templates = pgTable('templates', {
+  id: text().primaryKey(),
+  aircraftType: droneTypeEnum().notNull(),
+  version: integer().notNull(),
+  sections: jsonb().$type<ChecklistSection[]>().notNull(),
+});
+
+export const runs = pgTable(
+  'runs',
+  {
+    ...syncColumns,
+    templateId: text().notNull(),
+    pilotName: text().notNull(),
+    certificateNumber: text().notNull(),
+    droneId: uuid(),
+    droneNickname: text().notNull(),
+    droneModel: text().notNull(),
+    droneType: droneTypeEnum().notNull(),
+    registration: text().notNull(),
+    startedAt: isoTimestamp().notNull(),
+    completedAt: isoTimestamp(),
+    sections: jsonb().$type<ChecklistSection[]>().notNull(),
+    answers: jsonb().$type<ChecklistRunFields['answers']>().notNull(),
+    riskSeverity: integer(),
+    riskLikelihood: integer(),
+    riskScore: integer(),
+    metarSnapshot: text(),
+    outcome: runOutcomeEnum().notNull(),
+  },
+  (table) => [
+    ...createSyncConstraints('runs', table),
+    check('runs_risk_score', sql`${table.riskScore} between 1 and 25`),
+    check('runs_outcome', sql`(${table.outcome} = 'inProgress') = (${table.completedAt} is null)`),
+  ],
+);
+
+export const customItems = pgTable(
+  'custom_items',
+  {
+    ...syncColumns,
+    aircraftType: droneTypeEnum().notNull(),
+    sectionKey: sectionKeyEnum().notNull(),
+    text: text().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => createSyncConstraints('custom_items', table),
+);

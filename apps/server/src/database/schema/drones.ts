@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { droneTypeEnum } from './column-types';
+import { createSyncConstraints, syncColumns } from './sync-columns';
+
+export const drones = pgTable(
+  'drones',
+  {
+    ...syncColumns,
+    nickname: text().notNull(),
+    model: text().notNull(),
+    type: droneTypeEnum().notNull(),
+    registration: text().notNull(),
+    serial: text(),
+    weightGrams: integer().notNull(),
+    retired: boolean().notNull(),
+    maxWindKt: integer(),
+    registrationExpiryDate: date(),
+  },
+  (table) => [
+    ...createSyncConstraints('drones', table),
+    check('drones_weight_grams', sql`${table.weightGrams} >= 1`),
+  ],
+);

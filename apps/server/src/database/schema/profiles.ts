@@ -1,0 +1,20 @@
+import { PILOT_CATEGORIES } from '@drone-pilot/domain/profile/profile';
+import { date, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { createSyncConstraints, syncColumns } from './sync-columns';
+
+export const pilotCategoryEnum = pgEnum('pilot_category', PILOT_CATEGORIES);
+
+export const profiles = pgTable(
+  'profiles',
+  {
+    ...syncColumns,
+    displayName: text().notNull(),
+    certificateNumber: text(),
+    pilotCategory: pilotCategoryEnum().notNull(),
+    trainingDate: date(),
+  },
+  (table) => [
+    ...createSyncConstraints('profiles', table),
+    unique('profiles_user').on(table.userId),
+  ],
+);

@@ -1,0 +1,25 @@
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from './column-types';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  googleUid: text().notNull().unique('users_google_uid_unique'),
+  email: text().notNull(),
+  /** The highest `version` assigned to any synced row of this user. */
+  syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+  createdAt: isoTimestamp().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    /** SHA-256 of the session token, hex encoded. */
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    signedInAt: isoTimestamp().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);

@@ -1,0 +1,27 @@
+import { ApiError } from '@drone-pilot/domain/api/api-error';
+import type { ApiServer } from '../../http/api-server';
+import type { ServerDependencies } from '../../server-dependencies';
+import { getSessionToken } from './session-cookie';
+import { findSession, type Session } from './session-repository';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the routes of a scope that `requireSession` guards. */
+    session: Session;
+  }
+}
+
+/** Makes every route of `scope` answer 401 without a valid session, before the body is read. */
+export function requireSession(
+  scope: ApiServer,
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+): void {
+  scope.decorateRequest('session');
+  scope.addHook('onRequest', async (request) => {
+    const token = getSessionToken(request);
+    const session = token ? await findSession(database, token, clock.getCurrentTime()) : null;
+    if (!session)
+      throw new ApiError(401, 'unauthenticated', 'session token is missing, unknown or expired');
+    request.session = session;
+  });
+}

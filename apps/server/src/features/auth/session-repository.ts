@@ -1,0 +1,48 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@drone-pilot/domain/values/time';
+import { and, eq, gt } from 'drizzle-orm';
+import type { QueryExecutor } from '../../database/database';
+import { sessions } from '../../database/schema/users';
+
+export const SESSION_LIFETIME_MS = 180 * DAY_MS;
+const TOKEN_BYTE_COUNT = 32;
+
+export type Session = typeof sessions.$inferSelect;
+
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+/** Creates a session and returns its token, of which only the hash is stored. */
+export async function createSession(
+  executor: QueryExecutor,
+  userId: string,
+  currentTime: Date,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await executor.insert(sessions).values({
+    tokenHash: hashToken(token),
+    userId,
+    signedInAt: currentTime.toISOString(),
+    expiresAt: new Date(currentTime.getTime() + SESSION_LIFETIME_MS).toISOString(),
+  });
+  return token;
+}
+
+/** Returns null if `token` is unknown or its session has expired. */
+export async function findSession(
+  executor: QueryExecutor,
+  token: string,
+  currentTime: Date,
+): Promise<Session | null> {
+  const [session] = await executor
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.tokenHash, hashToken(token)),
+        gt(sessions.expiresAt, currentTime.toISOString()),
+      ),
+    );
+  return session ?? null;
+}

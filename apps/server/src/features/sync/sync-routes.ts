@@ -1,0 +1,41 @@
+import { ApiError } from '@drone-pilot/domain/api/api-error';
+import {
+  MAX_PUSH_BODY_BYTES,
+  pullRequestSchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@drone-pilot/domain/sync/sync-protocol';
+import type { ApiServer } from '../../http/api-server';
+import type { Session } from '../auth/session-repository';
+import { pullChanges, pushChanges, type SyncDependencies } from './sync-service';
+
+/** A browser's cookie can change to another account while the first account's database is open. */
+function assertSessionUser(session: Session, userId: string): void {
+  if (session.userId !== userId) {
+    throw new ApiError(401, 'unauthenticated', `userId ${userId} is not the session user`);
+  }
+}
+
+export function registerSyncRoutes(server: ApiServer, dependencies: SyncDependencies): void {
+  server.post(
+    '/sync/push',
+    {
+      bodyLimit: MAX_PUSH_BODY_BYTES,
+      schema: { body: pushRequestSchema, response: { 200: pushResponseSchema } },
+    },
+    ({ session, body }) => {
+      assertSessionUser(session, body.userId);
+      return pushChanges(dependencies, body);
+    },
+  );
+
+  server.post(
+    '/sync/pull',
+    { schema: { body: pullRequestSchema, response: { 200: pullResponseSchema } } },
+    ({ session, body }) => {
+      assertSessionUser(session, body.userId);
+      return pullChanges(dependencies, body);
+    },
+  );
+}

@@ -1,0 +1,102 @@
+import { ApiError } from '@drone-pilot/domain/api/api-error';
+import {
+  EPOCH_MISMATCH_CODE,
+  type PullRequest,
+  type PullResponse,
+  type PushRequest,
+  type PushResponse,
+  type PushResult,
+  type SyncChange,
+} from '@drone-pilot/domain/sync/sync-protocol';
+import { DAY_MS, getUtcDate } from '@drone-pilot/domain/values/time';
+import { entries, groupBy } from 'remeda';
+import type { QueryExecutor } from '../../database/database';
+import type { ServerDependencies } from '../../server-dependencies';
+import { readChangesById, readChangesByVersion, writeChanges } from './change-repository';
+import { resolveChange, type ChangeResolution } from './change-resolution';
+import { findSyncHead, updateSyncVersion, type SyncHead } from './sync-head-repository';
+
+export type SyncDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+/** A page spans this many versions, so it holds at most this many changes. */
+const PULL_PAGE_VERSION_COUNT = 1000;
+
+function assertCurrentEpoch(head: SyncHead | null, epoch: string | null): asserts head is SyncHead {
+  if (!head) throw new ApiError(401, 'unauthenticated', 'the session user does not exist');
+  if (epoch !== null && epoch !== head.epoch) {
+    throw new ApiError(409, EPOCH_MISMATCH_CODE, `epoch ${epoch} is not the current sync epoch`);
+  }
+}
+
+async function readStoredChanges(
+  executor: QueryExecutor,
+  { userId, changes }: PushRequest,
+): Promise<Map<string, SyncChange>> {
+  const storedChanges = new Map<string, SyncChange>();
+  for (const [recordType, group] of entries(groupBy(changes, (change) => change.recordType))) {
+    const ids = group.map((change) => change.id);
+    for (const change of await readChangesById(executor, userId, recordType, ids)) {
+      storedChanges.set(change.id, change);
+    }
+  }
+  return storedChanges;
+}
+
+function getPushResult(resolution: ChangeResolution): PushResult {
+  if (resolution.status === 'rejected') return resolution;
+  return { status: resolution.status === 'superseded' ? 'superseded' : 'applied' };
+}
+
+export function pushChanges(
+  { database, clock }: SyncDependencies,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const { userId, changes } = request;
+  if (new Set(changes.map((change) => change.id)).size < changes.length) {
+    throw new ApiError(400, 'invalid_request', 'changes must not contain the same id twice');
+  }
+  // East of Greenwich the local date can be one day ahead of the UTC date.
+  const maxFlightDate = getUtcDate(new Date(clock.getCurrentTime().getTime() + DAY_MS));
+
+  return database.transaction(async (transaction) => {
+    const head = await findSyncHead(transaction, userId, { lock: true });
+    assertCurrentEpoch(head, request.epoch);
+
+    const storedChanges = await readStoredChanges(transaction, request);
+    const resolutions = changes.map((change) =>
+      resolveChange(change, storedChanges.get(change.id), maxFlightDate),
+    );
+    const appliedChanges = resolutions
+      .filter((resolution) => resolution.status === 'applied')
+      .map((resolution) => resolution.change);
+
+    const currentVersion = head.version + appliedChanges.length;
+    await writeChanges(transaction, userId, appliedChanges, head.version + 1);
+    await updateSyncVersion(transaction, userId, currentVersion);
+    return {
+      epoch: head.epoch,
+      results: resolutions.map(getPushResult),
+      previousVersion: head.version,
+      currentVersion,
+    };
+  });
+}
+
+export async function pullChanges(
+  { database }: SyncDependencies,
+  request: PullRequest,
+): Promise<PullResponse> {
+  const head = await findSyncHead(database, request.userId, { lock: false });
+  assertCurrentEpoch(head, request.epoch);
+
+  // Every version up to head.version has committed, so the page cannot skip a late commit.
+  const cursor = Math.min(request.cursor + PULL_PAGE_VERSION_COUNT, head.version);
+  const page = { epoch: head.epoch, cursor, currentVersion: head.version };
+  if (cursor <= request.cursor) return { ...page, changes: [] };
+
+  const changes = await database.transaction(
+    (snapshot) => readChangesByVersion(snapshot, request.userId, request.cursor + 1, cursor),
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+  return { ...page, changes };
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
+import type { RecordType } from '@drone-pilot/domain/sync/record-types';
+import {
+  SYNC_PROTOCOL_VERSION,
+  type RecordFields,
+  type SyncChange,
+} from '@drone-pilot/domain/sync/sync-protocol';
+import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
+import { signInWithGoogle } from '@drone-pilot/server/features/auth/sign-in-service';
+import { pushChanges } from '@drone-pilot/server/features/sync/sync-service';
+import type { ServerDependencies } from '@drone-pilot/server/server-dependencies';
+import { createFakeIdToken, SAMPLE_ACCOUNT_NAME } from './fakes/fake-google';
+
+const CERTIFICATE_NUMBER = '0000000';
+
+const SAMPLE_FLEET = [
+  {
+    drone: {
+      nickname: 'Inspection quad',
+      model: 'Mavic 3 Enterprise',
+      type: 'multirotor',
+      registration: 'FA3SAMPLE1',
+      weightGrams: 915,
+      maxWindKt: 23,
+    },
+    sites: [
+      'Roof inspection, Oakland',
+      'Solar array, Livermore',
+      'Cell tower, San Mateo',
+      'Bridge deck, Vallejo',
+    ],
+    intervalDays: 5,
+  },
+  {
+    drone: {
+      nickname: 'Survey wing',
+      model: 'eBee X',
+      type: 'fixedWing',
+      registration: 'FA3SAMPLE2',
+      weightGrams: 1600,
+      maxWindKt: 24,
+    },
+    sites: ['Quarry survey, Sunol', 'Vineyard map, Napa'],
+    intervalDays: 13,
+  },
+];
+const FLIGHTS_PER_DRONE = 18;
+
+function createSampleChanges(currentTime: Date): SyncChange[] {
+  function createChange(recordType: RecordType, id: string, fields: RecordFields): SyncChange {
+    return { recordType, id, updatedAt: currentTime.toISOString(), changeId: randomUUID(), fields };
+  }
+
+  const profile = {
+    displayName: SAMPLE_ACCOUNT_NAME,
+    certificateNumber: CERTIFICATE_NUMBER,
+    pilotCategory: 'part107',
+  };
+  const changes = [createChange('profile', PROFILE_ID, profile)];
+  for (const { drone, sites, intervalDays } of SAMPLE_FLEET) {
+    const droneId = randomUUID();
+    changes.push(createChange('drone', droneId, { ...drone, serial: null, retired: false }));
+
+    for (let index = 0; index < FLIGHTS_PER_DRONE; index++) {
+      const flightTime = new Date(currentTime.getTime() - (1 + index * intervalDays) * DAY_MS);
+      const totalMinutes = 18 + (((index + intervalDays) * 17) % 70);
+      const isSimulator = index % 9 === 8;
+      changes.push(
+        createChange('log', randomUUID(), {
+          date: getLocalDate(flightTime),
+          locationName: isSimulator ? '' : sites[index % sites.length],
+          lat: null,
+          lon: null,
+          droneId,
+          droneModel: drone.model,
+          droneType: drone.type,
+          totalMinutes,
+          picMinutes: 0,
+          remotePicMinutes: totalMinutes,
+          flightCount: Math.ceil(totalMinutes / 30),
+          operationType: isSimulator ? 'training' : 'part107',
+          registration: drone.registration,
+          certificateNumber: CERTIFICATE_NUMBER,
+          crewSize: 1 + (index % 2),
+          notes: '',
+          isSimulator,
+          companyId: null,
+          checklistRunId: null,
+          createdAt: flightTime.toISOString(),
+        }),
+      );
+    }
+  }
+  return changes;
+}
+
+/** Fills the sample account unless it already has a profile. */
+export async function seedSampleAccount(dependencies: ServerDependencies): Promise<void> {
+  const { userId, profileChange } = await signInWithGoogle(
+    dependencies,
+    createFakeIdToken(SAMPLE_ACCOUNT_NAME),
+  );
+  if (profileChange) return;
+  const changes = createSampleChanges(dependencies.clock.getCurrentTime());
+  await pushChanges(dependencies, {
+    protocolVersion: SYNC_PROTOCOL_VERSION,
+    userId,
+    epoch: null,
+    changes,
+  });
+}

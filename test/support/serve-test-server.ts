@@ -1,0 +1,16 @@
+// Runs a test server in its own process for the screen and browser tests, and prints its URL.
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { seedSampleAccount } from '@drone-pilot/dev-server/seed-sample-account';
+import { createTestServer } from './test-server';
+
+const { values } = parseArgs({
+  options: { port: { type: 'string', default: '0' }, 'web-directory': { type: 'string' } },
+});
+const webDirectory = values['web-directory'] ? resolve(values['web-directory']) : null;
+const testServer = await createTestServer({
+  settings: { publicUrl: `http://localhost:${values.port}`, webDirectory },
+});
+await seedSampleAccount(testServer);
+process.once('SIGTERM', () => void testServer.close());
+console.log(await testServer.server.listen({ host: '127.0.0.1', port: Number(values.port) }));
