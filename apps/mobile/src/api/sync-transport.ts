@@ -1,0 +1,24 @@
+import { pullResponseSchema, pushResponseSchema } from '@drone-pilot/domain/sync/sync-protocol';
+import { MINUTE_MS } from '@drone-pilot/domain/values/time';
+import type { SyncTransport } from '@drone-pilot/local-store/sync/sync-engine';
+import type { ApiClient } from './api-client';
+
+/** A full batch is about 1 MB, and the signal may be weak. */
+const SYNC_REQUEST_OPTIONS = { method: 'POST', timeoutMs: 2 * MINUTE_MS } as const;
+
+export function createSyncTransport({ sendRequest }: ApiClient): SyncTransport {
+  return {
+    pushChanges: (body) =>
+      sendRequest('/sync/push', {
+        ...SYNC_REQUEST_OPTIONS,
+        body,
+        responseSchema: pushResponseSchema,
+      }),
+    pullChanges: (body) =>
+      sendRequest('/sync/pull', {
+        ...SYNC_REQUEST_OPTIONS,
+        body,
+        responseSchema: pullResponseSchema,
+      }),
+  };
+}

@@ -1,0 +1,77 @@
+import type { Position } from '@drone-pilot/domain/values/position';
+import type { Clock } from '@drone-pilot/domain/values/time';
+import type { SqliteConnection } from '@drone-pilot/local-store/sqlite/sqlite-connection';
+import type { ComponentType } from 'react';
+import { createRequiredContext } from './create-required-context';
+
+export interface GoogleSignInButtonProps {
+  isBusy: boolean;
+  /** Neither callback is called if the pilot cancels. */
+  onIdToken: (idToken: string) => void;
+  onError: () => void;
+}
+
+export interface GoogleClientIds {
+  webClientId: string;
+  iosClientId?: string;
+}
+
+/** Small values that belong to the device rather than to one account's database. */
+export interface DeviceStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface SqliteService {
+  openConnection: (databaseName: string) => Promise<SqliteConnection>;
+  /** The database's connection must be closed. */
+  deleteDatabase: (databaseName: string) => Promise<void>;
+}
+
+export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocationService {
+  getPermission: () => Promise<LocationPermission>;
+  /** Shows the system prompt for foreground access. */
+  requestPermission: () => Promise<LocationPermission>;
+  /** Rejects if location is denied or disabled. It has no timeout. */
+  getCurrentPosition: () => Promise<Position>;
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface DocumentService {
+  /** Opens the share sheet on a phone, and downloads the file in a browser. */
+  shareCsv: (fileName: string, csvText: string) => Promise<void>;
+  /** Opens the share sheet on a phone, and the print dialog in a browser. */
+  sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** Returns null if the pilot cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+}
+
+/** The services that are the same in production and in development. */
+export interface DeviceServices {
+  clock: Clock;
+  generateId: () => string;
+  fetch: typeof fetch;
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribeToNetwork: (listener: (isOnline: boolean) => void) => () => void;
+  deviceStorage: DeviceStorage;
+  sqlite: SqliteService;
+  location: LocationService;
+  documents: DocumentService;
+}
+
+/** What an entry point provides to `AppRoot`. */
+export interface AppServices extends DeviceServices {
+  apiUrl: string;
+  GoogleSignInButton: ComponentType<GoogleSignInButtonProps>;
+}
+
+export const [AppServicesContext, useAppServices] =
+  createRequiredContext<AppServices>('AppServicesContext');

@@ -1,0 +1,1 @@
+export { DroneScreen as default } from '../../../features/fleet/drone-screen';

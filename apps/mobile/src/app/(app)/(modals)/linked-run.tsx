@@ -1,0 +1,1 @@
+export { LinkedRunScreen as default } from '../../../features/checklists/run-screen';

@@ -1,0 +1,1 @@
+export { LogEntryScreen as default } from '../../../features/log-entry/log-entry-screen';

@@ -1,0 +1,1 @@
+export { ChecklistPickerScreen as default } from '../../../features/checklists/checklist-picker-screen';

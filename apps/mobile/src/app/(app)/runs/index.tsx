@@ -1,0 +1,1 @@
+export { PastRunsScreen as default } from '../../../features/checklists/past-runs-screen';

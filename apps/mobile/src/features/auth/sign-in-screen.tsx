@@ -1,0 +1,67 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { Image, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logo from '../../../assets/logo.png';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
+import { SignInControl } from './sign-in-control';
+
+const HIGHLIGHTS = [
+  { icon: ClipboardCheck, text: 'Pre-flight checklists built on Part 107' },
+  { icon: BookOpen, text: 'A free logbook that stays yours' },
+  { icon: WifiOff, text: 'Works in the field with no signal' },
+];
+
+export function SignInScreen(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={[layoutStyles.column, styles.cover]}>
+        <Image source={logo} aria-hidden style={styles.logo} />
+        <Text role="heading" variant="display" color="onBand">
+          Drone Pilot Checklist
+        </Text>
+        <View>
+          {HIGHLIGHTS.map(({ icon, text }) => (
+            <View key={text} style={styles.highlight}>
+              <Icon icon={icon} color="onBandMuted" />
+              <Text color="onBand" style={layoutStyles.fill}>
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <View style={[layoutStyles.column, styles.footerContent]}>
+          <SignInControl />
+          <Text variant="caption" color="textMuted" style={styles.privacyNote}>
+            No password, no ads, no tracking.
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.band },
+  cover: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
+  logo: { width: 88, height: 88 },
+  highlight: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.bandRule,
+  },
+  footer: { backgroundColor: colors.surface },
+  footerContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
+  privacyNote: { textAlign: 'center' },
+}));

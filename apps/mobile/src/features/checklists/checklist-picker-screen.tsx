@@ -1,0 +1,117 @@
+import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
+import { listItems } from '@drone-pilot/domain/checklists/run-progress';
+import { createRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { DRONE_TYPE_LABELS, DRONE_TYPES, type DroneType } from '@drone-pilot/domain/fleet/drone';
+import { formatCount } from '@drone-pilot/domain/values/text';
+import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useLocalMutation } from '../../session/local-queries';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { QueryContent } from '../../ui/query-content';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { DRONE_TYPE_ICONS } from '../fleet/drone-type-display';
+import { useActiveDrones } from '../fleet/use-drones';
+import { useProfile } from '../profile/profile-context';
+import { useRunsInProgress } from './run-queries';
+import { RunRow } from './run-row';
+
+/** A fleet drone, or an aircraft type without a drone. */
+interface AircraftSelection {
+  droneId?: string;
+  droneType?: DroneType;
+}
+
+export function ChecklistPickerScreen(): ReactNode {
+  const profile = useProfile();
+  const dronesQuery = useActiveDrones();
+  const runsInProgress = useRunsInProgress().data ?? [];
+  const [selection, setSelection] = useState<AircraftSelection | null>(null);
+
+  const drones = dronesQuery.data ?? [];
+  const onlyDrone = drones.length === 1 ? drones[0] : undefined;
+  const selectedDrone = selection ? drones.find(({ id }) => id === selection.droneId) : onlyDrone;
+  const selectedType = selectedDrone?.type ?? selection?.droneType ?? 'multirotor';
+
+  const runStart = useLocalMutation("Couldn't start the checklist", async (store) => {
+    const id = store.generateId();
+    const run = createRun({
+      template: getBuiltInTemplate(selectedType),
+      profile,
+      drone: selectedDrone ?? null,
+      currentTime: store.clock.getCurrentTime(),
+    });
+    await saveRecord(store, 'run', id, run);
+    router.push(`/runs/${id}`);
+  });
+
+  return (
+    <Screen
+      title="Checklist"
+      footer={
+        <Button
+          label={`Start ${DRONE_TYPE_LABELS[selectedType]} checklist`}
+          isDisabled={dronesQuery.isPending}
+          isBusy={runStart.isPending}
+          onPress={runStart.mutate}
+        />
+      }
+    >
+      <Section>
+        {runsInProgress.map((run) => (
+          <RunRow key={run.id} run={run} />
+        ))}
+        <ListRow
+          icon={ClipboardList}
+          title="Past checklists"
+          onPress={() => router.push('/runs')}
+        />
+      </Section>
+      <Section title="Your drone">
+        <QueryContent query={dronesQuery}>
+          {() =>
+            drones.map((drone) => (
+              <ListRow
+                key={drone.id}
+                icon={DRONE_TYPE_ICONS[drone.type]}
+                title={drone.nickname}
+                subtitle={drone.model}
+                isSelected={drone === selectedDrone}
+                onPress={() => setSelection({ droneId: drone.id })}
+              />
+            ))
+          }
+        </QueryContent>
+        {dronesQuery.data?.length === 0 && (
+          <ListRow
+            icon={Plus}
+            title="Add a drone"
+            subtitle="Its details go on the record and into your log."
+            onPress={() => router.push('/drone')}
+          />
+        )}
+      </Section>
+      <Section title="Aircraft type">
+        {DRONE_TYPES.map((droneType) => (
+          <ListRow
+            key={droneType}
+            icon={DRONE_TYPE_ICONS[droneType]}
+            title={DRONE_TYPE_LABELS[droneType]}
+            trailing={
+              <Text variant="code" color="textMuted">
+                {formatCount(listItems(getBuiltInTemplate(droneType)).length, 'item')}
+              </Text>
+            }
+            isSelected={droneType === selectedType}
+            onPress={() => setSelection({ droneType })}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { useUserSession } from '../../session/user-session';
+import { EmptyState } from '../../ui/empty-state';
+import { PagedList } from '../../ui/paged-list';
+import { ScreenFrame } from '../../ui/screen-frame';
+import { useCompletedRuns } from './run-queries';
+import { RunRow } from './run-row';
+
+export function PastRunsScreen(): ReactNode {
+  const { syncScheduler } = useUserSession();
+  return (
+    <ScreenFrame title="Past checklists">
+      <PagedList
+        query={useCompletedRuns()}
+        renderRow={(run) => <RunRow run={run} />}
+        emptyState={
+          <EmptyState
+            icon={ClipboardList}
+            title="No completed checklists yet"
+            message="Each checklist you complete is kept here as a record."
+          />
+        }
+        onRefresh={syncScheduler.requestSync}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { NotFoundScreen } from '../../navigation/not-found-screen';
+import { useRecord } from '../../session/local-queries';
+import { Button } from '../../ui/button';
+import { QueryContent } from '../../ui/query-content';
+import { openLogEntry } from '../log-entry/log-entry-route';
+import { RunEditor } from './run-editor';
+import { RunRecord } from './run-record';
+
+function RunLoader({ children }: { children: (run: ChecklistRun) => ReactNode }): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryContent query={useRecord('run', id)}>
+      {(run) => (run ? children(run) : <NotFoundScreen />)}
+    </QueryContent>
+  );
+}
+
+/** The run `id`: editable while it is in progress, and read-only once it is completed. */
+export function RunScreen(): ReactNode {
+  return (
+    <RunLoader>
+      {(run) =>
+        run.outcome === 'inProgress' ? (
+          <RunEditor run={run} />
+        ) : (
+          <RunRecord
+            run={run}
+            footer={
+              <Button
+                label="Log this flight"
+                variant={run.outcome === 'go' ? 'primary' : 'secondary'}
+                onPress={() => openLogEntry({ runId: run.id })}
+              />
+            }
+          />
+        )
+      }
+    </RunLoader>
+  );
+}
+
+/** The run `id` as opened from its log entry, without the offer to log it again. */
+export function LinkedRunScreen(): ReactNode {
+  return <RunLoader>{(run) => <RunRecord run={run} />}</RunLoader>;
+}

@@ -1,0 +1,58 @@
+import { DRONE_TYPE_LABELS, type Drone } from '@drone-pilot/domain/fleet/drone';
+import { joinDetails } from '@drone-pilot/domain/values/text';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useUserSession } from '../../session/user-session';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
+import { QueryContent } from '../../ui/query-content';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { DRONE_TYPE_ICONS } from './drone-type-display';
+import { useDrones } from './use-drones';
+
+function DroneSection({ title, drones }: { title: string; drones: Drone[] }): ReactNode {
+  if (drones.length === 0) return null;
+  return (
+    <Section title={title} detail={String(drones.length)}>
+      {drones.map((drone) => (
+        <ListRow
+          key={drone.id}
+          icon={DRONE_TYPE_ICONS[drone.type]}
+          title={drone.nickname}
+          subtitle={joinDetails([drone.model, DRONE_TYPE_LABELS[drone.type], drone.registration])}
+          onPress={() => router.push({ pathname: '/drone', params: { id: drone.id } })}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function FleetScreen(): ReactNode {
+  const { syncScheduler } = useUserSession();
+  return (
+    <Screen
+      title="Fleet"
+      onRefresh={syncScheduler.requestSync}
+      footer={<Button label="Add drone" icon={Plus} onPress={() => router.push('/drone')} />}
+    >
+      <QueryContent query={useDrones()}>
+        {(drones) => (
+          <>
+            {drones.length === 0 && (
+              <EmptyState
+                icon={DRONE_TYPE_ICONS.multirotor}
+                title="No drones yet"
+                message="Add a drone once, and its details fill in your checklists and log entries."
+              />
+            )}
+            <DroneSection title="In service" drones={drones.filter((drone) => !drone.retired)} />
+            <DroneSection title="Retired" drones={drones.filter((drone) => drone.retired)} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

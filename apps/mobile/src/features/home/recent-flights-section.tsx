@@ -1,0 +1,35 @@
+import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useLocalQuery } from '../../session/local-queries';
+import { ListRow } from '../../ui/list-row';
+import { QueryContent } from '../../ui/query-content';
+import { Section } from '../../ui/section';
+import { openLogEntry } from '../log-entry/log-entry-route';
+import { LocalLogRow } from '../logbook/local-log-row';
+
+const RECENT_FLIGHT_COUNT = 3;
+
+export function RecentFlightsSection(): ReactNode {
+  const query = useLocalQuery(['log'], ['recent-logs'], (store) =>
+    listRecentLogs(store, RECENT_FLIGHT_COUNT),
+  );
+  return (
+    <Section title="Last flights">
+      <QueryContent query={query}>
+        {(entries) =>
+          entries.length === 0 ? (
+            <ListRow
+              icon={Plus}
+              title="Log your first flight"
+              subtitle="Or start with a checklist and log it afterward."
+              onPress={() => openLogEntry({})}
+            />
+          ) : (
+            entries.map((entry) => <LocalLogRow key={entry.id} entry={entry} />)
+          )
+        }
+      </QueryContent>
+    </Section>
+  );
+}

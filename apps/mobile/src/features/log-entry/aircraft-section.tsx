@@ -1,0 +1,50 @@
+import { getDroneDetails } from '@drone-pilot/domain/logbook/flight-log-prefill';
+import type { ReactNode } from 'react';
+import { ChoiceField } from '../../forms/choice-field';
+import { IdentifierField, TextField } from '../../forms/text-field';
+import { Section } from '../../ui/section';
+import { DRONE_TYPE_OPTIONS } from '../fleet/drone-type-display';
+import { useDrones } from '../fleet/use-drones';
+import type { LogSectionProps } from './log-section-props';
+
+export function AircraftSection({ form }: LogSectionProps): ReactNode {
+  const { droneId } = form.values;
+  // A retired drone is offered only on the entries that already have it.
+  const drones = (useDrones().data ?? []).filter((drone) => !drone.retired || drone.id === droneId);
+  const droneOptions = drones.map((drone) => ({ value: drone.id, label: drone.nickname }));
+
+  function selectDrone(selectedId: string | null): void {
+    const drone = drones.find(({ id }) => id === selectedId);
+    form.updateValues(drone ? getDroneDetails(drone) : { droneId: null });
+  }
+
+  return (
+    <Section title="Aircraft" isPadded>
+      {drones.length > 0 && (
+        <ChoiceField
+          label="Fleet drone"
+          options={[...droneOptions, { value: null, label: 'Not in my fleet' }]}
+          value={droneId}
+          onChange={selectDrone}
+        />
+      )}
+      <TextField
+        label="Drone model"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        {...form.getFieldProps('droneModel')}
+      />
+      <ChoiceField
+        label="Drone type"
+        options={DRONE_TYPE_OPTIONS}
+        {...form.getFieldProps('droneType')}
+      />
+      <IdentifierField
+        label="Registration"
+        returnKeyType="next"
+        {...form.getFieldProps('registration')}
+      />
+    </Section>
+  );
+}

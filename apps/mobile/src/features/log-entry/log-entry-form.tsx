@@ -1,0 +1,65 @@
+import {
+  parseFlightLogForm,
+  type FlightLogFormValues,
+} from '@drone-pilot/domain/logbook/flight-log-form';
+import { getLocalDate } from '@drone-pilot/domain/values/time';
+import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-repository';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useAppServices } from '../../app-services';
+import { RecordFormScreen } from '../../forms/record-form-screen';
+import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { AircraftSection } from './aircraft-section';
+import { FlightSection } from './flight-section';
+import { LinkedRunSection } from './linked-run-section';
+import { OperationSection } from './operation-section';
+import { TimeSection } from './time-section';
+
+const DELETE_CONFIRMATION = {
+  title: 'Delete this entry?',
+  message: 'It will be removed from your logbook on all your devices.',
+  confirmLabel: 'Delete',
+};
+
+interface LogEntryFormProps {
+  /** Null for a new entry. */
+  entry: LocalFlightLog | null;
+  draft: FormDraft;
+  initialValues: FlightLogFormValues;
+  onCommit: () => void;
+}
+
+export function LogEntryForm({ entry, ...formOptions }: LogEntryFormProps): ReactNode {
+  const { clock } = useAppServices();
+  const form = useRecordForm({
+    ...formOptions,
+    recordType: 'log',
+    recordId: entry?.id,
+    parseValues: (values) => parseFlightLogForm(values, getLocalDate(clock.getCurrentTime())),
+  });
+  return (
+    <RecordFormScreen title={entry ? 'Edit entry' : 'New entry'} form={form}>
+      {entry?.syncStatus === 'rejected' && (
+        <Notice
+          tone="danger"
+          message={`This entry is only on this device. ${entry.rejectionReason} Correct it and save.`}
+        />
+      )}
+      <FlightSection form={form} />
+      <TimeSection form={form} />
+      <AircraftSection form={form} />
+      <OperationSection form={form} />
+      <LinkedRunSection runId={form.values.checklistRunId} />
+      {entry && (
+        <Button
+          variant="destructive"
+          icon={Trash}
+          label="Delete entry"
+          onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+        />
+      )}
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { FilterOptions, LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
+import type { LogbookTotals } from '@drone-pilot/domain/logbook/logbook-totals';
+import {
+  getFilterOptions,
+  getLogbookTotals,
+  listLogPage,
+  type LocalFlightLog,
+  type LogPageCursor,
+} from '@drone-pilot/local-store/repositories/log-repository';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getLocalQueryOptions, useLocalQuery } from '../../session/local-queries';
+import { useUserSession } from '../../session/user-session';
+
+const PAGE_SIZE = 50;
+
+export function useLogPages(
+  filter: LogbookFilter,
+  isSimulator: boolean,
+): UseInfiniteQueryResult<LocalFlightLog[]> {
+  const { store } = useUserSession();
+  return useInfiniteQuery({
+    ...getLocalQueryOptions(['log'], ['log-pages', filter, isSimulator]),
+    queryFn: ({ pageParam }) =>
+      listLogPage(store, { filter, isSimulator, limit: PAGE_SIZE, cursor: pageParam }),
+    initialPageParam: null as LogPageCursor | null,
+    getNextPageParam: (page) => page[PAGE_SIZE - 1],
+    select: (data) => data.pages.flat(),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useLogbookTotals(filter: LogbookFilter): UseQueryResult<LogbookTotals> {
+  return useLocalQuery(
+    ['log'],
+    ['logbook-totals', filter],
+    (store) => getLogbookTotals(store, filter),
+    { keepsPreviousData: true },
+  );
+}
+
+export function useFilterOptions(): UseQueryResult<FilterOptions> {
+  return useLocalQuery(['log'], ['filter-options'], getFilterOptions);
+}

@@ -1,0 +1,15 @@
+import type { LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
+import { getLocalDate } from '@drone-pilot/domain/values/time';
+import { exportLogbookCsv } from '@drone-pilot/local-store/repositories/log-export';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useAppServices } from '../../app-services';
+import { useLocalMutation } from '../../session/local-queries';
+
+/** Shares the entries that match a filter as a CSV file. `{}` exports the whole logbook. */
+export function useCsvExport(): UseMutationResult<void, Error, LogbookFilter> {
+  const { clock, documents } = useAppServices();
+  return useLocalMutation("Couldn't export", async (store, filter: LogbookFilter) => {
+    const fileName = `logbook-${getLocalDate(clock.getCurrentTime())}.csv`;
+    await documents.shareCsv(fileName, await exportLogbookCsv(store, filter));
+  });
+}

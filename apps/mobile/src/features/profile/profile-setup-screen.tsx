@@ -1,0 +1,21 @@
+import { createProfileForm } from '@drone-pilot/domain/profile/profile-form';
+import type { ReactNode } from 'react';
+import { useFormDraft } from '../../forms/use-record-form';
+import { useUserSession } from '../../session/user-session';
+import { QueryContent } from '../../ui/query-content';
+import { PROFILE_DRAFT_KEY, ProfileForm } from './profile-form';
+
+export function ProfileSetupScreen(): ReactNode {
+  const { account } = useUserSession();
+  return (
+    <QueryContent query={useFormDraft(PROFILE_DRAFT_KEY)}>
+      {(draft) => (
+        <ProfileForm
+          title="Profile setup"
+          initialValues={createProfileForm(account.googleName)}
+          draft={draft}
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { confirmAction } from '../platform/dialogs';
+import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
+import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
+import type { RecordForm } from './use-record-form';
+
+interface RecordFormScreenProps<Values> extends PropsWithChildren {
+  title: string;
+  form: RecordForm<Values>;
+}
+
+/** The screen around the fields of a record: the draft notice above them and Save below. */
+export function RecordFormScreen<Values>({
+  title,
+  form,
+  children,
+}: RecordFormScreenProps<Values>): ReactNode {
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Discard unsaved changes?',
+      message: "What you typed and didn't save will be removed.",
+      confirmLabel: 'Discard',
+    });
+    if (isConfirmed) form.discardDraft();
+  }
+
+  const footer = (
+    <>
+      {form.firstError !== undefined && (
+        <Text variant="label" color="danger">
+          Not saved. {form.firstError}
+        </Text>
+      )}
+      <Button label="Save" isBusy={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {form.draftStatus === 'restored' && (
+        <Notice
+          tone="accent"
+          message="Your unsaved changes were restored."
+          action={{ label: 'Discard', onPress: () => void confirmDiscard() }}
+        />
+      )}
+      {form.draftStatus === 'writeFailed' && (
+        <Notice tone="danger" message="Couldn't keep a draft. Save before you leave this screen." />
+      )}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { FormResult } from '@drone-pilot/domain/values/form';
+import { useForm, useStore } from '@tanstack/react-form';
+import { useState } from 'react';
+import { describeError } from '../api/describe-error';
+import { showAlert } from '../platform/dialogs';
+import type { FieldBinding } from './field-frame';
+
+export interface ValidatedFormOptions<Values, Fields> {
+  /** Read on the first render only. */
+  initialValues: Values;
+  /** The form's rules, from `domain`. */
+  parseValues: (values: Values) => FormResult<Fields>;
+  /** If it rejects, an alert titled `errorTitle` appears and the form keeps its values. */
+  onSubmit: (fields: Fields) => Promise<void>;
+  errorTitle?: string;
+  onValuesChange?: (values: Values) => void;
+}
+
+export interface ValidatedForm<Values> {
+  values: Values;
+  isSubmitting: boolean;
+  /** Errors appear after the first submission attempt, and from then on follow each change. */
+  firstError: string | undefined;
+  getFieldProps: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
+  updateValues: (update: Partial<Values>) => void;
+  resetValues: (values: Values) => void;
+  submitForm: () => void;
+}
+
+export function useValidatedForm<Values extends object, Fields>({
+  initialValues,
+  parseValues,
+  onSubmit,
+  errorTitle = "Couldn't save",
+  onValuesChange,
+}: ValidatedFormOptions<Values, Fields>): ValidatedForm<Values> {
+  const [defaultValues, setDefaultValues] = useState(initialValues);
+  const [focusRequest, setFocusRequest] = useState({ id: 0, fieldName: '' });
+
+  const form = useForm({
+    defaultValues,
+    async onSubmit({ value }) {
+      const result = parseValues(value);
+      if (result.isValid) return onSubmit(result.fields);
+      const [fieldName = ''] = Object.keys(result.fieldErrors);
+      setFocusRequest(({ id }) => ({ id: id + 1, fieldName }));
+    },
+  });
+  const { values, isSubmitting, submissionAttempts } = useStore(form.store, (state) => state);
+  const result = submissionAttempts > 0 ? parseValues(values) : null;
+  const fieldErrors = result?.isValid === false ? result.fieldErrors : {};
+
+  function updateValues(update: object): void {
+    // TanStack Form cannot resolve the value type of a field of a generic `Values`.
+    for (const [name, value] of Object.entries(update)) form.setFieldValue(name, value as never);
+    onValuesChange?.(form.state.values);
+  }
+
+  return {
+    values,
+    isSubmitting,
+    firstError: Object.values(fieldErrors)[0],
+    getFieldProps: (name) => ({
+      value: values[name],
+      onChange: (value) => updateValues({ [name]: value }),
+      error: fieldErrors[name],
+      focusRequestId: focusRequest.fieldName === name ? focusRequest.id : 0,
+    }),
+    updateValues,
+    resetValues(nextValues) {
+      setDefaultValues(nextValues);
+      form.reset(nextValues);
+    },
+    submitForm() {
+      if (form.state.isSubmitting) return;
+      form.handleSubmit().catch((error: unknown) => showAlert(errorTitle, describeError(error)));
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { router, Stack } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ProfileContext } from '../features/profile/profile-context';
+import { ProfileSetupScreen } from '../features/profile/profile-setup-screen';
+import { useRecord } from '../session/local-queries';
+import { useSessionState } from '../session/session-provider';
+import { UserSessionContext } from '../session/user-session';
+import { IconButton } from '../ui/button';
+import { QueryContent } from '../ui/query-content';
+import { HEADER_OPTIONS } from './navigation-theme';
+
+const MODAL_OPTIONS = {
+  ...HEADER_OPTIONS,
+  presentation: 'modal',
+  headerLeft: (): ReactNode => (
+    <IconButton icon={X} label="Close" color="onBand" onPress={router.back} />
+  ),
+} as const;
+
+function SignedInNavigator(): ReactNode {
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        title: '',
+        ...(route.name.startsWith('(modals)/') ? MODAL_OPTIONS : HEADER_OPTIONS),
+      })}
+    >
+      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+    </Stack>
+  );
+}
+
+/** Shows Profile setup in place of every signed-in screen until the account has a profile. */
+function ProfileGate(): ReactNode {
+  const profileQuery = useRecord('profile', PROFILE_ID);
+  return (
+    <>
+      <Stack.Screen options={{ ...HEADER_OPTIONS, headerShown: profileQuery.data === null }} />
+      <QueryContent query={profileQuery}>
+        {(profile) =>
+          profile ? (
+            <ProfileContext value={profile}>
+              <SignedInNavigator />
+            </ProfileContext>
+          ) : (
+            <ProfileSetupScreen />
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}
+
+export function SignedInLayout(): ReactNode {
+  const { session } = useSessionState();
+  if (!session) return null;
+  return (
+    <UserSessionContext key={session.account.userId} value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <ProfileGate />
+      </QueryClientProvider>
+    </UserSessionContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { DocumentService } from '../app-services';
+
+/** iOS ignores the margins of a CSS page rule. */
+const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+export const documents: DocumentService = {
+  async shareCsv(fileName, csvText) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(csvText);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  async sharePdf(fileName, html) {
+    const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async pickFile() {
+    // No type filter: file providers report CSV under many different MIME types.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  },
+};

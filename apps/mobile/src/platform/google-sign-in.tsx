@@ -1,0 +1,41 @@
+import { GoogleSignin, GoogleSigninButton } from '@react-native-google-signin/google-signin';
+import type { ComponentType } from 'react';
+import type { GoogleClientIds, GoogleSignInButtonProps } from '../app-services';
+
+/** Returns null if the pilot cancels. */
+async function requestIdToken(): Promise<string | null> {
+  await GoogleSignin.hasPlayServices();
+  // Without this, Android reuses the last account and its cached token instead of asking.
+  await GoogleSignin.signOut();
+  const response = await GoogleSignin.signIn();
+  if (response.type === 'cancelled') return null;
+  if (!response.data.idToken) throw new Error('Google returned no idToken; check webClientId');
+  return response.data.idToken;
+}
+
+export function createGoogleSignInButton({
+  webClientId,
+  iosClientId,
+}: GoogleClientIds): ComponentType<GoogleSignInButtonProps> {
+  GoogleSignin.configure({ webClientId, iosClientId });
+
+  return function GoogleSignInButton({ isBusy, onIdToken, onError }) {
+    function handlePress(): void {
+      requestIdToken().then((idToken) => {
+        if (idToken) onIdToken(idToken);
+      }, onError);
+    }
+    return (
+      <GoogleSigninButton
+        accessible
+        role="button"
+        aria-label="Sign in with Google"
+        size={GoogleSigninButton.Size.Wide}
+        color={GoogleSigninButton.Color.Light}
+        style={{ alignSelf: 'center', maxWidth: '100%' }}
+        disabled={isBusy}
+        onPress={handlePress}
+      />
+    );
+  };
+}

@@ -1,0 +1,83 @@
+import type { RecordType } from '@drone-pilot/domain/sync/record-types';
+import type { LocalStore, StoreTopic } from '@drone-pilot/local-store/local-store';
+import { findRecord } from '@drone-pilot/local-store/records/record-repository';
+import type { LocalRecord } from '@drone-pilot/local-store/records/record-tables';
+import {
+  findPreference,
+  savePreference,
+  type Preference,
+} from '@drone-pilot/local-store/repositories/preference-repository';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type QueryMeta,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useUserSession } from './user-session';
+
+interface LocalQueryOptions {
+  queryKey: unknown[];
+  meta: QueryMeta;
+  staleTime: number;
+  gcTime: number;
+}
+
+/**
+ * A local query is stale only after a write to one of its `topics`. It is dropped with its last
+ * observer, so a form never starts from an outdated copy of its record.
+ */
+export function getLocalQueryOptions(topics: StoreTopic[], key: unknown[]): LocalQueryOptions {
+  return { queryKey: ['local', ...key], meta: { topics }, staleTime: Infinity, gcTime: 0 };
+}
+
+/** Reads from the local store. With `keepsPreviousData`, a new `key` shows no loading state. */
+export function useLocalQuery<Data>(
+  topics: StoreTopic[],
+  key: unknown[],
+  readData: (store: LocalStore) => Promise<Data>,
+  { keepsPreviousData = false } = {},
+): UseQueryResult<Data> {
+  const { store } = useUserSession();
+  return useQuery({
+    ...getLocalQueryOptions(topics, key),
+    queryFn: () => readData(store),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+/** The data is null if `id` is absent or the record does not exist. */
+export function useRecord<Type extends RecordType>(
+  recordType: Type,
+  id: string | null | undefined,
+): UseQueryResult<LocalRecord<Type> | null> {
+  return useLocalQuery([recordType], ['record', recordType, id], async (store) =>
+    id ? findRecord(store, recordType, id) : null,
+  );
+}
+
+/** Runs an operation on the local store. A failure shows an alert titled `errorTitle`. */
+export function useLocalMutation<Variables = void, Result = void>(
+  errorTitle: string,
+  runOperation: (store: LocalStore, variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const { store } = useUserSession();
+  return useMutation({
+    meta: { errorTitle },
+    mutationFn: (variables) => runOperation(store, variables),
+  });
+}
+
+/** Returns the query of a device preference and its setter. Null means that it is not set. */
+export function usePreference<Value>(
+  preference: Preference<Value>,
+): [UseQueryResult<Value | null>, (value: Value | null) => void] {
+  const query = useLocalQuery(['preference'], ['preference', preference.key], (store) =>
+    findPreference(store, preference),
+  );
+  const mutation = useLocalMutation("Couldn't save your choice", (store, value: Value | null) =>
+    savePreference(store, preference, value),
+  );
+  return [query, mutation.mutate];
+}

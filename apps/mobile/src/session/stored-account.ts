@@ -1,0 +1,21 @@
+import { signInResponseSchema } from '@drone-pilot/domain/auth/sign-in-protocol';
+import { z } from 'zod';
+import type { DeviceStorage } from '../app-services';
+
+const STORAGE_KEY = 'account';
+
+const storedAccountSchema = signInResponseSchema
+  .omit({ profileChange: true })
+  .extend({ databaseName: z.string() });
+
+/** The signed-in account. It is all that a cold start needs to open the pilot's data offline. */
+export type StoredAccount = z.infer<typeof storedAccountSchema>;
+
+export async function loadStoredAccount(storage: DeviceStorage): Promise<StoredAccount | null> {
+  const json = await storage.getItem(STORAGE_KEY);
+  return json === null ? null : storedAccountSchema.parse(JSON.parse(json));
+}
+
+export function saveStoredAccount(storage: DeviceStorage, account: StoredAccount): Promise<void> {
+  return storage.setItem(STORAGE_KEY, JSON.stringify(account));
+}

@@ -1,0 +1,70 @@
+import { openLocalStore, type LocalStore } from '@drone-pilot/local-store/local-store';
+import {
+  startSyncScheduler,
+  type SyncScheduler,
+} from '@drone-pilot/local-store/sync/sync-scheduler';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { createApiClient, type ApiClient } from '../api/api-client';
+import { createQueryClient } from '../api/query-client';
+import { startQueryPersistence } from '../api/query-persistence';
+import { createSyncTransport } from '../api/sync-transport';
+import type { AppServices } from '../app-services';
+import { createRequiredContext } from '../create-required-context';
+import type { StoredAccount } from './stored-account';
+
+/** Everything that exists once per signed-in account. */
+export interface UserSession {
+  account: Omit<StoredAccount, 'sessionToken'>;
+  store: LocalStore;
+  apiClient: ApiClient;
+  queryClient: QueryClient;
+  syncScheduler: SyncScheduler;
+  /** Uses the token of a new sign-in to the same account, and resumes sync. */
+  renewToken: (sessionToken: string | null) => void;
+  close: () => Promise<void>;
+}
+
+export const [UserSessionContext, useUserSession] =
+  createRequiredContext<UserSession>('UserSessionContext');
+
+/** Opens the account's local data and starts syncing it. It never waits for the network. */
+export async function openUserSession(
+  services: AppServices,
+  account: StoredAccount,
+): Promise<UserSession> {
+  let { sessionToken } = account;
+  const connection = await services.sqlite.openConnection(account.databaseName);
+  const store = await openLocalStore({ ...services, connection });
+  const apiClient = createApiClient({ ...services, getSessionToken: () => sessionToken });
+  const queryClient = createQueryClient(store);
+  const stopQueryPersistence = await startQueryPersistence(queryClient, store);
+
+  const transport = createSyncTransport(apiClient);
+  const syncScheduler = startSyncScheduler({ store, transport, userId: account.userId });
+  function requestSyncIf(isAvailable: boolean): void {
+    if (isAvailable) void syncScheduler.requestSync();
+  }
+  const unsubscribeFromNetwork = onlineManager.subscribe(requestSyncIf);
+  const unsubscribeFromFocus = focusManager.subscribe(requestSyncIf);
+  void syncScheduler.requestSync();
+
+  return {
+    account,
+    store,
+    apiClient,
+    queryClient,
+    syncScheduler,
+    renewToken(nextSessionToken) {
+      sessionToken = nextSessionToken;
+      void syncScheduler.resumeSync();
+    },
+    async close() {
+      unsubscribeFromNetwork();
+      unsubscribeFromFocus();
+      syncScheduler.stop();
+      stopQueryPersistence();
+      queryClient.clear();
+      await store.database.close();
+    },
+  };
+}

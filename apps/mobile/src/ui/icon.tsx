@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors, type ColorName } from './theme';
+
+/** Import each icon from `lucide-react-native/icons/<name>`: the package index adds 2.6 MB. */
+export type IconComponent = LucideIcon;
+
+interface IconProps {
+  icon: IconComponent;
+  color?: ColorName;
+  size?: number;
+}
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}

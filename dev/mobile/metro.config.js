@@ -1,0 +1,1 @@
+module.exports = require('@drone-pilot/mobile/create-metro-config')(__dirname);

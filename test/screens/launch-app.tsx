@@ -1,0 +1,20 @@
+import { AppServicesContext } from '@drone-pilot/mobile/src/app-services';
+import { render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import type { TestDevice } from './test-device';
+
+/** Renders the whole app at `path`, with real timers and the real route files. */
+export function launchApp(device: TestDevice, path = '/') {
+  render(
+    <AppServicesContext value={device.services}>
+      <ExpoRoot context={getMockContext('apps/mobile/src/app')} location={path} />
+    </AppServicesContext>,
+  );
+}
+
+/** Ends the running app and launches it on `device`, which can be a different one. */
+export function relaunchApp(device: TestDevice, path = '/') {
+  screen.unmount();
+  launchApp(device, path);
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { runInThisContext } from 'node:vm';
+import { FakeGoogleSignInButton } from '@drone-pilot/dev-mobile/fake-google-sign-in-button';
+import { createEventChannel } from '@drone-pilot/local-store/event-channel';
+import type { SqliteConnection } from '@drone-pilot/local-store/sqlite/sqlite-connection';
+import type { AppServices, LocationPermission } from '@drone-pilot/mobile/src/app-services';
+import { openSqlJsConnection } from '../support/sql-js-connection';
+import { createTestClock } from '../support/test-clock';
+
+// jest-expo replaces these globals with versions that need a native module.
+const { fetch: nodeFetch, Response: NodeResponse } = runInThisContext(
+  'globalThis',
+) as typeof globalThis;
+
+/** An in-memory phone. Its storage and databases outlive the app, so a test can restart the app. */
+export function createTestDevice(clock = createTestClock(new Date().toISOString())) {
+  const storedItems = new Map<string, string>();
+  const databases = new Map<string, SqliteConnection>();
+  const stubbedResponses = new Map<string, { statusCode: number; body: unknown }>();
+  const networkEvents = createEventChannel<boolean>();
+  const requestUrls: URL[] = [];
+  let isOnline = true;
+
+  /** Tests assign to these properties. `promptResult` is the answer to the system prompt. */
+  const location = {
+    permission: 'undetermined' as LocationPermission,
+    promptResult: 'granted' as LocationPermission,
+    position: { lat: 37.6189, lon: -122.375 },
+  };
+
+  const services = {
+    apiUrl: process.env.TEST_API_URL!,
+    GoogleSignInButton: FakeGoogleSignInButton,
+    clock,
+    generateId: randomUUID,
+    async fetch(input, init) {
+      if (!isOnline) throw new TypeError('Network request failed');
+      const url = new URL(String(input));
+      requestUrls.push(url);
+      const stub = stubbedResponses.get(url.pathname);
+      if (stub) return NodeResponse.json(stub.body, { status: stub.statusCode });
+      return nodeFetch(url.href, init);
+    },
+    subscribeToNetwork(listener) {
+      listener(isOnline);
+      return networkEvents.subscribe(listener);
+    },
+    deviceStorage: {
+      getItem: async (key) => storedItems.get(key) ?? null,
+      setItem: async (key, value) => void storedItems.set(key, value),
+      removeItem: async (key) => void storedItems.delete(key),
+    },
+    sqlite: {
+      async openConnection(databaseName) {
+        const connection = databases.get(databaseName) ?? (await openSqlJsConnection());
+        databases.set(databaseName, connection);
+        return connection;
+      },
+      deleteDatabase: async (databaseName) => void databases.delete(databaseName),
+    },
+    location: {
+      getPermission: async () => location.permission,
+      requestPermission: jest.fn(async () => (location.permission = location.promptResult)),
+      getCurrentPosition: jest.fn(async () => {
+        if (location.permission !== 'granted')
+          throw new Error(`permission is ${location.permission}`);
+        return location.position;
+      }),
+    },
+    documents: { shareCsv: jest.fn(), sharePdf: jest.fn(), pickFile: jest.fn() },
+  } satisfies AppServices;
+
+  return {
+    services,
+    clock,
+    location,
+    storedItems,
+    databases,
+    requestUrls,
+    setOnline(nextIsOnline: boolean) {
+      isOnline = nextIsOnline;
+      networkEvents.emit(isOnline);
+    },
+    /** Answers each request for `path` without the server. Returns the function that undoes it. */
+    stubResponse(path: string, body: unknown, statusCode = 200) {
+      stubbedResponses.set(path, { statusCode, body });
+      return () => stubbedResponses.delete(path);
+    },
+  };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
