@@ -17,6 +17,7 @@ const environment = z
 const services = {
   ...createDeviceServices(),
   apiUrl: environment.apiUrl,
+  basemapUrl: process.env.EXPO_PUBLIC_BASEMAP_URL,
   GoogleSignInButton: createGoogleSignInButton(environment),
 };
 

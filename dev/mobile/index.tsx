@@ -13,6 +13,7 @@ const { hostname } = new URL(`http://${metroHost ?? 'localhost'}`);
 const services = {
   ...createDeviceServices(),
   apiUrl: `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
+  basemapUrl: process.env.EXPO_PUBLIC_BASEMAP_URL,
   GoogleSignInButton: FakeGoogleSignInButton,
 };
 

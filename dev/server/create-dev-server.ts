@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { createServer } from '@drone-pilot/server/create-server';
 import { connectDatabase } from '@drone-pilot/server/database/database';
+import { openJobQueue } from '@drone-pilot/server/database/job-queue';
 import { migrateDatabase } from '@drone-pilot/server/database/migrate-database';
 import type { ApiServer } from '@drone-pilot/server/http/api-server';
 import type { ServerDependencies, ServerSettings } from '@drone-pilot/server/server-dependencies';
+import { startJobs } from '@drone-pilot/server/start-jobs';
 import { createDatabaseIfMissing } from './database-administration';
 import { createFakeProviders } from './fakes/create-fake-providers';
+import { FAKE_CHECKOUT_PATH, registerFakeCheckout } from './fakes/fake-checkout';
 
 export interface DevServerOptions extends Partial<
   Omit<ServerDependencies, 'settings' | 'database'>
@@ -15,6 +19,7 @@ export interface DevServerOptions extends Partial<
 export interface DevServer extends ServerDependencies {
   /** Not yet listening. */
   server: ApiServer;
+  startJobs: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -34,15 +39,31 @@ export async function createDevServer(
     webAppUrl: publicUrl,
     webDirectory: null,
     logLevel: 'warn',
+    supportEmail: 'support@example.com',
+    checkoutUrl: publicUrl + FAKE_CHECKOUT_PATH,
+    checkoutSecret: randomUUID(),
+    notamRequestIntervalMs: 0,
+    facilityMapSnapshotPath: null,
     ...options.settings,
   };
-  const dependencies = { ...createFakeProviders(), ...options, settings, database, clock };
+  const jobQueue = await openJobQueue(database, console.error);
+  const dependencies = {
+    ...createFakeProviders(clock),
+    ...options,
+    settings,
+    database,
+    clock,
+    jobQueue,
+  };
   const server = await createServer(dependencies);
+  registerFakeCheckout(server, dependencies);
   return {
     ...dependencies,
     server,
+    startJobs: () => startJobs(dependencies, server.log),
     async close() {
       await server.close();
+      await jobQueue.stop();
       await database.$client.end();
     },
   };

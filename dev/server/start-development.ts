@@ -40,6 +40,7 @@ async function startDevelopment(): Promise<void> {
   const devServer = await createDevServer(DATABASE_URL, { settings });
   try {
     await seedSampleAccount(devServer);
+    await devServer.startJobs();
     // A phone connects over the local network, so the server listens on every interface.
     await devServer.server.listen({ host: '0.0.0.0', port: Number(PORT) });
     console.log(`

@@ -70,6 +70,8 @@ export interface DeviceServices {
 /** What an entry point provides to `AppRoot`. */
 export interface AppServices extends DeviceServices {
   apiUrl: string;
+  /** A TileJSON URL with the OpenMapTiles schema. Without it, the map uses OpenFreeMap. */
+  basemapUrl?: string;
   GoogleSignInButton: ComponentType<GoogleSignInButtonProps>;
 }
 

@@ -2,6 +2,12 @@ import type { Clock } from '@drone-pilot/domain/values/time';
 import type { LogLevel } from 'fastify';
 import type { Database } from './database/database';
 import type { GoogleTokenVerifier } from './features/auth/google-token-verifier';
+import type { JobQueue } from './database/job-queue';
+import type { Mailer } from './features/mail/mailer';
+import type { WeatherSource } from './features/weather/weather-source';
+import type { NotamSource } from './features/notams/notam-source';
+import type { AirspaceSource } from './features/airspace/airspace-source';
+import type { TfrSource } from './features/airspace/tfr-source';
 
 export interface ServerSettings {
   /** The URL under which clients reach this server. */
@@ -11,6 +17,16 @@ export interface ServerSettings {
   /** The directory of the web export, or null to serve the API only. */
   webDirectory: string | null;
   logLevel: LogLevel;
+  /** The recipient of support messages. */
+  supportEmail: string;
+  /** The checkout page of the maker's website. */
+  checkoutUrl: string;
+  /** The bearer token with which the website reports a company's plan status. */
+  checkoutSecret: string;
+  /** The minimum time between two NOTAM requests of all processes together. */
+  notamRequestIntervalMs: number;
+  /** The bundled facility map, as gzipped GeoJSON. The file may be absent. */
+  facilityMapSnapshotPath: string | null;
 }
 
 /** What an entry point provides. A feature declares the subset that it uses. */
@@ -18,5 +34,12 @@ export interface ServerDependencies {
   settings: ServerSettings;
   database: Database;
   clock: Clock;
+  jobQueue: JobQueue;
   googleTokenVerifier: GoogleTokenVerifier;
+  mailer: Mailer;
+  weatherSource: WeatherSource;
+  /** Null without NOTAM credentials. */
+  notamSource: NotamSource | null;
+  airspaceSource: AirspaceSource;
+  tfrSource: TfrSource;
 }

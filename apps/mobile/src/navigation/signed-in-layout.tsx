@@ -3,6 +3,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { AirspaceProvider } from '../features/airspace/airspace-provider';
+import { CompanySessionEffects } from '../features/company/company-session-effects';
 import { ProfileContext } from '../features/profile/profile-context';
 import { ProfileSetupScreen } from '../features/profile/profile-setup-screen';
 import { useRecord } from '../session/local-queries';
@@ -43,7 +45,10 @@ function ProfileGate(): ReactNode {
         {(profile) =>
           profile ? (
             <ProfileContext value={profile}>
-              <SignedInNavigator />
+              <AirspaceProvider>
+                <SignedInNavigator />
+                <CompanySessionEffects />
+              </AirspaceProvider>
             </ProfileContext>
           ) : (
             <ProfileSetupScreen />

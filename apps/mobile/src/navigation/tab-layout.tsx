@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
+import MapIcon from 'lucide-react-native/icons/map';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ const TAB_BAR_HEIGHT = 58;
 const TABS = [
   { name: 'index', label: 'Home', icon: House },
   { name: 'checklist', label: 'Checklist', icon: ClipboardCheck },
+  { name: 'map', label: 'Map', icon: MapIcon },
   { name: 'logbook', label: 'Logbook', icon: BookOpen },
   { name: 'more', label: 'More', icon: Menu },
 ];

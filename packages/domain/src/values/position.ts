@@ -1,3 +1,4 @@
+import { distance } from '@turf/distance';
 import { z } from 'zod';
 
 const LATITUDE_MESSAGE = 'Latitude must be between -90 and 90.';
@@ -9,3 +10,13 @@ export const longitudeSchema = z.number(LONGITUDE_MESSAGE).min(-180).max(180);
 /** WGS 84 coordinates in decimal degrees. */
 export const positionSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 export type Position = z.infer<typeof positionSchema>;
+
+/** Returns the great-circle distance in nautical miles. */
+export function computeDistanceNm(from: Position, to: Position): number {
+  return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'nauticalmiles' });
+}
+
+/** Formats `position` as "37.6189, -122.3750". */
+export function formatPosition({ lat, lon }: Position): string {
+  return `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+}

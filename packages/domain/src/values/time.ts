@@ -43,3 +43,16 @@ export function formatCalendarDate(date: string): string {
 export function formatLocalTimestamp(timestamp: string): string {
   return format(new Date(timestamp), 'MMM d, yyyy, h:mm a');
 }
+
+export function getAgeMs(timestamp: string, currentTime: Date): number {
+  return currentTime.getTime() - Date.parse(timestamp);
+}
+
+/** Formats the age of `timestamp` as "just now", "12 min ago", "3 h ago" or "5 days ago". */
+export function formatAge(timestamp: string, currentTime: Date): string {
+  const ageMs = getAgeMs(timestamp, currentTime);
+  if (ageMs < MINUTE_MS) return 'just now';
+  if (ageMs < 2 * HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  if (ageMs < 2 * DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+  return `${Math.floor(ageMs / DAY_MS)} days ago`;
+}

@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { layoutStyles } from '../../ui/theme';
+import { RunWeather } from '../weather/run-weather';
 import { ChecklistItemRow } from './checklist-item-row';
 import { RiskMatrix } from './risk-matrix';
 import { RunFooter } from './run-footer';
@@ -53,6 +54,7 @@ export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
           const { answerCount, itemCount } = countAnswers({ ...run, sections: [section] });
           return (
             <Section key={section.key} title={section.title} detail={`${answerCount}/${itemCount}`}>
+              {section.key === 'environment' && <RunWeather run={run} />}
               {section.key === 'risk' && (
                 <View ref={createTargetRef(RISK_MATRIX_TARGET)} collapsable={false}>
                   <RiskMatrix

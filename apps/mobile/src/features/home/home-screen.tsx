@@ -4,9 +4,12 @@ import type { ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { FlightTimerCard } from '../flight-timer/flight-timer-card';
 import { useLogbookTotals } from '../logbook/logbook-queries';
 import { TotalsBar } from '../logbook/totals-bar';
 import { useProfile } from '../profile/profile-context';
+import { SyncBanner } from '../sync/sync-banner';
+import { WeatherCard } from '../weather/weather-card';
 import { RecentFlightsSection } from './recent-flights-section';
 import { UnfinishedWorkSection } from './unfinished-work-section';
 
@@ -29,7 +32,10 @@ export function HomeScreen(): ReactNode {
         />
       }
     >
+      <SyncBanner />
       <UnfinishedWorkSection />
+      <WeatherCard />
+      <FlightTimerCard />
       <RecentFlightsSection />
     </Screen>
   );

@@ -11,6 +11,8 @@ import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { CompanyTagSection } from '../company/company-tag-section';
+import { EarlierVersionsSection } from '../log-history/earlier-versions-section';
 import { AircraftSection } from './aircraft-section';
 import { FlightSection } from './flight-section';
 import { LinkedRunSection } from './linked-run-section';
@@ -51,7 +53,9 @@ export function LogEntryForm({ entry, ...formOptions }: LogEntryFormProps): Reac
       <TimeSection form={form} />
       <AircraftSection form={form} />
       <OperationSection form={form} />
+      <CompanyTagSection form={form} />
       <LinkedRunSection runId={form.values.checklistRunId} />
+      {entry && <EarlierVersionsSection entryId={entry.id} form={form} />}
       {entry && (
         <Button
           variant="destructive"

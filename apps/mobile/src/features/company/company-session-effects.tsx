@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function CompanySessionEffects(): ReactNode {
+  return null;
+}

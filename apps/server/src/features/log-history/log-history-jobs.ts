@@ -1,0 +1,7 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { ServerDependencies } from '../../server-dependencies';
+
+export async function startLogHistoryJobs(
+  _dependencies: ServerDependencies,
+  _logger: FastifyBaseLogger,
+): Promise<void> {}

@@ -1,0 +1,4 @@
+import type { ApiServer } from '../../http/api-server';
+import type { ServerDependencies } from '../../server-dependencies';
+
+export function registerNotamRoutes(_server: ApiServer, _dependencies: ServerDependencies): void {}

@@ -1,0 +1,17 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { startAirspaceJobs } from './features/airspace/airspace-jobs';
+import { startLogHistoryJobs } from './features/log-history/log-history-jobs';
+import { startMailJobs } from './features/mail/mail-jobs';
+import type { ServerDependencies } from './server-dependencies';
+
+type JobStarter = (dependencies: ServerDependencies, logger: FastifyBaseLogger) => Promise<void>;
+
+const JOB_STARTERS: JobStarter[] = [startMailJobs, startLogHistoryJobs, startAirspaceJobs];
+
+/** Creates the queues and schedules of every feature, and starts their workers in this process. */
+export async function startJobs(
+  dependencies: ServerDependencies,
+  logger: FastifyBaseLogger,
+): Promise<void> {
+  for (const startFeatureJobs of JOB_STARTERS) await startFeatureJobs(dependencies, logger);
+}
