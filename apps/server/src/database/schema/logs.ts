@@ -5,6 +5,7 @@ import {
   check,
   date,
   doublePrecision,
+  index,
   integer,
   pgEnum,
   pgTable,
@@ -48,6 +49,10 @@ export const logs = pgTable(
   },
   (table) => [
     ...createSyncConstraints('logs', table),
+    // The order of the company log. It is partial, so an untagged entry costs no index write.
+    index('logs_company')
+      .on(table.companyId, table.isSimulator, table.date, table.createdAt, table.userId, table.id)
+      .where(sql`${table.companyId} is not null`),
     check('logs_total_minutes', sql`${table.totalMinutes} between 1 and 1440`),
     check('logs_pic_minutes', sql`${table.picMinutes} between 0 and ${table.totalMinutes}`),
     check(
