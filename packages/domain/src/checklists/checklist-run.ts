@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { briefingSchema } from '../briefing/briefing';
 import { droneTypeSchema } from '../fleet/drone';
 import { idSchema, type SyncedRecord } from '../sync/record-stamp';
+import { latitudeSchema, longitudeSchema } from '../values/position';
 import { createTextSchema, nameSchema } from '../values/text';
 import { timestampSchema } from '../values/time';
 import { checklistTemplateSchema, itemKeySchema } from './checklist-template';
@@ -55,6 +57,15 @@ const runShapeSchema = z.object({
   riskScore: z.int().min(1).max(25).nullable(),
   metarSnapshot: createTextSchema(1000).nullable(),
   outcome: z.enum(RUN_OUTCOMES),
+  siteName: nameSchema,
+  lat: latitudeSchema.nullable(),
+  lon: longitudeSchema.nullable(),
+  /** The LAANC or waiver reference. */
+  authorizationReference: nameSchema,
+  /** The briefing on screen at completion. Null if the site was unknown. */
+  briefing: briefingSchema.nullable(),
+  /** The No-go run that this run rechecks. */
+  previousRunId: idSchema.nullable(),
 });
 
 export type ChecklistRunFields = z.infer<typeof runShapeSchema>;

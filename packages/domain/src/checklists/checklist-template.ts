@@ -36,7 +36,7 @@ export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 export const checklistSectionSchema = z.object({
   key: z.enum(SECTION_KEYS),
   title: nameSchema,
-  items: z.array(checklistItemSchema).max(100),
+  items: z.array(checklistItemSchema).max(500),
 });
 export type ChecklistSection = z.infer<typeof checklistSectionSchema>;
 

@@ -1,4 +1,4 @@
-import type { ChecklistRunFields } from './checklist-run';
+import type { AnswerResult, ChecklistRunFields } from './checklist-run';
 import type { ChecklistItem, ChecklistSection } from './checklist-template';
 import { computeRiskScore, getRiskLevel, RISK_ACCEPTANCE_ITEM_KEY } from './risk';
 
@@ -47,6 +47,16 @@ export function findCompletionBlocker(run: ChecklistRunFields): CompletionBlocke
 /** The outcome depends on the answers only, never on the risk score. */
 export function computeRunOutcome(run: ChecklistRunFields): 'go' | 'noGo' {
   return listFailedItems(run).length > 0 ? 'noGo' : 'go';
+}
+
+/** Returns 'fail' if any item of `section` failed, else 'pass' if any passed, else 'na'. */
+export function computeSectionResult(
+  run: ChecklistRunFields,
+  section: ChecklistSection,
+): AnswerResult {
+  const results = section.items.map((item) => run.answers[item.key]?.result);
+  if (results.includes('fail')) return 'fail';
+  return results.includes('pass') ? 'pass' : 'na';
 }
 
 export function isOutcomeConsistent(run: ChecklistRunFields): boolean {

@@ -12,6 +12,20 @@ interface NewRunOptions {
   currentTime: Date;
 }
 
+/** The fields that a run fills in between its start and its completion. */
+export const INITIAL_RUN_STATE = {
+  answers: {},
+  riskSeverity: null,
+  riskLikelihood: null,
+  riskScore: null,
+  metarSnapshot: null,
+  lat: null,
+  lon: null,
+  briefing: null,
+  completedAt: null,
+  outcome: 'inProgress',
+} satisfies Partial<ChecklistRunFields>;
+
 const EMPTY_ANSWER: ChecklistAnswer = { result: null, note: '', answeredAt: null };
 
 export function createRun({
@@ -30,14 +44,11 @@ export function createRun({
     droneType: template.aircraftType,
     registration: drone?.registration ?? '',
     startedAt: currentTime.toISOString(),
-    completedAt: null,
     sections: template.sections,
-    answers: {},
-    riskSeverity: null,
-    riskLikelihood: null,
-    riskScore: null,
-    metarSnapshot: null,
-    outcome: 'inProgress',
+    siteName: '',
+    authorizationReference: '',
+    previousRunId: null,
+    ...INITIAL_RUN_STATE,
   };
 }
 

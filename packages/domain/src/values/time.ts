@@ -44,6 +44,11 @@ export function formatLocalTimestamp(timestamp: string): string {
   return format(new Date(timestamp), 'MMM d, yyyy, h:mm a');
 }
 
+/** Like `formatLocalTimestamp`, with the UTC offset, for a reader in another time zone. */
+export function formatZonedTimestamp(timestamp: string): string {
+  return `${formatLocalTimestamp(timestamp)} (UTC${format(new Date(timestamp), 'xxx')})`;
+}
+
 export function getAgeMs(timestamp: string, currentTime: Date): number {
   return currentTime.getTime() - Date.parse(timestamp);
 }

@@ -3,7 +3,7 @@ import {
   type ChecklistRunFields,
 } from '@drone-pilot/domain/checklists/checklist-run';
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createUnsyncedIndex, syncColumns } from './sync-columns';
 
 export const runs = sqliteTable(
@@ -25,6 +25,12 @@ export const runs = sqliteTable(
     riskScore: integer(),
     metarSnapshot: text(),
     outcome: text({ enum: RUN_OUTCOMES }).notNull(),
+    siteName: text().notNull().default(''),
+    lat: real(),
+    lon: real(),
+    authorizationReference: text().notNull().default(''),
+    previousRunId: text(),
+    briefing: text({ mode: 'json' }).$type<ChecklistRunFields['briefing']>(),
     sections: text({ mode: 'json' }).$type<ChecklistRunFields['sections']>().notNull(),
     answers: text({ mode: 'json' }).$type<ChecklistRunFields['answers']>().notNull(),
   },

@@ -7,7 +7,16 @@ import {
   type ChecklistSection,
 } from '@drone-pilot/domain/checklists/checklist-template';
 import { sql } from 'drizzle-orm';
-import { check, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { droneTypeEnum, isoTimestamp } from './column-types';
 import { createSyncConstraints, syncColumns } from './sync-columns';
 
@@ -42,6 +51,12 @@ export const runs = pgTable(
     riskScore: integer(),
     metarSnapshot: text(),
     outcome: runOutcomeEnum().notNull(),
+    siteName: text().notNull().default(''),
+    lat: doublePrecision(),
+    lon: doublePrecision(),
+    authorizationReference: text().notNull().default(''),
+    briefing: jsonb().$type<ChecklistRunFields['briefing']>(),
+    previousRunId: uuid(),
   },
   (table) => [
     ...createSyncConstraints('runs', table),

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { positionSchema } from '../values/position';
+import { createTextSchema, joinDetails } from '../values/text';
+import { formatAge, timestampSchema } from '../values/time';
+
+/** Most severe first. */
+export const FINDING_LEVELS = [
+  'restricted',
+  'actionNeeded',
+  'caution',
+  'unknown',
+  'nothingFound',
+] as const;
+export type FindingLevel = (typeof FINDING_LEVELS)[number];
+
+export const FINDING_LEVEL_LABELS: Record<FindingLevel, string> = {
+  restricted: 'Restricted',
+  actionNeeded: 'Action needed',
+  caution: 'Caution',
+  unknown: 'Unknown',
+  nothingFound: 'Nothing found',
+};
+
+export const UNCHECKED_TOPICS_TEXT =
+  'Not checked: local and park rules, people, and obstacles. This briefing is not an authorization.';
+
+const findingTextSchema = createTextSchema(5000);
+
+const findingSchema = z.object({
+  topic: z.enum(['airspace', 'weather', 'daylight', 'pilot']),
+  level: z.enum(FINDING_LEVELS),
+  title: findingTextSchema,
+  detail: findingTextSchema,
+  /** The regulation behind the rule, such as "14 CFR 107.41". */
+  regulation: findingTextSchema,
+  /** When the data was observed or read from its source. Null if there is none or it cannot age. */
+  dataTimestamp: timestampSchema.nullable(),
+  /** Feet AGL, if the finding limits the altitude at the site. */
+  altitudeLimitFt: z.number().optional(),
+  link: z.enum(['laancProviders', 'tfrList', 'notams']).optional(),
+});
+export type Finding = z.infer<typeof findingSchema>;
+
+/** A completed run stores its briefing, so changes to this schema must be additive. */
+export const briefingSchema = z.object({
+  createdAt: timestampSchema,
+  position: positionSchema,
+  /** Most severe first. */
+  findings: z.array(findingSchema).max(500),
+  /** The lowest limit among the findings and the 400 ft of 14 CFR 107.51. */
+  altitudeLimit: z.object({
+    limitFt: z.number(),
+    reason: findingTextSchema,
+    /** True if unknown airspace or weather could set a lower limit. */
+    isUncertain: z.boolean(),
+  }),
+  hasSampleData: z.boolean(),
+});
+export type Briefing = z.infer<typeof briefingSchema>;
+
+export function describeAltitudeLimit({ reason, isUncertain }: Briefing['altitudeLimit']): string {
+  return `Set by: ${reason}.${isUncertain ? ' Some data is missing or old, so the real limit may be lower.' : ''}`;
+}
+
+/** Formats the regulation of `finding` and the age that its data had when `briefing` was made. */
+export function describeFindingBasis(
+  { regulation, dataTimestamp }: Finding,
+  briefing: Briefing,
+): string {
+  const age = dataTimestamp && formatAge(dataTimestamp, new Date(briefing.createdAt));
+  return joinDetails([regulation, age && `data ${age}`]);
+}

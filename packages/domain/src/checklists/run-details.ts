@@ -1,0 +1,30 @@
+import { DRONE_TYPE_LABELS } from '../fleet/drone';
+import { formatPosition } from '../values/position';
+import { joinDetails } from '../values/text';
+import { formatZonedTimestamp } from '../values/time';
+import type { ChecklistRunFields } from './checklist-run';
+import { describeRiskRating } from './risk';
+
+/** Lists the header fields of a completed run, for its screen and its shared document alike. */
+export function listRunDetails(run: ChecklistRunFields): { label: string; value: string }[] {
+  const { riskSeverity: severity, riskLikelihood: likelihood, lat, lon } = run;
+  const coordinates = lat !== null && lon !== null && formatPosition({ lat, lon });
+  const details = [
+    { label: 'Pilot', value: run.pilotName },
+    { label: 'Certificate', value: run.certificateNumber },
+    {
+      label: 'Aircraft',
+      value: joinDetails([run.droneModel, DRONE_TYPE_LABELS[run.droneType], run.registration]),
+    },
+    { label: 'Site', value: joinDetails([run.siteName, coordinates]) || 'Not recorded' },
+    { label: 'Authorization', value: run.authorizationReference },
+    { label: 'Started', value: formatZonedTimestamp(run.startedAt) },
+    { label: 'Completed', value: run.completedAt ? formatZonedTimestamp(run.completedAt) : '' },
+    {
+      label: 'Risk',
+      value: severity && likelihood ? describeRiskRating({ severity, likelihood }) : '',
+    },
+    { label: 'METAR', value: run.metarSnapshot ?? 'None was available' },
+  ];
+  return details.filter(({ value }) => value !== '');
+}
