@@ -20,6 +20,12 @@ export const logbookFilterSchema = z
 
 export type LogbookFilter = z.infer<typeof logbookFilterSchema>;
 
+/** The filter of the pilot's own logbook, which can also be searched. */
+export interface LocalLogbookFilter extends LogbookFilter {
+  /** An entry matches if each word occurs in one of its text fields, in any letter case. */
+  searchText?: string;
+}
+
 /** The values that occur in a logbook, each of which gets a filter chip. */
 export interface FilterOptions {
   droneTypes: DroneType[];
@@ -40,6 +46,6 @@ export function collectFilterOptions(
   };
 }
 
-export function isFilterActive(filter: LogbookFilter): boolean {
+export function isFilterActive(filter: LocalLogbookFilter): boolean {
   return Object.values(filter).some(Boolean);
 }

@@ -1,6 +1,6 @@
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPES } from '@drone-pilot/domain/logbook/flight-log';
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createUnsyncedIndex, syncColumns } from './sync-columns';
 
 export const logs = sqliteTable(
@@ -34,16 +34,53 @@ export const logs = sqliteTable(
   },
   (table) => [
     createUnsyncedIndex('logs', table.syncStatus),
-    index('logs_page').on(table.isSimulator, table.date, table.createdAt, table.id),
-    // Covers the totals under any combination of chips, and the list of models.
-    index('logs_totals').on(
+    // With the chip columns, a page of a rare model or type reads no row that it skips.
+    index('logs_page').on(
       table.isSimulator,
+      table.date,
+      table.createdAt,
+      table.id,
       table.droneModel,
       table.droneType,
       table.operationType,
-      table.totalMinutes,
-      table.picMinutes,
-      table.remotePicMinutes,
     ),
+    index('logs_drone').on(table.droneId, table.isSimulator, table.date),
+  ],
+);
+
+/** The `period` of the summaries that cover the whole logbook. It sorts before every month. */
+export const ALL_TIME_PERIOD = '';
+
+/**
+ * Sums of `logs`, so that totals take the same time for any number of entries. The triggers of the
+ * log_summary_triggers migration maintain them in the transaction of each write.
+ */
+export const logSummaries = sqliteTable(
+  'log_summaries',
+  {
+    /** YYYY-MM or ALL_TIME_PERIOD. Each entry is counted once under each. */
+    period: text().notNull(),
+    isSimulator: integer({ mode: 'boolean' }).notNull(),
+    droneModel: text().notNull(),
+    droneType: text({ enum: DRONE_TYPES }).notNull(),
+    operationType: text({ enum: OPERATION_TYPES }).notNull(),
+    /** Empty for entries without a fleet drone, since NULL values never conflict in a key. */
+    droneId: text().notNull(),
+    flightCount: integer().notNull(),
+    totalMinutes: integer().notNull(),
+    picMinutes: integer().notNull(),
+    remotePicMinutes: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      columns: [
+        table.period,
+        table.isSimulator,
+        table.droneModel,
+        table.droneType,
+        table.operationType,
+        table.droneId,
+      ],
+    }),
   ],
 );
