@@ -1,0 +1,3 @@
+CREATE TABLE "deleted_account_ids" (
+	"id_hash" text PRIMARY KEY NOT NULL
+);
