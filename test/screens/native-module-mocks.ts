@@ -1,3 +1,4 @@
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () =>
@@ -10,3 +11,18 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// TurboModuleRegistry falls back to NativeModules, so MapLibre's own components run in tests.
+Object.assign(NativeModules, {
+  MLRNCameraModule: { setStop: jest.fn(async () => {}) },
+  MLRNGeoJSONSourceModule: {},
+  MLRNImagesModule: {},
+  MLRNLocationModule: {},
+  MLRNLogModule: { onLog: () => ({ remove() {} }) },
+  MLRNMapViewModule: { getViewState: jest.fn() },
+  MLRNNetworkModule: {},
+  MLRNOfflineModule: {},
+  MLRNStaticMapModule: {},
+  MLRNTransformRequestModule: {},
+  MLRNVectorSourceModule: {},
+});

@@ -1,0 +1,82 @@
+import { useColorSchemeName } from '../../../ui/theme';
+
+const LIGHT_MAP_COLORS = {
+  basemap: {
+    background: '#E9EDEF',
+    land: '#F8F9F8',
+    water: '#CCD8DE',
+    building: '#DADFE1',
+    minorRoad: '#C9D0D3',
+    majorRoad: '#AAB5BA',
+    runway: '#71848C',
+    countyBorder: '#CFD7DA',
+    stateBorder: '#71848C',
+    label: '#26373E',
+  },
+  /** From violet to pale blue. Red is reserved for TFRs and green for FRIAs. */
+  ceilings: {
+    0: '#5B0A6E',
+    50: '#9420B8',
+    100: '#8455F0',
+    150: '#3F3FD8',
+    200: '#1F6FEB',
+    250: '#149BF0',
+    300: '#22BDEB',
+    350: '#6FD5F2',
+    400: '#B5E6F7',
+  },
+  tfr: '#D81E12',
+  fria: '#12843A',
+  restriction: '#C25E00',
+  stadium: '#9A7B00',
+  /** Sectional charts draw Class B and D in blue, and Class C and E in magenta. */
+  chartBlue: '#0B3D91',
+  chartMagenta: '#8E1763',
+  marker: '#0F1D22',
+  markerHalo: '#FFFFFF',
+  ownPosition: '#0A5566',
+};
+
+export type MapColors = typeof LIGHT_MAP_COLORS;
+export type BasemapColors = MapColors['basemap'];
+
+const DARK_MAP_COLORS: MapColors = {
+  basemap: {
+    background: '#111B1F',
+    land: '#1A272C',
+    water: '#070F14',
+    building: '#1F2E34',
+    minorRoad: '#2E4048',
+    majorRoad: '#465B64',
+    runway: '#8499A1',
+    countyBorder: '#2E4048',
+    stateBorder: '#6F858E',
+    label: '#D5E1E5',
+  },
+  ceilings: {
+    0: '#F7A8FF',
+    50: '#D55CF5',
+    100: '#9B6BFF',
+    150: '#5F5CFF',
+    200: '#2F7DFF',
+    250: '#14A0F5',
+    300: '#1BB9E0',
+    350: '#3C93B0',
+    400: '#4A6F82',
+  },
+  tfr: '#FF5A4D',
+  fria: '#4ADE70',
+  restriction: '#FF9F3D',
+  stadium: '#EFD24A',
+  chartBlue: '#A8C8FF',
+  chartMagenta: '#FF9AD9',
+  marker: '#FFFFFF',
+  markerHalo: '#0B1316',
+  ownPosition: '#6CCBDD',
+};
+
+export const MAP_COLOR_SCHEMES = { light: LIGHT_MAP_COLORS, dark: DARK_MAP_COLORS };
+
+export function useMapColors(): MapColors {
+  return MAP_COLOR_SCHEMES[useColorSchemeName()];
+}

@@ -1,0 +1,84 @@
+import type { GeoJSON } from 'geojson';
+import type { AddLayerObject, GeoJSONSource, MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { createWebMap } from './create-web-map';
+import type { MapViewProps } from './map-view-props';
+
+function SourceData({ map, id, data }: { map: MapLibreMap; id: string; data: GeoJSON }): ReactNode {
+  useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(data), [map, id, data]);
+  return null;
+}
+
+export function MapView({
+  ref,
+  mapStyle,
+  initialCamera,
+  overlays,
+  onReady,
+  onViewportChange,
+  onPress,
+}: MapViewProps): ReactNode {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [readyMap, setReadyMap] = useState<MapLibreMap | null>(null);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera({ center, zoom, bottomInset = 0 }) {
+      readyMap?.easeTo({ center, zoom: zoom ?? readyMap.getZoom(), offset: [0, -bottomInset / 2] });
+    },
+  }));
+
+  const createMap = useEffectEvent((container: HTMLElement) =>
+    createWebMap(container, mapStyle, initialCamera),
+  );
+
+  const reportViewport = useEffectEvent((map: MapLibreMap) => {
+    const { lat, lng } = map.getCenter();
+    const [[west, south], [east, north]] = map.getBounds().toArray();
+    onViewportChange({
+      center: { lat, lon: lng },
+      zoom: map.getZoom(),
+      bounds: { west, south, east, north },
+    });
+  });
+
+  const reportPress = useEffectEvent(({ lngLat }: MapMouseEvent) => {
+    onPress({ lat: lngLat.lat, lon: lngLat.wrap().lng });
+  });
+
+  const handleStyleLoad = useEffectEvent((map: MapLibreMap) => {
+    for (const { id, layers } of overlays) {
+      map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
+      for (const { beforeId, ...layer } of layers) {
+        map.addLayer({ ...layer, source: id } as AddLayerObject, beforeId);
+      }
+    }
+    setReadyMap(map);
+    onReady();
+    reportViewport(map);
+  });
+
+  useEffect(() => {
+    if (!containerRef.current) return;
+    const map = createMap(containerRef.current);
+    // The `load` event would wait for the basemap's host.
+    map.on('style.load', () => handleStyleLoad(map));
+    map.on('moveend', () => reportViewport(map));
+    map.on('click', (event) => reportPress(event));
+    return () => map.remove();
+  }, []);
+
+  return (
+    <>
+      <div ref={containerRef} style={{ flex: 1, isolation: 'isolate' }} />
+      {readyMap &&
+        overlays.map(({ id, data }) => <SourceData key={id} map={readyMap} id={id} data={data} />)}
+    </>
+  );
+}
