@@ -1,0 +1,32 @@
+import {
+  isNotamReportStale,
+  MIN_NOTAM_RADIUS_NM,
+  NOTAM_MARGIN_NM,
+  notamReportSchema,
+  type NotamReport,
+} from '@drone-pilot/domain/notams/notam-report';
+import type { Position } from '@drone-pilot/domain/values/position';
+import { SECOND_MS } from '@drone-pilot/domain/values/time';
+import { useCurrentTime } from '../../ui/use-current-time';
+import { useAreaReport, type AreaReportState } from '../location/use-area-report';
+
+export interface NotamState extends AreaReportState<NotamReport> {
+  /** The report could not be refreshed, or is older than 1 hour. */
+  isStale: boolean;
+}
+
+export function useNotams(position: Position | null, radiusNm = MIN_NOTAM_RADIUS_NM): NotamState {
+  const currentTime = useCurrentTime();
+  const state = useAreaReport({
+    path: '/notams/search',
+    position,
+    parameters: { radiusNm },
+    responseSchema: notamReportSchema,
+    // The server may wait for a request slot, then for a token, then for the provider's reply.
+    timeoutMs: 30 * SECOND_MS,
+    maxCachedReportCount: 12,
+    isReusable: (report, distanceNm) => distanceNm + radiusNm <= report.radiusNm + NOTAM_MARGIN_NM,
+  });
+  const isExpired = state.report !== null && isNotamReportStale(state.report, currentTime);
+  return { ...state, isStale: state.hasRefreshFailed || isExpired };
+}

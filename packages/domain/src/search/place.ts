@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { positionSchema } from '../values/position';
+
+export const MAX_SEARCH_TEXT_LENGTH = 100;
+
+/** A search result. */
+export const placeSchema = z.object({
+  kind: z.enum(['airport', 'city', 'zipCode', 'coordinates']),
+  /** Such as "St. Louis, MO" or "San Francisco Intl (KSFO)". */
+  name: z.string(),
+  detail: z.string(),
+  position: positionSchema,
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const placeSearchQuerySchema = z.object({ text: z.string().max(MAX_SEARCH_TEXT_LENGTH) });
+
+/** The best match is first. */
+export const placeSearchResponseSchema = z.object({ places: z.array(placeSchema) });
+
+export const nearestPlaceResponseSchema = z.object({ place: placeSchema.nullable() });

@@ -1,0 +1,19 @@
+import { clamp } from 'remeda';
+import { findLowestBaseFt } from './flight-category';
+import type { Metar } from './metar';
+
+// 14 CFR 107.51(b) and (d).
+const MAX_ALTITUDE_FT = 400;
+const CLOUD_CLEARANCE_FT = 500;
+
+/**
+ * Returns the altitude 500 ft below the lowest layer of any cover, within 0 to 400 ft. Returns null
+ * without a sky report, or if only a layer with an unmeasured base could lower the limit.
+ */
+export function computeCloudClearanceLimitFt({ cloudLayers }: Metar): number | null {
+  if (cloudLayers === null) return null;
+  const lowestBaseFt = findLowestBaseFt(cloudLayers) ?? Infinity;
+  const limitFt = clamp(lowestBaseFt - CLOUD_CLEARANCE_FT, { min: 0, max: MAX_ALTITUDE_FT });
+  const hasUnmeasuredBase = cloudLayers.some((layer) => layer.baseFt === null);
+  return hasUnmeasuredBase && limitFt === MAX_ALTITUDE_FT ? null : limitFt;
+}
