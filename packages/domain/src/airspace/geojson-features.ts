@@ -1,0 +1,19 @@
+import type { Feature, FeatureCollection, Geometry, Point } from 'geojson';
+import type { Bounds } from './geometry';
+
+export function buildFeature<Shape extends Geometry, Properties>(
+  geometry: Shape,
+  properties: Properties,
+): Feature<Shape, Properties> {
+  return { type: 'Feature', geometry, properties };
+}
+
+export function buildCollection<Shape extends Geometry, Properties>(
+  features: Feature<Shape, Properties>[],
+): FeatureCollection<Shape, Properties> {
+  return { type: 'FeatureCollection', features };
+}
+
+export function buildCenterPoint({ west, south, east, north }: Bounds): Point {
+  return { type: 'Point', coordinates: [(west + east) / 2, (south + north) / 2] };
+}

@@ -1,0 +1,85 @@
+import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { circle } from '@turf/circle';
+import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
+import type { Polygon } from 'geojson';
+import { z } from 'zod';
+import type { Position } from '../values/position';
+
+/** A bounding box in decimal degrees. */
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+export const polygonSchema = z.object({
+  type: z.literal('Polygon'),
+  coordinates: z.array(z.array(z.array(z.number()).min(2)).min(4)).min(1),
+});
+
+const NM_PER_DEGREE = 60;
+const CIRCLE_VERTEX_COUNT = 64;
+
+export function computeBounds(polygons: Polygon[]): Bounds {
+  const [west, south, east, north] = bbox({ type: 'GeometryCollection', geometries: polygons });
+  return { west, south, east, north };
+}
+
+/** Returns a box that contains every point within `radiusNm` of the position. */
+export function computeBoundsAround({ lat, lon }: Position, radiusNm: number): Bounds {
+  const latDelta = radiusNm / NM_PER_DEGREE;
+  const lonDelta = latDelta / Math.cos((lat * Math.PI) / 180);
+  return {
+    west: lon - lonDelta,
+    south: lat - latDelta,
+    east: lon + lonDelta,
+    north: lat + latDelta,
+  };
+}
+
+/**
+ * Returns one or two boxes with longitudes from -180 to 180. A map reports a viewport across the
+ * antimeridian either with `west` greater than `east`, or with a longitude outside that range.
+ */
+export function splitAtAntimeridian(bounds: Bounds): Bounds[] {
+  const offset = 360 * Math.floor((bounds.west + 180) / 360);
+  const west = bounds.west - offset;
+  const east = bounds.east - offset + (bounds.east < bounds.west ? 360 : 0);
+  if (east <= 180) return [{ ...bounds, west, east }];
+  return [
+    { ...bounds, west, east: 180 },
+    { ...bounds, west: -180, east: Math.min(east - 360, west) },
+  ];
+}
+
+export function buildRectangle({ west, south, east, north }: Bounds): Polygon {
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: 'Polygon', coordinates: [ring] };
+}
+
+/** Returns a polygon whose edges touch the circle from outside, so that it covers all of it. */
+export function buildCircle({ lat, lon }: Position, radiusNm: number): Polygon {
+  const vertexRadiusNm = radiusNm / Math.cos(Math.PI / CIRCLE_VERTEX_COUNT);
+  const options = { steps: CIRCLE_VERTEX_COUNT, units: 'nauticalmiles' } as const;
+  return circle([lon, lat], vertexRadiusNm, options).geometry;
+}
+
+/** Returns 0 inside `polygon`, the distance to its edge within `radiusNm`, and null beyond. */
+export function findDistanceWithinNm(
+  { lat, lon }: Position,
+  polygon: Polygon,
+  radiusNm: number,
+): number | null {
+  if (booleanPointInPolygon([lon, lat], polygon)) return 0;
+  if (radiusNm === 0) return null;
+  const distanceNm = pointToPolygonDistance([lon, lat], polygon, { units: 'nauticalmiles' });
+  return distanceNm <= radiusNm ? distanceNm : null;
+}

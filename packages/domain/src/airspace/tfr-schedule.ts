@@ -1,0 +1,79 @@
+import { range } from 'remeda';
+import { z } from 'zod';
+import { DAY_MS, formatLocalTimestamp, MINUTE_MS, timestampSchema } from '../values/time';
+import type { Period } from './airspace-area';
+
+const dailyWindowSchema = z.object({
+  /** Minutes after 00:00 UTC. The window crosses midnight unless `endMinute` is the greater. */
+  startMinute: z.int(),
+  endMinute: z.int(),
+  /** The days as published, such as "Tuesday". Empty for every day. */
+  dayNames: z.array(z.string()),
+  /** The UTC weekdays on which the window may start. Sunday is 0. */
+  utcWeekdays: z.array(z.int()),
+});
+export type DailyWindow = z.infer<typeof dailyWindowSchema>;
+
+export const tfrScheduleSchema = z.object({
+  /** Null if already in force. */
+  startsAt: timestampSchema.nullable(),
+  /** Null if permanent. */
+  endsAt: timestampSchema.nullable(),
+  /** Null if the restriction is continuous from `startsAt` to `endsAt`. */
+  dailyWindow: dailyWindowSchema.nullable(),
+});
+export type TfrSchedule = z.infer<typeof tfrScheduleSchema>;
+
+function findNextWindowMs(window: DailyWindow, fromMs: number): number {
+  const { startMinute, endMinute, utcWeekdays } = window;
+  const midnightMs = Math.floor(fromMs / DAY_MS) * DAY_MS;
+  // The previous day's window may still be open at `fromMs`.
+  for (const dayOffset of range(-1, 8)) {
+    const dayMs = midnightMs + dayOffset * DAY_MS;
+    const endMs = dayMs + endMinute * MINUTE_MS + (endMinute > startMinute ? 0 : DAY_MS);
+    if (fromMs <= endMs && utcWeekdays.includes(new Date(dayMs).getUTCDay())) {
+      return Math.max(fromMs, dayMs + startMinute * MINUTE_MS);
+    }
+  }
+  return Infinity;
+}
+
+function findNextActiveMs({ startsAt, endsAt, dailyWindow }: TfrSchedule, fromMs: number): number {
+  const earliestMs = startsAt ? Math.max(fromMs, Date.parse(startsAt)) : fromMs;
+  const activeMs = dailyWindow ? findNextWindowMs(dailyWindow, earliestMs) : earliestMs;
+  return endsAt && activeMs > Date.parse(endsAt) ? Infinity : activeMs;
+}
+
+/** Returns `time` if a schedule is in force then, else the next start, or null if none remains. */
+export function findNextActiveTime(schedules: TfrSchedule[], time: Date): Date | null {
+  const nextMs = Math.min(
+    ...schedules.map((schedule) => findNextActiveMs(schedule, time.getTime())),
+  );
+  return nextMs === Infinity ? null : new Date(nextMs);
+}
+
+/** A TFR between two of its windows is `upcoming`. */
+export type TfrStatus = 'active' | 'upcoming' | 'expired';
+
+export function getScheduleStatus(schedules: TfrSchedule[], time: Date): TfrStatus {
+  const nextActiveTime = findNextActiveTime(schedules, time);
+  if (!nextActiveTime) return 'expired';
+  return nextActiveTime > time ? 'upcoming' : 'active';
+}
+
+/** Formats the period in the device's time zone. */
+export function formatPeriod({ startsAt, endsAt }: Period): string {
+  const start = startsAt ? `From ${formatLocalTimestamp(startsAt)}` : 'In force';
+  return endsAt ? `${start} until ${formatLocalTimestamp(endsAt)}` : `${start}, permanent`;
+}
+
+function formatMinuteOfDay(minute: number): string {
+  return new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+export function formatTfrSchedule(schedule: TfrSchedule): string {
+  if (!schedule.dailyWindow) return formatPeriod(schedule);
+  const { startMinute, endMinute, dayNames } = schedule.dailyWindow;
+  const hours = `${formatMinuteOfDay(startMinute)} to ${formatMinuteOfDay(endMinute)} UTC`;
+  return `${dayNames.join(', ') || 'Daily'} ${hours}. ${formatPeriod(schedule)}`;
+}
