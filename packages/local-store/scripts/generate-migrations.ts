@@ -2,7 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
-const DATABASES = [{ schemaPattern: 'src/schema/*.ts', outputDirectory: 'src/migrations' }];
+const DATABASES = [
+  { schemaPattern: 'src/schema/*.ts', outputDirectory: 'src/migrations' },
+  { schemaPattern: 'src/airspace/airspace-schema.ts', outputDirectory: 'src/airspace/migrations' },
+];
 
 for (const { schemaPattern, outputDirectory } of DATABASES) {
   const options = ['--dialect=sqlite', '--casing=snake_case', `--schema=${schemaPattern}`];

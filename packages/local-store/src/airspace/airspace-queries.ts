@@ -1,0 +1,111 @@
+import { AIRSPACE_LAYERS, type LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
+import { findMatches, type AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
+import { computeBoundsAround } from '@drone-pilot/domain/airspace/geometry';
+import { isTextOnlyTfr, type Tfr } from '@drone-pilot/domain/airspace/tfr';
+import {
+  computeMinPolygonSpanDegrees,
+  GRID_MIN_ZOOM,
+  type Viewport,
+  type ViewportFeatures,
+} from '@drone-pilot/domain/airspace/viewport';
+import { buildViewportFeatures } from '@drone-pilot/domain/airspace/viewport-features';
+import type { Position } from '@drone-pilot/domain/values/position';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { fromKeys, sortBy } from 'remeda';
+import type { QueryExecutor } from '../sqlite/local-database';
+import { dataSets, records } from './airspace-schema';
+import type { AirspaceStore } from './airspace-store';
+import { buildIntersectionCondition } from './spatial-index';
+
+const IS_CURRENT_RECORD = sql`${records.dataSetId} in (select id from ${dataSets} where is_current)`;
+
+async function selectLayerStatuses(executor: QueryExecutor): Promise<LayerStatuses> {
+  const { dataDate, checkedAt, source } = dataSets;
+  const rows = await executor
+    .select({ layer: dataSets.layer, status: { dataDate, checkedAt, source } })
+    .from(dataSets)
+    .where(eq(dataSets.isCurrent, true));
+  return fromKeys(
+    AIRSPACE_LAYERS,
+    (layer) => rows.find((row) => row.layer === layer)?.status ?? null,
+  );
+}
+
+export function getLayerStatuses({ database }: AirspaceStore): Promise<LayerStatuses> {
+  return database.runQuery(selectLayerStatuses);
+}
+
+/** Returns the grid cell at `position`, every area within `radiusNm`, and each layer's status. */
+export function lookUpAirspace(
+  { database }: AirspaceStore,
+  position: Position,
+  radiusNm = 0,
+): Promise<AirspaceLookup> {
+  return database.runQuery(async (executor) => {
+    const bounds = computeBoundsAround(position, radiusNm);
+    const rows = await executor
+      .select({ content: records.content })
+      .from(records)
+      .where(and(buildIntersectionCondition(bounds), IS_CURRENT_RECORD));
+    const candidates = rows.map((row) => row.content);
+    return {
+      matches: findMatches(candidates, position, radiusNm),
+      layers: await selectLayerStatuses(executor),
+    };
+  });
+}
+
+/** Selects the records that need more than a marker at `zoom`. A TFR's status is in its content. */
+function buildContentCondition(zoom: number): SQL {
+  const { kind, west, south, east, north } = records;
+  return sql`case ${kind}
+    when 'tfr' then 1
+    when 'grid' then ${zoom} >= ${GRID_MIN_ZOOM}
+    else max(${east} - ${west}, ${north} - ${south}) >= ${computeMinPolygonSpanDegrees(zoom)} end`;
+}
+
+export async function getViewportFeatures(
+  { database }: AirspaceStore,
+  viewport: Viewport,
+  currentTime: Date,
+): Promise<ViewportFeatures> {
+  const content = sql`case when ${buildContentCondition(viewport.zoom)} then ${records.content} end`;
+  const summaries = await database.runQuery((executor) =>
+    executor
+      .select({
+        kind: records.kind,
+        // The intersection condition excludes NULL bounds.
+        bounds: {
+          west: sql<number>`${records.west}`,
+          south: sql<number>`${records.south}`,
+          east: sql<number>`${records.east}`,
+          north: sql<number>`${records.north}`,
+        },
+        startsAt: records.startsAt,
+        endsAt: records.endsAt,
+        record: content.mapWith(records.content),
+      })
+      .from(records)
+      .where(and(buildIntersectionCondition(viewport.bounds), IS_CURRENT_RECORD)),
+  );
+  return buildViewportFeatures(summaries, viewport, currentTime);
+}
+
+/** Returns the unparsed TFRs, and then the unexpired ones without geometry. */
+export async function listTextOnlyTfrs(
+  { database }: AirspaceStore,
+  currentTime: Date,
+): Promise<Tfr[]> {
+  const rows = await database.runQuery((executor) =>
+    executor
+      .select({ content: records.content })
+      .from(records)
+      .where(and(eq(records.kind, 'tfr'), IS_CURRENT_RECORD))
+      .orderBy(records.id),
+  );
+  const tfrs = rows.flatMap(({ content }) => (content.kind === 'tfr' ? [content.tfr] : []));
+  return sortBy(
+    tfrs.filter((tfr) => isTextOnlyTfr(tfr, currentTime)),
+    (tfr) => tfr.isParsed,
+  );
+}
