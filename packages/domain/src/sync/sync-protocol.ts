@@ -51,7 +51,7 @@ export const pushResponseSchema = z.object({
   epoch: idSchema,
   /** One result for each change, in request order. */
   results: z.array(pushResultSchema),
-  /** The user's version before and after the push. All versions in between belong to this push. */
+  /** The versions after `previousVersion`, up to `currentVersion`, are the applied changes. */
   previousVersion: z.int(),
   currentVersion: z.int(),
 });
@@ -60,9 +60,20 @@ export type PushResponse = z.infer<typeof pushResponseSchema>;
 export const pullRequestSchema = syncRequestSchema.extend({ cursor: z.int().min(0) });
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 
+/** An edit of a log entry that a later edit or a tombstone superseded. */
+const logVersionSchema = z.object({
+  entryId: idSchema,
+  changeId: idSchema,
+  updatedAt: timestampSchema,
+  supersededAt: timestampSchema,
+  fields: recordFieldsSchema,
+});
+export type LogVersion = z.infer<typeof logVersionSchema>;
+
 export const pullResponseSchema = z.object({
   epoch: idSchema,
   changes: z.array(syncChangeSchema),
+  logVersions: z.array(logVersionSchema),
   /** The cursor of the next request. More pages follow while it is below `currentVersion`. */
   cursor: z.int(),
   currentVersion: z.int(),

@@ -8,6 +8,7 @@ import { eq } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { readConflictStates, writeChanges } from './change-storage';
+import { archiveReplacedLogs } from './log-version-storage';
 import { RECORD_TABLES, type LocalRecord } from './record-tables';
 
 export interface RecordEdit<Type extends RecordType> {
@@ -43,6 +44,9 @@ export async function runEditTransaction<Type extends RecordType, Result>(
         fields: fields && FIELD_SCHEMAS[recordType].parse(fields),
       };
     });
+    if (recordType === 'log' && previousStates.size > 0) {
+      await archiveReplacedLogs(executor, changes, currentTime);
+    }
     await writeChanges(executor, recordType, changes, 'pending');
   }
 

@@ -1,12 +1,15 @@
 import type { SyncedRecord } from '@drone-pilot/domain/sync/record-stamp';
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
+import { getTableColumns } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { keys, omit } from 'remeda';
 import { customItems } from '../schema/custom-items';
 import { drones } from '../schema/drones';
 import { logs } from '../schema/logs';
 import { profiles } from '../schema/profiles';
 import { runs } from '../schema/runs';
 import { tombstones } from '../schema/sync';
-import type { SyncStatus } from '../schema/sync-columns';
+import { syncColumns, type SyncStatus } from '../schema/sync-columns';
 
 export type LocalRecord<Type extends RecordType> = SyncedRecord<FieldsByRecordType[Type]> & {
   syncStatus: SyncStatus;
@@ -24,3 +27,8 @@ export const RECORD_TABLES = {
 
 /** Every table that has the sync columns. */
 export const SYNCED_TABLES = [...Object.values(RECORD_TABLES), tombstones];
+
+/** Returns the columns of `recordType` other than the sync columns, by field name. */
+export function getFieldColumns(recordType: RecordType): Record<string, SQLiteColumn> {
+  return omit(getTableColumns(RECORD_TABLES[recordType]), keys(syncColumns));
+}

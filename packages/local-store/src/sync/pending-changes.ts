@@ -1,11 +1,12 @@
 import { RECORD_TYPES } from '@drone-pilot/domain/sync/record-types';
 import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { and, count, getTableColumns, getTableName, sql } from 'drizzle-orm';
-import { groupBy, keys, omit, zip } from 'remeda';
+import { and, count, eq, getTableName, sql } from 'drizzle-orm';
+import { groupBy, zip } from 'remeda';
 import type { LocalStore } from '../local-store';
-import { RECORD_TABLES, SYNCED_TABLES } from '../records/record-tables';
-import { tombstones } from '../schema/sync';
-import { IS_UNSYNCED, syncColumns } from '../schema/sync-columns';
+import { acknowledgeLogVersions, readPendingLogVersions } from '../records/log-version-storage';
+import { getFieldColumns, RECORD_TABLES, SYNCED_TABLES } from '../records/record-tables';
+import { logVersions, tombstones } from '../schema/sync';
+import { IS_UNSYNCED } from '../schema/sync-columns';
 import { buildInCondition } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
 
@@ -16,7 +17,10 @@ export interface UnsyncedCounts {
   rejectedCount: number;
 }
 
-/** Reads up to `limit` pending changes: edits in RECORD_TYPES order, then tombstones. */
+/**
+ * Reads up to `limit` pending changes: edits in RECORD_TYPES order, then tombstones. When none is
+ * left, it reads the superseded log versions, which the server resolves like any late edit.
+ */
 export async function readPendingChanges(
   executor: QueryExecutor,
   limit: number,
@@ -24,7 +28,7 @@ export async function readPendingChanges(
   const changes: SyncChange[] = [];
   for (const recordType of RECORD_TYPES) {
     const table = RECORD_TABLES[recordType];
-    const fields = omit(getTableColumns(table), keys(syncColumns));
+    const fields = getFieldColumns(recordType);
     const rows = await executor
       .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, fields })
       .from(table)
@@ -41,7 +45,7 @@ export async function readPendingChanges(
   for (const { recordType, id, updatedAt, changeId } of rows) {
     changes.push({ recordType, id, updatedAt, changeId, fields: null });
   }
-  return changes;
+  return changes.length > 0 ? changes : readPendingLogVersions(executor, limit);
 }
 
 /**
@@ -72,11 +76,16 @@ export async function acknowledgeChanges(
       .set({ syncStatus: rejectionReason === null ? 'synced' : 'rejected', rejectionReason })
       .where(and(buildInCondition(table.id, ids), buildInCondition(table.changeId, changeIds)));
   }
+  await acknowledgeLogVersions(executor, changes);
 }
 
 export function countUnsyncedChanges(store: LocalStore): Promise<UnsyncedCounts> {
   return store.database.runQuery(async (executor) => {
-    const counts = { pendingCount: 0, rejectedCount: 0 };
+    const [pendingVersions] = await executor
+      .select({ rowCount: count() })
+      .from(logVersions)
+      .where(eq(logVersions.isPending, true));
+    const counts = { pendingCount: pendingVersions?.rowCount ?? 0, rejectedCount: 0 };
     for (const table of SYNCED_TABLES) {
       const rows = await executor
         .select({ syncStatus: table.syncStatus, rowCount: count() })

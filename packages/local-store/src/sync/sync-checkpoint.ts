@@ -1,6 +1,6 @@
 import type { LocalStore } from '../local-store';
 import { SYNCED_TABLES } from '../records/record-tables';
-import { syncCheckpoints } from '../schema/sync';
+import { logVersions, syncCheckpoints } from '../schema/sync';
 import type { QueryExecutor } from '../sqlite/local-database';
 
 const CHECKPOINT_ROW_ID = 1;
@@ -10,7 +10,9 @@ export interface SyncCheckpoint {
   cursor: number;
 }
 
-export async function findCheckpoint(store: LocalStore): Promise<SyncCheckpoint | null> {
+export async function findCheckpoint(
+  store: LocalStore,
+): Promise<typeof syncCheckpoints.$inferSelect | null> {
   const [row] = await store.database.runQuery((executor) =>
     executor.select().from(syncCheckpoints),
   );
@@ -27,10 +29,20 @@ export async function writeCheckpoint(
     .onConflictDoUpdate({ target: syncCheckpoints.id, set: { epoch, cursor } });
 }
 
+export async function markFirstDownloadComplete(executor: QueryExecutor): Promise<void> {
+  await executor.update(syncCheckpoints).set({ isFirstDownloadComplete: true });
+}
+
+/** While this is false, the device may hold only a part of the account's records. */
+export async function isFirstDownloadComplete(store: LocalStore): Promise<boolean> {
+  return (await findCheckpoint(store))?.isFirstDownloadComplete ?? false;
+}
+
 /** Marks every row pending and clears the checkpoint, since a restored server may lack any row. */
 export function resetSyncState(store: LocalStore): Promise<void> {
   return store.database.runTransaction(async (executor) => {
     await executor.delete(syncCheckpoints);
+    await executor.update(logVersions).set({ isPending: true });
     for (const table of SYNCED_TABLES) {
       await executor.update(table).set({ syncStatus: 'pending', rejectionReason: null });
     }

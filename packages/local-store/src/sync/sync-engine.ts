@@ -11,8 +11,9 @@ import {
   type SyncChange,
 } from '@drone-pilot/domain/sync/sync-protocol';
 import type { LocalStore } from '../local-store';
+import { purgeExpiredLogVersions } from '../records/log-version-storage';
 import { acknowledgeChanges, readPendingChanges } from './pending-changes';
-import { applyRemoteChanges, emitSyncEvents } from './remote-changes';
+import { applyPulledPage, emitSyncEvents } from './remote-changes';
 import { findCheckpoint, resetSyncState, writeCheckpoint } from './sync-checkpoint';
 
 /** Both functions reject with an ApiError for an error response. */
@@ -80,7 +81,7 @@ async function pushPendingChanges(context: SyncContext): Promise<void> {
 async function pullRemoteChanges(context: SyncContext): Promise<void> {
   for (;;) {
     const page = await context.transport.pullChanges(await readRequestHeader(context));
-    await applyRemoteChanges(context.store, page.changes, page);
+    await applyPulledPage(context.store, page);
     if (page.cursor >= page.currentVersion) return;
     context.onDownloadProgress?.(page.cursor / page.currentVersion);
   }
@@ -88,6 +89,7 @@ async function pullRemoteChanges(context: SyncContext): Promise<void> {
 
 /** Pushes all pending changes, then pulls all remote ones. Calls must not overlap. */
 export async function synchronizeStore(context: SyncContext): Promise<void> {
+  await purgeExpiredLogVersions(context.store);
   try {
     await pushPendingChanges(context);
     await pullRemoteChanges(context);

@@ -1,5 +1,7 @@
 import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
+import { RECORD_TYPES } from '@drone-pilot/domain/sync/record-types';
 import { MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
+import { isIncludedIn } from 'remeda';
 import { createEventChannel } from '../event-channel';
 import { synchronizeStore, type SyncContext } from './sync-engine';
 
@@ -74,8 +76,7 @@ export function startSyncScheduler(context: SyncContext): SyncScheduler {
   }
 
   const unsubscribeFromStore = context.store.events.subscribe(({ topic, origin }) => {
-    const isRecordTopic = topic !== 'draft' && topic !== 'preference';
-    if (origin === 'user' && isRecordTopic) scheduleSync(SAVE_DELAY_MS);
+    if (origin === 'user' && isIncludedIn(topic, RECORD_TYPES)) scheduleSync(SAVE_DELAY_MS);
   });
 
   return {

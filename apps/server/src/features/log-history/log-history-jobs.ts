@@ -1,7 +1,17 @@
-import type { FastifyBaseLogger } from 'fastify';
 import type { ServerDependencies } from '../../server-dependencies';
+import { purgeExpiredLogVersions } from './log-version-repository';
 
-export async function startLogHistoryJobs(
-  _dependencies: ServerDependencies,
-  _logger: FastifyBaseLogger,
-): Promise<void> {}
+export const PURGE_QUEUE_NAME = 'purge-log-versions';
+const HOURLY_CRON_EXPRESSION = '17 * * * *';
+
+export async function startLogHistoryJobs({
+  database,
+  clock,
+  jobQueue,
+}: Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue'>): Promise<void> {
+  await jobQueue.createQueue(PURGE_QUEUE_NAME);
+  await jobQueue.schedule(PURGE_QUEUE_NAME, HOURLY_CRON_EXPRESSION);
+  await jobQueue.work(PURGE_QUEUE_NAME, () =>
+    purgeExpiredLogVersions(database, clock.getCurrentTime()),
+  );
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database';
 import { syncEpochs } from '../../database/schema/sync';
@@ -31,4 +32,14 @@ export async function updateSyncVersion(
   syncVersion: number,
 ): Promise<void> {
   await executor.update(users).set({ syncVersion }).where(eq(users.id, userId));
+}
+
+/** Replaces the epoch and returns the new one. Every device then pushes all of its rows. */
+export async function rotateSyncEpoch(executor: QueryExecutor): Promise<string> {
+  const epoch = randomUUID();
+  await executor
+    .insert(syncEpochs)
+    .values({ epoch })
+    .onConflictDoUpdate({ target: syncEpochs.id, set: { epoch } });
+  return epoch;
 }

@@ -12,13 +12,15 @@ import { DAY_MS, getUtcDate } from '@drone-pilot/domain/values/time';
 import { entries, groupBy } from 'remeda';
 import type { QueryExecutor } from '../../database/database';
 import type { ServerDependencies } from '../../server-dependencies';
+import { readLogVersions, writeLogVersions } from '../log-history/log-version-repository';
+import { collectSupersededVersions } from '../log-history/superseded-versions';
 import { readChangesById, readChangesByVersion, writeChanges } from './change-repository';
 import { resolveChange, type ChangeResolution } from './change-resolution';
 import { findSyncHead, updateSyncVersion, type SyncHead } from './sync-head-repository';
 
 export type SyncDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
-/** A page spans this many versions, so it holds at most this many changes. */
+/** A page spans this many versions, so it holds at most this many rows. */
 const PULL_PAGE_VERSION_COUNT = 1000;
 
 function assertCurrentEpoch(head: SyncHead | null, epoch: string | null): asserts head is SyncHead {
@@ -70,13 +72,18 @@ export function pushChanges(
       .filter((resolution) => resolution.status === 'applied')
       .map((resolution) => resolution.change);
 
-    const currentVersion = head.version + appliedChanges.length;
-    await writeChanges(transaction, userId, appliedChanges, head.version + 1);
+    const supersededVersions = collectSupersededVersions(resolutions, clock.getCurrentTime());
+
+    // Superseded versions are numbered first, so a device has one before its entry is replaced.
+    const previousVersion = head.version + supersededVersions.length;
+    const currentVersion = previousVersion + appliedChanges.length;
+    await writeLogVersions(transaction, userId, supersededVersions, head.version + 1);
+    await writeChanges(transaction, userId, appliedChanges, previousVersion + 1);
     await updateSyncVersion(transaction, userId, currentVersion);
     return {
       epoch: head.epoch,
       results: resolutions.map(getPushResult),
-      previousVersion: head.version,
+      previousVersion,
       currentVersion,
     };
   });
@@ -89,14 +96,23 @@ export async function pullChanges(
   const head = await findSyncHead(database, request.userId, { lock: false });
   assertCurrentEpoch(head, request.epoch);
 
+  if (request.cursor > head.version) {
+    // Only a restore lowers the version, so this one was done without replacing the epoch.
+    const message = `cursor ${request.cursor} exceeds the current version ${head.version}`;
+    throw new ApiError(409, EPOCH_MISMATCH_CODE, message);
+  }
+
   // Every version up to head.version has committed, so the page cannot skip a late commit.
   const cursor = Math.min(request.cursor + PULL_PAGE_VERSION_COUNT, head.version);
   const page = { epoch: head.epoch, cursor, currentVersion: head.version };
-  if (cursor <= request.cursor) return { ...page, changes: [] };
+  if (cursor === request.cursor) return { ...page, changes: [], logVersions: [] };
 
-  const changes = await database.transaction(
-    (snapshot) => readChangesByVersion(snapshot, request.userId, request.cursor + 1, cursor),
+  return database.transaction(
+    async (snapshot) => ({
+      ...page,
+      changes: await readChangesByVersion(snapshot, request.userId, request.cursor + 1, cursor),
+      logVersions: await readLogVersions(snapshot, request.userId, request.cursor + 1, cursor),
+    }),
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
-  return { ...page, changes };
 }

@@ -1,0 +1,51 @@
+import { computeRetentionCutoff } from '@drone-pilot/domain/sync/log-retention';
+import type { LogVersion } from '@drone-pilot/domain/sync/sync-protocol';
+import { and, between, eq, lte, max, sql } from 'drizzle-orm';
+import type { QueryExecutor } from '../../database/database';
+import { logVersions } from '../../database/schema/log-versions';
+import { tombstones } from '../../database/schema/sync';
+import { upsertRows } from '../../database/upsert-rows';
+
+/** Stores `supersededVersions[n]` with the sync version `firstVersion + n`. */
+export function writeLogVersions(
+  executor: QueryExecutor,
+  userId: string,
+  supersededVersions: LogVersion[],
+  firstVersion: number,
+): Promise<void> {
+  const rows = supersededVersions.map((logVersion, index) => ({
+    ...logVersion,
+    userId,
+    version: firstVersion + index,
+  }));
+  return upsertRows(executor, logVersions, ['userId', 'entryId', 'changeId'], rows);
+}
+
+/** Reads by sync version. Both `firstVersion` and `lastVersion` are inclusive. */
+export function readLogVersions(
+  executor: QueryExecutor,
+  userId: string,
+  firstVersion: number,
+  lastVersion: number,
+): Promise<LogVersion[]> {
+  const { entryId, changeId, updatedAt, supersededAt, fields, version } = logVersions;
+  return executor
+    .select({ entryId, changeId, updatedAt, supersededAt, fields })
+    .from(logVersions)
+    .where(and(eq(logVersions.userId, userId), between(version, firstVersion, lastVersion)));
+}
+
+/** Deletes the versions of each deleted entry whose retention period has ended. */
+export async function purgeExpiredLogVersions(
+  executor: QueryExecutor,
+  currentTime: Date,
+): Promise<void> {
+  const { userId, entryId, supersededAt } = logVersions;
+  const expiredEntries = executor
+    .select({ userId, entryId })
+    .from(logVersions)
+    .innerJoin(tombstones, and(eq(tombstones.userId, userId), eq(tombstones.id, entryId)))
+    .groupBy(userId, entryId)
+    .having(lte(max(supersededAt), computeRetentionCutoff(currentTime)));
+  await executor.delete(logVersions).where(sql`(${userId}, ${entryId}) in ${expiredEntries}`);
+}
