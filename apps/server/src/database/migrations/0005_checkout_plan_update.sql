@@ -1,0 +1,1 @@
+ALTER TABLE "checkouts" ADD COLUMN "latest_plan_update" jsonb;
