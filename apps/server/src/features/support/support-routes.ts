@@ -1,7 +1,25 @@
+import { supportMessageSchema } from '@drone-pilot/domain/account/support-message';
+import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import type { ApiServer } from '../../http/api-server';
+import { createRateLimiter, type RateLimit } from '../../http/rate-limiter';
 import type { ServerDependencies } from '../../server-dependencies';
+import { submitSupportMessage } from './support-service';
 
-export function registerSupportRoutes(
-  _server: ApiServer,
-  _dependencies: ServerDependencies,
-): void {}
+export const SUPPORT_RATE_LIMIT: RateLimit = {
+  name: 'support-messages',
+  maxCount: 10,
+  windowMs: HOUR_MS,
+};
+
+export function registerSupportRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  const rateLimiter = createRateLimiter(dependencies.database, SUPPORT_RATE_LIMIT);
+  server.post(
+    '/support/messages',
+    { schema: { body: supportMessageSchema } },
+    async ({ session, body }, reply) => {
+      await rateLimiter.consumeQuota(session.userId);
+      await submitSupportMessage(dependencies, session.userId, body);
+      return reply.code(204).send();
+    },
+  );
+}
