@@ -28,3 +28,11 @@ export const sessions = pgTable(
 export const deletedAccountTokens = pgTable('deleted_account_tokens', {
   tokenHash: text().primaryKey(),
 });
+
+/**
+ * The SHA-256 of each deleted account's random user ID. At sign-in it distinguishes a deleted user
+ * from one that a restored backup lacks, also for a device that no longer has a token.
+ */
+export const deletedAccountIds = pgTable('deleted_account_ids', {
+  idHash: text().primaryKey(),
+});

@@ -1,7 +1,20 @@
+import { deleteAccountRequestSchema } from '@drone-pilot/domain/account/account-deletion';
+import { ApiError } from '@drone-pilot/domain/api/api-error';
 import type { ApiServer } from '../../http/api-server';
 import type { ServerDependencies } from '../../server-dependencies';
+import { deleteAccount } from './account-service';
 
-export function registerAccountRoutes(
-  _server: ApiServer,
-  _dependencies: ServerDependencies,
-): void {}
+export function registerAccountRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  server.delete(
+    '/account',
+    { schema: { body: deleteAccountRequestSchema } },
+    async ({ session, body }, reply) => {
+      if (body && body.expectedUserId !== session.userId) {
+        throw new ApiError(401, 'unauthenticated', 'expectedUserId is not the session user');
+      }
+      await deleteAccount(dependencies, session);
+      // A browser keeps its revoked cookie, so that it still learns of the deletion after a crash.
+      return reply.code(204).send();
+    },
+  );
+}

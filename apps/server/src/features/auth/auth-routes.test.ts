@@ -3,7 +3,7 @@ import { createTestClock } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
 import { afterAll, describe, expect, it } from 'vitest';
-import { sessions } from '../../database/schema/users';
+import { sessions, users } from '../../database/schema/users';
 import { SESSION_LIFETIME_MS } from './session-repository';
 
 const PUBLIC_URL = 'https://app.example.com';
@@ -35,6 +35,55 @@ it('answers 401 to an expired session', async () => {
   const user = await signInTestUser(testServer);
   clock.advanceTime(SESSION_LIFETIME_MS);
   expect((await user.pullChanges()).statusCode).toBe(401);
+});
+
+describe('with the expectedGoogleUid of another account', () => {
+  function signInAsUnexpectedAccount() {
+    return server.inject({
+      method: 'POST',
+      url: '/auth/google',
+      headers: { origin: PUBLIC_URL },
+      body: { idToken: createFakeIdToken('Unexpected'), expectedGoogleUid: 'fake-expected' },
+    });
+  }
+
+  it('answers different_account', async () => {
+    expect((await signInAsUnexpectedAccount()).json().code).toBe('different_account');
+  });
+
+  it('does not replace the session cookie', async () => {
+    expect((await signInAsUnexpectedAccount()).cookies).toEqual([]);
+  });
+
+  it('creates no user', async () => {
+    const expectedUserCount = await database.$count(users);
+    await signInAsUnexpectedAccount();
+    expect(await database.$count(users)).toBe(expectedUserCount);
+  });
+});
+
+describe('POST /auth/sign-out', () => {
+  it('revokes the session', async () => {
+    const user = await signInTestUser(testServer);
+    await user.sendRequest('POST', '/auth/sign-out');
+    expect((await user.pullChanges()).json().code).toBe('unauthenticated');
+  });
+
+  it("keeps the session of the user's other device", async () => {
+    const firstSession = await signInTestUser(testServer);
+    const secondSession = await signInTestUser(testServer, firstSession.accountName);
+    await firstSession.sendRequest('POST', '/auth/sign-out');
+    expect((await secondSession.pullChanges()).statusCode).toBe(200);
+  });
+
+  it('clears the cookie of an unknown session', async () => {
+    const response = await server.inject({
+      method: 'POST',
+      url: '/auth/sign-out',
+      cookies: { session: 'unknown' },
+    });
+    expect(response.cookies).toMatchObject([{ name: 'session', value: '', path: '/' }]);
+  });
 });
 
 describe('in a browser', () => {

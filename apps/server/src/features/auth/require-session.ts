@@ -1,6 +1,8 @@
+import { ACCOUNT_DELETED_CODE } from '@drone-pilot/domain/account/account-deletion';
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import type { ApiServer } from '../../http/api-server';
 import type { ServerDependencies } from '../../server-dependencies';
+import { isDeletedAccountToken } from './deleted-account-repository';
 import { getSessionToken } from './session-cookie';
 import { findSession, type Session } from './session-repository';
 
@@ -20,6 +22,8 @@ export function requireSession(
   scope.addHook('onRequest', async (request) => {
     const token = getSessionToken(request);
     const session = token ? await findSession(database, token, clock.getCurrentTime()) : null;
+    if (!session && token && (await isDeletedAccountToken(database, token)))
+      throw new ApiError(401, ACCOUNT_DELETED_CODE, 'session token belongs to a deleted account');
     if (!session)
       throw new ApiError(401, 'unauthenticated', 'session token is missing, unknown or expired');
     request.session = session;

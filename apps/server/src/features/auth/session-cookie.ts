@@ -15,6 +15,10 @@ export function setSessionCookie(reply: FastifyReply, token: string, publicUrl: 
   });
 }
 
+export function clearSessionCookie(reply: FastifyReply): void {
+  reply.clearCookie(SESSION_COOKIE_NAME, { path: '/' });
+}
+
 /** Returns the bearer token of the phone app or the session cookie of a browser. */
 export function getSessionToken(request: FastifyRequest): string | undefined {
   const { authorization } = request.headers;

@@ -46,3 +46,7 @@ export async function findSession(
     );
   return session ?? null;
 }
+
+export async function deleteSession(executor: QueryExecutor, token: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
