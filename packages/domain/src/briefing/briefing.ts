@@ -27,7 +27,7 @@ export const UNCHECKED_TOPICS_TEXT =
 const findingTextSchema = createTextSchema(5000);
 
 const findingSchema = z.object({
-  topic: z.enum(['airspace', 'weather', 'daylight', 'pilot']),
+  topic: z.enum(['airspace', 'weather', 'visibility', 'daylight', 'documents']),
   level: z.enum(FINDING_LEVELS),
   title: findingTextSchema,
   detail: findingTextSchema,

@@ -1,0 +1,39 @@
+import type { AirspaceLookup } from '../airspace/airspace-match';
+import type { Tfr } from '../airspace/tfr';
+import type { DroneFields } from '../fleet/drone';
+import type { NotamReport } from '../notams/notam-report';
+import type { ProfileFields } from '../profile/profile';
+import type { Position } from '../values/position';
+import { HOUR_MS } from '../values/time';
+import type { WeatherReport } from '../weather/weather-report';
+import type { Finding } from './briefing';
+
+/** A TFR counts within this distance of the site. */
+export const BRIEFING_RADIUS_NM = 1;
+
+/** TFRs, NOTAMs, the forecast and sunset count this far ahead. */
+export const LOOKAHEAD_MS = 2 * HOUR_MS;
+
+/** Null means that the input is unavailable. */
+export interface BriefingInput {
+  position: Position;
+  currentTime: Date;
+  pilot: Pick<ProfileFields, 'pilotCategory' | 'trainingDate'>;
+  drone: DroneFields | null;
+  /** `isFallback` must also be set if the device could not refresh the report. */
+  weather: WeatherReport | null;
+  notams: NotamReport | null;
+  /** The lookup must cover BRIEFING_RADIUS_NM. */
+  airspace: (AirspaceLookup & { textOnlyTfrs: Tfr[] }) | null;
+}
+
+export type BriefingRule = (input: BriefingInput) => Finding[];
+
+/** The part of a finding that depends on the data. */
+export type Assessment = Pick<Finding, 'level' | 'detail' | 'altitudeLimitFt'>;
+
+/** Stale data turns "nothing found" into unknown. Any other level is kept. */
+export function applyStaleness(assessment: Assessment, isStale: boolean): Assessment {
+  if (!isStale || assessment.level !== 'nothingFound') return assessment;
+  return { level: 'unknown', detail: `Out of date. Last known: ${assessment.detail}` };
+}

@@ -1,0 +1,76 @@
+import { difference, isTruthy, unique } from 'remeda';
+import { getAgeMs, HOUR_MS } from '../values/time';
+import { FLIGHT_CATEGORIES, type Conditions } from '../weather/conditions';
+import { findTafPeriods, type Taf } from '../weather/taf';
+import type { Finding } from './briefing';
+import {
+  applyStaleness,
+  LOOKAHEAD_MS,
+  type Assessment,
+  type BriefingInput,
+} from './briefing-input';
+import { getPeakWindKt, listWeatherHazards, MIN_VISIBILITY_SM } from './weather-hazards';
+
+/** A TAF is issued every 6 hours. */
+const MAX_TAF_AGE_MS = 7 * HOUR_MS;
+
+/** Describes the conditions that matter to a flight, in words that are equal for equal conditions. */
+function listConcerns(conditions: Conditions, maxWindKt: number): string[] {
+  return [
+    ...listWeatherHazards(conditions),
+    (conditions.visibilitySm ?? Infinity) < MIN_VISIBILITY_SM && 'visibility under 3 SM',
+    (getPeakWindKt(conditions) ?? 0) > maxWindKt && "wind above your drone's limit",
+  ].filter(isTruthy);
+}
+
+function getCategoryIndex(conditions: Conditions | undefined): number {
+  return FLIGHT_CATEGORIES.indexOf(conditions?.category ?? 'VFR');
+}
+
+function assessForecast(taf: Taf, { weather, drone, currentTime }: BriefingInput): Assessment {
+  const metar = weather?.observation?.metar;
+  const maxWindKt = drone?.maxWindKt ?? Infinity;
+  const periods = findTafPeriods(taf, currentTime, LOOKAHEAD_MS);
+
+  const worseCategories = periods
+    .filter((period) => getCategoryIndex(period) > getCategoryIndex(metar))
+    .map((period) => period.category);
+  const newConcerns = difference(
+    unique(periods.flatMap((period) => listConcerns(period, maxWindKt))),
+    metar ? listConcerns(metar, maxWindKt) : [],
+  );
+  const changes = [...unique(worseCategories), ...newConcerns];
+  if (changes.length > 0)
+    return { level: 'caution', detail: `Within 2 hours: ${changes.join(', ')}.` };
+
+  const currentWindKt = (metar && getPeakWindKt(metar)) ?? 0;
+  const forecastWindKt = Math.max(...periods.map((period) => getPeakWindKt(period) ?? 0));
+  if (!drone?.maxWindKt && forecastWindKt > currentWindKt) {
+    return {
+      level: 'unknown',
+      detail: `Wind rises to ${forecastWindKt} kt, and your drone's limit isn't known.`,
+    };
+  }
+
+  const isCovered = periods.length > 0 && periods.every((period) => period.category !== null);
+  return isCovered
+    ? { level: 'nothingFound', detail: 'No worsening forecast in the next 2 hours.' }
+    : { level: 'unknown', detail: "The forecast doesn't cover the next 2 hours." };
+}
+
+export function checkForecast(input: BriefingInput): Finding[] {
+  const labels = { topic: 'weather', title: 'Forecast', regulation: '14 CFR 107.49(a)' } as const;
+  if (!input.weather?.forecast)
+    return [{ ...labels, level: 'unknown', detail: 'No forecast.', dataTimestamp: null }];
+
+  const { taf } = input.weather.forecast;
+  const isStale =
+    input.weather.isFallback || getAgeMs(taf.issuedAt, input.currentTime) > MAX_TAF_AGE_MS;
+  return [
+    {
+      ...labels,
+      ...applyStaleness(assessForecast(taf, input), isStale),
+      dataTimestamp: taf.issuedAt,
+    },
+  ];
+}

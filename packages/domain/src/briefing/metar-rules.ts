@@ -1,0 +1,121 @@
+import { MAX_DRONE_ALTITUDE_FT } from '../airspace/altitude';
+import { computeDistanceNm } from '../values/position';
+import { computeCloudClearanceLimitFt } from '../weather/cloud-clearance';
+import { findLowestBaseFt } from '../weather/flight-category';
+import { isMetarStale, type Metar } from '../weather/metar';
+import type { Station } from '../weather/weather-report';
+import type { Finding } from './briefing';
+import { applyStaleness, type Assessment, type BriefingInput } from './briefing-input';
+import { getPeakWindKt, listWeatherHazards, MIN_VISIBILITY_SM } from './weather-hazards';
+
+const MAX_REPRESENTATIVE_DISTANCE_NM = 10;
+const GENERAL_WEATHER = { topic: 'weather', regulation: '14 CFR 107.49(a)' } as const;
+
+/** Applies `assessMetar` to the observation. The finding is unknown without a current one. */
+function checkMetar(
+  { weather, currentTime }: BriefingInput,
+  labels: Pick<Finding, 'topic' | 'title' | 'regulation'>,
+  assessMetar: (metar: Metar, station: Station) => Assessment,
+): Finding[] {
+  if (!weather?.observation) {
+    return [{ ...labels, level: 'unknown', detail: 'No weather report.', dataTimestamp: null }];
+  }
+  const { metar, station } = weather.observation;
+  const isStale = weather.isFallback || isMetarStale(metar, currentTime);
+  return [
+    {
+      ...labels,
+      ...applyStaleness(assessMetar(metar, station), isStale),
+      dataTimestamp: metar.observedAt,
+    },
+  ];
+}
+
+export function checkVisibility(input: BriefingInput): Finding[] {
+  const labels = {
+    topic: 'visibility',
+    title: 'Visibility',
+    regulation: '14 CFR 107.51(c)',
+  } as const;
+  return checkMetar(input, labels, ({ visibilitySm }) => {
+    if (visibilitySm === null) return { level: 'unknown', detail: 'Not reported.' };
+    if (visibilitySm >= MIN_VISIBILITY_SM)
+      return { level: 'nothingFound', detail: `${visibilitySm} SM.` };
+
+    const detail = `${visibilitySm} SM at the station. Part 107 needs 3 SM from where you stand.`;
+    // The weather minimums of Part 107 do not bind recreational flyers (49 USC 44809).
+    if (input.pilot.pilotCategory !== 'part107') return { level: 'caution', detail };
+    return { level: 'restricted', detail, altitudeLimitFt: 0 };
+  });
+}
+
+export function checkCloudClearance(input: BriefingInput): Finding[] {
+  const labels = {
+    topic: 'visibility',
+    title: 'Distance from clouds',
+    regulation: '14 CFR 107.51(d)',
+  } as const;
+  return checkMetar(input, labels, (metar) => {
+    const limitFt = computeCloudClearanceLimitFt(metar);
+    if (limitFt === null) return { level: 'unknown', detail: 'Cloud heights not reported.' };
+    if (limitFt >= MAX_DRONE_ALTITUDE_FT)
+      return { level: 'nothingFound', detail: 'No cloud reported below 900 ft.' };
+
+    const baseFt = findLowestBaseFt(metar.cloudLayers ?? []);
+    const detail = `Cloud at ${baseFt} ft above the station. Staying 500 ft below it leaves about ${limitFt} ft.`;
+    if (input.pilot.pilotCategory !== 'part107') return { level: 'caution', detail };
+    return { level: limitFt === 0 ? 'restricted' : 'caution', detail, altitudeLimitFt: limitFt };
+  });
+}
+
+export function checkWind(input: BriefingInput): Finding[] {
+  return checkMetar(input, { ...GENERAL_WEATHER, title: 'Wind' }, (metar) => {
+    const peakWindKt = getPeakWindKt(metar);
+    if (peakWindKt === null) return { level: 'unknown', detail: 'Not reported.' };
+
+    const wind = metar.gustKt === null ? `${peakWindKt} kt` : `Gusts to ${peakWindKt} kt`;
+    if (!input.drone?.maxWindKt) {
+      return {
+        level: 'unknown',
+        detail: `${wind}. To compare it, use a fleet drone with a wind limit.`,
+      };
+    }
+    const limit = `${input.drone.maxWindKt} kt limit of ${input.drone.nickname}`;
+    return peakWindKt > input.drone.maxWindKt
+      ? { level: 'actionNeeded', detail: `${wind}, above the ${limit}. Wait for less wind.` }
+      : { level: 'nothingFound', detail: `${wind} at the surface, within the ${limit}.` };
+  });
+}
+
+export function checkWeatherHazards(input: BriefingInput): Finding[] {
+  return checkMetar(input, { ...GENERAL_WEATHER, title: 'Storms and precipitation' }, (metar) => {
+    const hazards = listWeatherHazards(metar);
+    if (hazards.length === 0) return { level: 'nothingFound', detail: 'None reported.' };
+    const detail = `Reported: ${hazards.join(', ')}.`;
+    return hazards.includes('thunderstorm')
+      ? { level: 'actionNeeded', detail: `${detail} Wait until it has passed.` }
+      : { level: 'caution', detail };
+  });
+}
+
+export function checkFreezing(input: BriefingInput): Finding[] {
+  return checkMetar(input, { ...GENERAL_WEATHER, title: 'Freezing' }, ({ temperatureC }) => {
+    if (temperatureC === null) return { level: 'unknown', detail: 'Temperature not reported.' };
+    return temperatureC > 0
+      ? { level: 'nothingFound', detail: 'Above freezing at the station.' }
+      : {
+          level: 'caution',
+          detail: 'At or below freezing. Expect less battery time, and watch for ice.',
+        };
+  });
+}
+
+export function checkStationDistance(input: BriefingInput): Finding[] {
+  return checkMetar(input, { ...GENERAL_WEATHER, title: 'Weather station' }, (_metar, station) => {
+    const distanceNm = computeDistanceNm(input.position, station.position);
+    const detail = `${station.id} is ${distanceNm.toFixed(1)} NM away.`;
+    return distanceNm > MAX_REPRESENTATIVE_DISTANCE_NM
+      ? { level: 'caution', detail: `${detail} Conditions here may differ.` }
+      : { level: 'nothingFound', detail };
+  });
+}
