@@ -39,6 +39,11 @@ export async function createDevServer(
     webAppUrl: publicUrl,
     webDirectory: null,
     logLevel: 'warn',
+    // Simulations and load tests exceed any limit that suits a pilot.
+    requestLimitPerMinute: 10_000_000,
+    trustedProxies: [],
+    basemapOrigins: [],
+    googleClientIds: { webClientId: 'fake-web-client' },
     supportEmail: 'support@example.com',
     checkoutUrl: publicUrl + FAKE_CHECKOUT_PATH,
     checkoutSecret: randomUUID(),

@@ -6,13 +6,14 @@ import {
   replaceDatabaseName,
 } from '@drone-pilot/dev-server/database-administration';
 
+export function generateTestDatabaseUrl() {
+  const databaseName = `drone_pilot_test_${randomUUID().replaceAll('-', '')}`;
+  return replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, databaseName);
+}
+
 /** Builds the real server, with fake providers, on a new database that `close` drops. */
 export async function createTestServer(options: DevServerOptions = {}) {
-  const databaseName = `drone_pilot_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = replaceDatabaseName(
-    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-    databaseName,
-  );
+  const databaseUrl = generateTestDatabaseUrl();
   const devServer = await createDevServer(databaseUrl, options);
   return {
     ...devServer,

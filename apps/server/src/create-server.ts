@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import fastify from 'fastify';
 import {
@@ -7,7 +8,10 @@ import {
 } from 'fastify-type-provider-zod';
 import type { ApiServer } from './http/api-server';
 import { handleError } from './http/error-handler';
+import { LOG_SERIALIZERS } from './http/log-serializers';
+import { registerOpenApi } from './http/openapi';
 import { registerOriginPolicy } from './http/origin-policy';
+import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebApp } from './http/web-app';
 import { registerFeatures } from './register-features';
 import type { ServerDependencies } from './server-dependencies';
@@ -15,16 +19,20 @@ import type { ServerDependencies } from './server-dependencies';
 export async function createServer(dependencies: ServerDependencies): Promise<ApiServer> {
   const { settings } = dependencies;
   const server = fastify({
-    logger: { level: settings.logLevel },
+    logger: { level: settings.logLevel, stream: settings.logStream, serializers: LOG_SERIALIZERS },
+    trustProxy: settings.trustedProxies,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
 
   const webOrigins = [settings.publicUrl, settings.webAppUrl].map((url) => new URL(url).origin);
+  await registerSecurityHeaders(server, settings);
   await registerOriginPolicy(server, webOrigins);
   await server.register(cookie);
+  await server.register(compress, { globalDecompression: false });
+  await registerOpenApi(server);
   await registerFeatures(server, dependencies);
-  if (settings.webDirectory) await registerWebApp(server, settings.webDirectory);
+  await registerWebApp(server, settings.webDirectory);
   return server;
 }

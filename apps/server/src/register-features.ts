@@ -1,28 +1,47 @@
-import { registerAuthRoutes } from './features/auth/auth-routes';
-import { requireSession } from './features/auth/require-session';
-import { registerSyncRoutes } from './features/sync/sync-routes';
-import { registerTemplateRoutes } from './features/templates/template-routes';
-import type { ApiServer } from './http/api-server';
-import type { ServerDependencies } from './server-dependencies';
+import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { registerAccountRoutes } from './features/account/account-routes';
 import { registerAirspaceRoutes } from './features/airspace/airspace-routes';
+import { registerAuthRoutes } from './features/auth/auth-routes';
+import { requireSession } from './features/auth/require-session';
+import { registerClientConfigRoutes } from './features/client-config/client-config-routes';
 import { registerCompanyRoutes } from './features/company/company-routes';
+import { registerPlanRoutes } from './features/company/plan-routes';
+import { registerHealthRoutes } from './features/health/health-routes';
 import { registerLogHistoryRoutes } from './features/log-history/log-history-routes';
 import { registerNotamRoutes } from './features/notams/notam-routes';
 import { registerSearchRoutes } from './features/search/search-routes';
 import { registerSupportRoutes } from './features/support/support-routes';
+import { registerSyncRoutes } from './features/sync/sync-routes';
+import { registerTemplateRoutes } from './features/templates/template-routes';
 import { registerWeatherRoutes } from './features/weather/weather-routes';
-import { registerPlanRoutes } from './features/company/plan-routes';
+import type { ApiServer } from './http/api-server';
+import { documentSessionRequirement } from './http/openapi';
+import { createRateLimiter } from './http/rate-limiter';
+import type { ServerDependencies } from './server-dependencies';
 
 export async function registerFeatures(
   server: ApiServer,
   dependencies: ServerDependencies,
 ): Promise<void> {
-  registerAuthRoutes(server, dependencies);
-  registerPlanRoutes(server, dependencies);
+  const { consumeQuota } = createRateLimiter(dependencies.database, {
+    name: 'request rate',
+    maxCount: dependencies.settings.requestLimitPerMinute,
+    windowMs: MINUTE_MS,
+  });
+  registerHealthRoutes(server, dependencies);
+
+  await server.register((publicScope: ApiServer, _options, done) => {
+    publicScope.addHook('onRequest', (request) => consumeQuota(request.ip));
+    registerAuthRoutes(publicScope, dependencies);
+    registerClientConfigRoutes(publicScope, dependencies);
+    registerPlanRoutes(publicScope, dependencies);
+    done();
+  });
 
   await server.register((sessionScope: ApiServer, _options, done) => {
     requireSession(sessionScope, dependencies);
+    documentSessionRequirement(sessionScope);
+    sessionScope.addHook('onRequest', (request) => consumeQuota(request.session.userId));
     registerSyncRoutes(sessionScope, dependencies);
     registerTemplateRoutes(sessionScope, dependencies);
     registerAccountRoutes(sessionScope, dependencies);

@@ -1,3 +1,4 @@
+import type { GoogleClientIds } from '@drone-pilot/domain/api/google-client-ids';
 import type { Clock } from '@drone-pilot/domain/values/time';
 import type { LogLevel } from 'fastify';
 import type { Database } from './database/database';
@@ -17,6 +18,15 @@ export interface ServerSettings {
   /** The directory of the web export, or null to serve the API only. */
   webDirectory: string | null;
   logLevel: LogLevel;
+  /** Receives the JSON log lines. The default is standard output. */
+  logStream?: { write: (line: string) => void };
+  /** Applies to each user, and to each client address on the routes that need no session. */
+  requestLimitPerMinute: number;
+  /** The addresses or ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  /** The origins from which the web app may load map tiles. */
+  basemapOrigins: string[];
+  googleClientIds: GoogleClientIds;
   /** The recipient of support messages. */
   supportEmail: string;
   /** The checkout page of the maker's website. */

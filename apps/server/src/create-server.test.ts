@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { buildChange, buildLog } from '@drone-pilot/test/support/record-builders';
+import { createTestServer } from '@drone-pilot/test/support/test-server';
+import { signInTestUser } from '@drone-pilot/test/support/test-user';
+import { times } from 'remeda';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+
+const REQUEST_LIMIT = 100;
+let logText = '';
+const testServer = await createTestServer({
+  settings: {
+    requestLimitPerMinute: REQUEST_LIMIT,
+    logLevel: 'info',
+    logStream: { write: (line) => (logText += line) },
+  },
+});
+const { server, database } = testServer;
+afterAll(testServer.close);
+
+const { paths } = (await server.inject('/openapi.json')).json();
+const endpoints = Object.entries(paths).flatMap(([path, operations]) =>
+  Object.entries(operations).map(([method, { security }]) => ({ method, path, security })),
+);
+
+let user;
+beforeEach(async () => {
+  user = await signInTestUser(testServer);
+});
+
+describe('authentication', () => {
+  it('requires a session on all but the public endpoints', () => {
+    const publicPaths = endpoints.filter(({ security }) => !security).map(({ path }) => path);
+    expect(publicPaths).toEqual([
+      '/health',
+      '/auth/google',
+      '/google-client-ids',
+      '/internal/company-plan',
+    ]);
+  });
+
+  it.each(endpoints.filter(({ security }) => security))(
+    'answers 401 to $method $path without a session',
+    async ({ method, path }) => {
+      const response = await server.inject({ method, url: path.replace(/{\w+}/g, randomUUID()) });
+      expect(response.statusCode).toBe(401);
+    },
+  );
+});
+
+describe('limits', () => {
+  it('answers 400 with the cause to a batch of more than 1,000 changes', async () => {
+    const response = await user.pushChanges(times(1001, () => buildChange()));
+    expect([response.statusCode, response.json().message]).toEqual([
+      400,
+      expect.stringContaining('1000'),
+    ]);
+  });
+
+  it('answers 413 to a push of more than 8 MiB', async () => {
+    const response = await user.pushChanges([
+      buildChange({ fields: { notes: 'x'.repeat(8 * 1024 * 1024) } }),
+    ]);
+    expect(response.statusCode).toBe(413);
+  });
+
+  it('rejects a note of more than 10,000 characters with the cause', async () => {
+    const response = await user.pushChanges([
+      buildChange({ fields: buildLog({ notes: 'x'.repeat(10_001) }) }),
+    ]);
+    expect(response.json().results).toEqual([
+      { status: 'rejected', reason: expect.stringContaining('10,000') },
+    ]);
+  });
+
+  describe('after a user has reached the request limit', () => {
+    beforeEach(async () => {
+      await Promise.all(times(REQUEST_LIMIT, () => user.pullChanges()));
+    });
+
+    it('answers 429 to that user', async () => {
+      expect((await user.pullChanges()).statusCode).toBe(429);
+    });
+
+    it('still serves an unrelated user', async () => {
+      const unrelatedUser = await signInTestUser(testServer);
+      expect((await unrelatedUser.pullChanges()).statusCode).toBe(200);
+    });
+  });
+
+  it('answers 429 to an address that exceeds the limit without a session', async () => {
+    const request = {
+      method: 'POST',
+      url: '/auth/google',
+      remoteAddress: '127.0.0.2',
+      body: { idToken: 'invalid' },
+    };
+    await Promise.all(times(REQUEST_LIMIT, () => server.inject(request)));
+
+    expect((await server.inject(request)).statusCode).toBe(429);
+  });
+});
+
+it('sends HSTS', async () => {
+  expect((await server.inject('/health')).headers['strict-transport-security']).toContain(
+    'max-age=31536000',
+  );
+});
+
+describe('logs', () => {
+  beforeAll(async () => {
+    await database.$client.query(`alter table logs add check (notes not like 'private%')`);
+  });
+
+  it('omit the session token', async () => {
+    await user.pullChanges();
+    expect(logText).not.toContain(user.sessionToken);
+  });
+
+  it.each(['/templates', '/unknown'])('omit the coordinates in a request for %s', async (path) => {
+    await user.sendRequest('GET', `${path}?lon=-122.38`);
+    expect(logText).not.toContain('-122.38');
+  });
+
+  it('omit the note of a failed query', async () => {
+    await user.pushChanges([buildChange({ fields: buildLog({ notes: 'private note' }) })]);
+    expect(logText).not.toContain('private note');
+  });
+
+  it('include the SQLSTATE of a failed query', async () => {
+    await user.pushChanges([buildChange({ fields: buildLog({ notes: 'private note' }) })]);
+    expect(logText).toContain('"code":"23514"');
+  });
+});
