@@ -1,24 +1,38 @@
+import { googleClientIdsSchema } from '@drone-pilot/domain/api/google-client-ids';
+import { secureUrlSchema } from '@drone-pilot/domain/api/secure-url';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import { Platform } from 'react-native';
+import { createApiClient } from './src/api/api-client';
 import { AppRoot } from './src/app-root';
+import { startCrashReporting } from './src/platform/crash-reporting';
 import { createDeviceServices } from './src/platform/device-services';
 import { createGoogleSignInButton } from './src/platform/google-sign-in';
 
-// Expo inlines each variable at build time, so each must be written out in full.
-const environment = z
-  .object({ apiUrl: z.url(), webClientId: z.string().min(1), iosClientId: z.string().optional() })
-  .parse({
-    apiUrl: process.env.EXPO_PUBLIC_API_URL,
-    webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
-    iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
-  });
+startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
 
+// The server serves the web app itself, so a browser uses its own origin.
+const configuredUrl =
+  Platform.OS === 'web' ? window.location.origin : process.env.EXPO_PUBLIC_API_URL;
+const apiUrl = secureUrlSchema.safeParse(configuredUrl).data;
+if (!apiUrl)
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must be an https or localhost URL, received ${configuredUrl}`,
+  );
+
+const deviceServices = createDeviceServices();
+const { sendRequest } = createApiClient({
+  apiUrl,
+  fetch: deviceServices.fetch,
+  getSessionToken: () => null,
+});
 const services = {
-  ...createDeviceServices(),
-  apiUrl: environment.apiUrl,
+  ...deviceServices,
+  apiUrl,
   basemapUrl: process.env.EXPO_PUBLIC_BASEMAP_URL,
-  GoogleSignInButton: createGoogleSignInButton(environment),
+  GoogleSignInButton: createGoogleSignInButton(() =>
+    sendRequest('/google-client-ids', { responseSchema: googleClientIdsSchema }),
+  ),
 };
 
 function ProductionApp(): ReactNode {

@@ -1,12 +1,12 @@
-const productionConfig = require('@drone-pilot/mobile/app.config');
+const createAppConfig = require('@drone-pilot/mobile/app.config');
 
 // The identifiers differ so that a development build installs beside the store app.
-module.exports = {
-  ...productionConfig,
-  name: `${productionConfig.name} Dev`,
-  ios: {
-    ...productionConfig.ios,
-    bundleIdentifier: `${productionConfig.ios.bundleIdentifier}.dev`,
-  },
-  android: { ...productionConfig.android, package: `${productionConfig.android.package}.dev` },
+module.exports = function createDevAppConfig(context) {
+  const config = createAppConfig(context);
+  return {
+    ...config,
+    name: `${config.name} Dev`,
+    ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+    android: { ...config.android, package: `${config.android.package}.dev` },
+  };
 };

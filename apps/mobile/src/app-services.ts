@@ -11,11 +11,6 @@ export interface GoogleSignInButtonProps {
   onError: () => void;
 }
 
-export interface GoogleClientIds {
-  webClientId: string;
-  iosClientId?: string;
-}
-
 /** Small values that belong to the device rather than to one account's database. */
 export interface DeviceStorage {
   getItem: (key: string) => Promise<string | null>;

@@ -1,9 +1,11 @@
+import type { GoogleClientIds } from '@drone-pilot/domain/api/google-client-ids';
 import { GoogleSignin, GoogleSigninButton } from '@react-native-google-signin/google-signin';
 import type { ComponentType } from 'react';
-import type { GoogleClientIds, GoogleSignInButtonProps } from '../app-services';
+import type { GoogleSignInButtonProps } from '../app-services';
 
 /** Returns null if the pilot cancels. */
-async function requestIdToken(): Promise<string | null> {
+async function requestIdToken(clientIds: GoogleClientIds): Promise<string | null> {
+  GoogleSignin.configure(clientIds);
   await GoogleSignin.hasPlayServices();
   // Without this, Android reuses the last account and its cached token instead of asking.
   await GoogleSignin.signOut();
@@ -13,17 +15,16 @@ async function requestIdToken(): Promise<string | null> {
   return response.data.idToken;
 }
 
-export function createGoogleSignInButton({
-  webClientId,
-  iosClientId,
-}: GoogleClientIds): ComponentType<GoogleSignInButtonProps> {
-  GoogleSignin.configure({ webClientId, iosClientId });
-
+export function createGoogleSignInButton(
+  loadClientIds: () => Promise<GoogleClientIds>,
+): ComponentType<GoogleSignInButtonProps> {
   return function GoogleSignInButton({ isBusy, onIdToken, onError }) {
     function handlePress(): void {
-      requestIdToken().then((idToken) => {
-        if (idToken) onIdToken(idToken);
-      }, onError);
+      loadClientIds()
+        .then(requestIdToken)
+        .then((idToken) => {
+          if (idToken) onIdToken(idToken);
+        }, onError);
     }
     return (
       <GoogleSigninButton

@@ -1,22 +1,31 @@
+import type { GoogleClientIds } from '@drone-pilot/domain/api/google-client-ids';
 import { useEffect, useEffectEvent, useRef, type ComponentType } from 'react';
-import type { GoogleClientIds, GoogleSignInButtonProps } from '../app-services';
+import type { GoogleSignInButtonProps } from '../app-services';
 import { MIN_TOUCH_SIZE } from '../ui/theme';
 
 const GOOGLE_SCRIPT_URL = 'https://accounts.google.com/gsi/client';
 
-export function createGoogleSignInButton({
-  webClientId,
-}: GoogleClientIds): ComponentType<GoogleSignInButtonProps> {
+function loadGoogleScript(): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const script = document.createElement('script');
+    script.src = GOOGLE_SCRIPT_URL;
+    script.addEventListener('load', resolve);
+    script.addEventListener('error', reject);
+    document.head.append(script);
+  });
+}
+
+export function createGoogleSignInButton(
+  loadClientIds: () => Promise<GoogleClientIds>,
+): ComponentType<GoogleSignInButtonProps> {
   return function GoogleSignInButton({ isBusy, onIdToken, onError }) {
     const containerRef = useRef<HTMLDivElement>(null);
     const handleIdToken = useEffectEvent(onIdToken);
     const handleError = useEffectEvent(onError);
 
     useEffect(() => {
-      const script = document.createElement('script');
-      script.src = GOOGLE_SCRIPT_URL;
-      script.addEventListener('error', () => handleError());
-      script.addEventListener('load', () => {
+      async function renderGoogleButton(): Promise<void> {
+        const [{ webClientId }] = await Promise.all([loadClientIds(), loadGoogleScript()]);
         if (!containerRef.current) return;
         google.accounts.id.initialize({
           client_id: webClientId,
@@ -27,9 +36,8 @@ export function createGoogleSignInButton({
           size: 'large',
           width: 280,
         });
-      });
-      document.head.append(script);
-      return () => script.remove();
+      }
+      renderGoogleButton().catch(() => handleError());
     }, []);
 
     return (
