@@ -1,76 +1,88 @@
-import { signInResponseSchema } from '@drone-pilot/domain/auth/sign-in-protocol';
+import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { createEventChannel } from '@drone-pilot/local-store/event-channel';
-import { applyRemoteChanges } from '@drone-pilot/local-store/sync/remote-changes';
-import { createApiClient } from '../api/api-client';
+import { z } from 'zod';
 import type { AppServices } from '../app-services';
-import { loadStoredAccount, saveStoredAccount } from './stored-account';
+import { sendPendingRevocation } from './session-revocation';
+import {
+  closeSession,
+  eraseDeletedAccount,
+  restoreSession,
+  signIn,
+  signOut,
+  type TransitionContext,
+} from './session-transitions';
+import type { StoredAccount } from './stored-account';
 import { openUserSession, type UserSession } from './user-session';
 
 export type SessionState =
-  | { status: 'loading' | 'failed' | 'signedOut'; session: null }
+  | { status: 'loading' | 'failed'; session: null }
+  | { status: 'signedOut'; session: null; isAccountDeleted?: boolean }
   | { status: 'signedIn'; session: UserSession };
 
-/** Owns the transitions between signed out and signed in. */
+/** Owns the session state, and runs the transitions between signed out and signed in one at a time. */
 export interface SessionController {
   getState: () => SessionState;
   subscribe: (listener: () => void) => () => void;
   /** Opens the stored account, if there is one. */
   restoreSession: () => Promise<void>;
-  signIn: (idToken: string) => Promise<void>;
+  /** With `expectedGoogleUid`, it rejects for any other Google account and changes nothing. */
+  signIn: (idToken: string, expectedGoogleUid?: string) => Promise<void>;
+  /** Works offline. It erases the account's database unless that holds unsynced work. */
+  signOut: () => Promise<void>;
+  /** Revokes the session of an offline sign-out, if there was one. */
+  retryRevocation: () => Promise<void>;
+  /** Deletes the account of `session` on the server, then on this device. */
+  deleteAccount: (session: UserSession) => Promise<void>;
+  /** Releases the session's resources. The account stays stored. */
   closeSession: () => Promise<void>;
 }
 
 export function createSessionController(services: AppServices): SessionController {
   const stateEvents = createEventChannel<SessionState>();
   let state: SessionState = { status: 'loading', session: null };
+  let lastTransition = Promise.resolve();
 
-  function setState(nextState: SessionState): void {
-    state = nextState;
-    stateEvents.emit(state);
+  function enqueueTransition(runTransition: () => Promise<void>): Promise<void> {
+    lastTransition = lastTransition.then(runTransition, runTransition);
+    return lastTransition;
   }
 
-  async function restoreSession(): Promise<void> {
-    try {
-      const account = await loadStoredAccount(services.deviceStorage);
-      const session = account && (await openUserSession(services, account));
-      setState(session ? { status: 'signedIn', session } : { status: 'signedOut', session });
-    } catch (error) {
-      console.error('restoreSession failed', error);
-      setState({ status: 'failed', session: null });
-    }
+  function handleAccountDeleted({ userId, databaseName }: StoredAccount): void {
+    enqueueTransition(async () => {
+      // Each request in flight reports the deletion, possibly after the next sign-in.
+      if (state.session?.account.userId === userId)
+        await eraseDeletedAccount(context, databaseName);
+    }).catch((error: unknown) => console.error('eraseDeletedAccount failed', error));
   }
 
-  async function closeSession(): Promise<void> {
-    const { session } = state;
-    if (!session) return;
-    setState({ status: 'signedOut', session: null });
-    await session.close();
-  }
-
-  async function signIn(idToken: string): Promise<void> {
-    const apiClient = createApiClient({ ...services, getSessionToken: () => null });
-    const { profileChange, ...identity } = await apiClient.sendRequest('/auth/google', {
-      method: 'POST',
-      body: { idToken },
-      responseSchema: signInResponseSchema,
-    });
-    const account = { ...identity, databaseName: `${identity.userId}.db` };
-    await saveStoredAccount(services.deviceStorage, account);
-    if (state.session?.account.userId === account.userId) {
-      return state.session.renewToken(account.sessionToken);
-    }
-
-    await closeSession();
-    const session = await openUserSession(services, account);
-    if (profileChange) await applyRemoteChanges(session.store, [profileChange]);
-    setState({ status: 'signedIn', session });
-  }
+  const context: TransitionContext = {
+    services,
+    getState: () => state,
+    setState(nextState) {
+      state = nextState;
+      stateEvents.emit(state);
+    },
+    openSession: (account) =>
+      openUserSession(services, account, () => handleAccountDeleted(account)),
+  };
 
   return {
-    getState: () => state,
+    getState: context.getState,
     subscribe: stateEvents.subscribe,
-    restoreSession,
-    signIn,
-    closeSession,
+    restoreSession: () => enqueueTransition(() => restoreSession(context)),
+    signIn: (idToken, expectedGoogleUid) =>
+      enqueueTransition(() => signIn(context, idToken, expectedGoogleUid)),
+    signOut: () => enqueueTransition(() => signOut(context)),
+    retryRevocation: () => enqueueTransition(() => sendPendingRevocation(services)),
+    async deleteAccount({ apiClient, account }) {
+      await apiClient.sendRequest('/account', {
+        method: 'DELETE',
+        body: { expectedUserId: account.userId },
+        responseSchema: z.unknown(),
+        timeoutMs: MINUTE_MS,
+      });
+      await enqueueTransition(() => eraseDeletedAccount(context, account.databaseName));
+    },
+    closeSession: () => enqueueTransition(() => closeSession(context)),
   };
 }

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import {
   useEffect,
   useState,
@@ -23,7 +24,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const [controller] = useState(() => createSessionController(services));
   useEffect(() => {
     void controller.restoreSession();
-    return () => void controller.closeSession();
+    void controller.retryRevocation();
+    const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => {
+      if (isOnline) void controller.retryRevocation();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      void controller.closeSession();
+    };
   }, [controller]);
   return <SessionControllerContext value={controller}>{children}</SessionControllerContext>;
 }

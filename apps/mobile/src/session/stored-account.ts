@@ -5,7 +5,7 @@ import type { DeviceStorage } from '../app-services';
 const STORAGE_KEY = 'account';
 
 const storedAccountSchema = signInResponseSchema
-  .omit({ profileChange: true })
+  .omit({ profileChange: true, deletedUserIds: true })
   .extend({ databaseName: z.string() });
 
 /** The signed-in account. It is all that a cold start needs to open the pilot's data offline. */
@@ -18,4 +18,8 @@ export async function loadStoredAccount(storage: DeviceStorage): Promise<StoredA
 
 export function saveStoredAccount(storage: DeviceStorage, account: StoredAccount): Promise<void> {
   return storage.setItem(STORAGE_KEY, JSON.stringify(account));
+}
+
+export function removeStoredAccount(storage: DeviceStorage): Promise<void> {
+  return storage.removeItem(STORAGE_KEY);
 }

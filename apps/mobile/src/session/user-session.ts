@@ -1,3 +1,5 @@
+import { ACCOUNT_DELETED_CODE } from '@drone-pilot/domain/account/account-deletion';
+import { hasErrorCode } from '@drone-pilot/domain/api/api-error';
 import { openLocalStore, type LocalStore } from '@drone-pilot/local-store/local-store';
 import {
   startSyncScheduler,
@@ -27,15 +29,30 @@ export interface UserSession {
 export const [UserSessionContext, useUserSession] =
   createRequiredContext<UserSession>('UserSessionContext');
 
+/** Returns a client that also calls `listener` when a response says that the account is deleted. */
+function observeAccountDeletion(apiClient: ApiClient, listener?: () => void): ApiClient {
+  return {
+    sendRequest: (path, request) =>
+      apiClient.sendRequest(path, request).catch((error: unknown) => {
+        if (hasErrorCode(error, ACCOUNT_DELETED_CODE)) listener?.();
+        throw error;
+      }),
+  };
+}
+
 /** Opens the account's local data and starts syncing it. It never waits for the network. */
 export async function openUserSession(
   services: AppServices,
   account: StoredAccount,
+  onAccountDeleted?: () => void,
 ): Promise<UserSession> {
   let { sessionToken } = account;
   const connection = await services.sqlite.openConnection(account.databaseName);
   const store = await openLocalStore({ ...services, connection });
-  const apiClient = createApiClient({ ...services, getSessionToken: () => sessionToken });
+  const apiClient = observeAccountDeletion(
+    createApiClient({ ...services, getSessionToken: () => sessionToken }),
+    onAccountDeleted,
+  );
   const queryClient = createQueryClient(store);
   const stopQueryPersistence = await startQueryPersistence(queryClient, store);
 
