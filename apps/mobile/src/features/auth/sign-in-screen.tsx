@@ -5,7 +5,9 @@ import type { ReactNode } from 'react';
 import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
+import { useSessionState } from '../../session/session-provider';
 import { Icon } from '../../ui/icon';
+import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
 import { SignInControl } from './sign-in-control';
@@ -19,6 +21,7 @@ const HIGHLIGHTS = [
 export function SignInScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const state = useSessionState();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={[layoutStyles.column, styles.cover]}>
@@ -39,6 +42,9 @@ export function SignInScreen(): ReactNode {
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <View style={[layoutStyles.column, styles.footerContent]}>
+          {state.status === 'signedOut' && state.isAccountDeleted && (
+            <Notice tone="neutral" message="Your account and its data were deleted." />
+          )}
           <SignInControl />
           <Text variant="caption" color="textMuted" style={styles.privacyNote}>
             No password, no ads, no tracking.

@@ -5,7 +5,7 @@ import {
 } from '@drone-pilot/domain/profile/profile';
 import { parseProfileForm, type ProfileFormValues } from '@drone-pilot/domain/profile/profile-form';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { ChoiceField } from '../../forms/choice-field';
 import { OptionalDateTimeField } from '../../forms/date-field';
@@ -19,14 +19,14 @@ export const PROFILE_DRAFT_KEY = 'profile';
 
 const CATEGORY_OPTIONS = createOptions(PILOT_CATEGORIES, PILOT_CATEGORY_LABELS);
 
-interface ProfileFormProps {
+interface ProfileFormProps extends PropsWithChildren {
   title: string;
   initialValues: ProfileFormValues;
   draft: FormDraft;
   onCommit?: () => void;
 }
 
-export function ProfileForm({ title, ...formOptions }: ProfileFormProps): ReactNode {
+export function ProfileForm({ title, children, ...formOptions }: ProfileFormProps): ReactNode {
   const { clock } = useAppServices();
   const form = useRecordForm({
     ...formOptions,
@@ -65,6 +65,7 @@ export function ProfileForm({ title, ...formOptions }: ProfileFormProps): ReactN
           />
         )}
       </Section>
+      {children}
     </RecordFormScreen>
   );
 }

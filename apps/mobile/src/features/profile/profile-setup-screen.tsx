@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormDraft } from '../../forms/use-record-form';
 import { useUserSession } from '../../session/user-session';
 import { QueryContent } from '../../ui/query-content';
+import { Section } from '../../ui/section';
+import { SignOutRow } from '../auth/sign-out-row';
 import { PROFILE_DRAFT_KEY, ProfileForm } from './profile-form';
 
 export function ProfileSetupScreen(): ReactNode {
@@ -14,7 +16,11 @@ export function ProfileSetupScreen(): ReactNode {
           title="Profile setup"
           initialValues={createProfileForm(account.googleName)}
           draft={draft}
-        />
+        >
+          <Section title="Wrong account?">
+            <SignOutRow />
+          </Section>
+        </ProfileForm>
       )}
     </QueryContent>
   );

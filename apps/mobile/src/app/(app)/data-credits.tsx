@@ -1,0 +1,1 @@
+export { DataCreditsScreen as default } from '../../features/settings/data-credits-screen';

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
+import { useUserSession } from '../../session/user-session';
+import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { SignInControl } from './sign-in-control';
+
+export function SignInAgainScreen(): ReactNode {
+  const { account } = useUserSession();
+  const isOnline = useIsOnline();
+  return (
+    <Screen title="Sign in again" footer={<SignInControl onSessionRenewed={router.back} />}>
+      {!isOnline && <Notice tone="warning" message="You're offline. Signing in needs a signal." />}
+      <EmptyState
+        icon={KeyRound}
+        title={`Continue as ${account.email}`}
+        message="Your logbook is safe on this device, and you can keep logging flights. Syncing resumes once you sign in."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { confirmAction, type Confirmation } from '../../platform/dialogs';
+import { useSessionController } from '../../session/session-provider';
+import { hasUnsyncedWork } from '../../session/unsynced-work';
+import { useUserSession } from '../../session/user-session';
+import { ListRow } from '../../ui/list-row';
+
+const SYNCED_CONFIRMATION: Confirmation = {
+  title: 'Sign out?',
+  message:
+    'Everything is synced. Your data will be removed from this device and comes back when you sign in.',
+  confirmLabel: 'Sign out',
+};
+
+const UNSYNCED_CONFIRMATION: Confirmation = {
+  title: 'Sign out with unsynced work?',
+  message:
+    'Some entries, drafts or a running timer may exist only on this device. Your data will stay here until you sign in with this account again.',
+  confirmLabel: 'Sign out',
+};
+
+export function SignOutRow(): ReactNode {
+  const session = useUserSession();
+  const { signOut } = useSessionController();
+  const { mutate: confirmSignOut } = useMutation({
+    meta: { errorTitle: "Couldn't sign out" },
+    async mutationFn() {
+      const isUnsynced = await hasUnsyncedWork(session);
+      const confirmation = isUnsynced ? UNSYNCED_CONFIRMATION : SYNCED_CONFIRMATION;
+      if (await confirmAction(confirmation)) await signOut();
+    },
+  });
+  return (
+    <ListRow
+      icon={LogOut}
+      title="Sign out"
+      subtitle={session.account.email}
+      onPress={confirmSignOut}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { isDeletionConfirmed } from '@drone-pilot/domain/account/account-deletion';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
+import { IdentifierField } from '../../forms/text-field';
+import { useUserSession } from '../../session/user-session';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useCsvExport } from '../logbook/use-csv-export';
+import { DeleteAccountControl } from './delete-account-control';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { account } = useUserSession();
+  const isOnline = useIsOnline();
+  const csvExport = useCsvExport();
+  const [typedText, setTypedText] = useState('');
+  return (
+    <Screen
+      title="Delete account"
+      footer={<DeleteAccountControl isConfirmed={isDeletionConfirmed(typedText)} />}
+    >
+      {!isOnline && (
+        <Notice tone="warning" message="You're offline. Deleting your account needs a signal." />
+      )}
+      <Section title="1. Keep a copy" isPadded>
+        <Text>
+          {"Your logbook can't be recovered afterward. Export it first if you may need it."}
+        </Text>
+        <Button
+          variant="secondary"
+          icon={Share}
+          label="Export logbook as CSV"
+          isBusy={csvExport.isPending}
+          onPress={() => csvExport.mutate({})}
+        />
+      </Section>
+      <Section title="2. Confirm" isPadded>
+        <Text>
+          This permanently deletes the flights, checklist records, drones, profile and company
+          membership of <Text variant="strong">{account.email}</Text>. Your other devices erase
+          their copy when they next connect.
+        </Text>
+        <IdentifierField
+          label="Type DELETE to confirm"
+          returnKeyType="done"
+          value={typedText}
+          onChange={setTypedText}
+        />
+      </Section>
+    </Screen>
+  );
+}

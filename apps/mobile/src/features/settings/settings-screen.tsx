@@ -1,0 +1,52 @@
+import { PILOT_CATEGORY_LABELS } from '@drone-pilot/domain/profile/profile';
+import { formatCalendarDate } from '@drone-pilot/domain/values/time';
+import { router } from 'expo-router';
+import Database from 'lucide-react-native/icons/database';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { DetailRow } from '../../ui/detail-row';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { SignOutRow } from '../auth/sign-out-row';
+import { useProfile } from '../profile/profile-context';
+
+export function SettingsScreen(): ReactNode {
+  const { displayName, pilotCategory, certificateNumber, trainingDate } = useProfile();
+  return (
+    <Screen title="Settings">
+      <Section title="Profile">
+        <DetailRow label="Name" value={displayName} />
+        <DetailRow label="Category" value={PILOT_CATEGORY_LABELS[pilotCategory]} />
+        <DetailRow label="Certificate" value={certificateNumber} />
+        <DetailRow label="Last training" value={trainingDate && formatCalendarDate(trainingDate)} />
+        <ListRow icon={UserPen} title="Edit profile" onPress={() => router.push('/edit-profile')} />
+      </Section>
+      <Section title="Help">
+        <ListRow
+          icon={LifeBuoy}
+          title="Contact support"
+          subtitle="Ask a question or report a problem"
+          onPress={() => router.push('/contact-support')}
+        />
+        <ListRow
+          icon={Database}
+          title="Data credits"
+          subtitle="Sources of weather, airspace and maps"
+          onPress={() => router.push('/data-credits')}
+        />
+      </Section>
+      <Section title="Account">
+        <SignOutRow />
+        <ListRow
+          icon={UserX}
+          title="Delete account"
+          subtitle="Remove your account and all its data"
+          onPress={() => router.push('/delete-account')}
+        />
+      </Section>
+    </Screen>
+  );
+}
