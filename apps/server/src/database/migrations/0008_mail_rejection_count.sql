@@ -1,0 +1,1 @@
+ALTER TABLE "queued_mails" ADD COLUMN "rejection_count" integer DEFAULT 0 NOT NULL;
