@@ -1,18 +1,19 @@
 import {
   collectFilterOptions,
   type FilterOptions,
-  type LogbookFilter,
+  type LocalLogbookFilter,
 } from '@drone-pilot/domain/logbook/logbook-filter';
 import {
   computeLogbookTotals,
   type LogbookTotals,
 } from '@drone-pilot/domain/logbook/logbook-totals';
-import { and, desc, eq, sql, sum } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { sortBy } from 'remeda';
 import type { LocalStore } from '../local-store';
 import type { LocalRecord } from '../records/record-tables';
-import { logs } from '../schema/logs';
+import { ALL_TIME_PERIOD, logs, logSummaries } from '../schema/logs';
 import { buildFilterCondition } from './log-filter-condition';
+import { readLogSubtotals } from './log-subtotals';
 
 export type LocalFlightLog = LocalRecord<'log'>;
 
@@ -20,7 +21,7 @@ export type LocalFlightLog = LocalRecord<'log'>;
 export type LogPageCursor = Pick<LocalFlightLog, 'date' | 'createdAt' | 'id'>;
 
 interface LogPageQuery {
-  filter: LogbookFilter;
+  filter: LocalLogbookFilter;
   isSimulator: boolean;
   limit: number;
   cursor?: LogPageCursor | null;
@@ -49,7 +50,7 @@ export function listLogPage(
 /** Yields every entry that matches `filter` in pages: real flights, then simulator flights. */
 export async function* iterateLogPages(
   store: LocalStore,
-  filter: LogbookFilter,
+  filter: LocalLogbookFilter,
 ): AsyncGenerator<LocalFlightLog[]> {
   for (const isSimulator of [false, true]) {
     const query = { filter, isSimulator, limit: ITERATION_PAGE_SIZE };
@@ -71,28 +72,19 @@ export async function listRecentLogs(store: LocalStore, limit: number): Promise<
 
 export async function getLogbookTotals(
   store: LocalStore,
-  filter: LogbookFilter,
+  filter: LocalLogbookFilter,
 ): Promise<LogbookTotals> {
-  const subtotals = await store.database.runQuery((executor) =>
-    executor
-      .select({
-        isSimulator: logs.isSimulator,
-        totalMinutes: sum(logs.totalMinutes).mapWith(Number),
-        picMinutes: sum(logs.picMinutes).mapWith(Number),
-        remotePicMinutes: sum(logs.remotePicMinutes).mapWith(Number),
-      })
-      .from(logs)
-      .where(buildFilterCondition(filter))
-      .groupBy(logs.isSimulator),
-  );
+  const subtotals = await store.database.runQuery((executor) => readLogSubtotals(executor, filter));
   return computeLogbookTotals(subtotals);
 }
 
 export async function getFilterOptions(store: LocalStore): Promise<FilterOptions> {
-  // The columns are a prefix of the logs_totals index, so DISTINCT needs no sort.
-  const { isSimulator, droneModel, droneType, operationType } = logs;
+  const { period, droneModel, droneType, operationType } = logSummaries;
   const rows = await store.database.runQuery((executor) =>
-    executor.selectDistinct({ isSimulator, droneModel, droneType, operationType }).from(logs),
+    executor
+      .selectDistinct({ droneModel, droneType, operationType })
+      .from(logSummaries)
+      .where(eq(period, ALL_TIME_PERIOD)),
   );
   return collectFilterOptions(rows);
 }
