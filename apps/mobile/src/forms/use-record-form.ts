@@ -33,6 +33,8 @@ interface RecordFormOptions<Type extends RecordType, Values> {
   /** Undefined for a new record. */
   recordId: string | undefined;
   draft: FormDraft;
+  /** Another draft, the source of `initialValues`, that saving the record deletes. */
+  sourceDraftKey?: string;
   /** The values to show when there is no draft. */
   initialValues: Values;
   parseValues: (values: Values) => FormResult<FieldsByRecordType[Type]>;
@@ -52,6 +54,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
   recordType,
   recordId,
   draft,
+  sourceDraftKey,
   initialValues,
   parseValues,
   onCommit,
@@ -62,7 +65,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
   const [isDraftRestored, setIsDraftRestored] = useState(draft.storedValues !== null);
 
   async function commitFields(fields: FieldsByRecordType[Type] | null): Promise<void> {
-    await commitDraft(store, draft.key, recordType, { id, fields });
+    await commitDraft(store, draft.key, recordType, { id, fields }, sourceDraftKey);
     onCommit?.();
   }
 

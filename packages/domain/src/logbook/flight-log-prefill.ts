@@ -1,9 +1,11 @@
+import { omit } from 'remeda';
 import type { ChecklistRun } from '../checklists/checklist-run';
 import type { Drone } from '../fleet/drone';
+import { removeSwapCheckNotes } from '../flight-timer/swap-check';
 import type { ProfileFields } from '../profile/profile';
 import { getLocalDate } from '../values/time';
 import type { FlightLogFields } from './flight-log';
-import type { FlightLogFormValues } from './flight-log-form';
+import { convertFlightLogToForm, type FlightLogFormValues } from './flight-log-form';
 
 /** The details that an entry copies from a drone, so that they outlive the drone's record. */
 export type DroneDetails = Pick<
@@ -56,10 +58,39 @@ export function createFlightLogForm(
 export function getRunPrefill(run: ChecklistRun): Partial<FlightLogFormValues> {
   return {
     date: getLocalDate(new Date(run.completedAt ?? run.startedAt)),
+    locationName: run.siteName,
+    lat: run.lat,
+    lon: run.lon,
+    authorizationReference: run.authorizationReference,
     droneId: run.droneId,
     droneModel: run.droneModel,
     droneType: run.droneType,
     registration: run.registration,
     checklistRunId: run.id,
+  };
+}
+
+/** The fields that describe one occasion, and so are never true of a later flight. */
+const UNREPEATED_FIELD_NAMES = [
+  'date',
+  'createdAt',
+  'checklistRunId',
+  'authorizationReference',
+  'startTime',
+  'isNight',
+] as const;
+
+/**
+ * Returns the form values that "Log again" takes from `entry`. `activeCompanyId` is the company
+ * in which the pilot is an active member now.
+ */
+export function getRepeatPrefill(
+  entry: FlightLogFields,
+  activeCompanyId: string | null,
+): Partial<FlightLogFormValues> {
+  return {
+    ...omit(convertFlightLogToForm(entry), UNREPEATED_FIELD_NAMES),
+    notes: removeSwapCheckNotes(entry.notes),
+    companyId: entry.companyId === activeCompanyId ? activeCompanyId : null,
   };
 }

@@ -3,13 +3,32 @@ import { eq, like } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import { runEditTransaction, type RecordEdit } from '../records/record-repository';
 import { drafts } from '../schema/key-value-tables';
+import type { QueryExecutor } from '../sqlite/local-database';
+
+export async function readDraft(executor: QueryExecutor, key: string): Promise<unknown> {
+  const [draft] = await executor.select().from(drafts).where(eq(drafts.key, key));
+  return draft?.value ?? null;
+}
+
+/** A null `value` deletes the draft. */
+export async function writeDraft(
+  executor: QueryExecutor,
+  key: string,
+  value: object | null,
+): Promise<void> {
+  if (value === null) {
+    await executor.delete(drafts).where(eq(drafts.key, key));
+    return;
+  }
+  await executor
+    .insert(drafts)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: drafts.key, set: { value } });
+}
 
 /** Returns the JSON value stored under `key`, or null. */
-export async function findDraft(store: LocalStore, key: string): Promise<unknown> {
-  const [draft] = await store.database.runQuery((executor) =>
-    executor.select().from(drafts).where(eq(drafts.key, key)),
-  );
-  return draft?.value ?? null;
+export function findDraft(store: LocalStore, key: string): Promise<unknown> {
+  return store.database.runQuery((executor) => readDraft(executor, key));
 }
 
 export async function listDraftKeys(store: LocalStore, keyPrefix = ''): Promise<string[]> {
@@ -23,30 +42,30 @@ export async function listDraftKeys(store: LocalStore, keyPrefix = ''): Promise<
 }
 
 export async function saveDraft(store: LocalStore, key: string, value: object): Promise<void> {
-  await store.database.runQuery((executor) =>
-    executor
-      .insert(drafts)
-      .values({ key, value })
-      .onConflictDoUpdate({ target: drafts.key, set: { value } }),
-  );
+  await store.database.runQuery((executor) => writeDraft(executor, key, value));
   store.events.emit({ topic: 'draft', origin: 'user' });
 }
 
 export async function deleteDraft(store: LocalStore, key: string): Promise<void> {
-  await store.database.runQuery((executor) => executor.delete(drafts).where(eq(drafts.key, key)));
+  await store.database.runQuery((executor) => writeDraft(executor, key, null));
   store.events.emit({ topic: 'draft', origin: 'user' });
 }
 
-/** Writes `edit` and deletes the draft `key` atomically, so that a crash cannot leave both. */
+/**
+ * Writes `edit` and deletes the draft `key` atomically, so that a crash cannot leave both.
+ * `sourceKey` names a second draft that the record replaces.
+ */
 export async function commitDraft<Type extends RecordType>(
   store: LocalStore,
   key: string,
   recordType: Type,
   edit: RecordEdit<Type>,
+  sourceKey?: string,
 ): Promise<void> {
   await runEditTransaction(store, recordType, async ({ executor, writeEdits }) => {
     await writeEdits([edit]);
-    await executor.delete(drafts).where(eq(drafts.key, key));
+    await writeDraft(executor, key, null);
+    if (sourceKey) await writeDraft(executor, sourceKey, null);
   });
   store.events.emit({ topic: 'draft', origin: 'user' });
 }

@@ -1,5 +1,50 @@
+import type { FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer';
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { QueryContent } from '../../ui/query-content';
+import { Section } from '../../ui/section';
+import { openFlightTimer } from './flight-timer-route';
+import { SwapCheckNotice } from './swap-check-section';
+import { TimerButtons } from './timer-buttons';
+import { TimerDisplay } from './timer-display';
+import { useFlightTimer } from './use-flight-timer';
+
+function IdleTimerCard(): ReactNode {
+  return (
+    <Section>
+      <ListRow
+        icon={Timer}
+        title="Flight timer"
+        trailing={<TimerButtons timer={null} variant="secondary" />}
+      />
+    </Section>
+  );
+}
+
+function ActiveTimerCard({ timer }: { timer: FlightTimer }): ReactNode {
+  const isAirborne = timer.takeoffAt !== null;
+  return (
+    <Section title="Flight timer" detail={timer.entry.droneModel} isPadded>
+      <TimerDisplay timer={timer} />
+      {!isAirborne && <SwapCheckNotice answers={timer.swapCheckAnswers} />}
+      <TimerButtons timer={timer} variant="primary" />
+      <Button
+        variant="plain"
+        icon={isAirborne ? Timer : BatteryCharging}
+        label={isAirborne ? 'Open timer' : 'Battery swap check'}
+        onPress={openFlightTimer}
+      />
+    </Section>
+  );
+}
 
 export function FlightTimerCard(): ReactNode {
-  return null;
+  return (
+    <QueryContent query={useFlightTimer()}>
+      {(timer) => (timer ? <ActiveTimerCard timer={timer} /> : <IdleTimerCard />)}
+    </QueryContent>
+  );
 }

@@ -1,5 +1,9 @@
-import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
+import {
+  listRecentLogs,
+  type LocalFlightLog,
+} from '@drone-pilot/local-store/repositories/log-repository';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
 import { ListRow } from '../../ui/list-row';
@@ -10,6 +14,17 @@ import { LocalLogRow } from '../logbook/local-log-row';
 
 const RECENT_FLIGHT_COUNT = 3;
 
+function LogAgainRow({ entry }: { entry: LocalFlightLog }): ReactNode {
+  return (
+    <ListRow
+      icon={Repeat}
+      title="Log again"
+      subtitle="Copies your last entry to today"
+      onPress={() => openLogEntry({ repeatedEntryId: entry.id })}
+    />
+  );
+}
+
 export function RecentFlightsSection(): ReactNode {
   const query = useLocalQuery(['log'], ['recent-logs'], (store) =>
     listRecentLogs(store, RECENT_FLIGHT_COUNT),
@@ -18,7 +33,7 @@ export function RecentFlightsSection(): ReactNode {
     <Section title="Last flights">
       <QueryContent query={query}>
         {(entries) =>
-          entries.length === 0 ? (
+          entries[0] === undefined ? (
             <ListRow
               icon={Plus}
               title="Log your first flight"
@@ -26,7 +41,12 @@ export function RecentFlightsSection(): ReactNode {
               onPress={() => openLogEntry({})}
             />
           ) : (
-            entries.map((entry) => <LocalLogRow key={entry.id} entry={entry} />)
+            <>
+              <LogAgainRow entry={entries[0]} />
+              {entries.map((entry) => (
+                <LocalLogRow key={entry.id} entry={entry} />
+              ))}
+            </>
           )
         }
       </QueryContent>

@@ -4,6 +4,8 @@ import {
 } from '@drone-pilot/domain/logbook/flight-log-form';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-repository';
+import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
@@ -17,11 +19,12 @@ import { AircraftSection } from './aircraft-section';
 import { FlightSection } from './flight-section';
 import { LinkedRunSection } from './linked-run-section';
 import { OperationSection } from './operation-section';
+import { OptionalDetailsSection } from './optional-details-section';
 import { TimeSection } from './time-section';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this entry?',
-  message: 'It will be removed from your logbook on all your devices.',
+  message: 'You can restore it from Recently deleted for 30 days.',
   confirmLabel: 'Delete',
 };
 
@@ -29,6 +32,7 @@ interface LogEntryFormProps {
   /** Null for a new entry. */
   entry: LocalFlightLog | null;
   draft: FormDraft;
+  sourceDraftKey?: string;
   initialValues: FlightLogFormValues;
   onCommit: () => void;
 }
@@ -53,16 +57,27 @@ export function LogEntryForm({ entry, ...formOptions }: LogEntryFormProps): Reac
       <TimeSection form={form} />
       <AircraftSection form={form} />
       <OperationSection form={form} />
+      <OptionalDetailsSection form={form} />
       <CompanyTagSection form={form} />
       <LinkedRunSection runId={form.values.checklistRunId} />
       {entry && <EarlierVersionsSection entryId={entry.id} form={form} />}
       {entry && (
-        <Button
-          variant="destructive"
-          icon={Trash}
-          label="Delete entry"
-          onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
-        />
+        <>
+          <Button
+            variant="secondary"
+            icon={Repeat}
+            label="Log this again today"
+            onPress={() =>
+              router.replace({ pathname: '/log-entry', params: { repeatedEntryId: entry.id } })
+            }
+          />
+          <Button
+            variant="destructive"
+            icon={Trash}
+            label="Delete entry"
+            onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+          />
+        </>
       )}
     </RecordFormScreen>
   );

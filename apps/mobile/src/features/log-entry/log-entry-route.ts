@@ -6,7 +6,10 @@ export const logEntryParamsSchema = z.object({
   id: z.string().optional(),
   /** The checklist run that prefills a new entry. */
   runId: z.string().optional(),
-  kind: z.literal('simulator').optional().catch(undefined),
+  /** The entry that "Log again" copies into a new one. */
+  repeatedEntryId: z.string().optional(),
+  /** 'timer' opens the entry of the flight timer. */
+  kind: z.enum(['simulator', 'timer']).optional().catch(undefined),
 });
 export type LogEntryParams = z.infer<typeof logEntryParamsSchema>;
 

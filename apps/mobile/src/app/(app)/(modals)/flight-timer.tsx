@@ -1,0 +1,1 @@
+export { FlightTimerScreen as default } from '../../../features/flight-timer/flight-timer-screen';

@@ -1,0 +1,83 @@
+import { cancelTakeoff } from '@drone-pilot/domain/flight-timer/flight-timer';
+import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { confirmAction } from '../../platform/dialogs';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { QueryContent } from '../../ui/query-content';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { LinkedRunSection } from '../log-entry/linked-run-section';
+import { SwapCheckNotice, SwapCheckSection } from './swap-check-section';
+import { TimerButtons } from './timer-buttons';
+import { TimerDisplay } from './timer-display';
+import { useFlightTimer, useTimerTransition } from './use-flight-timer';
+
+const DISCARD_CURRENT_FLIGHT = {
+  label: 'Discard this flight',
+  message: "The time since this takeoff won't be counted. Earlier flights are kept.",
+  transition: cancelTakeoff,
+};
+
+const DISCARD_ALL_FLIGHTS = {
+  label: 'Discard timed flights',
+  message: "They won't be added to your logbook.",
+  transition: () => null,
+};
+
+function DiscardButton({ isAirborne }: { isAirborne: boolean }): ReactNode {
+  const applyTransition = useTimerTransition();
+  const { label, message, transition } = isAirborne ? DISCARD_CURRENT_FLIGHT : DISCARD_ALL_FLIGHTS;
+
+  async function confirmDiscard(): Promise<void> {
+    const confirmation = { title: `${label}?`, message, confirmLabel: 'Discard' };
+    if (await confirmAction(confirmation)) applyTransition(transition);
+  }
+
+  return (
+    <Button
+      variant="destructive"
+      icon={Trash}
+      label={label}
+      onPress={() => void confirmDiscard()}
+    />
+  );
+}
+
+export function FlightTimerScreen(): ReactNode {
+  const { runId } = useLocalSearchParams<{ runId?: string }>();
+  const query = useFlightTimer();
+  return (
+    <Screen
+      title="Flight timer"
+      footer={
+        query.isSuccess && <TimerButtons timer={query.data} variant="primary" runId={runId} />
+      }
+    >
+      <QueryContent query={query}>
+        {(timer) => (
+          <>
+            {timer && runId !== undefined && timer.entry.checklistRunId !== runId && (
+              <Notice
+                tone="warning"
+                message="This timer isn't linked to the checklist you came from. Finish and log it first, then start a new one."
+              />
+            )}
+            <Section isPadded>
+              <TimerDisplay timer={timer} />
+            </Section>
+            {timer?.takeoffAt === null && (
+              <>
+                <SwapCheckSection answers={timer.swapCheckAnswers} />
+                <SwapCheckNotice answers={timer.swapCheckAnswers} />
+              </>
+            )}
+            <LinkedRunSection runId={timer ? timer.entry.checklistRunId : (runId ?? null)} />
+            {timer && <DiscardButton isAirborne={timer.takeoffAt !== null} />}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { createFlightTimer } from '@drone-pilot/domain/flight-timer/create-flight-timer';
+import { recordTakeoff, type FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer';
+import {
+  findFlightTimer,
+  findLinkableRun,
+  updateFlightTimer,
+} from '@drone-pilot/local-store/repositories/flight-timer-repository';
+import { listLogPage } from '@drone-pilot/local-store/repositories/log-repository';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useLocalMutation, useLocalQuery } from '../../session/local-queries';
+import { useActiveCompany } from '../company/use-active-company';
+import { useProfile } from '../profile/profile-context';
+
+const ERROR_TITLE = "Couldn't update the timer";
+
+/** Returns the next state of the timer, or null to remove it. */
+type TimerTransition = (timer: FlightTimer, currentTime: Date) => FlightTimer | null;
+
+/** The data is null while nothing is being timed. */
+export function useFlightTimer(): UseQueryResult<FlightTimer | null> {
+  return useLocalQuery(['draft'], ['flight-timer'], findFlightTimer);
+}
+
+/** Returns the function that applies a transition to the stored timer, if there is one. */
+export function useTimerTransition(): (transition: TimerTransition) => void {
+  return useLocalMutation(ERROR_TITLE, (store, transition: TimerTransition) => {
+    const currentTime = store.clock.getCurrentTime();
+    return updateFlightTimer(store, (timer) => timer && transition(timer, currentTime));
+  }).mutate;
+}
+
+/** Records a takeoff. The first one creates the timer, linked to `runId` or the day's last run. */
+export function useTakeoff(runId?: string): UseMutationResult<void, Error, void> {
+  const profile = useProfile();
+  const activeCompanyId = useActiveCompany()?.id ?? null;
+  return useLocalMutation(ERROR_TITLE, async (store) => {
+    const currentTime = store.clock.getCurrentTime();
+    const run = await findLinkableRun(store, runId);
+    const [lastEntry = null] = await listLogPage(store, {
+      filter: {},
+      isSimulator: false,
+      limit: 1,
+    });
+    const newTimer = createFlightTimer({ profile, run, lastEntry, activeCompanyId }, currentTime);
+    await updateFlightTimer(store, (timer) => recordTakeoff(timer ?? newTimer, currentTime));
+  });
+}
