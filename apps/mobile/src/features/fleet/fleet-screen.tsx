@@ -1,15 +1,14 @@
-import { DRONE_TYPE_LABELS, type Drone } from '@drone-pilot/domain/fleet/drone';
-import { joinDetails } from '@drone-pilot/domain/values/text';
+import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { DroneRow } from './drone-row';
 import { DRONE_TYPE_ICONS } from './drone-type-display';
 import { useDrones } from './use-drones';
 
@@ -18,13 +17,7 @@ function DroneSection({ title, drones }: { title: string; drones: Drone[] }): Re
   return (
     <Section title={title} detail={String(drones.length)}>
       {drones.map((drone) => (
-        <ListRow
-          key={drone.id}
-          icon={DRONE_TYPE_ICONS[drone.type]}
-          title={drone.nickname}
-          subtitle={joinDetails([drone.model, DRONE_TYPE_LABELS[drone.type], drone.registration])}
-          onPress={() => router.push({ pathname: '/drone', params: { id: drone.id } })}
-        />
+        <DroneRow key={drone.id} drone={drone} />
       ))}
     </Section>
   );

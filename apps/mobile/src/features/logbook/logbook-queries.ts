@@ -1,4 +1,4 @@
-import type { FilterOptions, LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
+import type { FilterOptions, LocalLogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import type { LogbookTotals } from '@drone-pilot/domain/logbook/logbook-totals';
 import {
   getFilterOptions,
@@ -19,7 +19,7 @@ import { useUserSession } from '../../session/user-session';
 const PAGE_SIZE = 50;
 
 export function useLogPages(
-  filter: LogbookFilter,
+  filter: LocalLogbookFilter,
   isSimulator: boolean,
 ): UseInfiniteQueryResult<LocalFlightLog[]> {
   const { store } = useUserSession();
@@ -34,7 +34,7 @@ export function useLogPages(
   });
 }
 
-export function useLogbookTotals(filter: LogbookFilter): UseQueryResult<LogbookTotals> {
+export function useLogbookTotals(filter: LocalLogbookFilter): UseQueryResult<LogbookTotals> {
   return useLocalQuery(
     ['log'],
     ['logbook-totals', filter],

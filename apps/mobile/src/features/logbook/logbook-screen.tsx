@@ -1,5 +1,8 @@
-import { isFilterActive, type LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
+import { isFilterActive } from '@drone-pilot/domain/logbook/logbook-filter';
+import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
@@ -10,46 +13,89 @@ import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
 import { ScreenFrame } from '../../ui/screen-frame';
 import { openLogEntry } from '../log-entry/log-entry-route';
-import { FilterChips } from './filter-chips';
+import { SyncStatusLine } from '../sync/sync-status-line';
 import { FlightKindTabs } from './flight-kind-tabs';
 import { LocalLogRow } from './local-log-row';
+import { LogbookControls } from './logbook-controls';
+import { LogbookMenu } from './logbook-menu';
 import { useFilterOptions, useLogbookTotals, useLogPages } from './logbook-queries';
+import { MonthlyHoursChart } from './monthly-hours-chart';
 import { TotalsBar } from './totals-bar';
 import { useCsvExport } from './use-csv-export';
+import { useLogbookFilter } from './use-logbook-filter';
 
 export function LogbookScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
   const [isSimulator, setIsSimulator] = useState(false);
-  const [filter, setFilter] = useState<LogbookFilter>({});
-  const pagesQuery = useLogPages(filter, isSimulator);
-  const totals = useLogbookTotals(filter).data;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { filter, appliedFilter, setFilter } = useLogbookFilter();
+  const pagesQuery = useLogPages(appliedFilter, isSimulator);
+  const totals = useLogbookTotals(appliedFilter).data;
   const filterOptions = useFilterOptions().data;
   const csvExport = useCsvExport();
 
-  const emptyState = isFilterActive(filter) ? (
+  // Every entry has a drone type, so only an empty logbook has none to offer.
+  const hasControls =
+    filterOptions && (filterOptions.droneTypes.length > 0 || isFilterActive(filter));
+  const header = (
+    <>
+      <SyncStatusLine />
+      {hasControls && (
+        <LogbookControls
+          options={filterOptions}
+          filter={filter}
+          onChange={setFilter}
+          chart={
+            <MonthlyHoursChart
+              key={filter.endDate}
+              filter={appliedFilter}
+              isSimulator={isSimulator}
+            />
+          }
+        />
+      )}
+    </>
+  );
+
+  const emptyState = isFilterActive(appliedFilter) ? (
     <EmptyState
       icon={SearchX}
       title="No flights match these filters"
       action={{ label: 'Remove filters', onPress: () => setFilter({}) }}
     />
   ) : (
-    <EmptyState icon={BookOpen} title="No flights yet – tap + to log one" />
+    <EmptyState
+      icon={BookOpen}
+      title="No flights yet – tap + to log one"
+      action={{ label: 'Import a logbook', onPress: () => router.push('/import') }}
+    />
   );
 
   return (
     <ScreenFrame
       title="Logbook"
       headerActions={
-        <IconButton
-          icon={Share}
-          label="Export CSV"
-          color="onBand"
-          isDisabled={csvExport.isPending}
-          onPress={() => csvExport.mutate({})}
-        />
+        <>
+          <IconButton
+            icon={Share}
+            label="Export CSV"
+            color="onBand"
+            isDisabled={csvExport.isPending}
+            onPress={() => csvExport.mutate({})}
+          />
+          <IconButton
+            icon={isMenuOpen ? ChevronUp : Ellipsis}
+            label={isMenuOpen ? 'Hide actions' : 'More actions'}
+            color="onBand"
+            onPress={() => setIsMenuOpen(!isMenuOpen)}
+          />
+        </>
       }
       topBar={
         <>
+          {isMenuOpen && (
+            <LogbookMenu filter={appliedFilter} onClose={() => setIsMenuOpen(false)} />
+          )}
           <TotalsBar totals={totals} />
           <FlightKindTabs isSimulator={isSimulator} onChange={setIsSimulator} />
         </>
@@ -64,11 +110,7 @@ export function LogbookScreen(): ReactNode {
     >
       <PagedList
         query={pagesQuery}
-        header={
-          filterOptions && (
-            <FilterChips options={filterOptions} filter={filter} onChange={setFilter} />
-          )
-        }
+        header={header}
         renderRow={(entry) => <LocalLogRow entry={entry} />}
         emptyState={emptyState}
         onRefresh={syncScheduler.requestSync}
