@@ -2,10 +2,10 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
 import { LAUNCH_OPTIONS } from '@drone-pilot/test/browser/chromium-options';
 import { chromium } from '@playwright/test';
 
-const CEILINGS_FT = [0, 50, 100, 150, 200, 250, 300, 350, 400];
 const PIXEL_RATIO = 3;
 
 const fontPath = createRequire(import.meta.url).resolve(
@@ -20,7 +20,7 @@ const stylesheet = `
 
 const browser = await chromium.launch(LAUNCH_OPTIONS);
 const page = await browser.newPage({ deviceScaleFactor: PIXEL_RATIO });
-for (const ceilingFt of CEILINGS_FT) {
+for (const ceilingFt of GRID_CEILINGS_FT) {
   const outputUrl = new URL(`../apps/mobile/assets/map/ceiling-${ceilingFt}.png`, import.meta.url);
   await page.setContent(`<style>${stylesheet}</style><div>${ceilingFt}</div>`);
   await page.locator('div').screenshot({ path: fileURLToPath(outputUrl), omitBackground: true });

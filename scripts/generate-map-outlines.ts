@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { simplify } from '@turf/simplify';
 import type { Position } from 'geojson';
 import { merge, mesh, quantize } from 'topojson-client';
-import type { GeometryCollection, MultiPolygon, Topology } from 'topojson-specification';
+import type { GeometryCollection, MultiPolygon, Objects, Topology } from 'topojson-specification';
 
 const OUTPUT_URL = new URL('../apps/mobile/assets/map/us-outlines.json', import.meta.url);
 const GRID_STEP_DEGREES = 0.005;
@@ -39,7 +39,7 @@ function addArc(line: Position[]): number[] {
   return [arcs.push(line) - 1];
 }
 
-const outlines: Topology = {
+const outlines: Topology<Objects> = {
   type: 'Topology',
   objects: {
     land: { type: 'MultiPolygon', arcs: land.coordinates.map((rings) => rings.map(addArc)) },

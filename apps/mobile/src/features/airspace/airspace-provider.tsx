@@ -1,5 +1,78 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
+import {
+  downloadChangedLayers,
+  type DownloadProgress,
+} from '@drone-pilot/local-store/airspace/airspace-download';
+import { getLayerStatuses } from '@drone-pilot/local-store/airspace/airspace-queries';
+import { useQuery, type QueryState } from '@tanstack/react-query';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useAppServices } from '../../app-services';
+import { createRequiredContext } from '../../create-required-context';
+import { useUserSession } from '../../session/user-session';
+import { AIRSPACE_QUERY_KEY } from './airspace-queries';
+import { createAirspaceTransport } from './airspace-transport';
+import { getAirspaceStore } from './get-airspace-store';
 
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+const MAX_RETRY_INTERVAL_MS = MINUTE_MS;
+
+export interface AirspaceDownload {
+  /** Null unless chunks are being downloaded. */
+  progress: DownloadProgress | null;
+  /** Whether the latest attempt failed. The stored data is unaffected. */
+  hasFailed: boolean;
+  /** Never rejects. */
+  refreshAirspace: () => Promise<unknown>;
+}
+
+const [AirspaceDownloadContext, useAirspaceDownload] =
+  createRequiredContext<AirspaceDownload>('AirspaceDownloadContext');
+export { useAirspaceDownload };
+
+interface DownloadResult {
+  hasAllLayers: boolean;
+}
+
+/** Polls with exponential backoff while a layer is missing, as the server may be importing it. */
+function computeRefreshIntervalMs(state: QueryState<DownloadResult>): number {
+  if (state.data?.hasAllLayers && !state.error) return REFRESH_INTERVAL_MS;
+  const attemptCount = state.dataUpdateCount + state.errorUpdateCount;
+  return Math.min(2 ** attemptCount * SECOND_MS, MAX_RETRY_INTERVAL_MS);
+}
+
+/** Downloads changed layers on mount, reconnection, return to the foreground and at an interval. */
 export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const { sqlite } = useAppServices();
+  const { apiClient, queryClient } = useUserSession();
+  const [progress, setProgress] = useState<DownloadProgress | null>(null);
+
+  async function downloadAirspace(signal: AbortSignal): Promise<DownloadResult> {
+    const store = await getAirspaceStore(sqlite);
+    const unsubscribe = store.events.subscribe(
+      () => void queryClient.invalidateQueries({ queryKey: AIRSPACE_QUERY_KEY }),
+    );
+    try {
+      await downloadChangedLayers(store, createAirspaceTransport(apiClient, signal), setProgress);
+    } finally {
+      unsubscribe();
+      setProgress(null);
+    }
+    return { hasAllLayers: !Object.values(await getLayerStatuses(store)).includes(null) };
+  }
+
+  const { isError, refetch } = useQuery({
+    queryKey: ['airspace-download'],
+    queryFn: ({ signal }) => downloadAirspace(signal),
+    gcTime: 0,
+    // The first attempt can join the aborted download of the previous session.
+    retry: 1,
+    refetchInterval: (query) => computeRefreshIntervalMs(query.state),
+  });
+
+  const download: AirspaceDownload = {
+    progress,
+    hasFailed: isError,
+    refreshAirspace: () => refetch({ cancelRefetch: false }),
+  };
+  return <AirspaceDownloadContext value={download}>{children}</AirspaceDownloadContext>;
 }

@@ -1,5 +1,3 @@
-import { useColorSchemeName } from '../../../ui/theme';
-
 const LIGHT_MAP_COLORS = {
   basemap: {
     background: '#E9EDEF',
@@ -25,6 +23,7 @@ const LIGHT_MAP_COLORS = {
     350: '#6FD5F2',
     400: '#B5E6F7',
   },
+  gridMarker: '#1F6FEB',
   tfr: '#D81E12',
   fria: '#12843A',
   restriction: '#C25E00',
@@ -34,7 +33,7 @@ const LIGHT_MAP_COLORS = {
   chartMagenta: '#8E1763',
   marker: '#0F1D22',
   markerHalo: '#FFFFFF',
-  ownPosition: '#0A5566',
+  devicePosition: '#0A5566',
 };
 
 export type MapColors = typeof LIGHT_MAP_COLORS;
@@ -64,6 +63,7 @@ const DARK_MAP_COLORS: MapColors = {
     350: '#3C93B0',
     400: '#4A6F82',
   },
+  gridMarker: '#2F7DFF',
   tfr: '#FF5A4D',
   fria: '#4ADE70',
   restriction: '#FF9F3D',
@@ -72,11 +72,7 @@ const DARK_MAP_COLORS: MapColors = {
   chartMagenta: '#FF9AD9',
   marker: '#FFFFFF',
   markerHalo: '#0B1316',
-  ownPosition: '#6CCBDD',
+  devicePosition: '#6CCBDD',
 };
 
 export const MAP_COLOR_SCHEMES = { light: LIGHT_MAP_COLORS, dark: DARK_MAP_COLORS };
-
-export function useMapColors(): MapColors {
-  return MAP_COLOR_SCHEMES[useColorSchemeName()];
-}

@@ -1,3 +1,4 @@
+import type { Bounds } from '@drone-pilot/domain/airspace/geometry';
 import type { Position } from '@drone-pilot/domain/values/position';
 import type {
   CircleLayerSpecification,
@@ -6,12 +7,13 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-react-native';
-import type { GeoJSON } from 'geojson';
+import type { FeatureCollection, GeoJSON } from 'geojson';
 import type { Ref } from 'react';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 export const MAP_LABEL = 'Airspace map';
+export const EMPTY_COLLECTION: FeatureCollection = { type: 'FeatureCollection', features: [] };
 
 export type OverlayLayer = (
   | Omit<CircleLayerSpecification, 'source'>
@@ -44,7 +46,7 @@ export interface CameraTarget {
 }
 
 export interface MapViewport extends MapCamera {
-  bounds: { west: number; south: number; east: number; north: number };
+  bounds: Bounds;
 }
 
 export interface MapViewHandle {

@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { createWebMap } from './create-web-map';
-import type { MapViewProps } from './map-view-props';
+import { EMPTY_COLLECTION, type MapViewProps } from './map-view-props';
 
 function SourceData({ map, id, data }: { map: MapLibreMap; id: string; data: GeoJSON }): ReactNode {
   useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(data), [map, id, data]);
@@ -54,7 +54,7 @@ export function MapView({
 
   const handleStyleLoad = useEffectEvent((map: MapLibreMap) => {
     for (const { id, layers } of overlays) {
-      map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
+      map.addSource(id, { type: 'geojson', data: EMPTY_COLLECTION });
       for (const { beforeId, ...layer } of layers) {
         map.addLayer({ ...layer, source: id } as AddLayerObject, beforeId);
       }

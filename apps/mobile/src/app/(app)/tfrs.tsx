@@ -1,0 +1,1 @@
+export { TfrListScreen as default } from '../../features/airspace/tfr-list/tfr-list-screen';

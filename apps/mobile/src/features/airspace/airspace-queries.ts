@@ -1,0 +1,76 @@
+import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
+import type { AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
+import type { Tfr } from '@drone-pilot/domain/airspace/tfr';
+import type { Viewport, ViewportFeatures } from '@drone-pilot/domain/airspace/viewport';
+import type { Position } from '@drone-pilot/domain/values/position';
+import { MINUTE_MS } from '@drone-pilot/domain/values/time';
+import {
+  getLayerStatuses,
+  getViewportFeatures,
+  listTextOnlyTfrs,
+  lookUpAirspace,
+} from '@drone-pilot/local-store/airspace/airspace-queries';
+import type { AirspaceStore } from '@drone-pilot/local-store/airspace/airspace-store';
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAppServices } from '../../app-services';
+import { getAirspaceStore } from './get-airspace-store';
+
+export const AIRSPACE_QUERY_KEY = ['airspace'];
+
+/** For a result that changes without a write, when a TFR starts or expires. */
+const TIME_DEPENDENT_OPTIONS = {
+  refetchInterval: MINUTE_MS,
+  refetchOnWindowFocus: 'always',
+} as const;
+
+/** The query is disabled while `readData` is null. AirspaceProvider invalidates it after a write. */
+function useAirspaceQuery<Data>(
+  key: unknown[],
+  readData: ((store: AirspaceStore, currentTime: Date) => Promise<Data>) | null,
+  options?: Partial<UseQueryOptions<Data>>,
+): UseQueryResult<Data> {
+  const { sqlite, clock } = useAppServices();
+  return useQuery({
+    queryKey: [...AIRSPACE_QUERY_KEY, ...key],
+    queryFn: readData
+      ? async () => readData(await getAirspaceStore(sqlite), clock.getCurrentTime())
+      : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+    ...options,
+  });
+}
+
+export function useLayerStatuses(): UseQueryResult<LayerStatuses> {
+  return useAirspaceQuery(['statuses'], getLayerStatuses);
+}
+
+/** Reads the device's data only. The query stays pending while `position` is null. */
+export function useAirspaceLookup(
+  position: Position | null,
+  radiusNm = 0,
+): UseQueryResult<AirspaceLookup> {
+  return useAirspaceQuery(
+    ['lookup', position, radiusNm],
+    position && ((store) => lookUpAirspace(store, position, radiusNm)),
+  );
+}
+
+export function useTextOnlyTfrs(): UseQueryResult<Tfr[]> {
+  return useAirspaceQuery(['text-only-tfrs'], listTextOnlyTfrs, TIME_DEPENDENT_OPTIONS);
+}
+
+/** Keeps the previous viewport's features until those of `viewport` are ready. */
+export function useViewportFeatures(viewport: Viewport | null): UseQueryResult<ViewportFeatures> {
+  return useAirspaceQuery<ViewportFeatures>(
+    ['viewport', viewport],
+    viewport && ((store, currentTime) => getViewportFeatures(store, viewport, currentTime)),
+    { ...TIME_DEPENDENT_OPTIONS, placeholderData: keepPreviousData },
+  );
+}

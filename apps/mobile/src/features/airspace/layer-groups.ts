@@ -1,0 +1,19 @@
+/** The units that the pilot can hide, in the order of the legend. */
+export const LAYER_GROUPS = [
+  'grid',
+  'tfr',
+  'restrictions',
+  'controlled',
+  'stadiums',
+  'fria',
+] as const;
+export type LayerGroup = (typeof LAYER_GROUPS)[number];
+
+export const LAYER_GROUP_LABELS: Record<LayerGroup, string> = {
+  grid: 'LAANC grid',
+  tfr: 'TFRs',
+  restrictions: 'Restricted airspace',
+  controlled: 'Controlled airspace',
+  stadiums: 'Stadiums',
+  fria: 'FRIAs',
+};

@@ -1,0 +1,56 @@
+import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { AirspaceDataNotices } from './airspace-data-notices';
+import { useAirspaceDownload } from './airspace-provider';
+import { useLayerStatuses } from './airspace-queries';
+import { describeSavedData } from './layer-status-text';
+import { UnknownNotice } from './unknown-notice';
+
+const READ_FAILURE_MESSAGE =
+  "Couldn't read the airspace saved on this device. Restrictions may apply that aren't shown.";
+
+function DownloadBanner({ statuses }: { statuses: LayerStatuses }): ReactNode {
+  const isOnline = useIsOnline();
+  const { progress, hasFailed, refreshAirspace } = useAirspaceDownload();
+
+  if (!isOnline) {
+    return (
+      <Notice tone="neutral" icon={WifiOff} message={`Offline. ${describeSavedData(statuses)}`} />
+    );
+  }
+  if (progress) {
+    const fraction = progress.storedChunkCount / progress.totalChunkCount;
+    return (
+      <Section isPadded>
+        <Text variant="label">{`Saving airspace for offline use: ${Math.round(fraction * 100)}%`}</Text>
+        <ProgressBar label="Airspace download" fraction={fraction} />
+      </Section>
+    );
+  }
+  if (!hasFailed) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={`Couldn't update. ${describeSavedData(statuses)}`}
+      action={{ label: 'Try again', onPress: () => void refreshAirspace() }}
+    />
+  );
+}
+
+/** States each reason why the map may show less than the airspace in force. */
+export function MapBanners({ hasViewportError }: { hasViewportError: boolean }): ReactNode {
+  const { data: statuses, isError } = useLayerStatuses();
+  return (
+    <>
+      {(isError || hasViewportError) && <UnknownNotice message={READ_FAILURE_MESSAGE} />}
+      {statuses && <DownloadBanner statuses={statuses} />}
+      {statuses && <AirspaceDataNotices statuses={statuses} />}
+    </>
+  );
+}

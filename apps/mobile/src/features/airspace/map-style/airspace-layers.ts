@@ -1,0 +1,87 @@
+import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
+import { GRID_CELL_MIN_ZOOM, GRID_MIN_ZOOM } from '@drone-pilot/domain/airspace/viewport';
+import type { OverlayLayer } from '../map-view/map-view-props';
+import { AREA_STYLES } from './area-styles';
+import { FIRST_LABEL_LAYER_ID } from './basemap-label-layers';
+import { CEILING_IMAGE_PIXEL_RATIO } from './ceiling-images';
+import type { MapColors } from './map-colors';
+
+export const CEILING_LABEL_MIN_ZOOM = 13;
+export const CELL_FILL_OPACITY = 0.5;
+
+export function createCellLayers(colors: MapColors): OverlayLayer[] {
+  const fillLayers = GRID_CEILINGS_FT.map((ceilingFt): OverlayLayer => ({
+    id: `cell-fill-${ceilingFt}`,
+    type: 'fill',
+    beforeId: FIRST_LABEL_LAYER_ID,
+    filter: ['==', ['get', 'ceiling'], ceilingFt],
+    paint: {
+      'fill-color': colors.ceilings[ceilingFt],
+      'fill-opacity': CELL_FILL_OPACITY,
+      // Antialiasing draws a seam between adjacent polygons.
+      'fill-antialias': false,
+    },
+  }));
+  const outlineLayer: OverlayLayer = {
+    id: 'cell-outline',
+    type: 'line',
+    beforeId: FIRST_LABEL_LAYER_ID,
+    minzoom: GRID_CELL_MIN_ZOOM,
+    paint: { 'line-color': colors.markerHalo, 'line-opacity': 0.5, 'line-width': 1 },
+  };
+  return [...fillLayers, outlineLayer];
+}
+
+export const CELL_LABEL_LAYER: OverlayLayer = {
+  id: 'cell-label',
+  type: 'symbol',
+  minzoom: CEILING_LABEL_MIN_ZOOM,
+  layout: {
+    'icon-image': ['concat', 'ceiling-', ['to-string', ['get', 'ceiling']]],
+    'icon-size': 1 / CEILING_IMAGE_PIXEL_RATIO,
+    'icon-allow-overlap': true,
+  },
+};
+
+export function createAreaLayers(colors: MapColors): OverlayLayer[] {
+  return Object.entries(AREA_STYLES).flatMap(([styleId, style]): OverlayLayer[] => [
+    {
+      id: `${styleId}-fill`,
+      type: 'fill',
+      beforeId: FIRST_LABEL_LAYER_ID,
+      filter: ['==', ['get', 'styleId'], styleId],
+      paint: { 'fill-color': colors[style.color], 'fill-opacity': style.fillOpacity },
+    },
+    {
+      id: `${styleId}-outline`,
+      type: 'line',
+      beforeId: FIRST_LABEL_LAYER_ID,
+      filter: ['==', ['get', 'styleId'], styleId],
+      paint: {
+        'line-color': colors[style.color],
+        'line-width': ['interpolate', ['linear'], ['zoom'], 5, 1, 12, 2.5],
+        ...(style.isDashed && { 'line-dasharray': [3, 2] }),
+      },
+    },
+  ]);
+}
+
+/** A marker stands for an area that is too small to see. An unfilled style gets a hollow one. */
+export function createMarkerLayers(colors: MapColors): OverlayLayer[] {
+  return Object.entries(AREA_STYLES).map(([styleId, style]): OverlayLayer => {
+    const isHollow = style.fillOpacity === 0;
+    const minRadius = style.group === 'tfr' ? 3.5 : 1.5;
+    return {
+      id: `${styleId}-marker`,
+      type: 'circle',
+      beforeId: FIRST_LABEL_LAYER_ID,
+      filter: ['==', ['get', 'styleId'], styleId],
+      paint: {
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 3, minRadius, GRID_MIN_ZOOM + 1, 5],
+        'circle-color': isHollow ? colors.markerHalo : colors[style.color],
+        'circle-stroke-color': isHollow ? colors[style.color] : colors.markerHalo,
+        'circle-stroke-width': isHollow ? 1.5 : 0.7,
+      },
+    };
+  });
+}

@@ -1,0 +1,85 @@
+import type { FloorClass } from '@drone-pilot/domain/airspace/altitude';
+import type { MarkerProperties } from '@drone-pilot/domain/airspace/viewport';
+import type { LayerGroup } from '../layer-groups';
+import type { MapColors } from './map-colors';
+
+export interface AreaStyle {
+  /** The legend's text. */
+  label: string;
+  group: LayerGroup;
+  color: Exclude<keyof MapColors, 'basemap' | 'ceilings'>;
+  fillOpacity: number;
+  isDashed?: boolean;
+}
+
+/** In drawing order, so the most restrictive is last. The layers and the legend are built from it. */
+const STYLES = {
+  grid: {
+    label: 'Has a grid: zoom in to see it',
+    group: 'grid',
+    color: 'gridMarker',
+    fillOpacity: 1,
+  },
+  classE2: {
+    label: 'Class E surface',
+    group: 'controlled',
+    color: 'chartMagenta',
+    fillOpacity: 0.08,
+    isDashed: true,
+  },
+  classD: {
+    label: 'Class D',
+    group: 'controlled',
+    color: 'chartBlue',
+    fillOpacity: 0.08,
+    isDashed: true,
+  },
+  classC: { label: 'Class C', group: 'controlled', color: 'chartMagenta', fillOpacity: 0.08 },
+  classB: { label: 'Class B', group: 'controlled', color: 'chartBlue', fillOpacity: 0.08 },
+  stadium: {
+    label: 'Closed around major events',
+    group: 'stadiums',
+    color: 'stadium',
+    fillOpacity: 0.12,
+    isDashed: true,
+  },
+  fria: { label: 'No Remote ID equipment needed', group: 'fria', color: 'fria', fillOpacity: 0.5 },
+  conditionalRestriction: {
+    label: 'Part-time, or starts above the ground',
+    group: 'restrictions',
+    color: 'restriction',
+    fillOpacity: 0.1,
+    isDashed: true,
+  },
+  restriction: {
+    label: 'Prohibited, restricted or security',
+    group: 'restrictions',
+    color: 'restriction',
+    fillOpacity: 0.4,
+  },
+  upcomingTfr: { label: 'Upcoming', group: 'tfr', color: 'tfr', fillOpacity: 0, isDashed: true },
+  activeTfr: { label: 'Active', group: 'tfr', color: 'tfr', fillOpacity: 0.3 },
+} satisfies Record<string, AreaStyle>;
+
+export type AreaStyleId = keyof typeof STYLES;
+export const AREA_STYLES: Record<AreaStyleId, AreaStyle> = STYLES;
+
+export function getAreaStyleId({
+  kind,
+  isActive,
+  floorClass,
+}: MarkerProperties & { floorClass?: FloorClass }): AreaStyleId {
+  switch (kind) {
+    case 'tfr':
+      return isActive ? 'activeTfr' : 'upcomingTfr';
+    case 'prohibited':
+    case 'restricted':
+    case 'security':
+    case 'partTimeSecurity': {
+      const isElevated = floorClass === 'overhead' || floorClass === 'msl';
+      return isActive && !isElevated ? 'restriction' : 'conditionalRestriction';
+    }
+    default:
+      return kind;
+  }
+}

@@ -1,0 +1,44 @@
+import type { AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
+import { rankMatches } from '@drone-pilot/domain/airspace/match-level';
+import type { ReactNode } from 'react';
+import { Text } from '../../../ui/text';
+import { useCurrentTime } from '../../../ui/use-current-time';
+import { AirspaceDataNotices } from '../airspace-data-notices';
+import { hasSampleLayer, listMissingLayers, listStaleWarnings } from '../layer-status-text';
+import { MatchRow } from './match-row';
+import { SheetRow } from './sheet-row';
+
+/** Lists every match, including those of hidden layers. */
+export function LookupResults({ lookup }: { lookup: AirspaceLookup }): ReactNode {
+  const currentTime = useCurrentTime();
+  const { layers: statuses } = lookup;
+  const matches = rankMatches(lookup.matches, currentTime);
+  const hasAllLayers = listMissingLayers(statuses).length === 0;
+  const hasNotices =
+    !hasAllLayers ||
+    hasSampleLayer(statuses) ||
+    listStaleWarnings(statuses, currentTime).length > 0;
+  return (
+    <>
+      {hasNotices && (
+        <SheetRow>
+          <AirspaceDataNotices statuses={statuses} />
+        </SheetRow>
+      )}
+      {matches.map((match, index) => (
+        <MatchRow key={index} match={match} statuses={statuses} currentTime={currentTime} />
+      ))}
+      {matches.length === 0 && hasAllLayers && (
+        <SheetRow>
+          <Text role="heading" aria-level={3} variant="strong">
+            Nothing found at this point
+          </Text>
+          <Text>
+            This isn't a clearance. NOTAMs, TFRs without an outline, park rules and local laws can
+            still apply.
+          </Text>
+        </SheetRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { formatPosition, type Position } from '@drone-pilot/domain/values/position';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../ui/button';
+import { QueryContent } from '../../../ui/query-content';
+import { useAirspaceLookup } from '../airspace-queries';
+import { TfrListLink } from '../tfr-list/tfr-list-link';
+import { LookupResults } from './lookup-results';
+import { MapSheet } from './map-sheet';
+
+export interface SelectedPoint {
+  position: Position;
+  name: string;
+}
+
+export function PointSheet({
+  point,
+  onClose,
+}: {
+  point: SelectedPoint;
+  onClose: () => void;
+}): ReactNode {
+  const { position, name } = point;
+  const lookupQuery = useAirspaceLookup(position);
+  const params = { lat: position.lat.toFixed(6), lon: position.lon.toFixed(6) };
+  return (
+    <MapSheet
+      title={name}
+      subtitle={formatPosition(position)}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            label="NOTAMs here"
+            onPress={() => router.push({ pathname: '/notams', params })}
+            style={styles.action}
+          />
+          <Button
+            label="Site briefing"
+            onPress={() => router.push({ pathname: '/briefing', params })}
+            style={styles.action}
+          />
+        </>
+      }
+    >
+      <QueryContent query={lookupQuery}>
+        {(lookup) => <LookupResults lookup={lookup} />}
+      </QueryContent>
+      <TfrListLink />
+    </MapSheet>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

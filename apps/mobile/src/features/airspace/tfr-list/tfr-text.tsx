@@ -1,0 +1,37 @@
+import type { Tfr } from '@drone-pilot/domain/airspace/tfr';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../ui/icon';
+import { Text } from '../../../ui/text';
+import { layoutStyles } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+
+/** The notice as published, collapsed at first. */
+export function TfrText({ tfr }: { tfr: Pick<Tfr, 'id' | 'text'> }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (tfr.text === '') return null;
+  return (
+    <>
+      <Touchable
+        aria-label={`Full text of TFR ${tfr.id}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={[layoutStyles.row, styles.toggle]}
+      >
+        <Text variant="label" color="accent">
+          Full text
+        </Text>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="accent" size={18} />
+      </Touchable>
+      {isExpanded && (
+        <Text selectable variant="code">
+          {tfr.text}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ toggle: { justifyContent: 'flex-start' } });

@@ -1,0 +1,59 @@
+import type { Position } from '@drone-pilot/domain/values/position';
+import { useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useDeviceLocation } from '../location/use-device-location';
+import { CEILING_LABEL_MIN_ZOOM } from './map-style/airspace-layers';
+import type { CameraTarget, MapCamera } from './map-view/map-view-props';
+import type { SelectedPoint } from './sheets/point-sheet';
+
+/** iOS converts a zoom to an altitude and back, which can land just below the requested value. */
+const SITE_ZOOM = CEILING_LABEL_MIN_ZOOM + 0.1;
+/** Of the window's height. It puts a selected point between the banners and the sheet. */
+const SELECTION_INSET_FRACTION = 0.3;
+const CONTIGUOUS_US_CAMERA: MapCamera = { center: { lat: 38.5, lon: -96 }, zoom: 2.2 };
+
+export interface MapNavigation {
+  /** At the device, or else at the last searched place, or else over the whole country. */
+  defaultCamera: MapCamera;
+  cameraTarget: CameraTarget | null;
+  devicePosition: Position | null;
+  selectedPoint: SelectedPoint | null;
+  /** Selects the point and centers it above the sheet, at the current zoom. */
+  selectPoint: (point: SelectedPoint) => void;
+  /** As `selectPoint`, at a zoom that shows the ceiling numbers. */
+  zoomToPoint: (point: SelectedPoint) => void;
+  clearSelection: () => void;
+}
+
+export function useMapNavigation(lastSearchedPosition: Position | undefined): MapNavigation {
+  const windowHeight = useWindowDimensions().height;
+  const devicePosition = useDeviceLocation().position;
+  const [cameraTarget, setCameraTarget] = useState<CameraTarget | null>(null);
+  const [selectedPoint, setSelectedPoint] = useState<SelectedPoint | null>(null);
+
+  // Only the first position moves the camera, and only if the pilot has not selected a point.
+  if (devicePosition && !cameraTarget) setCameraTarget({ center: devicePosition, zoom: SITE_ZOOM });
+
+  function selectPoint(point: SelectedPoint, zoom?: number): void {
+    Keyboard.dismiss();
+    setSelectedPoint(point);
+    setCameraTarget({
+      center: point.position,
+      zoom,
+      bottomInset: windowHeight * SELECTION_INSET_FRACTION,
+    });
+  }
+
+  const defaultCenter = devicePosition ?? lastSearchedPosition;
+  return {
+    defaultCamera: defaultCenter
+      ? { center: defaultCenter, zoom: SITE_ZOOM }
+      : CONTIGUOUS_US_CAMERA,
+    cameraTarget,
+    devicePosition,
+    selectedPoint,
+    selectPoint,
+    zoomToPoint: (point) => selectPoint(point, SITE_ZOOM),
+    clearSelection: () => setSelectedPoint(null),
+  };
+}
