@@ -1,4 +1,25 @@
+import {
+  nearestPlaceResponseSchema,
+  placeSearchQuerySchema,
+  placeSearchResponseSchema,
+} from '@drone-pilot/domain/search/place';
+import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
+import { once } from 'remeda';
 import type { ApiServer } from '../../http/api-server';
-import type { ServerDependencies } from '../../server-dependencies';
+import { loadGazetteer } from './gazetteer';
 
-export function registerSearchRoutes(_server: ApiServer, _dependencies: ServerDependencies): void {}
+export function registerSearchRoutes(server: ApiServer): void {
+  const getGazetteer = once(loadGazetteer);
+  server.get(
+    '/places/search',
+    {
+      schema: { querystring: placeSearchQuerySchema, response: { 200: placeSearchResponseSchema } },
+    },
+    ({ query }) => ({ places: getGazetteer().searchPlaces(query.text) }),
+  );
+  server.get(
+    '/places/nearest',
+    { schema: { querystring: positionQuerySchema, response: { 200: nearestPlaceResponseSchema } } },
+    ({ query }) => ({ place: getGazetteer().findNearestCity(query) }),
+  );
+}

@@ -1,7 +1,13 @@
+import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
+import { weatherReportSchema } from '@drone-pilot/domain/weather/weather-report';
 import type { ApiServer } from '../../http/api-server';
-import type { ServerDependencies } from '../../server-dependencies';
+import { createWeatherService, type WeatherDependencies } from './weather-service';
 
-export function registerWeatherRoutes(
-  _server: ApiServer,
-  _dependencies: ServerDependencies,
-): void {}
+export function registerWeatherRoutes(server: ApiServer, dependencies: WeatherDependencies): void {
+  const { getWeatherReport } = createWeatherService(dependencies, server.log);
+  server.get(
+    '/weather/report',
+    { schema: { querystring: positionQuerySchema, response: { 200: weatherReportSchema } } },
+    (request) => getWeatherReport(request.query),
+  );
+}

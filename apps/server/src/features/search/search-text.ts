@@ -1,0 +1,47 @@
+import { STATE_NAMES } from './state-names';
+
+const WORDS_BY_ABBREVIATION = new Map([
+  ['st', 'saint'],
+  ['ste', 'sainte'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+  ['intl', 'international'],
+  ['rgnl', 'regional'],
+  ['muni', 'municipal'],
+  ['ntl', 'national'],
+  ['meml', 'memorial'],
+  ['exec', 'executive'],
+  ['fld', 'field'],
+]);
+
+export interface SearchTerm {
+  /** Normalized. */
+  name: string;
+  /** A postal code, or null for any state. */
+  state: string | null;
+}
+
+/** Converts "St. Mary's" to "saint marys", "Cañon" to "canon" and "D.C." to "dc". */
+export function normalizeSearchText(text: string): string {
+  const words = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\p{Mark}'‘’ʻ]/gu, '')
+    .replace(/\b([a-z])\.([a-z])\b/g, '$1$2')
+    .match(/[a-z0-9]+/g);
+  return words?.map((word) => WORDS_BY_ABBREVIATION.get(word) ?? word).join(' ') ?? '';
+}
+
+/** Returns each reading of `text`: "port washington" is a name, and also "port" in Washington. */
+export function parseSearchTerms(text: string): SearchTerm[] {
+  const name = normalizeSearchText(text);
+  if (name === '') return [];
+
+  const termsWithState = Object.entries(STATE_NAMES).flatMap(([state, stateName]) =>
+    [state, stateName]
+      .map((spelling) => ` ${normalizeSearchText(spelling)}`)
+      .filter((suffix) => name.endsWith(suffix))
+      .map((suffix) => ({ name: name.slice(0, -suffix.length), state })),
+  );
+  return [{ name, state: null }, ...termsWithState];
+}

@@ -1,0 +1,86 @@
+import { findNearbyItems } from '@drone-pilot/domain/search/nearby';
+import type { Position } from '@drone-pilot/domain/values/position';
+import { MINUTE_MS } from '@drone-pilot/domain/values/time';
+import {
+  MAX_STATION_DISTANCE_NM,
+  type Station,
+  type WeatherReport,
+} from '@drone-pilot/domain/weather/weather-report';
+import type { FastifyBaseLogger } from 'fastify';
+import { readBundledList } from '../../bundled-data';
+import { createRateLimiter } from '../../http/rate-limiter';
+import type { ServerDependencies } from '../../server-dependencies';
+import { createUpstreamCache, type CachedValue } from '../../upstream/upstream-cache';
+import { assignStationBatches, type BatchedStation } from './station-batches';
+
+// The provider allows 100 requests in any minute, and a minute can span two fixed windows.
+const PROVIDER_RATE_LIMIT = { name: 'weather-provider', maxCount: 49, windowMs: MINUTE_MS };
+
+export type WeatherDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'weatherSource'>;
+
+interface Product<Report> {
+  name: string;
+  maxAgeMs: number;
+  fetchReports: (stationIds: string[]) => Promise<Report[]>;
+}
+
+export interface WeatherService {
+  getWeatherReport: (center: Position) => Promise<WeatherReport>;
+}
+
+export function createWeatherService(
+  dependencies: WeatherDependencies,
+  logger: FastifyBaseLogger,
+): WeatherService {
+  const { database, clock, weatherSource } = dependencies;
+  const cache = createUpstreamCache(dependencies, logger);
+  const rateLimiter = createRateLimiter(database, PROVIDER_RATE_LIMIT);
+  const stations = assignStationBatches(readBundledList('stations'));
+  const metars = {
+    name: 'metar',
+    maxAgeMs: 2 * MINUTE_MS,
+    fetchReports: weatherSource.fetchMetars,
+  };
+  const tafs = { name: 'taf', maxAgeMs: 10 * MINUTE_MS, fetchReports: weatherSource.fetchTafs };
+
+  /** Returns the report of the first of `nearbyStations` that has one. */
+  async function findFirstReport<Report extends { stationId: string }>(
+    { name, maxAgeMs, fetchReports }: Product<Report>,
+    nearbyStations: BatchedStation[],
+  ): Promise<(CachedValue<Report> & { station: Station }) | null> {
+    const loadedBatches = new Map<string, CachedValue<Report[]>>();
+    for (const { batchIds, ...station } of nearbyStations) {
+      const key = `${name}:${weatherSource.dataSource}:${batchIds.join()}`;
+      const fetchValue = async (): Promise<Report[]> => {
+        await rateLimiter.consumeQuota('all');
+        return fetchReports(batchIds);
+      };
+      const batch =
+        loadedBatches.get(key) ?? (await cache.loadValue({ key, maxAgeMs, fetchValue }));
+      loadedBatches.set(key, batch);
+
+      const report = batch.value.find(({ stationId }) => stationId === station.id);
+      if (report) return { ...batch, value: report, station };
+    }
+    return null;
+  }
+
+  return {
+    async getWeatherReport(center) {
+      const nearbyStations = findNearbyItems(stations, center, MAX_STATION_DISTANCE_NM);
+      const [metar, taf] = await Promise.all([
+        findFirstReport(metars, nearbyStations),
+        // The observation is useful without the forecast.
+        findFirstReport(tafs, nearbyStations).catch(() => null),
+      ]);
+      return {
+        source: weatherSource.dataSource,
+        center,
+        fetchedAt: metar?.fetchedAt ?? clock.getCurrentTime().toISOString(),
+        isFallback: metar?.isFallback ?? false,
+        observation: metar && { station: metar.station, metar: metar.value },
+        forecast: taf && { station: taf.station, taf: taf.value },
+      };
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { ApiError } from '@drone-pilot/domain/api/api-error';
+import { DAY_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
+import type { FastifyBaseLogger } from 'fastify';
+import type { ServerDependencies } from '../server-dependencies';
+import {
+  acquireRefreshLease,
+  deleteUnusedResponses,
+  findUpstreamResponse,
+  updateUpstreamResponse,
+  type UpstreamResponse,
+} from './upstream-response-repository';
+
+/** Longer than any `fetchValue`. A lease expires only if its process has ended. */
+const LEASE_DURATION_MS = 45 * SECOND_MS;
+const LEASE_POLL_INTERVAL_MS = 100;
+export const RETRY_DELAY_MS = 20 * SECOND_MS;
+const RETENTION_MS = DAY_MS;
+
+interface UpstreamRequest<Value> {
+  key: string;
+  maxAgeMs: number;
+  /** The result must be JSON-serializable. */
+  fetchValue: () => Promise<Value>;
+}
+
+export interface CachedValue<Value> {
+  value: Value;
+  fetchedAt: string;
+  /** The value is older than `maxAgeMs` because the provider failed. */
+  isFallback: boolean;
+}
+
+export interface UpstreamCache {
+  /** Rejects with a 503 ApiError if the provider fails and there is no earlier value. */
+  loadValue: <Value>(request: UpstreamRequest<Value>) => Promise<CachedValue<Value>>;
+}
+
+/**
+ * Concurrent loads of one key make one provider request: within a process they share a promise, and
+ * across processes a lease. Unlike a lock, a lease holds no connection while the provider is slow.
+ */
+export function createUpstreamCache(
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+  logger: Pick<FastifyBaseLogger, 'warn'>,
+): UpstreamCache {
+  const pendingLoads = new Map<string, Promise<UpstreamResponse>>();
+
+  function getTimeAfter(offsetMs: number): Date {
+    return new Date(clock.getCurrentTime().getTime() + offsetMs);
+  }
+
+  async function refreshRow(
+    leasedRow: UpstreamResponse,
+    { key, maxAgeMs, fetchValue }: UpstreamRequest<unknown>,
+  ): Promise<UpstreamResponse> {
+    const row: UpstreamResponse = { ...leasedRow, status: 'succeeded' };
+    try {
+      row.value = await fetchValue();
+      row.refreshAt = getTimeAfter(maxAgeMs).toISOString();
+      row.fetchedAt = clock.getCurrentTime().toISOString();
+    } catch (error) {
+      logger.warn({ err: error, key }, 'upstream request failed');
+      row.status = 'failed';
+      row.refreshAt = getTimeAfter(RETRY_DELAY_MS).toISOString();
+    }
+    await updateUpstreamResponse(database, row);
+    await deleteUnusedResponses(database, getTimeAfter(-RETENTION_MS));
+    return row;
+  }
+
+  async function loadRow(request: UpstreamRequest<unknown>): Promise<UpstreamResponse> {
+    for (;;) {
+      const row = await findUpstreamResponse(database, request.key);
+      const currentTime = clock.getCurrentTime();
+      if (!row || row.refreshAt <= currentTime.toISOString()) {
+        const expiryTime = getTimeAfter(LEASE_DURATION_MS);
+        const leasedRow = await acquireRefreshLease(database, request.key, currentTime, expiryTime);
+        if (leasedRow) return refreshRow(leasedRow, request);
+      } else if (row.status !== 'leased') {
+        return row;
+      }
+      await waitForTimeout(LEASE_POLL_INTERVAL_MS);
+    }
+  }
+
+  return {
+    async loadValue<Value>(request: UpstreamRequest<Value>) {
+      const { key, maxAgeMs } = request;
+      const load =
+        pendingLoads.get(key) ?? loadRow(request).finally(() => pendingLoads.delete(key));
+      pendingLoads.set(key, load);
+
+      const { value, fetchedAt, status } = await load;
+      if (fetchedAt === null) {
+        throw new ApiError(
+          503,
+          'source_unavailable',
+          'provider request failed and nothing is cached',
+        );
+      }
+      return { value: value as Value, fetchedAt, isFallback: status === 'failed' };
+    },
+  };
+}

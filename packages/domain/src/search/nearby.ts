@@ -1,0 +1,20 @@
+import { sortBy } from 'remeda';
+import { computeDistanceNm, type Position } from '../values/position';
+
+const NM_PER_LATITUDE_DEGREE = 60;
+
+/** Returns the `items` within `radiusNm` of `center`, the nearest first. */
+export function findNearbyItems<Item extends { position: Position }>(
+  items: Item[],
+  center: Position,
+  radiusNm: number,
+): Item[] {
+  const nearbyItems = items
+    // This cheap test spares most items the great-circle computation.
+    .filter(
+      ({ position }) => Math.abs(position.lat - center.lat) * NM_PER_LATITUDE_DEGREE <= radiusNm,
+    )
+    .map((item) => ({ item, distanceNm: computeDistanceNm(center, item.position) }))
+    .filter(({ distanceNm }) => distanceNm <= radiusNm);
+  return sortBy(nearbyItems, ({ distanceNm }) => distanceNm).map(({ item }) => item);
+}
