@@ -4,7 +4,7 @@ import { createTestClock } from './test-clock';
 import { openTestStore } from './test-store';
 import type { TestUser } from './test-user';
 
-export function createInjectedTransport(user: TestUser): SyncTransport {
+export function createInjectedTransport(user: Pick<TestUser, 'sendRequest'>): SyncTransport {
   async function postJson(url: string, body: object) {
     const response = await user.sendRequest('POST', url, body);
     const json = response.json();
@@ -30,3 +30,5 @@ export async function createSyncDevice(user: TestUser, clock = createTestClock()
       synchronizeStore({ store, transport: { ...transport, ...overrides }, userId: user.userId }),
   };
 }
+
+export type SyncDevice = Awaited<ReturnType<typeof createSyncDevice>>;

@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '@drone-pilot/domain/sync/record-types';
+import { RECORD_TYPES, type RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { and, count, eq, getTableName, sql } from 'drizzle-orm';
 import { groupBy, zip } from 'remeda';
@@ -17,6 +17,15 @@ export interface UnsyncedCounts {
   rejectedCount: number;
 }
 
+/** One statement for all tables: most syncs have pending rows in at most one of them. */
+async function listPendingRecordTypes(executor: QueryExecutor): Promise<RecordType[]> {
+  const conditions = RECORD_TYPES.map(
+    (recordType) => sql`exists (select 1 from ${RECORD_TABLES[recordType]} where ${IS_PENDING})`,
+  );
+  const flags = await executor.get<number[]>(sql`select ${sql.join(conditions, sql`, `)}`);
+  return RECORD_TYPES.filter((_, index) => flags[index] === 1);
+}
+
 /**
  * Reads up to `limit` pending changes: edits in RECORD_TYPES order, then tombstones. When none is
  * left, it reads the superseded log versions, which the server resolves like any late edit.
@@ -26,7 +35,7 @@ export async function readPendingChanges(
   limit: number,
 ): Promise<SyncChange[]> {
   const changes: SyncChange[] = [];
-  for (const recordType of RECORD_TYPES) {
+  for (const recordType of await listPendingRecordTypes(executor)) {
     const table = RECORD_TABLES[recordType];
     const fields = getFieldColumns(recordType);
     const rows = await executor
