@@ -1,5 +1,47 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useUserSession } from '../../session/user-session';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { layoutStyles } from '../../ui/theme';
+import { ExpiredSignInNotice } from './expired-sign-in-notice';
+import { useIsFirstDownloadIncomplete } from './use-first-download';
+import { useSyncState } from './use-sync-state';
 
+function DownloadProgress({ fraction }: { fraction: number }): ReactNode {
+  return (
+    <Section isPadded>
+      <View style={layoutStyles.row}>
+        <Text variant="label" style={layoutStyles.fill}>
+          Downloading your logbook…
+        </Text>
+        <Text variant="code" color="textMuted">
+          {Math.round(fraction * 100)}%
+        </Text>
+      </View>
+      <ProgressBar fraction={fraction} label="Logbook download" />
+    </Section>
+  );
+}
+
+/** Shows an expired sign-in or an unfinished first download, and otherwise nothing. */
 export function SyncBanner(): ReactNode {
-  return null;
+  const { syncScheduler } = useUserSession();
+  const syncState = useSyncState();
+  const isFirstDownloadIncomplete = useIsFirstDownloadIncomplete();
+
+  if (syncState.status === 'unauthenticated') return <ExpiredSignInNotice />;
+  if (syncState.status === 'idle' || !isFirstDownloadIncomplete) return null;
+  if (syncState.status === 'syncing') {
+    return <DownloadProgress fraction={syncState.downloadFraction ?? 0} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      message="Your logbook hasn't finished downloading, so flights and totals may be missing."
+      action={{ label: 'Resume', onPress: () => void syncScheduler.requestSync() }}
+    />
+  );
 }

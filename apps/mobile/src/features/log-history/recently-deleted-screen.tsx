@@ -1,0 +1,82 @@
+import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/sync/log-retention';
+import {
+  listDeletedEntries,
+  type DeletedEntry,
+} from '@drone-pilot/local-store/records/log-history';
+import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../api/connectivity';
+import { getLocalQueryOptions, useLocalMutation } from '../../session/local-queries';
+import { useUserSession } from '../../session/user-session';
+import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
+import { PagedList } from '../../ui/paged-list';
+import { ScreenFrame } from '../../ui/screen-frame';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { openLogEntry } from '../log-entry/log-entry-route';
+import { DeletedEntryRow } from './deleted-entry-row';
+
+const PAGE_SIZE = 50;
+
+function useDeletedEntries(): UseInfiniteQueryResult<DeletedEntry[]> {
+  const { store } = useUserSession();
+  return useInfiniteQuery({
+    ...getLocalQueryOptions(['log'], ['deleted-entries']),
+    queryFn: ({ pageParam }) => listDeletedEntries(store, { limit: PAGE_SIZE, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (page, pages) => (page.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
+    select: (data) => data.pages.flat(),
+  });
+}
+
+export function RecentlyDeletedScreen(): ReactNode {
+  const { syncScheduler } = useUserSession();
+  const isOnline = useIsOnline();
+  const entriesQuery = useDeletedEntries();
+  const restoration = useLocalMutation("Couldn't restore the entry", (store, entry: DeletedEntry) =>
+    saveRecord(store, 'log', entry.id, entry.fields),
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <Text variant="caption" color="textMuted">
+        You can restore a deleted entry for {DELETED_ENTRY_RETENTION_DAYS} days. After that it is
+        erased for good.
+      </Text>
+      {!isOnline && (
+        <Notice
+          tone="neutral"
+          message="You're offline. Entries deleted on another device appear after the next sync."
+        />
+      )}
+    </View>
+  );
+  const footer = restoration.isSuccess && (
+    <Notice
+      tone="success"
+      message="The entry is back in your logbook."
+      action={{ label: 'Open', onPress: () => openLogEntry({ id: restoration.variables.id }) }}
+    />
+  );
+  return (
+    <ScreenFrame title="Recently deleted" footer={footer}>
+      <PagedList
+        query={entriesQuery}
+        header={header}
+        renderRow={(entry) => (
+          <DeletedEntryRow entry={entry} onRestore={() => restoration.mutate(entry)} />
+        )}
+        emptyState={<EmptyState icon={Trash} title="No recently deleted entries" />}
+        onRefresh={syncScheduler.requestSync}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, padding: SPACING.md },
+});
