@@ -1,6 +1,61 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
+import { Notice } from '../../ui/notice';
+import { useCurrentSite } from '../location/use-current-site';
+import { CurrentConditions } from './current-conditions';
+import { SiteChooser } from './site-chooser';
+import { useMetarAttachment } from './use-metar-attachment';
+import { useWeather } from './use-weather';
+import { WeatherBlock } from './weather-block';
 
-export function RunWeather(_props: { run: ChecklistRun }): ReactNode {
-  return null;
+interface AttachmentNoticeProps {
+  run: ChecklistRun;
+  /** The snapshot of the METAR on screen. */
+  snapshot: string | null;
+  isStale: boolean;
+}
+
+function AttachmentNotice({ run, snapshot, isStale }: AttachmentNoticeProps): ReactNode {
+  if (run.metarSnapshot === null) {
+    return <Notice tone="warning" message="No METAR is attached to this checklist." />;
+  }
+  if (snapshot === null) {
+    const message = `Attached earlier and may be stale:\n${run.metarSnapshot}`;
+    return <Notice tone="warning" icon={Paperclip} message={message} />;
+  }
+  return isStale ? (
+    <Notice
+      tone="warning"
+      icon={Paperclip}
+      message="The attached METAR is stale. Check the conditions yourself."
+    />
+  ) : (
+    <Notice tone="neutral" icon={Paperclip} message="This METAR is attached to the checklist." />
+  );
+}
+
+export function RunWeather({ run }: { run: ChecklistRun }): ReactNode {
+  const position = useCurrentSite().site?.position ?? null;
+  const weather = useWeather(position);
+  const snapshot = weather.report && createMetarSnapshot(weather.report, weather.isStale);
+  const { hasFailed, attachSnapshot } = useMetarAttachment(run, snapshot);
+  return (
+    <>
+      <SiteChooser />
+      <WeatherBlock>
+        {position && <CurrentConditions weather={weather} position={position} />}
+        {hasFailed ? (
+          <Notice
+            tone="danger"
+            message="Couldn't attach this METAR."
+            action={{ label: 'Try again', onPress: attachSnapshot }}
+          />
+        ) : (
+          <AttachmentNotice run={run} snapshot={snapshot} isStale={weather.isStale} />
+        )}
+      </WeatherBlock>
+    </>
+  );
 }

@@ -1,5 +1,45 @@
+import type { Position } from '@drone-pilot/domain/values/position';
 import type { ReactNode } from 'react';
+import { firstBy } from 'remeda';
+import { useUserSession } from '../../session/user-session';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useIsOnline } from '../../api/connectivity';
+import { getCachedReports } from '../location/use-area-report';
+import { useCurrentSite } from '../location/use-current-site';
+import { CurrentConditions } from './current-conditions';
+import { ForecastStrip } from './forecast-strip';
+import { SiteChooser } from './site-chooser';
+import { useWeather, WEATHER_PATH } from './use-weather';
+import { WeatherBlock } from './weather-block';
+
+function useLastReportPosition(): Position | null {
+  const reports = getCachedReports(useUserSession().queryClient, WEATHER_PATH);
+  return firstBy(reports, [({ fetchedAt }) => fetchedAt, 'desc'])?.center ?? null;
+}
 
 export function WeatherCard(): ReactNode {
-  return null;
+  const { site } = useCurrentSite();
+  const isOnline = useIsOnline();
+  const lastReportPosition = useLastReportPosition();
+  // Offline, a pilot without a position cannot search either, so the last report is the best left.
+  const position = site?.position ?? (isOnline ? null : lastReportPosition);
+  const weather = useWeather(position);
+  const { report } = weather;
+  return (
+    <Section title="Weather" detail={report?.observation?.station.id}>
+      <SiteChooser />
+      {position && (
+        <WeatherBlock>
+          {!site && <Text variant="label">For the last place you checked</Text>}
+          <CurrentConditions weather={weather} position={position} />
+        </WeatherBlock>
+      )}
+      {position && report && (
+        <WeatherBlock>
+          <ForecastStrip forecast={report.forecast} position={position} />
+        </WeatherBlock>
+      )}
+    </Section>
+  );
 }

@@ -1,0 +1,1 @@
+export { NotamsScreen as default } from '../../features/notams/notams-screen';

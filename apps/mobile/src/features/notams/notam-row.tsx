@@ -1,0 +1,83 @@
+import {
+  computeDistanceToCircleNm,
+  hasNotamStarted,
+  type Notam,
+  type NotamCategory,
+} from '@drone-pilot/domain/notams/notam';
+import type { Position } from '@drone-pilot/domain/values/position';
+import { joinDetails } from '@drone-pilot/domain/values/text';
+import { useRecyclingState } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../ui/badge';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createThemedStyles, layoutStyles, SPACING, type Tone } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { NotamTimes } from './notam-times';
+
+const CATEGORY_BADGES: Record<NotamCategory, { label: string; tone: Tone }> = {
+  tfr: { label: 'Restriction', tone: 'danger' },
+  uas: { label: 'UAS', tone: 'warning' },
+  airspace: { label: 'Airspace', tone: 'warning' },
+  obstacle: { label: 'Obstacle', tone: 'accent' },
+  other: { label: 'Other', tone: 'neutral' },
+};
+
+interface NotamRowProps {
+  notam: Notam;
+  /** The distance is measured from here. */
+  position: Position;
+  currentTime: Date;
+}
+
+function describeStatus(notam: Notam, currentTime: Date): string {
+  if (!hasNotamStarted(notam, currentTime)) return 'Upcoming';
+  return notam.schedule === null ? 'In force' : 'On a schedule';
+}
+
+function describeDistance({ area }: Notam, position: Position): string | null {
+  if (!area) return null;
+  const distanceNm = Math.floor(computeDistanceToCircleNm(position, area));
+  return distanceNm === 0 ? 'Close by' : `About ${distanceNm} NM away`;
+}
+
+/** Shows the start of the notice, and its full text after a tap. */
+export function NotamRow({ notam, position, currentTime }: NotamRowProps): ReactNode {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [notam.id]);
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.row}
+    >
+      <View style={layoutStyles.row}>
+        <Badge {...CATEGORY_BADGES[notam.category]} />
+        <Text variant="code" color="textMuted" style={layoutStyles.fill}>
+          {notam.locationId} {notam.number}
+        </Text>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="controlBorder" />
+      </View>
+      <Text variant="strong">
+        {joinDetails([describeStatus(notam, currentTime), describeDistance(notam, position)])}
+      </Text>
+      <Text variant="code" numberOfLines={isExpanded ? undefined : 3}>
+        {isExpanded ? notam.fullText : notam.text}
+      </Text>
+      <NotamTimes notam={notam} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    gap: 6,
+    padding: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,86 @@
+import { hasNotamExpired } from '@drone-pilot/domain/notams/notam';
+import { MAX_NOTAM_RADIUS_NM, MIN_NOTAM_RADIUS_NM } from '@drone-pilot/domain/notams/notam-report';
+import { formatCount } from '@drone-pilot/domain/values/text';
+import { formatAge } from '@drone-pilot/domain/values/time';
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../ui/empty-state';
+import { LoadingIndicator } from '../../ui/query-content';
+import { ScreenFrame } from '../../ui/screen-frame';
+import { SegmentedTabs } from '../../ui/segmented-tabs';
+import { Text } from '../../ui/text';
+import { layoutStyles, SPACING } from '../../ui/theme';
+import { useCurrentTime } from '../../ui/use-current-time';
+import { useRefreshControl } from '../../ui/use-refresh-control';
+import { PlaceSearch } from '../search/place-search';
+import { NotamReportStatus } from './notam-report-status';
+import { NotamRow } from './notam-row';
+import { useNotams } from './use-notams';
+import { useSearchCenter } from './use-search-center';
+
+const RADIUS_OPTIONS = [MIN_NOTAM_RADIUS_NM, 10, 20, MAX_NOTAM_RADIUS_NM].map((value) => ({
+  value,
+  label: `${value} NM`,
+}));
+
+export function NotamsScreen(): ReactNode {
+  const { center, isLoading, selectPlace } = useSearchCenter();
+  const [radiusNm, setRadiusNm] = useState(MIN_NOTAM_RADIUS_NM);
+  const state = useNotams(center?.position ?? null, radiusNm);
+  const refreshControl = useRefreshControl(state.refetch);
+  const currentTime = useCurrentTime();
+  const { report, isStale } = state;
+  const notams = report?.notams.filter((notam) => !hasNotamExpired(notam, currentTime)) ?? [];
+
+  const header = (
+    <View style={styles.header}>
+      <PlaceSearch label="Airport or place" onSelect={selectPlace} />
+      {isLoading && <LoadingIndicator />}
+      {!center && !isLoading && (
+        <EmptyState
+          icon={Search}
+          title="Where are you flying?"
+          message="Search for an airport or a place, or open NOTAMs from a point on the map."
+        />
+      )}
+      {center && (
+        <Text role="heading" aria-level={2} variant="strong">
+          {report?.radiusNm ?? radiusNm} NM around {center.name}
+        </Text>
+      )}
+      {center && <NotamReportStatus state={state} />}
+      {report && (
+        // The provider's terms forbid describing the redistributed notices as FAA data.
+        <Text variant="caption" color="textMuted">
+          {formatCount(notams.length, 'NOTAM')} {isStale ? 'in the saved result' : 'found'}, checked{' '}
+          {formatAge(report.fetchedAt, currentTime)}. This is not an official briefing.
+        </Text>
+      )}
+    </View>
+  );
+  return (
+    <ScreenFrame
+      title="NOTAMs"
+      topBar={<SegmentedTabs options={RADIUS_OPTIONS} value={radiusNm} onChange={setRadiusNm} />}
+    >
+      <View style={[layoutStyles.fill, layoutStyles.column]}>
+        <FlashList
+          data={notams}
+          keyExtractor={(notam) => notam.id}
+          renderItem={({ item }) =>
+            center && <NotamRow notam={item} position={center.position} currentTime={currentTime} />
+          }
+          ListHeaderComponent={header}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, padding: SPACING.md } });

@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, SPACING } from '../../ui/theme';
+
+/** A padded, ruled part of a Section. */
+export function WeatherBlock({ children }: PropsWithChildren): ReactNode {
+  return <View style={useStyles().block}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  block: {
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+}));
