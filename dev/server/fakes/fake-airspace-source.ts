@@ -1,6 +1,17 @@
 import type { Clock } from '@drone-pilot/domain/values/time';
 import type { AirspaceSource } from '@drone-pilot/server/features/airspace/airspace-source';
+import { generateClassFeature, SAMPLE_AREAS } from './sample-areas';
+import { generateGridFeatures, SAMPLE_AIRPORTS } from './sample-grid';
 
-export function createFakeAirspaceSource(_clock: Clock): AirspaceSource {
-  return {};
+/** Serves generated shapes of every charted layer around San Francisco. */
+export function createFakeAirspaceSource(clock: Clock): AirspaceSource {
+  return {
+    dataSource: 'sample',
+    fetchLastEditTime: () => Promise.resolve(clock.getCurrentTime()),
+    readFeatures(layer) {
+      if (layer === 'facility-map') return SAMPLE_AIRPORTS.flatMap(generateGridFeatures);
+      if (layer === 'class-airspace') return SAMPLE_AIRPORTS.map(generateClassFeature);
+      return SAMPLE_AREAS[layer];
+    },
+  };
 }

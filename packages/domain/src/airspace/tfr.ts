@@ -10,7 +10,6 @@ import {
 } from './tfr-schedule';
 
 const tfrAreaSchema = verticalLimitsSchema.extend({
-  name: z.string(),
   schedules: z.array(tfrScheduleSchema).min(1),
   geometry: polygonSchema,
 });

@@ -1,7 +1,84 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from '../../database/database';
 import type { ServerDependencies } from '../../server-dependencies';
+import { CHARTED_LAYERS } from './airspace-source';
+import { loadSnapshotIfNeeded } from './import-layer';
+import { refreshChartedLayer } from './refresh-charted-layer';
+import { refreshTfrs } from './refresh-tfrs';
 
+type JobDependencies = Pick<
+  ServerDependencies,
+  'settings' | 'database' | 'clock' | 'jobQueue' | 'airspaceSource' | 'tfrSource'
+>;
+
+// Separate queues, so that a national download of about 25 minutes does not delay the TFRs.
+// `retryDelay` is in seconds.
+const TFR_QUEUE = { name: 'tfr-refresh', retryLimit: 0, expireInMinutes: 30 };
+const CHARTED_QUEUE = {
+  name: 'airspace-refresh',
+  retryLimit: 12,
+  retryDelay: 900,
+  expireInMinutes: 240,
+};
+
+/** Skips `operation` while another process runs it. A crash releases the lock with its connection. */
+async function runExclusively(
+  database: Database,
+  lockName: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  const client = await database.$client.connect();
+  try {
+    const { rowCount } = await client.query('select where pg_try_advisory_lock(hashtext($1))', [
+      lockName,
+    ]);
+    if (rowCount === 1) await operation();
+  } finally {
+    client.release(true);
+  }
+}
+
+/** A failed layer blocks no other. The job then fails, and its retry skips the unchanged layers. */
+async function refreshChartedLayers(
+  dependencies: JobDependencies,
+  logger: FastifyBaseLogger,
+): Promise<void> {
+  const { database, settings } = dependencies;
+  const errors: Error[] = [];
+  await loadSnapshotIfNeeded(database, settings.facilityMapSnapshotPath).catch((cause: unknown) =>
+    errors.push(new Error('could not load the facility map snapshot', { cause })),
+  );
+  for (const layer of CHARTED_LAYERS) {
+    await refreshChartedLayer(dependencies, layer, logger).catch((cause: unknown) =>
+      errors.push(new Error(`could not refresh layer ${layer}`, { cause })),
+    );
+  }
+  if (errors.length > 0)
+    throw new AggregateError(errors, errors.map((error) => error.message).join('; '));
+}
+
+/** Refreshes every layer now, and then TFRs every 10 minutes and the other layers daily. */
 export async function startAirspaceJobs(
-  _dependencies: ServerDependencies,
-  _logger: FastifyBaseLogger,
-): Promise<void> {}
+  dependencies: JobDependencies,
+  logger: FastifyBaseLogger,
+): Promise<void> {
+  const { database, jobQueue } = dependencies;
+  const jobs = [
+    { queue: TFR_QUEUE, cron: '*/10 * * * *', refreshData: refreshTfrs },
+    { queue: CHARTED_QUEUE, cron: '20 10 * * *', refreshData: refreshChartedLayers },
+  ];
+  for (const { queue, cron, refreshData } of jobs) {
+    const { name } = queue;
+    await jobQueue.createQueue(name, { ...queue, policy: 'short' });
+    await jobQueue.schedule(name, cron);
+    await jobQueue.send(name, {});
+    await jobQueue.work(name, async () => {
+      try {
+        await runExclusively(database, name, () => refreshData(dependencies, logger));
+      } catch (error) {
+        logger.error({ err: error }, `job ${name} failed`);
+        throw error;
+      }
+    });
+  }
+}
