@@ -1,0 +1,98 @@
+import { setTimeout } from 'node:timers/promises';
+import { z } from 'zod';
+import type { AirspaceSource, ChartedLayer } from '../features/airspace/airspace-source';
+import { fetchFromArcGis, type WaitForDelay } from './arcgis-request';
+
+export const ARCGIS_BASE_URL = 'https://services6.arcgis.com/ssFJjBXIUyZDrSYZ/arcgis/rest/services';
+
+const SERVICE_NAMES: Record<ChartedLayer, string[]> = {
+  // The services with a suffix, such as _V5, are frozen copies with outdated ceilings.
+  'facility-map': ['FAA_UAS_FacilityMap_Data'],
+  'class-airspace': ['Class_Airspace'],
+  // A prohibited area may be in both services. A lookup reports identical areas once.
+  'special-use': ['Special_Use_Airspace', 'Prohibited_Areas'],
+  'security-restrictions': ['DoD_Mar_13'],
+  'security-restrictions-part-time': ['Part_Time_National_Security_UAS_Flight_Restrictions'],
+  stadiums: ['Stadiums'],
+  fria: ['FAA_Recognized_Identification_Areas'],
+};
+
+const MAX_GRID_PAGE_SIZE = 2000;
+/** Outlines have thousands of vertices. A large page of them times out, and takes much memory. */
+const MAX_OUTLINE_PAGE_SIZE = 100;
+
+const metadataSchema = z.object({
+  maxRecordCount: z.int().positive(),
+  objectIdField: z.string().default('OBJECTID'),
+  editingInfo: z.object({ dataLastEditDate: z.number().nullish() }).nullish(),
+});
+
+const truncationSchema = z.object({ exceededTransferLimit: z.boolean().optional() });
+const pageSchema = truncationSchema.extend({
+  features: z.array(z.unknown()),
+  properties: truncationSchema.nullish(),
+});
+
+interface ArcGisOptions {
+  baseUrl: string;
+  waitForDelay?: WaitForDelay;
+}
+
+export function createArcGisSource({
+  baseUrl,
+  waitForDelay = setTimeout,
+}: ArcGisOptions): AirspaceSource {
+  function listServiceUrls(layer: ChartedLayer): string[] {
+    return SERVICE_NAMES[layer].map((serviceName) => `${baseUrl}/${serviceName}/FeatureServer/0`);
+  }
+
+  async function fetchMetadata(serviceUrl: string): Promise<z.infer<typeof metadataSchema>> {
+    return metadataSchema.parse(await fetchFromArcGis(serviceUrl, { f: 'json' }, waitForDelay));
+  }
+
+  async function* readService(serviceUrl: string, isGrid: boolean): AsyncGenerator<unknown> {
+    const { maxRecordCount, objectIdField } = await fetchMetadata(serviceUrl);
+    const query = {
+      f: 'geojson',
+      where: '1=1',
+      outFields: '*',
+      outSR: 4326,
+      // A cell's properties hold its center, which defines its outline.
+      returnGeometry: !isGrid,
+      orderByFields: objectIdField,
+      resultRecordCount: Math.min(
+        maxRecordCount,
+        isGrid ? MAX_GRID_PAGE_SIZE : MAX_OUTLINE_PAGE_SIZE,
+      ),
+    };
+    for (let resultOffset = 0; ;) {
+      const page = pageSchema.parse(
+        await fetchFromArcGis(`${serviceUrl}/query`, { ...query, resultOffset }, waitForDelay),
+      );
+      yield* page.features;
+      if (!page.properties?.exceededTransferLimit && !page.exceededTransferLimit) return;
+      if (page.features.length === 0) {
+        throw new Error(
+          `${serviceUrl} reports more rows but returned none at resultOffset ${resultOffset}`,
+        );
+      }
+      // A page may hold fewer rows than were requested.
+      resultOffset += page.features.length;
+    }
+  }
+
+  return {
+    dataSource: 'live',
+    async fetchLastEditTime(layer) {
+      const metadataList = await Promise.all(listServiceUrls(layer).map(fetchMetadata));
+      const editTimesMs = metadataList.map(({ editingInfo }) => editingInfo?.dataLastEditDate);
+      return editTimesMs.every((timeMs) => typeof timeMs === 'number')
+        ? new Date(Math.max(...editTimesMs))
+        : null;
+    },
+    async *readFeatures(layer) {
+      for (const serviceUrl of listServiceUrls(layer))
+        yield* readService(serviceUrl, layer === 'facility-map');
+    },
+  };
+}
