@@ -1,10 +1,12 @@
 import { MEMBERSHIP_STATUSES, PLAN_STATUSES } from '@drone-pilot/domain/company/company';
+import type { PlanUpdate } from '@drone-pilot/domain/company/plan-update';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   check,
   date,
   index,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -18,13 +20,15 @@ import { users } from './users';
 export const planStatusEnum = pgEnum('plan_status', PLAN_STATUSES);
 export const membershipStatusEnum = pgEnum('membership_status', MEMBERSHIP_STATUSES);
 
-/** A company that is not paid for yet. The first plan update moves it to `companies`. */
+/** A company that is not paid for yet. An active plan moves it to `companies`. */
 export const checkouts = pgTable('checkouts', {
   userId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
   reference: text().notNull().unique('checkouts_reference'),
   companyName: text().notNull(),
+  /** The latest update that was not 'active'. It applies if an older 'active' one arrives late. */
+  latestPlanUpdate: jsonb().$type<PlanUpdate>(),
 });
 
 export const companies = pgTable('companies', {

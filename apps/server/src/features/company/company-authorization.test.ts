@@ -1,0 +1,98 @@
+import { createTestClock } from '@drone-pilot/test/support/test-clock';
+import { createTestCompany, LEAVE_DATE } from '@drone-pilot/test/support/test-company';
+import { createTestServer } from '@drone-pilot/test/support/test-server';
+import { signInTestUser } from '@drone-pilot/test/support/test-user';
+import { afterAll, describe, expect, it } from 'vitest';
+
+const testServer = await createTestServer({ clock: createTestClock() });
+afterAll(testServer.close);
+
+async function addPilot(prepareMembership) {
+  const pilot = await signInTestUser(testServer);
+  await prepareMembership(pilot);
+  return pilot;
+}
+
+const ACTOR_FACTORIES = {
+  'the owner': (company) => company.owner,
+  'a member': (company) => company.addMember(),
+  'a pending pilot': (company) => addPilot(company.requestMembership),
+  'a pilot who left': (company) =>
+    addPilot((pilot) => company.addMember(pilot).then(company.leaveCompany)),
+  'a removed pilot': (company) =>
+    addPilot((pilot) => company.addMember(pilot).then(company.removeMember)),
+  "another company's owner": async () => (await createTestCompany(testServer)).owner,
+  'an unrelated user': () => signInTestUser(testServer),
+  'a client without a session': () => ({
+    sendRequest: (method, url, body) => testServer.server.inject({ method, url, body }),
+  }),
+};
+
+// Each list has one status code for each actor, in the order of ACTOR_FACTORIES.
+const OWNER_ONLY = [200, 403, 403, 403, 403, 403, 403, 401];
+const ANY_USER = [200, 200, 200, 200, 200, 200, 200, 401];
+const USERS_WITHOUT_COMPANY = [409, 409, 200, 200, 200, 409, 200, 401];
+const MEMBERS_EXCEPT_OWNER = [409, 200, 403, 403, 403, 403, 403, 401];
+
+/** Creates a company with a member, an entry, a request and an invite link. */
+async function createScenario() {
+  const company = await createTestCompany(testServer);
+  const member = await company.addMember();
+  const applicant = await addPilot(company.requestMembership);
+  const { entrySubpath } = await company.addEntry(member);
+  await company.owner.sendRequest('PUT', `${company.path}/invite-link`);
+  const { inviteUrl } = await company.readAsOwner();
+  return {
+    company,
+    /** Each endpoint ignores the properties of the others. */
+    body: {
+      name: 'Ridge Survey',
+      email: 'pilot@example.com',
+      leaveDate: LEAVE_DATE,
+      pilotId: member.userId,
+    },
+    buildUrl: (route) =>
+      route
+        .replace(':company', company.id)
+        .replace('/pilots/:member/entries/:entry', entrySubpath)
+        .replace(':member', member.userId)
+        .replace(':applicant', applicant.userId)
+        .replace(':token', inviteUrl.split('/').at(-1)),
+  };
+}
+
+describe.each([
+  ['GET', '/companies/status', ANY_USER],
+  ['GET', '/companies/search?name=ridge', ANY_USER],
+  ['PUT', '/companies/checkout', USERS_WITHOUT_COMPANY],
+  ['DELETE', '/companies/checkout', ANY_USER],
+  ['GET', '/companies/invites/:token', ANY_USER],
+  ['PUT', '/companies/invites/:token/join-request', USERS_WITHOUT_COMPANY],
+  ['PUT', '/companies/:company/join-request', USERS_WITHOUT_COMPANY],
+  ['DELETE', '/companies/:company/join-request', ANY_USER],
+  ['POST', '/companies/:company/leave', MEMBERS_EXCEPT_OWNER],
+  ['GET', '/companies/:company', OWNER_ONLY],
+  ['DELETE', '/companies/:company', OWNER_ONLY],
+  ['PUT', '/companies/:company/owner', OWNER_ONLY],
+  ['POST', '/companies/:company/pilots/:applicant/approve', OWNER_ONLY],
+  ['POST', '/companies/:company/pilots/:applicant/decline', OWNER_ONLY],
+  ['POST', '/companies/:company/pilots/:member/remove', OWNER_ONLY],
+  ['PUT', '/companies/:company/invite-link', OWNER_ONLY],
+  ['DELETE', '/companies/:company/invite-link', OWNER_ONLY],
+  ['POST', '/companies/:company/invite-emails', OWNER_ONLY],
+  ['GET', '/companies/:company/log', OWNER_ONLY],
+  ['GET', '/companies/:company/log/totals', OWNER_ONLY],
+  ['GET', '/companies/:company/log/filter-options', OWNER_ONLY],
+  ['GET', '/companies/:company/pilots/:member/entries/:entry', OWNER_ONLY],
+])('%s %s', (method, route, statusCodes) => {
+  const cases = Object.keys(ACTOR_FACTORIES).map((role, index) => [role, statusCodes[index]]);
+
+  it.each(cases)('answers %s with %i', async (role, expectedStatusCode) => {
+    const { company, body, buildUrl } = await createScenario();
+    const actor = await ACTOR_FACTORIES[role](company);
+
+    const response = await actor.sendRequest(method, buildUrl(route), body);
+
+    expect(response.statusCode).toBe(expectedStatusCode);
+  });
+});

@@ -1,0 +1,128 @@
+import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
+import {
+  buildAnsweredRun,
+  buildChange,
+  buildLog,
+  buildProfile,
+  buildRun,
+} from '@drone-pilot/test/support/record-builders';
+import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
+import { createTestCompany } from '@drone-pilot/test/support/test-company';
+import { createTestServer } from '@drone-pilot/test/support/test-server';
+import { afterAll, beforeEach, expect, it } from 'vitest';
+
+const testServer = await createTestServer({ clock: createTestClock() });
+afterAll(testServer.close);
+
+let company, member;
+beforeEach(async () => {
+  company = await createTestCompany(testServer);
+  member = await company.addMember();
+});
+
+/** Pushes a completed run with a failed IMSAFE item, and returns its ID. */
+async function addNoGoRun(pilot) {
+  const [imsafeItem] = buildRun().sections.find((section) => section.key === 'imsafe').items;
+  const run = buildAnsweredRun({ [imsafeItem.key]: { result: 'fail', note: 'Migraine' } });
+  const change = buildChange({
+    recordType: 'run',
+    fields: completeRun(run, new Date(TEST_TIMESTAMP)),
+  });
+  await pilot.pushChanges([change]);
+  return change.id;
+}
+
+it.each([
+  ['operationType=training', { operationType: 'training' }],
+  ['droneType=vtol', { droneType: 'vtol' }],
+  ['droneModel=Wingtra', { droneModel: 'Wingtra' }],
+  ['startDate=2026-03-08', { date: '2026-03-08' }],
+  ['endDate=2026-03-06', { date: '2026-03-06' }],
+  ['isSimulator=true', { isSimulator: true }],
+])('filters the rows by %s', async (query, fields) => {
+  await company.addEntry(member, { date: '2026-03-07' });
+  await company.addEntry(member, fields);
+  expect((await company.readAsOwner(`/log?${query}`)).rows).toMatchObject([{ entry: fields }]);
+});
+
+it('filters the totals by pilot', async () => {
+  await company.addEntry(member, { totalMinutes: 20 });
+  await company.addEntry(company.owner, { totalMinutes: 45 });
+  expect(
+    (await company.readAsOwner(`/log/totals?pilotId=${member.userId}`)).totals.flightMinutes,
+  ).toBe(20);
+});
+
+it('totals real and simulator time separately', async () => {
+  await company.addEntry(member, { totalMinutes: 60, picMinutes: 10, remotePicMinutes: 20 });
+  await company.addEntry(member, { totalMinutes: 15, picMinutes: 15, isSimulator: true });
+  expect((await company.readAsOwner('/log/totals')).totals).toEqual({
+    flightMinutes: 60,
+    picMinutes: 30,
+    simulatorMinutes: 15,
+  });
+});
+
+it('lists the pilots by descending flight time', async () => {
+  const fields = buildProfile({ displayName: 'Survey pilot' });
+  await member.pushChanges([buildChange({ recordType: 'profile', id: PROFILE_ID, fields })]);
+  await company.addEntry(member, { totalMinutes: 90 });
+  expect((await company.readAsOwner('/log/totals')).pilots).toMatchObject([
+    { name: 'Survey pilot', totals: { flightMinutes: 90 } },
+    { id: company.owner.userId, totals: { flightMinutes: 0 } },
+  ]);
+});
+
+it('pages through entries that differ only in their pilot', async () => {
+  const change = buildChange({ fields: buildLog({ companyId: company.id }) });
+  await member.pushChanges([change]);
+  await company.owner.pushChanges([change]);
+  const firstPage = await company.readAsOwner('/log?limit=1');
+
+  const secondPage = await company.readAsOwner(`/log?cursor=${firstPage.nextCursor}`);
+
+  const pilotIds = [...firstPage.rows, ...secondPage.rows].map((row) => row.pilotId);
+  expect(pilotIds.sort()).toEqual([member.userId, company.owner.userId].sort());
+});
+
+it.each(['cursor=abc', 'limit=1001', 'startDate=2026-02-30', 'pilotId=1'])(
+  'refuses %s',
+  async (query) => {
+    expect((await company.readAsOwner(`/log?${query}`)).code).toBe('invalid_request');
+  },
+);
+
+it.each(['pastDue', 'cancelled'])('stays readable with a %s plan', async (planStatus) => {
+  await company.addEntry(member);
+  await company.sendPlanUpdate({ planStatus });
+  expect((await company.readAsOwner('/log')).rows).toHaveLength(1);
+});
+
+it('reveals only the outcome and time of a checklist', async () => {
+  const { entrySubpath } = await company.addEntry(member, {
+    checklistRunId: await addNoGoRun(member),
+  });
+  expect((await company.readAsOwner(entrySubpath)).checklist).toEqual({
+    outcome: 'noGo',
+    completedAt: TEST_TIMESTAMP,
+  });
+});
+
+it("does not reveal another pilot's checklist that an entry refers to", async () => {
+  const { entrySubpath } = await company.addEntry(company.owner, {
+    checklistRunId: await addNoGoRun(member),
+  });
+  expect((await company.readAsOwner(entrySubpath)).checklist).toBeNull();
+});
+
+it('does not mark a new entry as edited', async () => {
+  const { entrySubpath } = await company.addEntry(member);
+  expect((await company.readAsOwner(entrySubpath)).isEdited).toBe(false);
+});
+
+it('marks an entry as edited after a second version', async () => {
+  const { entrySubpath, editEntry } = await company.addEntry(member);
+  await editEntry({ totalMinutes: 45 });
+  expect((await company.readAsOwner(entrySubpath)).isEdited).toBe(true);
+});

@@ -1,0 +1,6 @@
+import { idSchema } from '@drone-pilot/domain/sync/record-stamp';
+import { z } from 'zod';
+
+export const companyParamsSchema = z.object({ companyId: idSchema });
+export const pilotParamsSchema = companyParamsSchema.extend({ pilotId: idSchema });
+export const entryParamsSchema = pilotParamsSchema.extend({ entryId: idSchema });
