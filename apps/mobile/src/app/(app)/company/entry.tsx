@@ -1,0 +1,1 @@
+export { CompanyEntryScreen as default } from '../../../features/company/log/company-entry-screen';

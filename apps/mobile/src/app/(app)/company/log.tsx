@@ -1,0 +1,1 @@
+export { CompanyLogScreen as default } from '../../../features/company/log/company-log-screen';

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { QueryContent } from '../../ui/query-content';
+import { CompanyFrame } from './company-frame';
+import { useCompanyStatus } from './company-status';
+import { CheckoutView } from './joining/checkout-view';
+import { NoCompanyView } from './joining/no-company-view';
+import { MemberView } from './member-view';
+import { OwnerView } from './owner/owner-view';
+
+export function CompanyScreen(): ReactNode {
+  const statusQuery = useCompanyStatus();
+  if (!statusQuery.data) {
+    return (
+      <CompanyFrame>
+        <QueryContent query={statusQuery}>{() => null}</QueryContent>
+      </CompanyFrame>
+    );
+  }
+
+  const { activeCompany, checkout, requestedCompanies } = statusQuery.data;
+  if (activeCompany?.isOwner) return <OwnerView company={activeCompany} />;
+  if (activeCompany) return <MemberView company={activeCompany} />;
+  if (checkout) return <CheckoutView checkout={checkout} />;
+  return <NoCompanyView requestedCompanies={requestedCompanies} />;
+}

@@ -1,0 +1,34 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
+import { describeError } from '../../api/describe-error';
+import { Notice } from '../../ui/notice';
+
+interface ConnectionNoticeProps {
+  /** The queries whose data the screen shows. */
+  queries?: { data: unknown; error: Error | null; refetch: () => Promise<unknown> }[];
+}
+
+/** Says why company actions are disabled, or that the data on the screen may be out of date. */
+export function ConnectionNotice({ queries = [] }: ConnectionNoticeProps): ReactNode {
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={WifiOff}
+        message="You're offline. Company actions and updates need a connection."
+      />
+    );
+  }
+
+  const staleQuery = queries.find((query) => query.error && query.data !== undefined);
+  if (!staleQuery) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={`This may be incomplete or out of date. ${describeError(staleQuery.error)}`}
+      action={{ label: 'Refresh', onPress: () => queries.forEach((query) => void query.refetch()) }}
+    />
+  );
+}

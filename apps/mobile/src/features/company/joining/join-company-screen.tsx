@@ -1,0 +1,92 @@
+import {
+  companyNameSchema,
+  companySchema,
+  MAX_COMPANY_NAME_LENGTH,
+  type Company,
+} from '@drone-pilot/domain/company/company';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../../api/connectivity';
+import { TextField } from '../../../forms/text-field';
+import { useUserSession } from '../../../session/user-session';
+import { EmptyState } from '../../../ui/empty-state';
+import { ListRow } from '../../../ui/list-row';
+import { QueryContent } from '../../../ui/query-content';
+import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { ConnectionNotice } from '../connection-notice';
+import { REQUEST_DISCLOSURE } from '../privacy-section';
+import { RequestToJoinButton } from './request-to-join-button';
+
+function CompanyList({ companies }: { companies: Company[] }): ReactNode {
+  if (companies.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No company has that name"
+        message="Check the spelling, or ask the owner for an invite link."
+      />
+    );
+  }
+  return (
+    <Section title="Companies">
+      {companies.map(({ id, name }) => (
+        <ListRow
+          key={id}
+          title={name}
+          trailing={
+            <RequestToJoinButton
+              label="Request"
+              accessibilityLabel={`Request to join ${name}`}
+              variant="secondary"
+              resourcePath={`/companies/${id}`}
+            />
+          }
+        />
+      ))}
+    </Section>
+  );
+}
+
+function SearchResults({ name }: { name: string }): ReactNode {
+  const { apiClient } = useUserSession();
+  const searchQuery = useQuery({
+    queryKey: ['company-search', name],
+    queryFn: () =>
+      apiClient.sendRequest('/companies/search', {
+        query: { name },
+        responseSchema: companySchema.array(),
+      }),
+    placeholderData: keepPreviousData,
+  });
+  return (
+    <QueryContent query={searchQuery}>
+      {(companies) => <CompanyList companies={companies} />}
+    </QueryContent>
+  );
+}
+
+export function JoinCompanyScreen(): ReactNode {
+  const isOnline = useIsOnline();
+  const [searchText, setSearchText] = useState('');
+  const name = companyNameSchema.safeParse(searchText).data;
+  return (
+    <Screen title="Join a company">
+      <ConnectionNotice />
+      <Section isPadded>
+        <TextField
+          label="Company name"
+          hint={REQUEST_DISCLOSURE}
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="search"
+          maxLength={MAX_COMPANY_NAME_LENGTH}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </Section>
+      {isOnline && name !== undefined && <SearchResults name={name} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { RUN_OUTCOME_LABELS } from '@drone-pilot/domain/checklists/checklist-run';
+import type { CompanyLogEntry } from '@drone-pilot/domain/company/company-log';
+import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
+import { OPERATION_TYPE_LABELS } from '@drone-pilot/domain/logbook/flight-log';
+import { formatDuration } from '@drone-pilot/domain/values/duration';
+import { formatPosition } from '@drone-pilot/domain/values/position';
+import { joinDetails } from '@drone-pilot/domain/values/text';
+import { formatCalendarDate, formatLocalTimestamp } from '@drone-pilot/domain/values/time';
+import type { ReactNode } from 'react';
+import { Badge } from '../../../ui/badge';
+import { DetailRow } from '../../../ui/detail-row';
+import { ListRow } from '../../../ui/list-row';
+import { Section } from '../../../ui/section';
+import { OUTCOME_TONES } from '../../checklists/run-row';
+
+function ChecklistRow({ checklist }: Pick<CompanyLogEntry, 'checklist'>): ReactNode {
+  if (!checklist) {
+    return (
+      <ListRow
+        title="Pre-flight checklist"
+        trailing={<Badge label="None on record" tone="unknown" />}
+      />
+    );
+  }
+  const { outcome, completedAt } = checklist;
+  return (
+    <ListRow
+      title="Pre-flight checklist"
+      subtitle={completedAt ? `Completed ${formatLocalTimestamp(completedAt)}` : undefined}
+      trailing={<Badge label={RUN_OUTCOME_LABELS[outcome]} tone={OUTCOME_TONES[outcome]} />}
+    />
+  );
+}
+
+export function CompanyEntryDetails({
+  pilotName,
+  entry,
+  checklist,
+  isEdited,
+  areNotesWithheld,
+}: CompanyLogEntry): ReactNode {
+  const { lat, lon } = entry;
+  return (
+    <>
+      <Section title="Record" detail="Read-only">
+        <ListRow
+          title={pilotName}
+          subtitle={`${isEdited ? 'Last edited' : 'Logged'} ${formatLocalTimestamp(entry.updatedAt)}`}
+          trailing={isEdited && <Badge label="Edited later" tone="warning" />}
+        />
+        <ChecklistRow checklist={checklist} />
+      </Section>
+      <Section title={entry.isSimulator ? 'Simulator flight' : 'Flight'}>
+        <DetailRow
+          label="Date"
+          value={joinDetails([
+            formatCalendarDate(entry.date),
+            entry.startTime,
+            entry.isNight && 'Night',
+          ])}
+        />
+        <DetailRow label="Location" value={entry.locationName} />
+        {lat !== null && lon !== null && (
+          <DetailRow label="Position" value={formatPosition({ lat, lon })} />
+        )}
+        <DetailRow label="Total time" value={formatDuration(entry.totalMinutes)} />
+        <DetailRow label="PIC" value={formatDuration(entry.picMinutes)} />
+        <DetailRow label="Remote PIC" value={formatDuration(entry.remotePicMinutes)} />
+        <DetailRow label="Flights" value={String(entry.flightCount)} />
+      </Section>
+      <Section title="Aircraft">
+        <DetailRow label="Model" value={entry.droneModel} />
+        <DetailRow label="Type" value={DRONE_TYPE_LABELS[entry.droneType]} />
+        <DetailRow label="Registration" value={entry.registration} />
+      </Section>
+      <Section title="Operation">
+        <DetailRow label="Type" value={OPERATION_TYPE_LABELS[entry.operationType]} />
+        <DetailRow label="Certificate" value={entry.certificateNumber} />
+        <DetailRow label="Crew size" value={String(entry.crewSize)} />
+        <DetailRow label="Job" value={entry.jobReference} />
+        <DetailRow label="Authorization" value={entry.authorizationReference} />
+        <DetailRow
+          label="Notes"
+          value={
+            areNotesWithheld
+              ? 'Withheld, because the pilot saved this entry after leaving.'
+              : entry.notes
+          }
+        />
+      </Section>
+    </>
+  );
+}

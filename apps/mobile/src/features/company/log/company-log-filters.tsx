@@ -1,0 +1,89 @@
+import type { CompanyLogFilter, CompanyLogTotals } from '@drone-pilot/domain/company/company-log';
+import { formatCalendarDate } from '@drone-pilot/domain/values/time';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FieldRow } from '../../../forms/field-frame';
+import { Button } from '../../../ui/button';
+import { QueryContent } from '../../../ui/query-content';
+import { SPACING } from '../../../ui/theme';
+import { DateRangeFilter } from '../../logbook/date-range-filter';
+import { FilterChips } from '../../logbook/filter-chips';
+import { useCompanyFilterOptions, useCompanyLogTotals } from './company-log-queries';
+import { PilotHoursList } from './pilot-hours-list';
+
+type Panel = 'pilots' | 'dates';
+
+interface CompanyLogFiltersProps {
+  companyId: string;
+  filter: CompanyLogFilter;
+  selectedPilot: CompanyLogTotals['pilots'][number] | undefined;
+  onChange: (filter: CompanyLogFilter) => void;
+}
+
+function formatDateRange({ startDate, endDate }: CompanyLogFilter): string {
+  if (startDate && endDate)
+    return `${formatCalendarDate(startDate)} – ${formatCalendarDate(endDate)}`;
+  if (startDate) return `From ${formatCalendarDate(startDate)}`;
+  return endDate ? `To ${formatCalendarDate(endDate)}` : 'All dates';
+}
+
+export function CompanyLogFilters({
+  companyId,
+  filter,
+  selectedPilot,
+  onChange,
+}: CompanyLogFiltersProps): ReactNode {
+  const [openPanel, setOpenPanel] = useState<Panel | null>(null);
+  const totalsQuery = useCompanyLogTotals(companyId, filter);
+  const filterOptions = useCompanyFilterOptions(companyId).data;
+
+  function togglePanel(panel: Panel): void {
+    setOpenPanel(panel === openPanel ? null : panel);
+  }
+
+  function selectPilot(pilotId: string | undefined): void {
+    onChange({ ...filter, pilotId });
+    setOpenPanel(null);
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <FieldRow>
+          <Button
+            variant="secondary"
+            label={selectedPilot?.name ?? 'Hours per pilot'}
+            icon={openPanel === 'pilots' ? ChevronUp : Users}
+            onPress={() => togglePanel('pilots')}
+          />
+          <Button
+            variant="secondary"
+            label={formatDateRange(filter)}
+            icon={openPanel === 'dates' ? ChevronUp : Calendar}
+            onPress={() => togglePanel('dates')}
+          />
+        </FieldRow>
+        {openPanel === 'pilots' && (
+          <QueryContent query={totalsQuery}>
+            {(logTotals) => (
+              <PilotHoursList
+                logTotals={logTotals}
+                selectedPilotId={filter.pilotId}
+                onSelect={selectPilot}
+              />
+            )}
+          </QueryContent>
+        )}
+      </View>
+      {openPanel === 'dates' && <DateRangeFilter filter={filter} onChange={onChange} />}
+      {filterOptions && <FilterChips options={filterOptions} filter={filter} onChange={onChange} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.md, paddingHorizontal: SPACING.md },
+});

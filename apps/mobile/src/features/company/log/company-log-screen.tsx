@@ -1,0 +1,107 @@
+import type { CompanyLogFilter, CompanyLogRow } from '@drone-pilot/domain/company/company-log';
+import { isFilterActive } from '@drone-pilot/domain/logbook/logbook-filter';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUserSession } from '../../../session/user-session';
+import { EmptyState } from '../../../ui/empty-state';
+import { PagedList } from '../../../ui/paged-list';
+import { ScreenFrame } from '../../../ui/screen-frame';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
+import { FlightKindTabs } from '../../logbook/flight-kind-tabs';
+import { LogRow } from '../../logbook/log-row';
+import { TotalsBar } from '../../logbook/totals-bar';
+import { OnlineButton } from '../company-action-button';
+import { ConnectionNotice } from '../connection-notice';
+import { OwnerGuard } from '../owner/owner-guard';
+import { refreshCompanyQueries } from '../use-company-action';
+import { CompanyLogFilters } from './company-log-filters';
+import { useCompanyLogPages, useCompanyLogTotals } from './company-log-queries';
+import { useCompanyLogExport } from './use-company-log-export';
+
+function PilotLogRow({ pilotId, pilotName, entry }: CompanyLogRow): ReactNode {
+  const params = { pilotId, entryId: entry.id };
+  return (
+    <LogRow entry={entry} onPress={() => router.push({ pathname: '/company/entry', params })}>
+      <Text variant="label" color="accent">
+        {pilotName}
+      </Text>
+    </LogRow>
+  );
+}
+
+function CompanyLog({ companyId }: { companyId: string }): ReactNode {
+  const { queryClient } = useUserSession();
+  const [isSimulator, setIsSimulator] = useState(false);
+  const [filter, setFilter] = useState<CompanyLogFilter>({});
+  const pagesQuery = useCompanyLogPages(companyId, filter, isSimulator);
+  const totalsQuery = useCompanyLogTotals(companyId, filter);
+  const csvExport = useCompanyLogExport(companyId);
+  const selectedPilot = totalsQuery.data?.pilots.find((pilot) => pilot.id === filter.pilotId);
+
+  const emptyState = isFilterActive(filter) ? (
+    <EmptyState
+      icon={SearchX}
+      title="No flights match these filters"
+      action={{ label: 'Remove filters', onPress: () => setFilter({}) }}
+    />
+  ) : (
+    <EmptyState
+      icon={BookOpen}
+      title="No company flights yet"
+      message="A flight appears here when a member tags it to the company."
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title="Company log"
+      topBar={
+        <>
+          <TotalsBar totals={filter.pilotId ? selectedPilot?.totals : totalsQuery.data?.totals} />
+          <FlightKindTabs isSimulator={isSimulator} onChange={setIsSimulator} />
+        </>
+      }
+      footer={
+        <OnlineButton
+          label={isFilterActive(filter) ? 'Export filtered CSV' : 'Export CSV'}
+          icon={Share}
+          isBusy={csvExport.isPending}
+          onPress={() => csvExport.mutate(filter)}
+        />
+      }
+    >
+      <PagedList
+        query={pagesQuery}
+        header={
+          <>
+            <View style={styles.notice}>
+              <ConnectionNotice queries={[pagesQuery, totalsQuery]} />
+            </View>
+            <CompanyLogFilters
+              companyId={companyId}
+              filter={filter}
+              selectedPilot={selectedPilot}
+              onChange={setFilter}
+            />
+          </>
+        }
+        renderRow={(row) => <PilotLogRow {...row} />}
+        emptyState={emptyState}
+        onRefresh={() => refreshCompanyQueries(queryClient)}
+      />
+    </ScreenFrame>
+  );
+}
+
+export function CompanyLogScreen(): ReactNode {
+  return <OwnerGuard>{(companyId) => <CompanyLog companyId={companyId} />}</OwnerGuard>;
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.md / 2 },
+});

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../../ui/empty-state';
+import { QueryContent } from '../../../ui/query-content';
+import { Screen } from '../../../ui/screen';
+import { getOwnedCompanyId, useCompanyStatus } from '../company-status';
+
+/** Renders an owner's screen, and unmounts it as soon as the pilot no longer owns a company. */
+export function OwnerGuard({
+  children,
+}: {
+  children: (companyId: string) => ReactNode;
+}): ReactNode {
+  const statusQuery = useCompanyStatus();
+  const companyId = getOwnedCompanyId(statusQuery.data);
+  if (companyId) return children(companyId);
+  return (
+    <Screen title="Company">
+      <QueryContent query={statusQuery}>
+        {() => (
+          <EmptyState
+            icon={Lock}
+            title="You no longer have access"
+            message="Only the company's owner can see this."
+            action={{ label: 'Go to Company', onPress: () => router.dismissTo('/company') }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

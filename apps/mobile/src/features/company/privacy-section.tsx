@@ -1,0 +1,31 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+export const REQUEST_DISCLOSURE =
+  'A request shows the owner your name, email address and certificate number.';
+
+export function PrivacySection(): ReactNode {
+  return (
+    <Section title="What a company sees">
+      <ListRow
+        icon={Tag}
+        title="Only the flights you tag"
+        subtitle="Tag a flight in its log entry, with or without signal."
+      />
+      <ListRow
+        icon={EyeOff}
+        title="Never your IMSAFE answers"
+        subtitle="A checklist shows only as Go or No-go, with its time."
+      />
+      <ListRow
+        icon={BookOpen}
+        title="Your logbook stays yours"
+        subtitle="If you leave, the company keeps seeing your tagged flights up to that day."
+      />
+    </Section>
+  );
+}
