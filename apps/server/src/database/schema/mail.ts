@@ -16,6 +16,8 @@ export const queuedMails = pgTable(
     subject: text().notNull(),
     text: text().notNull(),
     failureCount: integer().notNull().default(0),
+    /** How many of the failures were permanent rejections. */
+    rejectionCount: integer().notNull().default(0),
     /** Null before the first attempt. */
     retryAt: isoTimestamp(),
   },

@@ -87,3 +87,11 @@ it.each([
   await queueFailedMail(attemptCount, new MailRejectedError('550'));
   expect(await database.$count(queuedMails)).toBe(expectedCount);
 });
+
+it('does not count the failures of an outage as rejections', async () => {
+  await queueFailedMail(MAX_REJECTED_ATTEMPT_COUNT);
+  sendMail.mockRejectedValue(new MailRejectedError('550'));
+  clock.advanceTime(HOUR_MS);
+  await runDelivery();
+  expect(await database.$count(queuedMails)).toBe(1);
+});

@@ -9,7 +9,7 @@ import { MailRejectedError } from './mailer';
 type DeliveryDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'mailer'>;
 type QueuedMail = typeof queuedMails.$inferSelect;
 
-export const MAX_RETRY_DELAY_MS = HOUR_MS;
+const MAX_RETRY_DELAY_MS = HOUR_MS;
 /** About a day of attempts, since a misconfigured relay also answers with a permanent rejection. */
 export const MAX_REJECTED_ATTEMPT_COUNT = 30;
 
@@ -28,17 +28,21 @@ async function lockDueMail(
   return mail;
 }
 
-async function scheduleRetry(
+/** Schedules the next attempt, and returns the updated `rejectionCount`. */
+async function recordFailure(
   transaction: QueryExecutor,
-  { id, failureCount }: QueuedMail,
+  mail: QueuedMail,
+  error: unknown,
   currentTime: Date,
-): Promise<void> {
-  const delayMs = Math.min(2 ** failureCount * MINUTE_MS, MAX_RETRY_DELAY_MS);
+): Promise<number> {
+  const delayMs = Math.min(2 ** mail.failureCount * MINUTE_MS, MAX_RETRY_DELAY_MS);
   const retryAt = new Date(currentTime.getTime() + delayMs).toISOString();
+  const rejectionCount = mail.rejectionCount + (error instanceof MailRejectedError ? 1 : 0);
   await transaction
     .update(queuedMails)
-    .set({ failureCount: failureCount + 1, retryAt })
-    .where(eq(queuedMails.id, id));
+    .set({ failureCount: mail.failureCount + 1, rejectionCount, retryAt })
+    .where(eq(queuedMails.id, mail.id));
+  return rejectionCount;
 }
 
 /** Returns false if no mail is due. */
@@ -54,14 +58,10 @@ function deliverNextMail(
     try {
       await mailer.sendMail({ recipient, replyTo, subject, text });
     } catch (error) {
-      const attemptCount = mail.failureCount + 1;
-      const isDiscarded =
-        error instanceof MailRejectedError && attemptCount >= MAX_REJECTED_ATTEMPT_COUNT;
-      logger.warn({ err: error, mailId: mail.id, attemptCount, isDiscarded }, 'sendMail failed');
-      if (!isDiscarded) {
-        await scheduleRetry(transaction, mail, clock.getCurrentTime());
-        return true;
-      }
+      const rejectionCount = await recordFailure(transaction, mail, error, clock.getCurrentTime());
+      const isDiscarded = rejectionCount >= MAX_REJECTED_ATTEMPT_COUNT;
+      logger.warn({ err: error, mailId: mail.id, isDiscarded }, 'sendMail failed');
+      if (!isDiscarded) return true;
     }
     await transaction.delete(queuedMails).where(eq(queuedMails.id, mail.id));
     return true;
