@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { applyRemoteChanges } from '@drone-pilot/local-store/sync/remote-changes';
 import { PERSISTED_QUERY_OPTIONS } from '@drone-pilot/mobile/src/api/query-persistence';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { buildChange, buildLog } from '../../support/record-builders';
 import { launchApp } from '../launch-app';
 import { createTestDevice } from '../test-device';

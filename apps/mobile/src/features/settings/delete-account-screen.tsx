@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useCsvExport } from '../logbook/use-csv-export';
+import { SyncBanner } from '../sync/sync-banner';
 import { DeleteAccountControl } from './delete-account-control';
 
 export function DeleteAccountScreen(): ReactNode {
@@ -25,6 +26,8 @@ export function DeleteAccountScreen(): ReactNode {
       {!isOnline && (
         <Notice tone="warning" message="You're offline. Deleting your account needs a signal." />
       )}
+      {/* The export lacks entries while the first download is incomplete or sync is paused. */}
+      <SyncBanner />
       <Section title="1. Keep a copy" isPadded>
         <Text>
           {"Your logbook can't be recovered afterward. Export it first if you may need it."}

@@ -67,6 +67,7 @@ it('starts from a user with rows in the expected tables', async () => {
   expect(await findTablesContaining(testServer, searchTerms)).toEqual(
     expect.arrayContaining([
       'drones',
+      'log_versions',
       'logs',
       'memberships',
       'profiles',

@@ -5,6 +5,8 @@ import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 /** Add a table here only if none of its rows can be about a user. */
 const TABLES_WITHOUT_USER_DATA = [
+  'airspace_chunks',
+  'airspace_data_sets',
   'deleted_account_ids',
   'deleted_account_tokens',
   'drizzle.__drizzle_migrations',
@@ -16,6 +18,8 @@ const TABLES_WITHOUT_USER_DATA = [
   'pgboss.version',
   'sync_epochs',
   'templates',
+  'upstream_request_slots',
+  'upstream_responses',
 ];
 
 /** `deleteUserRows` deletes from these tables explicitly. */
