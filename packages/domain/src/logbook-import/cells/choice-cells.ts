@@ -1,0 +1,51 @@
+import type { DroneType } from '../../fleet/drone';
+import type { OperationType } from '../../logbook/flight-log';
+import { parseDurationCell } from './duration-cell';
+import { getMatchKey } from './match-key';
+
+type ChoicePatterns<Value> = [value: Value, matchKeyPattern: RegExp][];
+
+const DRONE_TYPE_PATTERNS: ChoicePatterns<DroneType> = [
+  ['multirotor', /^(multi|quad|hexa?|octo)(rotor|copter)?$/],
+  ['fixedWing', /^(fixed|fixedwing|flyingwing|plane|airplane)$/],
+  ['vtol', /^(fixedwing|hybrid)?vtol(fixedwing|hybrid)?$/],
+  ['singleRotor', /^(singlerotor|heli|helicopter)$/],
+];
+
+const OPERATION_TYPE_PATTERNS: ChoicePatterns<OperationType> = [
+  ['part107', /^(commercial|(commercial|faa|14cfr)?(part)?107(commercial)?)$/],
+  ['recreational', /^(rec|recreation|recreational|hobby|44809)$/],
+  ['publicCoa', /^(public|coa|publiccoa)$/],
+  ['training', /^(training|practice)$/],
+  ['other', /^other$/],
+];
+
+const BOOLEAN_PATTERNS: ChoicePatterns<boolean> = [
+  [true, /^(yes|y|true|x|night(time|flight)?|sim(ulator|ulated)?)$/],
+  [false, /^(no|n|false|day(time|light|flight)?|(civil)?twilight|dawn|dusk|real)$/],
+];
+
+function findChoice<Value>(patterns: ChoicePatterns<Value>, cell: string): Value | null {
+  const matchKey = getMatchKey(cell);
+  return patterns.find(([, pattern]) => pattern.test(matchKey))?.[0] ?? null;
+}
+
+export function parseDroneTypeCell(cell: string): DroneType | null {
+  return findChoice(DRONE_TYPE_PATTERNS, cell);
+}
+
+export function parseOperationTypeCell(cell: string): OperationType | null {
+  return findChoice(OPERATION_TYPE_PATTERNS, cell);
+}
+
+export function parseBooleanWord(cell: string): boolean | null {
+  return findChoice(BOOLEAN_PATTERNS, cell);
+}
+
+/** A Night or Simulator column holds either words or times. A time above zero is true. */
+export function parseFlagCell(cell: string): boolean | null {
+  const flag = parseBooleanWord(cell);
+  if (flag !== null) return flag;
+  const minutes = parseDurationCell(cell, { numberUnit: 'minutes', clockUnit: 'hours' });
+  return minutes === null ? null : minutes > 0;
+}

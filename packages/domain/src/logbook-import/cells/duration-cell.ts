@@ -1,0 +1,87 @@
+import { MAX_TOTAL_MINUTES } from '../../logbook/flight-log';
+import { parseNumberCell } from './number-cell';
+
+export type DurationUnit = 'hours' | 'minutes' | 'seconds';
+
+/** The unit of the first part of `12:34`: 'hours' for h:mm and 'minutes' for m:ss. */
+export type ClockUnit = Exclude<DurationUnit, 'seconds'>;
+
+/** The units of the cells that do not state their own. */
+export interface DurationUnits {
+  numberUnit: DurationUnit;
+  clockUnit: ClockUnit;
+}
+
+const SECONDS_PER_UNIT: Record<DurationUnit, number> = { hours: 3600, minutes: 60, seconds: 1 };
+
+const TWO_PART_CLOCK_PATTERN = /^(\d*):([0-5]\d)$/;
+const THREE_PART_CLOCK_PATTERN = /^(\d+):([0-5]\d):([0-5]\d)(?:[.,]\d+)?$/;
+const LABELED_PARTS_PATTERN =
+  /^(?:([\d.,]+)h(?:ours?|rs?)?)?(?:([\d.,]+)m(?:inutes?|ins?)?)?(?:([\d.,]+)s(?:econds?|ecs?)?)?$/;
+/** `1 312`, `1,312.5` or `1.312,5`: the first separator cannot be a decimal one. */
+const GROUPED_NUMBER_PATTERN = /^\d{1,2}(\s\d{3}([.,]\d+)?|,\d{3}\.\d+|\.\d{3},\d+)$/;
+const SINGLE_SEPARATOR_PATTERN = /^([1-9]\d?)[.,](\d{3})$/;
+
+/** Parses `12:30` to 12.5, in the unit of its first part. */
+export function parseTwoPartClock(cell: string): number | null {
+  const [, first, second] = TWO_PART_CLOCK_PATTERN.exec(cell) ?? [];
+  return second === undefined ? null : Number(first) + Number(second) / 60;
+}
+
+/** True for `1,200` or `1.200` minutes: both 1.2 and 1200 are valid flight times. */
+export function hasAmbiguousSeparator(text: string, unit: DurationUnit): boolean {
+  const [, thousands, remainder] = SINGLE_SEPARATOR_PATTERN.exec(text) ?? [];
+  if (thousands === undefined) return false;
+  return Number(thousands + remainder) * SECONDS_PER_UNIT[unit] <= MAX_TOTAL_MINUTES * 60;
+}
+
+/** Returns NaN if `text` is not a number. */
+function convertToSeconds(text: string, unit: DurationUnit): number {
+  const isAmbiguous = hasAmbiguousSeparator(text, unit);
+  // A US spreadsheet writes a typical flight as 1,312 seconds, and no flight lasts 1.312.
+  const isGrouped =
+    GROUPED_NUMBER_PATTERN.test(text) || (isAmbiguous && unit === 'seconds' && /^\d,/.test(text));
+  if (isAmbiguous && !isGrouped) return NaN;
+  const amount = parseNumberCell(isGrouped ? text.replace(/\D/, '') : text) ?? NaN;
+  return amount * SECONDS_PER_UNIT[unit];
+}
+
+/** Returns NaN if `cell` is not a duration. */
+function parseSeconds(cell: string, { numberUnit, clockUnit }: DurationUnits): number {
+  if (!/[:hms]/i.test(cell)) return convertToSeconds(cell, numberUnit);
+
+  const clockAmount = parseTwoPartClock(cell);
+  if (clockAmount !== null) return Math.round(clockAmount * SECONDS_PER_UNIT[clockUnit]);
+
+  const compactText = cell.toLowerCase().replace(/\s*([a-z]+)[.,]?\s*/g, '$1');
+  const match = THREE_PART_CLOCK_PATTERN.exec(cell) ?? LABELED_PARTS_PATTERN.exec(compactText);
+  if (!match) return NaN;
+  const [, hours = '0', minutes = '0', seconds = '0'] = match;
+  return (
+    convertToSeconds(hours, 'hours') +
+    convertToSeconds(minutes, 'minutes') +
+    convertToSeconds(seconds, 'seconds')
+  );
+}
+
+/**
+ * Parses `25`, `0,4`, `1:30`, `0:12:34`, `1.5 h` or `12m 34s` to the nearest whole minute. A
+ * duration above zero gives at least 1.
+ */
+export function parseDurationCell(cell: string, units: DurationUnits): number | null {
+  const seconds = parseSeconds(cell, units);
+  if (!Number.isFinite(seconds) || seconds < 0) return null;
+  return seconds === 0 ? 0 : Math.max(1, Math.round(seconds / 60));
+}
+
+/** Returns the units that a header such as "Duration (min)" or "Time (mm:ss)" states. */
+export function parseHeaderUnits(header: string): Partial<DurationUnits> {
+  const words = header.toLowerCase().replace(/[^a-z]+/g, ' ');
+  if (/\bhh? mm\b/.test(words)) return { clockUnit: 'hours' };
+  if (/\b(mm? ss|mins? secs?)\b/.test(words)) return { clockUnit: 'minutes' };
+  const hasHours = /(hours?|hrs?|\bh)\b/.test(words);
+  const hasMinutes = /(minutes?|mins?|\bm)\b/.test(words);
+  if (hasHours) return { clockUnit: 'hours', numberUnit: hasMinutes ? undefined : 'hours' };
+  if (hasMinutes) return { numberUnit: 'minutes' };
+  return /(seconds?|secs?|\bs)\b/.test(words) ? { numberUnit: 'seconds' } : {};
+}

@@ -1,0 +1,63 @@
+import { sum } from 'remeda';
+import { parseBooleanWord, parseDroneTypeCell, parseOperationTypeCell } from './cells/choice-cells';
+import { parseHeaderUnits, parseTwoPartClock } from './cells/duration-cell';
+import { parseNumberCell } from './cells/number-cell';
+import { parseTimeCell } from './cells/time-cell';
+import type { ImportField } from './import-fields';
+import type { TableColumn } from './table-layout';
+
+/** Fewer flight times than this are often in order by chance. */
+const MIN_RUNNING_TOTAL_ROW_COUNT = 4;
+const MAX_TYPICAL_FLIGHT_HOURS = 8;
+
+export function isRunningTotal({ name, sampleCells }: TableColumn): boolean {
+  const { numberUnit = 'hours' } = parseHeaderUnits(name);
+  if (!/^total(?!.*duration)/i.test(name) || numberUnit !== 'hours') return false;
+  const hours = sampleCells.flatMap(
+    (cell) => parseNumberCell(cell) ?? parseTwoPartClock(cell) ?? [],
+  );
+  const steps = hours.slice(1).map((value, index) => value - (hours[index] ?? 0));
+  const isMonotonic = steps.every((step) => step >= 0) !== steps.every((step) => step <= 0);
+  const exceedsOneFlight = /h(ou)?rs/i.test(name) && Math.max(...hours) > MAX_TYPICAL_FLIGHT_HOURS;
+  return isMonotonic && (new Set(hours).size >= MIN_RUNNING_TOTAL_ROW_COUNT || exceedsOneFlight);
+}
+
+function isPicTimeCell(cell: string): boolean {
+  return /^[-\d.,:#]/.test(cell) || parseBooleanWord(cell) !== null;
+}
+
+/** For the headers with several meanings: "PIC" or "Crew" may hold names, and "Type" anything. */
+const CELL_PREDICATES: Partial<Record<ImportField, (cell: string) => boolean>> = {
+  picMinutes: isPicTimeCell,
+  remotePicMinutes: isPicTimeCell,
+  crewSize: (cell) => parseNumberCell(cell) !== null,
+  droneType: (cell) => parseDroneTypeCell(cell) !== null,
+  operationType: (cell) => parseOperationTypeCell(cell) !== null,
+  startTime: (cell) => parseTimeCell(cell) !== null,
+  endTime: (cell) => parseTimeCell(cell) !== null,
+};
+
+/** True if the two columns hold 1 and 15 for 75 minutes, rather than 1.25 and 75. */
+function isSplitDuration(
+  hoursColumn: TableColumn,
+  minutesColumn: TableColumn | undefined,
+): boolean {
+  if (!minutesColumn || parseHeaderUnits(minutesColumn.name).numberUnit !== 'minutes') return false;
+  const parseNumbers = ({ sampleCells }: TableColumn): number[] =>
+    sampleCells.flatMap((cell) => parseNumberCell(cell) ?? []);
+  const hours = parseNumbers(hoursColumn);
+  const holdsSameTime = sum(hours) * 60 === sum(parseNumbers(minutesColumn));
+  return hours.length > 0 && hours.every(Number.isInteger) && !holdsSameTime;
+}
+
+/** Judges by the sample cells. `totalColumn` is the flight time column, if one is mapped. */
+export function canHoldField(
+  column: TableColumn,
+  field: ImportField,
+  totalColumn?: TableColumn,
+): boolean {
+  if (field === 'wholeHours') return isSplitDuration(column, totalColumn);
+  if (field === 'totalMinutes') return !isRunningTotal(column);
+  const isValidCell = CELL_PREDICATES[field];
+  return !isValidCell || column.sampleCells.length === 0 || column.sampleCells.some(isValidCell);
+}

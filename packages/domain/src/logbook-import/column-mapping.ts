@@ -1,0 +1,53 @@
+import { entries, omitBy } from 'remeda';
+import { getMatchKey } from './cells/match-key';
+import { canHoldField, isRunningTotal } from './column-content';
+import type { ImportFormat } from './formats/import-format';
+import type { ColumnMapping, ImportField } from './import-fields';
+import { quoteCell, type ImportProblem } from './import-problem';
+import type { TableColumn } from './table-layout';
+
+/** Assigns each column to at most one field, by its header and its sample cells. */
+export function detectColumnMapping(columns: TableColumn[], format: ImportFormat): ColumnMapping {
+  const mapping: ColumnMapping = {};
+  // "Date (mm/dd/yy)" also matches "Date".
+  let candidates = columns.map((column) => ({
+    column,
+    matchKeys: [column.name, column.name.split('(')[0] ?? ''].map(getMatchKey),
+  }));
+  for (const [field, headers] of entries(format.headersByField)) {
+    const totalColumn = columns.find((column) => column.index === mapping.totalMinutes);
+    const match = headers
+      .map(getMatchKey)
+      .flatMap((matchKey) => candidates.filter(({ matchKeys }) => matchKeys.includes(matchKey)))
+      .find(({ column }) => canHoldField(column, field, totalColumn));
+    if (!match) continue;
+    mapping[field] = match.column.index;
+    candidates = candidates.filter((candidate) => candidate !== match);
+  }
+  return mapping;
+}
+
+/** Moves the column `columnIndex` to `field`. A null `columnIndex` leaves `field` without a column. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  field: ImportField,
+  columnIndex: number | null,
+): ColumnMapping {
+  const otherFields = omitBy(mapping, (index, key) => key === field || index === columnIndex);
+  return columnIndex === null ? otherFields : { ...otherFields, [field]: columnIndex };
+}
+
+/** Explains why `mapping` lacks a required column. */
+export function describeMissingColumn(
+  columns: TableColumn[],
+  mapping: ColumnMapping,
+): ImportProblem {
+  const runningTotalName = columns.find(isRunningTotal)?.name;
+  let message = "Couldn't find a flight time column. Choose the one with each flight's duration.";
+  if (mapping.date === undefined) {
+    message = "Couldn't find a date column. Choose the one with each flight's date.";
+  } else if (runningTotalName !== undefined) {
+    message = `${quoteCell(runningTotalName)} looks like a running total. Choose the column with each flight's own time.`;
+  }
+  return { rowNumber: null, columnName: null, message };
+}

@@ -1,0 +1,114 @@
+import { parseCsvLines } from '@drone-pilot/test/support/csv-parsing';
+import { expect, it } from 'vitest';
+
+const UNKNOWN_HEADER_LINES = ['Sortie,Flown on,Airborne', 'Tower,2026-03-07,25'];
+
+it.each([
+  ['Remote PIC', 'Test pilot 4000001', { remotePicMinutes: 0 }],
+  ['Remote PIC', 'Yes', { remotePicMinutes: 25 }],
+  ['Drone Type', 'Mavic 3', { droneModel: 'Mavic 3', droneType: 'multirotor' }],
+  ['Drone Type', 'fixed wing', { droneModel: '', droneType: 'fixedWing' }],
+  ['Operation', 'hobby', { operationType: 'recreational' }],
+  ['Crew', 'Test observer', { crewSize: 1 }],
+  ['Sim (Y/N)', 'y', { isSimulator: true }],
+  ['Flights', 'n/a', { flightCount: 1 }],
+  ['Longitude', '122.375° W', { lon: -122.375 }],
+])('reads the column %j with the cell %j as %j', async (header, cell, expectedFields) => {
+  const { entries } = await parseCsvLines([`Date,Minutes,${header}`, `2026-03-07,25,${cell}`]);
+
+  expect(entries).toMatchObject([expectedFields]);
+});
+
+it('prefers a flight time column to Total Hours', async () => {
+  const { entries } = await parseCsvLines([
+    'Date,Total Hours,Flight Time',
+    '3/7/26,0.5,30',
+    '3/8/26,0.9,24',
+  ]);
+
+  expect(entries.map((entry) => entry.totalMinutes)).toEqual([30, 24]);
+});
+
+it.each([[[0.5, 0.9, 1.4, 1.6]], [[1.6, 1.4, 0.9, 0.5]], [[10.5, 11]]])(
+  'does not read the Total Hours %j as flight times',
+  async (runningTotals) => {
+    const result = await parseCsvLines([
+      'Date,Total Hours',
+      ...runningTotals.map((hours) => `3/7/26,${hours}`),
+    ]);
+
+    expect(result).toMatchObject({
+      entries: [],
+      errors: [{ message: expect.stringContaining('running total') }],
+    });
+  },
+);
+
+it('reads Total Hours that rise and fall as flight times', async () => {
+  const { entries } = await parseCsvLines([
+    'Date,Total Hours',
+    '3/7/26,0.5',
+    '3/8/26,0.9',
+    '3/9/26,0.2',
+    '3/10/26,1',
+  ]);
+
+  expect(entries.map((entry) => entry.totalMinutes)).toEqual([30, 54, 12, 60]);
+});
+
+it.each([
+  ['11:50 AM,12:15 PM', 25],
+  ['23:50,00:20', 30],
+])('computes the flight time of the start and end times %j', async (cells, expectedMinutes) => {
+  const { entries } = await parseCsvLines(['Date,Start,End', `2026-03-07,${cells}`]);
+
+  expect(entries[0].totalMinutes).toBe(expectedMinutes);
+});
+
+it.each([
+  ['1,15', 75],
+  ['1,', 60],
+  ['1.25,75', 75],
+  ['1,60', 60],
+  ['1:15,75', 75],
+])('reads %j under Hours and Minutes as %i minutes', async (cells, expectedMinutes) => {
+  const { entries } = await parseCsvLines(['Date,Hours,Minutes', `2026-03-07,${cells}`]);
+
+  expect(entries[0].totalMinutes).toBe(expectedMinutes);
+});
+
+it('reports an end time that lacks its PM', async () => {
+  const { errors } = await parseCsvLines(['Date,Start,End', '2026-03-07,11:30,1:15']);
+
+  expect(errors).toMatchObject([{ rowNumber: 2, columnName: 'End' }]);
+});
+
+it('applies the defaults to the values that the file lacks', async () => {
+  const defaults = { droneType: 'vtol', operationType: 'training', picField: 'remotePicMinutes' };
+
+  const { entries } = await parseCsvLines(['Date,Minutes', '2026-03-07,25'], { defaults });
+
+  expect(entries).toMatchObject([
+    { droneType: 'vtol', operationType: 'training', picMinutes: 0, remotePicMinutes: 25 },
+  ]);
+});
+
+it('returns the columns of a file with unknown headers for mapping', async () => {
+  expect(await parseCsvLines(UNKNOWN_HEADER_LINES)).toMatchObject({
+    errors: [{ message: expect.stringContaining('date column') }],
+    table: {
+      layout: { columns: [{ name: 'Sortie' }, { name: 'Flown on' }, { name: 'Airborne' }] },
+    },
+  });
+});
+
+it.each([
+  ['unknown headers', UNKNOWN_HEADER_LINES],
+  ['no header row', UNKNOWN_HEADER_LINES.slice(1)],
+])('applies columnMapping to a file with %s', async (_kind, lines) => {
+  const { entries } = await parseCsvLines(lines, {
+    columnMapping: { notes: 0, date: 1, totalMinutes: 2 },
+  });
+
+  expect(entries).toMatchObject([{ notes: 'Tower', date: '2026-03-07', totalMinutes: 25 }]);
+});

@@ -1,0 +1,63 @@
+import type { ImportFormat } from './import-format';
+
+const UNIT_WORDS = ['minutes', 'mins', 'min', 'seconds', 'secs', 'sec', 'hours', 'hrs', 'hr'];
+const UNIT_SUFFIXES = [
+  ...UNIT_WORDS,
+  ...['in minutes', 'in seconds', 'in hours', 'decimal hours', 'm', 's', 'h'],
+  ...['h:mm', 'hh:mm', 'h:mm:ss', 'hh:mm:ss', 'm:ss', 'mm:ss'],
+];
+
+function appendUnits(name: string): string[] {
+  return UNIT_SUFFIXES.map((suffix) => `${name} ${suffix}`);
+}
+
+function listDurationHeaders(names: string[]): string[] {
+  return names.flatMap((name) => [...appendUnits(name), name]);
+}
+
+/** A sheet that a pilot made. It is the format of any file that matches no signature. */
+export const SPREADSHEET_FORMAT: ImportFormat = {
+  name: 'Spreadsheet',
+  signatures: [],
+  headersByField: {
+    date: ['Date', 'Flight Date', 'Date of Flight', 'Date Flown', 'Date/Time', 'Flight Date/Time'],
+    // The headers that start with "Total" come last, because such a column may be a running total.
+    totalMinutes: [
+      ...listDurationHeaders(['Duration', 'Flight Duration', 'Flight Time', 'Air Time']),
+      ...appendUnits('Time'),
+      ...UNIT_WORDS.flatMap((unit) => [`Flight ${unit}`, `Air ${unit}`, unit]),
+      ...listDurationHeaders(['Total Flight Duration', 'Total Duration', 'Total Flight Time']),
+      ...listDurationHeaders(['Total Time', 'Total Flight', 'Total']),
+    ],
+    wholeHours: ['Hours', 'Hrs', 'Flight Hours'],
+    picMinutes: listDurationHeaders(['PIC Time', 'PIC', 'Pilot in Command']),
+    remotePicMinutes: listDurationHeaders(['Remote PIC Time', 'Remote PIC', 'RPIC Time', 'RPIC']),
+    startTime: ['Start Time', 'Takeoff Time', 'Launch Time', 'Start', 'Takeoff', 'Time'],
+    endTime: ['End Time', 'Landing Time', 'Stop Time', 'End', 'Landing'],
+    locationName: ['Location', 'Location Name', 'Flight Location', 'Site', 'Place', 'Address'],
+    lat: ['Latitude', 'Lat'],
+    lon: ['Longitude', 'Lon', 'Long', 'Lng'],
+    position: ['Lat/Long', 'Lat/Lon', 'Coordinates'],
+    // Before droneModel, which takes a "Drone Type" column only if it holds no drone types.
+    droneType: ['Drone Type', 'Aircraft Type', 'UAS Type', 'Type'],
+    droneModel: [
+      ...['Drone Model', 'Aircraft Model', 'UAS Model', 'Model', 'Make/Model', 'Make and Model'],
+      ...['Aircraft', 'Drone', 'UAS', 'UAV', 'Drone Type', 'Aircraft Type', 'UAS Type'],
+    ],
+    droneName: ['Drone Name', 'Aircraft Name', 'Nickname', 'Aircraft', 'Drone'],
+    droneSerial: ['Drone Serial Number', 'Serial Number', 'Serial', 'S/N'],
+    registration: [
+      ...['Registration', 'Registration Number', 'Drone Registration', 'FAA Registration'],
+      ...['Reg', 'Reg No', 'Tail Number', 'Aircraft ID'],
+    ],
+    flightCount: ['Flights', 'Number of Flights', '# of Flights', 'Flight Count', 'Landings'],
+    operationType: ['Operation Type', 'Operation', 'Type of Operation', 'Flight Type', 'Type'],
+    certificateNumber: ['Certificate Number', 'Certificate', 'Certificate No', 'Cert'],
+    crewSize: ['Crew Size', 'Crew'],
+    isSimulator: ['Simulator', 'Sim', 'Is Simulator'],
+    isNight: ['Night', 'Day/Night', 'Night Flight', 'Is Night'],
+    jobReference: ['Job Reference', 'Job', 'Job Number', 'Case', 'Case Number', 'Project'],
+    authorizationReference: ['Authorization Reference', 'Authorization', 'LAANC Reference'],
+    notes: ['Notes', 'Note', 'Remarks', 'Comments', 'Comment', 'Description', 'Purpose'],
+  },
+};

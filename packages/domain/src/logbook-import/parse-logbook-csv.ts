@@ -1,0 +1,101 @@
+import type { ProgressListener } from './batches';
+import { describeMissingColumn, detectColumnMapping } from './column-mapping';
+import { assertFileSize } from './csv-file';
+import { detectFormat } from './formats/detect-format';
+import { hasRequiredColumns } from './import-fields';
+import { ImportFileError } from './import-problem';
+import type { ParseOptions, ParseResult } from './parse-options';
+import { resolveQuestions } from './questions/resolve-questions';
+import { convertRows } from './rows/convert-rows';
+import { NO_DRONE_SELECTED_PROBLEM, partitionCrewedRows } from './rows/crewed-rows';
+import { readSourceRows, type SourceRow, type SourceTable } from './source-table';
+import { detectTableLayout } from './table-layout';
+
+/** The approximate share of the running time that precedes the conversion of the rows. */
+const READING_FRACTION = 0.3;
+
+function createResult(overrides: Partial<ParseResult>): ParseResult {
+  return {
+    entries: [],
+    errors: [],
+    isComplete: false,
+    skippedRows: [],
+    table: null,
+    questions: null,
+    aircraftLabels: [],
+    appliedDefaultNames: [],
+    ...overrides,
+  };
+}
+
+/** Maps the progress of one phase to the range from `start` to `end`, and checks the signal. */
+function createPhaseListener(options: ParseOptions, start: number, end: number): ProgressListener {
+  return (fraction) => {
+    if (options.signal?.aborted) throw new Error('parseLogbookCsv was aborted by options.signal');
+    options.onProgress?.(start + fraction * (end - start));
+  };
+}
+
+function detectTable(csvText: string, options: ParseOptions): SourceTable {
+  // Each UTF-16 code unit takes at least one byte in the file.
+  assertFileSize(csvText.length);
+  const layout = detectTableLayout(csvText);
+  const format = detectFormat(layout.columns.map((column) => column.name));
+  if (format.refusalMessage) throw new ImportFileError(format.refusalMessage);
+  const columnMapping = options.columnMapping ?? detectColumnMapping(layout.columns, format);
+  return { layout, format, columnMapping };
+}
+
+async function parseFlightRows(
+  table: SourceTable,
+  rows: SourceRow[],
+  options: ParseOptions,
+): Promise<Partial<ParseResult>> {
+  const { questions, answers, errors } = await resolveQuestions(table, rows, options.answers);
+  if (errors.length > 0) return { questions, errors };
+  const onProgress = createPhaseListener(options, READING_FRACTION, 1);
+  const conversion = await convertRows(table, rows, answers, options, onProgress);
+  return { ...conversion, questions, isComplete: true };
+}
+
+async function parseTable(
+  csvText: string,
+  table: SourceTable,
+  options: ParseOptions,
+): Promise<Partial<ParseResult>> {
+  if (!hasRequiredColumns(table.columnMapping)) {
+    return { errors: [describeMissingColumn(table.layout.columns, table.columnMapping)] };
+  }
+  const onProgress = createPhaseListener(options, 0, READING_FRACTION);
+  const { rows, skippedRows } = await readSourceRows(csvText, table, onProgress);
+  if (rows.length === 0) throw new ImportFileError('This file has no flights below its header.');
+  if (!table.format.hasCrewedFlights) {
+    return { skippedRows, ...(await parseFlightRows(table, rows, options)) };
+  }
+
+  const { droneLabels = [] } = options;
+  const { droneRows, crewedRows, aircraftLabels } = await partitionCrewedRows(rows, droneLabels);
+  if (droneRows.length === 0) return { aircraftLabels, errors: [NO_DRONE_SELECTED_PROBLEM] };
+  return {
+    aircraftLabels,
+    skippedRows: skippedRows.concat(crewedRows),
+    ...(await parseFlightRows(table, droneRows, options)),
+  };
+}
+
+/**
+ * Converts a logbook in any supported CSV format to valid entries. It works in batches and yields
+ * to the event loop between them. Invalid content is reported in `errors`, not thrown.
+ */
+export async function parseLogbookCsv(
+  csvText: string,
+  options: ParseOptions,
+): Promise<ParseResult> {
+  try {
+    const table = detectTable(csvText, options);
+    return createResult({ table, ...(await parseTable(csvText, table, options)) });
+  } catch (error) {
+    if (error instanceof ImportFileError) return createResult({ errors: [error.problem] });
+    throw error;
+  }
+}

@@ -1,0 +1,39 @@
+import { only } from 'remeda';
+import { processInBatches } from '../batches';
+import { listPossibleDateOrders, parseDateCell, type DateOrder } from '../cells/date-cell';
+import { getColumnName, type SourceRow, type SourceTable } from '../source-table';
+import type { ImportQuestion, SampleCell } from './import-question';
+
+function suggestDateOrder(
+  provenOrders: DateOrder[],
+  { cell, columnName }: SampleCell,
+): DateOrder | null {
+  if (provenOrders.length > 0) return only(provenOrders) ?? null;
+  if (/\bdd?\Wmm?\b/i.test(columnName ?? '')) return 'dayFirst';
+  // 07.03.2026 is day first in most locales that use dots, but US pilots also type 3.7.26.
+  return /^\d+\./.test(cell) ? null : 'monthFirst';
+}
+
+/** Dates such as 3/7/26 are month first, unless the header or a date such as 14/3/26 disagrees. */
+export async function findDateOrderQuestion(
+  table: SourceTable,
+  rows: SourceRow[],
+): Promise<ImportQuestion<DateOrder> | null> {
+  const columnName = getColumnName(table, 'date');
+  const samples = new Map<DateOrder | 'ambiguous', SampleCell>();
+  await processInBatches(rows, (batch) => {
+    for (const { rowNumber, cells } of batch) {
+      const cell = cells.date ?? '';
+      const [dateOrder, otherDateOrder] = listPossibleDateOrders(cell);
+      if (dateOrder === undefined) continue;
+      const kind = otherDateOrder === undefined ? dateOrder : 'ambiguous';
+      if (samples.has(kind) || parseDateCell(cell, dateOrder) === null) continue;
+      samples.set(kind, { rowNumber, columnName, cell });
+    }
+  });
+
+  const sample = samples.get('ambiguous') ?? samples.get('dayFirst');
+  if (!sample) return null;
+  const provenOrders = [...samples.keys()].filter((kind) => kind !== 'ambiguous');
+  return { sample, suggestedAnswer: suggestDateOrder(provenOrders, sample) };
+}

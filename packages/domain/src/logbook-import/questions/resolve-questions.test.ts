@@ -1,0 +1,86 @@
+import { parseCsvLines } from '@drone-pilot/test/support/csv-parsing';
+import { describe, expect, it } from 'vitest';
+
+function parseDates(dateCells, answers) {
+  return parseCsvLines(['Date,Minutes', ...dateCells.map((cell) => `${cell},10`)], { answers });
+}
+
+function parseDuration(header, cell, answers) {
+  return parseCsvLines([`Date,${header}`, `2026-03-07,${cell}`], { answers });
+}
+
+describe('date order', () => {
+  it.each([
+    [['3/7/26'], '2026-03-07'],
+    [['3/7/26', '14/7/26'], '2026-07-03'],
+    [['03.07.2026', '14.07.2026'], '2026-07-03'],
+    [['3/7/26', '45/7/26'], '2026-03-07'],
+  ])('reads the first of %j as %s', async (dateCells, expectedDate) => {
+    expect((await parseDates(dateCells)).entries[0].date).toBe(expectedDate);
+  });
+
+  it.each([[['03.07.2026']], [['3/7/26', '14/7/26', '7/14/26']]])(
+    'requires an answer for %j',
+    async (dateCells) => {
+      expect(await parseDates(dateCells)).toMatchObject({
+        entries: [],
+        errors: [
+          { rowNumber: 2, columnName: 'Date', message: expect.stringContaining('date order') },
+        ],
+      });
+    },
+  );
+
+  it('follows the order that the header states', async () => {
+    const { entries } = await parseCsvLines(['Date (DD/MM/YY),Minutes', '3/7/26,10']);
+
+    expect(entries[0].date).toBe('2026-07-03');
+  });
+
+  it("prefers the pilot's answer to the suggested one", async () => {
+    const { entries } = await parseDates(['3/7/26'], { dateOrder: 'dayFirst' });
+
+    expect(entries[0].date).toBe('2026-07-03');
+  });
+});
+
+describe('duration unit', () => {
+  it.each([
+    ['Duration', '25', 25],
+    ['Duration', '0.4', 24],
+    ['Duration', '900', 15],
+    ['Duration', '1:30', 90],
+    ['Duration', '27:40', 28],
+    ['Duration (hrs)', '2', 120],
+    ['totalMinutes', '2', 2],
+    ['Flight time (s)', '120', 2],
+    ['Air time (mm:ss)', '2:10', 2],
+    ['Duration (h:mm)', '4:10', 250],
+  ])('reads %j with the cell %j as %i minutes', async (header, cell, expectedMinutes) => {
+    expect((await parseDuration(header, cell)).entries[0].totalMinutes).toBe(expectedMinutes);
+  });
+
+  it.each(['2', '1.5', '300', '12:34'])('requires an answer for %j', async (cell) => {
+    expect(await parseDuration('Duration', cell)).toMatchObject({
+      entries: [],
+      errors: [{ rowNumber: 2, columnName: 'Duration', message: expect.stringContaining(cell) }],
+    });
+  });
+
+  it.each([
+    ['2', { numberUnit: 'hours' }, 120],
+    ['12:34', { clockUnit: 'minutes' }, 13],
+  ])('reads %j with the answer %j', async (cell, answers, expectedMinutes) => {
+    const { entries } = await parseDuration('Duration', cell, answers);
+
+    expect(entries[0].totalMinutes).toBe(expectedMinutes);
+  });
+
+  it.each([
+    ['Duration (min),PIC', '30,5', 5],
+    ['Duration (min),PIC', '30,0.5', 30],
+    ['Hours,PIC', '2,2', 120],
+  ])('reads the PIC time of %j and %j as %i minutes', async (headers, cells, expectedMinutes) => {
+    expect((await parseDuration(headers, cells)).entries[0].picMinutes).toBe(expectedMinutes);
+  });
+});

@@ -1,0 +1,78 @@
+import { flightLogFieldsSchema, type FlightLogFields } from '../../logbook/flight-log';
+import { idSchema } from '../../sync/record-stamp';
+import { FUTURE_DATE_MESSAGE } from '../../values/time';
+import { processInBatches, type ProgressListener } from '../batches';
+import type { ImportProblem } from '../import-problem';
+import type { ImportedEntry, ParseOptions, ParseResult } from '../parse-options';
+import type { ImportAnswers } from '../questions/import-question';
+import type { SourceRow, SourceTable } from '../source-table';
+import { createEntryIdGenerator } from './entry-id';
+import { createFieldSources } from './field-sources';
+import { readFields } from './row-fields';
+import { createRowReader, type RowReader } from './row-reader';
+import { readTakeoff } from './row-takeoff';
+
+const ID_FIELDS = ['id', 'droneId', 'checklistRunId', 'companyId'] as const;
+
+const EXTRA_CELLS_MESSAGE =
+  'This row has more cells than the header. Put quotation marks around text that contains the separator.';
+
+function validateFields(
+  reader: RowReader,
+  fields: FlightLogFields,
+  currentDate: string,
+): FlightLogFields | null {
+  if (fields.date > currentDate) reader.reportProblem('date', FUTURE_DATE_MESSAGE);
+  for (const field of ID_FIELDS) {
+    const id = reader.cells[field]?.toLowerCase();
+    if (id === undefined || idSchema.safeParse(id).success) continue;
+    reader.reportProblem(field, "This isn't an ID from this app. Clear the cell.");
+  }
+  // An unreadable cell would cause further, misleading issues, such as PIC time above a total of 0.
+  if (reader.problems.length > 0) return null;
+
+  const result = flightLogFieldsSchema.safeParse(fields);
+  for (const { path, message } of result.error?.issues ?? []) {
+    reader.reportProblem(path[0] as keyof FlightLogFields, message);
+  }
+  return result.data ?? null;
+}
+
+/** Converts each of `rows` to either one entry or at least one error. */
+export async function convertRows(
+  table: SourceTable,
+  rows: SourceRow[],
+  answers: ImportAnswers,
+  options: ParseOptions,
+  onProgress: ProgressListener,
+): Promise<Pick<ParseResult, 'entries' | 'errors' | 'appliedDefaultNames'>> {
+  const sources = createFieldSources(table, answers, options);
+  const generateEntryId = createEntryIdGenerator();
+  const entries: ImportedEntry[] = [];
+  const errors: ImportProblem[] = [];
+
+  function readEntry(reader: RowReader): ImportedEntry | null {
+    const takeoff = readTakeoff(reader, answers.dateOrder);
+    if (!takeoff) return null;
+    const date = table.format.getLocalDate?.(takeoff) ?? takeoff.date;
+    const input = readFields(reader, { ...takeoff, date }, entries.length, sources);
+    const fields = validateFields(reader, input, options.currentDate);
+    if (!fields) return null;
+    const id = generateEntryId({ cells: reader.cells, takeoff, totalMinutes: fields.totalMinutes });
+    return { ...fields, id };
+  }
+
+  function convertRow(row: SourceRow): void {
+    if (row.hasExtraCells) {
+      errors.push({ rowNumber: row.rowNumber, columnName: null, message: EXTRA_CELLS_MESSAGE });
+      return;
+    }
+    const reader = createRowReader(table, row);
+    const entry = readEntry(reader);
+    if (entry) entries.push(entry);
+    else errors.push(...reader.problems);
+  }
+
+  await processInBatches(rows, (batch) => batch.forEach(convertRow), onProgress);
+  return { entries, errors, appliedDefaultNames: [...sources.appliedDefaultNames] };
+}

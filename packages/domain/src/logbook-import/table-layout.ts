@@ -1,0 +1,85 @@
+import { firstBy, unique } from 'remeda';
+import { isDateCell } from './cells/date-cell';
+import { getMatchKey } from './cells/match-key';
+import { hasContent, parseCsvChunk, type CsvDialect } from './csv-chunks';
+import { NOT_CSV_MESSAGE } from './csv-file';
+import { collectKnownHeaderKeys } from './formats/detect-format';
+import { ImportFileError } from './import-problem';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_HEADER_ROW_NUMBER = 300;
+const MAX_COLUMN_COUNT = 500;
+const SAMPLE_ROW_COUNT = 200;
+
+export interface TableColumn {
+  index: number;
+  /** The header, or "Column 3" if it is empty. */
+  name: string;
+  /** The non-empty cells of the first rows. */
+  sampleCells: string[];
+}
+
+export interface TableLayout {
+  dialect: CsvDialect;
+  /** From 1. It is 0 for a file without a header row. */
+  headerRowNumber: number;
+  /** The number of cells in the header row, including empty ones. */
+  cellCount: number;
+  /** The columns that have a header or a sample cell. */
+  columns: TableColumn[];
+}
+
+interface HeaderCandidate {
+  dialect: CsvDialect;
+  rows: string[][];
+  rowIndex: number;
+  knownHeaderCount: number;
+  textCellCount: number;
+}
+
+function listHeaderCandidates(csvText: string): HeaderCandidate[] {
+  const knownHeaderKeys = collectKnownHeaderKeys();
+  const newline = /\r{0,2}\n|\r/.exec(csvText)?.[0] === '\r' ? '\r' : '\n';
+  return DELIMITERS.flatMap((delimiter) => {
+    const dialect: CsvDialect = { delimiter, newline };
+    const rows = parseCsvChunk(csvText, 0, dialect).map((row) => row.cells);
+    return rows.slice(0, MAX_HEADER_ROW_NUMBER).map((cells, rowIndex) => {
+      const textCells = cells.filter((cell) => /^\s*[^\s\d.+-]/.test(cell));
+      const knownKeys = textCells.map(getMatchKey).filter((key) => knownHeaderKeys.has(key));
+      // Known words also occur in titles and in data, as in "3/7/26,Drone,Night".
+      const isHeaderRow = knownKeys.length > 1 && !cells.some(isDateCell);
+      const knownHeaderCount = isHeaderRow ? unique(knownKeys).length : 0;
+      return { dialect, rows, rowIndex, knownHeaderCount, textCellCount: textCells.length };
+    });
+  }).filter(({ rows, rowIndex }) => hasContent(rows[rowIndex]?.slice(1) ?? []));
+}
+
+function describeColumns(headers: string[], sampleRows: string[][]): TableColumn[] {
+  const columns = headers.flatMap((header, index) => {
+    const sampleCells = sampleRows.map((cells) => cells[index]?.trim() ?? '').filter(Boolean);
+    if (header === '' && sampleCells.length === 0) return [];
+    return { index, name: header || `Column ${index + 1}`, sampleCells };
+  });
+  if (columns.length <= MAX_COLUMN_COUNT) return columns;
+  throw new ImportFileError(
+    `This file has more than ${MAX_COLUMN_COUNT} columns. Delete the ones you don't need.`,
+  );
+}
+
+/** Finds the delimiter and the header row: the pair with the most known headers, or the most text. */
+export function detectTableLayout(csvText: string): TableLayout {
+  if (!/[^\s,;]/.test(csvText)) throw new ImportFileError('This file is empty.');
+  const candidate = firstBy(
+    listHeaderCandidates(csvText),
+    [({ knownHeaderCount }) => knownHeaderCount, 'desc'],
+    [({ textCellCount }) => textCellCount, 'desc'],
+  );
+  const cells = candidate?.rows[candidate.rowIndex]?.map((cell) => cell.trim()) ?? [];
+  if (!candidate || cells.join().includes('\0')) throw new ImportFileError(NOT_CSV_MESSAGE);
+
+  const isDataRow = candidate.knownHeaderCount === 0 && cells.some(isDateCell);
+  const headerRowNumber = isDataRow ? 0 : candidate.rowIndex + 1;
+  const sampleRows = candidate.rows.slice(headerRowNumber, headerRowNumber + SAMPLE_ROW_COUNT);
+  const columns = describeColumns(isDataRow ? cells.map(() => '') : cells, sampleRows);
+  return { dialect: candidate.dialect, headerRowNumber, cellCount: cells.length, columns };
+}
