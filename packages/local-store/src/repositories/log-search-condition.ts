@@ -1,15 +1,5 @@
 import { and, sql, type SQL } from 'drizzle-orm';
-import { logs } from '../schema/logs';
-
-const SEARCHED_COLUMNS = [
-  logs.locationName,
-  logs.droneModel,
-  logs.registration,
-  logs.jobReference,
-  logs.authorizationReference,
-  logs.notes,
-];
-const SEARCHED_TEXT = sql`concat_ws(' ', ${sql.join(SEARCHED_COLUMNS, sql`, `)})`;
+import { SEARCHED_TEXT } from '../schema/logs';
 
 /** The iOS keyboard types the curly apostrophe, while imported files have the straight one. */
 const APOSTROPHES = "'’";

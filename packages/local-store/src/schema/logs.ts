@@ -1,7 +1,11 @@
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPES } from '@drone-pilot/domain/logbook/flight-log';
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createUnsyncedIndex, syncColumns } from './sync-columns';
+
+/** A query must contain this literal expression for SQLite to read its value from logs_page. */
+export const SEARCHED_TEXT = sql`(location_name || ' ' || drone_model || ' ' || registration || ' ' || job_reference || ' ' || authorization_reference || ' ' || notes)`;
 
 export const logs = sqliteTable(
   'logs',
@@ -34,7 +38,7 @@ export const logs = sqliteTable(
   },
   (table) => [
     createUnsyncedIndex('logs', table.syncStatus),
-    // With the chip columns, a page of a rare model or type reads no row that it skips.
+    // The sort key, then what filters, searches and totals read, so that they need no table row.
     index('logs_page').on(
       table.isSimulator,
       table.date,
@@ -43,6 +47,10 @@ export const logs = sqliteTable(
       table.droneModel,
       table.droneType,
       table.operationType,
+      table.totalMinutes,
+      table.picMinutes,
+      table.remotePicMinutes,
+      SEARCHED_TEXT,
     ),
     index('logs_drone').on(table.droneId, table.isSimulator, table.date),
   ],
