@@ -1,4 +1,4 @@
-import type { Clock } from '@drone-pilot/domain/values/time';
+import { getUtcDate, type Clock } from '@drone-pilot/domain/values/time';
 import type { AirspaceSource } from '@drone-pilot/server/features/airspace/airspace-source';
 import { generateClassFeature, SAMPLE_AREAS } from './sample-areas';
 import { generateGridFeatures, SAMPLE_AIRPORTS } from './sample-grid';
@@ -7,7 +7,7 @@ import { generateGridFeatures, SAMPLE_AIRPORTS } from './sample-grid';
 export function createFakeAirspaceSource(clock: Clock): AirspaceSource {
   return {
     dataSource: 'sample',
-    fetchLastEditTime: () => Promise.resolve(clock.getCurrentTime()),
+    fetchLastEditTime: () => Promise.resolve(new Date(getUtcDate(clock.getCurrentTime()))),
     readFeatures(layer) {
       if (layer === 'facility-map') return SAMPLE_AIRPORTS.flatMap(generateGridFeatures);
       if (layer === 'class-airspace') return SAMPLE_AIRPORTS.map(generateClassFeature);
