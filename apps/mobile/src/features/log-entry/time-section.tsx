@@ -1,11 +1,15 @@
 import { isPicTimeCountedTwice } from '@drone-pilot/domain/logbook/flight-log-form';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { fromKeys } from 'remeda';
 import { FieldRow } from '../../forms/field-frame';
 import { TextField, type TextFieldProps } from '../../forms/text-field';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import type { LogSectionProps } from './log-section-props';
+
+const PIC_FIELD_NAMES = ['picMinutes', 'remotePicMinutes'] as const;
+type PicFieldName = (typeof PIC_FIELD_NAMES)[number];
 
 /** A number pad lacks the ":" and "h" of a duration. Android falls back to its full keyboard. */
 function DurationField(props: TextFieldProps): ReactNode {
@@ -22,6 +26,26 @@ function DurationField(props: TextFieldProps): ReactNode {
 
 export function TimeSection({ form }: LogSectionProps): ReactNode {
   const { totalMinutes, picMinutes, remotePicMinutes } = form.values;
+  // A PIC time that covers the whole flight follows the total until the pilot types in it.
+  const [linkedFieldNames, setLinkedFieldNames] = useState(() =>
+    PIC_FIELD_NAMES.filter((name) => totalMinutes !== '' && form.values[name] === totalMinutes),
+  );
+
+  function changeTotal(text: string): void {
+    const fieldNames = linkedFieldNames.filter((name) => form.values[name] === totalMinutes);
+    form.updateValues({ totalMinutes: text, ...fromKeys(fieldNames, () => text) });
+  }
+
+  function changePicTime(fieldName: PicFieldName, text: string): void {
+    setLinkedFieldNames(linkedFieldNames.filter((name) => name !== fieldName));
+    form.updateValues({ [fieldName]: text });
+  }
+
+  function linkRemotePicTime(): void {
+    setLinkedFieldNames(['remotePicMinutes']);
+    form.updateValues({ remotePicMinutes: totalMinutes });
+  }
+
   return (
     <Section title="Time" isPadded>
       <FieldRow>
@@ -29,6 +53,7 @@ export function TimeSection({ form }: LogSectionProps): ReactNode {
           label="Total flight time"
           hint="90, 1:30 or 1.5h"
           {...form.getFieldProps('totalMinutes')}
+          onChange={changeTotal}
         />
         <TextField
           label="Number of flights"
@@ -39,14 +64,22 @@ export function TimeSection({ form }: LogSectionProps): ReactNode {
         />
       </FieldRow>
       <FieldRow>
-        <DurationField label="PIC time" {...form.getFieldProps('picMinutes')} />
-        <DurationField label="Remote PIC time" {...form.getFieldProps('remotePicMinutes')} />
+        <DurationField
+          label="PIC time"
+          {...form.getFieldProps('picMinutes')}
+          onChange={(text) => changePicTime('picMinutes', text)}
+        />
+        <DurationField
+          label="Remote PIC time"
+          {...form.getFieldProps('remotePicMinutes')}
+          onChange={(text) => changePicTime('remotePicMinutes', text)}
+        />
       </FieldRow>
       {totalMinutes !== '' && picMinutes === '' && remotePicMinutes === '' && (
         <Button
           variant="secondary"
           label="I was remote PIC throughout"
-          onPress={() => form.updateValues({ remotePicMinutes: totalMinutes })}
+          onPress={linkRemotePicTime}
         />
       )}
       {isPicTimeCountedTwice(form.values) && (
