@@ -24,10 +24,13 @@ export function findFlightTimer(store: LocalStore): Promise<FlightTimer | null> 
   return store.database.runQuery(readFlightTimer);
 }
 
-/** Returns the timer's entry without the edits in the form's draft, which the pilot can discard. */
+/**
+ * Returns the timer's entry without the edits in the form's draft, which the pilot can discard.
+ * Returns null during a flight, since saving then would drop that flight.
+ */
 export async function findTimedEntry(store: LocalStore): Promise<FlightTimer['entry'] | null> {
   const timer = (await findDraft(store, TIMER_DRAFT_KEY)) as FlightTimer | null;
-  return timer?.entry ?? null;
+  return timer?.takeoffAt === null ? timer.entry : null;
 }
 
 /**

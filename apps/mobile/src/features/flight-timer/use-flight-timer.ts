@@ -6,11 +6,12 @@ import {
   updateFlightTimer,
 } from '@drone-pilot/local-store/repositories/flight-timer-repository';
 import { listLogPage } from '@drone-pilot/local-store/repositories/log-repository';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useLocalMutation, useLocalQuery } from '../../session/local-queries';
+import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { getLocalQueryOptions, useLocalMutation, useLocalQuery } from '../../session/local-queries';
 import { useActiveCompany } from '../company/use-active-company';
 import { useProfile } from '../profile/profile-context';
 
+const TIMER_QUERY_KEY = ['flight-timer'];
 const ERROR_TITLE = "Couldn't update the timer";
 
 /** Returns the next state of the timer, or null to remove it. */
@@ -18,14 +19,27 @@ type TimerTransition = (timer: FlightTimer, currentTime: Date) => FlightTimer | 
 
 /** The data is null while nothing is being timed. */
 export function useFlightTimer(): UseQueryResult<FlightTimer | null> {
-  return useLocalQuery(['draft'], ['flight-timer'], findFlightTimer);
+  return useLocalQuery(['draft'], TIMER_QUERY_KEY, findFlightTimer);
 }
 
 /** Returns the function that applies a transition to the stored timer, if there is one. */
 export function useTimerTransition(): (transition: TimerTransition) => void {
-  return useLocalMutation(ERROR_TITLE, (store, transition: TimerTransition) => {
+  const queryClient = useQueryClient();
+  const { queryKey } = getLocalQueryOptions(['draft'], TIMER_QUERY_KEY);
+  return useLocalMutation(ERROR_TITLE, async (store, transition: TimerTransition) => {
     const currentTime = store.clock.getCurrentTime();
-    return updateFlightTimer(store, (timer) => timer && transition(timer, currentTime));
+    const updateTimer = (timer?: FlightTimer | null): FlightTimer | null =>
+      timer ? transition(timer, currentTime) : null;
+
+    // An optimistic update, since the write can be queued behind a sync.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<FlightTimer | null>(queryKey, updateTimer);
+    try {
+      await updateFlightTimer(store, updateTimer);
+    } catch (error) {
+      await queryClient.invalidateQueries({ queryKey });
+      throw error;
+    }
   }).mutate;
 }
 

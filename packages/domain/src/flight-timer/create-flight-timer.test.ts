@@ -1,0 +1,58 @@
+import { buildLog, buildProfile, buildRun } from '@drone-pilot/test/support/record-builders';
+import { expect, it } from 'vitest';
+import { canLinkRun, createFlightTimer } from './create-flight-timer';
+
+const CURRENT_TIME = new Date('2027-01-06T09:05:00');
+const RUN = { ...buildRun({ siteName: 'Bridge', droneModel: 'eBee X' }), id: 'run-1' };
+
+function createEntry(sources) {
+  const defaultSources = {
+    profile: buildProfile(),
+    run: null,
+    lastEntry: null,
+    activeCompanyId: null,
+  };
+  return createFlightTimer({ ...defaultSources, ...sources }, CURRENT_TIME).entry;
+}
+
+it('dates the entry by the first takeoff rather than by the run', () => {
+  expect(createEntry({ run: RUN })).toMatchObject({ date: '2027-01-06', startTime: '09:05' });
+});
+
+it('copies the last entry, apart from its notes, if there is no run', () => {
+  const lastEntry = buildLog({ locationName: 'Quarry', notes: 'Gusty' });
+  expect(createEntry({ lastEntry })).toMatchObject({ locationName: 'Quarry', notes: '' });
+});
+
+it('prefers a new run to the last entry', () => {
+  expect(createEntry({ run: RUN, lastEntry: buildLog({ jobReference: 'JOB-1' }) })).toMatchObject({
+    checklistRunId: 'run-1',
+    locationName: 'Bridge',
+    droneModel: 'eBee X',
+    jobReference: '',
+  });
+});
+
+it('continues the job of an entry that has the same run', () => {
+  const lastEntry = buildLog({ checklistRunId: 'run-1', jobReference: 'JOB-1' });
+  expect(createEntry({ run: RUN, lastEntry })).toMatchObject({
+    checklistRunId: 'run-1',
+    jobReference: 'JOB-1',
+  });
+});
+
+it('counts time in the PIC field if the last entry did', () => {
+  expect(createEntry({ lastEntry: buildLog({ picMinutes: 30 }) })).toMatchObject({
+    picMinutes: '0',
+    remotePicMinutes: '',
+  });
+});
+
+it.each([
+  ['go', '2027-01-06T06:00', true],
+  ['go', '2027-01-05T18:00', false],
+  ['noGo', '2027-01-06T09:00', false],
+])('canLinkRun for a %s run completed at %s is %s', (outcome, localTime, expectedResult) => {
+  const completedAt = new Date(localTime).toISOString();
+  expect(canLinkRun({ outcome, completedAt }, CURRENT_TIME)).toBe(expectedResult);
+});
