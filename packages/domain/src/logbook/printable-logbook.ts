@@ -18,8 +18,9 @@ const TIME_FIELD_NAMES = ['totalMinutes', 'picMinutes', 'remotePicMinutes'] as c
 const CSS = `
   @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt Helvetica, Roboto, Arial, sans-serif; } }
   table { table-layout: fixed; }
-  tbody { break-inside: avoid; border-bottom: 0.5pt solid #c9d2d6; }
+  tbody { border-bottom: 0.5pt solid #c9d2d6; }
   td { border: 0; }
+  tr + tr { break-before: avoid; break-inside: auto; }
   thead th { vertical-align: bottom; }
   .figure { width: 8%; padding-right: 0; text-align: right; font-variant-numeric: tabular-nums; }
   .totals { display: flex; gap: 24pt; margin: 8pt 0; padding: 6pt 10pt; background: #d9eaee; }

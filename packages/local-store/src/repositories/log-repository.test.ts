@@ -6,6 +6,7 @@ import {
   getFilterOptions,
   getLogbookTotals,
   iterateLogPages,
+  listAllLogs,
   listRecentLogs,
 } from './log-repository';
 
@@ -34,6 +35,14 @@ it.each([
 it('lists the most recent entries by date', async () => {
   const entries = await listRecentLogs(store, 3);
   expect(entries.map((entry) => entry.date)).toEqual(['2026-04-01', '2026-03-01', '2026-02-01']);
+});
+
+it('lists all entries if their count equals maxEntryCount', async () => {
+  expect(await listAllLogs(store, {}, 4)).toHaveLength(4);
+});
+
+it('returns null if the entries exceed maxEntryCount', async () => {
+  expect(await listAllLogs(store, {}, 3)).toBeNull();
 });
 
 it('offers the filter values that occur in the logbook', async () => {

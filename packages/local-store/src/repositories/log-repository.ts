@@ -62,6 +62,20 @@ export async function* iterateLogPages(
   }
 }
 
+/** Lists every entry that matches `filter`. Returns null as soon as they exceed `maxEntryCount`. */
+export async function listAllLogs(
+  store: LocalStore,
+  filter: LocalLogbookFilter,
+  maxEntryCount: number,
+): Promise<LocalFlightLog[] | null> {
+  const entries: LocalFlightLog[] = [];
+  for await (const page of iterateLogPages(store, filter)) {
+    entries.push(...page);
+    if (entries.length > maxEntryCount) return null;
+  }
+  return entries;
+}
+
 /** Lists the newest `limit` entries among real and simulator flights. */
 export async function listRecentLogs(store: LocalStore, limit: number): Promise<LocalFlightLog[]> {
   const pages = await Promise.all(

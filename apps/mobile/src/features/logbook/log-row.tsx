@@ -11,6 +11,8 @@ import { View } from 'react-native';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface LogRowProps extends PropsWithChildren {
   entry: FlightLogFields;
   onPress?: () => void;
@@ -24,7 +26,9 @@ export function LogRow({ entry, onPress, children }: LogRowProps): ReactNode {
       subtitle={joinDetails([
         formatCalendarDate(entry.date),
         entry.droneModel || DRONE_TYPE_LABELS[entry.droneType],
-        OPERATION_TYPE_LABELS[entry.operationType],
+        OPERATION_TYPE_LABELS[entry.operationType].replace(' ', NO_BREAK_SPACE),
+        entry.isNight && 'Night',
+        entry.jobReference,
       ])}
       trailing={
         <View style={{ alignItems: 'flex-end' }}>

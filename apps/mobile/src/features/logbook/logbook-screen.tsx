@@ -1,4 +1,7 @@
-import { isFilterActive } from '@drone-pilot/domain/logbook/logbook-filter';
+import {
+  isFilterActive,
+  type LocalLogbookFilter,
+} from '@drone-pilot/domain/logbook/logbook-filter';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -7,6 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
+import { useDebouncedText } from '../../forms/use-debounced-text';
 import { useUserSession } from '../../session/user-session';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -22,13 +26,17 @@ import { useFilterOptions, useLogbookTotals, useLogPages } from './logbook-queri
 import { MonthlyHoursChart } from './monthly-hours-chart';
 import { TotalsBar } from './totals-bar';
 import { useCsvExport } from './use-csv-export';
-import { useLogbookFilter } from './use-logbook-filter';
+
+/** A search reads every entry, so it starts only after a pause in typing. */
+const SEARCH_DEBOUNCE_MS = 250;
 
 export function LogbookScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
   const [isSimulator, setIsSimulator] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { filter, appliedFilter, setFilter } = useLogbookFilter();
+  const [filter, setFilter] = useState<LocalLogbookFilter>({});
+  const searchText = useDebouncedText(filter.searchText?.trim() ?? '', SEARCH_DEBOUNCE_MS);
+  const appliedFilter = { ...filter, searchText };
   const pagesQuery = useLogPages(appliedFilter, isSimulator);
   const totals = useLogbookTotals(appliedFilter).data;
   const filterOptions = useFilterOptions().data;

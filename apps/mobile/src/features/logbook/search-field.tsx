@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useInputStyles } from '../../forms/field-frame';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { layoutStyles, MIN_TOUCH_SIZE, useColors } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -18,8 +18,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
   const inputStyles = useInputStyles();
   const colors = useColors();
   return (
-    <View style={[inputStyles.box, layoutStyles.row, styles.box]}>
-      <Icon icon={Search} color="textMuted" size={18} />
+    <View style={styles.container}>
       <TextInput
         aria-label="Search flights"
         placeholder="Search flights"
@@ -30,14 +29,29 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[inputStyles.text, styles.input]}
+        style={[
+          inputStyles.box,
+          inputStyles.text,
+          styles.input,
+          value !== '' && styles.filledInput,
+        ]}
       />
-      {value !== '' && <IconButton icon={X} label="Remove search" onPress={() => onChange('')} />}
+      <View style={styles.searchIcon}>
+        <Icon icon={Search} color="textMuted" size={18} />
+      </View>
+      {value !== '' && (
+        <View style={styles.removeButton}>
+          <IconButton icon={X} label="Remove search" onPress={() => onChange('')} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, paddingRight: 0 },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
+  container: { flex: 1, justifyContent: 'center' },
+  input: { paddingLeft: SPACING.xxl },
+  filledInput: { paddingRight: MIN_TOUCH_SIZE },
+  searchIcon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
+  removeButton: { position: 'absolute', right: 0 },
 });

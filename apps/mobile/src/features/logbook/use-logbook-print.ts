@@ -1,4 +1,3 @@
-import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
 import type { LocalLogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import {
   MAX_PRINTED_ENTRY_COUNT,
@@ -6,7 +5,7 @@ import {
 } from '@drone-pilot/domain/logbook/printable-logbook';
 import { formatCount } from '@drone-pilot/domain/values/text';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
-import { iterateLogPages } from '@drone-pilot/local-store/repositories/log-repository';
+import { listAllLogs } from '@drone-pilot/local-store/repositories/log-repository';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useAppServices } from '../../app-services';
 import { showAlert } from '../../platform/dialogs';
@@ -20,13 +19,8 @@ export function useLogbookPrint(): UseMutationResult<void, Error, LocalLogbookFi
   const { clock, documents } = useAppServices();
   const profile = useProfile();
   return useLocalMutation("Couldn't create the PDF", async (store, filter: LocalLogbookFilter) => {
-    const entries: FlightLogFields[] = [];
-    for await (const page of iterateLogPages(store, filter)) {
-      entries.push(...page);
-      if (entries.length > MAX_PRINTED_ENTRY_COUNT) {
-        return showAlert('Too many entries to print', LIMIT_MESSAGE);
-      }
-    }
+    const entries = await listAllLogs(store, filter, MAX_PRINTED_ENTRY_COUNT);
+    if (!entries) return showAlert('Too many entries to print', LIMIT_MESSAGE);
     if (entries.length === 0) {
       return showAlert('Nothing to print', 'Log a flight or remove a filter first.');
     }

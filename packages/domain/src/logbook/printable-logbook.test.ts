@@ -1,0 +1,58 @@
+import { buildLog, buildProfile } from '@drone-pilot/test/support/record-builders';
+import { expect, it } from 'vitest';
+import { renderLogbookDocument } from './printable-logbook';
+
+function renderDocument(overrides) {
+  return renderLogbookDocument({
+    profile: buildProfile(),
+    entries: [buildLog()],
+    filter: {},
+    currentDate: '2027-01-05',
+    ...overrides,
+  });
+}
+
+function renderText(overrides) {
+  return renderDocument(overrides).replace(/(<[^>]*>|\s)+/g, ' ');
+}
+
+it('names the pilot and the certificate', () => {
+  expect(renderText({})).toContain(
+    'Logbook of Test pilot Part 107 · Remote pilot certificate 4000001',
+  );
+});
+
+it('totals real and simulator time separately', () => {
+  const entries = [
+    buildLog({ totalMinutes: 90, remotePicMinutes: 60 }),
+    buildLog({ isSimulator: true }),
+  ];
+  expect(renderText({ entries })).toContain('Flight hours 1.5 PIC hours 1.0 Simulator hours 0.5');
+});
+
+it('lists the oldest entry first', () => {
+  const entries = [buildLog({ date: '2026-05-01' }), buildLog({ date: '2026-04-01' })];
+  expect(renderText({ entries })).toMatch(/Apr 1, 2026.*May 1, 2026/);
+});
+
+it.each([
+  [{}, 'Whole logbook'],
+  [{ startDate: '2026-01-01', endDate: '2026-12-31' }, 'Jan 1, 2026 to Dec 31, 2026'],
+  [{ startDate: '2026-01-01', droneType: 'vtol' }, 'From Jan 1, 2026 · VTOL hybrid'],
+  [{ endDate: '2026-12-31', searchText: 'roof' }, 'Through Dec 31, 2026 · “roof”'],
+])('states the filter %j', (filter, expectedText) => {
+  expect(renderText({ filter })).toContain(`${expectedText} · 1 entry`);
+});
+
+it.each([
+  'locationName',
+  'droneModel',
+  'registration',
+  'jobReference',
+  'authorizationReference',
+  'notes',
+])('escapes markup in %s', (fieldName) => {
+  expect(renderDocument({ entries: [buildLog({ [fieldName]: '<img>' })] })).toContain(
+    '&#60;img&#62;',
+  );
+});
