@@ -1,0 +1,26 @@
+import { expect, test } from '@playwright/test';
+import { fillField, openTab, pressButton, registerPilot, signInAs } from './page-actions';
+
+test('a timed flight survives a reload and is logged without typing', async ({ page }) => {
+  await registerPilot(page);
+  await pressButton(page, 'Take off');
+  await page.getByText('In flight').waitFor();
+  await page.reload();
+
+  await pressButton(page, 'Land');
+  await pressButton(page, 'Finish and log');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /^No location.*1 flight/ })).toBeVisible();
+});
+
+test('a search narrows the logbook', async ({ page }) => {
+  await signInAs(page, 'Sample pilot');
+  await openTab(page, 'Logbook');
+  await fillField(page, 'Search flights', 'no such site');
+  await page.getByText('No flights match these filters').waitFor();
+
+  await fillField(page, 'Search flights', 'sunol quarry');
+
+  await expect(page.getByRole('button', { name: /^Quarry survey, Sunol/ }).first()).toBeVisible();
+});

@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { buildDrone, buildLog } from '../../support/record-builders';
+import { addRecords } from '../../support/test-store';
+import { launchApp } from '../launch-app';
+import { listSavedEntries } from '../logbook/logbook-fixtures';
+import { createSignedInDevice } from '../test-account';
+import { answerAlertsWith, fillField, pressButton, pressControl, saveForm } from '../user-actions';
+
+/** Opens a fleet of one drone, "Work quad", with one entry for each of `entryOverridesList`. */
+async function launchFleet(droneOverrides = {}, entryOverridesList = []) {
+  const device = await createSignedInDevice(async ({ store }) => {
+    const [droneId] = await addRecords(store, 'drone', [buildDrone(droneOverrides)]);
+    const entries = entryOverridesList.map((overrides) => buildLog({ droneId, ...overrides }));
+    await addRecords(store, 'log', entries);
+  });
+  launchApp(device, '/fleet');
+  return device;
+}
+
+it('adds a drone', async () => {
+  await launchFleet();
+  await pressButton('Add drone');
+  await fillField('Nickname', 'Survey wing');
+  await fillField('Model', 'eBee X');
+  await pressControl('radio', 'Fixed-wing');
+  await fillField('Weight (g)', '1,600');
+
+  await saveForm();
+
+  expect(await screen.findByRole('button', { name: /^Survey wing/ })).toHaveTextContent(
+    /eBee X · Fixed-wing/,
+  );
+});
+
+it('rejects a drone without a nickname', async () => {
+  await launchFleet();
+  await pressButton(/^Work quad/);
+  await fillField('Nickname', ' ');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter a nickname.');
+});
+
+it('edits a drone', async () => {
+  await launchFleet();
+  await pressButton(/^Work quad/);
+  await fillField('Nickname', 'Spare quad');
+
+  await saveForm();
+
+  expect(await screen.findByText('Spare quad')).toBeOnTheScreen();
+  expect(screen.queryByText('Work quad')).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['Retire drone', 'Retired', false],
+  ['Restore to service', 'In service', true],
+])('"%s" moves the drone to the section %s', async (buttonLabel, expectedSection, retired) => {
+  await launchFleet({ retired });
+  await pressButton(/^Work quad/);
+
+  await pressButton(buttonLabel);
+
+  expect(await screen.findByRole('heading', { name: expectedSection })).toBeOnTheScreen();
+});
+
+it('hides a retired drone from a new entry', async () => {
+  const drones = [buildDrone(), buildDrone({ nickname: 'Old quad', retired: true })];
+  launchApp(
+    await createSignedInDevice(({ store }) => addRecords(store, 'drone', drones)),
+    '/log-entry',
+  );
+
+  await screen.findByRole('radio', { name: 'Work quad' });
+
+  expect(screen.queryByRole('radio', { name: 'Old quad' })).not.toBeOnTheScreen();
+});
+
+it('keeps the aircraft details on the entries of a deleted drone', async () => {
+  answerAlertsWith('Delete');
+  const aircraftDetails = { droneModel: 'Mavic 3', registration: 'FA3TEST001' };
+  const device = await launchFleet({}, [aircraftDetails]);
+  await pressButton(/^Work quad/);
+
+  await pressButton('Delete drone');
+
+  await screen.findByText('No drones yet');
+  expect(await listSavedEntries(device)).toMatchObject([aircraftDetails]);
+});
+
+it('shows the hours, flights and last flight of a drone', async () => {
+  await launchFleet({}, [
+    { date: '2024-05-20', totalMinutes: 60, flightCount: 3 },
+    { date: '2024-03-07', totalMinutes: 30 },
+  ]);
+
+  expect(await screen.findByText('1.5 h · 4 flights')).toBeOnTheScreen();
+  expect(screen.getByText('Last flight May 20, 2024')).toBeOnTheScreen();
+});
