@@ -5,18 +5,16 @@ import {
   longitudeSchema,
   type Position,
 } from '@drone-pilot/domain/values/position';
-import { calendarDateSchema } from '@drone-pilot/domain/values/time';
 import { z } from 'zod';
 import { sourcePolygonsSchema } from './source-geometry';
-import { numericSchema, optionalTextSchema } from './source-values';
 
 const AIRPORT_PREFIXES = ['APT1', 'APT2', 'APT3', 'APT4', 'APT5'];
 
+// This runs for 380,000 cells, so it avoids zod transforms, which allocate much per call.
 const gridFeatureSchema = z.object({
   geometry: z.unknown().optional(),
   properties: z.looseObject({
-    CEILING: numericSchema.pipe(z.number().nonnegative()),
-    MAP_EFF: optionalTextSchema,
+    CEILING: z.number().nonnegative(),
     LATITUDE: latitudeSchema.nullish(),
     LONGITUDE: longitudeSchema.nullish(),
   }),
@@ -34,14 +32,17 @@ function getCellCenter({ geometry, properties: { LATITUDE, LONGITUDE } }: GridFe
 function parseEffectiveDate(text: string | null): string | null {
   const [month = '', day = '', year = ''] = text?.split('/') ?? [];
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return calendarDateSchema.safeParse(date).data ?? null;
+  return z.regexes.date.test(date) ? date : null;
 }
 
 /** Converts one feature of the facility map. Throws a ZodError without a ceiling or a position. */
 export function parseGridFeature(feature: unknown): GridCell {
   const gridFeature = gridFeatureSchema.parse(feature);
   const { properties } = gridFeature;
-  const getText = (name: string): string | null => optionalTextSchema.parse(properties[name]);
+  function getText(name: string): string | null {
+    const value = properties[name];
+    return typeof value === 'string' ? value.trim() : null;
+  }
   const prefixes = AIRPORT_PREFIXES.filter((prefix) => getText(`${prefix}_FAAID`));
   return {
     ...getGridCellIndex(getCellCenter(gridFeature)),
@@ -51,6 +52,6 @@ export function parseGridFeature(feature: unknown): GridCell {
     hasLaanc:
       prefixes.length > 0 &&
       prefixes.every((prefix) => Number(properties[`${prefix}_LAANC`]) === 1),
-    effectiveDate: parseEffectiveDate(properties.MAP_EFF),
+    effectiveDate: parseEffectiveDate(getText('MAP_EFF')),
   };
 }
