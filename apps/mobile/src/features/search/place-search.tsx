@@ -20,11 +20,12 @@ const OFFLINE_MESSAGE = 'Search needs a connection';
 interface PlaceSearchProps {
   /** The field's name for screen readers. */
   label: string;
+  autoFocus?: boolean;
   onSelect: (place: Place) => void;
 }
 
 /** A search field with its results below it. The return key selects the first result. */
-export function PlaceSearch({ label, onSelect }: PlaceSearchProps): ReactNode {
+export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): ReactNode {
   const inputStyles = useInputStyles();
   const colors = useColors();
   const isOnline = useIsOnline();
@@ -52,6 +53,7 @@ export function PlaceSearch({ label, onSelect }: PlaceSearchProps): ReactNode {
         <TextInput
           aria-label={label}
           aria-disabled={!isOnline}
+          autoFocus={autoFocus}
           editable={isOnline}
           value={text}
           onChangeText={setTypedText}

@@ -1,7 +1,6 @@
-import type { Place } from '@drone-pilot/domain/search/place';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
@@ -9,20 +8,34 @@ import { Text } from '../../ui/text';
 import { layoutStyles, useColors } from '../../ui/theme';
 import { LOCATION_MESSAGES } from '../location/device-location-query';
 import { useCurrentSite } from '../location/use-current-site';
-import { PlaceSearch } from '../search/place-search';
+import { StationSearchField } from './station-search-field';
 import { WeatherBlock } from './weather-block';
 
-/** Explains and requests location access, and offers the station search while there is no position. */
-export function SiteChooser(): ReactNode {
-  const { site, isLoading, deviceLocation, saveManualSite } = useCurrentSite();
-  const { status, isRequesting, requestLocation } = deviceLocation;
-  const [isChanging, setIsChanging] = useState(false);
-  const colors = useColors();
+/** Shows `children` after a tap on the row. */
+function ManualSiteRow({ name, children }: PropsWithChildren<{ name: string }>): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={MapPin}
+        title={name}
+        trailing={
+          <Text variant="label" color="accent">
+            {isExpanded ? 'Keep' : 'Change'}
+          </Text>
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && children}
+    </>
+  );
+}
 
-  function selectPlace(place: Place): void {
-    saveManualSite(place);
-    setIsChanging(false);
-  }
+/** Without a device position, explains and requests location access and offers the station search. */
+export function SiteChooser(): ReactNode {
+  const { site, isLoading, deviceLocation } = useCurrentSite();
+  const { status, isRequesting, requestLocation } = deviceLocation;
+  const colors = useColors();
 
   if (status === 'located') return null;
   if (status === 'locating' || isLoading) {
@@ -35,38 +48,26 @@ export function SiteChooser(): ReactNode {
       </WeatherBlock>
     );
   }
-  return (
-    <>
-      {site?.name && (
-        <ListRow
-          icon={MapPin}
-          title={site.name}
-          trailing={
-            <Text variant="label" color="accent">
-              {isChanging ? 'Keep' : 'Change'}
-            </Text>
-          }
-          onPress={() => setIsChanging(!isChanging)}
+
+  const choices = (
+    <WeatherBlock>
+      <Text>{LOCATION_MESSAGES[status]}</Text>
+      {status !== 'denied' && (
+        <Button
+          variant="secondary"
+          icon={LocateFixed}
+          label="Use my location"
+          isBusy={isRequesting}
+          onPress={() => void requestLocation()}
         />
       )}
-      {(!site || isChanging) && (
-        <WeatherBlock>
-          <Text>{LOCATION_MESSAGES[status]}</Text>
-          {status !== 'denied' && (
-            <Button
-              variant="secondary"
-              icon={LocateFixed}
-              label="Use my location"
-              isBusy={isRequesting}
-              onPress={() => void requestLocation()}
-            />
-          )}
-          <Text variant="label" color="textMuted">
-            Or search for a station or place
-          </Text>
-          <PlaceSearch label="Station search" onSelect={selectPlace} />
-        </WeatherBlock>
-      )}
-    </>
+      <StationSearchField />
+    </WeatherBlock>
+  );
+  if (!site?.name) return choices;
+  return (
+    <ManualSiteRow key={site.name} name={site.name}>
+      {choices}
+    </ManualSiteRow>
   );
 }

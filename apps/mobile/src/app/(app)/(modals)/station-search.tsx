@@ -1,0 +1,1 @@
+export { StationSearchScreen as default } from '../../../features/weather/station-search-screen';

@@ -1,0 +1,25 @@
+import type { Place } from '@drone-pilot/domain/search/place';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useCurrentSite } from '../location/use-current-site';
+import { PlaceSearch } from '../search/place-search';
+
+export function StationSearchScreen(): ReactNode {
+  const { saveManualSite } = useCurrentSite();
+
+  function selectPlace(place: Place): void {
+    saveManualSite(place);
+    router.back();
+  }
+
+  return (
+    <Screen title="Station search">
+      <PlaceSearch label="Station or place" autoFocus onSelect={selectPlace} />
+      <Text variant="caption" color="textMuted">
+        You get the weather of the nearest reporting station. Your choice is remembered.
+      </Text>
+    </Screen>
+  );
+}
