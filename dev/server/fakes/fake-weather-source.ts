@@ -39,8 +39,9 @@ const CONDITIONS_BY_STATION: Record<string, typeof FAIR> = {
   KMHV: GUSTY,
 };
 
-const FORECAST_PERIODS = [
-  { startHour: 0, endHour: 5, conditions: FAIR },
+/** They follow two hours of the station's current conditions. */
+const LATER_PERIODS = [
+  { startHour: 2, endHour: 5, conditions: FAIR },
   { startHour: 5, endHour: 7, conditions: GUSTY },
   { startHour: 7, endHour: 10, conditions: MARGINAL },
   { startHour: 10, endHour: 24, conditions: LOW_CEILING },
@@ -66,7 +67,9 @@ function createMetar(stationId: string, currentMs: number): Metar {
 
 function createTaf(stationId: string, currentMs: number): Taf {
   const issueMs = currentMs - (currentMs % HOUR_MS);
-  const rawGroups = FORECAST_PERIODS.map(
+  const currentConditions = CONDITIONS_BY_STATION[stationId] ?? FAIR;
+  const periods = [{ startHour: 0, endHour: 2, conditions: currentConditions }, ...LATER_PERIODS];
+  const rawGroups = periods.map(
     ({ startHour, conditions }) =>
       `FM${formatDayTime(issueMs + startHour * HOUR_MS)} ${conditions.groups}`,
   );
@@ -74,7 +77,7 @@ function createTaf(stationId: string, currentMs: number): Taf {
     icaoId: stationId,
     rawTAF: `TAF ${stationId} ${formatDayTime(issueMs)}Z ${rawGroups.join(' ')}`,
     issueTime: new Date(issueMs).toISOString(),
-    fcsts: FORECAST_PERIODS.map(({ startHour, endHour, conditions }) => ({
+    fcsts: periods.map(({ startHour, endHour, conditions }) => ({
       ...conditions,
       timeFrom: (issueMs + startHour * HOUR_MS) / SECOND_MS,
       timeTo: (issueMs + endHour * HOUR_MS) / SECOND_MS,

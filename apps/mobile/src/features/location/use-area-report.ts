@@ -65,7 +65,7 @@ export function useAreaReport<Report extends AreaReport>({
   const { apiClient, queryClient } = useUserSession();
   const isOnline = useIsOnline();
   const query = { ...(position && roundPosition(position)), ...parameters };
-  const { data, isError, isLoading, refetch } = useQuery({
+  const { data, isError, errorUpdateCount, isLoading, refetch } = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [path, query],
     enabled: position !== null,
@@ -87,7 +87,8 @@ export function useAreaReport<Report extends AreaReport>({
     return firstBy(candidates, [({ fetchedAt }) => fetchedAt, 'desc']) ?? null;
   }
 
-  const hasRequestFailed = !isOnline || isError;
+  // A query without data leaves its error state during each retry.
+  const hasRequestFailed = !isOnline || (data ? isError : errorUpdateCount > 0);
   const report = data && !hasRequestFailed ? data : findReusableReport();
   return {
     report,

@@ -1,0 +1,27 @@
+import { expect, test } from '@playwright/test';
+import { fillField, pressButton, registerPilot } from './page-actions';
+
+test('a station chosen without location access shows its METAR after a reload', async ({
+  page,
+}) => {
+  await registerPilot(page);
+  await pressButton(page, 'Search for a station or place');
+  await fillField(page, 'Station or place', 'khaf');
+  await page.keyboard.press('Enter');
+  await page.getByText(/^METAR KHAF/).waitFor();
+
+  await page.reload();
+
+  await expect(page.getByText(/^METAR KHAF/)).toBeVisible();
+});
+
+test('the NOTAMs at the browser position open to their full text', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 37.6189, longitude: -122.375 });
+  await registerPilot(page);
+  await page.goto('/notams');
+
+  await pressButton(page, /SFO 01\/004/);
+
+  await expect(page.getByText(/^!SFO 01\/004 SFO AIRSPACE UAS/)).toBeVisible();
+});

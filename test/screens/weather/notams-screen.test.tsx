@@ -1,0 +1,67 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchApp, relaunchApp } from '../launch-app';
+import { createSignedInDevice } from '../test-account';
+import { fillField, pressButton, pressControl } from '../user-actions';
+
+const SFO_PATH = '/notams?lat=37.6189&lon=-122.375';
+const UNAVAILABLE_MESSAGE = 'NOTAMs unavailable – verify through official channels before flight';
+
+async function launchWithNotams() {
+  const device = await createSignedInDevice();
+  launchApp(device, SFO_PATH);
+  await screen.findByText(/^AIRSPACE UAS/);
+  return device;
+}
+
+it('searches by airport identifier', async () => {
+  launchApp(await createSignedInDevice(), '/notams');
+  await fillField('Airport or place', 'MEM');
+  fireEvent(screen.getByLabelText('Airport or place'), 'submitEditing');
+  expect(await screen.findByText('MEM 01/004')).toBeOnTheScreen();
+});
+
+it('includes more airports in a larger radius', async () => {
+  await launchWithNotams();
+  await pressControl('tab', '10 NM');
+  expect(await screen.findByText('OAK 01/004')).toBeOnTheScreen();
+});
+
+it('shows the full text on tap', async () => {
+  await launchWithNotams();
+  await pressButton(/AIRSPACE UAS/);
+  expect(await screen.findByText(/^!SFO 01\/004 SFO AIRSPACE UAS/)).toBeOnTheScreen();
+});
+
+it.each([
+  [/AIRSPACE UAS/, /On a schedule.*Schedule \(UTC\): DLY 1400-0200/],
+  [/OBST CRANE/, /Until \(estimated\).* [AP]M.* UTC/],
+  [/TWY A/, /Permanent/],
+])('shows the period of %s as %s', async (name, expectedText) => {
+  await launchWithNotams();
+  expect(await screen.findByRole('button', { name })).toHaveTextContent(expectedText);
+});
+
+it('shows no result count after a source error', async () => {
+  const device = await createSignedInDevice();
+  device.stubResponse('/notams/search', { code: 'source_unavailable', message: '' }, 503);
+  launchApp(device, SFO_PATH);
+  await screen.findByText(UNAVAILABLE_MESSAGE);
+  expect(screen.queryByText(/^0 NOTAMs/)).not.toBeOnTheScreen();
+});
+
+it.each([UNAVAILABLE_MESSAGE, /^This is a saved result from .* [AP]M/, /^AIRSPACE UAS/])(
+  'shows %s after an offline restart',
+  async (expectedText) => {
+    const device = await launchWithNotams();
+    device.setOnline(false);
+
+    relaunchApp(device, '/notams?lat=37.63&lon=-122.39');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('asks for a place if the link has invalid coordinates', async () => {
+  launchApp(await createSignedInDevice(), '/notams?lat=95&lon=west');
+  expect(await screen.findByText('Where are you flying?')).toBeOnTheScreen();
+});

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@drone-pilot/domain/values/time';
+import { findRecord, saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { screen } from '@testing-library/react-native';
+import { buildRun } from '../../support/record-builders';
+import { launchApp } from '../launch-app';
+import { createLocatedDevice } from './located-device';
+
+async function createDeviceWithRun(run = buildRun()) {
+  const runId = randomUUID();
+  const device = await createLocatedDevice(({ store }) => saveRecord(store, 'run', runId, run));
+  return {
+    device,
+    openRun: () => launchApp(device, `/runs/${runId}`),
+    readSnapshot: async () => (await findRecord(device.store, 'run', runId))?.metarSnapshot,
+  };
+}
+
+it('attaches the METAR, with the label of its sample source', async () => {
+  const { openRun, readSnapshot } = await createDeviceWithRun();
+  openRun();
+  await screen.findByText('This METAR is attached to the checklist.');
+  expect(await readSnapshot()).toMatch(/^METAR KSFO .*\nSample data – not for flight$/);
+});
+
+it('records that the attached METAR is stale', async () => {
+  const { device, openRun, readSnapshot } = await createDeviceWithRun();
+  device.clock.advanceTime(2 * HOUR_MS);
+  openRun();
+  await screen.findByText(/^The attached METAR is stale/);
+  expect(await readSnapshot()).toMatch(/\nStale: observed .* UTC/);
+});
+
+it('says so if there is no METAR to attach', async () => {
+  const { device, openRun } = await createDeviceWithRun();
+  device.setOnline(false);
+  openRun();
+  await screen.findByText(/^Weather unknown. You're offline/);
+  expect(screen.getByText('No METAR is attached to this checklist.')).toBeOnTheScreen();
+});
+
+it('keeps the earlier METAR if there is no new one', async () => {
+  const { device, openRun, readSnapshot } = await createDeviceWithRun(
+    buildRun({ metarSnapshot: 'METAR KOAK' }),
+  );
+  device.setOnline(false);
+  openRun();
+  await screen.findByText(/^Weather unknown. You're offline/);
+  expect(await readSnapshot()).toBe('METAR KOAK');
+});

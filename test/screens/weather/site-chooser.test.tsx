@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp, relaunchApp } from '../launch-app';
+import { createSignedInDevice } from '../test-account';
+import { fillField, pressButton } from '../user-actions';
+import { createLocatedDevice } from './located-device';
+
+async function launchAndSearch(text: string) {
+  const device = await createSignedInDevice();
+  launchApp(device);
+  await pressButton('Search for a station or place');
+  await fillField('Station or place', text);
+  return device;
+}
+
+it('explains the use of location before any system prompt', async () => {
+  const device = await createSignedInDevice();
+  launchApp(device);
+  await screen.findByText(/location is used to show the airspace and weather/);
+  expect(device.services.location.requestPermission).not.toHaveBeenCalled();
+});
+
+it('shows the nearest METAR once the pilot grants access', async () => {
+  launchApp(await createSignedInDevice());
+  await pressButton('Use my location');
+  expect(await screen.findByText(/^METAR KSFO/)).toBeOnTheScreen();
+});
+
+it('offers the station search if location services are disabled', async () => {
+  const device = await createLocatedDevice();
+  device.services.location.getCurrentPosition.mockRejectedValue(new Error('location is disabled'));
+  launchApp(device);
+  expect(
+    await screen.findByRole('button', { name: 'Search for a station or place' }),
+  ).toBeOnTheScreen();
+});
+
+it('remembers the chosen station after a restart', async () => {
+  const device = await launchAndSearch('khaf');
+  await pressButton(/^Half Moon Bay/);
+  await screen.findByText(/^METAR KHAF/);
+
+  relaunchApp(device);
+
+  expect(await screen.findByText(/^METAR KHAF/)).toBeOnTheScreen();
+});
+
+it('does not send typed coordinates to the search', async () => {
+  const device = await launchAndSearch('37.61891, -122.37512');
+  await screen.findByRole('button', { name: /^37.6189, -122.3751/ });
+  expect(device.requestUrls.map((url) => url.pathname)).not.toContain('/places/search');
+});
+
+it('says so if nothing matches', async () => {
+  await launchAndSearch('zzzzzz');
+  expect(await screen.findByText(/^No match/)).toBeOnTheScreen();
+});
+
+it('disables the search offline and gives the reason', async () => {
+  const device = await createSignedInDevice();
+  device.setOnline(false);
+  launchApp(device, '/station-search');
+  expect(await screen.findByPlaceholderText('Search needs a connection')).toBeDisabled();
+});
