@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { createApiClient } from './src/api/api-client';
 import { AppRoot } from './src/app-root';
-import { startCrashReporting } from './src/platform/crash-reporting';
+import { reportCrash, startCrashReporting } from './src/platform/crash-reporting';
 import { createDeviceServices } from './src/platform/device-services';
 import { createGoogleSignInButton } from './src/platform/google-sign-in';
 
@@ -29,6 +29,7 @@ const { sendRequest } = createApiClient({
 const services = {
   ...deviceServices,
   apiUrl,
+  reportCrash,
   basemapUrl: process.env.EXPO_PUBLIC_BASEMAP_URL,
   GoogleSignInButton: createGoogleSignInButton(() =>
     sendRequest('/google-client-ids', { responseSchema: googleClientIdsSchema }),

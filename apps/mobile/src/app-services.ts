@@ -67,6 +67,8 @@ export interface AppServices extends DeviceServices {
   apiUrl: string;
   /** A TileJSON URL with the OpenMapTiles schema. Without it, the map uses OpenFreeMap. */
   basemapUrl?: string;
+  /** Receives the errors that the root error boundary catches. */
+  reportCrash?: (error: Error) => void;
   GoogleSignInButton: ComponentType<GoogleSignInButtonProps>;
 }
 

@@ -37,3 +37,8 @@ export function startCrashReporting(dsn: string | undefined): void {
     beforeSend: removePersonalData,
   });
 }
+
+/** Does nothing unless `startCrashReporting` was given a `dsn`. */
+export function reportCrash(error: Error): void {
+  Sentry.captureException(error);
+}

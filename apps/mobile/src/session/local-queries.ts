@@ -47,14 +47,24 @@ export function useLocalQuery<Data>(
   });
 }
 
+export function getRecordQueryKey(
+  recordType: RecordType,
+  id: string | null | undefined,
+): unknown[] {
+  return ['local', 'record', recordType, id];
+}
+
 /** The data is null if `id` is absent or the record does not exist. */
 export function useRecord<Type extends RecordType>(
   recordType: Type,
   id: string | null | undefined,
 ): UseQueryResult<LocalRecord<Type> | null> {
-  return useLocalQuery([recordType], ['record', recordType, id], async (store) =>
-    id ? findRecord(store, recordType, id) : null,
-  );
+  const { store } = useUserSession();
+  return useQuery({
+    ...getLocalQueryOptions([recordType], []),
+    queryKey: getRecordQueryKey(recordType, id),
+    queryFn: async () => (id ? findRecord(store, recordType, id) : null),
+  });
 }
 
 /** Runs an operation on the local store. A failure shows an alert titled `errorTitle`. */

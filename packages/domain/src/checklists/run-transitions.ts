@@ -1,3 +1,4 @@
+import type { Briefing } from '../briefing/briefing';
 import type { Drone } from '../fleet/drone';
 import type { ProfileFields } from '../profile/profile';
 import type { ChecklistAnswer, ChecklistRunFields } from './checklist-run';
@@ -68,6 +69,15 @@ export function setRiskRating(run: ChecklistRunFields, rating: RiskRating): Chec
     riskLikelihood: rating.likelihood,
     riskScore: computeRiskScore(rating),
   };
+}
+
+/** Stores `briefing` and its position. A site name that the pilot typed is kept. */
+export function attachBriefing(
+  run: ChecklistRunFields,
+  briefing: Briefing | null,
+  defaultSiteName: string,
+): ChecklistRunFields {
+  return { ...run, ...briefing?.position, briefing, siteName: run.siteName || defaultSiteName };
 }
 
 export function completeRun(run: ChecklistRunFields, currentTime: Date): ChecklistRunFields {

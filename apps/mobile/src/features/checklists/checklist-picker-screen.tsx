@@ -1,11 +1,14 @@
 import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
+import { addCustomItems } from '@drone-pilot/domain/checklists/custom-item';
 import { listItems } from '@drone-pilot/domain/checklists/run-progress';
 import { createRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { DRONE_TYPE_LABELS, DRONE_TYPES, type DroneType } from '@drone-pilot/domain/fleet/drone';
 import { formatCount } from '@drone-pilot/domain/values/text';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { listCustomItems } from '@drone-pilot/local-store/repositories/custom-item-repository';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useLocalMutation } from '../../session/local-queries';
@@ -15,6 +18,7 @@ import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { useCustomItems } from '../custom-items/use-custom-items';
 import { DRONE_TYPE_ICONS } from '../fleet/drone-type-display';
 import { useActiveDrones } from '../fleet/use-drones';
 import { useProfile } from '../profile/profile-context';
@@ -31,6 +35,7 @@ export function ChecklistPickerScreen(): ReactNode {
   const profile = useProfile();
   const dronesQuery = useActiveDrones();
   const runsInProgress = useRunsInProgress().data ?? [];
+  const customItems = useCustomItems().data ?? [];
   const [selection, setSelection] = useState<AircraftSelection | null>(null);
 
   const drones = dronesQuery.data ?? [];
@@ -41,7 +46,7 @@ export function ChecklistPickerScreen(): ReactNode {
   const runStart = useLocalMutation("Couldn't start the checklist", async (store) => {
     const id = store.generateId();
     const run = createRun({
-      template: getBuiltInTemplate(selectedType),
+      template: addCustomItems(getBuiltInTemplate(selectedType), await listCustomItems(store)),
       profile,
       drone: selectedDrone ?? null,
       currentTime: store.clock.getCurrentTime(),
@@ -104,13 +109,24 @@ export function ChecklistPickerScreen(): ReactNode {
             title={DRONE_TYPE_LABELS[droneType]}
             trailing={
               <Text variant="code" color="textMuted">
-                {formatCount(listItems(getBuiltInTemplate(droneType)).length, 'item')}
+                {formatCount(
+                  listItems(addCustomItems(getBuiltInTemplate(droneType), customItems)).length,
+                  'item',
+                )}
               </Text>
             }
             isSelected={droneType === selectedType}
             onPress={() => setSelection({ droneType })}
           />
         ))}
+      </Section>
+      <Section>
+        <ListRow
+          icon={ListPlus}
+          title="Your own items"
+          subtitle="Add checks to any section"
+          onPress={() => router.push('/custom-items')}
+        />
       </Section>
     </Screen>
   );

@@ -17,7 +17,9 @@ import { ChecklistItemRow } from './checklist-item-row';
 import { RiskMatrix } from './risk-matrix';
 import { RunFooter } from './run-footer';
 import { getRunTitle } from './run-row';
+import { RunSiteFields } from './run-site-fields';
 import { useRunActions } from './use-run-actions';
+import { useRunSite } from './use-run-site';
 import { useScrollTargets } from './use-scroll-targets';
 
 const RISK_MATRIX_TARGET = 'risk-matrix';
@@ -25,6 +27,7 @@ const RISK_MATRIX_TARGET = 'risk-matrix';
 export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const actions = useRunActions(run.id);
+  const runSite = useRunSite(run);
   const { scrollRef, contentRef, createTargetRef, scrollToTarget } = useScrollTargets();
 
   return (
@@ -42,7 +45,7 @@ export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
       footer={
         <RunFooter
           run={run}
-          onComplete={actions.completeRun}
+          onComplete={() => actions.saveCompletion(runSite)}
           onShowBlocker={(blocker) =>
             scrollToTarget('itemKey' in blocker ? blocker.itemKey : RISK_MATRIX_TARGET)
           }
@@ -54,7 +57,12 @@ export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
           const { answerCount, itemCount } = countAnswers({ ...run, sections: [section] });
           return (
             <Section key={section.key} title={section.title} detail={`${answerCount}/${itemCount}`}>
-              {section.key === 'environment' && <RunWeather run={run} />}
+              {section.key === 'environment' && (
+                <>
+                  <RunWeather run={run} />
+                  <RunSiteFields run={run} runSite={runSite} actions={actions} />
+                </>
+              )}
               {section.key === 'risk' && (
                 <View ref={createTargetRef(RISK_MATRIX_TARGET)} collapsable={false}>
                   <RiskMatrix
@@ -69,6 +77,7 @@ export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
                   <ChecklistItemRow
                     item={item}
                     answer={run.answers[item.key]}
+                    briefing={runSite.briefing}
                     isMitigationRequired={
                       item.key === RISK_ACCEPTANCE_ITEM_KEY && isMitigationNoteRequired(run)
                     }

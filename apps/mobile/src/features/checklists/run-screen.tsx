@@ -3,9 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
 import { useRecord } from '../../session/local-queries';
-import { Button } from '../../ui/button';
 import { QueryContent } from '../../ui/query-content';
-import { openLogEntry } from '../log-entry/log-entry-route';
+import { RecordFooter } from './record-footer';
 import { RunEditor } from './run-editor';
 import { RunRecord } from './run-record';
 
@@ -24,18 +23,9 @@ export function RunScreen(): ReactNode {
     <RunLoader>
       {(run) =>
         run.outcome === 'inProgress' ? (
-          <RunEditor run={run} />
+          <RunEditor key={run.id} run={run} />
         ) : (
-          <RunRecord
-            run={run}
-            footer={
-              <Button
-                label="Log this flight"
-                variant={run.outcome === 'go' ? 'primary' : 'secondary'}
-                onPress={() => openLogEntry({ runId: run.id })}
-              />
-            }
-          />
+          <RunRecord run={run} footer={<RecordFooter run={run} />} />
         )
       }
     </RunLoader>

@@ -4,28 +4,32 @@ import type {
 } from '@drone-pilot/domain/checklists/checklist-run';
 import type { RiskRating } from '@drone-pilot/domain/checklists/risk';
 import {
+  attachBriefing,
   completeRun,
   setRiskRating,
   updateAnswer,
 } from '@drone-pilot/domain/checklists/run-transitions';
-import { deleteRecord, updateRecord } from '@drone-pilot/local-store/records/record-repository';
+import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useAppServices } from '../../app-services';
 import { confirmAction } from '../../platform/dialogs';
 import { playHaptic } from '../../platform/haptics';
 import { useLocalMutation } from '../../session/local-queries';
+import type { RunSite } from './use-run-site';
+import { useRunUpdate } from './use-run-update';
+
+export type SiteTexts = Pick<ChecklistRunFields, 'siteName' | 'authorizationReference'>;
 
 /** Each action is written to the local store at once. */
 export interface RunActions {
   saveResult: (itemKey: string, result: AnswerResult) => void;
   saveNote: (itemKey: string, note: string) => void;
   saveRiskRating: (rating: RiskRating) => void;
-  completeRun: () => void;
+  saveSiteTexts: (texts: Partial<SiteTexts>) => void;
+  saveCompletion: (runSite: RunSite) => void;
   confirmDiscard: () => void;
 }
-
-type RunUpdate = (run: ChecklistRunFields) => ChecklistRunFields;
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard this checklist?',
@@ -36,10 +40,7 @@ const DISCARD_CONFIRMATION = {
 /** The returned object is stable, so an answer re-renders only its own memoized row. */
 export function useRunActions(runId: string): RunActions {
   const { clock } = useAppServices();
-  const { mutate: updateRun } = useLocalMutation(
-    "Couldn't save the checklist",
-    (store, update: RunUpdate) => updateRecord(store, 'run', runId, update),
-  );
+  const updateRun = useRunUpdate(runId);
   const { mutate: confirmDiscard } = useLocalMutation(
     "Couldn't discard the checklist",
     async (store) => {
@@ -61,7 +62,13 @@ export function useRunActions(runId: string): RunActions {
         playHaptic('selection');
         updateRun((run) => setRiskRating(run, rating));
       },
-      completeRun: () => updateRun((run) => completeRun(run, clock.getCurrentTime())),
+      saveSiteTexts: (texts) => updateRun((run) => ({ ...run, ...texts })),
+      saveCompletion({ briefing, defaultSiteName }) {
+        const currentTime = clock.getCurrentTime();
+        updateRun((run) =>
+          completeRun(attachBriefing(run, briefing, defaultSiteName), currentTime),
+        );
+      },
       confirmDiscard,
     }),
     [clock, updateRun, confirmDiscard],

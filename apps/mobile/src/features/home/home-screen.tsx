@@ -4,26 +4,28 @@ import type { ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { BriefingCard } from '../briefing/briefing-card';
+import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
 import { FlightTimerCard } from '../flight-timer/flight-timer-card';
 import { useLogbookTotals } from '../logbook/logbook-queries';
 import { TotalsBar } from '../logbook/totals-bar';
 import { useProfile } from '../profile/profile-context';
 import { SyncBanner } from '../sync/sync-banner';
 import { WeatherCard } from '../weather/weather-card';
+import { ExpiryWarnings } from './expiry-warnings';
 import { RecentFlightsSection } from './recent-flights-section';
 import { UnfinishedWorkSection } from './unfinished-work-section';
 
 export function HomeScreen(): ReactNode {
-  const { syncScheduler, queryClient } = useUserSession();
+  const { syncScheduler } = useUserSession();
+  const refreshBriefing = useBriefingRefresh();
   const profile = useProfile();
   const totals = useLogbookTotals({}).data;
   return (
     <Screen
       title={profile.displayName}
       topBar={<TotalsBar totals={totals} />}
-      onRefresh={() =>
-        Promise.all([syncScheduler.requestSync(), queryClient.refetchQueries({ type: 'active' })])
-      }
+      onRefresh={() => Promise.all([syncScheduler.requestSync(), refreshBriefing()])}
       footer={
         <Button
           label="Start checklist"
@@ -33,7 +35,9 @@ export function HomeScreen(): ReactNode {
       }
     >
       <SyncBanner />
+      <ExpiryWarnings />
       <UnfinishedWorkSection />
+      <BriefingCard />
       <WeatherCard />
       <FlightTimerCard />
       <RecentFlightsSection />

@@ -1,0 +1,1 @@
+export { CustomItemScreen as default } from '../../../features/custom-items/custom-item-screen';

@@ -1,0 +1,1 @@
+export { CustomItemsScreen as default } from '../../features/custom-items/custom-items-screen';

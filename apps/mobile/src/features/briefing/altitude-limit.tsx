@@ -1,0 +1,30 @@
+import { describeAltitudeLimit, type Briefing } from '@drone-pilot/domain/briefing/briefing';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../ui/badge';
+import { Text } from '../../ui/text';
+import { layoutStyles } from '../../ui/theme';
+
+export function AltitudeLimit({ briefing }: { briefing: Briefing }): ReactNode {
+  const { limitFt, isUncertain } = briefing.altitudeLimit;
+  const needsAuthorization = briefing.findings.some((finding) => finding.link === 'laancProviders');
+  return (
+    <View accessible>
+      <Text variant="overline" color="textMuted">
+        Lowest altitude limit
+      </Text>
+      <View style={[layoutStyles.wrappingRow, styles.figureRow]}>
+        <Text variant="largeFigure" color={limitFt === 0 ? 'danger' : 'text'}>
+          {limitFt} ft AGL
+        </Text>
+        {isUncertain && <Badge tone="unknown" label="May be lower" />}
+        {needsAuthorization && limitFt > 0 && <Badge tone="danger" label="If authorized" />}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {describeAltitudeLimit(briefing.altitudeLimit)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ figureRow: { alignItems: 'center' } });

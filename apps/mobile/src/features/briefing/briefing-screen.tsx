@@ -1,0 +1,46 @@
+import { UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
+import { formatPosition } from '@drone-pilot/domain/values/position';
+import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ChoiceField } from '../../forms/choice-field';
+import { NotFoundScreen } from '../../navigation/not-found-screen';
+import { Notice } from '../../ui/notice';
+import { SampleDataNotice } from '../../ui/sample-data-notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { AltitudeLimit } from './altitude-limit';
+import { FindingRows } from './finding-rows';
+import { useBriefing } from './use-briefing';
+import { useBriefingDrone } from './use-briefing-drone';
+import { useBriefingRefresh } from './use-briefing-refresh';
+
+/** The briefing for the route parameters `lat` and `lon`. */
+export function BriefingScreen(): ReactNode {
+  const position = positionQuerySchema.safeParse(useLocalSearchParams()).data ?? null;
+  const { drones, selectedDrone, selectDrone } = useBriefingDrone();
+  const briefing = useBriefing(position, selectedDrone);
+  const refreshBriefing = useBriefingRefresh();
+  if (!briefing) return <NotFoundScreen />;
+
+  return (
+    <Screen title="Site briefing" onRefresh={refreshBriefing}>
+      {briefing.hasSampleData && <SampleDataNotice />}
+      <Section title="Site" detail={formatPosition(briefing.position)} isPadded>
+        <AltitudeLimit briefing={briefing} />
+        {selectedDrone && drones.length > 1 && (
+          <ChoiceField
+            label="Drone"
+            options={drones.map((drone) => ({ value: drone.id, label: drone.nickname }))}
+            value={selectedDrone.id}
+            onChange={selectDrone}
+          />
+        )}
+      </Section>
+      <Notice tone="neutral" message={UNCHECKED_TOPICS_TEXT} />
+      <Section title="Findings">
+        <FindingRows briefing={briefing} findings={briefing.findings} hasLinks />
+      </Section>
+    </Screen>
+  );
+}

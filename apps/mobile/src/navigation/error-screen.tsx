@@ -1,0 +1,22 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { useAppServices } from '../app-services';
+import { EmptyState } from '../ui/empty-state';
+import { FullScreenView } from '../ui/full-screen-view';
+
+/** Replaces the app after an error during rendering. */
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { reportCrash } = useAppServices();
+  useEffect(() => reportCrash?.(error), [reportCrash, error]);
+  return (
+    <FullScreenView>
+      <EmptyState
+        icon={CircleAlert}
+        title="Something went wrong"
+        message="Everything you saved is still on this device."
+        action={{ label: 'Try again', onPress: () => void retry() }}
+      />
+    </FullScreenView>
+  );
+}

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { buildDrone } from '../../support/record-builders';
+import { addRecords } from '../../support/test-store';
+import { launchApp, relaunchApp } from '../launch-app';
+import { createSignedInDevice } from '../test-account';
+import { pressButton, pressControl } from '../user-actions';
+
+const SFO_BRIEFING_PATH = '/briefing?lat=37.6189&lon=-122.375';
+
+let device;
+beforeEach(async () => {
+  device = await createSignedInDevice();
+});
+
+it('opens the briefing for the current position from Home', async () => {
+  device.location.permission = 'granted';
+  launchApp(device);
+
+  await pressButton(/Lowest altitude limit/);
+
+  expect(await screen.findByText('Grid ceiling 0 ft')).toBeOnTheScreen();
+});
+
+it('links controlled airspace to the LAANC providers', async () => {
+  launchApp(device, SFO_BRIEFING_PATH);
+
+  await pressControl('link', 'LAANC providers (FAA)');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('faa.gov'));
+});
+
+it('shows downloaded airspace offline after a restart', async () => {
+  launchApp(device, SFO_BRIEFING_PATH);
+  await screen.findByText('Grid ceiling 0 ft');
+  device.setOnline(false);
+
+  relaunchApp(device, SFO_BRIEFING_PATH);
+
+  expect(await screen.findByText('Class B')).toBeOnTheScreen();
+});
+
+it('marks the altitude limit as uncertain without any data', async () => {
+  device.setOnline(false);
+
+  launchApp(device, SFO_BRIEFING_PATH);
+
+  expect(await screen.findByText('May be lower')).toBeOnTheScreen();
+});
+
+it('warns on Home about a lapsed registration', async () => {
+  await addRecords(device.store, 'drone', [buildDrone({ registrationExpiryDate: '2026-01-31' })]);
+
+  launchApp(device);
+
+  expect(
+    await screen.findByText('The registration of Work quad lapsed after Jan 31, 2026.'),
+  ).toBeOnTheScreen();
+});

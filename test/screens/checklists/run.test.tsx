@@ -1,0 +1,120 @@
+import { findRecord } from '@drone-pilot/local-store/records/record-repository';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildAnsweredRun, buildDrone, buildRun } from '../../support/record-builders';
+import { addRecords } from '../../support/test-store';
+import { launchApp, relaunchApp } from '../launch-app';
+import { createSignedInDevice } from '../test-account';
+import { answerAlertsWith, fillField, pressButton, pressControl, saveForm } from '../user-actions';
+import { createDeviceWithRun } from './run-device';
+
+it('selects the aircraft type of the picked fleet drone', async () => {
+  const drones = [buildDrone(), buildDrone({ nickname: 'Tiltrotor', type: 'vtol' })];
+  launchApp(
+    await createSignedInDevice(({ store }) => addRecords(store, 'drone', drones)),
+    '/checklist',
+  );
+
+  await pressControl('radio', /^Tiltrotor/);
+
+  expect(screen.getByRole('radio', { name: /^VTOL hybrid/ })).toBeChecked();
+});
+
+it('hides a retired drone from the picker', async () => {
+  const drones = [buildDrone(), buildDrone({ nickname: 'Old quad', retired: true })];
+  launchApp(
+    await createSignedInDevice(({ store }) => addRecords(store, 'drone', drones)),
+    '/checklist',
+  );
+
+  await screen.findByText('Work quad');
+
+  expect(screen.queryByText('Old quad')).not.toBeOnTheScreen();
+});
+
+it('disables Complete while an item is unanswered', async () => {
+  const device = await createDeviceWithRun(buildAnsweredRun({ fatigue: { result: null } }));
+
+  launchApp(device, device.runPath);
+
+  expect(await screen.findByRole('button', { name: 'Complete' })).toBeDisabled();
+});
+
+it('asks for a mitigation at a risk score of 15', async () => {
+  const device = await createDeviceWithRun(buildAnsweredRun());
+  launchApp(device, device.runPath);
+
+  await pressControl('radio', /^Severity 5, likelihood 3/);
+
+  expect(await screen.findByRole('button', { name: 'Add mitigation' })).toBeOnTheScreen();
+});
+
+it('resumes a run after the app is killed', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  launchApp(device, device.runPath);
+  await pressControl('radio', /^Pass: Airframe/);
+  await screen.findByText('1 of 33');
+
+  relaunchApp(device);
+  await pressButton(/^Multirotor checklist/);
+
+  expect(await screen.findByLabelText(/^Pass: Airframe/)).toBeChecked();
+});
+
+it('reverts an answer that could not be saved', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  const [connection] = device.databases.values();
+  await connection.executeStatement(
+    `create trigger disk_full before insert on runs begin select raise(abort, 'full'); end`,
+    [],
+  );
+  const alertSpy = answerAlertsWith('OK');
+  launchApp(device, device.runPath);
+
+  await pressControl('radio', /^Pass: Airframe/);
+
+  await waitFor(() =>
+    expect(alertSpy).toHaveBeenCalledWith("Couldn't save the checklist", expect.any(String)),
+  );
+  expect(await screen.findByText('0 of 33')).toBeOnTheScreen();
+});
+
+it('stores the site and its briefing on completion', async () => {
+  const device = await createDeviceWithRun(buildAnsweredRun());
+  device.location.permission = 'granted';
+  launchApp(device, device.runPath);
+  await screen.findByText('Class B');
+  await fillField('LAANC or waiver reference', 'REF123');
+
+  await pressButton('Complete');
+
+  await waitFor(async () =>
+    expect(await findRecord(device.store, 'run', device.runId)).toMatchObject({
+      ...device.location.position,
+      authorizationReference: 'REF123',
+      briefing: { altitudeLimit: { limitFt: 0 } },
+    }),
+  );
+});
+
+it('leaves every item unanswered when the briefing appears', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  device.location.permission = 'granted';
+  launchApp(device, device.runPath);
+
+  await screen.findByText('Class B');
+
+  expect(screen.getByText('0 of 33')).toBeOnTheScreen();
+});
+
+it("asks a pilot's own item in a new run", async () => {
+  const device = await createSignedInDevice();
+  launchApp(device, '/custom-items');
+  await pressButton('Add item');
+  await fillField('What to check', 'Memory card inserted');
+  await saveForm();
+
+  relaunchApp(device, '/checklist');
+  await pressButton('Start Multirotor checklist');
+
+  expect(await screen.findByLabelText('Pass: Memory card inserted')).toBeOnTheScreen();
+});
