@@ -51,7 +51,7 @@ export async function createDevServer(
     facilityMapSnapshotPath: null,
     ...options.settings,
   };
-  const jobQueue = await openJobQueue(database, console.error);
+  const jobQueue = await openJobQueue(database);
   const dependencies = {
     ...createFakeProviders(clock),
     ...options,
@@ -66,10 +66,6 @@ export async function createDevServer(
     ...dependencies,
     server,
     startJobs: () => startJobs(dependencies, server.log),
-    async close() {
-      await server.close();
-      await jobQueue.stop();
-      await database.$client.end();
-    },
+    close: () => server.close(),
   };
 }

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { createKeylessProviders } from '@drone-pilot/server/providers/keyless-providers';
 import { createDevServer } from './create-dev-server';
 import { DEFAULT_DATABASE_URL } from './database-administration';
 import { seedSampleAccount } from './seed-sample-account';
@@ -37,7 +38,12 @@ async function startDevelopment(): Promise<void> {
     publicUrl: `http://localhost:${PORT}`,
     webAppUrl: `http://localhost:${METRO_PORT}`,
   };
-  const devServer = await createDevServer(DATABASE_URL, { settings });
+  // NOTAMs need credentials. They are unavailable here, so that no sample is mixed with live data.
+  const liveProviders = process.argv.includes('--live') && {
+    ...createKeylessProviders(),
+    notamSource: null,
+  };
+  const devServer = await createDevServer(DATABASE_URL, { settings, ...liveProviders });
   try {
     await seedSampleAccount(devServer);
     await devServer.startJobs();

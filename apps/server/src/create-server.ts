@@ -16,8 +16,9 @@ import { registerWebApp } from './http/web-app';
 import { registerFeatures } from './register-features';
 import type { ServerDependencies } from './server-dependencies';
 
+/** Closing the server waits for its requests, then stops `jobQueue` and disconnects `database`. */
 export async function createServer(dependencies: ServerDependencies): Promise<ApiServer> {
-  const { settings } = dependencies;
+  const { settings, jobQueue, database } = dependencies;
   const server = fastify({
     logger: { level: settings.logLevel, stream: settings.logStream, serializers: LOG_SERIALIZERS },
     trustProxy: settings.trustedProxies,
@@ -25,6 +26,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
+  jobQueue.on('error', (error) => server.log.error({ err: error }, 'job queue failed'));
+  server.addHook('onClose', async () => {
+    await jobQueue.stop();
+    await database.$client.end();
+  });
 
   const webOrigins = [settings.publicUrl, settings.webAppUrl].map((url) => new URL(url).origin);
   await registerSecurityHeaders(server, settings);

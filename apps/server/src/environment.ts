@@ -17,6 +17,7 @@ const serverVariablesSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  RUN_JOBS: z.stringbool().default(true),
   REQUEST_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
   TRUSTED_PROXIES: commaListSchema.prefault('loopback,uniquelocal'),
   BASEMAP_ORIGINS: commaListSchema

@@ -7,7 +7,6 @@ import { registerClientConfigRoutes } from './features/client-config/client-conf
 import { registerCompanyRoutes } from './features/company/company-routes';
 import { registerPlanRoutes } from './features/company/plan-routes';
 import { registerHealthRoutes } from './features/health/health-routes';
-import { registerLogHistoryRoutes } from './features/log-history/log-history-routes';
 import { registerNotamRoutes } from './features/notams/notam-routes';
 import { registerSearchRoutes } from './features/search/search-routes';
 import { registerSupportRoutes } from './features/support/support-routes';
@@ -47,7 +46,6 @@ export async function registerFeatures(
     registerAccountRoutes(sessionScope, dependencies);
     registerAirspaceRoutes(sessionScope, dependencies);
     registerCompanyRoutes(sessionScope, dependencies);
-    registerLogHistoryRoutes(sessionScope, dependencies);
     registerNotamRoutes(sessionScope, dependencies);
     registerSearchRoutes(sessionScope, dependencies);
     registerSupportRoutes(sessionScope, dependencies);

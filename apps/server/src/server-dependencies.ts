@@ -53,3 +53,6 @@ export interface ServerDependencies {
   airspaceSource: AirspaceSource;
   tfrSource: TfrSource;
 }
+
+/** The clients of the external services. */
+export type Providers = Omit<ServerDependencies, 'settings' | 'database' | 'clock' | 'jobQueue'>;

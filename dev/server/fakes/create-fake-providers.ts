@@ -1,13 +1,11 @@
 import type { Clock } from '@drone-pilot/domain/values/time';
-import type { ServerDependencies } from '@drone-pilot/server/server-dependencies';
+import type { Providers } from '@drone-pilot/server/server-dependencies';
 import { createFakeGoogleTokenVerifier } from './fake-google';
 import { createFakeMailer } from './fake-mailer';
 import { createFakeWeatherSource } from './fake-weather-source';
 import { createFakeNotamSource } from './fake-notam-source';
 import { createFakeAirspaceSource } from './fake-airspace-source';
 import { createFakeTfrSource } from './fake-tfr-source';
-
-export type Providers = Omit<ServerDependencies, 'settings' | 'database' | 'clock' | 'jobQueue'>;
 
 /** A fake for every external service. The dev server and the tests share them. */
 export function createFakeProviders(clock: Clock): Providers {

@@ -2,7 +2,13 @@ import { ApiError } from '@drone-pilot/domain/api/api-error';
 import type { FastifyRequest } from 'fastify';
 
 /** The messages of other classes quote query parameters, row values, URLs or input. */
-const CLASSES_WITH_SAFE_MESSAGES: unknown[] = [Error, TypeError, RangeError, ApiError];
+const CLASSES_WITH_SAFE_MESSAGES: unknown[] = [
+  Error,
+  TypeError,
+  RangeError,
+  AggregateError,
+  ApiError,
+];
 
 interface SerializedError {
   [key: string]: unknown;
@@ -20,6 +26,10 @@ function serializeError(error: Error & { code?: unknown; statusCode?: unknown })
     message: CLASSES_WITH_SAFE_MESSAGES.includes(error.constructor) ? error.message : '[redacted]',
     stack: stackLines.filter((line) => line.startsWith('    at ')).join('\n'),
     cause: error.cause instanceof Error ? serializeError(error.cause) : undefined,
+    errors:
+      error instanceof AggregateError
+        ? error.errors.filter((cause) => cause instanceof Error).map(serializeError)
+        : undefined,
   };
 }
 

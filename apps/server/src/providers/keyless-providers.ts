@@ -1,0 +1,16 @@
+import type { ServerDependencies } from '../server-dependencies';
+import { ARCGIS_BASE_URL, createArcGisSource } from './arcgis';
+import { AWC_URL, createAwcWeatherSource } from './awc';
+import { createFaaTfrSource, TFR_BASE_URL } from './tfr';
+
+/** The real services that need no credentials. */
+export function createKeylessProviders(): Pick<
+  ServerDependencies,
+  'weatherSource' | 'airspaceSource' | 'tfrSource'
+> {
+  return {
+    weatherSource: createAwcWeatherSource(AWC_URL),
+    airspaceSource: createArcGisSource({ baseUrl: ARCGIS_BASE_URL }),
+    tfrSource: createFaaTfrSource({ baseUrl: TFR_BASE_URL }),
+  };
+}

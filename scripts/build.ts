@@ -1,0 +1,33 @@
+// Builds the server, its commands and the web app into apps/server/dist.
+import { cpSync, rmSync } from 'node:fs';
+import { build } from 'esbuild';
+import serverPackage from '../apps/server/package.json';
+import { exportApp } from './export-app';
+
+const OUTPUT_DIRECTORY = 'apps/server/dist';
+const WEB_EXPORT_DIRECTORY = 'apps/mobile/dist';
+
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await build({
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/commands/*.ts'],
+  // A flat directory lets every entry resolve `migrations` and `../data` by the same relative path.
+  entryNames: '[name]',
+  outdir: OUTPUT_DIRECTORY,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // Workspace packages are TypeScript source, so they are bundled.
+  external: Object.keys(serverPackage.dependencies).filter(
+    (name) => !name.startsWith('@drone-pilot/'),
+  ),
+});
+cpSync('apps/server/src/database/migrations', `${OUTPUT_DIRECTORY}/migrations`, {
+  recursive: true,
+});
+
+// Metro's cache would keep the EXPO_PUBLIC_ values of an earlier build.
+exportApp(WEB_EXPORT_DIRECTORY, ['--platform', 'web', '--clear']);
+cpSync(WEB_EXPORT_DIRECTORY, `${OUTPUT_DIRECTORY}/web`, { recursive: true });
+console.log(`Built ${OUTPUT_DIRECTORY}`);
