@@ -1,6 +1,6 @@
 import { RECORD_TYPES, type RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { and, count, eq, getTableName, sql } from 'drizzle-orm';
+import { and, eq, getTableName, sql } from 'drizzle-orm';
 import { groupBy, zip } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { acknowledgeLogVersions, readPendingLogVersions } from '../records/log-version-storage';
@@ -88,23 +88,17 @@ export async function acknowledgeChanges(
   await acknowledgeLogVersions(executor, changes);
 }
 
-export function countUnsyncedChanges(store: LocalStore): Promise<UnsyncedCounts> {
-  return store.database.runQuery(async (executor) => {
-    const [pendingVersions] = await executor
-      .select({ rowCount: count() })
-      .from(logVersions)
-      .where(eq(logVersions.isPending, true));
-    const counts = { pendingCount: pendingVersions?.rowCount ?? 0, rejectedCount: 0 };
-    for (const table of SYNCED_TABLES) {
-      const rows = await executor
-        .select({ syncStatus: table.syncStatus, rowCount: count() })
-        .from(table)
-        .where(IS_UNSYNCED)
-        .groupBy(table.syncStatus);
-      for (const { syncStatus, rowCount } of rows) {
-        counts[syncStatus === 'pending' ? 'pendingCount' : 'rejectedCount'] += rowCount;
-      }
-    }
-    return counts;
-  });
+/** One statement for all tables, because the logbook runs it after every write. */
+export async function countUnsyncedChanges(store: LocalStore): Promise<UnsyncedCounts> {
+  const selections = [
+    ...SYNCED_TABLES.map((table) => sql`select sync_status from ${table} where ${IS_UNSYNCED}`),
+    sql`select 'pending' from ${logVersions} where ${eq(logVersions.isPending, true)}`,
+  ];
+  const [pendingCount, rejectedCount] = await store.database.runQuery((executor) =>
+    executor.get<[number, number]>(sql`
+      select count(*) filter (where sync_status = 'pending'),
+        count(*) filter (where sync_status = 'rejected')
+      from (${sql.join(selections, sql` union all `)})`),
+  );
+  return { pendingCount, rejectedCount };
 }
