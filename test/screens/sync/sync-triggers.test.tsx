@@ -1,0 +1,45 @@
+import { SYNC_PROTOCOL_VERSION } from '@drone-pilot/domain/sync/sync-protocol';
+import { createSyncTransport } from '@drone-pilot/mobile/src/api/sync-transport';
+import { act, screen } from '@testing-library/react-native';
+import { AppState, RefreshControl } from 'react-native';
+import { buildChange, buildLog } from '../../support/record-builders';
+import { launchApp } from '../launch-app';
+import { createSignedInDevice } from '../test-account';
+
+function pushRemoteEntry({ apiClient, userId }, locationName) {
+  const changes = [buildChange({ fields: buildLog({ locationName }) })];
+  const request = { protocolVersion: SYNC_PROTOCOL_VERSION, userId, epoch: null, changes };
+  return createSyncTransport(apiClient).pushChanges(request);
+}
+
+function reconnectDevice(device) {
+  device.setOnline(false);
+  device.setOnline(true);
+}
+
+function returnToForeground() {
+  for (const status of ['background', 'active']) {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(status);
+  }
+}
+
+function pullToRefresh() {
+  screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+}
+
+it.each([
+  ['reconnect', reconnectDevice],
+  ['foreground', returnToForeground],
+  ['pull to refresh', pullToRefresh],
+])('syncs on %s', async (_title, fireTrigger) => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  const device = await createSignedInDevice();
+  await pushRemoteEntry(device, 'Before launch');
+  launchApp(device, '/logbook');
+  await screen.findByText('Before launch');
+  await pushRemoteEntry(device, 'After launch');
+
+  act(() => fireTrigger(device));
+
+  expect(await screen.findByText('After launch')).toBeOnTheScreen();
+});
