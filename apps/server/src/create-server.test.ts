@@ -33,6 +33,7 @@ describe('authentication', () => {
     expect(publicPaths).toEqual([
       '/health',
       '/auth/google',
+      '/auth/sign-out',
       '/google-client-ids',
       '/internal/company-plan',
     ]);

@@ -14,6 +14,8 @@ const serverVariablesSchema = z.object({
   SUPPORT_EMAIL: z.email(),
   CHECKOUT_URL: secureUrlSchema,
   CHECKOUT_SECRET: z.string().min(32),
+  APPLE_APP_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINT: z.string().optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),

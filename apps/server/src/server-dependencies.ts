@@ -27,6 +27,10 @@ export interface ServerSettings {
   /** The origins from which the web app may load map tiles. */
   basemapOrigins: string[];
   googleClientIds: GoogleClientIds;
+  /** "<team ID>.<bundle identifier>". */
+  appleAppId?: string;
+  /** SHA-256 of the app signing certificate. */
+  androidCertificateFingerprint?: string;
   /** The recipient of support messages. */
   supportEmail: string;
   /** The checkout page of the maker's website. */

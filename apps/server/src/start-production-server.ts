@@ -30,6 +30,8 @@ function createSettings(environment: Environment): ServerSettings {
       webClientId: environment.GOOGLE_WEB_CLIENT_ID,
       iosClientId: environment.GOOGLE_IOS_CLIENT_ID,
     },
+    appleAppId: environment.APPLE_APP_ID,
+    androidCertificateFingerprint: environment.ANDROID_CERTIFICATE_FINGERPRINT,
     supportEmail: environment.SUPPORT_EMAIL,
     checkoutUrl: environment.CHECKOUT_URL,
     checkoutSecret: environment.CHECKOUT_SECRET,

@@ -12,6 +12,7 @@ const VALID_CLAIMS = {
   sub: '1001',
   email: 'pilot@example.com',
   name: 'Test pilot',
+  iat: CURRENT_SECONDS,
   exp: CURRENT_SECONDS + 3600,
 };
 
@@ -51,6 +52,7 @@ it.each([
   ['another issuer', { iss: 'https://example.com' }],
   ['another audience', { aud: 'other-client' }],
   ['a past expiry', { exp: CURRENT_SECONDS - 60 }],
+  ['an age of 11 minutes', { iat: CURRENT_SECONDS - 660 }],
   ['no expiry', { exp: undefined }],
   ['no subject', { sub: undefined }],
 ])('rejects a token with %s', async (_title, claims) => {

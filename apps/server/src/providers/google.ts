@@ -48,6 +48,8 @@ export function createGoogleTokenVerifier({
           issuer: GOOGLE_ISSUERS,
           audience: clientIds,
           requiredClaims: ['exp'],
+          // A token is valid for an hour, but its session counts as a recent sign-in.
+          maxTokenAge: '10 minutes',
           currentDate: clock.getCurrentTime(),
           clockTolerance: CLOCK_TOLERANCE_SECONDS,
         });
