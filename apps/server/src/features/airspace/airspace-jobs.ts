@@ -42,6 +42,7 @@ async function runExclusively(
 async function refreshChartedLayers(
   dependencies: JobDependencies,
   logger: FastifyBaseLogger,
+  signal: AbortSignal,
 ): Promise<void> {
   const { database, settings } = dependencies;
   const errors: Error[] = [];
@@ -49,7 +50,8 @@ async function refreshChartedLayers(
     errors.push(new Error('could not load the facility map snapshot', { cause })),
   );
   for (const layer of CHARTED_LAYERS) {
-    await refreshChartedLayer(dependencies, layer, logger).catch((cause: unknown) =>
+    if (signal.aborted) return;
+    await refreshChartedLayer(dependencies, layer, logger, signal).catch((cause: unknown) =>
       errors.push(new Error(`could not refresh layer ${layer}`, { cause })),
     );
   }
@@ -63,6 +65,10 @@ export async function startAirspaceJobs(
   logger: FastifyBaseLogger,
 ): Promise<void> {
   const { database, jobQueue } = dependencies;
+  // pg-boss does not cancel a running handler, so a download would delay the shutdown.
+  const shutdown = new AbortController();
+  jobQueue.once('stopped', () => shutdown.abort());
+
   const jobs = [
     { queue: TFR_QUEUE, cron: '*/10 * * * *', refreshData: refreshTfrs },
     { queue: CHARTED_QUEUE, cron: '20 10 * * *', refreshData: refreshChartedLayers },
@@ -74,7 +80,9 @@ export async function startAirspaceJobs(
     await jobQueue.send(name, {});
     await jobQueue.work(name, async () => {
       try {
-        await runExclusively(database, name, () => refreshData(dependencies, logger));
+        await runExclusively(database, name, () =>
+          refreshData(dependencies, logger, shutdown.signal),
+        );
       } catch (error) {
         logger.error({ err: error }, `job ${name} failed`);
         throw error;

@@ -9,13 +9,13 @@ import { rankMatches } from '@drone-pilot/domain/airspace/match-level';
 import { downloadChangedLayers } from '@drone-pilot/local-store/airspace/airspace-download';
 import { lookUpAirspace } from '@drone-pilot/local-store/airspace/airspace-queries';
 import { openTestAirspaceStore } from '@drone-pilot/test/support/airspace-device';
+import { createTestClock } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
-import { createServer } from '../../create-server';
 import { listDataSets } from './airspace-repository';
 
-const testServer = await createTestServer();
+const testServer = await createTestServer({ clock: createTestClock() });
 afterAll(testServer.close);
 await testServer.startJobs();
 await vi.waitUntil(
@@ -32,15 +32,14 @@ const tfrChunkAddress = {
   chunkIndex: 0,
 } as const;
 
-/** Signs in to a second server on the same database, whose providers are live. */
-async function signInToLiveServer() {
-  const server = await createServer({
-    ...testServer,
-    airspaceSource: { ...testServer.airspaceSource, dataSource: 'live' },
-    tfrSource: { ...testServer.tfrSource, dataSource: 'live' },
-  });
-  onTestFinished(() => server.close());
-  return signInTestUser({ ...testServer, server });
+/** Turns the server into a live one whose database still holds the sample data. */
+function markProvidersAsLive() {
+  for (const provider of [testServer.airspaceSource, testServer.tfrSource]) {
+    provider.dataSource = 'live';
+    onTestFinished(() => {
+      provider.dataSource = 'sample';
+    });
+  }
 }
 
 it('labels every layer of the fakes as sample data', () => {
@@ -86,14 +85,14 @@ it.each([
 });
 
 it('omits stored sample data from the manifest of a live server', async () => {
-  const response = await (await signInToLiveServer()).sendRequest('GET', AIRSPACE_MANIFEST_PATH);
+  markProvidersAsLive();
+  const response = await user.sendRequest('GET', AIRSPACE_MANIFEST_PATH);
   expect(response.json()).toEqual({ layers: {} });
 });
 
 it('serves no chunk of sample data from a live server', async () => {
-  const response = await (
-    await signInToLiveServer()
-  ).sendRequest('GET', getChunkPath(tfrChunkAddress));
+  markProvidersAsLive();
+  const response = await user.sendRequest('GET', getChunkPath(tfrChunkAddress));
   expect(response.statusCode).toBe(404);
 });
 

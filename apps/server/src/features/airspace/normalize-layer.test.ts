@@ -165,3 +165,9 @@ it('rejects two invalid features among 100', async () => {
   const features = [...buildCellFeatures(100), ...buildCellFeatures(2, { CEILING: null })];
   await expect(normalizeLayer('facility-map', features)).rejects.toThrow('2 invalid features');
 });
+
+it('stops when its signal is aborted', async () => {
+  await expect(
+    normalizeLayer('facility-map', buildCellFeatures(1), AbortSignal.abort()),
+  ).rejects.toThrow('aborted');
+});

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import type { ChartedLayer, SourceFeatures } from './airspace-source';
 import { createAreaCollector } from './area-records';
@@ -18,11 +19,15 @@ export interface NormalizedLayer extends CollectedRecords {
 export async function normalizeLayer(
   layer: ChartedLayer,
   features: SourceFeatures,
+  signal?: AbortSignal,
 ): Promise<NormalizedLayer> {
   const collector = layer === 'facility-map' ? createGridCollector() : createAreaCollector(layer);
   let invalidFeatureCount = 0;
   let firstError: z.ZodError | undefined;
   for await (const feature of features) {
+    signal?.throwIfAborted();
+    // A page of outlines takes seconds to simplify, and requests must not wait for all of it.
+    if (layer !== 'facility-map') await setImmediate();
     try {
       collector.addFeature(feature);
     } catch (error) {

@@ -15,6 +15,7 @@ export async function refreshChartedLayer(
   }: Pick<ServerDependencies, 'database' | 'clock' | 'airspaceSource'>,
   layer: ChartedLayer,
   logger: Pick<FastifyBaseLogger, 'warn'>,
+  signal?: AbortSignal,
 ): Promise<void> {
   const source = airspaceSource.dataSource;
   const startTime = clock.getCurrentTime();
@@ -31,6 +32,7 @@ export async function refreshChartedLayer(
   const { records, featureCount, invalidFeatureCount, effectiveDate } = await normalizeLayer(
     layer,
     airspaceSource.readFeatures(layer),
+    signal,
   );
   // An edit between two pages shifts the offsets, so that rows are missed.
   const finalRevision = (await airspaceSource.fetchLastEditTime(layer))?.toISOString();
