@@ -1,0 +1,74 @@
+import { assignColumn } from '@drone-pilot/domain/logbook-import/column-mapping';
+import {
+  hasRequiredColumns,
+  IMPORT_FIELD_LABELS,
+  type AssignableField,
+  type ColumnMapping,
+} from '@drone-pilot/domain/logbook-import/import-fields';
+import type { TableColumn } from '@drone-pilot/domain/logbook-import/table-layout';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { keys, partition } from 'remeda';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { layoutStyles } from '../../ui/theme';
+import { ColumnPicker } from './column-picker';
+
+const [REQUIRED_FIELDS, OPTIONAL_FIELDS] = partition(
+  keys(IMPORT_FIELD_LABELS),
+  (field) => field === 'date' || field === 'totalMinutes',
+);
+
+interface ColumnMappingStepProps {
+  columns: TableColumn[];
+  initialMapping: ColumnMapping;
+  /** Why the step opened by itself. */
+  reason?: string;
+  onSubmit: (mapping: ColumnMapping) => void;
+  onCancel: () => void;
+}
+
+export function ColumnMappingStep({
+  columns,
+  initialMapping,
+  reason,
+  onSubmit,
+  onCancel,
+}: ColumnMappingStepProps): ReactNode {
+  const [mapping, setMapping] = useState(initialMapping);
+
+  function renderPicker(field: AssignableField): ReactNode {
+    return (
+      <ColumnPicker
+        key={field}
+        label={IMPORT_FIELD_LABELS[field]}
+        columns={columns}
+        columnIndex={mapping[field] ?? null}
+        onChange={(columnIndex) => setMapping(assignColumn(mapping, field, columnIndex))}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Match columns"
+      footer={
+        <View style={layoutStyles.row}>
+          <Button label="Cancel" variant="plain" onPress={onCancel} />
+          <Button
+            label="Show preview"
+            isDisabled={!hasRequiredColumns(mapping)}
+            onPress={() => onSubmit(mapping)}
+            style={layoutStyles.fill}
+          />
+        </View>
+      }
+    >
+      {reason !== undefined && <Notice tone="accent" message={reason} />}
+      <Section title="Required">{REQUIRED_FIELDS.map(renderPicker)}</Section>
+      <Section title="Optional">{OPTIONAL_FIELDS.map(renderPicker)}</Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { readCsvFile } from '@drone-pilot/domain/logbook-import/csv-file';
+import { ImportFileError } from '@drone-pilot/domain/logbook-import/import-problem';
+import { formatCount } from '@drone-pilot/domain/values/text';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactNode } from 'react';
+import { useAppServices } from '../../app-services';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { PastImportsSection } from './past-imports-section';
+import type { ImportFile } from './use-import-preview';
+
+const SOURCES = [
+  {
+    title: 'Your own spreadsheet',
+    subtitle: 'Save it as CSV UTF-8. It needs a date and a flight time.',
+  },
+  {
+    title: 'AirData or Open DroneLog',
+    subtitle: 'The flight list or summary, one row per flight.',
+  },
+  { title: 'Any other logbook', subtitle: 'Export a CSV file, then match its columns here.' },
+  { title: 'An export from this app', subtitle: 'Every field comes back as it was.' },
+];
+
+const READ_FAILURE_MESSAGE =
+  "Couldn't open that file. If it's in cloud storage, download it to this device and try again.";
+
+interface FileChoiceStepProps {
+  /** The number of entries that the import just before added, or null. */
+  addedCount: number | null;
+  onFileRead: (file: ImportFile) => void;
+  onUndo: () => void;
+}
+
+export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceStepProps): ReactNode {
+  const { documents, generateId } = useAppServices();
+  const {
+    mutate: chooseFile,
+    isPending,
+    error,
+  } = useMutation({
+    async mutationFn() {
+      const file = await documents.pickFile();
+      if (file) onFileRead({ id: generateId(), name: file.name, csvText: await readCsvFile(file) });
+    },
+  });
+  const hasImported = addedCount !== null;
+
+  return (
+    <Screen
+      title="Import flights"
+      footer={
+        <>
+          {hasImported && (
+            <Button label="View logbook" onPress={() => router.dismissTo('/logbook')} />
+          )}
+          <Button
+            label="Choose a CSV file"
+            icon={FileUp}
+            variant={hasImported ? 'secondary' : 'primary'}
+            isBusy={isPending}
+            onPress={chooseFile}
+          />
+        </>
+      }
+    >
+      {error && (
+        <Notice
+          tone="danger"
+          message={error instanceof ImportFileError ? error.problem.message : READ_FAILURE_MESSAGE}
+        />
+      )}
+      {hasImported && !error ? (
+        <Notice
+          tone="success"
+          message={`Added ${formatCount(addedCount, 'entry', 'entries')} to your logbook.`}
+        />
+      ) : (
+        <Text color="textMuted">
+          Bring in past flights from a CSV file, with or without a signal. You see a preview first,
+          and you can undo it later.
+        </Text>
+      )}
+      <PastImportsSection onUndo={onUndo} />
+      <Section title="Works with" detail="50 MB · 100,000 rows">
+        {SOURCES.map((source) => (
+          <ListRow key={source.title} {...source} />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ImportedEntry } from '@drone-pilot/domain/logbook-import/parse-options';
+import { formatCount } from '@drone-pilot/domain/values/text';
+import { importLogs } from '@drone-pilot/local-store/repositories/log-import';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocalMutation } from '../../session/local-queries';
+import { Button } from '../../ui/button';
+import { ProgressBar } from '../../ui/progress-bar';
+import { layoutStyles } from '../../ui/theme';
+import { useProgress } from './use-progress';
+
+interface ImportFooterProps {
+  fileName: string;
+  entries: ImportedEntry[];
+  /** Null once `entries` reflect the pilot's latest choices. */
+  parseProgress: number | null;
+  onImported: (addedCount: number) => void;
+  onCancel: () => void;
+}
+
+export function ImportFooter({
+  fileName,
+  entries,
+  parseProgress,
+  onImported,
+  onCancel,
+}: ImportFooterProps): ReactNode {
+  const [importProgress, onProgress] = useProgress();
+  const { mutate: runImport, isPending } = useLocalMutation(
+    "Couldn't import. Nothing was added.",
+    async (store) => onImported(await importLogs(store, { fileName, entries, onProgress })),
+  );
+  const hasEntries = entries.length > 0;
+  return (
+    <>
+      {isPending && <ProgressBar fraction={importProgress} label="Importing" />}
+      {parseProgress !== null && <ProgressBar fraction={parseProgress} label="Reading the file" />}
+      <View style={layoutStyles.row}>
+        <Button label="Cancel" variant="plain" isDisabled={isPending} onPress={onCancel} />
+        <Button
+          label={
+            hasEntries ? `Import ${formatCount(entries.length, 'entry', 'entries')}` : 'Import'
+          }
+          isBusy={isPending}
+          isDisabled={!hasEntries || parseProgress !== null}
+          onPress={runImport}
+          style={layoutStyles.fill}
+        />
+      </View>
+    </>
+  );
+}

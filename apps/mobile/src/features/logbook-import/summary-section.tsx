@@ -1,0 +1,68 @@
+import { formatCount } from '@drone-pilot/domain/values/text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import type { ImportPreview } from './use-import-preview';
+
+interface CountRowProps {
+  title: string;
+  count: number;
+  /** Shown only if `count` is above 0. */
+  hint?: string;
+}
+
+function CountRow({ title, count, hint }: CountRowProps): ReactNode {
+  const countText = count.toLocaleString('en-US');
+  const subtitle = count > 0 ? hint : undefined;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${title}: ${countText}`}
+      accessibilityHint={subtitle}
+    >
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={<Text variant="figure">{countText}</Text>}
+      />
+    </View>
+  );
+}
+
+/** The row counts, or the reason why the rows are not converted yet. */
+export function SummarySection({ preview }: { preview: ImportPreview }): ReactNode {
+  const { isComplete, table, errors, entries, newEntries, linkedEntryCount } = preview;
+  if (!isComplete) {
+    return errors.map(({ rowNumber, message }) => (
+      <Notice
+        key={message}
+        tone={table ? 'warning' : 'danger'}
+        message={rowNumber === null ? message : `Row ${rowNumber}: ${message}`}
+      />
+    ));
+  }
+  const linkedCountText = formatCount(linkedEntryCount, 'entry is', 'entries are');
+  return (
+    <Section title="Summary">
+      <CountRow
+        title="New entries"
+        count={newEntries.length}
+        hint={linkedEntryCount > 0 ? `${linkedCountText} linked to your fleet.` : undefined}
+      />
+      <CountRow
+        title="Duplicates"
+        count={entries.length - newEntries.length}
+        hint="Already in your logbook, so not added again."
+      />
+      <CountRow
+        title="Rows with problems"
+        count={preview.invalidRowCount}
+        hint="Left out. You can fix them in the file and import it again."
+      />
+    </Section>
+  );
+}
