@@ -5,13 +5,14 @@ import {
 } from '@drone-pilot/local-store/airspace/airspace-download';
 import { getLayerStatuses } from '@drone-pilot/local-store/airspace/airspace-queries';
 import { useQuery, type QueryState } from '@tanstack/react-query';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { createRequiredContext } from '../../create-required-context';
 import { useUserSession } from '../../session/user-session';
 import { AIRSPACE_QUERY_KEY } from './airspace-queries';
 import { createAirspaceTransport } from './airspace-transport';
 import { getAirspaceStore } from './get-airspace-store';
+import { preloadMap } from './map-view/preload-map';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_RETRY_INTERVAL_MS = MINUTE_MS;
@@ -45,6 +46,7 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
   const { sqlite } = useAppServices();
   const { apiClient, queryClient } = useUserSession();
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
+  useEffect(() => preloadMap(), []);
 
   async function downloadAirspace(signal: AbortSignal): Promise<DownloadResult> {
     const store = await getAirspaceStore(sqlite);
@@ -60,7 +62,7 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
     return { hasAllLayers: !Object.values(await getLayerStatuses(store)).includes(null) };
   }
 
-  const { isError, refetch } = useQuery({
+  const { errorUpdatedAt, dataUpdatedAt, refetch } = useQuery({
     queryKey: ['airspace-download'],
     queryFn: ({ signal }) => downloadAirspace(signal),
     gcTime: 0,
@@ -71,7 +73,8 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
 
   const download: AirspaceDownload = {
     progress,
-    hasFailed: isError,
+    // `isError` would turn false during each new attempt.
+    hasFailed: errorUpdatedAt > dataUpdatedAt,
     refreshAirspace: () => refetch({ cancelRefetch: false }),
   };
   return <AirspaceDownloadContext value={download}>{children}</AirspaceDownloadContext>;

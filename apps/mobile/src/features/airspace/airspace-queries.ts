@@ -18,16 +18,14 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useAppServices } from '../../app-services';
 import { getAirspaceStore } from './get-airspace-store';
 
 export const AIRSPACE_QUERY_KEY = ['airspace'];
 
 /** For a result that changes without a write, when a TFR starts or expires. */
-const TIME_DEPENDENT_OPTIONS = {
-  refetchInterval: MINUTE_MS,
-  refetchOnWindowFocus: 'always',
-} as const;
+const TIME_DEPENDENT_OPTIONS = { staleTime: 0, refetchInterval: MINUTE_MS };
 
 /** The query is disabled while `readData` is null. AirspaceProvider invalidates it after a write. */
 function useAirspaceQuery<Data>(
@@ -68,9 +66,11 @@ export function useTextOnlyTfrs(): UseQueryResult<Tfr[]> {
 
 /** Keeps the previous viewport's features until those of `viewport` are ready. */
 export function useViewportFeatures(viewport: Viewport | null): UseQueryResult<ViewportFeatures> {
+  // The map's tab stays mounted. Building its features there would slow the screen in use.
+  const isFocused = useIsFocused();
   return useAirspaceQuery<ViewportFeatures>(
     ['viewport', viewport],
     viewport && ((store, currentTime) => getViewportFeatures(store, viewport, currentTime)),
-    { ...TIME_DEPENDENT_OPTIONS, placeholderData: keepPreviousData },
+    { ...TIME_DEPENDENT_OPTIONS, enabled: isFocused, placeholderData: keepPreviousData },
   );
 }

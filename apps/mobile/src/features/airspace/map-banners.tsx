@@ -43,14 +43,20 @@ function DownloadBanner({ statuses }: { statuses: LayerStatuses }): ReactNode {
   );
 }
 
+export interface MapBannersProps {
+  hasViewportError: boolean;
+  /** The point sheet has the same data notices, and here they would cover the selected point. */
+  isPointSheetOpen: boolean;
+}
+
 /** States each reason why the map may show less than the airspace in force. */
-export function MapBanners({ hasViewportError }: { hasViewportError: boolean }): ReactNode {
+export function MapBanners({ hasViewportError, isPointSheetOpen }: MapBannersProps): ReactNode {
   const { data: statuses, isError } = useLayerStatuses();
   return (
     <>
       {(isError || hasViewportError) && <UnknownNotice message={READ_FAILURE_MESSAGE} />}
       {statuses && <DownloadBanner statuses={statuses} />}
-      {statuses && <AirspaceDataNotices statuses={statuses} />}
+      {statuses && !isPointSheetOpen && <AirspaceDataNotices statuses={statuses} />}
     </>
   );
 }

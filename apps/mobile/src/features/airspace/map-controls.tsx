@@ -2,23 +2,26 @@ import type { Position } from '@drone-pilot/domain/values/position';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useAppServices } from '../../app-services';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
-import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
 import { usePositionRequest } from '../location/use-position-request';
 import { CeilingScale } from './legend/ceiling-scale';
 import { getBasemapAttribution } from './map-style/basemap-style';
 
 interface MapControlsProps {
+  /** Whether the features of the current viewport are still being read. */
+  isLoading: boolean;
   onOpenLayers: () => void;
   onLocate: (position: Position) => void;
 }
 
 /** The ceiling scale, the buttons and the attribution along the bottom of the map. */
-export function MapControls({ onOpenLayers, onLocate }: MapControlsProps): ReactNode {
+export function MapControls({ isLoading, onOpenLayers, onLocate }: MapControlsProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const { basemapUrl } = useAppServices();
   const { isRequesting, requestPosition } = usePositionRequest();
 
@@ -37,6 +40,14 @@ export function MapControls({ onOpenLayers, onLocate }: MapControlsProps): React
           <CeilingScale />
         </View>
         <View style={styles.buttons}>
+          {isLoading && (
+            <ActivityIndicator
+              aria-label="Drawing airspace"
+              size="large"
+              color={colors.accent}
+              style={styles.spinner}
+            />
+          )}
           <View style={styles.panel}>
             <IconButton icon={Layers} label="Layers and legend" onPress={onOpenLayers} />
           </View>
@@ -79,6 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   scale: { flex: 1, maxWidth: 270, paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+  spinner: { height: MIN_TOUCH_SIZE },
   buttons: { gap: SPACING.sm },
   attribution: {
     paddingHorizontal: SPACING.sm,

@@ -32,6 +32,7 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
     if (isLayersSheetOpen) return <LayersSheet visibility={visibility} onClose={closeSheets} />;
     return (
       <MapControls
+        isLoading={featuresQuery.isPending || featuresQuery.isPlaceholderData}
         onOpenLayers={() => setIsLayersSheetOpen(true)}
         onLocate={(position) => navigation.zoomToPoint({ position, name: 'Your location' })}
       />
@@ -53,6 +54,7 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
       <MapTopBar
         visibility={visibility}
         hasViewportError={featuresQuery.isError}
+        isPointSheetOpen={selectedPoint !== null}
         onSelectPlace={navigation.zoomToPoint}
       />
       {renderSheetOrControls()}

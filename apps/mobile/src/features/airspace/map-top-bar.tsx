@@ -6,20 +6,19 @@ import { Notice } from '../../ui/notice';
 import { layoutStyles, SPACING } from '../../ui/theme';
 import { PlaceSearch } from '../search/place-search';
 import { LAYER_GROUP_LABELS } from './layer-groups';
-import { MapBanners } from './map-banners';
+import { MapBanners, type MapBannersProps } from './map-banners';
 import type { LayerVisibility } from './use-layer-visibility';
 
-interface MapTopBarProps {
+interface MapTopBarProps extends MapBannersProps {
   visibility: LayerVisibility;
-  hasViewportError: boolean;
   onSelectPlace: (place: Place) => void;
 }
 
 /** The search field and the banners, over the top of the map. */
 export function MapTopBar({
   visibility,
-  hasViewportError,
   onSelectPlace,
+  ...bannerProps
 }: MapTopBarProps): ReactNode {
   const hiddenLabels = visibility.hiddenGroups.map((group) => LAYER_GROUP_LABELS[group]);
   return (
@@ -28,7 +27,7 @@ export function MapTopBar({
         <PlaceSearch label="Search places" onSelect={onSelectPlace} />
       </View>
       <View style={[layoutStyles.column, styles.banners]}>
-        <MapBanners hasViewportError={hasViewportError} />
+        <MapBanners {...bannerProps} />
         {hiddenLabels.length > 0 && (
           <Notice
             tone="neutral"

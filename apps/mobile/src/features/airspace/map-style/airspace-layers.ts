@@ -2,18 +2,19 @@ import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
 import { GRID_CELL_MIN_ZOOM, GRID_MIN_ZOOM } from '@drone-pilot/domain/airspace/viewport';
 import type { OverlayLayer } from '../map-view/map-view-props';
 import { AREA_STYLES } from './area-styles';
+import { FIRST_LINE_LAYER_ID } from './basemap-ground-layers';
 import { FIRST_LABEL_LAYER_ID } from './basemap-label-layers';
 import { CEILING_IMAGE_PIXEL_RATIO } from './ceiling-images';
 import type { MapColors } from './map-colors';
 
 export const CEILING_LABEL_MIN_ZOOM = 13;
-export const CELL_FILL_OPACITY = 0.5;
+export const CELL_FILL_OPACITY = 0.6;
 
 export function createCellLayers(colors: MapColors): OverlayLayer[] {
   const fillLayers = GRID_CEILINGS_FT.map((ceilingFt): OverlayLayer => ({
     id: `cell-fill-${ceilingFt}`,
     type: 'fill',
-    beforeId: FIRST_LABEL_LAYER_ID,
+    beforeId: FIRST_LINE_LAYER_ID,
     filter: ['==', ['get', 'ceiling'], ceilingFt],
     paint: {
       'fill-color': colors.ceilings[ceilingFt],
@@ -27,7 +28,7 @@ export function createCellLayers(colors: MapColors): OverlayLayer[] {
     type: 'line',
     beforeId: FIRST_LABEL_LAYER_ID,
     minzoom: GRID_CELL_MIN_ZOOM,
-    paint: { 'line-color': colors.markerHalo, 'line-opacity': 0.5, 'line-width': 1 },
+    paint: { 'line-color': colors.marker, 'line-opacity': 0.4, 'line-width': 1 },
   };
   return [...fillLayers, outlineLayer];
 }

@@ -2,6 +2,7 @@ import type { FilterSpecification, LayerSpecification } from '@maplibre/maplibre
 import type { BasemapColors } from './map-colors';
 
 export const FIRST_GROUND_LAYER_ID = 'water';
+export const FIRST_LINE_LAYER_ID = 'rivers';
 
 function createFillLayer(sourceLayer: string, color: string, minzoom: number): LayerSpecification {
   return {
@@ -26,7 +27,7 @@ interface LineLayerOptions {
 
 const LINE_LAYERS: LineLayerOptions[] = [
   {
-    id: 'rivers',
+    id: FIRST_LINE_LAYER_ID,
     sourceLayer: 'waterway',
     classes: ['river', 'canal', 'stream'],
     color: 'water',

@@ -1,6 +1,6 @@
 const LIGHT_MAP_COLORS = {
   basemap: {
-    background: '#E9EDEF',
+    background: '#E1E7EA',
     land: '#F8F9F8',
     water: '#CCD8DE',
     building: '#DADFE1',
@@ -13,8 +13,8 @@ const LIGHT_MAP_COLORS = {
   },
   /** From violet to pale blue. Red is reserved for TFRs and green for FRIAs. */
   ceilings: {
-    0: '#5B0A6E',
-    50: '#9420B8',
+    0: '#5A0080',
+    50: '#B524D6',
     100: '#8455F0',
     150: '#3F3FD8',
     200: '#1F6FEB',
@@ -41,8 +41,8 @@ export type BasemapColors = MapColors['basemap'];
 
 const DARK_MAP_COLORS: MapColors = {
   basemap: {
-    background: '#111B1F',
-    land: '#1A272C',
+    background: '#0F181C',
+    land: '#1D2B31',
     water: '#070F14',
     building: '#1F2E34',
     minorRoad: '#2E4048',
@@ -53,8 +53,8 @@ const DARK_MAP_COLORS: MapColors = {
     label: '#D5E1E5',
   },
   ceilings: {
-    0: '#F7A8FF',
-    50: '#D55CF5',
+    0: '#FF8AF8',
+    50: '#C24DF5',
     100: '#9B6BFF',
     150: '#5F5CFF',
     200: '#2F7DFF',

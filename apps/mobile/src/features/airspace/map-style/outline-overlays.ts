@@ -4,10 +4,8 @@ import type { MultiLineString, MultiPolygon, Topology } from 'topojson-specifica
 import topologyJson from '../../../../assets/map/us-outlines.json';
 import type { Overlay, OverlayLayer } from '../map-view/map-view-props';
 import { FIRST_GROUND_LAYER_ID } from './basemap-ground-layers';
+import { OUTLINE_MAX_ZOOM } from './basemap-style';
 import type { BasemapColors } from './map-colors';
-
-/** The outlines are accurate to about 2 km, which is misleading beyond this zoom. */
-const OUTLINE_MAX_ZOOM = 12;
 
 const decodeOutlines = once(() => {
   const topology = JSON.parse(topologyJson) as Topology<{

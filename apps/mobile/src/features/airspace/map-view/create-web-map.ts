@@ -1,19 +1,48 @@
 import type { StyleSpecification } from '@maplibre/maplibre-react-native';
+import { onlineManager } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
-import { MapLibreMap, setWorkerUrl, type MapOptions } from 'maplibre-gl';
+import {
+  MapLibreMap,
+  prewarm,
+  setWorkerUrl,
+  type MapOptions,
+  type VectorTileSource,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
+import { mapValues, once } from 'remeda';
 import { CEILING_IMAGES } from '../map-style/ceiling-images';
 import { MAP_LABEL, MAX_ZOOM, MIN_ZOOM, type MapCamera } from './map-view-props';
 
 /** scripts/copy-maplibre-worker.ts puts this file in public/. */
 const WORKER_URL = '/maplibre-gl-worker.mjs';
 
+const loadCeilingImages = once(() =>
+  mapValues(CEILING_IMAGES, ({ source }) => {
+    const image = new Image();
+    image.src = Asset.fromModule(source).uri;
+    return image;
+  }),
+);
+
+/** Fetches the worker and the images, so that the map can be opened after the connection is lost. */
+export function preloadWebMap(): void {
+  setWorkerUrl(WORKER_URL);
+  prewarm();
+  loadCeilingImages();
+}
+
+/** maplibre-gl requests the TileJSON once, and does not retry after a failure. */
+function reloadBasemap(map: MapLibreMap): void {
+  const source = map.getSource<VectorTileSource>('basemap');
+  source?.setUrl(source.url);
+}
+
 export function createWebMap(
   container: HTMLElement,
   mapStyle: StyleSpecification,
   { center, zoom }: MapCamera,
 ): MapLibreMap {
-  setWorkerUrl(WORKER_URL);
+  preloadWebMap();
   const map = new MapLibreMap({
     container,
     // The two MapLibre packages depend on different releases of the style specification's types.
@@ -31,10 +60,18 @@ export function createWebMap(
   map.keyboard.disableRotation();
 
   map.setMissingStyleImageResolver(async (imageId) => {
-    const entry = CEILING_IMAGES[imageId];
-    if (!entry) return;
-    const { data } = await map.loadImage(Asset.fromModule(entry.source).uri);
-    if (!map.hasImage(imageId)) map.addImage(imageId, data);
+    const image = loadCeilingImages()[imageId];
+    await image?.decode();
+    if (image && !map.hasImage(imageId)) map.addImage(imageId, image);
   });
+  map.on('error', (event) => {
+    // An unreachable basemap is a normal state, in which the bundled outlines show.
+    const isBasemapError = 'sourceId' in event && event.sourceId === 'basemap';
+    if (!isBasemapError) console.error(event.error);
+  });
+  const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => {
+    if (isOnline) reloadBasemap(map);
+  });
+  map.on('remove', unsubscribeFromNetwork);
   return map;
 }

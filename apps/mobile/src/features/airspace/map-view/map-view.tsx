@@ -73,6 +73,7 @@ export function MapView({
     >
       <Camera
         ref={cameraRef}
+        testID="camera"
         initialViewState={{ center: [initialCenter.lon, initialCenter.lat], zoom: initialZoom }}
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}

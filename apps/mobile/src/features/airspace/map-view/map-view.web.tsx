@@ -11,6 +11,10 @@ import {
 import { createWebMap } from './create-web-map';
 import { EMPTY_COLLECTION, type MapViewProps } from './map-view-props';
 
+// Without a GPU, Chromium culls the wrong half of a WebGL canvas that a sheet partly covers. A blur
+// filter turns that culling off.
+const CONTAINER_STYLE = { flex: 1, isolation: 'isolate', filter: 'blur(0)' } as const;
+
 function SourceData({ map, id, data }: { map: MapLibreMap; id: string; data: GeoJSON }): ReactNode {
   useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(data), [map, id, data]);
   return null;
@@ -76,7 +80,7 @@ export function MapView({
 
   return (
     <>
-      <div ref={containerRef} style={{ flex: 1, isolation: 'isolate' }} />
+      <div ref={containerRef} style={CONTAINER_STYLE} />
       {readyMap &&
         overlays.map(({ id, data }) => <SourceData key={id} map={readyMap} id={id} data={data} />)}
     </>

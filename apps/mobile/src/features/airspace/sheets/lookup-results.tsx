@@ -1,6 +1,9 @@
 import type { AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
+import { describeMatch } from '@drone-pilot/domain/airspace/match-description';
 import { rankMatches } from '@drone-pilot/domain/airspace/match-level';
+import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
+import { unique } from 'remeda';
 import { Text } from '../../../ui/text';
 import { useCurrentTime } from '../../../ui/use-current-time';
 import { AirspaceDataNotices } from '../airspace-data-notices';
@@ -13,6 +16,7 @@ export function LookupResults({ lookup }: { lookup: AirspaceLookup }): ReactNode
   const currentTime = useCurrentTime();
   const { layers: statuses } = lookup;
   const matches = rankMatches(lookup.matches, currentTime);
+  const titles = matches.map((match) => describeMatch(match, currentTime).title);
   const hasAllLayers = listMissingLayers(statuses).length === 0;
   const hasNotices =
     !hasAllLayers ||
@@ -20,6 +24,11 @@ export function LookupResults({ lookup }: { lookup: AirspaceLookup }): ReactNode
     listStaleWarnings(statuses, currentTime).length > 0;
   return (
     <>
+      {matches.length > 1 && (
+        <SheetRow>
+          <Text variant="strong">{joinDetails(unique(titles))}</Text>
+        </SheetRow>
+      )}
       {hasNotices && (
         <SheetRow>
           <AirspaceDataNotices statuses={statuses} />

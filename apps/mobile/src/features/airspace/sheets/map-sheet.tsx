@@ -1,17 +1,17 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/button';
-import { Text } from '../../../ui/text';
-import { createThemedStyles, layoutStyles, RADIUS, SPACING } from '../../../ui/theme';
+import { createThemedStyles, layoutStyles, SPACING } from '../../../ui/theme';
+import { SheetHeader, type SheetHeaderProps } from './sheet-header';
+import { useAndroidBackHandler } from './use-android-back-handler';
 
 const SNAP_POINTS = ['52%', '100%'];
 
-interface MapSheetProps extends PropsWithChildren {
-  title: string;
-  subtitle?: string;
+interface MapSheetProps extends SheetHeaderProps {
   /** Stays at the bottom at every height of the sheet. */
   footer?: ReactNode;
   onClose: () => void;
@@ -20,21 +20,15 @@ interface MapSheetProps extends PropsWithChildren {
 /** A draggable sheet over the map. It is open while it is mounted. */
 export function MapSheet({ title, subtitle, footer, onClose, children }: MapSheetProps): ReactNode {
   const styles = useStyles();
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  useAndroidBackHandler(onClose);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.container]}>
+    <View role="region" aria-label={title} style={[StyleSheet.absoluteFill, styles.container]}>
       <View style={styles.sheetArea}>
         <BottomSheet
+          ref={sheetRef}
           // By default the sheet is one accessibility element, which hides its content on iOS.
           accessible={false}
           accessibilityRole={null}
@@ -42,26 +36,20 @@ export function MapSheet({ title, subtitle, footer, onClose, children }: MapShee
           snapPoints={SNAP_POINTS}
           enableDynamicSizing={false}
           enablePanDownToClose
+          onChange={(snapIndex) => setIsExpanded(snapIndex > 0)}
           onClose={onClose}
           backgroundComponent={null}
           handleComponent={null}
         >
-          <View style={styles.header}>
-            <View style={styles.handle} />
-            <View style={layoutStyles.row}>
-              <View style={layoutStyles.fill}>
-                <Text role="heading" aria-level={2} variant="strong" color="onBand">
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="code" color="onBandMuted">
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-              <IconButton icon={X} label="Close" color="onBand" onPress={onClose} />
-            </View>
-          </View>
+          <SheetHeader title={title} subtitle={subtitle}>
+            <IconButton
+              icon={isExpanded ? ChevronDown : ChevronUp}
+              label={isExpanded ? 'Show less' : 'Show more'}
+              color="onBand"
+              onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+            />
+            <IconButton icon={X} label="Close" color="onBand" onPress={onClose} />
+          </SheetHeader>
           <BottomSheetScrollView style={styles.content}>{children}</BottomSheetScrollView>
         </BottomSheet>
       </View>
@@ -73,22 +61,6 @@ export function MapSheet({ title, subtitle, footer, onClose, children }: MapShee
 const useStyles = createThemedStyles((colors) => ({
   container: { maxWidth: 480, pointerEvents: 'box-none' },
   sheetArea: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
-  header: {
-    paddingLeft: SPACING.md,
-    paddingBottom: SPACING.xs,
-    borderTopLeftRadius: RADIUS.md,
-    borderTopRightRadius: RADIUS.md,
-    backgroundColor: colors.band,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: 6,
-    marginRight: SPACING.md,
-    borderRadius: 2,
-    backgroundColor: colors.onBandMuted,
-  },
   content: { backgroundColor: colors.surface },
   footer: {
     paddingHorizontal: SPACING.md,

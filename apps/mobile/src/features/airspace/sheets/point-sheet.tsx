@@ -23,11 +23,12 @@ export function PointSheet({
 }): ReactNode {
   const { position, name } = point;
   const lookupQuery = useAirspaceLookup(position);
+  const coordinates = formatPosition(position);
   const params = { lat: position.lat.toFixed(6), lon: position.lon.toFixed(6) };
   return (
     <MapSheet
       title={name}
-      subtitle={formatPosition(position)}
+      subtitle={coordinates === name ? undefined : coordinates}
       onClose={onClose}
       footer={
         <>

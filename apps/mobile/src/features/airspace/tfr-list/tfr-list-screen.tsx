@@ -40,7 +40,7 @@ function TfrRow({ tfr }: { tfr: Tfr }): ReactNode {
           ? joinDetails([formatPeriod(tfr), tfr.regulation])
           : "This notice couldn't be read in full. Look it up at tfr.faa.gov."}
       </Text>
-      <TfrText tfr={tfr} />
+      <TfrText tfr={tfr} previewLineCount={5} />
     </SheetRow>
   );
 }

@@ -8,12 +8,27 @@ import { Text } from '../../../ui/text';
 import { layoutStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 
+interface TfrTextProps {
+  tfr: Pick<Tfr, 'id' | 'text'>;
+  /** The number of lines shown while the text is collapsed. */
+  previewLineCount?: number;
+}
+
 /** The notice as published, collapsed at first. */
-export function TfrText({ tfr }: { tfr: Pick<Tfr, 'id' | 'text'> }): ReactNode {
+export function TfrText({ tfr, previewLineCount = 0 }: TfrTextProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   if (tfr.text === '') return null;
   return (
     <>
+      {(isExpanded || previewLineCount > 0) && (
+        <Text
+          selectable={isExpanded}
+          variant="code"
+          numberOfLines={isExpanded ? undefined : previewLineCount}
+        >
+          {tfr.text}
+        </Text>
+      )}
       <Touchable
         aria-label={`Full text of TFR ${tfr.id}`}
         aria-expanded={isExpanded}
@@ -25,11 +40,6 @@ export function TfrText({ tfr }: { tfr: Pick<Tfr, 'id' | 'text'> }): ReactNode {
         </Text>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="accent" size={18} />
       </Touchable>
-      {isExpanded && (
-        <Text selectable variant="code">
-          {tfr.text}
-        </Text>
-      )}
     </>
   );
 }

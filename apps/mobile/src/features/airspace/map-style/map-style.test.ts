@@ -1,0 +1,84 @@
+import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import type { Feature, MultiPolygon } from 'geojson';
+import { describe, expect, it } from 'vitest';
+import { EMPTY_COLLECTION } from '../map-view/map-view-props';
+import { createAirspaceOverlays } from './airspace-overlays';
+import { getAreaStyleId } from './area-styles';
+import { createBasemapStyle } from './basemap-style';
+import { CEILING_IMAGES } from './ceiling-images';
+import { MAP_COLOR_SCHEMES } from './map-colors';
+import { createOutlineOverlays } from './outline-overlays';
+import { createPositionOverlays } from './position-overlays';
+
+describe.each(['light', 'dark'] as const)('the %s style', (colorSchemeName) => {
+  const colors = MAP_COLOR_SCHEMES[colorSchemeName];
+  const basemapStyle = createBasemapStyle(colors.basemap);
+  const overlayLayers = [
+    ...createOutlineOverlays(colors.basemap),
+    ...createAirspaceOverlays(undefined, [], colors),
+    ...createPositionOverlays(null, null, colors),
+  ].flatMap((overlay) => overlay.layers);
+
+  it('conforms to the style specification', () => {
+    const errors = validateStyleMin({
+      ...basemapStyle,
+      sources: { ...basemapStyle.sources, overlay: { type: 'geojson', data: EMPTY_COLLECTION } },
+      layers: [
+        ...basemapStyle.layers,
+        ...overlayLayers.map((layer) => ({ ...layer, source: 'overlay' })),
+      ],
+    });
+
+    expect(errors).toEqual([]);
+  });
+
+  it('has a basemap layer for each beforeId', () => {
+    const beforeIds = overlayLayers.flatMap((layer) => layer.beforeId ?? []);
+
+    expect(basemapStyle.layers.map((layer) => layer.id)).toEqual(expect.arrayContaining(beforeIds));
+  });
+
+  it('needs no glyphs for its overlays', () => {
+    expect(JSON.stringify(overlayLayers)).not.toContain('text-field');
+  });
+});
+
+it.each(GRID_CEILINGS_FT)('bundles the image of the %i ft ceiling', (ceilingFt) => {
+  expect(CEILING_IMAGES[`ceiling-${ceilingFt}`].source).toContain(`/ceiling-${ceilingFt}.png`);
+});
+
+it('requests nothing from OpenFreeMap when basemapUrl is set', () => {
+  const style = createBasemapStyle(
+    MAP_COLOR_SCHEMES.light.basemap,
+    'https://tiles.example.com/us.json',
+  );
+
+  expect(JSON.stringify(style)).not.toContain('openfreemap');
+});
+
+it.each([
+  ['Kansas', [-98, 38.5], true],
+  ['Guam', [144.75, 13.42], true],
+  ['the Pacific', [-130, 35], false],
+])('classifies %s at %j as land: %s', (_name, coordinates, isLand) => {
+  const [land] = createOutlineOverlays(MAP_COLOR_SCHEMES.light.basemap);
+
+  expect(booleanPointInPolygon(coordinates, land.data as Feature<MultiPolygon>)).toBe(isLand);
+});
+
+it.each([
+  [true, 'surface', 'restriction'],
+  [true, 'low', 'restriction'],
+  [true, 'overhead', 'conditionalRestriction'],
+  [true, 'msl', 'conditionalRestriction'],
+  [false, 'surface', 'conditionalRestriction'],
+] as const)(
+  'styles a restriction with isActive %s and a %s floor as %s',
+  (isActive, floorClass, expectedId) => {
+    expect(getAreaStyleId({ kind: 'restricted', layer: 'special-use', isActive, floorClass })).toBe(
+      expectedId,
+    );
+  },
+);

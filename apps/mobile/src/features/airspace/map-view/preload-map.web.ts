@@ -1,0 +1,1 @@
+export { preloadWebMap as preloadMap } from './create-web-map';
