@@ -32,7 +32,7 @@ const FOG = {
 };
 
 /** Every other station reports FAIR. */
-const CONDITIONS_BY_STATION: Record<string, typeof FAIR> = {
+const CONDITIONS_BY_STATION: Record<string, { groups: string }> = {
   KMRY: MARGINAL,
   KHAF: LOW_CEILING,
   KACV: FOG,

@@ -86,7 +86,7 @@ export function createUpstreamCache(
 
   return {
     async loadValue<Value>(request: UpstreamRequest<Value>) {
-      const { key, maxAgeMs } = request;
+      const { key } = request;
       const load =
         pendingLoads.get(key) ?? loadRow(request).finally(() => pendingLoads.delete(key));
       pendingLoads.set(key, load);

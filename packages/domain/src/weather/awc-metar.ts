@@ -1,4 +1,4 @@
-import { isDeepEqual, sortBy, uniqueWith } from 'remeda';
+import { sortBy, uniqueBy } from 'remeda';
 import { z } from 'zod';
 import {
   awcConditionsSchema,
@@ -38,7 +38,8 @@ function readSky(report: z.infer<typeof awcMetarSchema>): CloudLayer[] | null {
   const decodedLayers = readCloudLayers(report, verticalVisibilityFt);
   const layers = [...(decodedLayers ?? []), ...findDroppedLayers(observationText)];
   if (layers.length > 0) {
-    return sortBy(uniqueWith(layers, isDeepEqual), (layer) => layer.baseFt ?? Infinity);
+    const uniqueLayers = uniqueBy(layers, ({ cover, baseFt }) => `${cover} ${baseFt}`);
+    return sortBy(uniqueLayers, (layer) => layer.baseFt ?? Infinity);
   }
   if (report.cover === 'OVX') return [{ cover: 'VV', baseFt: null }];
   return [report.cover, ...observationText.split(' ')].some(isClearSkyCode) ? [] : decodedLayers;

@@ -1,18 +1,14 @@
 import { MAX_SEARCH_TEXT_LENGTH, type Place } from '@drone-pilot/domain/search/place';
-import Search from 'lucide-react-native/icons/search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { describeError } from '../../api/describe-error';
-import { useInputStyles } from '../../forms/field-frame';
-import { IconButton } from '../../ui/button';
-import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
-import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { useLastSearchedPlace } from '../location/use-last-searched-place';
 import { PlaceResults } from './place-results';
+import { SearchInput } from './search-input';
 import { usePlaceSearch } from './use-place-search';
 
 const OFFLINE_MESSAGE = 'Search needs a connection';
@@ -26,8 +22,6 @@ interface PlaceSearchProps {
 
 /** A search field with its results below it. The return key selects the first result. */
 export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): ReactNode {
-  const inputStyles = useInputStyles();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const [, saveLastSearchedPlace] = useLastSearchedPlace();
   const [typedText, setTypedText] = useState('');
@@ -49,41 +43,19 @@ export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): R
 
   return (
     <View style={styles.container}>
-      <View style={styles.field}>
-        <TextInput
-          aria-label={label}
-          aria-disabled={!isOnline}
-          autoFocus={autoFocus}
-          editable={isOnline}
-          value={text}
-          onChangeText={setTypedText}
-          onSubmitEditing={() => void selectFirstResult()}
-          placeholder={isOnline ? 'Airport ID, town or ZIP' : OFFLINE_MESSAGE}
-          placeholderTextColor={colors.textMuted}
-          maxLength={MAX_SEARCH_TEXT_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          style={[
-            inputStyles.box,
-            inputStyles.text,
-            styles.input,
-            text !== '' && styles.filledInput,
-          ]}
-        />
-        <View style={styles.leadingIcon}>
-          {isSearching ? (
-            <ActivityIndicator aria-label="Searching" color={colors.accent} />
-          ) : (
-            <Icon icon={isOnline ? Search : WifiOff} color="textMuted" />
-          )}
-        </View>
-        {text !== '' && (
-          <View style={styles.clearButton}>
-            <IconButton icon={X} label="Clear search" onPress={() => setTypedText('')} />
-          </View>
-        )}
-      </View>
+      <SearchInput
+        aria-label={label}
+        aria-disabled={!isOnline}
+        editable={isOnline}
+        autoFocus={autoFocus}
+        icon={isOnline ? undefined : WifiOff}
+        isSearching={isSearching}
+        placeholder={isOnline ? 'Airport ID, town or ZIP' : OFFLINE_MESSAGE}
+        maxLength={MAX_SEARCH_TEXT_LENGTH}
+        value={text}
+        onChangeText={setTypedText}
+        onSubmitEditing={() => void selectFirstResult()}
+      />
       {error && (
         <Notice
           tone="warning"
@@ -98,9 +70,4 @@ export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): R
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, gap: SPACING.xs },
-  field: { justifyContent: 'center' },
-  input: { paddingLeft: SPACING.xxl },
-  filledInput: { paddingRight: MIN_TOUCH_SIZE },
-  leadingIcon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
-  clearButton: { position: 'absolute', right: 0 },
 });
