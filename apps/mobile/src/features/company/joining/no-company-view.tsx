@@ -61,7 +61,7 @@ export function NoCompanyView({
           in one log.
         </Text>
         <Text variant="caption" color="textMuted">
-          Creating a company takes a plan from our website. Personal features are always free.
+          Creating a company needs a plan from our website. Personal features are always free.
         </Text>
       </Section>
       <PrivacySection />

@@ -1,5 +1,9 @@
-import type { CompanyLogFilter, CompanyLogTotals } from '@drone-pilot/domain/company/company-log';
-import { formatCalendarDate } from '@drone-pilot/domain/values/time';
+import {
+  omitInvalidDates,
+  type CompanyLogFilter,
+  type CompanyLogTotals,
+} from '@drone-pilot/domain/company/company-log';
+import { describeFilter } from '@drone-pilot/domain/logbook/describe-filter';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Users from 'lucide-react-native/icons/users';
@@ -23,13 +27,6 @@ interface CompanyLogFiltersProps {
   onChange: (filter: CompanyLogFilter) => void;
 }
 
-function formatDateRange({ startDate, endDate }: CompanyLogFilter): string {
-  if (startDate && endDate)
-    return `${formatCalendarDate(startDate)} – ${formatCalendarDate(endDate)}`;
-  if (startDate) return `From ${formatCalendarDate(startDate)}`;
-  return endDate ? `To ${formatCalendarDate(endDate)}` : 'All dates';
-}
-
 export function CompanyLogFilters({
   companyId,
   filter,
@@ -39,6 +36,7 @@ export function CompanyLogFilters({
   const [openPanel, setOpenPanel] = useState<Panel | null>(null);
   const totalsQuery = useCompanyLogTotals(companyId, filter);
   const filterOptions = useCompanyFilterOptions(companyId).data;
+  const { startDate, endDate } = omitInvalidDates(filter);
 
   function togglePanel(panel: Panel): void {
     setOpenPanel(panel === openPanel ? null : panel);
@@ -55,13 +53,15 @@ export function CompanyLogFilters({
         <FieldRow>
           <Button
             variant="secondary"
+            style={styles.toggle}
             label={selectedPilot?.name ?? 'Hours per pilot'}
             icon={openPanel === 'pilots' ? ChevronUp : Users}
             onPress={() => togglePanel('pilots')}
           />
           <Button
             variant="secondary"
-            label={formatDateRange(filter)}
+            style={styles.toggle}
+            label={describeFilter({ startDate, endDate }) || 'All dates'}
             icon={openPanel === 'dates' ? ChevronUp : Calendar}
             onPress={() => togglePanel('dates')}
           />
@@ -85,5 +85,6 @@ export function CompanyLogFilters({
 }
 
 const styles = StyleSheet.create({
+  toggle: { flexGrow: 1 },
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.md },
 });

@@ -3,6 +3,7 @@ import {
   companyLogEntrySchema,
   companyLogPageSchema,
   companyLogTotalsSchema,
+  omitInvalidDates,
   type CompanyLogEntry,
   type CompanyLogFilter,
   type CompanyLogRow,
@@ -32,7 +33,7 @@ export function useCompanyLogPages(
     queryKey: getOwnerQueryKey(companyId, 'log-pages', filter, isSimulator),
     queryFn: ({ pageParam }) =>
       sendRequest('/log', {
-        query: { ...filter, isSimulator, cursor: pageParam },
+        query: { ...omitInvalidDates(filter), isSimulator, cursor: pageParam },
         responseSchema: companyLogPageSchema,
       }),
     initialPageParam: undefined as string | undefined,
@@ -50,7 +51,7 @@ export function useCompanyLogTotals(
   filter: CompanyLogFilter,
 ): UseQueryResult<CompanyLogTotals> {
   const sendRequest = useOwnerRequest(companyId);
-  const query = omit(filter, ['pilotId']);
+  const query = omit(omitInvalidDates(filter), ['pilotId']);
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'log-totals', query),
     queryFn: () => sendRequest('/log/totals', { query, responseSchema: companyLogTotalsSchema }),

@@ -2,6 +2,7 @@ import {
   COMPANY_LOG_CSV_COLUMNS,
   companyLogPageSchema,
   MAX_COMPANY_LOG_PAGE_SIZE,
+  omitInvalidDates,
   type CompanyLogFilter,
   type CompanyLogPage,
 } from '@drone-pilot/domain/company/company-log';
@@ -21,7 +22,12 @@ async function downloadLogCsv(
     let cursor: string | undefined;
     do {
       const page: CompanyLogPage = await sendRequest('/log', {
-        query: { ...filter, isSimulator, cursor, limit: MAX_COMPANY_LOG_PAGE_SIZE },
+        query: {
+          ...omitInvalidDates(filter),
+          isSimulator,
+          cursor,
+          limit: MAX_COMPANY_LOG_PAGE_SIZE,
+        },
         responseSchema: companyLogPageSchema,
         timeoutMs: MINUTE_MS,
       });
