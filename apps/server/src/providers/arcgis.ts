@@ -17,9 +17,16 @@ const SERVICE_NAMES: Record<ChartedLayer, string[]> = {
   fria: ['FAA_Recognized_Identification_Areas'],
 };
 
-const MAX_GRID_PAGE_SIZE = 2000;
-/** Outlines have thousands of vertices. A large page of them times out, and takes much memory. */
-const MAX_OUTLINE_PAGE_SIZE = 100;
+/** A charted arc has thousands of vertices. A large page of them times out, and takes much memory. */
+const MAX_PAGE_SIZES: Record<ChartedLayer, number> = {
+  'facility-map': 2000,
+  'class-airspace': 20,
+  'special-use': 20,
+  'security-restrictions': 100,
+  'security-restrictions-part-time': 100,
+  stadiums: 1000,
+  fria: 1000,
+};
 
 const metadataSchema = z.object({
   maxRecordCount: z.int().positive(),
@@ -50,7 +57,7 @@ export function createArcGisSource({
     return metadataSchema.parse(await fetchFromArcGis(serviceUrl, { f: 'json' }, waitForDelay));
   }
 
-  async function* readService(serviceUrl: string, isGrid: boolean): AsyncGenerator<unknown> {
+  async function* readService(serviceUrl: string, layer: ChartedLayer): AsyncGenerator<unknown> {
     const { maxRecordCount, objectIdField } = await fetchMetadata(serviceUrl);
     const query = {
       f: 'geojson',
@@ -58,12 +65,9 @@ export function createArcGisSource({
       outFields: '*',
       outSR: 4326,
       // A cell's properties hold its center, which defines its outline.
-      returnGeometry: !isGrid,
+      returnGeometry: layer !== 'facility-map',
       orderByFields: objectIdField,
-      resultRecordCount: Math.min(
-        maxRecordCount,
-        isGrid ? MAX_GRID_PAGE_SIZE : MAX_OUTLINE_PAGE_SIZE,
-      ),
+      resultRecordCount: Math.min(maxRecordCount, MAX_PAGE_SIZES[layer]),
     };
     for (let resultOffset = 0; ;) {
       const page = pageSchema.parse(
@@ -91,8 +95,7 @@ export function createArcGisSource({
         : null;
     },
     async *readFeatures(layer) {
-      for (const serviceUrl of listServiceUrls(layer))
-        yield* readService(serviceUrl, layer === 'facility-map');
+      for (const serviceUrl of listServiceUrls(layer)) yield* readService(serviceUrl, layer);
     },
   };
 }
