@@ -42,6 +42,11 @@ it('prefers the text of txtDescrUSNS', () => {
   ).toBe('SAR & FIRE');
 });
 
+it('decodes quotation marks that are escaped twice', () => {
+  const noticeElements = { txtDescrUSNS: '&amp;quot;FRZ&amp;quot;' };
+  expect(parseTfrDetail(buildTfrXml({ noticeElements })).text).toBe('"FRZ"');
+});
+
 it('converts the vertices to a closed ring', () => {
   expect(parseWithArea({}).areas[0].geometry.coordinates).toEqual([
     [

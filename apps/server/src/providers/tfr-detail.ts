@@ -56,7 +56,8 @@ export function parseTfrDetail(xml: string): Tfr {
     id: `${dateIndexYear.slice(-1)}/${noSeqNo.padStart(4, '0')}`,
     title: [location?.txtNameCity, location?.txtNameUSState].filter(Boolean).join(', '),
     regulation: formatRegulation(notice.TfrNot.codeType ?? ''),
-    text: notice.txtDescrUSNS ?? notice.txtDescrTraditional ?? '',
+    // The FAA escapes quotation marks twice.
+    text: (notice.txtDescrUSNS ?? notice.txtDescrTraditional ?? '').replaceAll('&quot;', '"'),
     startsAt: notice.dateEffective,
     endsAt: notice.dateExpire,
     areas,
