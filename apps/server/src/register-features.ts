@@ -47,7 +47,7 @@ export async function registerFeatures(
     registerAirspaceRoutes(sessionScope, dependencies);
     registerCompanyRoutes(sessionScope, dependencies);
     registerNotamRoutes(sessionScope, dependencies);
-    registerSearchRoutes(sessionScope, dependencies);
+    registerSearchRoutes(sessionScope);
     registerSupportRoutes(sessionScope, dependencies);
     registerWeatherRoutes(sessionScope, dependencies);
     done();
