@@ -105,7 +105,8 @@ it('discards timed flights after confirmation', async () => {
 
 it('takes the site from the run that the timer was opened for', async () => {
   const { device, runId } = await createDeviceWithGoRun();
-  launchApp(device, `/flight-timer?runId=${runId}`);
+  launchApp(device, `/runs/${runId}`);
+  await pressButton('Start timer');
   await timeFlight(device, 10);
 
   await saveTimedFlights();

@@ -1,3 +1,4 @@
+import './native-date-picker-mock';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { relaunchApp } from '../launch-app';
