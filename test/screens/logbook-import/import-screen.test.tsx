@@ -1,0 +1,125 @@
+import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildDrone } from '../../support/record-builders';
+import { addRecords } from '../../support/test-store';
+import { launchApp, relaunchApp } from '../launch-app';
+import { createSignedInDevice } from '../test-account';
+import { answerAlertsWith, pressButton, pressControl } from '../user-actions';
+
+const CSV_TEXT = [
+  'Date,Location,Aircraft,Duration (min)',
+  '2026-03-07,Café pier,Mavic 3,30',
+  '2026-03-08,Quarry,Mini 4 Pro,60',
+  '2026-03-09,Orchard,Mavic 3,0',
+].join('\n');
+
+let device;
+beforeEach(async () => {
+  device = await createSignedInDevice(({ store }) => addRecords(store, 'drone', [buildDrone()]));
+  device.setOnline(false);
+  launchApp(device, '/import');
+});
+
+async function chooseFile(text, encoding = 'utf8') {
+  const bytes = new Uint8Array(Buffer.from(text, encoding));
+  device.services.documents.pickFile.mockResolvedValue({
+    name: 'flights.csv',
+    sizeBytes: bytes.length,
+    readBytes: async () => bytes,
+  });
+  await pressButton('Choose a CSV file');
+}
+
+/** Presses Import and returns the entries of the logbook, newest first. */
+async function confirmImport() {
+  await pressButton(/^Import \d/);
+  await screen.findByText(/^Added \d/);
+  return listRecentLogs(device.store, 10);
+}
+
+it('previews the count, the hours and each problem', async () => {
+  await chooseFile(CSV_TEXT);
+
+  expect(await screen.findByLabelText('New entries: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Flight 1.5 hours')).toBeOnTheScreen();
+  expect(screen.getByText('Row 4 · Duration (min)')).toBeOnTheScreen();
+});
+
+it('imports offline and links the matching fleet drone', async () => {
+  await chooseFile(`\uFEFF${CSV_TEXT}`);
+
+  expect(await confirmImport()).toMatchObject([
+    { locationName: 'Quarry', droneId: null },
+    { locationName: 'Café pier', droneId: expect.any(String), registration: 'FA3TEST001' },
+  ]);
+});
+
+it('applies a chosen operation type to every entry', async () => {
+  await chooseFile(CSV_TEXT);
+
+  await pressControl('radio', 'Training');
+
+  expect(await confirmImport()).toMatchObject([
+    { operationType: 'training' },
+    { operationType: 'training' },
+  ]);
+});
+
+it('counts the entries of an imported file as duplicates', async () => {
+  await chooseFile(CSV_TEXT);
+  await confirmImport();
+
+  await chooseFile(CSV_TEXT);
+
+  expect(await screen.findByLabelText('Duplicates: 2')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
+it('undoes an import after the app restarts', async () => {
+  await chooseFile(CSV_TEXT);
+  await confirmImport();
+  relaunchApp(device, '/import');
+  answerAlertsWith('Undo import');
+
+  await pressButton('Undo import of flights.csv');
+
+  await waitFor(() => expect(screen.queryAllByText('flights.csv').length).toBe(0));
+  expect(await listRecentLogs(device.store, 10)).toEqual([]);
+});
+
+it('asks for the unit of an ambiguous duration', async () => {
+  await chooseFile('Date,Duration\n2026-03-07,2');
+
+  await pressControl('radio', 'Hours');
+
+  expect(await confirmImport()).toMatchObject([{ totalMinutes: 120 }]);
+});
+
+it('imports a file with unknown headers through column mapping', async () => {
+  await chooseFile('Flown on,Airborne\n2026-03-07,25');
+
+  await pressButton(/^Date/);
+  await pressControl('radio', /^Flown on/);
+  await pressButton(/^Flight time/);
+  await pressControl('radio', /^Airborne/);
+  await pressButton('Show preview');
+
+  expect(await confirmImport()).toMatchObject([{ date: '2026-03-07', totalMinutes: 25 }]);
+});
+
+it('imports only the aircraft marked as drones from a crewed logbook', async () => {
+  await chooseFile('Date,Aircraft,Hours,SIC\n2026-03-07,C172,2,0\n2026-03-08,Air 3,0.5,0');
+
+  await pressControl('checkbox', 'Air 3');
+
+  expect(await confirmImport()).toMatchObject([{ droneModel: 'Air 3', totalMinutes: 30 }]);
+});
+
+it.each(['latin1', 'utf16le'])(
+  'says how to save a file that is encoded as %s',
+  async (encoding) => {
+    await chooseFile(CSV_TEXT, encoding);
+
+    expect(await screen.findByRole('alert', { name: /“CSV UTF-8”/ })).toBeOnTheScreen();
+  },
+);
