@@ -59,7 +59,7 @@ export async function convertRows(
     const fields = validateFields(reader, input, options.currentDate);
     if (!fields) return null;
     const id = generateEntryId({ cells: reader.cells, takeoff, totalMinutes: fields.totalMinutes });
-    return { ...fields, id };
+    return { id, ...fields };
   }
 
   function convertRow(row: SourceRow): void {

@@ -51,10 +51,10 @@ export function createEntryIdGenerator(): (identity: FlightIdentity) => string {
   const occurrenceCounts = new Map<string, number>();
 
   function deriveNextId(identity: FlightIdentity): string {
-    const flightKey = getFlightKey(identity);
-    const occurrenceIndex = occurrenceCounts.get(flightKey) ?? 0;
-    occurrenceCounts.set(flightKey, occurrenceIndex + 1);
-    return deriveUuid(`${occurrenceIndex}\0${flightKey}`);
+    const flightId = deriveUuid(getFlightKey(identity));
+    const occurrenceIndex = occurrenceCounts.get(flightId) ?? 0;
+    occurrenceCounts.set(flightId, occurrenceIndex + 1);
+    return occurrenceIndex === 0 ? flightId : deriveUuid(`${occurrenceIndex}:${flightId}`);
   }
 
   return (identity) => {
