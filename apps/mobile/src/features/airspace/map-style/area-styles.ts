@@ -45,7 +45,7 @@ const STYLES = {
   },
   fria: { label: 'No Remote ID equipment needed', group: 'fria', color: 'fria', fillOpacity: 0.5 },
   conditionalRestriction: {
-    label: 'Part-time, or starts above the ground',
+    label: 'Part-time, overhead or with an MSL floor',
     group: 'restrictions',
     color: 'restriction',
     fillOpacity: 0.1,

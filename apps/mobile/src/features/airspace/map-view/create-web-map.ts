@@ -1,13 +1,7 @@
 import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 import { onlineManager } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
-import {
-  MapLibreMap,
-  prewarm,
-  setWorkerUrl,
-  type MapOptions,
-  type VectorTileSource,
-} from 'maplibre-gl';
+import { MapLibreMap, prewarm, setWorkerUrl, type VectorTileSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { mapValues, once } from 'remeda';
 import { CEILING_IMAGES } from '../map-style/ceiling-images';
@@ -45,8 +39,7 @@ export function createWebMap(
   preloadWebMap();
   const map = new MapLibreMap({
     container,
-    // The two MapLibre packages depend on different releases of the style specification's types.
-    style: mapStyle as MapOptions['style'],
+    style: mapStyle,
     center,
     zoom,
     minZoom: MIN_ZOOM,

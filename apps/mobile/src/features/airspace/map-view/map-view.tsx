@@ -60,7 +60,7 @@ export function MapView({
     <NativeMap
       ref={mapRef}
       testID="map"
-      aria-label={MAP_LABEL}
+      accessibilityLabel={MAP_LABEL}
       mapStyle={mapStyle}
       attribution={false}
       logo={false}

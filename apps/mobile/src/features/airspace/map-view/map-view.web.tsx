@@ -1,5 +1,5 @@
 import type { GeoJSON } from 'geojson';
-import type { AddLayerObject, GeoJSONSource, MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { GeoJSONSource, MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,
@@ -60,7 +60,7 @@ export function MapView({
     for (const { id, layers } of overlays) {
       map.addSource(id, { type: 'geojson', data: EMPTY_COLLECTION });
       for (const { beforeId, ...layer } of layers) {
-        map.addLayer({ ...layer, source: id } as AddLayerObject, beforeId);
+        map.addLayer({ ...layer, source: id }, beforeId);
       }
     }
     setReadyMap(map);

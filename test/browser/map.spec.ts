@@ -1,0 +1,47 @@
+import { expect, test, type Page } from '@playwright/test';
+import { fillField, openTab, pressButton, registerPilot } from './page-actions';
+
+/** Between the banners and the sheet, and clear of the selection marker. */
+const MAP_POINT = { x: 150, y: 330 };
+
+async function searchMap(page: Page, text: string) {
+  await openTab(page, 'Map');
+  await fillField(page, 'Search places', text);
+  await page.keyboard.press('Enter');
+}
+
+/** Returns by how much red exceeds blue at MAP_POINT, from -255 to 255. */
+async function measureRedExcess(page: Page) {
+  const png = await page.screenshot({ clip: { ...MAP_POINT, width: 1, height: 1 } });
+  return page.evaluate(
+    async (bytes) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d')!;
+      context.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
+      const [red, , blue] = context.getImageData(0, 0, 1, 1).data;
+      return red - blue;
+    },
+    [...png],
+  );
+}
+
+test('an active TFR is drawn in red without a basemap', async ({ page }) => {
+  await registerPilot(page);
+
+  await searchMap(page, '37.8199, -122.4783');
+
+  await page.getByRole('heading', { name: 'Active TFR 9/0001' }).waitFor();
+  await expect.poll(() => measureRedExcess(page)).toBeGreaterThan(50);
+});
+
+test('a tap on the map shows the saved airspace offline', async ({ page, context }) => {
+  await registerPilot(page);
+  await searchMap(page, 'KSFO');
+  await page.getByRole('heading', { name: 'Grid ceiling 0 ft' }).waitFor();
+  await pressButton(page, 'Close');
+  await context.setOffline(true);
+
+  await page.mouse.click(MAP_POINT.x, MAP_POINT.y);
+
+  const sheet = page.getByRole('region', { name: 'Selected point' });
+  await expect(sheet.getByRole('heading', { name: 'Class B' })).toBeVisible();
+});

@@ -1,0 +1,75 @@
+import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../user-actions';
+import {
+  createDeviceWithAirspace,
+  getSourceValues,
+  launchMap,
+  pressMap,
+  SAMPLE_POSITIONS,
+} from './map-actions';
+
+async function launchMapWithHiddenTfrs() {
+  const device = await createDeviceWithAirspace();
+  await launchMap(device, SAMPLE_POSITIONS.activeTfr);
+  await waitFor(() => expect(getSourceValues('areas', 'styleId')).toContain('activeTfr'));
+  await pressButton('Layers and legend');
+  fireEvent(screen.getByLabelText('TFRs'), 'valueChange', false);
+  await screen.findByText('Hidden: TFRs');
+  return device;
+}
+
+it('draws all nine ceilings offline', async () => {
+  const device = await createDeviceWithAirspace();
+  device.setOnline(false);
+
+  await launchMap(device, SAMPLE_POSITIONS.sfo, 11);
+
+  await waitFor(() =>
+    expect(getSourceValues('cells', 'ceiling')).toEqual(new Set(GRID_CEILINGS_FT)),
+  );
+});
+
+it.each([
+  ['activeTfr', 13, 'areas'],
+  ['upcomingTfr', 13, 'areas'],
+  ['fria', 14, 'areas'],
+  ['fria', 6, 'markers'],
+] as const)('draws %s at zoom %i in the source %s', async (styleId, zoom, sourceId) => {
+  await launchMap(await createDeviceWithAirspace(), SAMPLE_POSITIONS[styleId], zoom);
+
+  await waitFor(() => expect(getSourceValues(sourceId, 'styleId')).toContain(styleId));
+});
+
+describe('a hidden layer', () => {
+  it('is not drawn', async () => {
+    await launchMapWithHiddenTfrs();
+
+    expect(getSourceValues('areas', 'styleId')).not.toContain('activeTfr');
+  });
+
+  it('is still listed in the point sheet', async () => {
+    await launchMapWithHiddenTfrs();
+
+    pressMap(SAMPLE_POSITIONS.activeTfr);
+
+    expect(await screen.findByText('Active TFR 9/0001')).toBeOnTheScreen();
+  });
+
+  it('stays hidden after a restart', async () => {
+    const device = await launchMapWithHiddenTfrs();
+
+    screen.unmount();
+    await launchMap(device);
+
+    expect(await screen.findByText('Hidden: TFRs')).toBeOnTheScreen();
+  });
+
+  it('is drawn again after "Show all"', async () => {
+    await launchMapWithHiddenTfrs();
+
+    await pressButton('Show all');
+
+    expect(getSourceValues('areas', 'styleId')).toContain('activeTfr');
+  });
+});
