@@ -76,7 +76,7 @@ function addCoverageFinding(
     ];
   }
   return isStale
-    ? [...findings, { ...header, level: 'unknown', detail: 'Out of date. There may be others.' }]
+    ? [...findings, { ...header, level: 'unknown', detail: 'Stale. There may be others.' }]
     : findings;
 }
 

@@ -35,5 +35,5 @@ export type Assessment = Pick<Finding, 'level' | 'detail' | 'altitudeLimitFt'>;
 /** Stale data turns "nothing found" into unknown. Any other level is kept. */
 export function applyStaleness(assessment: Assessment, isStale: boolean): Assessment {
   if (!isStale || assessment.level !== 'nothingFound') return assessment;
-  return { level: 'unknown', detail: `Out of date. Last known: ${assessment.detail}` };
+  return { level: 'unknown', detail: `Stale. Last known: ${assessment.detail}` };
 }

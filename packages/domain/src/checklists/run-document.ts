@@ -19,7 +19,11 @@ const RECORD_CSS = `
   .outcome.go { background: #17692f; }
   .outcome.noGo { background: #ae231b; }
   .sample { padding: 4pt 8pt; border: 1pt solid #784a00; background: #fff0cf; font-weight: bold; }
-  th { width: 72pt; white-space: nowrap; }
+  body { font-size: 8pt; line-height: 1.25; }
+  h2 { margin-top: 7pt; }
+  th, td { padding-top: 1.5pt; padding-bottom: 1.5pt; }
+  .value { white-space: pre-line; }
+  th { width: 64pt; white-space: nowrap; }
   .items th { width: 30pt; }
   .fail, .restricted { color: #ae231b; }
   .regulation { color: #46585f; text-align: right; white-space: nowrap; }`;
@@ -79,7 +83,7 @@ export function renderRunDocument(run: ChecklistRun, options: RunDocumentOptions
         ({ label, value }) =>
           html`<tr>
             <th>${label}</th>
-            <td>${value}</td>
+            <td class="value">${value}</td>
           </tr>`,
       )}
     </table>

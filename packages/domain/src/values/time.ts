@@ -46,7 +46,7 @@ export function formatLocalTimestamp(timestamp: string): string {
 
 /** Like `formatLocalTimestamp`, with the UTC offset, for a reader in another time zone. */
 export function formatZonedTimestamp(timestamp: string): string {
-  return `${formatLocalTimestamp(timestamp)} (UTC${format(new Date(timestamp), 'xxx')})`;
+  return `${formatLocalTimestamp(timestamp)} ${format(new Date(timestamp), 'O')}`;
 }
 
 export function getAgeMs(timestamp: string, currentTime: Date): number {

@@ -45,7 +45,7 @@ export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
       footer={
         <RunFooter
           run={run}
-          onComplete={() => actions.saveCompletion(runSite)}
+          runSite={runSite}
           onShowBlocker={(blocker) =>
             scrollToTarget('itemKey' in blocker ? blocker.itemKey : RISK_MATRIX_TARGET)
           }

@@ -5,12 +5,16 @@ import {
   listFailedItems,
   type CompletionBlocker,
 } from '@drone-pilot/domain/checklists/run-progress';
+import { attachBriefing, completeRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { updateRecord } from '@drone-pilot/local-store/records/record-repository';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocalMutation } from '../../session/local-queries';
 import { Button } from '../../ui/button';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
+import type { RunSite } from './use-run-site';
 
 const BLOCKER_LABELS: Record<CompletionBlocker['reason'], string> = {
   unansweredItem: 'Next unanswered',
@@ -20,14 +24,23 @@ const BLOCKER_LABELS: Record<CompletionBlocker['reason'], string> = {
 
 interface RunFooterProps {
   run: ChecklistRun;
+  runSite: RunSite;
   onShowBlocker: (blocker: CompletionBlocker) => void;
-  onComplete: () => void;
 }
 
-export function RunFooter({ run, onShowBlocker, onComplete }: RunFooterProps): ReactNode {
+export function RunFooter({ run, runSite, onShowBlocker }: RunFooterProps): ReactNode {
   const { answerCount, itemCount } = countAnswers(run);
   const failureCount = listFailedItems(run).length;
   const blocker = findCompletionBlocker(run);
+  // Unlike an answer, the completion shows only after it is stored.
+  const completion = useLocalMutation("Couldn't complete the checklist", (store) =>
+    updateRecord(store, 'run', run.id, (fields) =>
+      completeRun(
+        attachBriefing(fields, runSite.briefing, runSite.defaultSiteName),
+        store.clock.getCurrentTime(),
+      ),
+    ),
+  );
   return (
     <>
       <View style={layoutStyles.row}>
@@ -55,7 +68,8 @@ export function RunFooter({ run, onShowBlocker, onComplete }: RunFooterProps): R
         <Button
           label="Complete"
           isDisabled={blocker !== null}
-          onPress={onComplete}
+          isBusy={completion.isPending || completion.isSuccess}
+          onPress={completion.mutate}
           style={styles.button}
         />
       </View>

@@ -3,12 +3,7 @@ import type {
   ChecklistRunFields,
 } from '@drone-pilot/domain/checklists/checklist-run';
 import type { RiskRating } from '@drone-pilot/domain/checklists/risk';
-import {
-  attachBriefing,
-  completeRun,
-  setRiskRating,
-  updateAnswer,
-} from '@drone-pilot/domain/checklists/run-transitions';
+import { setRiskRating, updateAnswer } from '@drone-pilot/domain/checklists/run-transitions';
 import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
@@ -16,7 +11,6 @@ import { useAppServices } from '../../app-services';
 import { confirmAction } from '../../platform/dialogs';
 import { playHaptic } from '../../platform/haptics';
 import { useLocalMutation } from '../../session/local-queries';
-import type { RunSite } from './use-run-site';
 import { useRunUpdate } from './use-run-update';
 
 export type SiteTexts = Pick<ChecklistRunFields, 'siteName' | 'authorizationReference'>;
@@ -27,7 +21,6 @@ export interface RunActions {
   saveNote: (itemKey: string, note: string) => void;
   saveRiskRating: (rating: RiskRating) => void;
   saveSiteTexts: (texts: Partial<SiteTexts>) => void;
-  saveCompletion: (runSite: RunSite) => void;
   confirmDiscard: () => void;
 }
 
@@ -63,12 +56,6 @@ export function useRunActions(runId: string): RunActions {
         updateRun((run) => setRiskRating(run, rating));
       },
       saveSiteTexts: (texts) => updateRun((run) => ({ ...run, ...texts })),
-      saveCompletion({ briefing, defaultSiteName }) {
-        const currentTime = clock.getCurrentTime();
-        updateRun((run) =>
-          completeRun(attachBriefing(run, briefing, defaultSiteName), currentTime),
-        );
-      },
       confirmDiscard,
     }),
     [clock, updateRun, confirmDiscard],
