@@ -9,7 +9,11 @@ const WEB_EXPORT_DIRECTORY = 'apps/mobile/dist';
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/commands/*.ts'],
+  entryPoints: [
+    'apps/server/src/main.ts',
+    'apps/server/src/commands/import-airspace.ts',
+    'apps/server/src/commands/rotate-sync-epoch.ts',
+  ],
   // A flat directory lets every entry resolve `migrations` and `../data` by the same relative path.
   entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,

@@ -1,7 +1,0 @@
-import type { ApiServer } from '../../http/api-server';
-import type { ServerDependencies } from '../../server-dependencies';
-
-export function registerLogHistoryRoutes(
-  _server: ApiServer,
-  _dependencies: ServerDependencies,
-): void {}

@@ -1,0 +1,82 @@
+// 200 devices sync through two server processes on loopback. One process is killed and PostgreSQL
+// is restarted during the run. A device never pushes an acknowledged write again, so if the server
+// lost one, the other device of that user would lack it at the end.
+import assert from 'node:assert/strict';
+import { setTimeout as delay } from 'node:timers/promises';
+import { listLogPage } from '@drone-pilot/local-store/repositories/log-repository';
+import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
+import { synchronizeStore } from '@drone-pilot/local-store/sync/sync-engine';
+import { sample, times } from 'remeda';
+import { signInHttpUser } from '../support/http-user';
+import { buildLog } from '../support/record-builders';
+import { startServerProcess } from '../support/server-process';
+import { addRecords, openTestStore } from '../support/test-store';
+import { startTemporaryCluster } from './temporary-cluster';
+
+const USER_COUNT = 100;
+const ROUND_COUNT = 20;
+const TOTAL_WRITE_COUNT = 2 * USER_COUNT * ROUND_COUNT;
+const RETRY_DELAY_MS = 500;
+
+const cluster = await startTemporaryCluster();
+const servers = await Promise.all(
+  times(2, () =>
+    startServerProcess('test/support/serve-database.ts', { DATABASE_URL: cluster.databaseUrl }),
+  ),
+);
+const [killedServer, survivingServer] = servers;
+let writeCount = 0;
+let failedSyncCount = 0;
+
+async function createDevicePair() {
+  const user = await signInHttpUser(survivingServer.url);
+  const expectedIds: string[] = [];
+  return Promise.all(times(2, async () => ({ user, expectedIds, store: await openTestStore() })));
+}
+
+function syncDevice({ user, store }, server) {
+  return synchronizeStore({
+    store,
+    userId: user.userId,
+    transport: user.createTransport(server.url),
+  });
+}
+
+async function runDevice(device) {
+  for (let round = 0; round < ROUND_COUNT; round++) {
+    device.expectedIds.push(...(await addRecords(device.store, 'log', [buildLog()])));
+    const writeIndex = ++writeCount;
+    if (writeIndex === TOTAL_WRITE_COUNT / 4) await killedServer.stopProcess('SIGKILL');
+    if (writeIndex === TOTAL_WRITE_COUNT / 2) await cluster.restartCluster();
+
+    await syncDevice(device, sample(servers, 1)[0]).catch(() => {
+      failedSyncCount++;
+      return delay(RETRY_DELAY_MS);
+    });
+  }
+}
+
+try {
+  const devices = (await Promise.all(times(USER_COUNT, createDevicePair))).flat();
+  await Promise.all(devices.map(runDevice));
+
+  // The first pass pushes the remaining changes, and the second pulls them.
+  await Promise.all(devices.map((device) => syncDevice(device, survivingServer)));
+  await Promise.all(devices.map((device) => syncDevice(device, survivingServer)));
+
+  for (const { store, expectedIds } of devices) {
+    const entries = await listLogPage(store, {
+      filter: {},
+      isSimulator: false,
+      limit: TOTAL_WRITE_COUNT,
+    });
+    assert.deepEqual(entries.map((entry) => entry.id).sort(), expectedIds.sort());
+    assert.equal((await countUnsyncedChanges(store)).pendingCount, 0);
+  }
+  console.log(
+    `${devices.length} devices converged on ${writeCount} writes, after ${failedSyncCount} failed syncs`,
+  );
+} finally {
+  await Promise.all(servers.map((server) => server.stopProcess()));
+  await cluster.removeCluster();
+}
