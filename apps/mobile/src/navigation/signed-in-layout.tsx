@@ -1,8 +1,10 @@
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { AirspaceProvider } from '../features/airspace/airspace-provider';
 import { CompanySessionEffects } from '../features/company/company-session-effects';
 import { ProfileContext } from '../features/profile/profile-context';
@@ -22,12 +24,22 @@ const MODAL_OPTIONS = {
   ),
 } as const;
 
+const PAGE_OPTIONS = {
+  ...HEADER_OPTIONS,
+  // A browser would fetch the default back arrow, an image, on first use, which fails offline.
+  headerLeft: Platform.select({
+    web: (): ReactNode => (
+      <IconButton icon={ArrowLeft} label="Go back" color="onBand" onPress={router.back} />
+    ),
+  }),
+};
+
 function SignedInNavigator(): ReactNode {
   return (
     <Stack
       screenOptions={({ route }) => ({
         title: '',
-        ...(route.name.startsWith('(modals)/') ? MODAL_OPTIONS : HEADER_OPTIONS),
+        ...(route.name.startsWith('(modals)/') ? MODAL_OPTIONS : PAGE_OPTIONS),
       })}
     >
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />

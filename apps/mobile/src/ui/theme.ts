@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#E9EDEF',
@@ -76,8 +77,17 @@ export const layoutStyles = StyleSheet.create({
   stack: { gap: SPACING.lg },
 });
 
+function subscribeToColorScheme(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** `useColorScheme` of react-native-web resubscribes on each render, and so misses changes. */
 export function useColorSchemeName(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useSyncExternalStore(subscribeToColorScheme, () =>
+    Appearance.getColorScheme(),
+  );
+  return colorScheme === 'dark' ? 'dark' : 'light';
 }
 
 export function useColors(): Colors {
