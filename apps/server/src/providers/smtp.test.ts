@@ -68,3 +68,17 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['onRcptTo', 'SMTP RCPT TO failed with code EENVELOPE, responseCode 451'],
+  ['onData', 'SMTP DATA failed with code EMESSAGE, responseCode 451'],
+])('omits the text of an %s reply from the error', async (hookName, expectedMessage) => {
+  const reply = Object.assign(new Error(`${MAIL.recipient} ${MAIL.text}`), { responseCode: 451 });
+  const { smtpUrl } = await startTestSmtpServer({
+    [hookName](addressOrStream, _session, callback) {
+      addressOrStream.resume?.();
+      callback(reply);
+    },
+  });
+  await expect(sendMail(smtpUrl)).rejects.toEqual(new Error(expectedMessage));
+});

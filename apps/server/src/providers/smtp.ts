@@ -15,10 +15,21 @@ interface SmtpOptions {
   sender: string;
 }
 
-/** The result omits the other properties of `error`, which would put addresses in the log. */
-function convertError({ message, command = '', responseCode = 0 }: NodemailerError): Error {
+/**
+ * The result is logged, and an SMTP reply can quote an address or the content. So it keeps `message`
+ * only for a connection error without a reply.
+ */
+function convertError({
+  message,
+  code,
+  command = '',
+  response,
+  responseCode = 0,
+}: NodemailerError): Error {
+  if (command === 'CONN' && !response) return new Error(message);
+  const error = new Error(`SMTP ${command} failed with code ${code}, responseCode ${responseCode}`);
   const isRejected = responseCode >= 500 && MAIL_SPECIFIC_COMMANDS.includes(command);
-  return isRejected ? new MailRejectedError(message) : new Error(message);
+  return isRejected ? new MailRejectedError('permanent rejection', { cause: error }) : error;
 }
 
 export function createSmtpMailer({ smtpUrl, sender }: SmtpOptions): Mailer {

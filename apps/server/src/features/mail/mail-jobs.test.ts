@@ -5,7 +5,7 @@ import { signInTestUser } from '@drone-pilot/test/support/test-user';
 import { expect, it, onTestFinished } from 'vitest';
 import { createSmtpMailer } from '../../providers/smtp';
 import { startMailJobs } from './mail-jobs';
-import { MAIL_DELIVERY_QUEUE } from './mail-queue';
+import { MAIL_DELIVERY_QUEUE, queueMail } from './mail-queue';
 
 const MESSAGE = { subject: 'Import', body: 'Which formats work?' };
 
@@ -41,4 +41,28 @@ it("leaves nothing about a deleted sender in pg-boss's tables", async () => {
   await user.sendRequest('DELETE', '/account');
   const searchTerms = [user.userId, 'sender@example.com', MESSAGE.body];
   expect(await findTablesContaining(testServer, searchTerms)).toEqual([]);
+});
+
+it("stores no database error in pg-boss's tables", async () => {
+  const testServer = await createTestServer({
+    mailer: { sendMail: () => Promise.reject(new Error('ECONNREFUSED')) },
+    settings: { logLevel: 'silent' },
+  });
+  onTestFinished(testServer.close);
+  const pool = testServer.database.$client;
+  const { userId } = await signInTestUser(testServer);
+  const mail = { recipient: 'to@example.com', subject: MESSAGE.subject, text: MESSAGE.body };
+  await queueMail(testServer.database, userId, mail);
+  // The error of a violated check constraint quotes the whole row.
+  await pool.query('alter table queued_mails add check (failure_count = 0)');
+
+  await startMailJobs(testServer, testServer.server.log);
+  const attemptedJobsQuery = `select from pgboss.job where name = $1 and started_on is not null and state <> 'active'`;
+  await expect
+    .poll(async () => (await pool.query(attemptedJobsQuery, [MAIL_DELIVERY_QUEUE])).rowCount, {
+      timeout: 30_000,
+    })
+    .toBeGreaterThan(0);
+
+  expect(await findTablesContaining(testServer, [MESSAGE.body])).toEqual(['queued_mails']);
 });

@@ -5,7 +5,7 @@ import { MAIL_DELIVERY_QUEUE, requestMailDelivery } from './mail-queue';
 
 const EVERY_MINUTE_CRON = '* * * * *';
 
-/** The jobs have no payload, so pg-boss's tables hold nothing about a user. */
+/** The jobs have no payload or output, so pg-boss's tables hold nothing about a user. */
 export async function startMailJobs(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'mailer' | 'jobQueue'>,
   logger: FastifyBaseLogger,
@@ -15,5 +15,10 @@ export async function startMailJobs(
   await jobQueue.createQueue(MAIL_DELIVERY_QUEUE, { name: MAIL_DELIVERY_QUEUE, policy: 'short' });
   await jobQueue.schedule(MAIL_DELIVERY_QUEUE, EVERY_MINUTE_CRON);
   await requestMailDelivery(jobQueue);
-  await jobQueue.work(MAIL_DELIVERY_QUEUE, () => deliverQueuedMails(dependencies, logger));
+  await jobQueue.work(MAIL_DELIVERY_QUEUE, () =>
+    // pg-boss would store a thrown error, which can quote a row. The next scheduled job retries.
+    deliverQueuedMails(dependencies, logger).catch((error: unknown) =>
+      logger.error({ err: error }, 'deliverQueuedMails failed'),
+    ),
+  );
 }
