@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { saveDraft } from '@drone-pilot/local-store/repositories/draft-repository';
+import { applyRemoteChanges } from '@drone-pilot/local-store/sync/remote-changes';
+import { writeCheckpoint } from '@drone-pilot/local-store/sync/sync-checkpoint';
 import type { UserSession } from '@drone-pilot/mobile/src/session/user-session';
 import { screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
-import { buildLog } from '../../support/record-builders';
+import { buildChange, buildLog } from '../../support/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
@@ -13,6 +16,7 @@ import {
   createDeviceWithFlight,
   getTokenStatus,
   hasAccountDatabase,
+  listFlightLocations,
   runSignedIn,
 } from './account-fixtures';
 
@@ -40,6 +44,46 @@ it('erases the database of a synced account', async () => {
   const device = await createDeviceWithFlight();
   await signOutOn(device);
   await waitFor(() => expect(hasAccountDatabase(device, device.userId)).toBe(false));
+});
+
+it('erases the database of a synced account while offline', async () => {
+  const device = await createDeviceWithFlight();
+  device.setOnline(false);
+  await signOutOn(device);
+  await waitFor(() => expect(hasAccountDatabase(device, device.userId)).toBe(false));
+});
+
+it('pushes a synced entry that a restored server lacks', async () => {
+  const device = await createSignedInDevice();
+  const change = buildChange({ fields: buildLog({ locationName: 'After the backup' }) });
+
+  await runSignedIn(device, device.accountName, async ({ store }, controller) => {
+    await applyRemoteChanges(store, [change]);
+    const outdatedCheckpoint = { epoch: randomUUID(), cursor: 0 };
+    await store.database.runTransaction((executor) =>
+      writeCheckpoint(executor, outdatedCheckpoint),
+    );
+    await controller.signOut();
+  });
+
+  expect(await listFlightLocations(device.accountName)).toEqual(['After the backup']);
+});
+
+it('keeps the database of a synced account during a server outage', async () => {
+  const device = await createDeviceWithFlight();
+  device.stubResponse('/sync/pull', {}, 503);
+  await signOutOn(device);
+  // The revocation is the last step of a sign-out.
+  await expectRevokedToken(device);
+  expect(hasAccountDatabase(device, device.userId)).toBe(true);
+});
+
+it('stays signed in if the confirmation is declined', async () => {
+  const device = await createSignedInDevice();
+  await runSignedIn(device, device.accountName, async (_session, controller) => {
+    await controller.signOut(async () => false);
+    expect(controller.getState().status).toBe('signedIn');
+  });
 });
 
 it('leaves no user ID of a synced account in the device storage', async () => {
@@ -93,7 +137,6 @@ it.each<[string, (session: UserSession) => Promise<unknown>]>([
   const device = await createSignedInDevice();
   await runSignedIn(device, device.accountName, async (session, controller) => {
     await prepareSession(session);
-    await session.syncScheduler.requestSync();
     await controller.signOut();
   });
   expect(hasAccountDatabase(device, device.userId)).toBe(true);

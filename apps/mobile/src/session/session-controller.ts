@@ -12,6 +12,7 @@ import {
   type TransitionContext,
 } from './session-transitions';
 import type { StoredAccount } from './stored-account';
+import { attemptFinalSync, hasUnsyncedWork } from './unsynced-work';
 import { openUserSession, type UserSession } from './user-session';
 
 export type SessionState =
@@ -27,8 +28,11 @@ export interface SessionController {
   restoreSession: () => Promise<void>;
   /** With `expectedGoogleUid`, it rejects for any other Google account and changes nothing. */
   signIn: (idToken: string, expectedGoogleUid?: string) => Promise<void>;
-  /** Works offline. It erases the account's database unless that holds unsynced work. */
-  signOut: () => Promise<void>;
+  /**
+   * Syncs if it can, then erases the account's database unless that may hold unsynced work. It works
+   * offline. The pilot stays signed in if `confirmSignOut` resolves to false.
+   */
+  signOut: (confirmSignOut?: (keepsDatabase: boolean) => Promise<boolean>) => Promise<void>;
   /** Revokes the session of an offline sign-out, if there was one. */
   retryRevocation: () => Promise<void>;
   /** Deletes the account of `session` on the server, then on this device. */
@@ -72,7 +76,14 @@ export function createSessionController(services: AppServices): SessionControlle
     restoreSession: () => enqueueTransition(() => restoreSession(context)),
     signIn: (idToken, expectedGoogleUid) =>
       enqueueTransition(() => signIn(context, idToken, expectedGoogleUid)),
-    signOut: () => enqueueTransition(() => signOut(context)),
+    async signOut(confirmSignOut) {
+      if (state.session) await attemptFinalSync(state.session);
+      // The sync closes the session if it reports that the account is deleted.
+      if (!state.session) return;
+      const keepsDatabase = await hasUnsyncedWork(state.session);
+      if (confirmSignOut && !(await confirmSignOut(keepsDatabase))) return;
+      await enqueueTransition(() => signOut(context, keepsDatabase));
+    },
     retryRevocation: () => enqueueTransition(() => sendPendingRevocation(services)),
     async deleteAccount({ apiClient, account }) {
       await apiClient.sendRequest('/account', {

@@ -14,7 +14,6 @@ import {
   saveStoredAccount,
   type StoredAccount,
 } from './stored-account';
-import { hasUnsyncedWork } from './unsynced-work';
 import type { UserSession } from './user-session';
 
 /** What the session controller provides to each transition. Transitions must not overlap. */
@@ -90,7 +89,7 @@ export async function signIn(
   setState({ status: 'signedIn', session });
 }
 
-export async function signOut(context: TransitionContext): Promise<void> {
+export async function signOut(context: TransitionContext, keepsDatabase: boolean): Promise<void> {
   const { services } = context;
   const { session } = context.getState();
   const account = await loadStoredAccount(services.deviceStorage);
@@ -98,7 +97,6 @@ export async function signOut(context: TransitionContext): Promise<void> {
 
   await savePendingRevocation(services.deviceStorage, account.sessionToken);
   await removeStoredAccount(services.deviceStorage);
-  const keepsDatabase = await hasUnsyncedWork(session);
   await closeSession(context);
   if (!keepsDatabase) await eraseAccountDatabase(services, account.databaseName);
   await sendPendingRevocation(services);

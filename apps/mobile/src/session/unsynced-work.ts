@@ -1,11 +1,29 @@
+import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
+import { onlineManager } from '@tanstack/react-query';
 import type { UserSession } from './user-session';
+
+const FINAL_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Resolves after one sync attempt or FINAL_SYNC_TIMEOUT_MS. Only a sync detects a restored server. */
+export function attemptFinalSync({ syncScheduler }: UserSession): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS);
+    void syncScheduler.requestSync().then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
 
 /** Returns true if the device may hold the only copy of some of the account's data. */
 export async function hasUnsyncedWork({ store, syncScheduler }: UserSession): Promise<boolean> {
+  const { status } = syncScheduler.getState();
   // A server that does not know the token may be a restored one, which also lacks synced rows.
-  if (syncScheduler.getState().status === 'unauthenticated') return true;
+  if (status === 'unauthenticated') return true;
+  // A server that an online device cannot sync with may be undergoing a restore.
+  if (status !== 'idle' && onlineManager.isOnline()) return true;
   const { pendingCount, rejectedCount } = await countUnsyncedChanges(store);
   const draftKeys = await listDraftKeys(store);
   return pendingCount + rejectedCount + draftKeys.length > 0;

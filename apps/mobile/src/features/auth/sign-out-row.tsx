@@ -3,7 +3,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { confirmAction, type Confirmation } from '../../platform/dialogs';
 import { useSessionController } from '../../session/session-provider';
-import { hasUnsyncedWork } from '../../session/unsynced-work';
 import { useUserSession } from '../../session/user-session';
 import { ListRow } from '../../ui/list-row';
 
@@ -21,23 +20,25 @@ const UNSYNCED_CONFIRMATION: Confirmation = {
   confirmLabel: 'Sign out',
 };
 
+function confirmSignOut(keepsDatabase: boolean): Promise<boolean> {
+  return confirmAction(keepsDatabase ? UNSYNCED_CONFIRMATION : SYNCED_CONFIRMATION);
+}
+
 export function SignOutRow(): ReactNode {
-  const session = useUserSession();
+  const { account } = useUserSession();
   const { signOut } = useSessionController();
-  const { mutate: confirmSignOut } = useMutation({
+  const { mutate, isPending } = useMutation({
     meta: { errorTitle: "Couldn't sign out" },
-    async mutationFn() {
-      const isUnsynced = await hasUnsyncedWork(session);
-      const confirmation = isUnsynced ? UNSYNCED_CONFIRMATION : SYNCED_CONFIRMATION;
-      if (await confirmAction(confirmation)) await signOut();
-    },
+    mutationFn: () => signOut(confirmSignOut),
   });
   return (
     <ListRow
       icon={LogOut}
       title="Sign out"
-      subtitle={session.account.email}
-      onPress={confirmSignOut}
+      subtitle={isPending ? 'Checking that everything is synced…' : account.email}
+      onPress={() => {
+        if (!isPending) mutate();
+      }}
     />
   );
 }
