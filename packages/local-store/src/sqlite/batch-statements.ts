@@ -1,28 +1,43 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'remeda';
 import type { QueryExecutor } from './local-database';
+import type { SqliteValue } from './sqlite-connection';
 
-// A batch is bound as one JSON parameter. SQLite then unpacks it off the JavaScript thread, and
-// the statement's size does not depend on the row count.
+type Row = Record<string, unknown>;
 
-/** Inserts `rows`, replacing any row with the same primary key. An absent property is NULL. */
+const ROWS_PER_STATEMENT = 250;
+
+/**
+ * Inserts `rows`, replacing any row with the same primary key. An absent property is NULL. It
+ * builds its own SQL, because Drizzle spends longer on a multi-row VALUES list than SQLite does.
+ */
 export async function replaceRows(
   executor: QueryExecutor,
   table: SQLiteTable,
-  rows: Record<string, unknown>[],
+  rows: Row[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.entries(getTableColumns(table));
-  const values = rows.map((row) => columns.map(([propertyName]) => row[propertyName]));
   const columnNames = columns.map(([propertyName]) => `"${toSnakeCase(propertyName)}"`);
-  const selections = columns.map((_, index) => `value ->> ${index}`);
-  await executor.run(sql`
-    insert or replace into ${table} (${sql.raw(columnNames.join())})
-    select ${sql.raw(selections.join())} from json_each(${JSON.stringify(values)})`);
+  const insertClause = `insert or replace into "${getTableName(table)}" (${columnNames.join()})`;
+  const rowPlaceholders = `(${columns.map(() => '?').join()})`;
+
+  for (const statementRows of chunk(rows, ROWS_PER_STATEMENT)) {
+    const parameters: SqliteValue[] = [];
+    for (const row of statementRows) {
+      for (const [propertyName, column] of columns) {
+        const value = row[propertyName] ?? null;
+        parameters.push(value === null ? null : (column.mapToDriverValue(value) as SqliteValue));
+      }
+    }
+    const valuesList = statementRows.map(() => rowPlaceholders).join();
+    await executor.executeStatement(`${insertClause} values ${valuesList}`, parameters);
+  }
 }
 
-/** Builds the condition `column IN values`. */
-export function buildInCondition(column: SQLiteColumn, values: string[]): SQL {
+/** Builds the condition `column IN values`, with one parameter for any number of values. */
+export function buildInCondition(column: SQLiteColumn | SQL, values: string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
-import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqliteConnection, SqliteValue } from './sqlite-connection';
 
-export type QueryExecutor = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+/** Drizzle, and the driver's `executeStatement` for the batch statements. */
+export type QueryExecutor = SqliteRemoteDatabase & Pick<SqliteConnection, 'executeStatement'>;
 type Operation<Result> = (executor: QueryExecutor) => Promise<Result>;
 
 /**
@@ -15,6 +15,13 @@ export interface LocalDatabase {
   runTransaction: <Result>(operation: Operation<Result>) => Promise<Result>;
   close: () => Promise<void>;
 }
+
+const CONNECTION_PRAGMAS = [
+  // In KiB. With the default of 2 MB, a batch of inserts evicts the index pages that it needs.
+  sql`pragma cache_size = -32000`,
+  // Without this, the implicit deletion of INSERT OR REPLACE fires no trigger.
+  sql`pragma recursive_triggers = on`,
+];
 
 /** `migrations[n]` holds the statements that raise `PRAGMA user_version` from n to n + 1. */
 async function applyMigrations(executor: QueryExecutor, migrations: string[][]): Promise<void> {
@@ -30,7 +37,7 @@ export async function openLocalDatabase(
   connection: SqliteConnection,
   migrations: string[][],
 ): Promise<LocalDatabase> {
-  const executor = drizzle(
+  const drizzleDatabase = drizzle(
     async (statement, parameters: SqliteValue[], method) => {
       const rows = await connection.executeStatement(statement, parameters);
       // For `get`, Drizzle expects the first row, or undefined if there is none.
@@ -41,6 +48,10 @@ export async function openLocalDatabase(
     { casing: 'snake_case' },
   );
 
+  const executor = Object.assign(drizzleDatabase, {
+    executeStatement: connection.executeStatement,
+  });
+
   let queueTail: Promise<unknown> = Promise.resolve();
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queueTail.then(task);
@@ -48,10 +59,12 @@ export async function openLocalDatabase(
     return result;
   }
 
-  await executor.transaction((transaction) => applyMigrations(transaction, migrations));
+  for (const pragma of CONNECTION_PRAGMAS) await executor.run(pragma);
+  await executor.transaction(() => applyMigrations(executor, migrations));
   return {
     runQuery: (operation) => enqueueTask(() => operation(executor)),
-    runTransaction: (operation) => enqueueTask(() => executor.transaction(operation)),
+    runTransaction: (operation) =>
+      enqueueTask(() => executor.transaction(() => operation(executor))),
     close: () => enqueueTask(connection.close),
   };
 }

@@ -1,11 +1,4 @@
 -- A custom migration, because the Drizzle schema cannot declare triggers.
-INSERT INTO log_summaries
-SELECT substr(date, 1, period_length), is_simulator, drone_model, drone_type, operation_type,
-  coalesce(drone_id, ''),
-  sum(flight_count), sum(total_minutes), sum(pic_minutes), sum(remote_pic_minutes)
-FROM logs, (SELECT 0 AS period_length UNION SELECT 7)
-GROUP BY 1, 2, 3, 4, 5, 6;
---> statement-breakpoint
 CREATE TRIGGER logs_add_to_summaries AFTER INSERT ON logs BEGIN
   INSERT INTO log_summaries VALUES
     ('', new.is_simulator, new.drone_model, new.drone_type, new.operation_type,
@@ -36,11 +29,6 @@ CREATE TRIGGER logs_subtract_from_summaries AFTER DELETE ON logs BEGIN
     AND is_simulator = old.is_simulator AND drone_model = old.drone_model
     AND drone_type = old.drone_type AND operation_type = old.operation_type
     AND drone_id = coalesce(old.drone_id, '') AND flight_count = 0;
-END;
---> statement-breakpoint
--- Entries are written with INSERT OR REPLACE, whose implicit deletion fires no trigger.
-CREATE TRIGGER logs_delete_replaced_row BEFORE INSERT ON logs BEGIN
-  DELETE FROM logs WHERE id = new.id;
 END;
 --> statement-breakpoint
 CREATE TRIGGER logs_reject_summarized_update BEFORE UPDATE OF

@@ -1,3 +1,0 @@
-CREATE TABLE "deleted_account_ids" (
-	"id_hash" text PRIMARY KEY NOT NULL
-);

@@ -1,1 +1,0 @@
-ALTER TABLE "checkouts" ADD COLUMN "latest_plan_update" jsonb;

@@ -1,1 +1,0 @@
-ALTER TABLE "queued_mails" ADD COLUMN "rejection_count" integer DEFAULT 0 NOT NULL;

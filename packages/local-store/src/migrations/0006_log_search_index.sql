@@ -1,2 +1,0 @@
-DROP INDEX `logs_page`;--> statement-breakpoint
-CREATE INDEX `logs_page` ON `logs` (`is_simulator`,`date`,`created_at`,`id`,`drone_model`,`drone_type`,`operation_type`,`total_minutes`,`pic_minutes`,`remote_pic_minutes`,(location_name || ' ' || drone_model || ' ' || registration || ' ' || job_reference || ' ' || authorization_reference || ' ' || notes));
