@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { checklistRunFieldsSchema, type ChecklistRunFields } from '../checklists/checklist-run';
 import { customItemFieldsSchema, type CustomItemFields } from '../checklists/custom-item';
 import { droneFieldsSchema, type DroneFields } from '../fleet/drone';
@@ -22,5 +22,6 @@ export const FIELD_SCHEMAS: { [Type in RecordType]: z.ZodType<FieldsByRecordType
   drone: droneFieldsSchema,
   customItem: customItemFieldsSchema,
   run: checklistRunFieldsSchema,
-  log: flightLogFieldsSchema,
+  // Compiled, because an import or a push validates thousands of entries.
+  log: z.compile(flightLogFieldsSchema),
 };

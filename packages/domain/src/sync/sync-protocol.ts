@@ -28,6 +28,8 @@ export const syncChangeSchema = z.object({
 });
 export type SyncChange = z.infer<typeof syncChangeSchema>;
 
+const changeListSchema = z.array(z.compile(syncChangeSchema));
+
 const syncRequestSchema = z.object({
   protocolVersion: z.int().min(1).max(SYNC_PROTOCOL_VERSION),
   /** The owner of the device database. The server refuses a session of any other user. */
@@ -37,7 +39,7 @@ const syncRequestSchema = z.object({
 });
 
 export const pushRequestSchema = syncRequestSchema.extend({
-  changes: z.array(syncChangeSchema).max(MAX_PUSH_CHANGE_COUNT),
+  changes: changeListSchema.max(MAX_PUSH_CHANGE_COUNT),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
@@ -72,7 +74,7 @@ export type LogVersion = z.infer<typeof logVersionSchema>;
 
 export const pullResponseSchema = z.object({
   epoch: idSchema,
-  changes: z.array(syncChangeSchema),
+  changes: changeListSchema,
   logVersions: z.array(logVersionSchema),
   /** The cursor of the next request. More pages follow while it is below `currentVersion`. */
   cursor: z.int(),

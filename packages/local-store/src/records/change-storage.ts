@@ -44,7 +44,14 @@ export async function writeChanges(
   for (const { group, targetTable, replacedTable } of groups) {
     if (group.length === 0) continue;
     const ids = group.map((change) => change.id);
-    const rows = group.map((change) => Object.assign({}, change.fields, change, { syncStatus }));
+    const rows = group.map(({ id, updatedAt, changeId, fields }) => ({
+      recordType,
+      id,
+      updatedAt,
+      changeId,
+      syncStatus,
+      ...fields,
+    }));
     await executor.delete(replacedTable).where(buildInCondition(replacedTable.id, ids));
     await replaceRows(executor, targetTable, rows);
   }

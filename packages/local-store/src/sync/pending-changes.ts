@@ -1,6 +1,6 @@
 import { RECORD_TYPES, type RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { and, eq, getTableName, sql } from 'drizzle-orm';
+import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
 import { groupBy, zip } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { acknowledgeLogVersions, readPendingLogVersions } from '../records/log-version-storage';
@@ -9,6 +9,7 @@ import { logVersions, tombstones } from '../schema/sync';
 import { IS_UNSYNCED } from '../schema/sync-columns';
 import { buildInCondition } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
+import { decodeChangeRows, type ChangeRow } from './change-rows';
 
 const IS_PENDING = sql`${IS_UNSYNCED} and sync_status = 'pending'`;
 
@@ -26,35 +27,51 @@ async function listPendingRecordTypes(executor: QueryExecutor): Promise<RecordTy
   return RECORD_TYPES.filter((_, index) => flags[index] === 1);
 }
 
+async function readPendingEdits(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  condition: SQL,
+  limit: number,
+): Promise<SyncChange[]> {
+  const table = RECORD_TABLES[recordType];
+  const fieldColumns = getFieldColumns(recordType);
+  const query = executor
+    .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, ...fieldColumns })
+    .from(table)
+    .where(condition)
+    .limit(limit);
+  return decodeChangeRows(recordType, fieldColumns, await executor.values<ChangeRow>(query));
+}
+
 /**
- * Reads up to `limit` pending changes: edits in RECORD_TYPES order, then tombstones. When none is
- * left, it reads the superseded log versions, which the server resolves like any late edit.
+ * Reads up to `limit` pending changes other than `changesInFlight`: edits in RECORD_TYPES order,
+ * then tombstones. When all of those are acknowledged, it reads the superseded log versions, which
+ * the server resolves like any late edit.
  */
 export async function readPendingChanges(
   executor: QueryExecutor,
   limit: number,
+  changesInFlight: SyncChange[] = [],
 ): Promise<SyncChange[]> {
+  const changeIdsInFlight = changesInFlight.map((change) => change.changeId);
+  const condition = sql`${IS_PENDING} and not ${buildInCondition(sql`change_id`, changeIdsInFlight)}`;
   const changes: SyncChange[] = [];
   for (const recordType of await listPendingRecordTypes(executor)) {
-    const table = RECORD_TABLES[recordType];
-    const fields = getFieldColumns(recordType);
-    const rows = await executor
-      .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, fields })
-      .from(table)
-      .where(IS_PENDING)
-      .limit(limit - changes.length);
-    for (const row of rows) changes.push({ recordType, ...row });
+    changes.push(
+      ...(await readPendingEdits(executor, recordType, condition, limit - changes.length)),
+    );
   }
 
   const rows = await executor
     .select()
     .from(tombstones)
-    .where(IS_PENDING)
+    .where(condition)
     .limit(limit - changes.length);
   for (const { recordType, id, updatedAt, changeId } of rows) {
     changes.push({ recordType, id, updatedAt, changeId, fields: null });
   }
-  return changes.length > 0 ? changes : readPendingLogVersions(executor, limit);
+  if (changes.length > 0 || changesInFlight.length > 0) return changes;
+  return readPendingLogVersions(executor, limit);
 }
 
 /**

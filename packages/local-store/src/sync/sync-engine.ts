@@ -30,6 +30,11 @@ export interface SyncContext {
   onDownloadProgress?: (fraction: number) => void;
 }
 
+interface PushedBatch {
+  changes: SyncChange[];
+  response: PushResponse;
+}
+
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8; dividing by 4 leaves room for the envelope. */
 const MAX_BATCH_JSON_LENGTH = MAX_PUSH_BODY_BYTES / 4;
 
@@ -50,41 +55,87 @@ async function readRequestHeader({ store, userId }: SyncContext): Promise<PullRe
   };
 }
 
-async function pushPendingChanges(context: SyncContext): Promise<void> {
-  const { store, transport } = context;
-  for (;;) {
-    const changes = limitBatchSize(
-      await store.database.runQuery((executor) =>
-        readPendingChanges(executor, MAX_PUSH_CHANGE_COUNT),
-      ),
-    );
-    if (changes.length === 0) return;
-
-    const { cursor, ...header } = await readRequestHeader(context);
-    const response = await transport.pushChanges({ ...header, changes });
-    if (response.results.length !== changes.length) {
-      throw new Error(
-        `results must have ${changes.length} elements, received ${response.results.length}`,
-      );
-    }
-
-    // A device that was up to date before the push need not download its own changes again.
-    const nextCursor = cursor === response.previousVersion ? response.currentVersion : cursor;
-    await store.database.runTransaction(async (executor) => {
-      await acknowledgeChanges(executor, changes, response.results);
-      await writeCheckpoint(executor, { epoch: response.epoch, cursor: nextCursor });
-    });
-    emitSyncEvents(store, changes);
-  }
+async function readBatch(
+  store: LocalStore,
+  changesInFlight: SyncChange[] = [],
+): Promise<SyncChange[]> {
+  return limitBatchSize(
+    await store.database.runQuery((executor) =>
+      readPendingChanges(executor, MAX_PUSH_CHANGE_COUNT, changesInFlight),
+    ),
+  );
 }
 
-async function pullRemoteChanges(context: SyncContext): Promise<void> {
-  for (;;) {
-    const page = await context.transport.pullChanges(await readRequestHeader(context));
-    await applyPulledPage(context.store, page);
-    if (page.cursor >= page.currentVersion) return;
-    context.onDownloadProgress?.(page.cursor / page.currentVersion);
+async function acknowledgeBatch(
+  store: LocalStore,
+  { changes, response }: PushedBatch,
+): Promise<void> {
+  const { epoch, results, previousVersion, currentVersion } = response;
+  if (results.length !== changes.length) {
+    throw new Error(`results must have ${changes.length} elements, received ${results.length}`);
   }
+  // A device that was up to date before the push need not download its own changes again.
+  const previousCursor = (await findCheckpoint(store))?.cursor ?? 0;
+  const cursor = previousCursor === previousVersion ? currentVersion : previousCursor;
+  await store.database.runTransaction(async (executor) => {
+    await acknowledgeChanges(executor, changes, results);
+    await writeCheckpoint(executor, { epoch, cursor });
+  });
+  emitSyncEvents(store, changes);
+}
+
+/** Like Promise.all, but it waits for both even after a rejection, so no work outlives a sync. */
+async function awaitBoth<First, Second>(
+  first: Promise<First>,
+  second: Promise<Second>,
+): Promise<[First, Second]> {
+  await Promise.allSettled([first, second]);
+  return Promise.all([first, second]);
+}
+
+/** While a batch is in flight, the device acknowledges the previous one and reads the next. */
+async function pushPendingChanges(context: SyncContext): Promise<void> {
+  const { store, transport } = context;
+  const { protocolVersion, userId, epoch: storedEpoch } = await readRequestHeader(context);
+  let previousBatch: PushedBatch | undefined;
+
+  async function prepareNextBatch(changesInFlight: SyncChange[]): Promise<SyncChange[]> {
+    if (previousBatch) await acknowledgeBatch(store, previousBatch);
+    return readBatch(store, changesInFlight);
+  }
+
+  let changes = await readBatch(store);
+  while (changes.length > 0) {
+    const epoch = previousBatch?.response.epoch ?? storedEpoch;
+    const [response, nextChanges] = await awaitBoth(
+      transport.pushChanges({ protocolVersion, userId, epoch, changes }),
+      prepareNextBatch(changes),
+    );
+    previousBatch = { changes, response };
+    changes = nextChanges;
+  }
+  if (!previousBatch) return;
+
+  await acknowledgeBatch(store, previousBatch);
+  // Superseded log versions, and edits made during the last request, are still pending.
+  await pushPendingChanges(context);
+}
+
+/** The next page downloads while the current one is stored. */
+async function pullRemoteChanges(context: SyncContext): Promise<void> {
+  const { store, transport } = context;
+  const header = await readRequestHeader(context);
+  let page = await transport.pullChanges(header);
+  while (page.cursor < page.currentVersion) {
+    const { epoch, cursor, currentVersion } = page;
+    [page] = await awaitBoth(
+      transport.pullChanges({ ...header, epoch, cursor }),
+      applyPulledPage(store, page).then(() =>
+        context.onDownloadProgress?.(cursor / currentVersion),
+      ),
+    );
+  }
+  await applyPulledPage(store, page);
 }
 
 /** Pushes all pending changes, then pulls all remote ones. Calls must not overlap. */

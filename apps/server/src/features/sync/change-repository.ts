@@ -8,6 +8,7 @@ import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { entries, groupBy, keys, omit, partition } from 'remeda';
 import type { QueryExecutor } from '../../database/database';
+import { buildJsonObject } from '../../database/json-object';
 import { customItems, runs } from '../../database/schema/checklists';
 import { drones } from '../../database/schema/drones';
 import { logs } from '../../database/schema/logs';
@@ -41,7 +42,7 @@ async function readChanges(
   const changes: SyncChange[] = [];
   for (const recordType of recordTypes) {
     const table = RECORD_TABLES[recordType];
-    const fields = omit(getTableColumns(table), keys(syncColumns));
+    const fields = buildJsonObject(omit(getTableColumns(table), keys(syncColumns)));
     const rows = await executor
       .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, fields })
       .from(table)
@@ -86,8 +87,8 @@ export async function writeChanges(
   firstVersion: number,
 ): Promise<void> {
   const versionedChanges = changes.map((change, index) => ({
-    ...change,
     version: firstVersion + index,
+    ...change,
   }));
 
   async function moveRows(
@@ -97,7 +98,15 @@ export async function writeChanges(
   ): Promise<void> {
     if (group.length === 0) return;
     const ids = group.map((change) => change.id);
-    const rows = group.map(({ fields, ...stamp }) => Object.assign({}, fields, stamp, { userId }));
+    const rows = group.map(({ recordType, id, updatedAt, changeId, version, fields }) => ({
+      userId,
+      recordType,
+      id,
+      updatedAt,
+      changeId,
+      version,
+      ...fields,
+    }));
     await executor.delete(from).where(buildIdCondition(from, userId, ids));
     await upsertRows(executor, to, ['userId', 'id'], rows);
   }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database';
+import { cachePreparedQuery } from '../../database/prepared-query';
 import { syncEpochs } from '../../database/schema/sync';
 import { users } from '../../database/schema/users';
 
@@ -9,20 +10,38 @@ export interface SyncHead {
   version: number;
 }
 
-/**
- * Returns null if the user does not exist. With `lock`, the user's row stays locked until the
- * transaction ends, so that the user's versions commit in ascending order.
- */
+const HEAD_COLUMNS = {
+  version: users.syncVersion,
+  epoch: sql<string>`(select epoch from ${syncEpochs})`,
+};
+
+const getHeadQuery = cachePreparedQuery((executor) =>
+  executor
+    .select(HEAD_COLUMNS)
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('find_sync_head'),
+);
+
+/** Returns null if the user does not exist. */
 export async function findSyncHead(
   executor: QueryExecutor,
   userId: string,
-  { lock }: { lock: boolean },
 ): Promise<SyncHead | null> {
-  const query = executor
-    .select({ version: users.syncVersion, epoch: sql<string>`(select epoch from ${syncEpochs})` })
+  const [head] = await getHeadQuery(executor).execute({ userId });
+  return head ?? null;
+}
+
+/** Like `findSyncHead`, and locks the user's row, so that their versions commit in ascending order. */
+export async function lockSyncHead(
+  transaction: QueryExecutor,
+  userId: string,
+): Promise<SyncHead | null> {
+  const [head] = await transaction
+    .select(HEAD_COLUMNS)
     .from(users)
-    .where(eq(users.id, userId));
-  const [head] = await (lock ? query.for('no key update') : query);
+    .where(eq(users.id, userId))
+    .for('no key update');
   return head ?? null;
 }
 

@@ -32,7 +32,11 @@ export function registerSyncRoutes(server: ApiServer, dependencies: SyncDependen
 
   server.post(
     '/sync/pull',
-    { schema: { body: pullRequestSchema, response: { 200: pullResponseSchema } } },
+    {
+      // The default level takes longer on a full page than its smaller output saves.
+      compress: { zlibOptions: { level: 2 } },
+      schema: { body: pullRequestSchema, response: { 200: pullResponseSchema } },
+    },
     ({ session, body }) => {
       assertSessionUser(session, body.userId);
       return pullChanges(dependencies, body);

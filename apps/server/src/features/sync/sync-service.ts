@@ -16,7 +16,12 @@ import { readLogVersions, writeLogVersions } from '../log-history/log-version-re
 import { collectSupersededVersions } from '../log-history/superseded-versions';
 import { readChangesById, readChangesByVersion, writeChanges } from './change-repository';
 import { resolveChange, type ChangeResolution } from './change-resolution';
-import { findSyncHead, updateSyncVersion, type SyncHead } from './sync-head-repository';
+import {
+  findSyncHead,
+  lockSyncHead,
+  updateSyncVersion,
+  type SyncHead,
+} from './sync-head-repository';
 
 export type SyncDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -61,7 +66,7 @@ export function pushChanges(
   const maxFlightDate = getUtcDate(new Date(clock.getCurrentTime().getTime() + DAY_MS));
 
   return database.transaction(async (transaction) => {
-    const head = await findSyncHead(transaction, userId, { lock: true });
+    const head = await lockSyncHead(transaction, userId);
     assertCurrentEpoch(head, request.epoch);
 
     const storedChanges = await readStoredChanges(transaction, request);
@@ -93,7 +98,7 @@ export async function pullChanges(
   { database }: SyncDependencies,
   request: PullRequest,
 ): Promise<PullResponse> {
-  const head = await findSyncHead(database, request.userId, { lock: false });
+  const head = await findSyncHead(database, request.userId);
   assertCurrentEpoch(head, request.epoch);
 
   if (request.cursor > head.version) {
