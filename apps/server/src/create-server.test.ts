@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FAKE_CHECKOUT_PATH } from '@drone-pilot/dev-server/fakes/fake-checkout';
 import { buildChange, buildLog } from '@drone-pilot/test/support/record-builders';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
@@ -36,6 +37,7 @@ describe('authentication', () => {
       '/auth/sign-out',
       '/google-client-ids',
       '/internal/company-plan',
+      FAKE_CHECKOUT_PATH,
     ]);
   });
 

@@ -33,7 +33,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   });
 
   const webOrigins = [settings.publicUrl, settings.webAppUrl].map((url) => new URL(url).origin);
-  await registerSecurityHeaders(server, settings);
+  registerSecurityHeaders(server, settings);
   await registerOriginPolicy(server, webOrigins);
   await server.register(cookie);
   await server.register(compress, { globalDecompression: false });

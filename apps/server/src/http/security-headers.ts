@@ -1,16 +1,14 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { ServerSettings } from '../server-dependencies';
 import type { ApiServer } from './api-server';
 
 const GOOGLE_SIGN_IN_URL = 'https://accounts.google.com/gsi/';
 
 /** Sends Helmet's defaults, including HSTS, with the exceptions that the web app needs. */
-export async function registerSecurityHeaders(
-  server: ApiServer,
-  settings: ServerSettings,
-): Promise<void> {
+export function registerSecurityHeaders(server: ApiServer, settings: ServerSettings): void {
   const isHttps = settings.publicUrl.startsWith('https:');
-  await server.register(helmet, {
+  // Helmet is configured once here, whereas @fastify/helmet configures it for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -34,4 +32,7 @@ export async function registerSecurityHeaders(
       policy: isHttps ? 'strict-origin-when-cross-origin' : 'no-referrer-when-downgrade',
     },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

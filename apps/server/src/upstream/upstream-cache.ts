@@ -39,12 +39,17 @@ export interface UpstreamCache {
 /**
  * Concurrent loads of one key make one provider request: within a process they share a promise, and
  * across processes a lease. Unlike a lock, a lease holds no connection while the provider is slow.
+ * `keepsRowsInMemory` never evicts a row, so it suits only a bounded set of keys.
  */
 export function createUpstreamCache(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   logger: Pick<FastifyBaseLogger, 'warn'>,
+  { keepsRowsInMemory = false } = {},
 ): UpstreamCache {
   const pendingLoads = new Map<string, Promise<UpstreamResponse>>();
+
+  // No process changes a row before its `refreshAt`, so until then a copy is exact.
+  const rowCopies = new Map<string, UpstreamResponse>();
 
   function getTimeAfter(offsetMs: number): Date {
     return new Date(clock.getCurrentTime().getTime() + offsetMs);
@@ -84,14 +89,21 @@ export function createUpstreamCache(
     }
   }
 
+  async function getCurrentRow(request: UpstreamRequest<unknown>): Promise<UpstreamResponse> {
+    const { key } = request;
+    const rowCopy = rowCopies.get(key);
+    if (rowCopy && rowCopy.refreshAt > clock.getCurrentTime().toISOString()) return rowCopy;
+
+    const load = pendingLoads.get(key) ?? loadRow(request).finally(() => pendingLoads.delete(key));
+    pendingLoads.set(key, load);
+    const row = await load;
+    if (keepsRowsInMemory) rowCopies.set(key, row);
+    return row;
+  }
+
   return {
     async loadValue<Value>(request: UpstreamRequest<Value>) {
-      const { key } = request;
-      const load =
-        pendingLoads.get(key) ?? loadRow(request).finally(() => pendingLoads.delete(key));
-      pendingLoads.set(key, load);
-
-      const { value, fetchedAt, status } = await load;
+      const { value, fetchedAt, status } = await getCurrentRow(request);
       if (fetchedAt === null) {
         throw new ApiError(
           503,

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@drone-pilot/domain/values/time';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database';
+import { cachePreparedQuery } from '../../database/prepared-query';
 import { sessions } from '../../database/schema/users';
 
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
@@ -29,21 +30,29 @@ export async function createSession(
   return token;
 }
 
+const getSessionQuery = cachePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('timestamp')),
+      ),
+    )
+    .prepare('find_session'),
+);
+
 /** Returns null if `token` is unknown or its session has expired. */
 export async function findSession(
   executor: QueryExecutor,
   token: string,
   currentTime: Date,
 ): Promise<Session | null> {
-  const [session] = await executor
-    .select()
-    .from(sessions)
-    .where(
-      and(
-        eq(sessions.tokenHash, hashToken(token)),
-        gt(sessions.expiresAt, currentTime.toISOString()),
-      ),
-    );
+  const [session] = await getSessionQuery(executor).execute({
+    tokenHash: hashToken(token),
+    timestamp: currentTime.toISOString(),
+  });
   return session ?? null;
 }
 

@@ -26,6 +26,8 @@ afterAll(testServer.close);
 
 beforeEach(async () => {
   vi.resetAllMocks();
+  // Expires the rows that the server keeps in memory.
+  clock.advanceTime(HOUR_MS);
   await testServer.database.delete(upstreamResponses);
   await testServer.database.delete(rateLimits);
 });

@@ -33,7 +33,7 @@ export function createWeatherService(
   logger: FastifyBaseLogger,
 ): WeatherService {
   const { database, clock, weatherSource } = dependencies;
-  const cache = createUpstreamCache(dependencies, logger);
+  const cache = createUpstreamCache(dependencies, logger, { keepsRowsInMemory: true });
   const rateLimiter = createRateLimiter(database, PROVIDER_RATE_LIMIT);
   const stations = assignStationBatches(readBundledList('stations'));
   const metars = {
