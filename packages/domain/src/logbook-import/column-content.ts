@@ -1,26 +1,11 @@
 import { sum } from 'remeda';
 import { parseBooleanWord, parseDroneTypeCell, parseOperationTypeCell } from './cells/choice-cells';
-import { parseHeaderUnits, parseTwoPartClock } from './cells/duration-cell';
+import { parseHeaderUnits } from './cells/duration-cell';
 import { parseNumberCell } from './cells/number-cell';
 import { parseTimeCell } from './cells/time-cell';
 import type { ImportField } from './import-fields';
+import { isMonotonicTotal } from './running-total';
 import type { TableColumn } from './table-layout';
-
-/** Fewer flight times than this are often in order by chance. */
-const MIN_RUNNING_TOTAL_ROW_COUNT = 4;
-const MAX_TYPICAL_FLIGHT_HOURS = 8;
-
-export function isRunningTotal({ name, sampleCells }: TableColumn): boolean {
-  const { numberUnit = 'hours' } = parseHeaderUnits(name);
-  if (!/^total(?!.*duration)/i.test(name) || numberUnit !== 'hours') return false;
-  const hours = sampleCells.flatMap(
-    (cell) => parseNumberCell(cell) ?? parseTwoPartClock(cell) ?? [],
-  );
-  const steps = hours.slice(1).map((value, index) => value - (hours[index] ?? 0));
-  const isMonotonic = steps.every((step) => step >= 0) !== steps.every((step) => step <= 0);
-  const exceedsOneFlight = /h(ou)?rs/i.test(name) && Math.max(...hours) > MAX_TYPICAL_FLIGHT_HOURS;
-  return isMonotonic && (new Set(hours).size >= MIN_RUNNING_TOTAL_ROW_COUNT || exceedsOneFlight);
-}
 
 function isPicTimeCell(cell: string): boolean {
   return /^[-\d.,:#]/.test(cell) || parseBooleanWord(cell) !== null;
@@ -57,7 +42,10 @@ export function canHoldField(
   totalColumn?: TableColumn,
 ): boolean {
   if (field === 'wholeHours') return isSplitDuration(column, totalColumn);
-  if (field === 'totalMinutes') return !isRunningTotal(column);
+  if (field === 'totalMinutes') return !isMonotonicTotal(column);
+  if (field === 'isSimulator' && /type/i.test(column.name)) {
+    return column.sampleCells.some((cell) => /^sim/i.test(cell));
+  }
   const isValidCell = CELL_PREDICATES[field];
   return !isValidCell || column.sampleCells.length === 0 || column.sampleCells.some(isValidCell);
 }

@@ -1,9 +1,10 @@
-import { entries, omitBy } from 'remeda';
+import { entries, omit, omitBy } from 'remeda';
 import { getMatchKey } from './cells/match-key';
-import { canHoldField, isRunningTotal } from './column-content';
+import { canHoldField } from './column-content';
 import type { ImportFormat } from './formats/import-format';
 import type { ColumnMapping, ImportField } from './import-fields';
 import { quoteCell, type ImportProblem } from './import-problem';
+import { isCumulativeTotal, isMonotonicTotal } from './running-total';
 import type { TableColumn } from './table-layout';
 
 /** Assigns each column to at most one field, by its header and its sample cells. */
@@ -14,17 +15,21 @@ export function detectColumnMapping(columns: TableColumn[], format: ImportFormat
     column,
     matchKeys: [column.name, column.name.split('(')[0] ?? ''].map(getMatchKey),
   }));
+  let totalColumn: TableColumn | undefined;
   for (const [field, headers] of entries(format.headersByField)) {
-    const totalColumn = columns.find((column) => column.index === mapping.totalMinutes);
     const match = headers
       .map(getMatchKey)
       .flatMap((matchKey) => candidates.filter(({ matchKeys }) => matchKeys.includes(matchKey)))
       .find(({ column }) => canHoldField(column, field, totalColumn));
     if (!match) continue;
     mapping[field] = match.column.index;
+    if (field === 'totalMinutes') totalColumn = match.column;
     candidates = candidates.filter((candidate) => candidate !== match);
   }
-  return mapping;
+  const unmappedColumns = candidates.map(({ column }) => column);
+  return totalColumn && isCumulativeTotal(totalColumn, unmappedColumns)
+    ? omit(mapping, ['totalMinutes'])
+    : mapping;
 }
 
 /** Moves the column `columnIndex` to `field`. A null `columnIndex` leaves `field` without a column. */
@@ -42,7 +47,9 @@ export function describeMissingColumn(
   columns: TableColumn[],
   mapping: ColumnMapping,
 ): ImportProblem {
-  const runningTotalName = columns.find(isRunningTotal)?.name;
+  const runningTotalName = columns.find(
+    (column) => isMonotonicTotal(column) || isCumulativeTotal(column, columns),
+  )?.name;
   let message = "Couldn't find a flight time column. Choose the one with each flight's duration.";
   if (mapping.date === undefined) {
     message = "Couldn't find a date column. Choose the one with each flight's date.";

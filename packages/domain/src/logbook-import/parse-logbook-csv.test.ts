@@ -28,6 +28,7 @@ describe('the form of a file', () => {
     ['empty rows', ['', HEADER, ',,,,,', ROW, '  ', '']],
     ['title rows', ['Flight log; 2026', 'Date:,3/9/26', '', HEADER, ROW]],
     ['a totals row', [HEADER, ROW, 'Total,,,25,20,']],
+    ['numbered rows without a flight', [`No.,${HEADER}`, `1,${ROW}`, '2,,,,,,']],
     ['a row of units', [HEADER, ',,,min,min,', ROW]],
     ['a repeated header', [HEADER, ROW, HEADER]],
     ['uppercase headers', [HEADER.toUpperCase(), ROW]],

@@ -1,4 +1,4 @@
-import { entries } from 'remeda';
+import { entries, isEmpty } from 'remeda';
 import { yieldToEventLoop, type ProgressListener } from './batches';
 import { isDateCell } from './cells/date-cell';
 import { hasContent, parseCsvChunk } from './csv-chunks';
@@ -18,6 +18,8 @@ const INVALID_QUOTES_MESSAGE =
   'A quotation mark (") in this row is not closed properly, or the row is too long. Fix the row and choose the file again.';
 
 const TOTALS_LABEL_PATTERN = /^(grand |sub-?)?totals?\b|\btotals?:?$|^sum:?$/i;
+/** Papa Parse keeps the quotes of a cell that has a space after the delimiter: `25, "Pier"`. */
+const INDENTED_QUOTES_PATTERN = /^ +"([^"]*)"\s*$/;
 const NON_ASCII_PATTERN = /[^ -~]/;
 
 export interface SourceTable {
@@ -50,7 +52,8 @@ function getSkipReason(table: SourceTable, row: SourceRow, allCells: string[]): 
   const followsHeader = row.rowNumber === table.layout.headerRowNumber + 1;
   if (followsHeader && dateCell === '' && !/\d/.test(allCells.join())) return 'A second header row';
   const firstCell = allCells.find((cell) => cell.trim() !== '')?.trim() ?? '';
-  return TOTALS_LABEL_PATTERN.test(firstCell) && !isDateCell(dateCell) ? 'A totals row' : null;
+  if (TOTALS_LABEL_PATTERN.test(firstCell) && !isDateCell(dateCell)) return 'A totals row';
+  return isEmpty(row.cells) && !row.hasExtraCells ? 'Nothing in the imported columns' : null;
 }
 
 /** Reads the mapped cells of each non-empty row. The other cells are not kept in memory. */
@@ -68,7 +71,7 @@ export async function readSourceRows(
   function addRow(rowNumber: number, allCells: string[]): void {
     const cells: CellsByField = {};
     for (const [field, columnIndex] of mappedColumns) {
-      const cell = allCells[columnIndex]?.trim();
+      const cell = allCells[columnIndex]?.replace(INDENTED_QUOTES_PATTERN, '$1').trim();
       if (cell) cells[field] = decodeCell(cell);
     }
     const row = { rowNumber, cells, hasExtraCells: hasContent(allCells.slice(cellCount)) };

@@ -84,7 +84,7 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
       ) : (
         <Text color="textMuted">
           Bring in past flights from a CSV file, with or without a signal. You see a preview first,
-          and you can undo it later.
+          and you can undo it later. Add your drones to Fleet first to see their hours there.
         </Text>
       )}
       <PastImportsSection onUndo={onUndo} />

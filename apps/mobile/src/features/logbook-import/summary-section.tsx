@@ -61,7 +61,7 @@ export function SummarySection({ preview }: { preview: ImportPreview }): ReactNo
       <CountRow
         title="Rows with problems"
         count={preview.invalidRowCount}
-        hint="Left out. You can fix them in the file and import it again."
+        hint="Left out. Fix them in the file and import it again, or change a column under Match columns."
       />
     </Section>
   );

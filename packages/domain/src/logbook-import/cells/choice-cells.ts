@@ -21,8 +21,18 @@ const OPERATION_TYPE_PATTERNS: ChoicePatterns<OperationType> = [
 ];
 
 const BOOLEAN_PATTERNS: ChoicePatterns<boolean> = [
-  [true, /^(yes|y|true|x|night(time|flight)?|sim(ulator|ulated)?)$/],
-  [false, /^(no|n|false|day(time|light|flight)?|(civil)?twilight|dawn|dusk|real)$/],
+  [true, /^(yes|y|true|x)$/],
+  [false, /^(no|n|false)$/],
+];
+
+const NIGHT_PATTERNS: ChoicePatterns<boolean> = [
+  [true, /^night(time|flight)?$/],
+  [false, /^(day(time|light|flight)?|(civil)?twilight|dawn|dusk)$/],
+];
+
+const SIMULATOR_PATTERNS: ChoicePatterns<boolean> = [
+  [true, /^sim(ulator|ulated|ulation)?(flight)?$/],
+  [false, /^(real|actual|live)(flight)?$/],
 ];
 
 function findChoice<Value>(patterns: ChoicePatterns<Value>, cell: string): Value | null {
@@ -43,9 +53,17 @@ export function parseBooleanWord(cell: string): boolean | null {
 }
 
 /** A Night or Simulator column holds either words or times. A time above zero is true. */
-export function parseFlagCell(cell: string): boolean | null {
+function parseFlagCell(cell: string): boolean | null {
   const flag = parseBooleanWord(cell);
   if (flag !== null) return flag;
   const minutes = parseDurationCell(cell, { numberUnit: 'minutes', clockUnit: 'hours' });
   return minutes === null ? null : minutes > 0;
+}
+
+export function parseNightCell(cell: string): boolean | null {
+  return findChoice(NIGHT_PATTERNS, cell) ?? parseFlagCell(cell);
+}
+
+export function parseSimulatorCell(cell: string): boolean | null {
+  return findChoice(SIMULATOR_PATTERNS, cell) ?? parseFlagCell(cell);
 }

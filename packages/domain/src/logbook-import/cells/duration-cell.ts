@@ -15,6 +15,8 @@ export interface DurationUnits {
 const SECONDS_PER_UNIT: Record<DurationUnit, number> = { hours: 3600, minutes: 60, seconds: 1 };
 
 const TWO_PART_CLOCK_PATTERN = /^(\d*):([0-5]\d)$/;
+/** A spreadsheet saves a typed 23:50 as 23:50:00. Below 3:00:00, the value is read as h:mm:ss. */
+const PADDED_CLOCK_PATTERN = /^(0?[3-9]|[1-9]\d):([0-5]\d):00$/;
 const THREE_PART_CLOCK_PATTERN = /^(\d+):([0-5]\d):([0-5]\d)(?:[.,]\d+)?$/;
 const LABELED_PARTS_PATTERN =
   /^(?:([\d.,]+)h(?:ours?|rs?)?)?(?:([\d.,]+)m(?:inutes?|ins?)?)?(?:([\d.,]+)s(?:econds?|ecs?)?)?$/;
@@ -22,9 +24,10 @@ const LABELED_PARTS_PATTERN =
 const GROUPED_NUMBER_PATTERN = /^\d{1,2}(\s\d{3}([.,]\d+)?|,\d{3}\.\d+|\.\d{3},\d+)$/;
 const SINGLE_SEPARATOR_PATTERN = /^([1-9]\d?)[.,](\d{3})$/;
 
-/** Parses `12:30` to 12.5, in the unit of its first part. */
+/** Parses `12:30` or `12:30:00` to 12.5, in the unit of its first part. */
 export function parseTwoPartClock(cell: string): number | null {
-  const [, first, second] = TWO_PART_CLOCK_PATTERN.exec(cell) ?? [];
+  const [, first, second] =
+    TWO_PART_CLOCK_PATTERN.exec(cell) ?? PADDED_CLOCK_PATTERN.exec(cell) ?? [];
   return second === undefined ? null : Number(first) + Number(second) / 60;
 }
 

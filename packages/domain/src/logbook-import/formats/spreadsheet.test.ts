@@ -11,6 +11,12 @@ it.each([
   ['Operation', 'hobby', { operationType: 'recreational' }],
   ['Crew', 'Test observer', { crewSize: 1 }],
   ['Sim (Y/N)', 'y', { isSimulator: true }],
+  ['Flight Type', 'Simulator', { isSimulator: true }],
+  ['Flight Type', 'Night', { isSimulator: false }],
+  ['Sim Time (min)', '25', { isSimulator: true }],
+  ['Night Hours', '0.4', { isNight: true }],
+  ['Day/Night', 'Night', { isNight: true }],
+  ['Location', ' "Pier"', { locationName: 'Pier' }],
   ['Flights', 'n/a', { flightCount: 1 }],
   ['Longitude', '122.375° W', { lon: -122.375 }],
 ])('reads the column %j with the cell %j as %j', async (header, cell, expectedFields) => {
@@ -43,6 +49,31 @@ it.each([[[0.5, 0.9, 1.4, 1.6]], [[1.6, 1.4, 0.9, 0.5]], [[10.5, 11]]])(
     });
   },
 );
+
+it.each([
+  ['of three flights', 'Total Hours', ['0.4,0.4', '0.75,1.15', '1.5,2.65']],
+  ['that restarts', 'Total Hours', ['0.4,0.4', '0.5,0.9', '0.3,1.2', '0.2,0.2', '0.6,0.8']],
+  ['in minutes', 'Total Minutes', ['24,24', '45,69', '20,89']],
+  ['with the newest flight first', 'Total Minutes', ['20,89', '45,69', '24,24']],
+])('detects a running total %s from the column that it sums', async (_kind, header, rows) => {
+  const { errors } = await parseCsvLines([
+    `Date,Airborne,${header}`,
+    ...rows.map((cells) => `3/7/26,${cells}`),
+  ]);
+
+  expect(errors).toMatchObject([{ message: expect.stringContaining('running total') }]);
+});
+
+it('reads Total Hours that alternate by the value of another column as flight times', async () => {
+  const { entries } = await parseCsvLines([
+    'Date,Total Hours,Batteries',
+    '3/7/26,0.5,1',
+    '3/8/26,1.5,1',
+    '3/9/26,0.5,1',
+  ]);
+
+  expect(entries.map((entry) => entry.totalMinutes)).toEqual([30, 90, 30]);
+});
 
 it('reads Total Hours that rise and fall as flight times', async () => {
   const { entries } = await parseCsvLines([
@@ -81,6 +112,12 @@ it('reports an end time that lacks its PM', async () => {
   const { errors } = await parseCsvLines(['Date,Start,End', '2026-03-07,11:30,1:15']);
 
   expect(errors).toMatchObject([{ rowNumber: 2, columnName: 'End' }]);
+});
+
+it('reports a start time that lacks its PM', async () => {
+  const { errors } = await parseCsvLines(['Date,Start,End', '2026-03-07,1:00,2:30 PM']);
+
+  expect(errors).toMatchObject([{ rowNumber: 2, columnName: 'Start' }]);
 });
 
 it('applies the defaults to the values that the file lacks', async () => {

@@ -23,7 +23,13 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
     date: ['Date', 'Flight Date', 'Date of Flight', 'Date Flown', 'Date/Time', 'Flight Date/Time'],
     // The headers that start with "Total" come last, because such a column may be a running total.
     totalMinutes: [
-      ...listDurationHeaders(['Duration', 'Flight Duration', 'Flight Time', 'Air Time']),
+      ...listDurationHeaders([
+        'Duration',
+        'Flight Duration',
+        'Flight Time',
+        'Flt Time',
+        'Air Time',
+      ]),
       ...appendUnits('Time'),
       ...UNIT_WORDS.flatMap((unit) => [`Flight ${unit}`, `Air ${unit}`, unit]),
       ...listDurationHeaders(['Total Flight Duration', 'Total Duration', 'Total Flight Time']),
@@ -34,7 +40,10 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
     remotePicMinutes: listDurationHeaders(['Remote PIC Time', 'Remote PIC', 'RPIC Time', 'RPIC']),
     startTime: ['Start Time', 'Takeoff Time', 'Launch Time', 'Start', 'Takeoff', 'Time'],
     endTime: ['End Time', 'Landing Time', 'Stop Time', 'End', 'Landing'],
-    locationName: ['Location', 'Location Name', 'Flight Location', 'Site', 'Place', 'Address'],
+    locationName: [
+      ...['Location', 'Location Name', 'Flight Location', 'Location/Site'],
+      ...['Site', 'Site Name', 'Place', 'Address'],
+    ],
     lat: ['Latitude', 'Lat'],
     lon: ['Longitude', 'Lon', 'Long', 'Lng'],
     position: ['Lat/Long', 'Lat/Lon', 'Coordinates'],
@@ -54,10 +63,19 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
     operationType: ['Operation Type', 'Operation', 'Type of Operation', 'Flight Type', 'Type'],
     certificateNumber: ['Certificate Number', 'Certificate', 'Certificate No', 'Cert'],
     crewSize: ['Crew Size', 'Crew'],
-    isSimulator: ['Simulator', 'Sim', 'Is Simulator'],
-    isNight: ['Night', 'Day/Night', 'Night Flight', 'Is Night'],
+    isSimulator: [
+      ...listDurationHeaders(['Simulator', 'Sim', 'Simulator Time', 'Sim Time']),
+      ...['Is Simulator', 'Simulator Flight', 'Real/Sim', 'Flight Type', 'Type'],
+    ],
+    isNight: [
+      ...listDurationHeaders(['Night', 'Night Time']),
+      ...['Day/Night', 'Night Flight', 'Is Night'],
+    ],
     jobReference: ['Job Reference', 'Job', 'Job Number', 'Case', 'Case Number', 'Project'],
     authorizationReference: ['Authorization Reference', 'Authorization', 'LAANC Reference'],
-    notes: ['Notes', 'Note', 'Remarks', 'Comments', 'Comment', 'Description', 'Purpose'],
+    notes: [
+      ...['Notes', 'Note', 'Remarks', 'Notes/Remarks', 'Remarks/Notes'],
+      ...['Comments', 'Comment', 'Description', 'Purpose'],
+    ],
   },
 };

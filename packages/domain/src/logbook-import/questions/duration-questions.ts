@@ -19,8 +19,8 @@ const MEDIAN_RANGES: Record<DurationUnit, [minimum: number, maximum: number]> = 
   seconds: [150, Infinity],
 };
 
-/** A median from 3:00 to 24:00 is plausible both as h:mm and as m:ss. */
-const AMBIGUOUS_CLOCK_RANGE = { minimum: 3, maximum: 24 };
+/** A median from 2:00 to 24:00 is plausible both as h:mm and as m:ss. */
+const AMBIGUOUS_CLOCK_RANGE = { minimum: 2, maximum: 24 };
 
 const MAX_SAMPLE_COUNT = 1000;
 

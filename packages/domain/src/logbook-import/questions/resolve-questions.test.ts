@@ -51,6 +51,10 @@ describe('duration unit', () => {
     ['Duration', '900', 15],
     ['Duration', '1:30', 90],
     ['Duration', '27:40', 28],
+    ['Duration', '27:40:00', 28],
+    ['Duration', '1:30:00', 90],
+    ['Duration (mm:ss)', '23:50:00', 24],
+    ['Duration (h:mm:ss)', '4:10:00', 250],
     ['Duration (hrs)', '2', 120],
     ['totalMinutes', '2', 2],
     ['Flight time (s)', '120', 2],
@@ -60,12 +64,15 @@ describe('duration unit', () => {
     expect((await parseDuration(header, cell)).entries[0].totalMinutes).toBe(expectedMinutes);
   });
 
-  it.each(['2', '1.5', '300', '12:34'])('requires an answer for %j', async (cell) => {
-    expect(await parseDuration('Duration', cell)).toMatchObject({
-      entries: [],
-      errors: [{ rowNumber: 2, columnName: 'Duration', message: expect.stringContaining(cell) }],
-    });
-  });
+  it.each(['2', '1.5', '300', '2:30', '12:34', '18:12:00'])(
+    'requires an answer for %j',
+    async (cell) => {
+      expect(await parseDuration('Duration', cell)).toMatchObject({
+        entries: [],
+        errors: [{ rowNumber: 2, columnName: 'Duration', message: expect.stringContaining(cell) }],
+      });
+    },
+  );
 
   it.each([
     ['2', { numberUnit: 'hours' }, 120],

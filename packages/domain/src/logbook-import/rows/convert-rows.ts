@@ -15,7 +15,7 @@ import { readTakeoff } from './row-takeoff';
 const ID_FIELDS = ['id', 'droneId', 'checklistRunId', 'companyId'] as const;
 
 const EXTRA_CELLS_MESSAGE =
-  'This row has more cells than the header. Put quotation marks around text that contains the separator.';
+  'This row has more cells than the header. Put quotation marks around text that contains the separator, with no space before the first one.';
 
 function validateFields(
   reader: RowReader,

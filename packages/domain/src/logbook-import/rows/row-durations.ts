@@ -12,6 +12,9 @@ import { readMinuteOfDay } from './row-takeoff';
 /** A longer interval across midnight is more likely a time without its PM, as in 11:30 to 1:15. */
 const MAX_OVERNIGHT_MINUTES = 360;
 
+/** A longer interval is more likely a start time without its PM, as in 1:00 to 2:30 PM. */
+const MAX_SAME_DAY_MINUTES = 720;
+
 export interface DurationSettings {
   unitsByField: Record<DurationField, DurationUnits>;
   /** If false, the flight time is the interval from the start time to the end time. */
@@ -30,6 +33,12 @@ function readElapsedMinutes(reader: RowReader): number | null {
   const startMinute = readMinuteOfDay(reader, 'startTime');
   const endMinute = readMinuteOfDay(reader, 'endTime');
   if (startMinute === null || endMinute === null) return null;
+  if (endMinute - startMinute > MAX_SAME_DAY_MINUTES) {
+    reader.reportProblem(
+      'startTime',
+      'This is over 12 hours before the end time. Check AM and PM.',
+    );
+  }
   if (endMinute >= startMinute) return endMinute - startMinute;
   const overnightMinutes = endMinute + 24 * 60 - startMinute;
   if (overnightMinutes > MAX_OVERNIGHT_MINUTES) {

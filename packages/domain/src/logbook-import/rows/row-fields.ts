@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { FlightLogFields } from '../../logbook/flight-log';
 import { MINUTE_MS } from '../../values/time';
-import { parseFlagCell, parseOperationTypeCell } from '../cells/choice-cells';
+import { parseNightCell, parseOperationTypeCell, parseSimulatorCell } from '../cells/choice-cells';
 import { isDateCell } from '../cells/date-cell';
 import { parseNumberCell } from '../cells/number-cell';
 import { formatMinuteOfDay } from '../cells/time-cell';
@@ -64,8 +64,9 @@ export function readFields(
     operationType: operationType ?? getDefault('operationType'),
     certificateNumber: cells.certificateNumber ?? getDefault('certificateNumber'),
     crewSize: readValue('crewSize', parseNumberCell, 'a number') ?? 1,
-    isSimulator: readValue('isSimulator', parseFlagCell, 'Yes or No') ?? false,
-    isNight: readValue('isNight', parseFlagCell, 'Yes or No') ?? false,
+    isSimulator:
+      readValue('isSimulator', parseSimulatorCell, 'Simulator, Real, Yes or No') ?? false,
+    isNight: readValue('isNight', parseNightCell, 'Yes or No') ?? false,
     jobReference: cells.jobReference ?? '',
     authorizationReference: cells.authorizationReference ?? '',
     notes: joinNotes(cells),
