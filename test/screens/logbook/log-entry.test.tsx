@@ -1,6 +1,6 @@
-import './native-date-picker-mock';
+import { deleteRecord, updateRecord } from '@drone-pilot/local-store/records/record-repository';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { relaunchApp } from '../launch-app';
 import { answerAlertsWith, fillField, pressButton, saveForm } from '../user-actions';
 import { pickDate } from './date-picker-actions';
@@ -154,5 +154,41 @@ describe('a half-typed entry', () => {
     await pressButton('Discard');
 
     await waitFor(() => expect(screen.getByLabelText('Location')).toHaveDisplayValue(''));
+  });
+});
+
+describe('an unsaved edit', () => {
+  async function killAppWhileEditing() {
+    const device = await openExistingEntry();
+    await fillField('Location', 'Quarry, north pit');
+    await waitFor(async () => expect(await listDraftKeys(device.store)).toHaveLength(1));
+    relaunchApp(device);
+    await screen.findByRole('button', { name: /^Unsaved edit/ });
+    const [entry] = await listSavedEntries(device);
+    return { store: device.store, entryId: entry!.id };
+  }
+
+  it('keeps a later change to another field', async () => {
+    const { store, entryId } = await killAppWhileEditing();
+    await act(() =>
+      updateRecord(store, 'log', entryId, (fields) => ({ ...fields, notes: 'Gusty' })),
+    );
+    await pressButton(/^Unsaved edit/);
+
+    await saveForm();
+
+    expect(await listSavedEntries({ store })).toMatchObject([
+      { locationName: 'Quarry, north pit', notes: 'Gusty' },
+    ]);
+  });
+
+  it('can be discarded after its entry is deleted', async () => {
+    const { store, entryId } = await killAppWhileEditing();
+    await act(() => deleteRecord(store, 'log', entryId));
+    await pressButton(/^Unsaved edit/);
+
+    await pressButton('Discard changes');
+
+    await waitFor(async () => expect(await listDraftKeys(store)).toEqual([]));
   });
 });

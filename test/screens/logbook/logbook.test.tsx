@@ -1,4 +1,3 @@
-import './native-date-picker-mock';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';

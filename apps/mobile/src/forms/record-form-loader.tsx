@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { NotFoundScreen } from '../navigation/not-found-screen';
 import { useLocalQuery } from '../session/local-queries';
 import { QueryContent } from '../ui/query-content';
+import { OrphanedDraftScreen } from './orphaned-draft-screen';
 import { useFormDraft, type FormDraft } from './use-record-form';
 
 interface RecordFormLoaderProps<Type extends RecordType> {
@@ -26,11 +27,20 @@ export function RecordFormLoader<Type extends RecordType>({
   const recordQuery = useLocalQuery([], ['form-record', recordType, recordId], async (store) =>
     recordId ? findRecord(store, recordType, recordId) : null,
   );
-  if (recordId && recordQuery.data === null) return <NotFoundScreen />;
+
+  function renderContent(record: LocalRecord<Type> | null, draft: FormDraft): ReactNode {
+    if (record || !recordId) return children(record, draft);
+    return draft.storedValues === null ? (
+      <NotFoundScreen />
+    ) : (
+      <OrphanedDraftScreen draftKey={draft.key} />
+    );
+  }
+
   return (
     <QueryContent query={recordQuery}>
       {(record) => (
-        <QueryContent query={draftQuery}>{(draft) => children(record, draft)}</QueryContent>
+        <QueryContent query={draftQuery}>{(draft) => renderContent(record, draft)}</QueryContent>
       )}
     </QueryContent>
   );

@@ -49,6 +49,13 @@ export interface RecordForm<Values> extends ValidatedForm<Values> {
   confirmDeletion: (confirmation: Confirmation) => Promise<void>;
 }
 
+function pickChangedValues<Values extends object>(values: Values, pristineValues: Values): object {
+  const changedEntries = Object.entries(values).filter(
+    ([name, value]) => !isDeepEqual(value, pristineValues[name as keyof Values]),
+  );
+  return Object.fromEntries(changedEntries);
+}
+
 /** A form for a synced record. Each change is stored as a draft, so it survives a killed app. */
 export function useRecordForm<Type extends RecordType, Values extends object>({
   recordType,
@@ -71,10 +78,12 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
 
   const deletion = useLocalMutation("Couldn't delete", () => commitFields(null));
   const draftWrite = useMutation({
-    mutationFn: (values: Values) =>
-      isDeepEqual(values, pristineValues)
-        ? deleteDraft(store, draft.key)
-        : saveDraft(store, draft.key, values),
+    mutationFn(values: Values) {
+      if (isDeepEqual(values, pristineValues)) return deleteDraft(store, draft.key);
+      // Sync can change the other fields of an existing record before the draft is restored.
+      const draftValues = recordId ? pickChangedValues(values, pristineValues) : values;
+      return saveDraft(store, draft.key, draftValues);
+    },
   });
   const form = useValidatedForm({
     initialValues: isPlainObject(draft.storedValues)
