@@ -24,3 +24,25 @@ test('a search narrows the logbook', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /^Quarry survey, Sunol/ }).first()).toBeVisible();
 });
+
+test('a partly typed year does not filter the logbook', async ({ page }) => {
+  await signInAs(page, 'Sample pilot');
+  await openTab(page, 'Logbook');
+  await pressButton(page, 'Filter by date');
+
+  await page.getByLabel('To', { exact: true }).pressSequentially('030720');
+
+  await page.getByText('Enter a four-digit year').waitFor();
+  await expect(page.getByRole('button', { name: 'Show all' })).toBeHidden();
+});
+
+test('a date field limits the year to four digits', async ({ page }) => {
+  await signInAs(page, 'Sample pilot');
+  await openTab(page, 'Logbook');
+  await pressButton(page, 'Filter by date');
+  const dateField = page.getByLabel('From', { exact: true });
+
+  await dateField.pressSequentially('030720266');
+
+  await expect(dateField).toHaveValue(/^\d{4}-03-07$/);
+});

@@ -3,9 +3,9 @@ import type { LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppServices } from '../../app-services';
-import { OptionalDateTimeField } from '../../forms/date-field';
 import { Chip } from '../../ui/chip';
 import { SPACING } from '../../ui/theme';
+import { DateBoundField } from './date-bound-field';
 
 interface DateRangeFilterProps<Filter> {
   filter: Filter;
@@ -44,18 +44,16 @@ export function DateRangeFilter<Filter extends LogbookFilter>({
       </ScrollView>
       {/* One field per line, because the inline iOS calendar needs the full width. */}
       <View style={styles.content}>
-        <OptionalDateTimeField
-          mode="date"
+        <DateBoundField
           label="From"
-          value={startDate ?? null}
-          onChange={(date) => onChange({ ...filter, startDate: date ?? undefined })}
+          value={startDate}
+          onChange={(date) => onChange({ ...filter, startDate: date })}
         />
-        <OptionalDateTimeField
-          mode="date"
+        <DateBoundField
           label="To"
           error={isReversed ? "The end date can't be before the start date." : undefined}
-          value={endDate ?? null}
-          onChange={(date) => onChange({ ...filter, endDate: date ?? undefined })}
+          value={endDate}
+          onChange={(date) => onChange({ ...filter, endDate: date })}
         />
       </View>
     </View>
