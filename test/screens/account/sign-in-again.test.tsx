@@ -1,15 +1,16 @@
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import { signInAs } from '../user-actions';
 import { addFlight, invalidateToken } from './account-fixtures';
 
-async function launchWithExpiredSignIn() {
+async function launchWithExpiredSignIn(path = '/sign-in-again') {
   const device = await createSignedInDevice();
   await invalidateToken(device);
   await addFlight(device.store, 'Pending field');
-  launchApp(device, '/sign-in-again');
+  launchApp(device, path);
   return device;
 }
 
@@ -25,6 +26,16 @@ it('pushes the entries that were saved while the token was invalid', async () =>
   await waitFor(async () =>
     expect(await countUnsyncedChanges(device.store)).toMatchObject({ pendingCount: 0 }),
   );
+});
+
+it('reloads a screen whose request failed while the token was invalid', async () => {
+  const device = await launchWithExpiredSignIn('/company');
+  await screen.findByText('Your sign-in has expired. Sign in again to continue.');
+  act(() => router.push('/sign-in-again'));
+
+  await signInAs(device.accountName);
+
+  expect(await screen.findByText('Fly as a team')).toBeOnTheScreen();
 });
 
 it('keeps the stored account when the pilot chooses a different Google account', async () => {

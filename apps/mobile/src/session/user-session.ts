@@ -1,5 +1,5 @@
 import { ACCOUNT_DELETED_CODE } from '@drone-pilot/domain/account/account-deletion';
-import { hasErrorCode } from '@drone-pilot/domain/api/api-error';
+import { hasErrorCode, hasStatusCode } from '@drone-pilot/domain/api/api-error';
 import { openLocalStore, type LocalStore } from '@drone-pilot/local-store/local-store';
 import {
   startSyncScheduler,
@@ -21,7 +21,7 @@ export interface UserSession {
   apiClient: ApiClient;
   queryClient: QueryClient;
   syncScheduler: SyncScheduler;
-  /** Uses the token of a new sign-in to the same account, and resumes sync. */
+  /** Uses the token of a new sign-in to the same account, and retries what failed with a 401. */
   renewToken: (sessionToken: string | null) => void;
   close: () => Promise<void>;
 }
@@ -74,6 +74,9 @@ export async function openUserSession(
     renewToken(nextSessionToken) {
       sessionToken = nextSessionToken;
       void syncScheduler.resumeSync();
+      void queryClient.invalidateQueries({
+        predicate: ({ state }) => hasStatusCode(state.error, 401),
+      });
     },
     async close() {
       unsubscribeFromNetwork();
