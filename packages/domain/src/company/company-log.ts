@@ -5,21 +5,12 @@ import { LOGBOOK_CSV_COLUMNS, type CsvColumn } from '../logbook/csv-export';
 import { flightLogFieldsSchema, operationTypeSchema } from '../logbook/flight-log';
 import { logbookFilterSchema } from '../logbook/logbook-filter';
 import { idSchema } from '../sync/record-stamp';
-import { calendarDateSchema, timestampSchema } from '../values/time';
+import { timestampSchema } from '../values/time';
 
 export const MAX_COMPANY_LOG_PAGE_SIZE = 1000;
 
 export const companyLogFilterSchema = logbookFilterSchema.extend({ pilotId: idSchema.optional() });
 export type CompanyLogFilter = z.infer<typeof companyLogFilterSchema>;
-
-/** A browser's date field reports a partly typed year, such as 0002, which the server refuses. */
-export function omitInvalidDates(filter: CompanyLogFilter): CompanyLogFilter {
-  return {
-    ...filter,
-    startDate: calendarDateSchema.safeParse(filter.startDate).data,
-    endDate: calendarDateSchema.safeParse(filter.endDate).data,
-  };
-}
 
 export const companyLogPageRequestSchema = companyLogFilterSchema.extend({
   isSimulator: z.stringbool().default(false),

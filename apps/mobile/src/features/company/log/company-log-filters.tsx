@@ -1,5 +1,4 @@
 import {
-  omitInvalidDates,
   type CompanyLogFilter,
   type CompanyLogTotals,
 } from '@drone-pilot/domain/company/company-log';
@@ -36,7 +35,7 @@ export function CompanyLogFilters({
   const [openPanel, setOpenPanel] = useState<Panel | null>(null);
   const totalsQuery = useCompanyLogTotals(companyId, filter);
   const filterOptions = useCompanyFilterOptions(companyId).data;
-  const { startDate, endDate } = omitInvalidDates(filter);
+  const { startDate, endDate } = filter;
 
   function togglePanel(panel: Panel): void {
     setOpenPanel(panel === openPanel ? null : panel);

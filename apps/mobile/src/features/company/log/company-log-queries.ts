@@ -3,7 +3,6 @@ import {
   companyLogEntrySchema,
   companyLogPageSchema,
   companyLogTotalsSchema,
-  omitInvalidDates,
   type CompanyLogEntry,
   type CompanyLogFilter,
   type CompanyLogRow,
@@ -33,7 +32,7 @@ export function useCompanyLogPages(
     queryKey: getOwnerQueryKey(companyId, 'log-pages', filter, isSimulator),
     queryFn: ({ pageParam }) =>
       sendRequest('/log', {
-        query: { ...omitInvalidDates(filter), isSimulator, cursor: pageParam },
+        query: { ...filter, isSimulator, cursor: pageParam },
         responseSchema: companyLogPageSchema,
       }),
     initialPageParam: undefined as string | undefined,
@@ -51,7 +50,7 @@ export function useCompanyLogTotals(
   filter: CompanyLogFilter,
 ): UseQueryResult<CompanyLogTotals> {
   const sendRequest = useOwnerRequest(companyId);
-  const query = omit(omitInvalidDates(filter), ['pilotId']);
+  const query = omit(filter, ['pilotId']);
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'log-totals', query),
     queryFn: () => sendRequest('/log/totals', { query, responseSchema: companyLogTotalsSchema }),

@@ -2,7 +2,6 @@ import {
   COMPANY_LOG_CSV_COLUMNS,
   companyLogPageSchema,
   MAX_COMPANY_LOG_PAGE_SIZE,
-  omitInvalidDates,
   type CompanyLogFilter,
   type CompanyLogPage,
 } from '@drone-pilot/domain/company/company-log';
@@ -23,7 +22,7 @@ async function downloadLogCsv(
     do {
       const page: CompanyLogPage = await sendRequest('/log', {
         query: {
-          ...omitInvalidDates(filter),
+          ...filter,
           isSimulator,
           cursor,
           limit: MAX_COMPANY_LOG_PAGE_SIZE,
