@@ -12,6 +12,19 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// jest-expo's mock of the ExpoUI native module lacks a function that the Android picker calls.
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  return {
+    ...expo,
+    requireNativeModule(moduleName: string) {
+      const nativeModule = expo.requireNativeModule(moduleName);
+      if (moduleName === 'ExpoUI') nativeModule.getMaterialColors = () => ({});
+      return nativeModule;
+    },
+  };
+});
+
 // TurboModuleRegistry falls back to NativeModules, so MapLibre's own components run in tests.
 Object.assign(NativeModules, {
   MLRNCameraModule: { setStop: jest.fn(async () => {}) },
