@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -25,6 +25,8 @@ export function Screen({ onRefresh, scrollRef, children, ...frameProps }: Screen
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        // Without focus, a screen that has no control cannot be scrolled with the arrow keys.
+        tabIndex={Platform.select({ web: 0 })}
       >
         <View style={[layoutStyles.column, layoutStyles.stack, styles.content]}>{children}</View>
       </KeyboardAwareScrollView>

@@ -1,0 +1,31 @@
+import { expect, test, type Page } from '@playwright/test';
+import axeCore from 'axe-core';
+import { SCREEN_TOURS } from './screen-tours';
+
+/** Defined in the page by `axeCore.source`. */
+declare const axe: typeof axeCore;
+
+async function findSeriousViolations(page: Page) {
+  await page.evaluate(axeCore.source);
+  const violations = await page.evaluate(
+    async () => (await axe.run({ resultTypes: ['violations'] })).violations,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
+async function expectNoSeriousViolations(page: Page, screenName: string) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    expect.soft(await findSeriousViolations(page), `${screenName}, ${colorScheme}`).toEqual([]);
+  }
+}
+
+for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
+  test(`the screens of ${tourName} have no serious axe violation`, async ({ page }) => {
+    test.slow();
+    await runTour(page, expectNoSeriousViolations);
+  });
+}

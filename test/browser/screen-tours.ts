@@ -1,0 +1,156 @@
+import type { Page } from '@playwright/test';
+import { buyCompanyPlan, logTaggedFlight, registerFromInvite } from './company-actions';
+import { fillField, openTab, pressButton, registerPilot, signInAs } from './page-actions';
+
+/** Called once for each screen of a tour, while `page` shows that screen. */
+type InspectScreen = (page: Page, screenName: string) => Promise<void>;
+
+const POSITION_QUERY = 'lat=37.6189&lon=-122.375';
+
+/** Each path maps to text that its screen shows once it has loaded. */
+const LOADED_TEXT_BY_PATH = {
+  '/': 'METAR KSFO',
+  '/checklist': 'Survey wing',
+  '/runs': 'Past checklists',
+  '/custom-items': 'No items of your own yet',
+  '/custom-item': 'New item',
+  '/logbook': 'Quarry survey, Sunol',
+  '/log-entry': 'Total flight time',
+  '/flight-timer': 'Flight timer',
+  '/recently-deleted': 'Recently deleted',
+  '/station-search': 'Station search',
+  [`/briefing?${POSITION_QUERY}`]: 'Class B',
+  [`/notams?${POSITION_QUERY}`]: 'SFO 01/004',
+  '/tfrs': 'TFRs not on the map',
+  '/more': 'Create or join a team',
+  '/fleet': 'In service',
+  '/drone': 'New drone',
+  '/company': 'What a company sees',
+  '/create-company': 'Company name',
+  '/join-company': 'Join a company',
+  '/settings': 'Edit profile',
+  '/edit-profile': 'Remote pilot certificate number',
+  '/contact-support': 'How can we help?',
+  '/data-credits': 'Data credits',
+  '/delete-account': 'Type DELETE to confirm',
+  '/sign-in-again': 'Sign in again',
+  '/unknown-path': 'Not found',
+};
+
+function waitForText(page: Page, text: string) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+async function tourSampleAccount(page: Page, inspectScreen: InspectScreen) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 37.6189, longitude: -122.375 });
+  await signInAs(page, 'Sample pilot');
+  await openTab(page, 'Map');
+  await pressButton(page, 'Layers and legend');
+  await inspectScreen(page, 'Map layers');
+  await fillField(page, 'Search places', 'KSFO');
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Grid ceiling 0 ft');
+  await inspectScreen(page, 'Map point');
+
+  for (const [path, loadedText] of Object.entries(LOADED_TEXT_BY_PATH)) {
+    await page.goto(path);
+    await waitForText(page, loadedText);
+    await inspectScreen(page, path);
+  }
+}
+
+async function tourFirstFlight(page: Page, inspectScreen: InspectScreen) {
+  await page.goto('/');
+  await waitForText(page, 'Sign in with Google');
+  await inspectScreen(page, 'Sign-in');
+  await signInAs(page, `Pilot ${crypto.randomUUID().slice(0, 8)}`);
+  await waitForText(page, 'Wrong account?');
+  await inspectScreen(page, 'Profile setup');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Log your first flight');
+  await inspectScreen(page, 'Empty Home');
+
+  await pressButton(page, 'Start checklist');
+  await page.getByRole('radio', { name: /^Multirotor/ }).click();
+  await pressButton(page, 'Start Multirotor checklist');
+  await page.getByRole('radio', { name: /^Severity 2, likelihood 2/ }).click();
+  await page.getByRole('radio', { name: /^Fail: Airframe/ }).click();
+  await inspectScreen(page, 'Checklist run');
+  for (const passButton of await page.getByRole('radio', { name: /^Pass: / }).all())
+    await passButton.click();
+  await pressButton(page, 'Complete');
+  await waitForText(page, 'Log this flight');
+  await inspectScreen(page, 'Checklist record');
+
+  await pressButton(page, 'Log this flight');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Not saved.');
+  await inspectScreen(page, 'Log entry with errors');
+}
+
+async function tourImport(page: Page, inspectScreen: InspectScreen) {
+  await registerPilot(page);
+  await page.goto('/import');
+  await waitForText(page, 'Choose a CSV file');
+  await inspectScreen(page, 'Import');
+
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a CSV file'),
+  ]);
+  const buffer = Buffer.from('Date,Site,Hours\n2026-03-07,Quarry,1\ninvalid,Pier,1\n');
+  await fileChooser.setFiles({ name: 'flights.csv', mimeType: 'text/csv', buffer });
+  await waitForText(page, 'Import 1 entry');
+  await inspectScreen(page, 'Import preview');
+  await pressButton(page, /columns/i);
+  await waitForText(page, 'Show preview');
+  await inspectScreen(page, 'Column mapping');
+}
+
+async function tourCompany(page: Page, inspectScreen: InspectScreen) {
+  await registerPilot(page);
+  await buyCompanyPlan(page);
+  await pressButton(page, 'Create invite link');
+  const inviteUrl = await page.getByText('/invite/').innerText();
+  const pilotPage = await page
+    .context()
+    .browser()!
+    .newPage({
+      baseURL: new URL(page.url()).origin,
+      viewport: page.viewportSize(),
+    });
+  await pilotPage.goto(inviteUrl);
+  await waitForText(pilotPage, 'Continue to sign-in');
+  await inspectScreen(pilotPage, 'Invite link');
+  await registerFromInvite(pilotPage, inviteUrl);
+
+  await page.reload();
+  await waitForText(page, 'Approve');
+  await inspectScreen(page, 'Company of an owner');
+  await pressButton(page, /^Approve/);
+  await pilotPage.getByRole('button', { name: 'Leave' }).waitFor();
+  await inspectScreen(pilotPage, 'Company of a member');
+  await logTaggedFlight(pilotPage, 'North quarry');
+  await pilotPage.close();
+
+  await pressButton(page, /^Pilot /);
+  await inspectScreen(page, 'Member');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Company log');
+  await waitForText(page, 'North quarry');
+  await inspectScreen(page, 'Company log');
+  await pressButton(page, /^North quarry/);
+  await waitForText(page, 'Company flight');
+  await inspectScreen(page, 'Company flight');
+  await page.goto(inviteUrl);
+  await waitForText(page, 'already a member');
+  await inspectScreen(page, 'Invite');
+}
+
+export const SCREEN_TOURS = {
+  'the sample account': tourSampleAccount,
+  'a first flight': tourFirstFlight,
+  'an import': tourImport,
+  'a company': tourCompany,
+};
