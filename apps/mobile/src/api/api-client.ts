@@ -16,7 +16,7 @@ export interface ApiRequest<Result> {
 }
 
 export interface ApiClient {
-  /** Rejects with an ApiError for an error response, and with a NetworkError for no response. */
+  /** Rejects with an ApiError for an error response, or a NetworkError for no complete one. */
   sendRequest: <Result>(path: string, request: ApiRequest<Result>) => Promise<Result>;
 }
 
@@ -50,6 +50,10 @@ export function createApiClient({ apiUrl, fetch, getSessionToken }: ApiClientOpt
         })
         .finally(() => clearTimeout(timer));
 
+      // On Android, Expo's fetch returns the partial body of an interrupted response. ofetch passes
+      // invalid JSON through as a string.
+      if (response.ok && typeof response._data === 'string' && response._data !== '')
+        throw new NetworkError(`response body from ${path} is not complete JSON`);
       if (response.ok) return responseSchema.parse(response._data);
       const error = errorResponseSchema.safeParse(response._data).data;
       throw new ApiError(
