@@ -7,6 +7,10 @@ const APP_IDENTIFIER = 'com.dronepilotchecklist.app';
 const LOCATION_PERMISSION_TEXT =
   'Your location is used to show the airspace and weather where you fly.';
 
+/** expo-location links Core Motion, so App Store Connect rejects a build without this (ITMS-90683). */
+const MOTION_PERMISSION_TEXT =
+  'This app does not read your motion activity. Its location library includes that ability.';
+
 /** Libraries and Expo's template request these, and the app uses none of them. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
@@ -16,7 +20,23 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'USE_FINGERPRINT',
 ];
 
-const { EXPO_PUBLIC_API_URL, GOOGLE_IOS_CLIENT_ID } = process.env;
+/** Without these, a build succeeds and the app then crashes at launch or at sign-in. */
+const REQUIRED_VARIABLES_BY_PLATFORM = {
+  android: ['EXPO_PUBLIC_API_URL'],
+  ios: ['EXPO_PUBLIC_API_URL', 'GOOGLE_IOS_CLIENT_ID'],
+};
+
+const { EAS_BUILD_PLATFORM, EXPO_PUBLIC_API_URL, GOOGLE_IOS_CLIENT_ID } = process.env;
+
+function assertBuildVariables(platform) {
+  const missingNames = REQUIRED_VARIABLES_BY_PLATFORM[platform].filter(
+    (name) => !process.env[name],
+  );
+  if (missingNames.length > 0)
+    throw new Error(
+      `${platform} build requires ${missingNames.join(', ')}; see docs/deployment.md`,
+    );
+}
 
 /** Invite links point at the server, so its host opens in the app. */
 const linkHosts = EXPO_PUBLIC_API_URL ? [new URL(EXPO_PUBLIC_API_URL).hostname] : [];
@@ -43,6 +63,7 @@ module.exports = function createAppConfig({ projectRoot }) {
   const getAssetPath = (fileName) =>
     path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
   const isProductionProject = projectRoot === __dirname;
+  if (isProductionProject && EAS_BUILD_PLATFORM) assertBuildVariables(EAS_BUILD_PLATFORM);
   return {
     name: 'Drone Pilot Checklist',
     slug: 'drone-pilot-checklist',
@@ -86,7 +107,7 @@ module.exports = function createAppConfig({ projectRoot }) {
           locationWhenInUsePermission: LOCATION_PERMISSION_TEXT,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_PERMISSION_TEXT,
         },
       ],
       ...getGoogleSignInPlugins(),

@@ -1,26 +1,39 @@
 import { execFileSync } from 'node:child_process';
 import { expect, it } from 'vitest';
 
-const configJson = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-  cwd: import.meta.dirname,
-  encoding: 'utf8',
-  env: {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_PUBLIC_API_URL: 'https://app.example.com',
-    GOOGLE_IOS_CLIENT_ID: '123.apps.googleusercontent.com',
-  },
-});
-const { ios, android } = JSON.parse(configJson)._internal.modResults;
+function introspectConfig(variables = {}) {
+  const configJson = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    cwd: import.meta.dirname,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: 'https://app.example.com',
+      GOOGLE_IOS_CLIENT_ID: '123.apps.googleusercontent.com',
+      ...variables,
+    },
+  });
+  return JSON.parse(configJson)._internal.modResults;
+}
 
-it('asks for foreground location only on iOS', () => {
+const { ios, android } = introspectConfig();
+
+it('fails an iOS build that lacks GOOGLE_IOS_CLIENT_ID', () => {
+  expect(() => introspectConfig({ EAS_BUILD_PLATFORM: 'ios', GOOGLE_IOS_CLIENT_ID: '' })).toThrow(
+    'ios build requires GOOGLE_IOS_CLIENT_ID',
+  );
+});
+
+it('has iOS usage descriptions for foreground location and the linked motion API only', () => {
   const usageDescriptions = Object.entries(ios.infoPlist).filter(([key]) =>
     key.endsWith('UsageDescription'),
   );
-  expect(usageDescriptions).toEqual([
-    ['NSLocationWhenInUseUsageDescription', expect.stringContaining('airspace and weather')],
-  ]);
+  expect(Object.fromEntries(usageDescriptions)).toEqual({
+    NSLocationWhenInUseUsageDescription: expect.stringContaining('airspace and weather'),
+    NSMotionUsageDescription: expect.stringContaining('does not read'),
+  });
 });
 
 it('requests only the Android permissions that the app uses', () => {
