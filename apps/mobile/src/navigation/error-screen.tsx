@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useAppServices } from '../app-services';
@@ -9,6 +10,8 @@ import { FullScreenView } from '../ui/full-screen-view';
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { reportCrash } = useAppServices();
   useEffect(() => reportCrash?.(error), [reportCrash, error]);
+  // The error can occur before the root layout hides the splash screen.
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <FullScreenView>
       <EmptyState

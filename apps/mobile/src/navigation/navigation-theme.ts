@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme } from 'expo-router';
-import { COLOR_SCHEMES, FONTS, useColors, useColorSchemeName } from '../ui/theme';
+import { COLOR_SCHEMES, FONTS, useColors } from '../ui/theme';
 
 /** The header is the dark band in both color schemes, so its content is always light. */
 export const HEADER_OPTIONS = {
@@ -12,7 +12,8 @@ export const HEADER_OPTIONS = {
 export function useNavigationTheme(): Theme {
   const colors = useColors();
   return {
-    dark: useColorSchemeName() === 'dark',
+    // iOS derives the header's appearance from this, including the backgrounds of its buttons.
+    dark: true,
     fonts: DefaultTheme.fonts,
     colors: {
       primary: colors.accent,

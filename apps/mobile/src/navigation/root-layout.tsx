@@ -1,7 +1,7 @@
 import { Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import * as SplashScreen from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useConnectivityTracking } from '../api/connectivity';
@@ -14,13 +14,22 @@ import { EmptyState } from '../ui/empty-state';
 import { FullScreenView } from '../ui/full-screen-view';
 import { useAppFonts } from '../ui/use-app-fonts';
 import { useNavigationTheme } from './navigation-theme';
+import { StatusBarBand } from './status-bar-band';
+
+// Inside a component, this call could run after the splash screen has already closed.
+void SplashScreen.preventAutoHideAsync();
 
 function RootNavigator(): ReactNode {
   const areFontsReady = useAppFonts();
   const { status } = useSessionState();
   const { restoreSession } = useSessionController();
+  const isLoading = !areFontsReady || status === 'loading';
 
-  if (!areFontsReady || status === 'loading') return <FullScreenView />;
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return <FullScreenView />;
   if (status === 'failed') {
     return (
       <FullScreenView>
@@ -51,10 +60,10 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={useNavigationTheme()}>
-          <StatusBar style="light" />
           <SessionProvider>
             <RootNavigator />
           </SessionProvider>
+          <StatusBarBand />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
