@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { QueryContent } from './query-content';
 import { layoutStyles } from './theme';
 import { useRefreshControl } from './use-refresh-control';
@@ -40,6 +40,8 @@ export function PagedList<Row extends { id: string }>({
         // The default keeps the first visible row in place, which hides a new row above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        // The keyboard covers the last rows. On the web, any scroll would blur a search field.
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         refreshControl={refreshControl}
       />
     </View>

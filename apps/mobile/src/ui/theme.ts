@@ -77,6 +77,10 @@ export const layoutStyles = StyleSheet.create({
   stack: { gap: SPACING.lg },
 });
 
+// Cached, because Chromium omits the change event of a media query that is read before the event.
+let systemColorScheme = Appearance.getColorScheme();
+Appearance.addChangeListener(({ colorScheme }) => (systemColorScheme = colorScheme));
+
 function subscribeToColorScheme(listener: () => void): () => void {
   const subscription = Appearance.addChangeListener(listener);
   return () => subscription.remove();
@@ -84,9 +88,7 @@ function subscribeToColorScheme(listener: () => void): () => void {
 
 /** `useColorScheme` of react-native-web resubscribes on each render, and so misses changes. */
 export function useColorSchemeName(): 'light' | 'dark' {
-  const colorScheme = useSyncExternalStore(subscribeToColorScheme, () =>
-    Appearance.getColorScheme(),
-  );
+  const colorScheme = useSyncExternalStore(subscribeToColorScheme, () => systemColorScheme);
   return colorScheme === 'dark' ? 'dark' : 'light';
 }
 
