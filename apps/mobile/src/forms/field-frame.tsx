@@ -55,9 +55,13 @@ export function FieldRow({ children }: PropsWithChildren): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={layoutStyles.wrappingRow}>
-      {Children.map(children, (child) => (
-        <View style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}>{child}</View>
-      ))}
+      {Children.map(
+        children,
+        (child) =>
+          child !== null && (
+            <View style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}>{child}</View>
+          ),
+      )}
     </View>
   );
 }

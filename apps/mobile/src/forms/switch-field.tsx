@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 import { Text } from '../ui/text';
 import { layoutStyles, MIN_TOUCH_SIZE, useColors } from '../ui/theme';
 import type { FieldProps } from './field-frame';
@@ -28,6 +28,8 @@ export function SwitchField({ label, hint, value, onChange }: FieldProps<boolean
         onValueChange={onChange}
         trackColor={{ false: colors.controlBorder, true: colors.accent }}
         thumbColor={colors.onBand}
+        // react-native-web applies thumbColor only while `value` is false.
+        {...Platform.select({ web: { activeThumbColor: colors.onBand } })}
       />
     </View>
   );
