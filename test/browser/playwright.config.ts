@@ -17,7 +17,7 @@ export default defineConfig({
   },
   webServer: {
     cwd: '../..',
-    command: `expo export dev/mobile --platform web && node --import tsx test/support/serve-test-server.ts --port ${PORT} --web-directory dev/mobile/dist`,
+    command: `npm exec --workspace dev/mobile -- expo export --platform web && node --import tsx test/support/serve-test-server.ts --port ${PORT} --web-directory dev/mobile/dist`,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: String(PORT) },
     port: PORT,
     timeout: 900_000,

@@ -1,6 +1,6 @@
-import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppServicesContext, type AppServices } from './app-services';
+import { AppRouter } from './navigation/app-router';
 import { SingleInstanceGate } from './platform/single-instance-gate';
 
 const routeContext = require.context('./app');
@@ -9,7 +9,7 @@ export function AppRoot({ services }: { services: AppServices }): ReactNode {
   return (
     <AppServicesContext value={services}>
       <SingleInstanceGate>
-        <ExpoRoot context={routeContext} />
+        <AppRouter context={routeContext} />
       </SingleInstanceGate>
     </AppServicesContext>
   );
