@@ -28,7 +28,8 @@ function assessDaylight(position: Position, currentTime: Date): Assessment {
   if (alwaysUp) return { level: 'nothingFound', detail: "The sun doesn't set today." };
 
   if (sunset && isBetween(currentTime, sunrise, sunset)) {
-    const detail = `Sunset is at ${format(sunset, 'h:mm a')}.`;
+    // The time is in the device's zone, which a site on the map need not share.
+    const detail = `Sunset is at ${format(sunset, 'h:mm a O')}.`;
     return sunset.getTime() - currentTime.getTime() <= LOOKAHEAD_MS
       ? { level: 'caution', detail: `${detail} After that you need ${LIGHTING_TEXT}.` }
       : { level: 'nothingFound', detail };

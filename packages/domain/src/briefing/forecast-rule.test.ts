@@ -27,3 +27,26 @@ it.each([
   const currentTime = new Date(getOffsetTimestamp(ageMinutes));
   expect(checkForecast(buildBriefingInput({ currentTime }))).toMatchObject([{ level }]);
 });
+
+it.each([
+  [5000, 900, 'nothingFound'],
+  [5000, 800, 'caution'],
+  [800, 800, 'nothingFound'],
+  [800, 500, 'caution'],
+])(
+  'rates scattered cloud that moves from %i to %i ft as %s',
+  (currentBaseFt, forecastBaseFt, level) => {
+    const weather = buildWeather({ clouds: [{ cover: 'SCT', base: currentBaseFt }] }, [
+      { cloudLayers: [{ cover: 'SCT', baseFt: forecastBaseFt }] },
+    ]);
+    expect(checkForecast(buildBriefingInput({ weather }))).toMatchObject([{ level }]);
+  },
+);
+
+it('reports forecast rain that only a stale METAR also has', () => {
+  const weather = buildWeather({ wxString: 'RA' }, [{ weatherCodes: 'RA' }]);
+  const currentTime = new Date(getOffsetTimestamp(91));
+  expect(checkForecast(buildBriefingInput({ weather, currentTime }))).toMatchObject([
+    { level: 'caution' },
+  ]);
+});

@@ -1,6 +1,8 @@
 import { difference, isTruthy, unique } from 'remeda';
 import { getAgeMs, HOUR_MS } from '../values/time';
 import { FLIGHT_CATEGORIES, type Conditions } from '../weather/conditions';
+import { findLowestBaseFt } from '../weather/flight-category';
+import { isMetarStale, type Metar } from '../weather/metar';
 import { findTafPeriods, type Taf } from '../weather/taf';
 import type { Finding } from './briefing';
 import {
@@ -9,7 +11,12 @@ import {
   type Assessment,
   type BriefingInput,
 } from './briefing-input';
-import { getPeakWindKt, listWeatherHazards, MIN_VISIBILITY_SM } from './weather-hazards';
+import {
+  getPeakWindKt,
+  listWeatherHazards,
+  LOW_CLOUD_THRESHOLD_FT,
+  MIN_VISIBILITY_SM,
+} from './weather-hazards';
 
 /** A TAF is issued every 6 hours. */
 const MAX_TAF_AGE_MS = 7 * HOUR_MS;
@@ -27,8 +34,25 @@ function getCategoryIndex(conditions: Conditions | undefined): number {
   return FLIGHT_CATEGORIES.indexOf(conditions?.category ?? 'VFR');
 }
 
-function assessForecast(taf: Taf, { weather, drone, currentTime }: BriefingInput): Assessment {
+/** A layer of any cover can lower the altitude limit without changing the flight category. */
+function describeLowerCloud(periods: Conditions[], metar: Metar | undefined): string | null {
+  const currentBaseFt = findLowestBaseFt(metar?.cloudLayers ?? []) ?? Infinity;
+  const forecastBaseFt =
+    findLowestBaseFt(periods.flatMap((period) => period.cloudLayers ?? [])) ?? Infinity;
+  return forecastBaseFt < Math.min(currentBaseFt, LOW_CLOUD_THRESHOLD_FT)
+    ? `cloud down to ${forecastBaseFt} ft`
+    : null;
+}
+
+/** A stale METAR is no baseline: its conditions would hide the same ones in the forecast. */
+function findBaselineMetar({ weather, currentTime }: BriefingInput): Metar | undefined {
   const metar = weather?.observation?.metar;
+  return metar && !isMetarStale(metar, currentTime) ? metar : undefined;
+}
+
+function assessForecast(taf: Taf, input: BriefingInput): Assessment {
+  const { drone, currentTime } = input;
+  const metar = findBaselineMetar(input);
   const maxWindKt = drone?.maxWindKt ?? Infinity;
   const periods = findTafPeriods(taf, currentTime, LOOKAHEAD_MS);
 
@@ -39,7 +63,11 @@ function assessForecast(taf: Taf, { weather, drone, currentTime }: BriefingInput
     unique(periods.flatMap((period) => listConcerns(period, maxWindKt))),
     metar ? listConcerns(metar, maxWindKt) : [],
   );
-  const changes = [...unique(worseCategories), ...newConcerns];
+  const changes = [
+    ...unique(worseCategories),
+    describeLowerCloud(periods, metar),
+    ...newConcerns,
+  ].filter(isTruthy);
   if (changes.length > 0)
     return { level: 'caution', detail: `Within 2 hours: ${changes.join(', ')}.` };
 

@@ -72,6 +72,8 @@ it('rates the wind as unknown without a drone', () => {
 it.each([
   ['VCTS', 'actionNeeded'],
   ['+TSRA', 'actionNeeded'],
+  ['+FC', 'actionNeeded'],
+  ['SQ', 'actionNeeded'],
   ['-SN', 'caution'],
   ['FZFG', 'caution'],
   ['BR HZ', 'nothingFound'],

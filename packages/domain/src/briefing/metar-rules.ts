@@ -6,7 +6,12 @@ import { isMetarStale, type Metar } from '../weather/metar';
 import type { Station } from '../weather/weather-report';
 import type { Finding } from './briefing';
 import { applyStaleness, type Assessment, type BriefingInput } from './briefing-input';
-import { getPeakWindKt, listWeatherHazards, MIN_VISIBILITY_SM } from './weather-hazards';
+import {
+  getPeakWindKt,
+  listWeatherHazards,
+  LOW_CLOUD_THRESHOLD_FT,
+  MIN_VISIBILITY_SM,
+} from './weather-hazards';
 
 const MAX_REPRESENTATIVE_DISTANCE_NM = 10;
 const GENERAL_WEATHER = { topic: 'weather', regulation: '14 CFR 107.49(a)' } as const;
@@ -59,7 +64,10 @@ export function checkCloudClearance(input: BriefingInput): Finding[] {
     const limitFt = computeCloudClearanceLimitFt(metar);
     if (limitFt === null) return { level: 'unknown', detail: 'Cloud heights not reported.' };
     if (limitFt >= MAX_DRONE_ALTITUDE_FT)
-      return { level: 'nothingFound', detail: 'No cloud reported below 900 ft.' };
+      return {
+        level: 'nothingFound',
+        detail: `No cloud reported below ${LOW_CLOUD_THRESHOLD_FT} ft.`,
+      };
 
     const baseFt = findLowestBaseFt(metar.cloudLayers ?? []);
     const detail = `Cloud at ${baseFt} ft above the station. Staying 500 ft below it leaves about ${limitFt} ft.`;
@@ -92,7 +100,7 @@ export function checkWeatherHazards(input: BriefingInput): Finding[] {
     const hazards = listWeatherHazards(metar);
     if (hazards.length === 0) return { level: 'nothingFound', detail: 'None reported.' };
     const detail = `Reported: ${hazards.join(', ')}.`;
-    return hazards.includes('thunderstorm')
+    return hazards.includes('thunderstorm') || hazards.includes('squall or funnel cloud')
       ? { level: 'actionNeeded', detail: `${detail} Wait until it has passed.` }
       : { level: 'caution', detail };
   });
