@@ -19,6 +19,26 @@ it('selects the aircraft type of the picked fleet drone', async () => {
   expect(screen.getByRole('radio', { name: /^VTOL hybrid/ })).toBeChecked();
 });
 
+it.each([
+  ['Multirotor', true],
+  ['Not in my fleet', false],
+])(
+  'after pressing %j, the fleet multirotor is selected: %s',
+  async (optionName, isDroneSelected) => {
+    const device = await createSignedInDevice(({ store }) =>
+      addRecords(store, 'drone', [buildDrone()]),
+    );
+    launchApp(device, '/checklist');
+    await screen.findByText('Work quad');
+
+    await pressControl('radio', new RegExp(`^${optionName}`));
+
+    expect(
+      screen.getByRole('radio', { name: /^Work quad/, checked: isDroneSelected }),
+    ).toBeOnTheScreen();
+  },
+);
+
 it('hides a retired drone from the picker', async () => {
   const drones = [buildDrone(), buildDrone({ nickname: 'Old quad', retired: true })];
   launchApp(
@@ -94,6 +114,50 @@ it('stores the site and its briefing on completion', async () => {
       briefing: { altitudeLimit: { limitFt: 0 } },
     }),
   );
+});
+
+it('stores the METAR on screen on completion if its earlier write failed', async () => {
+  const device = await createDeviceWithRun(buildAnsweredRun());
+  device.location.permission = 'granted';
+  const [connection] = device.databases.values();
+  await connection.executeStatement(
+    `create trigger reject_incomplete_run before insert on runs when new.completed_at is null
+     begin select raise(abort, 'rejected'); end`,
+    [],
+  );
+  launchApp(device, device.runPath);
+  await screen.findByText("Couldn't attach this METAR.");
+
+  await pressButton('Complete');
+
+  await screen.findByRole('heading', { name: 'Go' });
+  expect((await findRecord(device.store, 'run', device.runId)).metarSnapshot).toContain('KSFO');
+});
+
+it('disables Complete while the position is being read', async () => {
+  const device = await createDeviceWithRun(buildAnsweredRun());
+  device.location.permission = 'granted';
+  device.services.location.getCurrentPosition.mockReturnValue(new Promise(() => {}));
+
+  launchApp(device, device.runPath);
+
+  expect(await screen.findByLabelText('Complete')).toBeDisabled();
+});
+
+it("opens the full briefing for the run's drone", async () => {
+  const device = await createSignedInDevice();
+  device.location.permission = 'granted';
+  const [, droneId] = await addRecords(device.store, 'drone', [
+    buildDrone({ nickname: 'Default quad' }),
+    buildDrone({ nickname: 'Spare quad', registration: '' }),
+  ]);
+  const [runId] = await addRecords(device.store, 'run', [buildRun({ droneId })]);
+  launchApp(device, `/runs/${runId}`);
+
+  await pressButton('Full briefing');
+
+  await screen.findByText('Findings');
+  expect(await screen.findByText(/^Spare quad must be registered/)).toBeOnTheScreen();
 });
 
 it('leaves every item unanswered when the briefing appears', async () => {

@@ -111,6 +111,12 @@ describe('checkControlledAirspace', () => {
     );
   });
 
+  it('calls the grid ceiling unknown if the facility map is not loaded', () => {
+    const input = buildInput([buildAreaMatch('classD')]);
+    input.airspace.layers['facility-map'] = null;
+    expect(checkControlledAirspace(input)[0].title).toBe('Class D, grid ceiling unknown');
+  });
+
   it('limits controlled airspace without a grid cell to 0 ft', () => {
     expect(checkControlledAirspace(buildInput([buildAreaMatch('classD')]))).toMatchObject([
       { altitudeLimitFt: 0 },

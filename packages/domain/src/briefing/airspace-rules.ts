@@ -1,6 +1,7 @@
 import { isLayerStale, type AirspaceLayer } from '../airspace/airspace-layer';
 import type { AirspaceMatch } from '../airspace/airspace-match';
 import { LAYER_BY_KIND } from '../airspace/airspace-record';
+import { classifyFloor } from '../airspace/altitude';
 import { describeMatch } from '../airspace/match-description';
 import { rankMatches } from '../airspace/match-level';
 import { findNextActiveTime } from '../airspace/tfr-schedule';
@@ -112,6 +113,17 @@ export function checkTfrs(input: BriefingInput): Finding[] {
   return addCoverageFinding(findings, input, { ...labels, layers: ['tfr'], emptyDetail });
 }
 
+/** Without terrain data, a restriction over the site with an MSL floor may start at any height. */
+export function hasMslFloor({ airspace, currentTime }: BriefingInput): boolean {
+  return (airspace?.matches ?? []).some(
+    (match) =>
+      match.kind !== 'grid' &&
+      match.distanceNm === 0 &&
+      classifyFloor(match.area.floor) === 'msl' &&
+      (match.kind !== 'tfr' || isActiveWithinLookahead(match, currentTime)),
+  );
+}
+
 export function checkSpecialUseAreas(input: BriefingInput): Finding[] {
   return checkAreas(input, {
     title: 'Prohibited and restricted areas',
@@ -147,6 +159,7 @@ export function checkControlledAirspace(input: BriefingInput): Finding[] {
     emptyDetail: 'No Class B, C, D or E surface area at this site.',
   });
   const hasGridCell = listMatches(input, ['facility-map']).length > 0;
+  const isGridLoaded = Boolean(input.airspace?.layers['facility-map']);
   return findings.map((finding) => {
     if (finding.level !== 'actionNeeded') return finding;
     if (hasGridCell) return { ...finding, link: 'laancProviders' };
@@ -154,7 +167,7 @@ export function checkControlledAirspace(input: BriefingInput): Finding[] {
     return {
       ...finding,
       link: 'laancProviders',
-      title: `${finding.title}, no grid ceiling`,
+      title: `${finding.title}, ${isGridLoaded ? 'no grid ceiling' : 'grid ceiling unknown'}`,
       altitudeLimitFt: 0,
     };
   });

@@ -2,6 +2,7 @@ import { html, type Html } from '../printing/html';
 import {
   describeAltitudeLimit,
   describeFindingBasis,
+  describeManualSite,
   FINDING_LEVEL_LABELS,
   UNCHECKED_TOPICS_TEXT,
   type Briefing,
@@ -26,6 +27,7 @@ export function renderBriefing(briefing: Briefing | null): Html {
     <p>
       <b>Lowest altitude limit: ${briefing.altitudeLimit.limitFt} ft AGL.</b>
       ${describeAltitudeLimit(briefing.altitudeLimit)}
+      <b>${describeManualSite(briefing)}</b>
     </p>
     <table>
       ${rows}

@@ -17,6 +17,7 @@ export const LOOKAHEAD_MS = 2 * HOUR_MS;
 /** Null means that the input is unavailable. */
 export interface BriefingInput {
   position: Position;
+  manualSiteName?: string;
   currentTime: Date;
   pilot: Pick<ProfileFields, 'pilotCategory' | 'trainingDate'>;
   drone: DroneFields | null;

@@ -45,13 +45,15 @@ export type Finding = z.infer<typeof findingSchema>;
 export const briefingSchema = z.object({
   createdAt: timestampSchema,
   position: positionSchema,
+  /** Set if `position` is that of a station or place that the pilot chose, not of the device. */
+  manualSiteName: findingTextSchema.optional(),
   /** Most severe first. */
   findings: z.array(findingSchema).max(500),
   /** The lowest limit among the findings and the 400 ft of 14 CFR 107.51. */
   altitudeLimit: z.object({
     limitFt: z.number(),
     reason: findingTextSchema,
-    /** True if unknown airspace or weather could set a lower limit. */
+    /** True if unknown airspace, terrain or weather could set a lower limit. */
     isUncertain: z.boolean(),
   }),
   hasSampleData: z.boolean(),
@@ -60,6 +62,12 @@ export type Briefing = z.infer<typeof briefingSchema>;
 
 export function describeAltitudeLimit({ reason, isUncertain }: Briefing['altitudeLimit']): string {
   return `Set by: ${reason}.${isUncertain ? ' Some data is missing or old, so the real limit may be lower.' : ''}`;
+}
+
+/** Returns null unless `briefing` is for a manually chosen site. */
+export function describeManualSite({ manualSiteName }: Briefing): string | null {
+  if (!manualSiteName) return null;
+  return `For ${manualSiteName}, chosen by name. The airspace at the takeoff point may differ.`;
 }
 
 /** Formats the regulation of `finding` and the age that its data had when `briefing` was made. */

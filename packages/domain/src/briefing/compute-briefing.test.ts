@@ -133,6 +133,16 @@ describe('altitudeLimit', () => {
     expect(computeBriefing(input).altitudeLimit).toEqual({ ...expectedLimit, isUncertain: false });
   });
 
+  it.each([
+    ['MSL', true],
+    ['AGL', false],
+  ])('under a restricted area from 3,000 ft %s, isUncertain is %s', (reference, expectedResult) => {
+    const airspace = buildAirspace([buildAreaMatch('restricted', { valueFt: 3000, reference })]);
+    expect(computeBriefing(buildBriefingInput({ airspace })).altitudeLimit.isUncertain).toBe(
+      expectedResult,
+    );
+  });
+
   it.each(['airspace', 'weather'])('is uncertain without %s', (inputName) => {
     expect(
       computeBriefing(buildBriefingInput({ [inputName]: null })).altitudeLimit.isUncertain,

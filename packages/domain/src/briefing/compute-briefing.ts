@@ -6,6 +6,7 @@ import {
   checkSpecialUseAreas,
   checkStadiums,
   checkTfrs,
+  hasMslFloor,
 } from './airspace-rules';
 import { FINDING_LEVELS, type Briefing, type Finding } from './briefing';
 import type { BriefingInput, BriefingRule } from './briefing-input';
@@ -45,15 +46,19 @@ const OTHER_RULES: BriefingRule[] = [
   checkRegistration,
 ];
 
-function computeAltitudeLimit(findings: Finding[]): Briefing['altitudeLimit'] {
+function computeAltitudeLimit(
+  findings: Finding[],
+  input: BriefingInput,
+): Briefing['altitudeLimit'] {
   const generalLimit = { limitFt: MAX_DRONE_ALTITUDE_FT, reason: 'General limit for drones' };
   const limits = findings.map(({ altitudeLimitFt, title }) => ({
     limitFt: altitudeLimitFt ?? Infinity,
     reason: title,
   }));
   const lowestLimit = firstBy([...limits, generalLimit], (limit) => limit.limitFt) ?? generalLimit;
-  const hasUnknownFinding = findings.some((finding) => finding.level === 'unknown');
-  return { ...lowestLimit, isUncertain: hasUnknownFinding && lowestLimit.limitFt > 0 };
+  const hasUnknownInput =
+    findings.some((finding) => finding.level === 'unknown') || hasMslFloor(input);
+  return { ...lowestLimit, isUncertain: hasUnknownInput && lowestLimit.limitFt > 0 };
 }
 
 function hasSampleData({ weather, notams, airspace }: BriefingInput): boolean {
@@ -68,8 +73,9 @@ export function computeBriefing(input: BriefingInput): Briefing {
   return {
     createdAt: input.currentTime.toISOString(),
     position: input.position,
+    manualSiteName: input.manualSiteName,
     findings: sortBy(findings, (finding) => FINDING_LEVELS.indexOf(finding.level)),
-    altitudeLimit: computeAltitudeLimit(altitudeFindings),
+    altitudeLimit: computeAltitudeLimit(altitudeFindings, input),
     hasSampleData: hasSampleData(input),
   };
 }

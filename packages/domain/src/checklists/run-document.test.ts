@@ -37,3 +37,10 @@ it('labels a record made from sample data', () => {
     'Sample data – not for flight',
   );
 });
+
+it('says that a briefing is for a manually chosen site', () => {
+  const briefing = computeBriefing(buildBriefingInput({ manualSiteName: 'Oakland' }));
+  expect(renderRunDocument({ ...run, briefing }, { includesImsafeAnswers: false })).toContain(
+    'For Oakland, chosen by name.',
+  );
+});

@@ -13,6 +13,14 @@ interface NewRunOptions {
   currentTime: Date;
 }
 
+/** The site data on screen when a run is completed. */
+export interface SiteSnapshot {
+  briefing: Briefing | null;
+  metarSnapshot: string | null;
+  /** Recorded as the site name unless the pilot types one. */
+  defaultSiteName: string;
+}
+
 /** The fields that a run fills in between its start and its completion. */
 export const INITIAL_RUN_STATE = {
   answers: {},
@@ -71,13 +79,18 @@ export function setRiskRating(run: ChecklistRunFields, rating: RiskRating): Chec
   };
 }
 
-/** Stores `briefing` and its position. A site name that the pilot typed is kept. */
-export function attachBriefing(
-  run: ChecklistRunFields,
-  briefing: Briefing | null,
-  defaultSiteName: string,
-): ChecklistRunFields {
-  return { ...run, ...briefing?.position, briefing, siteName: run.siteName || defaultSiteName };
+/** Keeps a typed site name, and the earlier METAR if `site` has none. */
+export function attachSite(run: ChecklistRunFields, site: SiteSnapshot): ChecklistRunFields {
+  const { briefing } = site;
+  // A manually chosen station can be miles from the takeoff point.
+  const position = briefing?.manualSiteName ? null : briefing?.position;
+  return {
+    ...run,
+    ...position,
+    briefing,
+    metarSnapshot: site.metarSnapshot ?? run.metarSnapshot,
+    siteName: run.siteName || site.defaultSiteName,
+  };
 }
 
 export function completeRun(run: ChecklistRunFields, currentTime: Date): ChecklistRunFields {

@@ -1,4 +1,8 @@
-import { describeAltitudeLimit, type Briefing } from '@drone-pilot/domain/briefing/briefing';
+import {
+  describeAltitudeLimit,
+  describeManualSite,
+  type Briefing,
+} from '@drone-pilot/domain/briefing/briefing';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/badge';
@@ -8,6 +12,7 @@ import { layoutStyles } from '../../ui/theme';
 export function AltitudeLimit({ briefing }: { briefing: Briefing }): ReactNode {
   const { limitFt, isUncertain } = briefing.altitudeLimit;
   const needsAuthorization = briefing.findings.some((finding) => finding.link === 'laancProviders');
+  const manualSiteNote = describeManualSite(briefing);
   return (
     <View accessible>
       <Text variant="overline" color="textMuted">
@@ -23,6 +28,11 @@ export function AltitudeLimit({ briefing }: { briefing: Briefing }): ReactNode {
       <Text variant="caption" color="textMuted">
         {describeAltitudeLimit(briefing.altitudeLimit)}
       </Text>
+      {manualSiteNote !== null && (
+        <Text variant="label" color="warning">
+          {manualSiteNote}
+        </Text>
+      )}
     </View>
   );
 }

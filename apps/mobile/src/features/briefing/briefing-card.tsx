@@ -1,5 +1,4 @@
 import { FINDING_LEVELS } from '@drone-pilot/domain/briefing/briefing';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,24 +10,22 @@ import { layoutStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useCurrentSite } from '../location/use-current-site';
 import { AltitudeLimit } from './altitude-limit';
+import { openBriefing } from './briefing-route';
 import { LevelBadge } from './level-badge';
-import { ManualSiteNote } from './manual-site-note';
 import { useBriefing } from './use-briefing';
 import { useBriefingDrone } from './use-briefing-drone';
 
 /** The summary on Home. Without a site it renders nothing, and the weather card asks for one. */
 export function BriefingCard(): ReactNode {
   const { site } = useCurrentSite();
-  const briefing = useBriefing(site?.position ?? null, useBriefingDrone().selectedDrone);
-  if (!site || !briefing) return null;
+  const { selectedDrone } = useBriefingDrone();
+  const briefing = useBriefing(site?.position ?? null, selectedDrone, site?.name ?? undefined);
+  if (!briefing) return null;
 
   const findingCounts = countBy(briefing.findings, (finding) => finding.level);
   return (
     <Section title="Site briefing">
-      <Touchable
-        onPress={() => router.push({ pathname: '/briefing', params: site.position })}
-        style={styles.content}
-      >
+      <Touchable onPress={() => openBriefing(briefing)} style={styles.content}>
         <View style={layoutStyles.row}>
           <View style={layoutStyles.fill}>
             <AltitudeLimit briefing={briefing} />
@@ -40,7 +37,6 @@ export function BriefingCard(): ReactNode {
             <LevelBadge key={level} level={level} findingCount={findingCounts[level]} />
           ))}
         </View>
-        <ManualSiteNote site={site} />
         {briefing.hasSampleData && <SampleDataNotice />}
       </Touchable>
     </Section>

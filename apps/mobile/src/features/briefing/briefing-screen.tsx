@@ -5,6 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
+import { useRecord } from '../../session/local-queries';
 import { Notice } from '../../ui/notice';
 import { SampleDataNotice } from '../../ui/sample-data-notice';
 import { Screen } from '../../ui/screen';
@@ -15,11 +16,15 @@ import { useBriefing } from './use-briefing';
 import { useBriefingDrone } from './use-briefing-drone';
 import { useBriefingRefresh } from './use-briefing-refresh';
 
-/** The briefing for the route parameters `lat` and `lon`. */
+/** The briefing for the route parameters `lat` and `lon`. See `openBriefing` for the others. */
 export function BriefingScreen(): ReactNode {
-  const position = positionQuerySchema.safeParse(useLocalSearchParams()).data ?? null;
+  const params = useLocalSearchParams<{ manualSiteName?: string; runId?: string }>();
+  const position = positionQuerySchema.safeParse(params).data ?? null;
   const { drones, selectedDrone, selectDrone } = useBriefingDrone();
-  const briefing = useBriefing(position, selectedDrone);
+  const run = useRecord('run', params.runId).data;
+  const runDrone = useRecord('drone', run?.droneId).data ?? null;
+  const drone = params.runId ? runDrone : selectedDrone;
+  const briefing = useBriefing(position, drone, params.manualSiteName);
   const refreshBriefing = useBriefingRefresh();
   if (!briefing) return <NotFoundScreen />;
 
@@ -28,7 +33,7 @@ export function BriefingScreen(): ReactNode {
       {briefing.hasSampleData && <SampleDataNotice />}
       <Section title="Site" detail={formatPosition(briefing.position)} isPadded>
         <AltitudeLimit briefing={briefing} />
-        {selectedDrone && drones.length > 1 && (
+        {!params.runId && selectedDrone && drones.length > 1 && (
           <ChoiceField
             label="Drone"
             options={drones.map((drone) => ({ value: drone.id, label: drone.nickname }))}

@@ -11,7 +11,11 @@ import { useProfile } from '../profile/profile-context';
 import { useWeather } from '../weather/use-weather';
 
 /** Returns null without a `position`. An input that is still loading counts as unknown. */
-export function useBriefing(position: Position | null, drone: DroneFields | null): Briefing | null {
+export function useBriefing(
+  position: Position | null,
+  drone: DroneFields | null,
+  manualSiteName?: string,
+): Briefing | null {
   const currentTime = useCurrentTime();
   const pilot = useProfile();
   const { report: weather, hasRefreshFailed: isWeatherFallback } = useWeather(position);
@@ -24,6 +28,7 @@ export function useBriefing(position: Position | null, drone: DroneFields | null
       position &&
       computeBriefing({
         position,
+        manualSiteName,
         currentTime,
         pilot,
         drone,
@@ -33,6 +38,7 @@ export function useBriefing(position: Position | null, drone: DroneFields | null
       }),
     [
       position,
+      manualSiteName,
       currentTime,
       pilot,
       drone,

@@ -7,6 +7,7 @@ import { formatCount } from '@drone-pilot/domain/values/text';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { listCustomItems } from '@drone-pilot/local-store/repositories/custom-item-repository';
 import { router } from 'expo-router';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -42,6 +43,11 @@ export function ChecklistPickerScreen(): ReactNode {
   const onlyDrone = drones.length === 1 ? drones[0] : undefined;
   const selectedDrone = selection ? drones.find(({ id }) => id === selection.droneId) : onlyDrone;
   const selectedType = selectedDrone?.type ?? selection?.droneType ?? 'multirotor';
+
+  function selectType(droneType: DroneType): void {
+    // Pressing the type of the selected drone keeps that drone on the record.
+    if (droneType !== selectedDrone?.type) setSelection({ droneType });
+  }
 
   const runStart = useLocalMutation("Couldn't start the checklist", async (store) => {
     const id = store.generateId();
@@ -92,6 +98,14 @@ export function ChecklistPickerScreen(): ReactNode {
             ))
           }
         </QueryContent>
+        {drones.length > 0 && (
+          <ListRow
+            icon={CircleDashed}
+            title="Not in my fleet"
+            isSelected={selectedDrone === undefined}
+            onPress={() => setSelection({ droneType: selectedType })}
+          />
+        )}
         {dronesQuery.data?.length === 0 && (
           <ListRow
             icon={Plus}
@@ -116,7 +130,7 @@ export function ChecklistPickerScreen(): ReactNode {
               </Text>
             }
             isSelected={droneType === selectedType}
-            onPress={() => setSelection({ droneType })}
+            onPress={() => selectType(droneType)}
           />
         ))}
       </Section>

@@ -5,7 +5,7 @@ import {
   listFailedItems,
   type CompletionBlocker,
 } from '@drone-pilot/domain/checklists/run-progress';
-import { attachBriefing, completeRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { attachSite, completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { updateRecord } from '@drone-pilot/local-store/records/record-repository';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,12 +35,11 @@ export function RunFooter({ run, runSite, onShowBlocker }: RunFooterProps): Reac
   // Unlike an answer, the completion shows only after it is stored.
   const completion = useLocalMutation("Couldn't complete the checklist", (store) =>
     updateRecord(store, 'run', run.id, (fields) =>
-      completeRun(
-        attachBriefing(fields, runSite.briefing, runSite.defaultSiteName),
-        store.clock.getCurrentTime(),
-      ),
+      completeRun(attachSite(fields, runSite), store.clock.getCurrentTime()),
     ),
   );
+  // A completed run never changes, so it waits for a site that is about to be known.
+  const isWaitingForSite = blocker === null && runSite.isLoading;
   return (
     <>
       <View style={layoutStyles.row}>
@@ -68,7 +67,7 @@ export function RunFooter({ run, runSite, onShowBlocker }: RunFooterProps): Reac
         <Button
           label="Complete"
           isDisabled={blocker !== null}
-          isBusy={completion.isPending || completion.isSuccess}
+          isBusy={isWaitingForSite || completion.isPending || completion.isSuccess}
           onPress={completion.mutate}
           style={styles.button}
         />

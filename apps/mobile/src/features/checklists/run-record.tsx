@@ -61,7 +61,7 @@ export function RunRecord({ run, footer }: { run: ChecklistRun; footer?: ReactNo
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createThemedStyles(() => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,6 @@
 import { UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import { MAX_NAME_LENGTH } from '@drone-pilot/domain/values/text';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { IdentifierField, TextField } from '../../forms/text-field';
 import { Button } from '../../ui/button';
@@ -9,7 +8,7 @@ import { SampleDataNotice } from '../../ui/sample-data-notice';
 import { Text } from '../../ui/text';
 import { UnknownNotice } from '../airspace/unknown-notice';
 import { AltitudeLimit } from '../briefing/altitude-limit';
-import { ManualSiteNote } from '../briefing/manual-site-note';
+import { openBriefing } from '../briefing/briefing-route';
 import { WeatherBlock } from '../weather/weather-block';
 import type { RunActions, SiteTexts } from './use-run-actions';
 import type { RunSite } from './use-run-site';
@@ -21,7 +20,7 @@ interface RunSiteFieldsProps {
 }
 
 export function RunSiteFields({ run, runSite, actions }: RunSiteFieldsProps): ReactNode {
-  const { site, briefing, defaultSiteName } = runSite;
+  const { briefing, defaultSiteName, isLoading } = runSite;
   // The stored texts arrive asynchronously and trimmed, so the fields show the typed ones.
   const [texts, setTexts] = useState<SiteTexts>({
     siteName: run.siteName,
@@ -35,10 +34,9 @@ export function RunSiteFields({ run, runSite, actions }: RunSiteFieldsProps): Re
 
   return (
     <WeatherBlock>
-      {site && briefing ? (
+      {briefing ? (
         <>
           <AltitudeLimit briefing={briefing} />
-          <ManualSiteNote site={site} />
           {briefing.hasSampleData && <SampleDataNotice />}
           <Text variant="caption" color="textMuted">
             {UNCHECKED_TOPICS_TEXT}
@@ -46,11 +44,13 @@ export function RunSiteFields({ run, runSite, actions }: RunSiteFieldsProps): Re
           <Button
             variant="secondary"
             label="Full briefing"
-            onPress={() => router.push({ pathname: '/briefing', params: site.position })}
+            onPress={() => openBriefing(briefing, run.id)}
           />
         </>
       ) : (
-        <UnknownNotice message="No briefing: the site isn't known." />
+        <UnknownNotice
+          message={isLoading ? 'Finding your position…' : "No briefing: the site isn't known."}
+        />
       )}
       <TextField
         label="Site name"

@@ -1,25 +1,30 @@
-import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
+import { BRIEFING_RADIUS_NM } from '@drone-pilot/domain/briefing/briefing-input';
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transitions';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
+import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useRecord } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
+import { useAirspaceLookup } from '../airspace/airspace-queries';
 import { useBriefing } from '../briefing/use-briefing';
-import { useCurrentSite, type Site } from '../location/use-current-site';
+import { useCurrentSite } from '../location/use-current-site';
 import { fetchNearestPlaceName } from '../search/nearest-place';
+import { useWeather } from '../weather/use-weather';
 
-export interface RunSite {
-  site: Site | null;
-  briefing: Briefing | null;
-  /** Recorded as the site name unless the pilot types one. */
-  defaultSiteName: string;
+export interface RunSite extends SiteSnapshot {
+  /** The device is reading its position or its stored airspace. It never covers a network request. */
+  isLoading: boolean;
 }
 
 export function useRunSite(run: ChecklistRun): RunSite {
   const { apiClient } = useUserSession();
-  const { site } = useCurrentSite();
+  const { site, isLoading: isLocating } = useCurrentSite();
+  const position = site?.position ?? null;
   const drone = useRecord('drone', run.droneId).data ?? null;
-  const briefing = useBriefing(site?.position ?? null, drone);
+  const briefing = useBriefing(position, drone, site?.name ?? undefined);
+  const weather = useWeather(position);
+  const airspaceLookup = useAirspaceLookup(position, BRIEFING_RADIUS_NM);
 
   const devicePosition = site?.origin === 'device' ? roundPosition(site.position) : null;
   const { data: nearestPlaceName } = useQuery({
@@ -27,5 +32,10 @@ export function useRunSite(run: ChecklistRun): RunSite {
     queryFn: devicePosition ? () => fetchNearestPlaceName(apiClient, devicePosition) : skipToken,
     gcTime: 0,
   });
-  return { site, briefing, defaultSiteName: site?.name ?? nearestPlaceName ?? '' };
+  return {
+    briefing,
+    metarSnapshot: weather.report && createMetarSnapshot(weather.report, weather.isStale),
+    defaultSiteName: site?.name ?? nearestPlaceName ?? '',
+    isLoading: isLocating || airspaceLookup.isLoading,
+  };
 }
