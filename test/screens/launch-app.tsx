@@ -1,6 +1,6 @@
 import { AppServicesContext } from '@drone-pilot/mobile/src/app-services';
+import { AppRouter } from '@drone-pilot/mobile/src/navigation/app-router';
 import { render, screen } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { TestDevice } from './test-device';
 
@@ -8,7 +8,7 @@ import type { TestDevice } from './test-device';
 export function launchApp(device: TestDevice, path = '/') {
   render(
     <AppServicesContext value={device.services}>
-      <ExpoRoot context={getMockContext('apps/mobile/src/app')} location={path} />
+      <AppRouter context={getMockContext('apps/mobile/src/app')} location={path} />
     </AppServicesContext>,
   );
 }

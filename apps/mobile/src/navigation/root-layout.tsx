@@ -5,11 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useConnectivityTracking } from '../api/connectivity';
-import {
-  SessionProvider,
-  useSessionController,
-  useSessionState,
-} from '../session/session-provider';
+import { useSessionController, useSessionState } from '../session/session-provider';
 import { EmptyState } from '../ui/empty-state';
 import { FullScreenView } from '../ui/full-screen-view';
 import { useAppFonts } from '../ui/use-app-fonts';
@@ -60,9 +56,7 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={useNavigationTheme()}>
-          <SessionProvider>
-            <RootNavigator />
-          </SessionProvider>
+          <RootNavigator />
           <StatusBarBand />
         </ThemeProvider>
       </KeyboardProvider>
