@@ -8,6 +8,7 @@ import { findNextActiveTime } from '../airspace/tfr-schedule';
 import { formatCount, joinDetails } from '../values/text';
 import type { Finding } from './briefing';
 import { applyStaleness, LOOKAHEAD_MS, type BriefingInput } from './briefing-input';
+import { isWithinDataCoverage } from './data-coverage';
 
 interface AirspaceSubject extends Pick<Finding, 'title' | 'regulation' | 'link'> {
   layers: AirspaceLayer[];
@@ -64,6 +65,10 @@ function addCoverageFinding(
   const [dataTimestamp = null] = statuses.map((status) => status.checkedAt).sort();
   const header = { topic: 'airspace', ...labels, dataTimestamp } as const;
 
+  if (!isWithinDataCoverage(input.position)) {
+    const detail = 'The app has no data outside the US and its territories.';
+    return [...findings, { ...header, level: 'unknown', detail }];
+  }
   if (statuses.length < layers.length) {
     return [
       ...findings,

@@ -22,7 +22,7 @@ export const FINDING_LEVEL_LABELS: Record<FindingLevel, string> = {
 };
 
 export const UNCHECKED_TOPICS_TEXT =
-  'Not checked: local and park rules, people, and obstacles. This briefing is not an authorization.';
+  'Not checked: local and park rules, people, obstacles, and airspace outside the US. This briefing is not an authorization.';
 
 const findingTextSchema = createTextSchema(5000);
 
