@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { classifyNotamText, findAreaInText } from './notam-text';
+import { classifyNotamText, findAreaInText, findScheduleInText } from './notam-text';
 
 it.each([
   ['CA..AIRSPACE NAPA, CA..TEMPORARY FLIGHT RESTRICTIONS. UAS OPS PROHIBITED', 'tfr'],
@@ -23,4 +23,19 @@ it.each([
     center: { lat: 37.5, lon: -122.25 },
     radiusNm: expect.closeTo(expectedRadiusNm, 1),
   });
+});
+
+it.each([
+  'TUE, THU, SAT 1100-1300',
+  'TUES/THURS AND SATURDAY 1100-1300',
+  'MON THRU FRI SR-SS',
+  'DLY EXC SUN 1300-2200',
+  'DLY 1300-1500, 1700-1800 AND 2000-2200',
+  'MON-FRI 1300-2200, SAT 1500-1800',
+])('finds all of the schedule "%s"', (schedule) => {
+  expect(findScheduleInText(`AIRSPACE UAS SFC-400FT AGL ${schedule}`)).toBe(schedule);
+});
+
+it('returns a repeated schedule once', () => {
+  expect(findScheduleInText('AREA A DLY 1200-0600. AREA B DLY 1200-0600.')).toBe('DLY 1200-0600');
 });

@@ -1,4 +1,4 @@
-import { meanBy } from 'remeda';
+import { meanBy, unique } from 'remeda';
 import { computeDistanceNm, positionSchema, type Position } from '../values/position';
 import type { Circle, NotamCategory } from './notam';
 
@@ -20,9 +20,14 @@ const COORDINATES_PATTERN =
 /** Matches "5NM RADIUS" and "2NM EITHER SIDE", but not the bearing in "(9.3NM SE MEM)". */
 const EXTENT_PATTERN = /(\d*\.?\d+) ?(?:NMR?|NAUTICAL MILES?)\b(?! [NSEW]{1,3}\b)/g;
 
-const DAYS = '(?:DLY|DAILY|MON|TUE|WED|THU|FRI|SAT|SUN)';
+const DAY = '(?:DLY|DAILY|(?:MON|TUES?|WED(?:NES)?|THU(?:RS?)?|FRI|SAT(?:UR)?|SUN)(?:DAY)?)';
 const HOURS = String.raw`(?:\d{4}|SR|SS)-(?:\d{4}|SR|SS)\b`;
-const SCHEDULE_PATTERN = new RegExp(String.raw`\b${DAYS}(?:[ -]${DAYS})*(?: ${HOURS})+`, 'g');
+/** A separator that is not matched truncates the schedule, which then understates the activity. */
+const SEPARATOR = '[ ,/&-]+(?:(?:AND|TO|THRU|THROUGH|EXC|EXCEPT) )?';
+const SCHEDULE_PATTERN = new RegExp(
+  String.raw`\b${DAY}(?:${SEPARATOR}${DAY})*(?:${SEPARATOR}${HOURS})+`,
+  'g',
+);
 
 /** Published text is wrapped at a fixed width, so a phrase can span lines. */
 export function unwrapText(text: string): string {
@@ -35,7 +40,8 @@ export function classifyNotamText(text: string): NotamCategory {
 
 /** Returns a schedule such as "DLY 1400-0300" or "MON-FRI SR-SS", or null if `text` has none. */
 export function findScheduleInText(text: string): string | null {
-  return text.match(SCHEDULE_PATTERN)?.join(', ') ?? null;
+  // A TFR repeats its schedule for each of its areas.
+  return unique(text.match(SCHEDULE_PATTERN) ?? []).join(', ') || null;
 }
 
 /** Returns a circle that contains everything within `paddingNm` of `positions`. */
