@@ -5,15 +5,16 @@ import type { LocationService } from '../../app-services';
 
 export const LOCATION_TIMEOUT_MS = 10 * SECOND_MS;
 const REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
+const LOCATION_QUERY_KEY = ['device-location'];
 
-/** 'undetermined' is before the system prompt. 'unavailable' is disabled or timed out. */
+/** 'undetermined' is before the system prompt. 'unavailable' is disabled, imprecise or timed out. */
 export type LocationStatus = 'locating' | 'located' | 'undetermined' | 'denied' | 'unavailable';
 
 export const LOCATION_MESSAGES = {
   undetermined:
     'Your location is used to show the airspace and weather where you fly, and only while the app is open.',
   denied: 'Location access is off for this app. You can turn it on in Settings.',
-  unavailable: 'Location is turned off, or your position is taking too long to find.',
+  unavailable: "Couldn't get a precise position. Check that Location and Precise Location are on.",
 };
 
 export interface LocationResult {
@@ -29,13 +30,23 @@ async function readLocation(location: LocationService): Promise<LocationResult> 
   return { status: 'located', position: await location.getCurrentPosition() };
 }
 
-/** Never prompts and never rejects. */
-export function locateDevice(location: LocationService): Promise<LocationResult> {
+/**
+ * Never prompts and never rejects. A position that arrives after the timeout still updates the
+ * query, because a first GPS fix without a network often takes longer.
+ */
+function locateDevice(
+  location: LocationService,
+  queryClient: QueryClient,
+): Promise<LocationResult> {
+  const pendingResult = readLocation(location).catch(() => UNAVAILABLE);
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(UNAVAILABLE), LOCATION_TIMEOUT_MS);
-    void readLocation(location)
-      .then(resolve, () => resolve(UNAVAILABLE))
-      .finally(() => clearTimeout(timer));
+    const timer = setTimeout(() => {
+      resolve(UNAVAILABLE);
+      void pendingResult.then((result) => {
+        if (result.position) queryClient.setQueryData(LOCATION_QUERY_KEY, result);
+      });
+    }, LOCATION_TIMEOUT_MS);
+    void pendingResult.then(resolve).finally(() => clearTimeout(timer));
   });
 }
 
@@ -43,8 +54,8 @@ export function getLocationQueryOptions(
   location: LocationService,
 ): UseQueryOptions<LocationResult> {
   return {
-    queryKey: ['device-location'],
-    queryFn: () => locateDevice(location),
+    queryKey: LOCATION_QUERY_KEY,
+    queryFn: ({ client }) => locateDevice(location, client),
     // A denial is rechecked on each return from the system settings. Other results are not, because
     // dismissing Android's "turn on location" dialog also counts as a return to the foreground.
     staleTime: ({ state }) => (state.data?.status === 'denied' ? 0 : MINUTE_MS),

@@ -9,6 +9,7 @@ const EXPLANATION = {
   title: 'Use your location?',
   message: LOCATION_MESSAGES.undetermined,
   confirmLabel: 'Continue',
+  isDestructive: false,
 };
 
 export interface PositionRequest {
