@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import { fillField, pressButton } from '../user-actions';
@@ -42,6 +43,29 @@ it('remembers the chosen station after a restart', async () => {
   relaunchApp(device);
 
   expect(await screen.findByText(/^METAR KHAF/)).toBeOnTheScreen();
+});
+
+it('ignores the result of a submitted search after its screen has closed', async () => {
+  await launchAndSearch('khaf');
+  fireEvent(screen.getByLabelText('Station or place'), 'submitEditing');
+
+  act(() => router.replace('/notams'));
+
+  await fillField('Airport or place', 'khaf');
+  expect(await screen.findByText(/^Place names from GeoNames/)).toBeOnTheScreen();
+});
+
+it('retries a failed search', async () => {
+  const device = await createSignedInDevice();
+  const restoreResponse = device.stubResponse('/places/search', {}, 503);
+  launchApp(device, '/station-search');
+  await fillField('Station or place', 'khaf');
+  await screen.findByRole('button', { name: 'Try again' });
+  restoreResponse();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: /^Half Moon Bay/ })).toBeOnTheScreen();
 });
 
 it('does not send typed coordinates to the search', async () => {

@@ -27,7 +27,7 @@ export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): R
   const [typedText, setTypedText] = useState('');
   // Offline, the placeholder gives the reason. The typed text returns with the connection.
   const text = isOnline ? typedText : '';
-  const { places, isSearching, error, searchImmediately } = usePlaceSearch(text.trim());
+  const { places, isSearching, error, retrySearch, submitSearch } = usePlaceSearch(text.trim());
 
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
@@ -36,8 +36,7 @@ export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): R
     onSelect(place);
   }
 
-  async function selectFirstResult(): Promise<void> {
-    const [place] = await searchImmediately();
+  function selectFirstResult([place]: Place[]): void {
     if (place) selectPlace(place);
   }
 
@@ -54,13 +53,13 @@ export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): R
         maxLength={MAX_SEARCH_TEXT_LENGTH}
         value={text}
         onChangeText={setTypedText}
-        onSubmitEditing={() => void selectFirstResult()}
+        onSubmitEditing={() => submitSearch(selectFirstResult)}
       />
       {error && (
         <Notice
           tone="warning"
           message={describeError(error)}
-          action={{ label: 'Try again', onPress: () => void searchImmediately() }}
+          action={{ label: 'Try again', onPress: retrySearch }}
         />
       )}
       {places && <PlaceResults places={places} onSelect={selectPlace} />}

@@ -1,9 +1,9 @@
 import { createCoordinatesPlace, parseCoordinates } from '@drone-pilot/domain/search/coordinates';
 import { placeSearchResponseSchema, type Place } from '@drone-pilot/domain/search/place';
 import { MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
-import { useQuery, type FetchQueryOptions } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useMutation, useQuery, type FetchQueryOptions } from '@tanstack/react-query';
 import type { ApiClient } from '../../api/api-client';
+import { useDebouncedText } from '../../forms/use-debounced-text';
 import { useUserSession } from '../../session/user-session';
 
 const MIN_TEXT_LENGTH = 2;
@@ -15,8 +15,9 @@ export interface PlaceSearchState {
   places: Place[] | undefined;
   isSearching: boolean;
   error: Error | null;
-  /** Searches for the current text without the debounce delay. A failure appears in `error`. */
-  searchImmediately: () => Promise<Place[]>;
+  retrySearch: () => void;
+  /** Searches without the debounce delay. `onResult` is not called after a failure or an unmount. */
+  submitSearch: (onResult: (places: Place[]) => void) => void;
 }
 
 async function searchPlaces(apiClient: ApiClient, text: string): Promise<Place[]> {
@@ -44,11 +45,7 @@ function getSearchOptions(apiClient: ApiClient, text: string): FetchQueryOptions
 
 export function usePlaceSearch(text: string): PlaceSearchState {
   const { apiClient, queryClient } = useUserSession();
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedText(text, DEBOUNCE_MS);
 
   const hasText = text.length >= MIN_TEXT_LENGTH;
   const isEnabled = hasText && debouncedText.length >= MIN_TEXT_LENGTH;
@@ -59,14 +56,17 @@ export function usePlaceSearch(text: string): PlaceSearchState {
     placeholderData: (places, previousQuery) =>
       debouncedText.startsWith(String(previousQuery?.queryKey[1])) ? places : undefined,
   });
+  const submission = useMutation({
+    mutationFn: (submittedText: string) =>
+      queryClient.fetchQuery(getSearchOptions(apiClient, submittedText)),
+  });
   return {
     places: isEnabled ? query.data : undefined,
     isSearching: hasText && (query.isFetching || text !== debouncedText),
     error: isEnabled ? query.error : null,
-    async searchImmediately() {
-      if (!hasText) return [];
-      setDebouncedText(text);
-      return queryClient.fetchQuery(getSearchOptions(apiClient, text)).catch(() => []);
+    retrySearch: () => void query.refetch(),
+    submitSearch(onResult) {
+      if (hasText) submission.mutate(text, { onSuccess: onResult });
     },
   };
 }
