@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { answerAlertsWith, fillField, pressButton } from '../user-actions';
+import { answerAlertsWith, fillField, openTab, pressButton } from '../user-actions';
 import { createDeviceWithAirspace, launchMap, SAMPLE_POSITIONS } from './map-actions';
 
 const SFO_CENTER = [expect.closeTo(-122.375, 1), expect.closeTo(37.619, 1)];
@@ -57,4 +57,17 @@ it('starts at the last searched place when location is denied', async () => {
   await launchMap(device);
 
   expect(screen.getByTestId('camera').props.initialViewState.center).toEqual(SFO_CENTER);
+});
+
+it('moves to a place searched on another tab when location is denied', async () => {
+  const device = await createDeviceWithAirspace();
+  device.location.permission = 'denied';
+  await launchMap(device);
+  await openTab('Home');
+  await pressButton('Search for a station or place');
+  await fillField('Station or place', '38.5, -121.5');
+
+  await pressButton(/^38.5000, -121.5000/);
+
+  await waitForCameraCenter([-121.5, 38.5]);
 });

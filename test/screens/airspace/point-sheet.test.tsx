@@ -32,6 +32,12 @@ describe('the point sheet, offline with saved airspace', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('states the coverage of the data at a position outside the US', async () => {
+    pressMap({ lat: 43.68, lon: -79.63 });
+
+    expect(await screen.findByText(/Outside the US.*no data/)).toBeOnTheScreen();
+  });
+
   it('gives the data date of a match', async () => {
     pressMap(SAMPLE_POSITIONS.fria);
 

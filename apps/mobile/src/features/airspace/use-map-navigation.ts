@@ -1,5 +1,5 @@
 import type { Position } from '@drone-pilot/domain/values/position';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useDeviceLocation } from '../location/use-device-location';
 import { CEILING_LABEL_MIN_ZOOM } from './map-style/airspace-layers';
@@ -34,6 +34,12 @@ export function useMapNavigation(lastSearchedPosition: Position | undefined): Ma
   // Only the first position moves the camera, and only if the pilot has not selected a point.
   if (devicePosition && !cameraTarget) setCameraTarget({ center: devicePosition, zoom: SITE_ZOOM });
 
+  // Until then, the camera follows the searches of other screens, because the tab stays mounted.
+  const lastSearchTarget = useMemo(
+    () => (lastSearchedPosition ? { center: lastSearchedPosition, zoom: SITE_ZOOM } : null),
+    [lastSearchedPosition],
+  );
+
   function selectPoint(point: SelectedPoint, zoom?: number): void {
     Keyboard.dismiss();
     setSelectedPoint(point);
@@ -49,7 +55,7 @@ export function useMapNavigation(lastSearchedPosition: Position | undefined): Ma
     defaultCamera: defaultCenter
       ? { center: defaultCenter, zoom: SITE_ZOOM }
       : CONTIGUOUS_US_CAMERA,
-    cameraTarget,
+    cameraTarget: cameraTarget ?? lastSearchTarget,
     devicePosition,
     selectedPoint,
     selectPoint,

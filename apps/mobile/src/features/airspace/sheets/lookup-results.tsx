@@ -44,7 +44,7 @@ export function LookupResults({ lookup }: { lookup: AirspaceLookup }): ReactNode
           </Text>
           <Text>
             This isn't a clearance. NOTAMs, TFRs without an outline, park rules and local laws can
-            still apply.
+            still apply. Outside the US and its territories, the app has no data.
           </Text>
         </SheetRow>
       )}
