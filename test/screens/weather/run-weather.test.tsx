@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import { findRecord, saveRecord } from '@drone-pilot/local-store/records/record-repository';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildRun } from '../../support/record-builders';
 import { launchApp } from '../launch-app';
 import { createLocatedDevice } from './located-device';
@@ -20,7 +20,9 @@ it('attaches the METAR, with the label of its sample source', async () => {
   const { openRun, readSnapshot } = await createDeviceWithRun();
   openRun();
   await screen.findByText('This METAR is attached to the checklist.');
-  expect(await readSnapshot()).toMatch(/^METAR KSFO .*\nSample data – not for flight$/);
+  await waitFor(async () =>
+    expect(await readSnapshot()).toMatch(/^METAR KSFO .*\nSample data – not for flight$/),
+  );
 });
 
 it('records that the attached METAR is stale', async () => {
@@ -28,7 +30,7 @@ it('records that the attached METAR is stale', async () => {
   device.clock.advanceTime(2 * HOUR_MS);
   openRun();
   await screen.findByText(/^The attached METAR is stale/);
-  expect(await readSnapshot()).toMatch(/\nStale: observed .* UTC/);
+  await waitFor(async () => expect(await readSnapshot()).toMatch(/\nStale: observed .* UTC/));
 });
 
 it('says so if there is no METAR to attach', async () => {

@@ -18,7 +18,7 @@ interface AttachmentNoticeProps {
 }
 
 function AttachmentNotice({ run, snapshot, isStale }: AttachmentNoticeProps): ReactNode {
-  if (run.metarSnapshot === null) {
+  if (snapshot === null && run.metarSnapshot === null) {
     return <Notice tone="warning" message="No METAR is attached to this checklist." />;
   }
   if (snapshot === null) {
