@@ -1,9 +1,9 @@
 import { clamp } from 'remeda';
+import { MAX_DRONE_ALTITUDE_FT } from '../airspace/altitude';
 import { findLowestBaseFt } from './flight-category';
 import type { Metar } from './metar';
 
-// 14 CFR 107.51(b) and (d).
-const MAX_ALTITUDE_FT = 400;
+/** 14 CFR 107.51(d). */
 const CLOUD_CLEARANCE_FT = 500;
 
 /**
@@ -13,7 +13,7 @@ const CLOUD_CLEARANCE_FT = 500;
 export function computeCloudClearanceLimitFt({ cloudLayers }: Metar): number | null {
   if (cloudLayers === null) return null;
   const lowestBaseFt = findLowestBaseFt(cloudLayers) ?? Infinity;
-  const limitFt = clamp(lowestBaseFt - CLOUD_CLEARANCE_FT, { min: 0, max: MAX_ALTITUDE_FT });
+  const limitFt = clamp(lowestBaseFt - CLOUD_CLEARANCE_FT, { min: 0, max: MAX_DRONE_ALTITUDE_FT });
   const hasUnmeasuredBase = cloudLayers.some((layer) => layer.baseFt === null);
-  return hasUnmeasuredBase && limitFt === MAX_ALTITUDE_FT ? null : limitFt;
+  return hasUnmeasuredBase && limitFt === MAX_DRONE_ALTITUDE_FT ? null : limitFt;
 }

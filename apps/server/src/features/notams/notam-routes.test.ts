@@ -4,7 +4,6 @@ import { createTestClock } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
 import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { upstreamRequestSlots, upstreamResponses } from '../../database/schema/upstream';
 
 const SFO_QUERY = 'lat=37.62&lon=-122.38&radiusNm=5';
 
@@ -16,10 +15,10 @@ const testServer = await createTestServer({ clock, notamSource, settings });
 const defaultUser = await signInTestUser(testServer);
 afterAll(testServer.close);
 
-beforeEach(async () => {
+beforeEach(() => {
   fetchNotams.mockReset();
-  await testServer.database.delete(upstreamResponses);
-  await testServer.database.delete(upstreamRequestSlots);
+  // Expires the cached responses and the request slot of the previous test.
+  clock.advanceTime(HOUR_MS);
 });
 
 async function searchNotams(query = SFO_QUERY, user = defaultUser) {
@@ -51,7 +50,8 @@ it('reports a source error if the next request slot is more than 8 s away', asyn
 
 it('reports a provider failure if nothing is cached', async () => {
   fetchNotams.mockRejectedValue(new Error('HTTP 429'));
-  expect((await searchNotams()).code).toBe('source_unavailable');
+  const uncachedQuery = 'lat=39.86&lon=-104.67&radiusNm=5';
+  expect((await searchNotams(uncachedQuery)).code).toBe('source_unavailable');
 });
 
 it('marks the cached result as a fallback if the provider fails', async () => {
