@@ -1,16 +1,13 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import fastify from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ApiServer } from './http/api-server';
 import { handleError } from './http/error-handler';
 import { LOG_SERIALIZERS } from './http/log-serializers';
 import { registerOpenApi } from './http/openapi';
 import { registerOriginPolicy } from './http/origin-policy';
+import { compileResponseSerializer } from './http/response-serializer';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebApp } from './http/web-app';
 import { registerFeatures } from './register-features';
@@ -24,7 +21,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
     trustProxy: settings.trustedProxies,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileResponseSerializer);
   server.setErrorHandler(handleError);
   jobQueue.on('error', (error) => server.log.error({ err: error }, 'job queue failed'));
   server.addHook('onClose', async () => {

@@ -3,10 +3,12 @@ import { z } from 'zod';
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 10_000;
 
+const NUL_OR_SURROGATE_PATTERN = /[\0\uD800-\uDFFF]/;
 const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
 /** Removes NUL and replaces unpaired surrogates with U+FFFD, since PostgreSQL rejects both. */
 export function normalizeText(text: string): string {
+  if (!NUL_OR_SURROGATE_PATTERN.test(text)) return text;
   return text
     .replaceAll('\0', '')
     .replace(SURROGATE_PATTERN, (match) => (match.length === 2 ? match : '\uFFFD'));

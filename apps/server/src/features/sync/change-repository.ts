@@ -5,10 +5,10 @@ import {
   type RecordType,
 } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { entries, groupBy, keys, omit, partition } from 'remeda';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { entries, groupBy, keys, mapValues, omit, partition } from 'remeda';
 import type { QueryExecutor } from '../../database/database';
-import { buildJsonObject } from '../../database/json-object';
+import { buildJsonObject, formatIsoTimestamp } from '../../database/json-object';
 import { customItems, runs } from '../../database/schema/checklists';
 import { drones } from '../../database/schema/drones';
 import { logs } from '../../database/schema/logs';
@@ -27,35 +27,40 @@ const RECORD_TABLES = {
 } satisfies { [Type in RecordType]: { $inferSelect: SyncedRecord<FieldsByRecordType[Type]> } };
 
 type SyncedTable = (typeof RECORD_TABLES)[RecordType] | typeof tombstones;
-type ConditionBuilder = (table: SyncedTable) => SQL | undefined;
 
-function buildIdCondition(table: SyncedTable, userId: string, ids: string[]): SQL | undefined {
-  return and(eq(table.userId, userId), sql`${table.id} = any(${sql.param(ids)})`);
+function buildIdCondition(userId: string, ids: string[]): SQL {
+  return sql`user_id = ${userId} and id = any(${sql.param(ids)})`;
 }
 
-/** Reads the matching records and tombstones of `recordTypes` as changes. */
+function buildChangeSelection(table: SyncedTable, recordType: SQL, fields: SQL): SQL {
+  return sql`
+    select ${recordType}::text as "recordType", id, ${sql.raw(formatIsoTimestamp('updated_at'))} as "updatedAt",
+      change_id as "changeId", ${fields} as fields
+    from ${table}`;
+}
+
+const TOMBSTONE_SELECTION = buildChangeSelection(tombstones, sql`record_type`, sql`null`);
+const RECORD_SELECTIONS = mapValues(RECORD_TABLES, (table, recordType) =>
+  buildChangeSelection(
+    table,
+    sql`${recordType}`,
+    buildJsonObject(omit(getTableColumns(table), keys(syncColumns))),
+  ),
+);
+
+/** Reads the matching records and tombstones of `recordTypes` as changes, in one statement. */
 async function readChanges(
   executor: QueryExecutor,
   recordTypes: readonly RecordType[],
-  buildCondition: ConditionBuilder,
+  condition: SQL,
 ): Promise<SyncChange[]> {
-  const changes: SyncChange[] = [];
-  for (const recordType of recordTypes) {
-    const table = RECORD_TABLES[recordType];
-    const fields = buildJsonObject(omit(getTableColumns(table), keys(syncColumns)));
-    const rows = await executor
-      .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, fields })
-      .from(table)
-      .where(buildCondition(table));
-    for (const row of rows) changes.push({ recordType, ...row });
-  }
-
-  const rows = await executor.select().from(tombstones).where(buildCondition(tombstones));
-  for (const { recordType, id, updatedAt, changeId } of rows) {
-    if (recordTypes.includes(recordType))
-      changes.push({ recordType, id, updatedAt, changeId, fields: null });
-  }
-  return changes;
+  const selections = [
+    ...recordTypes.map((recordType) => RECORD_SELECTIONS[recordType]),
+    TOMBSTONE_SELECTION,
+  ];
+  const queries = selections.map((selection) => sql`${selection} where ${condition}`);
+  const { rows } = await executor.execute<SyncChange>(sql.join(queries, sql` union all `));
+  return rows.filter((change) => recordTypes.includes(change.recordType));
 }
 
 export function readChangesById(
@@ -64,7 +69,7 @@ export function readChangesById(
   recordType: RecordType,
   ids: string[],
 ): Promise<SyncChange[]> {
-  return readChanges(executor, [recordType], (table) => buildIdCondition(table, userId, ids));
+  return readChanges(executor, [recordType], buildIdCondition(userId, ids));
 }
 
 /** Both `firstVersion` and `lastVersion` are inclusive. */
@@ -74,9 +79,8 @@ export function readChangesByVersion(
   firstVersion: number,
   lastVersion: number,
 ): Promise<SyncChange[]> {
-  return readChanges(executor, RECORD_TYPES, (table) =>
-    and(eq(table.userId, userId), between(table.version, firstVersion, lastVersion)),
-  );
+  const condition = sql`user_id = ${userId} and version between ${firstVersion} and ${lastVersion}`;
+  return readChanges(executor, RECORD_TYPES, condition);
 }
 
 /** Stores `changes[n]` with version `firstVersion + n`, and removes the rows they replace. */
@@ -107,7 +111,7 @@ export async function writeChanges(
       version,
       ...fields,
     }));
-    await executor.delete(from).where(buildIdCondition(from, userId, ids));
+    await executor.delete(from).where(buildIdCondition(userId, ids));
     await upsertRows(executor, to, ['userId', 'id'], rows);
   }
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { Station } from '@drone-pilot/domain/weather/weather-report';
 import { chunk, sortBy } from 'remeda';
 
@@ -8,6 +9,8 @@ const BATCHES_PER_LATITUDE_BAND = 10;
 export interface BatchedStation extends Station {
   /** The stations whose reports are requested and cached together with this one's. */
   batchIds: string[];
+  /** Identifies the set `batchIds` in cache keys. */
+  batchHash: string;
 }
 
 /**
@@ -22,6 +25,7 @@ export function assignStationBatches(stations: Station[]): BatchedStation[] {
   });
   return batches.flatMap((batch) => {
     const batchIds = batch.map((station) => station.id);
-    return batch.map((station) => ({ ...station, batchIds }));
+    const batchHash = createHash('sha256').update(batchIds.join()).digest('base64url').slice(0, 12);
+    return batch.map(({ id, name, position }) => ({ id, name, position, batchIds, batchHash }));
   });
 }

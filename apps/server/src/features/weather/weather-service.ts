@@ -1,17 +1,13 @@
-import { findNearbyItems } from '@drone-pilot/domain/search/nearby';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
-import {
-  MAX_STATION_DISTANCE_NM,
-  type Station,
-  type WeatherReport,
-} from '@drone-pilot/domain/weather/weather-report';
+import type { Station, WeatherReport } from '@drone-pilot/domain/weather/weather-report';
 import type { FastifyBaseLogger } from 'fastify';
 import { readBundledList } from '../../bundled-data';
 import { createRateLimiter } from '../../http/rate-limiter';
 import type { ServerDependencies } from '../../server-dependencies';
 import { createUpstreamCache, type CachedValue } from '../../upstream/upstream-cache';
 import { assignStationBatches, type BatchedStation } from './station-batches';
+import { createStationFinder } from './station-finder';
 
 // The provider allows 100 requests in any minute, and a minute can span two fixed windows.
 const PROVIDER_RATE_LIMIT = { name: 'weather-provider', maxCount: 49, windowMs: MINUTE_MS };
@@ -35,7 +31,7 @@ export function createWeatherService(
   const { database, clock, weatherSource } = dependencies;
   const cache = createUpstreamCache(dependencies, logger, { keepsRowsInMemory: true });
   const rateLimiter = createRateLimiter(database, PROVIDER_RATE_LIMIT);
-  const stations = assignStationBatches(readBundledList('stations'));
+  const findNearbyStations = createStationFinder(assignStationBatches(readBundledList('stations')));
   const metars = {
     name: 'metar',
     maxAgeMs: 2 * MINUTE_MS,
@@ -49,8 +45,9 @@ export function createWeatherService(
     nearbyStations: BatchedStation[],
   ): Promise<(CachedValue<Report> & { station: Station }) | null> {
     const loadedBatches = new Map<string, CachedValue<Report[]>>();
-    for (const { batchIds, ...station } of nearbyStations) {
-      const key = `${name}:${weatherSource.dataSource}:${batchIds.join()}`;
+    for (const station of nearbyStations) {
+      const { batchIds, batchHash } = station;
+      const key = `${name}:${weatherSource.dataSource}:${batchHash}`;
       const fetchValue = async (): Promise<Report[]> => {
         await rateLimiter.consumeQuota('all');
         return fetchReports(batchIds);
@@ -67,7 +64,7 @@ export function createWeatherService(
 
   return {
     async getWeatherReport(center) {
-      const nearbyStations = findNearbyItems(stations, center, MAX_STATION_DISTANCE_NM);
+      const nearbyStations = findNearbyStations(center);
       const [metar, taf] = await Promise.all([
         findFirstReport(metars, nearbyStations),
         // The observation is useful without the forecast.
