@@ -1,5 +1,4 @@
-/** A few milliseconds of work on Node. Hermes is 10 to 25 times slower. */
-const BATCH_SIZE = 100;
+const DEFAULT_BATCH_SIZE = 100;
 
 /** `fraction` is from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
@@ -14,10 +13,11 @@ export async function processInBatches<Item>(
   items: Item[],
   processBatch: (batch: Item[]) => void | Promise<void>,
   onProgress?: ProgressListener,
+  batchSize = DEFAULT_BATCH_SIZE,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
     if (startIndex > 0) await yieldToEventLoop();
-    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+    const batch = items.slice(startIndex, startIndex + batchSize);
     await processBatch(batch);
     onProgress?.((startIndex + batch.length) / items.length);
   }

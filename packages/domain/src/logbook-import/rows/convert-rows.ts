@@ -1,5 +1,6 @@
-import { flightLogFieldsSchema, type FlightLogFields } from '../../logbook/flight-log';
+import type { FlightLogFields } from '../../logbook/flight-log';
 import { idSchema } from '../../sync/record-stamp';
+import { FIELD_SCHEMAS } from '../../sync/record-types';
 import { FUTURE_DATE_MESSAGE } from '../../values/time';
 import { processInBatches, type ProgressListener } from '../batches';
 import type { ImportProblem } from '../import-problem';
@@ -11,6 +12,9 @@ import { createFieldSources } from './field-sources';
 import { readFields } from './row-fields';
 import { createRowReader, type RowReader } from './row-reader';
 import { readTakeoff } from './row-takeoff';
+
+/** An interpreter converts this many rows within a 16 ms frame. */
+const ROWS_PER_FRAME = 40;
 
 const ID_FIELDS = ['id', 'droneId', 'checklistRunId', 'companyId'] as const;
 
@@ -31,7 +35,7 @@ function validateFields(
   // An unreadable cell would cause further, misleading issues, such as PIC time above a total of 0.
   if (reader.problems.length > 0) return null;
 
-  const result = flightLogFieldsSchema.safeParse(fields);
+  const result = FIELD_SCHEMAS.log.safeParse(fields);
   for (const { path, message } of result.error?.issues ?? []) {
     reader.reportProblem(path[0] as keyof FlightLogFields, message);
   }
@@ -73,6 +77,6 @@ export async function convertRows(
     else errors.push(...reader.problems);
   }
 
-  await processInBatches(rows, (batch) => batch.forEach(convertRow), onProgress);
+  await processInBatches(rows, (batch) => batch.forEach(convertRow), onProgress, ROWS_PER_FRAME);
   return { entries, errors, appliedDefaultNames: [...sources.appliedDefaultNames] };
 }
