@@ -1,5 +1,10 @@
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
-import { MAX_ANSWER_NOTE_LENGTH } from '@drone-pilot/domain/checklists/checklist-run';
+import {
+  ANSWER_RESULTS,
+  MAX_ANSWER_NOTE_LENGTH,
+  type ChecklistAnswer,
+} from '@drone-pilot/domain/checklists/checklist-run';
+import type { ChecklistItem } from '@drone-pilot/domain/checklists/checklist-template';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,9 +13,13 @@ import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
 import { ItemFindings } from '../briefing/item-findings';
-import { AnswerButtons, type AnswerButtonsProps } from './answer-buttons';
+import { AnswerButton } from './answer-button';
+import type { RunActions } from './use-run-actions';
 
-interface ChecklistItemRowProps extends AnswerButtonsProps {
+interface ChecklistItemRowProps {
+  item: ChecklistItem;
+  answer: ChecklistAnswer | undefined;
+  actions: RunActions;
   briefing: Briefing | null;
   isMitigationRequired: boolean;
 }
@@ -43,7 +52,22 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
       </Text>
       {briefing && <ItemFindings briefing={briefing} itemKey={item.key} />}
       <View style={layoutStyles.row}>
-        <AnswerButtons item={item} answer={answer} actions={actions} />
+        <View
+          role="radiogroup"
+          aria-label={item.text}
+          style={[layoutStyles.fill, layoutStyles.wrappingRow]}
+        >
+          {ANSWER_RESULTS.map((result) => (
+            <AnswerButton
+              key={result}
+              result={result}
+              itemText={item.text}
+              isSelected={answer?.result === result}
+              onPress={() => actions.saveResult(item.key, result)}
+              style={{ flexBasis: 60, flexGrow: result === 'pass' ? 6 : 1 }}
+            />
+          ))}
+        </View>
         <IconButton
           icon={NotebookPen}
           label={`Add note: ${item.text}`}

@@ -1,4 +1,3 @@
-import { ANSWER_RESULT_LABELS } from '@drone-pilot/domain/checklists/checklist-run';
 import { answerSwapCheckItem } from '@drone-pilot/domain/flight-timer/flight-timer';
 import {
   getSwapCheckStatus,
@@ -8,13 +7,11 @@ import {
 } from '@drone-pilot/domain/flight-timer/swap-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { createThemedStyles, layoutStyles, RADIUS, SPACING, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { ANSWER_DISPLAY } from '../checklists/answer-display';
+import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
+import { AnswerButton } from '../checklists/answer-button';
 import { useTimerTransition } from './use-flight-timer';
 
 const RESULTS: SwapCheckResult[] = ['pass', 'fail'];
@@ -32,7 +29,6 @@ export function SwapCheckNotice({ answers }: { answers: SwapCheckAnswers }): Rea
 
 export function SwapCheckSection({ answers }: { answers: SwapCheckAnswers }): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const applyTransition = useTimerTransition();
 
   function saveAnswer(itemKey: string, result: SwapCheckResult): void {
@@ -46,30 +42,16 @@ export function SwapCheckSection({ answers }: { answers: SwapCheckAnswers }): Re
       {SWAP_CHECK_ITEMS.map(({ key, text }) => (
         <View key={key} role="radiogroup" aria-label={text} style={[layoutStyles.row, styles.row]}>
           <Text style={layoutStyles.fill}>{text}</Text>
-          {RESULTS.map((result) => {
-            const { tone, icon } = ANSWER_DISPLAY[result];
-            const isSelected = answers[key] === result;
-            const selectedStyle = { backgroundColor: colors[tone], borderColor: colors[tone] };
-            return (
-              <Touchable
-                key={result}
-                role="radio"
-                aria-label={`${ANSWER_RESULT_LABELS[result]}: ${text}`}
-                aria-checked={isSelected}
-                onPress={() => saveAnswer(key, result)}
-                style={[styles.answer, isSelected && selectedStyle]}
-              >
-                {isSelected && <Icon icon={icon} color="onFill" size={16} />}
-                <Text
-                  variant="label"
-                  color={isSelected ? 'onFill' : 'text'}
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {ANSWER_RESULT_LABELS[result]}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {RESULTS.map((result) => (
+            <AnswerButton
+              key={result}
+              result={result}
+              itemText={text}
+              isSelected={answers[key] === result}
+              onPress={() => saveAnswer(key, result)}
+              style={styles.answer}
+            />
+          ))}
         </View>
       ))}
     </Section>
@@ -83,11 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  answer: {
-    alignItems: 'center',
-    minWidth: 56,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    borderRadius: RADIUS.md,
-  },
+  answer: { minWidth: 68 },
 }));
