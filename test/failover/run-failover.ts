@@ -17,19 +17,16 @@ const USER_COUNT = 100;
 const ROUND_COUNT = 20;
 const TOTAL_WRITE_COUNT = 2 * USER_COUNT * ROUND_COUNT;
 const RETRY_DELAY_MS = 500;
+const KILLED_SERVER_INDEX = 0;
+const SURVIVING_SERVER_INDEX = 1;
 
 const cluster = await startTemporaryCluster();
-const servers = await Promise.all(
-  times(2, () =>
-    startServerProcess('test/support/serve-database.ts', { DATABASE_URL: cluster.databaseUrl }),
-  ),
-);
-const [killedServer, survivingServer] = servers;
+const servers = [];
 let writeCount = 0;
 let failedSyncCount = 0;
 
 async function createDevicePair() {
-  const user = await signInHttpUser(survivingServer.url);
+  const user = await signInHttpUser(servers[SURVIVING_SERVER_INDEX].url);
   const expectedIds: string[] = [];
   return Promise.all(times(2, async () => ({ user, expectedIds, store: await openTestStore() })));
 }
@@ -46,7 +43,8 @@ async function runDevice(device) {
   for (let round = 0; round < ROUND_COUNT; round++) {
     device.expectedIds.push(...(await addRecords(device.store, 'log', [buildLog()])));
     const writeIndex = ++writeCount;
-    if (writeIndex === TOTAL_WRITE_COUNT / 4) await killedServer.stopProcess('SIGKILL');
+    if (writeIndex === TOTAL_WRITE_COUNT / 4)
+      await servers[KILLED_SERVER_INDEX].stopProcess('SIGKILL');
     if (writeIndex === TOTAL_WRITE_COUNT / 2) await cluster.restartCluster();
 
     await syncDevice(device, sample(servers, 1)[0]).catch(() => {
@@ -57,12 +55,21 @@ async function runDevice(device) {
 }
 
 try {
+  await Promise.all(
+    times(2, async () =>
+      servers.push(
+        await startServerProcess('test/support/serve-database.ts', {
+          DATABASE_URL: cluster.databaseUrl,
+        }),
+      ),
+    ),
+  );
   const devices = (await Promise.all(times(USER_COUNT, createDevicePair))).flat();
   await Promise.all(devices.map(runDevice));
 
   // The first pass pushes the remaining changes, and the second pulls them.
-  await Promise.all(devices.map((device) => syncDevice(device, survivingServer)));
-  await Promise.all(devices.map((device) => syncDevice(device, survivingServer)));
+  await Promise.all(devices.map((device) => syncDevice(device, servers[SURVIVING_SERVER_INDEX])));
+  await Promise.all(devices.map((device) => syncDevice(device, servers[SURVIVING_SERVER_INDEX])));
 
   for (const { store, expectedIds } of devices) {
     const entries = await listLogPage(store, {

@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { runWithSchemaLock } from './database/schema-lock';
 import { startAirspaceJobs } from './features/airspace/airspace-jobs';
 import { startLogHistoryJobs } from './features/log-history/log-history-jobs';
 import { startMailJobs } from './features/mail/mail-jobs';
@@ -13,5 +14,8 @@ export async function startJobs(
   dependencies: ServerDependencies,
   logger: FastifyBaseLogger,
 ): Promise<void> {
-  for (const startFeatureJobs of JOB_STARTERS) await startFeatureJobs(dependencies, logger);
+  // Creating a queue creates a table partition.
+  await runWithSchemaLock(dependencies.database, async () => {
+    for (const startFeatureJobs of JOB_STARTERS) await startFeatureJobs(dependencies, logger);
+  });
 }

@@ -5,22 +5,18 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Database } from './database';
 import { templates } from './schema/checklists';
 import { syncEpochs } from './schema/sync';
+import { runWithSchemaLock } from './schema-lock';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url));
 
-/** Applies pending migrations and inserts the built-in rows. Concurrent processes take turns. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const lockClient = await database.$client.connect();
-  try {
-    await lockClient.query(`select pg_advisory_lock(hashtext('migrations'))`);
+/** Applies pending migrations and inserts the built-in rows. */
+export function migrateDatabase(database: Database): Promise<void> {
+  return runWithSchemaLock(database, async () => {
     await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
     await database.insert(syncEpochs).values({}).onConflictDoNothing();
     await database
       .insert(templates)
       .values(DRONE_TYPES.map(getBuiltInTemplate))
       .onConflictDoNothing();
-  } finally {
-    // Destroying the connection releases the advisory lock.
-    lockClient.release(true);
-  }
+  });
 }
