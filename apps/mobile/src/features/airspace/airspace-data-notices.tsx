@@ -2,9 +2,9 @@ import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer'
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/notice';
 import { SampleDataNotice } from '../../ui/sample-data-notice';
+import { UnknownNotice } from '../../ui/unknown-notice';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { describeMissingLayers, hasSampleLayer, listStaleWarnings } from './layer-status-text';
-import { UnknownNotice } from './unknown-notice';
 
 /** Warns of missing, stale and sample layers. It renders nothing for complete, current, live data. */
 export function AirspaceDataNotices({ statuses }: { statuses: LayerStatuses }): ReactNode {

@@ -6,11 +6,11 @@ import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { UnknownNotice } from '../../ui/unknown-notice';
 import { AirspaceDataNotices } from './airspace-data-notices';
 import { useAirspaceDownload } from './airspace-provider';
 import { useLayerStatuses } from './airspace-queries';
 import { describeSavedData } from './layer-status-text';
-import { UnknownNotice } from './unknown-notice';
 
 const READ_FAILURE_MESSAGE =
   "Couldn't read the airspace saved on this device. Restrictions may apply that aren't shown.";

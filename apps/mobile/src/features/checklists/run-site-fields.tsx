@@ -5,11 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { IdentifierField, TextField } from '../../forms/text-field';
 import { Button } from '../../ui/button';
 import { SampleDataNotice } from '../../ui/sample-data-notice';
+import { SectionBlock } from '../../ui/section-block';
 import { Text } from '../../ui/text';
-import { UnknownNotice } from '../airspace/unknown-notice';
+import { UnknownNotice } from '../../ui/unknown-notice';
 import { AltitudeLimit } from '../briefing/altitude-limit';
 import { openBriefing } from '../briefing/briefing-route';
-import { WeatherBlock } from '../weather/weather-block';
 import type { RunActions, SiteTexts } from './use-run-actions';
 import type { RunSite } from './use-run-site';
 
@@ -33,7 +33,7 @@ export function RunSiteFields({ run, runSite, actions }: RunSiteFieldsProps): Re
   }
 
   return (
-    <WeatherBlock>
+    <SectionBlock>
       {briefing ? (
         <>
           <AltitudeLimit briefing={briefing} />
@@ -69,6 +69,6 @@ export function RunSiteFields({ run, runSite, actions }: RunSiteFieldsProps): Re
         value={texts.authorizationReference}
         onChange={(authorizationReference) => updateTexts({ authorizationReference })}
       />
-    </WeatherBlock>
+    </SectionBlock>
   );
 }

@@ -3,12 +3,12 @@ import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot'
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/notice';
+import { SectionBlock } from '../../ui/section-block';
 import { useCurrentSite } from '../location/use-current-site';
 import { CurrentConditions } from './current-conditions';
 import { SiteChooser } from './site-chooser';
 import { useMetarAttachment } from './use-metar-attachment';
 import { useWeather } from './use-weather';
-import { WeatherBlock } from './weather-block';
 
 interface AttachmentNoticeProps {
   run: ChecklistRun;
@@ -44,7 +44,7 @@ export function RunWeather({ run }: { run: ChecklistRun }): ReactNode {
   return (
     <>
       <SiteChooser />
-      <WeatherBlock>
+      <SectionBlock>
         {position && <CurrentConditions weather={weather} position={position} />}
         {hasFailed ? (
           <Notice
@@ -55,7 +55,7 @@ export function RunWeather({ run }: { run: ChecklistRun }): ReactNode {
         ) : (
           <AttachmentNotice run={run} snapshot={snapshot} isStale={weather.isStale} />
         )}
-      </WeatherBlock>
+      </SectionBlock>
     </>
   );
 }

@@ -4,12 +4,12 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
+import { SectionBlock } from '../../ui/section-block';
 import { Text } from '../../ui/text';
 import { layoutStyles, useColors } from '../../ui/theme';
 import { LOCATION_MESSAGES } from '../location/device-location-query';
 import { useCurrentSite } from '../location/use-current-site';
 import { StationSearchField } from './station-search-field';
-import { WeatherBlock } from './weather-block';
 
 /** Shows `children` after a tap on the row. */
 function ManualSiteRow({ name, children }: PropsWithChildren<{ name: string }>): ReactNode {
@@ -40,17 +40,17 @@ export function SiteChooser(): ReactNode {
   if (status === 'located') return null;
   if (status === 'locating' || isLoading) {
     return (
-      <WeatherBlock>
+      <SectionBlock>
         <View style={layoutStyles.row}>
           <ActivityIndicator aria-hidden color={colors.accent} />
           <Text color="textMuted">Finding your position…</Text>
         </View>
-      </WeatherBlock>
+      </SectionBlock>
     );
   }
 
   const choices = (
-    <WeatherBlock>
+    <SectionBlock>
       <Text>{LOCATION_MESSAGES[status]}</Text>
       {status !== 'denied' && (
         <Button
@@ -62,7 +62,7 @@ export function SiteChooser(): ReactNode {
         />
       )}
       <StationSearchField />
-    </WeatherBlock>
+    </SectionBlock>
   );
   if (!site?.name) return choices;
   return (

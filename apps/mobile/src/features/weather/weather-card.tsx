@@ -1,17 +1,17 @@
 import type { Position } from '@drone-pilot/domain/values/position';
 import type { ReactNode } from 'react';
 import { firstBy } from 'remeda';
+import { useIsOnline } from '../../api/connectivity';
 import { useUserSession } from '../../session/user-session';
 import { Section } from '../../ui/section';
+import { SectionBlock } from '../../ui/section-block';
 import { Text } from '../../ui/text';
-import { useIsOnline } from '../../api/connectivity';
 import { getCachedReports } from '../location/use-area-report';
 import { useCurrentSite } from '../location/use-current-site';
 import { CurrentConditions } from './current-conditions';
 import { ForecastStrip } from './forecast-strip';
 import { SiteChooser } from './site-chooser';
 import { useWeather, WEATHER_PATH } from './use-weather';
-import { WeatherBlock } from './weather-block';
 
 function useLastReportPosition(): Position | null {
   const reports = getCachedReports(useUserSession().queryClient, WEATHER_PATH);
@@ -30,15 +30,15 @@ export function WeatherCard(): ReactNode {
     <Section title="Weather" detail={report?.observation?.station.id}>
       <SiteChooser />
       {position && (
-        <WeatherBlock>
+        <SectionBlock>
           {!site && <Text variant="label">For the last place you checked</Text>}
           <CurrentConditions weather={weather} position={position} />
-        </WeatherBlock>
+        </SectionBlock>
       )}
       {position && report && (
-        <WeatherBlock>
+        <SectionBlock>
           <ForecastStrip forecast={report.forecast} position={position} />
-        </WeatherBlock>
+        </SectionBlock>
       )}
     </Section>
   );

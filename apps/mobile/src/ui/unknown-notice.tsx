@@ -1,9 +1,9 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { createThemedStyles, layoutStyles, RADIUS, SPACING } from '../../ui/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+import { createThemedStyles, layoutStyles, RADIUS, SPACING } from './theme';
 
 /** Gray with a dashed border, so that missing data never resembles an empty result. */
 export function UnknownNotice({ message }: { message: string }): ReactNode {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, SPACING } from '../../ui/theme';
+import { createThemedStyles, SPACING } from './theme';
 
 /** A padded, ruled part of a Section. */
-export function WeatherBlock({ children }: PropsWithChildren): ReactNode {
+export function SectionBlock({ children }: PropsWithChildren): ReactNode {
   return <View style={useStyles().block}>{children}</View>;
 }
 
