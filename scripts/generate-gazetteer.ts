@@ -63,7 +63,7 @@ function convertToTitleCase(name: string): string {
   return name
     .toLowerCase()
     .replace(/(?<=^|[^a-z0-9']|\bo'|\bmc)[a-z]/g, (letter) => letter.toUpperCase())
-    .replace(/\b(Afb|Aaf|Arb|Nas|Mcas|Sfb)\b/g, (acronym) => acronym.toUpperCase());
+    .replace(/\b(Afb|Aaf|Arb|Nas|McAs|Sfb)\b/g, (acronym) => acronym.toUpperCase());
 }
 
 function readFacilities(): Facility[] {
