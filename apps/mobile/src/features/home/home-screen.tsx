@@ -7,7 +7,6 @@ import { Screen } from '../../ui/screen';
 import { BriefingCard } from '../briefing/briefing-card';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
 import { FlightTimerCard } from '../flight-timer/flight-timer-card';
-import { useFlightTimer } from '../flight-timer/use-flight-timer';
 import { useLogbookTotals } from '../logbook/logbook-queries';
 import { TotalsBar } from '../logbook/totals-bar';
 import { useProfile } from '../profile/profile-context';
@@ -22,8 +21,6 @@ export function HomeScreen(): ReactNode {
   const refreshBriefing = useBriefingRefresh();
   const profile = useProfile();
   const totals = useLogbookTotals({}).data;
-  // A timer in use comes first, so that Land needs no scrolling.
-  const hasFlightTimer = Boolean(useFlightTimer().data);
   return (
     <Screen
       title={profile.displayName}
@@ -37,13 +34,12 @@ export function HomeScreen(): ReactNode {
         />
       }
     >
-      {hasFlightTimer && <FlightTimerCard />}
       <SyncBanner />
       <ExpiryWarnings />
+      <FlightTimerCard />
       <UnfinishedWorkSection />
       <BriefingCard />
       <WeatherCard />
-      {!hasFlightTimer && <FlightTimerCard />}
       <RecentFlightsSection />
     </Screen>
   );
