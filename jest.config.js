@@ -31,8 +31,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  globalSetup: '<rootDir>/test/screens/global-setup.cjs',
-  globalTeardown: '<rootDir>/test/screens/global-teardown.cjs',
+  globalSetup: '<rootDir>/test/screens/global-setup.ts',
+  globalTeardown: '<rootDir>/test/screens/global-teardown.ts',
   // On a cold cache, the first test of a worker also transforms React Native.
   testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
