@@ -4,7 +4,7 @@ import { circle } from '@turf/circle';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
 import type { Polygon } from 'geojson';
 import { z } from 'zod';
-import type { Position } from '../values/position';
+import { NM_PER_LATITUDE_DEGREE, type Position } from '../values/position';
 
 /** A bounding box in decimal degrees. */
 export interface Bounds {
@@ -19,7 +19,6 @@ export const polygonSchema = z.object({
   coordinates: z.array(z.array(z.array(z.number()).min(2)).min(4)).min(1),
 });
 
-const NM_PER_DEGREE = 60;
 const CIRCLE_VERTEX_COUNT = 64;
 
 export function computeBounds(polygons: Polygon[]): Bounds {
@@ -29,7 +28,7 @@ export function computeBounds(polygons: Polygon[]): Bounds {
 
 /** Returns a box that contains every point within `radiusNm` of the position. */
 export function computeBoundsAround({ lat, lon }: Position, radiusNm: number): Bounds {
-  const latDelta = radiusNm / NM_PER_DEGREE;
+  const latDelta = radiusNm / NM_PER_LATITUDE_DEGREE;
   const lonDelta = latDelta / Math.cos((lat * Math.PI) / 180);
   return {
     west: lon - lonDelta,

@@ -1,7 +1,5 @@
 import { sortBy } from 'remeda';
-import { computeDistanceNm, type Position } from '../values/position';
-
-const NM_PER_LATITUDE_DEGREE = 60;
+import { computeDistanceNm, NM_PER_LATITUDE_DEGREE, type Position } from '../values/position';
 
 /** Returns the `items` within `radiusNm` of `center`, the nearest first. */
 export function findNearbyItems<Item extends { position: Position }>(

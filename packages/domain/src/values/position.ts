@@ -1,6 +1,8 @@
 import { distance } from '@turf/distance';
 import { z } from 'zod';
 
+export const NM_PER_LATITUDE_DEGREE = 60;
+
 const LATITUDE_MESSAGE = 'Latitude must be between -90 and 90.';
 const LONGITUDE_MESSAGE = 'Longitude must be between -180 and 180.';
 

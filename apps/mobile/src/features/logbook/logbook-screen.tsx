@@ -7,7 +7,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useDebouncedText } from '../../forms/use-debounced-text';
@@ -24,6 +23,7 @@ import { LogbookControls } from './logbook-controls';
 import { LogbookMenu } from './logbook-menu';
 import { useFilterOptions, useLogbookTotals, useLogPages } from './logbook-queries';
 import { MonthlyHoursChart } from './monthly-hours-chart';
+import { NoMatchingFlights } from './no-matching-flights';
 import { TotalsBar } from './totals-bar';
 import { useCsvExport } from './use-csv-export';
 
@@ -66,11 +66,7 @@ export function LogbookScreen(): ReactNode {
   );
 
   const emptyState = isFilterActive(appliedFilter) ? (
-    <EmptyState
-      icon={SearchX}
-      title="No flights match these filters"
-      action={{ label: 'Remove filters', onPress: () => setFilter({}) }}
-    />
+    <NoMatchingFlights onRemoveFilters={() => setFilter({})} />
   ) : (
     <EmptyState
       icon={BookOpen}

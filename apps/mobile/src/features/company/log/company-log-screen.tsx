@@ -2,7 +2,6 @@ import type { CompanyLogFilter, CompanyLogRow } from '@drone-pilot/domain/compan
 import { isFilterActive } from '@drone-pilot/domain/logbook/logbook-filter';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { FlightKindTabs } from '../../logbook/flight-kind-tabs';
 import { LogRow } from '../../logbook/log-row';
+import { NoMatchingFlights } from '../../logbook/no-matching-flights';
 import { TotalsBar } from '../../logbook/totals-bar';
 import { OnlineButton } from '../company-action-button';
 import { ConnectionNotice } from '../connection-notice';
@@ -44,11 +44,7 @@ function CompanyLog({ companyId }: { companyId: string }): ReactNode {
   const selectedPilot = totalsQuery.data?.pilots.find((pilot) => pilot.id === filter.pilotId);
 
   const emptyState = isFilterActive(filter) ? (
-    <EmptyState
-      icon={SearchX}
-      title="No flights match these filters"
-      action={{ label: 'Remove filters', onPress: () => setFilter({}) }}
-    />
+    <NoMatchingFlights onRemoveFilters={() => setFilter({})} />
   ) : (
     <EmptyState
       icon={BookOpen}
