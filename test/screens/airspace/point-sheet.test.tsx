@@ -76,7 +76,7 @@ describe('the point sheet, offline with saved airspace', () => {
   });
 });
 
-it('reports missing data, and not an empty result, before the first download', async () => {
+it('reports missing data instead of an empty result before the first download', async () => {
   const device = await createSignedInDevice();
   device.setOnline(false);
   await launchMap(device);

@@ -99,7 +99,7 @@ it.each([
   expect(markers.features).toHaveLength(2);
 });
 
-it('lists unparsed TFRs, then the unexpired ones without geometry', async () => {
+it('lists the text-only TFRs with the unparsed ones first', async () => {
   const store = await openStoreWith(
     buildTfrRecord({ id: 'outlined' }),
     buildTfrRecord({ id: 'no geometry', areas: [] }),

@@ -156,7 +156,7 @@ describe('after a deletion', () => {
     expect((await signInTestUser(testServer, user.accountName)).userId).not.toBe(user.userId);
   });
 
-  it('includes the deleted user in deletedUserIds, and no unknown one', async () => {
+  it('lists only the deleted user in deletedUserIds', async () => {
     const { userId, accountName } = await createDeletedUser();
     const response = await server.inject({
       method: 'POST',
