@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from '../../database/database';
+import { runUnlessLocked } from '../../database/advisory-lock';
 import type { ServerDependencies } from '../../server-dependencies';
 import { CHARTED_LAYERS } from './airspace-source';
 import { loadSnapshotIfNeeded } from './import-layer';
@@ -20,23 +20,6 @@ const CHARTED_QUEUE = {
   retryDelay: 900,
   expireInMinutes: 240,
 };
-
-/** Skips `operation` while another process runs it. A crash releases the lock with its connection. */
-async function runExclusively(
-  database: Database,
-  lockName: string,
-  operation: () => Promise<void>,
-): Promise<void> {
-  const client = await database.$client.connect();
-  try {
-    const { rowCount } = await client.query('select where pg_try_advisory_lock(hashtext($1))', [
-      lockName,
-    ]);
-    if (rowCount === 1) await operation();
-  } finally {
-    client.release(true);
-  }
-}
 
 /** A failed layer blocks no other. The job then fails, and its retry skips the unchanged layers. */
 async function refreshChartedLayers(
@@ -80,7 +63,7 @@ export async function startAirspaceJobs(
     await jobQueue.send(name, {});
     await jobQueue.work(name, async () => {
       try {
-        await runExclusively(database, name, () =>
+        await runUnlessLocked(database, name, () =>
           refreshData(dependencies, logger, shutdown.signal),
         );
       } catch (error) {

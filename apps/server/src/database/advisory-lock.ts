@@ -1,0 +1,41 @@
+import type pg from 'pg';
+import type { Database } from './database';
+
+/** Destroys the connection afterward, which releases its advisory locks, as a crash does. */
+async function runWithLockConnection<Result>(
+  database: Database,
+  operation: (connection: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const connection = await database.$client.connect();
+  try {
+    return await operation(connection);
+  } finally {
+    connection.release(true);
+  }
+}
+
+/** Waits until no other process holds `lockName`, then runs `operation` while holding it. */
+export function runWithLock<Result>(
+  database: Database,
+  lockName: string,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  return runWithLockConnection(database, async (connection) => {
+    await connection.query('select pg_advisory_lock(hashtext($1))', [lockName]);
+    return operation();
+  });
+}
+
+/** Runs `operation` while holding `lockName`, or skips it if another process holds the lock. */
+export function runUnlessLocked(
+  database: Database,
+  lockName: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  return runWithLockConnection(database, async (connection) => {
+    const { rowCount } = await connection.query('select where pg_try_advisory_lock(hashtext($1))', [
+      lockName,
+    ]);
+    if (rowCount === 1) await operation();
+  });
+}
