@@ -13,7 +13,7 @@ export interface FakeRequest {
 export interface FakeResponse {
   statusCode?: number;
   headers?: Record<string, string>;
-  /** A string is sent as it is, and any other value as JSON. */
+  /** A string or a Buffer is sent as it is, and any other value as JSON. */
   body?: unknown;
 }
 
@@ -31,7 +31,7 @@ export async function startHttpFake(
     };
     requests.push(request);
     const { statusCode = 200, headers, body } = await handleRequest(request);
-    const isJson = typeof body === 'object';
+    const isJson = typeof body === 'object' && !Buffer.isBuffer(body);
     response.writeHead(statusCode, {
       ...(isJson && { 'content-type': 'application/json' }),
       ...headers,

@@ -3,9 +3,23 @@ import { parseAwcMetar } from '@drone-pilot/domain/weather/awc-metar';
 import { parseAwcTaf } from '@drone-pilot/domain/weather/awc-taf';
 import type { Metar } from '@drone-pilot/domain/weather/metar';
 import type { Taf } from '@drone-pilot/domain/weather/taf';
-import type { WeatherSource } from '@drone-pilot/server/features/weather/weather-source';
+import type {
+  ProviderStation,
+  WeatherSource,
+} from '@drone-pilot/server/features/weather/weather-source';
 
 const OBSERVATION_AGE_MS = 12 * MINUTE_MS;
+
+/** They are not at airports, so the bundled list lacks them. */
+const SAMPLE_STATIONS: ProviderStation[] = [
+  {
+    id: 'KNYC',
+    name: 'New York City/Central Park',
+    state: 'NY',
+    position: { lat: 40.779, lon: -73.969 },
+  },
+  { id: 'KMWN', name: 'Mount Washington', state: 'NH', position: { lat: 44.27, lon: -71.303 } },
+];
 
 // Each value has the provider's field names, and in `groups` the same conditions as raw text.
 const FAIR = {
@@ -92,5 +106,6 @@ export function createFakeWeatherSource(clock: Clock): WeatherSource {
     dataSource: 'sample',
     fetchMetars: (ids) => Promise.resolve(ids.map((id) => createMetar(id, getCurrentMs()))),
     fetchTafs: (ids) => Promise.resolve(ids.map((id) => createTaf(id, getCurrentMs()))),
+    fetchStations: () => Promise.resolve(SAMPLE_STATIONS),
   };
 }

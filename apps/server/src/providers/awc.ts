@@ -5,6 +5,7 @@ import { WEATHER_TIMEOUT_MS } from '@drone-pilot/domain/weather/weather-report';
 import { sortBy, uniqueBy } from 'remeda';
 import { z } from 'zod';
 import type { WeatherSource } from '../features/weather/weather-source';
+import { parseAwcStationFile } from './awc-stations';
 import { fetchFromProvider } from './provider-fetch';
 
 export const AWC_URL = 'https://aviationweather.gov';
@@ -38,7 +39,7 @@ function selectLatestReports<Report extends { stationId: string }>(
   return uniqueBy(sortBy(reports, [getTimestamp, 'desc']), (report) => report.stationId);
 }
 
-/** A client for the Aviation Weather Center's Data API, which needs no key. */
+/** A client for the Aviation Weather Center's Data API and station file, which need no key. */
 export function createAwcWeatherSource(
   baseUrl: string,
   timeoutMs = DEFAULT_TIMEOUT_MS,
@@ -62,6 +63,13 @@ export function createAwcWeatherSource(
     async fetchTafs(stationIds) {
       const tafs = parseRows(await fetchRows('taf', stationIds), parseAwcTaf);
       return selectLatestReports(tafs, (taf) => taf.issuedAt);
+    },
+    async fetchStations() {
+      const response = await fetchFromProvider(`${baseUrl}/data/cache/stations.cache.json.gz`, {
+        responseType: 'arrayBuffer',
+        timeoutMs,
+      });
+      return parseAwcStationFile(Buffer.from(response._data ?? new ArrayBuffer(0)));
     },
   };
 }

@@ -1,8 +1,14 @@
-import { ofetch, type FetchOptions, type FetchResponse, type MappedResponseType } from 'ofetch';
+import {
+  ofetch,
+  type FetchOptions,
+  type FetchResponse,
+  type MappedResponseType,
+  type ResponseType,
+} from 'ofetch';
 
 const USER_AGENT = 'DronePilotChecklist/1.0';
 
-type ProviderRequest<Type extends 'json' | 'text'> = Pick<
+type ProviderRequest<Type extends ResponseType> = Pick<
   FetchOptions<Type>,
   'method' | 'query' | 'body'
 > & {
@@ -13,7 +19,7 @@ type ProviderRequest<Type extends 'json' | 'text'> = Pick<
 };
 
 /** Sends one request to an external service, without retries. Rejects on a status of 400 or more. */
-export function fetchFromProvider<Type extends 'json' | 'text'>(
+export function fetchFromProvider<Type extends ResponseType>(
   url: string,
   { timeoutMs, headers, ...options }: ProviderRequest<Type>,
 ): Promise<FetchResponse<MappedResponseType<Type, unknown>>> {

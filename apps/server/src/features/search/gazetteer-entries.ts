@@ -1,6 +1,7 @@
 import type { Place } from '@drone-pilot/domain/search/place';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { Airport, City } from '../../bundled-data';
+import type { ProviderStation } from '../weather/weather-source';
 import { normalizeSearchText } from './search-text';
 
 /** A private airport ranks as if it were this much smaller. */
@@ -14,7 +15,7 @@ export interface GazetteerEntry {
   /** Every normalized word that can match, each preceded by a space. */
   keywords: string;
   identifiers: string[];
-  /** Ranks equally good matches: a city's population, or an airport's runway length in feet. */
+  /** Ranks equally good matches: a city's population, an airport's runway length in feet, or 0. */
   weight: number;
 }
 
@@ -46,5 +47,22 @@ export function createAirportEntry(airport: Airport): GazetteerEntry {
     keywords: ` ${normalizeSearchText(`${name} ${city} airport ${identifiers.join(' ')}`)}`,
     identifiers,
     weight: airport.totalRunwayLengthFt / (isPublic ? 1 : PRIVATE_AIRPORT_DIVISOR),
+  };
+}
+
+export function createStationEntry({ id, name, state, position }: ProviderStation): GazetteerEntry {
+  return {
+    place: {
+      // Released apps reject a response with an unknown `kind`, so stations have none of their own.
+      kind: 'coordinates',
+      name: `${name} (${id})`,
+      detail: joinDetails(['Weather station', state]),
+      position,
+    },
+    state,
+    name: normalizeSearchText(`${name} weather station`),
+    keywords: ` ${normalizeSearchText(`${name} weather station ${id}`)}`,
+    identifiers: [id],
+    weight: 0,
   };
 }

@@ -4,15 +4,15 @@ import type { Place } from '@drone-pilot/domain/search/place';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { readBundledList } from '../../bundled-data';
 import { createAirportEntry, createCityEntry } from './gazetteer-entries';
-import { buildNameIndex, searchNameIndex } from './name-index';
+import { buildNameIndex, searchNameIndexes, type NameIndex } from './name-index';
 
 const MAX_RESULT_COUNT = 6;
 const MAX_CITY_DISTANCE_NM = 30;
 const ZIP_CODE_PATTERN = /(?:^|\s)(\d{5})(?:-\d{4})?$/;
 
 export interface Gazetteer {
-  /** Returns the best match first. */
-  searchPlaces: (text: string) => Place[];
+  /** Searches the bundled places and `stationNameIndex`. Returns the best match first. */
+  searchPlaces: (text: string, stationNameIndex: NameIndex) => Place[];
   findNearestCity: (position: Position) => Place | null;
 }
 
@@ -37,13 +37,13 @@ export function loadGazetteer(): Gazetteer {
 
   return {
     findNearestCity,
-    searchPlaces(untrimmedText) {
+    searchPlaces(untrimmedText, stationNameIndex) {
       const text = untrimmedText.trim();
       const position = parseCoordinates(text);
       if (position) return [createCoordinatesPlace(position)];
       const [, zipCode] = ZIP_CODE_PATTERN.exec(text) ?? [];
       if (zipCode) return searchZipCodes(zipCode);
-      return searchNameIndex(nameIndex, text)
+      return searchNameIndexes([nameIndex, stationNameIndex], text)
         .slice(0, MAX_RESULT_COUNT)
         .map(({ place }) => place);
     },

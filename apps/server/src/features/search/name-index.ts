@@ -35,7 +35,7 @@ function findTermMatches(index: NameIndex, { name, state }: SearchTerm): Gazette
 }
 
 /** Returns exact matches, then names that start with `text`, then the rest, each by weight. */
-export function searchNameIndex(index: NameIndex, text: string): GazetteerEntry[] {
+export function searchNameIndexes(indexes: NameIndex[], text: string): GazetteerEntry[] {
   const terms = parseSearchTerms(text);
 
   function getMatchRank({ name, identifiers }: GazetteerEntry): number {
@@ -46,7 +46,9 @@ export function searchNameIndex(index: NameIndex, text: string): GazetteerEntry[
     return terms.some((term) => name.startsWith(term.name)) ? 2 : 3;
   }
 
-  const matches = unique(terms.flatMap((term) => findTermMatches(index, term)));
+  const matches = unique(
+    indexes.flatMap((index) => terms.flatMap((term) => findTermMatches(index, term))),
+  );
   const rankedMatches = matches.map((entry) => ({ entry, rank: getMatchRank(entry) }));
   return sortBy(rankedMatches, ({ rank }) => rank, [({ entry }) => entry.weight, 'desc']).map(
     ({ entry }) => entry,

@@ -38,6 +38,13 @@ it.each([
   expect((await searchNames(text))[0]).toBe(expectedName);
 });
 
+it.each(['KNYC', 'knyc', 'central park weather', 'central park ny'])(
+  'finds a station that only the provider lists by "%s", once the list has loaded',
+  async (text) => {
+    await expect.poll(() => searchNames(text)).toContain('New York City/Central Park (KNYC)');
+  },
+);
+
 it('ranks places of one name by population', async () => {
   const names = await searchNames('springfield');
   expect(names.slice(0, 3)).toEqual(['Springfield, MO', 'Springfield, MA', 'Springfield, IL']);

@@ -8,6 +8,7 @@ import { once } from 'remeda';
 import type { ApiServer } from '../../http/api-server';
 import { loadGazetteer } from './gazetteer';
 
+/** `server` must also have the weather routes, which provide `stationDirectory`. */
 export function registerSearchRoutes(server: ApiServer): void {
   const getGazetteer = once(loadGazetteer);
   server.get(
@@ -15,7 +16,10 @@ export function registerSearchRoutes(server: ApiServer): void {
     {
       schema: { querystring: placeSearchQuerySchema, response: { 200: placeSearchResponseSchema } },
     },
-    ({ query }) => ({ places: getGazetteer().searchPlaces(query.text) }),
+    ({ query }) => {
+      const { nameIndex } = server.stationDirectory.getIndexes();
+      return { places: getGazetteer().searchPlaces(query.text, nameIndex) };
+    },
   );
   server.get(
     '/places/nearest',

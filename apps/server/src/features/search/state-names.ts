@@ -57,3 +57,5 @@ export const STATE_NAMES = {
   PR: 'Puerto Rico',
   VI: 'Virgin Islands',
 };
+
+export const TERRITORY_CODES = ['AS', 'GU', 'MP', 'PR', 'VI'];

@@ -6,10 +6,10 @@ import type { BatchedStation } from './station-batches';
 /** No position is farther than this from the nearest whole degrees of latitude and longitude. */
 const MAX_ROUNDING_DISTANCE_NM = 43;
 
-/** Returns the function that lists the stations within range of a position, the nearest first. */
-export function createStationFinder(
-  stations: BatchedStation[],
-): (center: Position) => BatchedStation[] {
+/** Lists the stations within MAX_STATION_DISTANCE_NM of `center`, the nearest first. */
+export type StationFinder = (center: Position) => BatchedStation[];
+
+export function createStationFinder(stations: BatchedStation[]): StationFinder {
   const candidatesByCell = new Map<string, BatchedStation[]>();
   return (center) => {
     const cellCenter = { lat: Math.round(center.lat), lon: Math.round(center.lon) };

@@ -9,8 +9,10 @@ import { readBundledList } from '../../bundled-data';
 import { rateLimits } from '../../database/schema/rate-limits';
 import { upstreamResponses } from '../../database/schema/upstream';
 import { assignStationBatches } from './station-batches';
+import { createStationFinder } from './station-finder';
 import { createWeatherService } from './weather-service';
 
+const bundledStations = assignStationBatches(readBundledList('stations'));
 const clock = createTestClock();
 const weatherSource = createFakeWeatherSource(clock);
 const fetchSampleMetars = weatherSource.fetchMetars;
@@ -38,7 +40,9 @@ async function requestReport(query = 'lat=37.62&lon=-122.38') {
 
 /** Spreads the requests over two services, which share only the database, like two processes. */
 function requestConcurrently(positions: { lat: number; lon: number }[]) {
-  const services = times(2, () => createWeatherService(testServer, testServer.server.log));
+  const services = times(2, () =>
+    createWeatherService(testServer, testServer.server.log, createStationFinder(bundledStations)),
+  );
   return Promise.allSettled(
     positions.map((position, index) => services[index % 2].getWeatherReport(position)),
   );
@@ -51,6 +55,12 @@ it.each([
   ['lat=-14.28&lon=-170.7', 'NSTU'],
 ])('answers %s with the METAR of %s', async (query, expectedStationId) => {
   expect((await requestReport(query)).observation.metar.stationId).toBe(expectedStationId);
+});
+
+it('answers with a station that only the provider lists, once the list has loaded', async () => {
+  await expect
+    .poll(() => requestReport('lat=40.78&lon=-73.97'))
+    .toMatchObject({ observation: { metar: { stationId: 'KNYC' } } });
 });
 
 it('skips the nearest station if it has no report', async () => {
@@ -97,10 +107,7 @@ it('makes one METAR request for 1,000 simultaneous requests', async () => {
 });
 
 it('makes 49 provider requests in a window if every batch is requested', async () => {
-  const stations = uniqueBy(
-    assignStationBatches(readBundledList('stations')),
-    ({ batchIds }) => batchIds,
-  );
+  const stations = uniqueBy(bundledStations, ({ batchIds }) => batchIds);
   await requestConcurrently(stations.map((station) => station.position));
   expect(fetchMetars.mock.calls.length + fetchTafs.mock.calls.length).toBe(49);
 });

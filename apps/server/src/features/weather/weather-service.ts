@@ -2,17 +2,10 @@ import type { Position } from '@drone-pilot/domain/values/position';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import type { Station, WeatherReport } from '@drone-pilot/domain/weather/weather-report';
 import type { FastifyBaseLogger } from 'fastify';
-import { readBundledList } from '../../bundled-data';
-import { createRateLimiter } from '../../http/rate-limiter';
-import type { ServerDependencies } from '../../server-dependencies';
-import { createUpstreamCache, type CachedValue } from '../../upstream/upstream-cache';
-import { assignStationBatches, type BatchedStation } from './station-batches';
-import { createStationFinder } from './station-finder';
-
-// The provider allows 100 requests in any minute, and a minute can span two fixed windows.
-const PROVIDER_RATE_LIMIT = { name: 'weather-provider', maxCount: 49, windowMs: MINUTE_MS };
-
-export type WeatherDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'weatherSource'>;
+import type { CachedValue } from '../../upstream/upstream-cache';
+import type { BatchedStation } from './station-batches';
+import type { StationFinder } from './station-finder';
+import { createWeatherCache, type WeatherDependencies } from './weather-cache';
 
 interface Product<Report> {
   name: string;
@@ -27,11 +20,10 @@ export interface WeatherService {
 export function createWeatherService(
   dependencies: WeatherDependencies,
   logger: FastifyBaseLogger,
+  findNearbyStations: StationFinder,
 ): WeatherService {
-  const { database, clock, weatherSource } = dependencies;
-  const cache = createUpstreamCache(dependencies, logger, { keepsRowsInMemory: true });
-  const rateLimiter = createRateLimiter(database, PROVIDER_RATE_LIMIT);
-  const findNearbyStations = createStationFinder(assignStationBatches(readBundledList('stations')));
+  const { clock, weatherSource } = dependencies;
+  const cache = createWeatherCache(dependencies, logger);
   const metars = {
     name: 'metar',
     maxAgeMs: 2 * MINUTE_MS,
@@ -48,10 +40,7 @@ export function createWeatherService(
     for (const station of nearbyStations) {
       const { batchIds, batchHash } = station;
       const key = `${name}:${weatherSource.dataSource}:${batchHash}`;
-      const fetchValue = async (): Promise<Report[]> => {
-        await rateLimiter.consumeQuota('all');
-        return fetchReports(batchIds);
-      };
+      const fetchValue = (): Promise<Report[]> => fetchReports(batchIds);
       const batch =
         loadedBatches.get(key) ?? (await cache.loadValue({ key, maxAgeMs, fetchValue }));
       loadedBatches.set(key, batch);
