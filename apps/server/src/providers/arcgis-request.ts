@@ -30,7 +30,8 @@ class ArcGisError extends Error {
 
 /** Returns null if a retry cannot help. */
 function getRetryDelayMs(error: unknown): number | null {
-  if (!(error instanceof ArcGisError || error instanceof FetchError)) return null;
+  // ofetch does not wrap a network error or timeout that occurs while it reads the body.
+  if (!(error instanceof ArcGisError || error instanceof FetchError)) return SERVER_ERROR_DELAY_MS;
   const { statusCode, message } = error;
   // The quota error also comes with code 400.
   if (statusCode === 429 || /too many requests|quota exceeded/i.test(message))

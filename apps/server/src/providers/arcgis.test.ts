@@ -58,6 +58,12 @@ it('repeats a page after HTTP 504', async () => {
   expect(await readLayer()).toEqual(FEATURES);
 });
 
+it('repeats a page whose connection closes during the body', async () => {
+  const { readLayer, queuedResponses } = await startSource();
+  queuedResponses.push({ headers: { 'content-length': '100', connection: 'close' }, body: '{' });
+  expect(await readLayer()).toEqual(FEATURES);
+});
+
 it.each([
   ['a quota error on every attempt', Array(6).fill(buildQuotaErrorBody(429)), 'Too many requests'],
   [
