@@ -8,16 +8,17 @@ export const companyTokenSchema = z
   .string()
   .regex(/^[\w-]{32}$/, 'token must be 32 base64url characters');
 
+export const checkoutSchema = z.object({ companyName: z.string(), url: z.string() });
+export type Checkout = z.infer<typeof checkoutSchema>;
+
 /** How the signed-in pilot relates to companies. */
 export const companyStatusSchema = z.object({
   activeCompany: companySchema.extend({ isOwner: z.boolean() }).nullable(),
   requestedCompanies: z.array(companySchema),
   formerCompanies: z.array(companySchema.extend({ leaveDate: calendarDateSchema })),
-  checkout: z.object({ companyName: z.string(), url: z.string() }).nullable(),
+  checkout: checkoutSchema.nullable(),
 });
 export type CompanyStatus = z.infer<typeof companyStatusSchema>;
-export type Checkout = NonNullable<CompanyStatus['checkout']>;
-export const checkoutSchema = companyStatusSchema.shape.checkout.unwrap();
 
 const companyPilotSchema = z.object({
   id: idSchema,

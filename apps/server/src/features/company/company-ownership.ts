@@ -1,9 +1,9 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import { eq } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../../database/database';
-import { companies, memberships } from '../../database/schema/companies';
+import { companies } from '../../database/schema/companies';
 import { lockCompany, lockUser, type CompanyRow } from './company-locks';
-import { matchMembership } from './membership-repository';
+import { createNotAMemberError, hasActiveMembership } from './membership-repository';
 
 /** The parts of a request that say who acts on which company. */
 export interface CompanyRequest {
@@ -53,9 +53,8 @@ export async function transferOwnership(
   pilotId: string,
 ): Promise<void> {
   await lockUser(transaction, pilotId);
-  const isActive = matchMembership({ companyId, pilotId }, 'active');
-  if ((await transaction.$count(memberships, isActive)) === 0) {
-    throw new ApiError(409, 'not_a_member', `pilotId ${pilotId} is not an active member`);
+  if (!(await hasActiveMembership(transaction, { companyId, pilotId }))) {
+    throw createNotAMemberError(pilotId);
   }
   await transaction.update(companies).set({ ownerId: pilotId }).where(eq(companies.id, companyId));
 }

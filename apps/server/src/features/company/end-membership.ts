@@ -6,7 +6,7 @@ import { memberships } from '../../database/schema/companies';
 import { users } from '../../database/schema/users';
 import { lockUser } from './company-locks';
 import { assertUserOwnsNoCompany } from './company-ownership';
-import { matchMembership, type MembershipKey } from './membership-repository';
+import { hasActiveMembership, matchMembership, type MembershipKey } from './membership-repository';
 
 interface MembershipEnd extends MembershipKey {
   status: 'left' | 'removed';
@@ -33,14 +33,13 @@ export async function endMembership(
 ): Promise<boolean> {
   assertCurrentDate(leaveDate, currentTime);
   await lockUser(transaction, key.pilotId);
-  const isActive = matchMembership(key, 'active');
-  if ((await transaction.$count(memberships, isActive)) === 0) return false;
+  if (!(await hasActiveMembership(transaction, key))) return false;
   await assertUserOwnsNoCompany(transaction, key.pilotId);
 
   const leaveSyncVersion = sql`(select ${users.syncVersion} from ${users} where ${users.id} = ${key.pilotId})`;
   await transaction
     .update(memberships)
     .set({ status, leaveDate, leaveSyncVersion, decidedAt: currentTime.toISOString() })
-    .where(isActive);
+    .where(matchMembership(key, 'active'));
   return true;
 }

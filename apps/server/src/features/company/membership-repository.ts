@@ -12,12 +12,17 @@ export interface MembershipKey {
   pilotId: string;
 }
 
+/** Without `companyId`, it matches the pilot's memberships in all companies. */
+interface MembershipFilter {
+  companyId?: string;
+  pilotId: string;
+}
+
 /** Requires a left join of `profiles`. A new pilot's profile may not have synced yet. */
 export const PILOT_NAME_COLUMN = sql<string>`coalesce(${profiles.displayName}, 'Unnamed pilot')`;
 
-/** Without `companyId`, the condition matches the pilot's memberships in all companies. */
 export function matchMembership(
-  { companyId, pilotId }: { companyId?: string; pilotId: string },
+  { companyId, pilotId }: MembershipFilter,
   status: MembershipStatus,
 ): SQL | undefined {
   return and(
@@ -27,11 +32,22 @@ export function matchMembership(
   );
 }
 
+export async function hasActiveMembership(
+  executor: QueryExecutor,
+  filter: MembershipFilter,
+): Promise<boolean> {
+  return (await executor.$count(memberships, matchMembership(filter, 'active'))) > 0;
+}
+
+export function createNotAMemberError(pilotId: string): ApiError {
+  return new ApiError(409, 'not_a_member', `pilotId ${pilotId} is not an active member`);
+}
+
 export async function assertNoActiveMembership(
   executor: QueryExecutor,
   pilotId: string,
 ): Promise<void> {
-  if ((await executor.$count(memberships, matchMembership({ pilotId }, 'active'))) > 0) {
+  if (await hasActiveMembership(executor, { pilotId })) {
     throw new ApiError(409, 'already_member', 'the user already has an active membership');
   }
 }
@@ -39,9 +55,9 @@ export async function assertNoActiveMembership(
 /** Cancels pending requests. A past member's row stays, since it holds the leave date. */
 export async function cancelRequests(
   transaction: QueryExecutor,
-  key: { companyId?: string; pilotId: string },
+  filter: MembershipFilter,
 ): Promise<void> {
-  const isPending = matchMembership(key, 'pending');
+  const isPending = matchMembership(filter, 'pending');
   await transaction.delete(memberships).where(and(isPending, isNull(memberships.leaveDate)));
   await transaction.update(memberships).set({ status: 'left' }).where(isPending);
 }

@@ -1,4 +1,3 @@
-import { ApiError } from '@drone-pilot/domain/api/api-error';
 import {
   companyDetailsSchema,
   leaveRequestSchema,
@@ -10,6 +9,7 @@ import { deleteCompany, getOwnedCompany, runAsOwner, transferOwnership } from '.
 import { getCompanyDetails } from './company-queries';
 import { endMembership } from './end-membership';
 import { approveJoinRequest, cancelJoinRequest } from './join-requests';
+import { createNotAMemberError } from './membership-repository';
 import { companyParamsSchema, pilotParamsSchema } from './route-params';
 
 export function registerOwnerRoutes(server: ApiServer, dependencies: ServerDependencies): void {
@@ -59,11 +59,7 @@ export function registerOwnerRoutes(server: ApiServer, dependencies: ServerDepen
       runAsOwner(database, request, async (transaction) => {
         const removal = { ...request.params, ...request.body, status: 'removed' } as const;
         if (!(await endMembership(transaction, removal, clock.getCurrentTime()))) {
-          throw new ApiError(
-            409,
-            'not_a_member',
-            `pilotId ${removal.pilotId} is not an active member`,
-          );
+          throw createNotAMemberError(removal.pilotId);
         }
       }),
   );
