@@ -41,6 +41,15 @@ describe('flight category', () => {
     expect(parseMetar(overrides).category).toBe(expectedCategory);
   });
 
+  it('follows a low ceiling if the visibility group is garbled', () => {
+    const metar = parseMetar({
+      rawOb: 'METAR KSFO 051800Z 28012KT 1/2SMSM FG BKN012',
+      visib: undefined,
+      clouds: [{ cover: 'BKN', base: 1200 }],
+    });
+    expect(metar).toMatchObject({ visibilitySm: null, category: 'MVFR' });
+  });
+
   it('ignores fltCat', () => {
     expect(parseMetar({ visib: 2, fltCat: 'VFR' }).category).toBe('IFR');
   });
