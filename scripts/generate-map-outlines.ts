@@ -1,13 +1,15 @@
 // Reduces the Census Bureau boundaries in us-atlas to the three outlines that the map bundles.
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { buildFeature } from '@drone-pilot/domain/airspace/geojson-features';
 import { simplify } from '@turf/simplify';
-import type { Position } from 'geojson';
-import { merge, mesh, quantize } from 'topojson-client';
-import type { GeometryCollection, MultiPolygon, Objects, Topology } from 'topojson-specification';
+import type { Geometry } from 'geojson';
+import { mapValues, round } from 'remeda';
+import { merge, mesh } from 'topojson-client';
+import type { GeometryCollection, MultiPolygon, Topology } from 'topojson-specification';
 
 const OUTPUT_URL = new URL('../apps/mobile/assets/map/us-outlines.json', import.meta.url);
-const GRID_STEP_DEGREES = 0.005;
+const DECIMAL_COUNT = 3;
 const COUNTY_TOLERANCE_DEGREES = 0.02;
 
 const atlasPath = createRequire(import.meta.url).resolve('us-atlas/counties-10m.json');
@@ -33,23 +35,13 @@ const countyBorders = simplify(
   { tolerance: COUNTY_TOLERANCE_DEGREES, highQuality: true },
 );
 
-const arcs: Position[][] = [];
-/** Appends `line` to `arcs` and returns its arc indexes. */
-function addArc(line: Position[]): number[] {
-  return [arcs.push(line) - 1];
+function serializeOutline(geometry: Geometry): string {
+  return JSON.stringify(buildFeature(geometry, {}), (_key, value: unknown) =>
+    typeof value === 'number' ? round(value, DECIMAL_COUNT) : value,
+  );
 }
 
-const outlines: Topology<Objects> = {
-  type: 'Topology',
-  objects: {
-    land: { type: 'MultiPolygon', arcs: land.coordinates.map((rings) => rings.map(addArc)) },
-    stateBorders: { type: 'MultiLineString', arcs: stateBorders.coordinates.map(addArc) },
-    countyBorders: { type: 'MultiLineString', arcs: countyBorders.coordinates.map(addArc) },
-  },
-  arcs,
-};
-const topologyJson = JSON.stringify(
-  quantize(outlines, { scale: [GRID_STEP_DEGREES, GRID_STEP_DEGREES], translate: [-105, 25] }),
-);
-// The file holds one JSON string. Hermes compiles nested array literals to several times its size.
-await writeFile(OUTPUT_URL, `${JSON.stringify(topologyJson)}\n`);
+// Each outline is GeoJSON text, which the app passes to the native map without parsing it. Hermes
+// would compile nested array literals to several times its size.
+const outlines = mapValues({ land, stateBorders, countyBorders }, serializeOutline);
+await writeFile(OUTPUT_URL, `${JSON.stringify(outlines, null, 2)}\n`);

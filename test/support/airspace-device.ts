@@ -1,8 +1,9 @@
 import type { AirspaceLayer } from '@drone-pilot/domain/airspace/airspace-layer';
 import type { ChunkAddress, ManifestEntry } from '@drone-pilot/domain/airspace/airspace-protocol';
-import type { AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
+import { LAYER_BY_KIND, type AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
 import { downloadChangedLayers } from '@drone-pilot/local-store/airspace/airspace-download';
 import { openAirspaceStore } from '@drone-pilot/local-store/airspace/airspace-store';
+import { chunk, groupBy, mapValues } from 'remeda';
 import { openSqlJsConnection } from './sql-js-connection';
 import { TEST_TIMESTAMP } from './test-clock';
 
@@ -44,4 +45,14 @@ export async function openTestAirspaceStore(layers: ServedLayers = {}) {
   const store = await openAirspaceStore(await openSqlJsConnection());
   await downloadChangedLayers(store, createMemoryTransport(layers));
   return store;
+}
+
+export function groupIntoLayers(records: AirspaceRecord[]): ServedLayers {
+  const recordsByLayer = groupBy(records, (record) => LAYER_BY_KIND[record.kind]);
+  return mapValues(recordsByLayer, (layerRecords) => ({ chunks: chunk(layerRecords, 200) }));
+}
+
+/** Opens an in-memory airspace store that has only the layers of `records`. */
+export function openStoreWithRecords(records: AirspaceRecord[]) {
+  return openTestAirspaceStore(groupIntoLayers(records));
 }

@@ -37,14 +37,9 @@ export async function createDeviceWithAirspace() {
   return device;
 }
 
-/** Launches the app on the map, and sends the events of a native map that has parsed its style. */
-export async function launchMap(
-  device: TestDevice,
-  { lat, lon } = SAMPLE_POSITIONS.sfo,
-  zoom = 13,
-) {
+function buildViewState({ lat, lon }: Position, zoom: number) {
   const halfSpanDegrees = 180 / 2 ** zoom;
-  NativeModules.MLRNMapViewModule.getViewState.mockResolvedValue({
+  return {
     center: [lon, lat],
     zoom,
     bounds: [
@@ -53,10 +48,21 @@ export async function launchMap(
       lon + halfSpanDegrees,
       lat + halfSpanDegrees,
     ],
-  });
+  };
+}
+
+/** Launches the app on the map, and sends the events of a native map that has parsed its style. */
+export async function launchMap(device: TestDevice, center = SAMPLE_POSITIONS.sfo, zoom = 13) {
+  NativeModules.MLRNMapViewModule.getViewState.mockResolvedValue(buildViewState(center, zoom));
   launchApp(device, '/map');
   fireEvent(await screen.findByTestId('map-view'), 'layout');
   fireEvent(screen.getByTestId('map'), 'didFinishLoadingStyle');
+}
+
+export function moveMap(center: Position, zoom: number) {
+  fireEvent(screen.getByTestId('map'), 'regionDidChange', {
+    nativeEvent: buildViewState(center, zoom),
+  });
 }
 
 export function pressMap({ lat, lon }: Position) {

@@ -5,6 +5,7 @@ import {
   createDeviceWithAirspace,
   getSourceValues,
   launchMap,
+  moveMap,
   pressMap,
   SAMPLE_POSITIONS,
 } from './map-actions';
@@ -39,6 +40,15 @@ it.each([
   await launchMap(await createDeviceWithAirspace(), SAMPLE_POSITIONS[styleId], zoom);
 
   await waitFor(() => expect(getSourceValues(sourceId, 'styleId')).toContain(styleId));
+});
+
+it('draws the airspace of the new viewport after a pan', async () => {
+  await launchMap(await createDeviceWithAirspace(), SAMPLE_POSITIONS.sfo);
+  await waitFor(() => expect(getSourceValues('areas', 'styleId')).toEqual(new Set(['classB'])));
+
+  moveMap(SAMPLE_POSITIONS.activeTfr, 13);
+
+  await waitFor(() => expect(getSourceValues('areas', 'styleId')).toContain('activeTfr'));
 });
 
 describe('a hidden layer', () => {

@@ -1,4 +1,4 @@
-import type { Feature, FeatureCollection, Geometry, Point } from 'geojson';
+import type { Feature, Geometry, Point } from 'geojson';
 import type { Bounds } from './geometry';
 
 export function buildFeature<Shape extends Geometry, Properties>(
@@ -6,12 +6,6 @@ export function buildFeature<Shape extends Geometry, Properties>(
   properties: Properties,
 ): Feature<Shape, Properties> {
   return { type: 'Feature', geometry, properties };
-}
-
-export function buildCollection<Shape extends Geometry, Properties>(
-  features: Feature<Shape, Properties>[],
-): FeatureCollection<Shape, Properties> {
-  return { type: 'FeatureCollection', features };
 }
 
 export function buildCenterPoint({ west, south, east, north }: Bounds): Point {

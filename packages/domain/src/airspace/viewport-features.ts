@@ -1,69 +1,65 @@
 import type { Polygon } from 'geojson';
 import { isWithinPeriod } from './airspace-area';
-import { LAYER_BY_KIND } from './airspace-record';
+import type { AirspaceRecord } from './airspace-record';
 import { classifyFloor, type Altitude } from './altitude';
-import { buildCenterPoint, buildCollection, buildFeature } from './geojson-features';
-import { computeBounds, type Bounds } from './geometry';
-import { buildGridFeatures } from './grid-features';
-import type { Tfr } from './tfr';
+import { buildCenterPoint } from './geojson-features';
+import { computeBounds } from './geometry';
+import { generateGridFeatures } from './grid-features';
+import { simplifyPolygon } from './simplify-polygon';
+import type { TfrArea } from './tfr';
 import { getScheduleStatus } from './tfr-schedule';
 import {
   computeMinPolygonSpanDegrees,
+  convertPointsToDegrees,
   type MarkerProperties,
-  type RecordSummary,
   type Viewport,
-  type ViewportFeatures,
+  type ViewportFeature,
 } from './viewport';
 
-interface MapShape {
-  properties: MarkerProperties;
-  bounds: Bounds;
-  /** Null if the record was not read. */
-  area: { geometry: Polygon; floor: Altitude } | null;
+const OUTLINE_TOLERANCE_POINTS = 1;
+
+/** An inactive restriction is drawn in another style. A FRIA outside its term is not drawn. */
+export function isDrawn({ kind, isActive }: MarkerProperties): boolean {
+  return isActive || kind !== 'fria';
 }
 
-function listTfrShapes(tfr: Tfr, currentTime: Date): MapShape[] {
-  return tfr.areas.flatMap((area): MapShape[] => {
-    const status = getScheduleStatus(area.schedules, currentTime);
-    if (status === 'expired') return [];
-    const properties = { kind: 'tfr', layer: 'tfr', isActive: status === 'active' } as const;
-    return [{ properties, bounds: computeBounds([area.geometry]), area }];
-  });
+function buildAreaFeature(
+  { geometry, floor }: { geometry: Polygon; floor: Altitude },
+  properties: MarkerProperties,
+  zoom: number,
+): ViewportFeature {
+  return {
+    role: 'area',
+    geometry: simplifyPolygon(geometry, convertPointsToDegrees(OUTLINE_TOLERANCE_POINTS, zoom)),
+    properties: { ...properties, floorClass: classifyFloor(floor) },
+  };
 }
 
-function listShapes(summary: RecordSummary, currentTime: Date): MapShape[] {
-  const { kind, bounds, record } = summary;
-  if (record?.kind === 'grid') return [];
-  if (record?.kind === 'tfr') return listTfrShapes(record.tfr, currentTime);
-  const isActive = isWithinPeriod(summary, currentTime);
-  if (kind === 'fria' && !isActive) return [];
-  return [{ properties: { kind, layer: LAYER_BY_KIND[kind], isActive }, bounds, area: record }];
+/** An area that is too small to see also gets a marker. */
+function buildTfrFeatures(area: TfrArea, zoom: number, currentTime: Date): ViewportFeature[] {
+  const status = getScheduleStatus(area.schedules, currentTime);
+  if (status === 'expired') return [];
+  const properties = { kind: 'tfr', isActive: status === 'active' } as const;
+  const areaFeature = buildAreaFeature(area, properties, zoom);
+  const bounds = computeBounds([area.geometry]);
+  const spanDegrees = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
+  return spanDegrees >= computeMinPolygonSpanDegrees(zoom)
+    ? [areaFeature]
+    : [areaFeature, { role: 'marker', geometry: buildCenterPoint(bounds), properties }];
 }
 
-/** Builds the map's GeoJSON. Whatever is too small to see as a polygon gets a marker. */
-export function buildViewportFeatures(
-  summaries: RecordSummary[],
+/** Yields the map features of a record whose content was read. */
+export function* generateRecordFeatures(
+  record: AirspaceRecord,
   viewport: Viewport,
   currentTime: Date,
-): ViewportFeatures {
-  const minSpanDegrees = computeMinPolygonSpanDegrees(viewport.zoom);
-  const gridRecords = summaries.flatMap(({ record }) => (record?.kind === 'grid' ? [record] : []));
-  const shapes = summaries.flatMap((summary) => listShapes(summary, currentTime));
-
-  const areas = shapes.flatMap(({ area, properties }) =>
-    area
-      ? [buildFeature(area.geometry, { ...properties, floorClass: classifyFloor(area.floor) })]
-      : [],
-  );
-  const markers = shapes.flatMap(({ area, bounds, properties }) => {
-    const spanDegrees = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
-    return area && spanDegrees >= minSpanDegrees
-      ? []
-      : [buildFeature(buildCenterPoint(bounds), properties)];
-  });
-  return {
-    ...buildGridFeatures(gridRecords, viewport),
-    areas: buildCollection(areas),
-    markers: buildCollection(markers),
-  };
+): Generator<ViewportFeature> {
+  if (record.kind === 'grid') {
+    yield* generateGridFeatures(record, viewport);
+  } else if (record.kind === 'tfr') {
+    for (const area of record.tfr.areas) yield* buildTfrFeatures(area, viewport.zoom, currentTime);
+  } else {
+    const properties = { kind: record.kind, isActive: isWithinPeriod(record, currentTime) };
+    if (isDrawn(properties)) yield buildAreaFeature(record, properties, viewport.zoom);
+  }
 }

@@ -1,7 +1,5 @@
-import type { FeatureCollection, Point, Polygon } from 'geojson';
-import type { Period } from './airspace-area';
-import type { AirspaceLayer } from './airspace-layer';
-import type { AirspaceKind, AirspaceRecord } from './airspace-record';
+import type { MultiPoint, Point, Polygon } from 'geojson';
+import type { AirspaceKind } from './airspace-record';
 import type { FloorClass } from './altitude';
 import type { Bounds } from './geometry';
 
@@ -10,17 +8,24 @@ export interface Viewport {
   zoom: number;
 }
 
-/** Below this zoom, a facility's grid is one marker. */
-export const GRID_MIN_ZOOM = 7;
-/** From this zoom, each cell is its own polygon and has a label point. Below it, runs are merged. */
+/** Below this zoom, a cell is under 3 points wide, and a facility's grid is one marker. */
+export const GRID_MIN_ZOOM = 8;
+/** From this zoom, each cell is its own polygon. Below it, each run is. */
 export const GRID_CELL_MIN_ZOOM = 11;
+/** From this zoom, each cell has a label point. */
+export const CEILING_LABEL_MIN_ZOOM = 13;
 
 const TILE_SIZE_POINTS = 512;
 const MIN_POLYGON_SIZE_POINTS = 10;
 
+/** Returns the degrees of longitude that `sizePoints` on the screen cover at `zoom`. */
+export function convertPointsToDegrees(sizePoints: number, zoom: number): number {
+  return (sizePoints * 360) / (TILE_SIZE_POINTS * 2 ** zoom);
+}
+
 /** An area whose bounding box is narrower and shorter than this is drawn as a marker. */
 export function computeMinPolygonSpanDegrees(zoom: number): number {
-  return (MIN_POLYGON_SIZE_POINTS * 360) / (TILE_SIZE_POINTS * 2 ** zoom);
+  return convertPointsToDegrees(MIN_POLYGON_SIZE_POINTS, zoom);
 }
 
 export interface CellProperties {
@@ -31,7 +36,6 @@ export interface CellProperties {
 
 export interface MarkerProperties {
   kind: AirspaceKind;
-  layer: AirspaceLayer;
   /** False for an upcoming TFR, and for a part-time restriction outside its announced period. */
   isActive: boolean;
 }
@@ -40,16 +44,8 @@ export interface AreaProperties extends MarkerProperties {
   floorClass: FloorClass;
 }
 
-export interface ViewportFeatures {
-  cells: FeatureCollection<Polygon, CellProperties>;
-  cellLabels: FeatureCollection<Point, CellProperties>;
-  areas: FeatureCollection<Polygon, AreaProperties>;
-  markers: FeatureCollection<Point, MarkerProperties>;
-}
-
-/** A stored record. `record` is null if it was not read, because a marker needs none of it. */
-export interface RecordSummary extends Period {
-  kind: AirspaceKind;
-  bounds: Bounds;
-  record: AirspaceRecord | null;
-}
+export type ViewportFeature =
+  | { role: 'cell'; geometry: Polygon; properties: CellProperties }
+  | { role: 'cellLabel'; geometry: Point; properties: CellProperties }
+  | { role: 'area'; geometry: Polygon; properties: AreaProperties }
+  | { role: 'marker'; geometry: Point | MultiPoint; properties: MarkerProperties };

@@ -2,22 +2,14 @@ import { AIRSPACE_LAYERS, type LayerStatuses } from '@drone-pilot/domain/airspac
 import { findMatches, type AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
 import { computeBoundsAround } from '@drone-pilot/domain/airspace/geometry';
 import { isTextOnlyTfr, type Tfr } from '@drone-pilot/domain/airspace/tfr';
-import {
-  computeMinPolygonSpanDegrees,
-  GRID_MIN_ZOOM,
-  type Viewport,
-  type ViewportFeatures,
-} from '@drone-pilot/domain/airspace/viewport';
-import { buildViewportFeatures } from '@drone-pilot/domain/airspace/viewport-features';
 import type { Position } from '@drone-pilot/domain/values/position';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { fromKeys, sortBy } from 'remeda';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { dataSets, records } from './airspace-schema';
 import type { AirspaceStore } from './airspace-store';
+import { IS_CURRENT_RECORD } from './data-set-repository';
 import { buildIntersectionCondition } from './spatial-index';
-
-const IS_CURRENT_RECORD = sql`${records.dataSetId} in (select id from ${dataSets} where is_current)`;
 
 async function selectLayerStatuses(executor: QueryExecutor): Promise<LayerStatuses> {
   const { dataDate, checkedAt, source } = dataSets;
@@ -53,42 +45,6 @@ export function lookUpAirspace(
       layers: await selectLayerStatuses(executor),
     };
   });
-}
-
-/** Selects the records that need more than a marker at `zoom`. A TFR's status is in its content. */
-function buildContentCondition(zoom: number): SQL {
-  const { kind, west, south, east, north } = records;
-  return sql`case ${kind}
-    when 'tfr' then 1
-    when 'grid' then ${zoom} >= ${GRID_MIN_ZOOM}
-    else max(${east} - ${west}, ${north} - ${south}) >= ${computeMinPolygonSpanDegrees(zoom)} end`;
-}
-
-export async function getViewportFeatures(
-  { database }: AirspaceStore,
-  viewport: Viewport,
-  currentTime: Date,
-): Promise<ViewportFeatures> {
-  const content = sql`case when ${buildContentCondition(viewport.zoom)} then ${records.content} end`;
-  const summaries = await database.runQuery((executor) =>
-    executor
-      .select({
-        kind: records.kind,
-        // The intersection condition excludes NULL bounds.
-        bounds: {
-          west: sql<number>`${records.west}`,
-          south: sql<number>`${records.south}`,
-          east: sql<number>`${records.east}`,
-          north: sql<number>`${records.north}`,
-        },
-        startsAt: records.startsAt,
-        endsAt: records.endsAt,
-        record: content.mapWith(records.content),
-      })
-      .from(records)
-      .where(and(buildIntersectionCondition(viewport.bounds), IS_CURRENT_RECORD)),
-  );
-  return buildViewportFeatures(summaries, viewport, currentTime);
 }
 
 /** Returns the unparsed TFRs, and then the unexpired ones without geometry. */

@@ -12,6 +12,8 @@ import { buildTileRows } from './spatial-index';
 
 export type DataSet = typeof dataSets.$inferSelect;
 
+export const IS_CURRENT_RECORD = sql`${records.dataSetId} in (select id from ${dataSets} where is_current)`;
+
 export function listCurrentDataSets(executor: QueryExecutor): Promise<DataSet[]> {
   return executor.select().from(dataSets).where(eq(dataSets.isCurrent, true));
 }

@@ -1,9 +1,9 @@
-import type { ViewportFeatures } from '@drone-pilot/domain/airspace/viewport';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { useColorSchemeName } from '../../ui/theme';
 import type { LayerGroup } from './layer-groups';
+import type { LoadedViewport } from './load-viewport';
 import { createAirspaceOverlays } from './map-style/airspace-overlays';
 import { createBasemapStyle } from './map-style/basemap-style';
 import { MAP_COLOR_SCHEMES } from './map-style/map-colors';
@@ -18,7 +18,7 @@ interface AirspaceMapProps extends Pick<
 > {
   /** The camera moves once for each new object. */
   cameraTarget: CameraTarget | null;
-  features: ViewportFeatures | undefined;
+  loadedViewport: LoadedViewport | undefined;
   hiddenGroups: LayerGroup[];
   devicePosition: Position | null;
   selectedPosition: Position | null;
@@ -26,7 +26,7 @@ interface AirspaceMapProps extends Pick<
 
 export function AirspaceMap({
   cameraTarget,
-  features,
+  loadedViewport,
   hiddenGroups,
   devicePosition,
   selectedPosition,
@@ -48,8 +48,8 @@ export function AirspaceMap({
   );
   const outlineOverlays = useMemo(() => createOutlineOverlays(colors.basemap), [colors]);
   const airspaceOverlays = useMemo(
-    () => createAirspaceOverlays(features, hiddenGroups, colors),
-    [features, hiddenGroups, colors],
+    () => createAirspaceOverlays(loadedViewport, hiddenGroups, colors),
+    [loadedViewport, hiddenGroups, colors],
   );
   const positionOverlays = useMemo(
     () => createPositionOverlays(devicePosition, selectedPosition, colors),

@@ -1,12 +1,11 @@
 import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
 import type { AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
 import type { Tfr } from '@drone-pilot/domain/airspace/tfr';
-import type { Viewport, ViewportFeatures } from '@drone-pilot/domain/airspace/viewport';
+import type { Viewport } from '@drone-pilot/domain/airspace/viewport';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import {
   getLayerStatuses,
-  getViewportFeatures,
   listTextOnlyTfrs,
   lookUpAirspace,
 } from '@drone-pilot/local-store/airspace/airspace-queries';
@@ -21,6 +20,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useAppServices } from '../../app-services';
 import { getAirspaceStore } from './get-airspace-store';
+import { loadViewport, type LoadedViewport } from './load-viewport';
 
 export const AIRSPACE_QUERY_KEY = ['airspace'];
 
@@ -30,14 +30,16 @@ const TIME_DEPENDENT_OPTIONS = { staleTime: 0, refetchInterval: MINUTE_MS };
 /** The query is disabled while `readData` is null. AirspaceProvider invalidates it after a write. */
 function useAirspaceQuery<Data>(
   key: unknown[],
-  readData: ((store: AirspaceStore, currentTime: Date) => Promise<Data>) | null,
+  readData:
+    ((store: AirspaceStore, currentTime: Date, signal: AbortSignal) => Promise<Data>) | null,
   options?: Partial<UseQueryOptions<Data>>,
 ): UseQueryResult<Data> {
   const { sqlite, clock } = useAppServices();
   return useQuery({
     queryKey: [...AIRSPACE_QUERY_KEY, ...key],
     queryFn: readData
-      ? async () => readData(await getAirspaceStore(sqlite), clock.getCurrentTime())
+      ? async ({ signal }) =>
+          readData(await getAirspaceStore(sqlite), clock.getCurrentTime(), signal)
       : skipToken,
     staleTime: Infinity,
     gcTime: 0,
@@ -65,12 +67,13 @@ export function useTextOnlyTfrs(): UseQueryResult<Tfr[]> {
 }
 
 /** Keeps the previous viewport's features until those of `viewport` are ready. */
-export function useViewportFeatures(viewport: Viewport | null): UseQueryResult<ViewportFeatures> {
+export function useLoadedViewport(viewport: Viewport | null): UseQueryResult<LoadedViewport> {
   // The map's tab stays mounted. Building its features there would slow the screen in use.
   const isFocused = useIsFocused();
-  return useAirspaceQuery<ViewportFeatures>(
+  return useAirspaceQuery<LoadedViewport>(
     ['viewport', viewport],
-    viewport && ((store, currentTime) => getViewportFeatures(store, viewport, currentTime)),
+    viewport &&
+      ((store, currentTime, signal) => loadViewport(store, viewport, currentTime, signal)),
     { ...TIME_DEPENDENT_OPTIONS, enabled: isFocused, placeholderData: keepPreviousData },
   );
 }

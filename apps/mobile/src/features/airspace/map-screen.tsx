@@ -1,10 +1,11 @@
+import type { Viewport } from '@drone-pilot/domain/airspace/viewport';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { useState, type ReactNode } from 'react';
 import { QueryContent } from '../../ui/query-content';
 import { ScreenFrame } from '../../ui/screen-frame';
 import { useLastSearchedPlace } from '../location/use-last-searched-place';
 import { AirspaceMap } from './airspace-map';
-import { useViewportFeatures } from './airspace-queries';
+import { useLoadedViewport } from './airspace-queries';
 import { MapControls } from './map-controls';
 import { MapTopBar } from './map-top-bar';
 import type { MapViewport } from './map-view/map-view-props';
@@ -19,8 +20,14 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
   const { selectedPoint } = navigation;
   const visibility = useLayerVisibility();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [queryViewport, setQueryViewport] = useState<Viewport | null>(null);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
-  const featuresQuery = useViewportFeatures(viewport && computeQueryViewport(viewport));
+  const featuresQuery = useLoadedViewport(queryViewport);
+
+  function handleViewportChange(visibleViewport: MapViewport): void {
+    setViewport(visibleViewport);
+    setQueryViewport((currentViewport) => computeQueryViewport(visibleViewport, currentViewport));
+  }
 
   function closeSheets(): void {
     navigation.clearSelection();
@@ -44,11 +51,11 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
       <AirspaceMap
         initialCamera={viewport ?? navigation.defaultCamera}
         cameraTarget={navigation.cameraTarget}
-        features={featuresQuery.data}
+        loadedViewport={featuresQuery.data}
         hiddenGroups={visibility.hiddenGroups}
         devicePosition={navigation.devicePosition}
         selectedPosition={selectedPoint?.position ?? null}
-        onViewportChange={setViewport}
+        onViewportChange={handleViewportChange}
         onPress={(position) => navigation.selectPoint({ position, name: 'Selected point' })}
       />
       <MapTopBar

@@ -1,26 +1,44 @@
-import type { Viewport } from '@drone-pilot/domain/airspace/viewport';
+import type { Bounds } from '@drone-pilot/domain/airspace/geometry';
+import { convertPointsToDegrees, type Viewport } from '@drone-pilot/domain/airspace/viewport';
 
-/**
- * Returns the viewport to read features for. It has a margin around `visibleViewport`, and is
- * aligned to a grid of quarter tiles, so that a short pan needs no new query.
- */
-export function computeQueryViewport(visibleViewport: Viewport): Viewport {
-  const { bounds } = visibleViewport;
-  const zoom = Math.floor(visibleViewport.zoom);
-  const stepDegrees = 360 / 2 ** zoom / 4;
-  const roundDown = (degrees: number): number =>
-    (Math.floor(degrees / stepDegrees) - 1) * stepDegrees;
-  const roundUp = (degrees: number): number => (Math.ceil(degrees / stepDegrees) + 1) * stepDegrees;
+const QUERY_MARGIN_POINTS = 192;
+/** A new query starts once less than this is left of the margin on any side. */
+const MIN_MARGIN_POINTS = 64;
 
-  const west = roundDown(bounds.west);
-  const east = roundUp(bounds.east);
+function addMargin({ bounds, zoom }: Viewport, marginPoints: number): Bounds {
+  const marginDegrees = convertPointsToDegrees(marginPoints, zoom);
+  const west = bounds.west - marginDegrees;
+  const east = bounds.east + marginDegrees;
   const crossesAntimeridian = west < -180 || east > 180 || bounds.west > bounds.east;
   return {
-    zoom,
-    bounds: {
-      ...(crossesAntimeridian ? { west: -180, east: 180 } : { west, east }),
-      south: Math.max(roundDown(bounds.south), -90),
-      north: Math.min(roundUp(bounds.north), 90),
-    },
+    ...(crossesAntimeridian ? { west: -180, east: 180 } : { west, east }),
+    south: Math.max(bounds.south - marginDegrees, -90),
+    north: Math.min(bounds.north + marginDegrees, 90),
   };
+}
+
+function containsBounds(outer: Bounds, inner: Bounds): boolean {
+  return (
+    outer.west <= inner.west &&
+    outer.south <= inner.south &&
+    outer.east >= inner.east &&
+    outer.north >= inner.north
+  );
+}
+
+/**
+ * Returns the viewport to read features for: `visibleViewport` with a margin, at an integer zoom.
+ * It returns `currentViewport` while that still suffices, so that a short pan needs no new query.
+ */
+export function computeQueryViewport(
+  visibleViewport: Viewport,
+  currentViewport: Viewport | null = null,
+): Viewport {
+  const zoom = Math.floor(visibleViewport.zoom);
+  const isReusable =
+    currentViewport?.zoom === zoom &&
+    containsBounds(currentViewport.bounds, addMargin(visibleViewport, MIN_MARGIN_POINTS));
+  return isReusable
+    ? currentViewport
+    : { zoom, bounds: addMargin(visibleViewport, QUERY_MARGIN_POINTS) };
 }

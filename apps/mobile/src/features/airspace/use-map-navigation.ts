@@ -1,8 +1,8 @@
+import { CEILING_LABEL_MIN_ZOOM } from '@drone-pilot/domain/airspace/viewport';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useDeviceLocation } from '../location/use-device-location';
-import { CEILING_LABEL_MIN_ZOOM } from './map-style/airspace-layers';
 import type { CameraTarget, MapCamera } from './map-view/map-view-props';
 import type { SelectedPoint } from './sheets/point-sheet';
 

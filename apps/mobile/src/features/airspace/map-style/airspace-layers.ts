@@ -1,5 +1,9 @@
 import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
-import { GRID_CELL_MIN_ZOOM, GRID_MIN_ZOOM } from '@drone-pilot/domain/airspace/viewport';
+import {
+  CEILING_LABEL_MIN_ZOOM,
+  GRID_CELL_MIN_ZOOM,
+  GRID_MIN_ZOOM,
+} from '@drone-pilot/domain/airspace/viewport';
 import type { OverlayLayer } from '../map-view/map-view-props';
 import { AREA_STYLES } from './area-styles';
 import { FIRST_LINE_LAYER_ID } from './basemap-ground-layers';
@@ -7,7 +11,6 @@ import { FIRST_LABEL_LAYER_ID } from './basemap-label-layers';
 import { CEILING_IMAGE_PIXEL_RATIO } from './ceiling-images';
 import type { MapColors } from './map-colors';
 
-export const CEILING_LABEL_MIN_ZOOM = 13;
 export const CELL_FILL_OPACITY = 0.6;
 
 export function createCellLayers(colors: MapColors): OverlayLayer[] {
@@ -78,11 +81,19 @@ export function createMarkerLayers(colors: MapColors): OverlayLayer[] {
       beforeId: FIRST_LABEL_LAYER_ID,
       filter: ['==', ['get', 'styleId'], styleId],
       paint: {
-        'circle-radius': ['interpolate', ['linear'], ['zoom'], 3, minRadius, GRID_MIN_ZOOM + 1, 5],
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 3, minRadius, GRID_MIN_ZOOM, 5],
         'circle-color': isHollow ? colors.markerHalo : colors[style.color],
         'circle-stroke-color': isHollow ? colors[style.color] : colors.markerHalo,
         'circle-stroke-width': isHollow ? 1.5 : 0.7,
       },
     };
   });
+}
+
+export function createUnloadedLayer(colors: MapColors): OverlayLayer {
+  return {
+    id: 'unloaded',
+    type: 'fill',
+    paint: { 'fill-color': colors.unloaded, 'fill-opacity': 0.6, 'fill-antialias': false },
+  };
 }

@@ -34,6 +34,7 @@ const LIGHT_MAP_COLORS = {
   marker: '#0F1D22',
   markerHalo: '#FFFFFF',
   devicePosition: '#0A5566',
+  unloaded: '#6B7378',
 };
 
 export type MapColors = typeof LIGHT_MAP_COLORS;
@@ -73,6 +74,7 @@ const DARK_MAP_COLORS: MapColors = {
   marker: '#FFFFFF',
   markerHalo: '#0B1316',
   devicePosition: '#6CCBDD',
+  unloaded: '#8A9398',
 };
 
 export const MAP_COLOR_SCHEMES = { light: LIGHT_MAP_COLORS, dark: DARK_MAP_COLORS };

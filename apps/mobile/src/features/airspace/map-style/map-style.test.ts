@@ -1,9 +1,8 @@
 import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { Feature, MultiPolygon } from 'geojson';
 import { describe, expect, it } from 'vitest';
-import { EMPTY_COLLECTION } from '../map-view/map-view-props';
+import { serializeFeatures } from '../serialize-features';
 import { createAirspaceOverlays } from './airspace-overlays';
 import { getAreaStyleId } from './area-styles';
 import { createBasemapStyle } from './basemap-style';
@@ -24,7 +23,10 @@ describe.each(['light', 'dark'] as const)('the %s style', (colorSchemeName) => {
   it('conforms to the style specification', () => {
     const errors = validateStyleMin({
       ...basemapStyle,
-      sources: { ...basemapStyle.sources, overlay: { type: 'geojson', data: EMPTY_COLLECTION } },
+      sources: {
+        ...basemapStyle.sources,
+        overlay: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+      },
       layers: [
         ...basemapStyle.layers,
         ...overlayLayers.map((layer) => ({ ...layer, source: 'overlay' })),
@@ -65,7 +67,7 @@ it.each([
 ])('classifies %s at %j as land: %s', (_name, coordinates, isLand) => {
   const [land] = createOutlineOverlays(MAP_COLOR_SCHEMES.light.basemap);
 
-  expect(booleanPointInPolygon(coordinates, land.data as Feature<MultiPolygon>)).toBe(isLand);
+  expect(booleanPointInPolygon(coordinates, JSON.parse(land.data))).toBe(isLand);
 });
 
 it.each([
@@ -77,8 +79,32 @@ it.each([
 ] as const)(
   'styles a restriction with isActive %s and a %s floor as %s',
   (isActive, floorClass, expectedId) => {
-    expect(getAreaStyleId({ kind: 'restricted', layer: 'special-use', isActive, floorClass })).toBe(
-      expectedId,
-    );
+    expect(getAreaStyleId({ kind: 'restricted', isActive, floorClass })).toBe(expectedId);
   },
 );
+
+describe('the shading of unloaded airspace', () => {
+  function isShaded(loadedViewport, coordinates: number[]) {
+    const overlays = createAirspaceOverlays(loadedViewport, [], MAP_COLOR_SCHEMES.light);
+    const { features } = JSON.parse(overlays.find(({ id }) => id === 'unloaded').data);
+    return features.some((feature) => booleanPointInPolygon(coordinates, feature));
+  }
+
+  it('covers the map before the first load', () => {
+    expect(isShaded(undefined, [-95, 35])).toBe(true);
+  });
+
+  it.each([
+    [[-95, 35], false],
+    [[-101, 35], true],
+    [[-89, 35], true],
+    [[-95, 29], true],
+    [[-95, 41], true],
+  ])('covers %j: %s', async (coordinates, expectedIsShaded) => {
+    const bounds = { west: -100, south: 30, east: -90, north: 40 };
+
+    expect(isShaded({ bounds, features: await serializeFeatures([]) }, coordinates)).toBe(
+      expectedIsShaded,
+    );
+  });
+});

@@ -1,24 +1,8 @@
-import { once } from 'remeda';
-import { feature } from 'topojson-client';
-import type { MultiLineString, MultiPolygon, Topology } from 'topojson-specification';
-import topologyJson from '../../../../assets/map/us-outlines.json';
+import outlines from '../../../../assets/map/us-outlines.json';
 import type { Overlay, OverlayLayer } from '../map-view/map-view-props';
 import { FIRST_GROUND_LAYER_ID } from './basemap-ground-layers';
 import { OUTLINE_MAX_ZOOM } from './basemap-style';
 import type { BasemapColors } from './map-colors';
-
-const decodeOutlines = once(() => {
-  const topology = JSON.parse(topologyJson) as Topology<{
-    land: MultiPolygon;
-    stateBorders: MultiLineString;
-    countyBorders: MultiLineString;
-  }>;
-  return {
-    land: feature(topology, topology.objects.land),
-    stateBorders: feature(topology, topology.objects.stateBorders),
-    countyBorders: feature(topology, topology.objects.countyBorders),
-  };
-});
 
 function createBorderLayer(
   id: string,
@@ -38,7 +22,7 @@ function createBorderLayer(
 
 /** Returns the bundled land, county and state outlines. Basemap tiles are drawn over them. */
 export function createOutlineOverlays(colors: BasemapColors): Overlay[] {
-  const { land, countyBorders, stateBorders } = decodeOutlines();
+  const { land, countyBorders, stateBorders } = outlines;
   const landLayer: OverlayLayer = {
     id: 'land',
     type: 'fill',

@@ -1,12 +1,11 @@
 import type { Position } from '@drone-pilot/domain/values/position';
-import type { GeoJSON } from 'geojson';
-import { EMPTY_COLLECTION, type Overlay, type OverlayLayer } from '../map-view/map-view-props';
+import { serializeCollection, serializeFeature } from '../map-view/geojson-text';
+import type { Overlay, OverlayLayer } from '../map-view/map-view-props';
 import type { MapColors } from './map-colors';
 
-function createPointData(position: Position | null): GeoJSON {
-  if (!position) return EMPTY_COLLECTION;
-  const coordinates = [position.lon, position.lat];
-  return { type: 'Feature', properties: {}, geometry: { type: 'Point', coordinates } };
+function createPointData(position: Position | null): string {
+  if (!position) return serializeCollection([]);
+  return serializeFeature({ type: 'Point', coordinates: [position.lon, position.lat] });
 }
 
 function createDiscLayer(id: string, radius: number, color: string, opacity = 1): OverlayLayer {

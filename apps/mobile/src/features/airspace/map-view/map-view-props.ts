@@ -7,13 +7,11 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-react-native';
-import type { FeatureCollection, GeoJSON } from 'geojson';
 import type { Ref } from 'react';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 export const MAP_LABEL = 'Airspace map';
-export const EMPTY_COLLECTION: FeatureCollection = { type: 'FeatureCollection', features: [] };
 
 export type OverlayLayer = (
   | Omit<CircleLayerSpecification, 'source'>
@@ -28,7 +26,8 @@ export type OverlayLayer = (
 /** A GeoJSON source with its layers. Only `data` may change while the map is mounted. */
 export interface Overlay {
   id: string;
-  data: GeoJSON;
+  /** GeoJSON as text, which MapLibre passes to the native map unchanged. */
+  data: string;
   layers: OverlayLayer[];
 }
 

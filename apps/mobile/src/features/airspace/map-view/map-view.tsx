@@ -12,7 +12,7 @@ import { memo, useImperativeHandle, useRef, useState, type ReactNode } from 'rea
 import { CEILING_IMAGES } from '../map-style/ceiling-images';
 import { MAP_LABEL, MAX_ZOOM, MIN_ZOOM, type MapViewProps, type Overlay } from './map-view-props';
 
-// Memoized because GeoJSONSource serializes `data` on each render.
+// Memoized because each Layer converts its style on each render.
 const OverlaySource = memo(function OverlaySource({ id, data, layers }: Overlay): ReactNode {
   return (
     <GeoJSONSource id={id} testID={`${id}-source`} data={data}>

@@ -9,14 +9,17 @@ import {
   type ReactNode,
 } from 'react';
 import { createWebMap } from './create-web-map';
-import { EMPTY_COLLECTION, type MapViewProps } from './map-view-props';
+import type { MapViewProps } from './map-view-props';
 
 // Without a GPU, Chromium culls the wrong half of a WebGL canvas that a sheet partly covers. A blur
 // filter turns that culling off.
 const CONTAINER_STYLE = { flex: 1, isolation: 'isolate', filter: 'blur(0)' } as const;
 
-function SourceData({ map, id, data }: { map: MapLibreMap; id: string; data: GeoJSON }): ReactNode {
-  useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(data), [map, id, data]);
+function SourceData({ map, id, data }: { map: MapLibreMap; id: string; data: string }): ReactNode {
+  useEffect(() => {
+    // maplibre-gl would take a string for a URL.
+    void map.getSource<GeoJSONSource>(id)?.setData(JSON.parse(data) as GeoJSON);
+  }, [map, id, data]);
   return null;
 }
 
@@ -58,7 +61,7 @@ export function MapView({
 
   const handleStyleLoad = useEffectEvent((map: MapLibreMap) => {
     for (const { id, layers } of overlays) {
-      map.addSource(id, { type: 'geojson', data: EMPTY_COLLECTION });
+      map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
       for (const { beforeId, ...layer } of layers) {
         map.addLayer({ ...layer, source: id }, beforeId);
       }
