@@ -32,10 +32,24 @@ describe('the point sheet, offline with saved airspace', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('states the coverage of the data at a position outside the US', async () => {
-    pressMap({ lat: 43.68, lon: -79.63 });
+  it.each([
+    ['Toronto', { lat: 43.68, lon: -79.63 }, /^Outside the US/],
+    ['Tijuana', { lat: 32.533, lon: -117.037 }, /^Outside the US/],
+    ['the border in Derby Line', { lat: 45.0051, lon: -72.099 }, /^Too close to the US border/],
+  ])(
+    'warns instead of showing an empty result at %s',
+    async (_siteName, position, expectedText) => {
+      pressMap(position);
 
-    expect(await screen.findByText(/Outside the US.*no data/)).toBeOnTheScreen();
+      await screen.findByText(expectedText);
+      expect(screen.queryByText('Nothing found at this point')).toBeNull();
+    },
+  );
+
+  it('shows an empty result in a US border city', async () => {
+    pressMap({ lat: 31.7587, lon: -106.4869 });
+
+    expect(await screen.findByText('Nothing found at this point')).toBeOnTheScreen();
   });
 
   it('gives the data date of a match', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildDrone } from '../../support/record-builders';
 import { addRecords } from '../../support/test-store';
+import { createDeviceWithAirspace } from '../airspace/map-actions';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import { pressButton, pressControl } from '../user-actions';
@@ -46,6 +47,16 @@ it('marks the altitude limit as uncertain without any data', async () => {
   launchApp(device, SFO_BRIEFING_PATH);
 
   expect(await screen.findByText('May be lower')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Windsor', 'lat=42.3149&lon=-83.0364', /^Outside the US/],
+  ['the border in Derby Line', 'lat=45.0051&lon=-72.099', /^Too close to the US border/],
+  ['Detroit', 'lat=42.3314&lon=-83.0458', 'None at this site.'],
+])('describes the airspace at %s (%s) as %s', async (_siteName, query, expectedText) => {
+  launchApp(await createDeviceWithAirspace(), `/briefing?${query}`);
+
+  expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
 });
 
 it('warns on Home about a lapsed registration', async () => {

@@ -2,13 +2,13 @@ import { isLayerStale, type AirspaceLayer } from '../airspace/airspace-layer';
 import type { AirspaceMatch } from '../airspace/airspace-match';
 import { LAYER_BY_KIND } from '../airspace/airspace-record';
 import { classifyFloor } from '../airspace/altitude';
+import { getCoverageWarning } from '../airspace/data-coverage';
 import { describeMatch } from '../airspace/match-description';
 import { rankMatches } from '../airspace/match-level';
 import { findNextActiveTime } from '../airspace/tfr-schedule';
 import { formatCount, joinDetails } from '../values/text';
 import type { Finding } from './briefing';
 import { applyStaleness, LOOKAHEAD_MS, type BriefingInput } from './briefing-input';
-import { isWithinDataCoverage } from './data-coverage';
 
 interface AirspaceSubject extends Pick<Finding, 'title' | 'regulation' | 'link'> {
   layers: AirspaceLayer[];
@@ -51,7 +51,7 @@ function convertMatch(match: AirspaceMatch, { airspace, currentTime }: BriefingI
   return level === 'actionNeeded' ? { ...finding, level } : finding;
 }
 
-/** Adds "unknown" to `findings` if a layer is missing or stale, else "nothing found" if it is empty. */
+/** Adds "unknown" to `findings` unless current data covers the site, else "nothing found" if it is empty. */
 function addCoverageFinding(
   findings: Finding[],
   input: BriefingInput,
@@ -65,9 +65,9 @@ function addCoverageFinding(
   const [dataTimestamp = null] = statuses.map((status) => status.checkedAt).sort();
   const header = { topic: 'airspace', ...labels, dataTimestamp } as const;
 
-  if (!isWithinDataCoverage(input.position)) {
-    const detail = 'The app has no data outside the US and its territories.';
-    return [...findings, { ...header, level: 'unknown', detail }];
+  const coverageWarning = getCoverageWarning(input.position);
+  if (coverageWarning) {
+    return [...findings, { ...header, level: 'unknown', detail: coverageWarning }];
   }
   if (statuses.length < layers.length) {
     return [

@@ -154,3 +154,20 @@ it('flags a briefing that uses sample data', () => {
   const weather = { ...buildWeather(), source: 'sample' };
   expect(computeBriefing(buildBriefingInput({ weather })).hasSampleData).toBe(true);
 });
+
+describe.each([
+  ['Detroit', { lat: 42.3314, lon: -83.0458 }, 'nothingFound', false],
+  ['Windsor', { lat: 42.3149, lon: -83.0364 }, 'unknown', true],
+  ['the border in Derby Line', { lat: 45.0051, lon: -72.099 }, 'unknown', true],
+])('without a match at %s', (_siteName, position, expectedLevel, expectedIsUncertain) => {
+  const { findings, altitudeLimit } = computeBriefing(buildBriefingInput({ position }));
+
+  it(`rates every airspace finding as ${expectedLevel}`, () => {
+    const levels = findings.filter(({ topic }) => topic === 'airspace').map(({ level }) => level);
+    expect(new Set(levels)).toEqual(new Set([expectedLevel]));
+  });
+
+  it(`sets isUncertain of the altitude limit to ${expectedIsUncertain}`, () => {
+    expect(altitudeLimit.isUncertain).toBe(expectedIsUncertain);
+  });
+});

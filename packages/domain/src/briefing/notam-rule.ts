@@ -1,3 +1,4 @@
+import { getCoverageWarning } from '../airspace/data-coverage';
 import { hasNotamExpired, hasNotamStarted } from '../notams/notam';
 import {
   isNotamReportStale,
@@ -15,7 +16,10 @@ import {
 
 const MAX_LISTED_NUMBER_COUNT = 10;
 
-function assessNotams({ notams, radiusNm }: NotamReport, currentTime: Date): Assessment {
+function assessNotams(
+  { notams, radiusNm }: NotamReport,
+  { position, currentTime }: BriefingInput,
+): Assessment {
   const lookaheadTime = new Date(currentTime.getTime() + LOOKAHEAD_MS);
   const numbers = notams
     .filter((notam) => notam.category !== 'other')
@@ -25,7 +29,12 @@ function assessNotams({ notams, radiusNm }: NotamReport, currentTime: Date): Ass
     .map((notam) => `${notam.locationId} ${notam.number}`);
 
   const subject = `about drones, airspace or obstacles within ${radiusNm} NM`;
-  if (numbers.length === 0) return { level: 'nothingFound', detail: `None ${subject}.` };
+  if (numbers.length === 0) {
+    const coverageWarning = getCoverageWarning(position);
+    return coverageWarning
+      ? { level: 'unknown', detail: coverageWarning }
+      : { level: 'nothingFound', detail: `None ${subject}.` };
+  }
   const listedNumbers = numbers.slice(0, MAX_LISTED_NUMBER_COUNT).join(', ');
   const suffix = numbers.length > MAX_LISTED_NUMBER_COUNT ? ' and more' : '';
   return {
@@ -34,7 +43,8 @@ function assessNotams({ notams, radiusNm }: NotamReport, currentTime: Date): Ass
   };
 }
 
-export function checkNotams({ notams, currentTime }: BriefingInput): Finding[] {
+export function checkNotams(input: BriefingInput): Finding[] {
+  const { notams, currentTime } = input;
   const labels = {
     topic: 'airspace',
     title: 'NOTAMs',
@@ -50,7 +60,7 @@ export function checkNotams({ notams, currentTime }: BriefingInput): Finding[] {
   return [
     {
       ...labels,
-      ...applyStaleness(assessNotams(notams, currentTime), isStale),
+      ...applyStaleness(assessNotams(notams, input), isStale),
       dataTimestamp: notams.fetchedAt,
     },
   ];

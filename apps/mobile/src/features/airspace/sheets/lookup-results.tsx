@@ -1,10 +1,13 @@
 import type { AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
+import { getCoverageWarning } from '@drone-pilot/domain/airspace/data-coverage';
 import { describeMatch } from '@drone-pilot/domain/airspace/match-description';
 import { rankMatches } from '@drone-pilot/domain/airspace/match-level';
+import type { Position } from '@drone-pilot/domain/values/position';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
 import { unique } from 'remeda';
 import { Text } from '../../../ui/text';
+import { UnknownNotice } from '../../../ui/unknown-notice';
 import { useCurrentTime } from '../../../ui/use-current-time';
 import { AirspaceDataNotices } from '../airspace-data-notices';
 import { hasSampleLayer, listMissingLayers, listStaleWarnings } from '../layer-status-text';
@@ -12,16 +15,22 @@ import { MatchRow } from './match-row';
 import { SheetRow } from './sheet-row';
 
 /** Lists every match, including those of hidden layers. */
-export function LookupResults({ lookup }: { lookup: AirspaceLookup }): ReactNode {
+export function LookupResults({
+  position,
+  lookup,
+}: {
+  position: Position;
+  lookup: AirspaceLookup;
+}): ReactNode {
   const currentTime = useCurrentTime();
   const { layers: statuses } = lookup;
   const matches = rankMatches(lookup.matches, currentTime);
   const titles = matches.map((match) => describeMatch(match, currentTime).title);
   const hasAllLayers = listMissingLayers(statuses).length === 0;
+  const coverageWarning = getCoverageWarning(position);
+  const isComplete = hasAllLayers && coverageWarning === null;
   const hasNotices =
-    !hasAllLayers ||
-    hasSampleLayer(statuses) ||
-    listStaleWarnings(statuses, currentTime).length > 0;
+    !isComplete || hasSampleLayer(statuses) || listStaleWarnings(statuses, currentTime).length > 0;
   return (
     <>
       {matches.length > 1 && (
@@ -31,20 +40,21 @@ export function LookupResults({ lookup }: { lookup: AirspaceLookup }): ReactNode
       )}
       {hasNotices && (
         <SheetRow>
+          {coverageWarning !== null && <UnknownNotice message={coverageWarning} />}
           <AirspaceDataNotices statuses={statuses} />
         </SheetRow>
       )}
       {matches.map((match, index) => (
         <MatchRow key={index} match={match} statuses={statuses} currentTime={currentTime} />
       ))}
-      {matches.length === 0 && hasAllLayers && (
+      {matches.length === 0 && isComplete && (
         <SheetRow>
           <Text role="heading" aria-level={3} variant="strong">
             Nothing found at this point
           </Text>
           <Text>
             This isn't a clearance. NOTAMs, TFRs without an outline, park rules and local laws can
-            still apply. Outside the US and its territories, the app has no data.
+            still apply.
           </Text>
         </SheetRow>
       )}

@@ -47,7 +47,7 @@ export function PointSheet({
       }
     >
       <QueryContent query={lookupQuery}>
-        {(lookup) => <LookupResults lookup={lookup} />}
+        {(lookup) => <LookupResults position={position} lookup={lookup} />}
       </QueryContent>
       <TfrListLink />
     </MapSheet>
