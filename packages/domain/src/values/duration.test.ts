@@ -16,9 +16,12 @@ describe('parseDurationMinutes', () => {
     expect(parseDurationMinutes(text)).toBe(expectedMinutes);
   });
 
-  it.each(['', '1.5', '1 30', '1:75', '-5', '1e3', 'long'])('returns null for %j', (text) => {
-    expect(parseDurationMinutes(text)).toBeNull();
-  });
+  it.each(['', '1.5', '1 30', '1:75', '1.5h30', '-5', '1e3', 'long'])(
+    'returns null for %j',
+    (text) => {
+      expect(parseDurationMinutes(text)).toBeNull();
+    },
+  );
 });
 
 describe('formatHours', () => {

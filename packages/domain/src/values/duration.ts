@@ -1,6 +1,7 @@
 const MINUTES_PATTERN = /^(\d+)(?:m|mins?|minutes?)?$/;
 const CLOCK_PATTERN = /^(\d*):([0-5]\d)$/;
-const HOURS_PATTERN = /^(\d+|\d*[.,]\d+)(?:h|hrs?|hours?)(?:([0-5]?\d)(?:m|mins?|minutes?)?)?$/;
+const HOURS_PATTERN = /^(\d+|\d*[.,]\d+)(?:h|hrs?|hours?)$/;
+const HOURS_AND_MINUTES_PATTERN = /^(\d+)(?:h|hrs?|hours?)([0-5]?\d)(?:m|mins?|minutes?)?$/;
 
 /**
  * Parses `90`, `1:30`, `1.5h` or `1h 30m` to whole minutes. Returns null for any other `text`,
@@ -15,7 +16,10 @@ export function parseDurationMinutes(text: string): number | null {
   const minutesMatch = MINUTES_PATTERN.exec(compactText);
   if (minutesMatch) return Number(minutesMatch[1]);
 
-  const hoursMatch = CLOCK_PATTERN.exec(compactText) ?? HOURS_PATTERN.exec(compactText);
+  const hoursMatch =
+    CLOCK_PATTERN.exec(compactText) ??
+    HOURS_PATTERN.exec(compactText) ??
+    HOURS_AND_MINUTES_PATTERN.exec(compactText);
   if (!hoursMatch) return null;
   const [, hours = '0', minutes = '0'] = hoursMatch;
   return Math.round(Number(hours.replace(',', '.')) * 60) + Number(minutes);
