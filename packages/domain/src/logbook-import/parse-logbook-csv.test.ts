@@ -59,6 +59,48 @@ describe('the form of a file', () => {
   });
 });
 
+describe('a typed duration', () => {
+  it.each([
+    ['1h30', 90],
+    ['1 H 30', 90],
+    ['1h05', 65],
+    ['1h 30m', 90],
+    ['1h:30m', 90],
+    ['1 hr 30', 90],
+    ['1 hr 30 min', 90],
+    ['1 hr. & 30 min.', 90],
+    ['1 hour and 30 minutes', 90],
+    ['1:30 hrs', 90],
+    ['45 min', 45],
+    ['12m30', 13],
+  ])('%j gives the same entry and ID as %i minutes', async (cell, minutes) => {
+    const { entries } = await parseCsvLines([HEADER, `2026-03-07,,,${minutes},${minutes},`]);
+
+    expect((await parseCsvLines([HEADER, `2026-03-07,,,${cell},${cell},`])).entries).toEqual(
+      entries,
+    );
+  });
+});
+
+describe('a derived ID', () => {
+  // These IDs are in pilots' logbooks. A different ID would import the row a second time.
+  it.each([
+    ['a row without a start time', [HEADER, ROW], '7c010d32-627e-8dc2-81ad-f9debfb328f8'],
+    [
+      'the second of two identical rows',
+      [HEADER, ROW, ROW],
+      '697fe414-1990-89b3-843f-ece27ccc2b87',
+    ],
+    [
+      'a row with a start time',
+      [HEADER, '3/7/26 1:45 PM,Café,Mavic 3 🚁,25,,'],
+      '49187452-e891-83be-89a2-a6f292bb11fa',
+    ],
+  ])('of %s is the same in every release', async (_row, lines, expectedId) => {
+    expect((await parseCsvLines(lines)).entries.at(-1).id).toBe(expectedId);
+  });
+});
+
 describe('an invalid row', () => {
   it.each([
     ['2/30/26,,,25,,', 'Date', /“2\/30\/26” isn't a date/],
@@ -67,6 +109,7 @@ describe('an invalid row', () => {
     ['2026-03-07,,,,,', 'Duration (min)', /missing/],
     ['2026-03-07,,,0,,', 'Duration (min)', /zero/],
     ['2026-03-07,,,1.200,,', 'Duration (min)', /decimals or thousands/],
+    ['2026-03-07,,,0:45 min,,', 'Duration (min)', /hours and minutes, or minutes and seconds/],
     ['2026-03-07,,,1441,,', 'Duration (min)', /24 hours/],
     ['2026-03-07,,,25,26,', 'PIC', /more than the total/],
     [`2026-03-07,${'x'.repeat(201)},,25,,`, 'Location', /200 characters/],
@@ -78,6 +121,12 @@ describe('an invalid row', () => {
       entries: [{ locationName: 'Quarry' }],
       errors: [{ rowNumber: 3, columnName, message: expect.stringMatching(messagePattern) }],
     });
+  });
+
+  it('is reported each time that it repeats', async () => {
+    const { errors } = await parseCsvLines([HEADER, '2/30/26,,,25,,', '2/30/26,,,25,,']);
+
+    expect(errors).toEqual([errors[0], { ...errors[0], rowNumber: 3 }]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { reverse } from 'remeda';
-import { parseHeaderUnits, parseTwoPartClock } from './cells/duration-cell';
+import { parseExplicitSeconds, parseHeaderUnits, parseTwoPartClock } from './cells/duration-cell';
 import { parseNumberCell } from './cells/number-cell';
 import type { TableColumn } from './table-layout';
 
@@ -10,8 +10,14 @@ const MIN_RUNNING_TOTAL_ROW_COUNT = 4;
 const MAX_TYPICAL_FLIGHT_HOURS = 8;
 const ROUNDING_TOLERANCE = 0.011;
 
+/** A duration that states its own units, such as `1h 30m`, is returned in hours. */
 function parseAmounts({ sampleCells }: TableColumn): number[] {
-  return sampleCells.flatMap((cell) => parseNumberCell(cell) ?? parseTwoPartClock(cell) ?? []);
+  return sampleCells
+    .map(
+      (cell) =>
+        parseNumberCell(cell) ?? parseTwoPartClock(cell) ?? parseExplicitSeconds(cell) / 3600,
+    )
+    .filter((amount) => !Number.isNaN(amount));
 }
 
 function listDifferences(amounts: number[]): number[] {

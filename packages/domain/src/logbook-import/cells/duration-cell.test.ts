@@ -25,9 +25,18 @@ it.each([
   expect(parseDurationCell(cell, { numberUnit, clockUnit: 'hours' })).toBe(expectedMinutes);
 });
 
-it.each(['-5', 'about 20', '#VALUE!', '1:75', '1.2.3 h', '1e999', '1,200', '1.200', '1,200 min'])(
-  'rejects %j',
-  (cell) => {
-    expect(parseDurationCell(cell, { numberUnit: 'minutes', clockUnit: 'hours' })).toBeNull();
-  },
-);
+it.each([
+  '-5',
+  'about 20',
+  '#VALUE!',
+  '1:75',
+  '1h75',
+  '1.5h30',
+  '1.2.3 h',
+  '1e999',
+  '1,200',
+  '1.200',
+  '1,200 min',
+])('rejects %j', (cell) => {
+  expect(parseDurationCell(cell, { numberUnit: 'minutes', clockUnit: 'hours' })).toBeNull();
+});

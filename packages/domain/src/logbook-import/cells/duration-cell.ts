@@ -20,6 +20,11 @@ const PADDED_CLOCK_PATTERN = /^(0?[3-9]|[1-9]\d):([0-5]\d):00$/;
 const THREE_PART_CLOCK_PATTERN = /^(\d+):([0-5]\d):([0-5]\d)(?:[.,]\d+)?$/;
 const LABELED_PARTS_PATTERN =
   /^(?:([\d.,]+)h(?:ours?|rs?)?)?(?:([\d.,]+)m(?:inutes?|ins?)?)?(?:([\d.,]+)s(?:econds?|ecs?)?)?$/;
+/** `1h30` and `12m30` omit the unit of their last part, and `1:30h` is h:mm. */
+const IMPLIED_MINUTES_PATTERN = /^(\d+)h(?:ours?|rs?)?([0-5]?\d)$/;
+const IMPLIED_SECONDS_PATTERN = /^(\d+)m(?:inutes?|ins?)?([0-5]?\d)$/;
+const CLOCK_IN_HOURS_PATTERN = /^(\d+):([0-5]\d)h(?:ours?|rs?)?$/;
+const CLOCK_IN_MINUTES_PATTERN = /^\d+:[0-5]\d\s*m/i;
 /** `1 312`, `1,312.5` or `1.312,5`: the first separator cannot be a decimal one. */
 const GROUPED_NUMBER_PATTERN = /^\d{1,2}(\s\d{3}([.,]\d+)?|,\d{3}\.\d+|\.\d{3},\d+)$/;
 const SINGLE_SEPARATOR_PATTERN = /^([1-9]\d?)[.,](\d{3})$/;
@@ -38,6 +43,11 @@ export function hasAmbiguousSeparator(text: string, unit: DurationUnit): boolean
   return Number(thousands + remainder) * SECONDS_PER_UNIT[unit] <= MAX_TOTAL_MINUTES * 60;
 }
 
+/** True for `0:45 min`, which pilots write both for 45 minutes and for 45 seconds. */
+export function isClockLabeledAsMinutes(cell: string): boolean {
+  return CLOCK_IN_MINUTES_PATTERN.test(cell);
+}
+
 /** Returns NaN if `text` is not a number. */
 function convertToSeconds(text: string, unit: DurationUnit): number {
   const isAmbiguous = hasAmbiguousSeparator(text, unit);
@@ -49,15 +59,20 @@ function convertToSeconds(text: string, unit: DurationUnit): number {
   return amount * SECONDS_PER_UNIT[unit];
 }
 
-/** Returns NaN if `cell` is not a duration. */
-function parseSeconds(cell: string, { numberUnit, clockUnit }: DurationUnits): number {
-  if (!/[:hms]/i.test(cell)) return convertToSeconds(cell, numberUnit);
+/** Rewrites `1 hr. and 30 min` as `1hr30min`, and `1h30` as `1h30m`. */
+function normalizeLabeledParts(cell: string): string {
+  return cell
+    .toLowerCase()
+    .replace(/\s*([a-z]+)[.,:]?\s*(?:(?:and|&|,)\s+)?/g, '$1')
+    .replace(IMPLIED_MINUTES_PATTERN, '$1h$2m')
+    .replace(CLOCK_IN_HOURS_PATTERN, '$1h$2m')
+    .replace(IMPLIED_SECONDS_PATTERN, '$1m$2s');
+}
 
-  const clockAmount = parseTwoPartClock(cell);
-  if (clockAmount !== null) return Math.round(clockAmount * SECONDS_PER_UNIT[clockUnit]);
-
-  const compactText = cell.toLowerCase().replace(/\s*([a-z]+)[.,]?\s*/g, '$1');
-  const match = THREE_PART_CLOCK_PATTERN.exec(cell) ?? LABELED_PARTS_PATTERN.exec(compactText);
+/** Parses a `cell` that states its own units, such as `0:12:34` or `1h 30m`, to seconds or NaN. */
+export function parseExplicitSeconds(cell: string): number {
+  const match =
+    THREE_PART_CLOCK_PATTERN.exec(cell) ?? LABELED_PARTS_PATTERN.exec(normalizeLabeledParts(cell));
   if (!match) return NaN;
   const [, hours = '0', minutes = '0', seconds = '0'] = match;
   return (
@@ -67,9 +82,17 @@ function parseSeconds(cell: string, { numberUnit, clockUnit }: DurationUnits): n
   );
 }
 
+/** Returns NaN if `cell` is not a duration. */
+function parseSeconds(cell: string, { numberUnit, clockUnit }: DurationUnits): number {
+  if (!/[:hms]/i.test(cell)) return convertToSeconds(cell, numberUnit);
+  const clockAmount = parseTwoPartClock(cell);
+  if (clockAmount === null) return parseExplicitSeconds(cell);
+  return Math.round(clockAmount * SECONDS_PER_UNIT[clockUnit]);
+}
+
 /**
- * Parses `25`, `0,4`, `1:30`, `0:12:34`, `1.5 h` or `12m 34s` to the nearest whole minute. A
- * duration above zero gives at least 1.
+ * Parses `25`, `0,4`, `1:30`, `0:12:34`, `1.5 h`, `1h30` or `12m 34s` to the nearest whole minute.
+ * A duration above zero gives at least 1.
  */
 export function parseDurationCell(cell: string, units: DurationUnits): number | null {
   const seconds = parseSeconds(cell, units);

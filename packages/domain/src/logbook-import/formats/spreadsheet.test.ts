@@ -25,6 +25,21 @@ it.each([
   expect(entries).toMatchObject([expectedFields]);
 });
 
+it("reads each Yes in a PIC column as its own row's flight time", async () => {
+  const { entries } = await parseCsvLines(['Date,Minutes,PIC', '3/7/26,25,Yes', '3/8/26,40,Yes']);
+
+  expect(entries.map((entry) => entry.picMinutes)).toEqual([25, 40]);
+});
+
+it('detects a running total of typed durations', async () => {
+  const { errors } = await parseCsvLines([
+    'Date,Total Time',
+    ...['45 min', '1h30', '2h 10m', '3h'].map((cell) => `3/7/26,${cell}`),
+  ]);
+
+  expect(errors).toMatchObject([{ message: expect.stringContaining('running total') }]);
+});
+
 it('prefers a flight time column to Total Hours', async () => {
   const { entries } = await parseCsvLines([
     'Date,Total Hours,Flight Time',

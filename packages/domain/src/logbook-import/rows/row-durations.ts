@@ -1,6 +1,7 @@
 import { parseBooleanWord } from '../cells/choice-cells';
 import {
   hasAmbiguousSeparator,
+  isClockLabeledAsMinutes,
   parseDurationCell,
   type DurationUnits,
 } from '../cells/duration-cell';
@@ -23,10 +24,13 @@ export interface DurationSettings {
   creditedField: DurationField | null;
 }
 
-function describeExpectedDuration(cell: string | undefined, units: DurationUnits): string {
-  return hasAmbiguousSeparator(cell ?? '', units.numberUnit)
-    ? 'clear, because its separator could mark decimals or thousands. Write it like 1.2 or 1200'
-    : 'a time like 25, 1:30 or 1.5 h';
+function describeExpectedDuration(units: DurationUnits, cell = ''): string {
+  if (hasAmbiguousSeparator(cell, units.numberUnit)) {
+    return 'clear, because its separator could mark decimals or thousands. Write it like 1.2 or 1200';
+  }
+  return isClockLabeledAsMinutes(cell)
+    ? 'clear, because it could be hours and minutes, or minutes and seconds. Write it like 1h 30m or 1m 30s'
+    : 'a time like 25, 1:30, 1h 30m or 1.5 h';
 }
 
 function readElapsedMinutes(reader: RowReader): number | null {
@@ -48,7 +52,7 @@ function readElapsedMinutes(reader: RowReader): number | null {
 }
 
 function readRecordedMinutes({ cells, readValue }: RowReader, units: DurationUnits): number | null {
-  const expectedValue = describeExpectedDuration(cells.totalMinutes, units);
+  const expectedValue = describeExpectedDuration(units, cells.totalMinutes);
   const minutes = readValue(
     'totalMinutes',
     (cell) => parseDurationCell(cell, units),
@@ -68,33 +72,31 @@ function readTotalMinutes(reader: RowReader, settings: DurationSettings): number
   return minutes ?? 0;
 }
 
+/** "Yes" in a PIC column stands for the whole flight. */
+function readPicMinutes(
+  { cells, readValue }: RowReader,
+  settings: DurationSettings,
+  field: DurationField,
+  totalMinutes: number,
+): number {
+  if (field === settings.creditedField) return totalMinutes;
+  const units = settings.unitsByField[field];
+  const value = readValue(
+    field,
+    (cell) => parseDurationCell(cell, units) ?? parseBooleanWord(cell),
+    describeExpectedDuration(units, cells[field]),
+  );
+  return value === true ? totalMinutes : value || 0;
+}
+
 export function readDurations(
   reader: RowReader,
   settings: DurationSettings,
 ): Record<DurationField, number> {
   const totalMinutes = readTotalMinutes(reader, settings);
-
-  /** "Yes" in a PIC column stands for the whole flight. */
-  function parsePicCell(cell: string, field: DurationField): number | null {
-    const minutes = parseDurationCell(cell, settings.unitsByField[field]);
-    if (minutes !== null) return minutes;
-    const isPic = parseBooleanWord(cell);
-    if (isPic === null) return null;
-    return isPic ? totalMinutes : 0;
-  }
-
-  function readPicMinutes(field: DurationField): number {
-    if (field === settings.creditedField) return totalMinutes;
-    const expectedValue = describeExpectedDuration(
-      reader.cells[field],
-      settings.unitsByField[field],
-    );
-    return reader.readValue(field, (cell) => parsePicCell(cell, field), expectedValue) ?? 0;
-  }
-
   return {
     totalMinutes,
-    picMinutes: readPicMinutes('picMinutes'),
-    remotePicMinutes: readPicMinutes('remotePicMinutes'),
+    picMinutes: readPicMinutes(reader, settings, 'picMinutes', totalMinutes),
+    remotePicMinutes: readPicMinutes(reader, settings, 'remotePicMinutes', totalMinutes),
   };
 }
