@@ -18,11 +18,16 @@ export interface CsvRow {
 }
 
 /**
- * Parses the complete rows in the chunk of `csvText` that starts at `startOffset`. Papa Parse's own
- * `chunkSize` takes a substring of all the remaining text for each chunk, which is quadratic on an
- * engine that copies substrings.
+ * Parses up to `maxRowCount` complete rows in the chunk of `csvText` that starts at `startOffset`.
+ * Papa Parse's own `chunkSize` takes a substring of all the remaining text for each chunk, which is
+ * quadratic on an engine that copies substrings.
  */
-export function parseCsvChunk(csvText: string, startOffset: number, dialect: CsvDialect): CsvRow[] {
+export function parseCsvChunk(
+  csvText: string,
+  startOffset: number,
+  dialect: CsvDialect,
+  maxRowCount: number,
+): CsvRow[] {
   const chunk = csvText.slice(startOffset, startOffset + CHUNK_LENGTH);
   const isLastChunk = startOffset + CHUNK_LENGTH >= csvText.length;
   // Papa Parse removes a leading byte order mark, and its cursor does not count it.
@@ -30,12 +35,15 @@ export function parseCsvChunk(csvText: string, startOffset: number, dialect: Csv
   const rows: CsvRow[] = [];
   Papa.parse<string[]>(isLastChunk ? chunk + dialect.newline : chunk, {
     ...dialect,
-    step({ data, errors, meta }) {
+    // The fast mode splits the whole chunk into lines, whatever `maxRowCount` is.
+    fastMode: false,
+    step({ data, errors, meta }, parser) {
       const endOffset = baseOffset + meta.cursor;
       rows.push({ cells: data, hasInvalidQuotes: errors.length > 0, endOffset });
+      if (rows.length > maxRowCount) parser.abort();
     },
   });
-  // The text after the last line break is empty or the start of an incomplete row.
+  // The last row is empty, incomplete or beyond `maxRowCount`.
   return rows.slice(0, -1);
 }
 

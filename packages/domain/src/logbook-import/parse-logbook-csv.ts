@@ -12,7 +12,7 @@ import { readSourceRows, type SourceRow, type SourceTable } from './source-table
 import { detectTableLayout } from './table-layout';
 
 /** The approximate share of the running time that precedes the conversion of the rows. */
-const READING_FRACTION = 0.3;
+const READING_FRACTION = 0.2;
 
 function createResult(overrides: Partial<ParseResult>): ParseResult {
   return {
@@ -36,10 +36,10 @@ function createPhaseListener(options: ParseOptions, start: number, end: number):
   };
 }
 
-function detectTable(csvText: string, options: ParseOptions): SourceTable {
+async function detectTable(csvText: string, options: ParseOptions): Promise<SourceTable> {
   // Each UTF-16 code unit takes at least one byte in the file.
   assertFileSize(csvText.length);
-  const layout = detectTableLayout(csvText);
+  const layout = await detectTableLayout(csvText);
   const format = detectFormat(layout.columns.map((column) => column.name));
   if (format.refusalMessage) throw new ImportFileError(format.refusalMessage);
   const columnMapping = options.columnMapping ?? detectColumnMapping(layout.columns, format);
@@ -84,15 +84,15 @@ async function parseTable(
 }
 
 /**
- * Converts a logbook in any supported CSV format to valid entries. It works in batches and yields
- * to the event loop between them. Invalid content is reported in `errors`, not thrown.
+ * Converts a logbook in any supported CSV format to valid entries. It works in time slices and
+ * yields to the event loop between them. Invalid content is reported in `errors`, not thrown.
  */
 export async function parseLogbookCsv(
   csvText: string,
   options: ParseOptions,
 ): Promise<ParseResult> {
   try {
-    const table = detectTable(csvText, options);
+    const table = await detectTable(csvText, options);
     return createResult({ table, ...(await parseTable(csvText, table, options)) });
   } catch (error) {
     if (error instanceof ImportFileError) return createResult({ errors: [error.problem] });

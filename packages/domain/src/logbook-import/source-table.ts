@@ -1,5 +1,5 @@
 import { entries, isEmpty } from 'remeda';
-import { yieldToEventLoop, type ProgressListener } from './batches';
+import { runInTimeSlices, type ProgressListener } from './batches';
 import { isDateCell } from './cells/date-cell';
 import { hasContent, parseCsvChunk } from './csv-chunks';
 import type { ImportFormat } from './formats/import-format';
@@ -11,6 +11,8 @@ export const MAX_ROW_COUNT = 100_000;
 
 /** Includes empty rows. It exceeds the 1,048,576 rows of a spreadsheet. */
 const MAX_LINE_COUNT = 1_100_000;
+
+const ROWS_PER_CHUNK = 100;
 
 const TOO_MANY_ROWS_MESSAGE =
   'This file has more than 100,000 rows. Split it and import each part.';
@@ -40,6 +42,10 @@ export function getColumnName(table: SourceTable, field: ImportField): string | 
   return table.layout.columns.find((column) => column.index === columnIndex)?.name ?? null;
 }
 
+function trimCell(cell: string): string {
+  return (cell.startsWith(' ') ? cell.replace(INDENTED_QUOTES_PATTERN, '$1') : cell).trim();
+}
+
 function normalizeCell(cell: string): string {
   return NON_ASCII_PATTERN.test(cell) ? cell.normalize() : cell;
 }
@@ -64,14 +70,14 @@ export async function readSourceRows(
 ): Promise<{ rows: SourceRow[]; skippedRows: ImportProblem[] }> {
   const { dialect, headerRowNumber, cellCount } = table.layout;
   const { decodeCell = normalizeCell } = table.format;
-  const mappedColumns = entries(table.columnMapping);
+  const mappedColumns = entries(table.columnMapping).map(([field, index]) => ({ field, index }));
   const rows: SourceRow[] = [];
   const skippedRows: ImportProblem[] = [];
 
   function addRow(rowNumber: number, allCells: string[]): void {
     const cells: CellsByField = {};
-    for (const [field, columnIndex] of mappedColumns) {
-      const cell = allCells[columnIndex]?.replace(INDENTED_QUOTES_PATTERN, '$1').trim();
+    for (const { field, index } of mappedColumns) {
+      const cell = trimCell(allCells[index] ?? '');
       if (cell) cells[field] = decodeCell(cell);
     }
     const row = { rowNumber, cells, hasExtraCells: hasContent(allCells.slice(cellCount)) };
@@ -82,9 +88,9 @@ export async function readSourceRows(
 
   let rowNumber = 0;
   let offset = 0;
-  while (offset < csvText.length) {
-    if (offset > 0) await yieldToEventLoop();
-    const csvRows = parseCsvChunk(csvText, offset, dialect);
+
+  function readChunk(): number {
+    const csvRows = parseCsvChunk(csvText, offset, dialect, ROWS_PER_CHUNK);
     if (csvRows.length === 0) throw new ImportFileError(INVALID_QUOTES_MESSAGE, rowNumber + 1);
     for (const { cells, hasInvalidQuotes, endOffset } of csvRows) {
       rowNumber += 1;
@@ -96,7 +102,9 @@ export async function readSourceRows(
     if (Math.max(rows.length, skippedRows.length) > MAX_ROW_COUNT || rowNumber > MAX_LINE_COUNT) {
       throw new ImportFileError(TOO_MANY_ROWS_MESSAGE);
     }
-    onProgress(Math.min(1, offset / csvText.length));
+    return Math.min(1, offset / csvText.length);
   }
+
+  await runInTimeSlices(readChunk, onProgress);
   return { rows, skippedRows };
 }

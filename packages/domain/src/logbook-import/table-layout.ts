@@ -1,4 +1,5 @@
 import { firstBy, unique } from 'remeda';
+import { yieldToEventLoop } from './batches';
 import { isDateCell } from './cells/date-cell';
 import { getMatchKey } from './cells/match-key';
 import { hasContent, parseCsvChunk, type CsvDialect } from './csv-chunks';
@@ -29,29 +30,41 @@ export interface TableLayout {
   columns: TableColumn[];
 }
 
-interface HeaderCandidate {
-  dialect: CsvDialect;
-  rows: string[][];
-  rowIndex: number;
+interface HeaderScore {
   knownHeaderCount: number;
   textCellCount: number;
 }
 
-function listHeaderCandidates(csvText: string): HeaderCandidate[] {
+interface HeaderCandidate extends HeaderScore {
+  dialect: CsvDialect;
+  rows: string[][];
+  rowIndex: number;
+}
+
+function scoreHeaderRow(cells: string[], knownHeaderKeys: Set<string>): HeaderScore {
+  const textCells = cells.filter((cell) => /^\s*[^\s\d.+-]/.test(cell));
+  const knownKeys = textCells.map(getMatchKey).filter((key) => knownHeaderKeys.has(key));
+  // Known words also occur in titles and in data, as in "3/7/26,Drone,Night".
+  const isHeaderRow = knownKeys.length > 1 && !cells.some(isDateCell);
+  const knownHeaderCount = isHeaderRow ? unique(knownKeys).length : 0;
+  return { knownHeaderCount, textCellCount: textCells.length };
+}
+
+async function listHeaderCandidates(csvText: string): Promise<HeaderCandidate[]> {
   const knownHeaderKeys = collectKnownHeaderKeys();
   const newline = /\r{0,2}\n|\r/.exec(csvText)?.[0] === '\r' ? '\r' : '\n';
-  return DELIMITERS.flatMap((delimiter) => {
+  const maxRowCount = MAX_HEADER_ROW_NUMBER + SAMPLE_ROW_COUNT;
+  const candidates: HeaderCandidate[] = [];
+  for (const delimiter of DELIMITERS) {
+    await yieldToEventLoop();
     const dialect: CsvDialect = { delimiter, newline };
-    const rows = parseCsvChunk(csvText, 0, dialect).map((row) => row.cells);
-    return rows.slice(0, MAX_HEADER_ROW_NUMBER).map((cells, rowIndex) => {
-      const textCells = cells.filter((cell) => /^\s*[^\s\d.+-]/.test(cell));
-      const knownKeys = textCells.map(getMatchKey).filter((key) => knownHeaderKeys.has(key));
-      // Known words also occur in titles and in data, as in "3/7/26,Drone,Night".
-      const isHeaderRow = knownKeys.length > 1 && !cells.some(isDateCell);
-      const knownHeaderCount = isHeaderRow ? unique(knownKeys).length : 0;
-      return { dialect, rows, rowIndex, knownHeaderCount, textCellCount: textCells.length };
-    });
-  }).filter(({ rows, rowIndex }) => hasContent(rows[rowIndex]?.slice(1) ?? []));
+    const rows = parseCsvChunk(csvText, 0, dialect, maxRowCount).map((row) => row.cells);
+    for (const [rowIndex, cells] of rows.slice(0, MAX_HEADER_ROW_NUMBER).entries()) {
+      if (!hasContent(cells.slice(1))) continue;
+      candidates.push({ dialect, rows, rowIndex, ...scoreHeaderRow(cells, knownHeaderKeys) });
+    }
+  }
+  return candidates;
 }
 
 function describeColumns(headers: string[], sampleRows: string[][]): TableColumn[] {
@@ -67,10 +80,10 @@ function describeColumns(headers: string[], sampleRows: string[][]): TableColumn
 }
 
 /** Finds the delimiter and the header row: the pair with the most known headers, or the most text. */
-export function detectTableLayout(csvText: string): TableLayout {
+export async function detectTableLayout(csvText: string): Promise<TableLayout> {
   if (!/[^\s,;]/.test(csvText)) throw new ImportFileError('This file is empty.');
   const candidate = firstBy(
-    listHeaderCandidates(csvText),
+    await listHeaderCandidates(csvText),
     [({ knownHeaderCount }) => knownHeaderCount, 'desc'],
     [({ textCellCount }) => textCellCount, 'desc'],
   );

@@ -10,11 +10,11 @@ import type { SourceRow, SourceTable } from '../source-table';
 import { createEntryIdGenerator } from './entry-id';
 import { createFieldSources } from './field-sources';
 import { readFields } from './row-fields';
-import { createRowReader, type RowReader } from './row-reader';
+import { createRowReader, type RowReader, type ValueCache } from './row-reader';
 import { readTakeoff } from './row-takeoff';
 
-/** An interpreter converts this many rows within a 16 ms frame. */
-const ROWS_PER_FRAME = 40;
+/** A time slice cannot end within a batch, and conversion is the slowest work for each row. */
+const BATCH_SIZE = 10;
 
 const ID_FIELDS = ['id', 'droneId', 'checklistRunId', 'companyId'] as const;
 
@@ -52,6 +52,7 @@ export async function convertRows(
 ): Promise<Pick<ParseResult, 'entries' | 'errors' | 'appliedDefaultNames'>> {
   const sources = createFieldSources(table, answers, options);
   const generateEntryId = createEntryIdGenerator();
+  const valueCache: ValueCache = {};
   const entries: ImportedEntry[] = [];
   const errors: ImportProblem[] = [];
 
@@ -71,12 +72,12 @@ export async function convertRows(
       errors.push({ rowNumber: row.rowNumber, columnName: null, message: EXTRA_CELLS_MESSAGE });
       return;
     }
-    const reader = createRowReader(table, row);
+    const reader = createRowReader(table, row, valueCache);
     const entry = readEntry(reader);
     if (entry) entries.push(entry);
     else errors.push(...reader.problems);
   }
 
-  await processInBatches(rows, (batch) => batch.forEach(convertRow), onProgress, ROWS_PER_FRAME);
+  await processInBatches(rows, (batch) => batch.forEach(convertRow), onProgress, BATCH_SIZE);
   return { entries, errors, appliedDefaultNames: [...sources.appliedDefaultNames] };
 }

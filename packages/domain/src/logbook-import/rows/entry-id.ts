@@ -1,31 +1,13 @@
 // Changing how an ID is derived makes every earlier import invisible to duplicate detection.
 import type { Takeoff } from '../formats/import-format';
 import type { CellsByField } from '../import-fields';
-
-/** Odd multipliers, one for each 32 bits of an ID. */
-const HASH_MULTIPLIERS = [0x9e3779b1, 0x85ebca77, 0xc2b2ae3d, 0x27d4eb2f];
+import { deriveUuid } from './derived-uuid';
 
 /** What the file says about a flight, before any default, fleet drone or time zone is applied. */
 export interface FlightIdentity {
   cells: CellsByField;
   takeoff: Takeoff;
   totalMinutes: number;
-}
-
-/** A multiply-xorshift hash as 8 hexadecimal digits. Hermes has no `crypto`. */
-function hashText(text: string, multiplier: number): string {
-  let hash = multiplier;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), multiplier);
-    hash ^= hash >>> 15;
-  }
-  return (hash >>> 0).toString(16).padStart(8, '0');
-}
-
-/** Returns a version 8 UUID, which RFC 9562 reserves for custom algorithms. */
-function deriveUuid(text: string): string {
-  const digits = HASH_MULTIPLIERS.map((multiplier) => hashText(text, multiplier)).join('');
-  return digits.replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-');
 }
 
 /** With a start time, a later change to the notes or the location does not make a new flight. */

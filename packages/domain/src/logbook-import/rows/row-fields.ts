@@ -24,10 +24,17 @@ function joinNotes({ title = '', description, notes }: CellsByField): string {
   return [title && !isDateCell(title) && title, description, notes].filter(Boolean).join('\n');
 }
 
+/** Returns the ISO 8601 `cell` as `toISOString` formats it, or null if it is invalid. */
+function normalizeTimestamp(cell: string): string | null {
+  if (new Date(cell).toJSON() === cell) return cell;
+  const time = parseISO(cell);
+  return Number.isNaN(time.getTime()) ? null : time.toISOString();
+}
+
 /** `createdAt` orders the entries of one date: by start time, then by position in the file. */
 function getCreatedAt(cells: CellsByField, takeoff: Takeoff, entryIndex: number): string {
-  const exportedMs = cells.createdAt === undefined ? NaN : parseISO(cells.createdAt).getTime();
-  if (!Number.isNaN(exportedMs)) return new Date(exportedMs).toISOString();
+  const exportedTimestamp = cells.createdAt && normalizeTimestamp(cells.createdAt);
+  if (exportedTimestamp) return exportedTimestamp;
   const takeoffMs = Date.parse(takeoff.date) + (takeoff.minuteOfDay ?? 0) * MINUTE_MS;
   return new Date(takeoffMs + (entryIndex % MINUTE_MS)).toISOString();
 }

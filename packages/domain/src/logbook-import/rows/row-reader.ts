@@ -7,6 +7,12 @@ const PLACEHOLDER_PATTERN = /^([-–—]+|n\/?a|none|null)$/i;
 /** No date, number or choice is longer. The limit bounds the running time of their patterns. */
 const MAX_VALUE_LENGTH = 64;
 
+/** For each field. It exceeds the number of dates in ten years. */
+const MAX_CACHED_VALUE_COUNT = 5000;
+
+/** The parsed value of each cell text of each field. Dates, durations and choices repeat often. */
+export type ValueCache = Partial<Record<ImportField, Map<string, unknown>>>;
+
 /** Reads the cells of one row and collects its problems. */
 export interface RowReader {
   cells: CellsByField;
@@ -15,7 +21,8 @@ export interface RowReader {
   reportProblem: (field: ImportField, message: string) => void;
   /**
    * Returns null for an empty cell or a placeholder such as "n/a". If `parseCell` returns null,
-   * it also reports that the cell is not `expectedValue`.
+   * it also reports that the cell is not `expectedValue`. Values are cached across rows, so the
+   * result of `parseCell` must not depend on the row.
    */
   readValue: <Value>(
     field: ImportField,
@@ -24,7 +31,11 @@ export interface RowReader {
   ) => Value | null;
 }
 
-export function createRowReader(table: SourceTable, { rowNumber, cells }: SourceRow): RowReader {
+export function createRowReader(
+  table: SourceTable,
+  { rowNumber, cells }: SourceRow,
+  valueCache: ValueCache,
+): RowReader {
   const problems: ImportProblem[] = [];
 
   function reportProblem(field: ImportField, message: string): void {
@@ -33,16 +44,22 @@ export function createRowReader(table: SourceTable, { rowNumber, cells }: Source
     problems.push({ rowNumber, columnName, message });
   }
 
-  return {
-    cells,
-    problems,
-    reportProblem,
-    readValue(field, parseCell, expectedValue) {
-      const cell = cells[field];
-      if (cell === undefined || PLACEHOLDER_PATTERN.test(cell)) return null;
-      const value = cell.length <= MAX_VALUE_LENGTH ? parseCell(cell) : null;
-      if (value === null) reportProblem(field, `${quoteCell(cell)} isn't ${expectedValue}.`);
-      return value;
-    },
-  };
+  function readValue<Value>(
+    field: ImportField,
+    parseCell: (cell: string) => Value | null,
+    expectedValue: string,
+  ): Value | null {
+    const cell = cells[field];
+    if (cell === undefined) return null;
+    const cachedValues = (valueCache[field] ??= new Map());
+    if (cachedValues.has(cell)) return cachedValues.get(cell) as Value;
+    if (PLACEHOLDER_PATTERN.test(cell)) return null;
+
+    const value = cell.length <= MAX_VALUE_LENGTH ? parseCell(cell) : null;
+    if (value === null) reportProblem(field, `${quoteCell(cell)} isn't ${expectedValue}.`);
+    else if (cachedValues.size < MAX_CACHED_VALUE_COUNT) cachedValues.set(cell, value);
+    return value;
+  }
+
+  return { cells, problems, reportProblem, readValue };
 }
