@@ -12,7 +12,7 @@ const COVERAGE_WARNINGS: Record<DataCoverage, string | null> = {
   indeterminate:
     'Too close to the US border to tell which side this is on. The app has no data for the other side.',
   outside:
-    'Outside the US, its territories and their coastal waters. The app has no data here, and restrictions may apply.',
+    'Outside the US, its territories and their coastal waters. Restrictions may apply that the app has no data for.',
 };
 
 /** The FAA's data is complete only for the US, its territories and their territorial sea. */

@@ -7,7 +7,7 @@ function simplifyRing(ring: Position[], toleranceDegrees: number): Position[] {
   let keptLon = Infinity;
   let keptLat = Infinity;
   const keptVertices = ring.filter((vertex, index) => {
-    // Destructuring allocates an iterator, which doubles the time in an interpreter.
+    // In an interpreter, destructuring would allocate an iterator for each vertex.
     const lon = vertex[0] ?? NaN;
     const lat = vertex[1] ?? NaN;
     const isNear = (lon - keptLon) ** 2 + (lat - keptLat) ** 2 < toleranceDegrees ** 2;

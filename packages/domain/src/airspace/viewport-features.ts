@@ -5,6 +5,7 @@ import { classifyFloor, type Altitude } from './altitude';
 import { buildCenterPoint } from './geojson-features';
 import { computeBounds } from './geometry';
 import { generateGridFeatures } from './grid-features';
+import { computeMeanWidthDegrees } from './ring-width';
 import { simplifyPolygon } from './simplify-polygon';
 import type { TfrArea } from './tfr';
 import { getScheduleStatus } from './tfr-schedule';
@@ -23,29 +24,32 @@ export function isDrawn({ kind, isActive }: MarkerProperties): boolean {
   return isActive || kind !== 'fria';
 }
 
-function buildAreaFeature(
+/** MapLibre drops a polygon of almost no area, however long, so a narrow strip also gets a line. */
+function buildAreaFeatures(
   { geometry, floor }: { geometry: Polygon; floor: Altitude },
-  properties: MarkerProperties,
+  markerProperties: MarkerProperties,
   zoom: number,
-): ViewportFeature {
-  return {
-    role: 'area',
-    geometry: simplifyPolygon(geometry, convertPointsToDegrees(OUTLINE_TOLERANCE_POINTS, zoom)),
-    properties: { ...properties, floorClass: classifyFloor(floor) },
-  };
+): ViewportFeature[] {
+  const toleranceDegrees = convertPointsToDegrees(OUTLINE_TOLERANCE_POINTS, zoom);
+  const polygon = simplifyPolygon(geometry, toleranceDegrees);
+  const [outerRing = []] = polygon.coordinates;
+  const line = { type: 'LineString', coordinates: outerRing } as const;
+  const shapes =
+    computeMeanWidthDegrees(outerRing) < toleranceDegrees ? [polygon, line] : [polygon];
+  const properties = { ...markerProperties, floorClass: classifyFloor(floor) };
+  return shapes.map((shape) => ({ role: 'area', geometry: shape, properties }));
 }
 
-/** An area that is too small to see also gets a marker. */
+/** An area that is too small to see becomes a marker. */
 function buildTfrFeatures(area: TfrArea, zoom: number, currentTime: Date): ViewportFeature[] {
   const status = getScheduleStatus(area.schedules, currentTime);
   if (status === 'expired') return [];
   const properties = { kind: 'tfr', isActive: status === 'active' } as const;
-  const areaFeature = buildAreaFeature(area, properties, zoom);
   const bounds = computeBounds([area.geometry]);
   const spanDegrees = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
   return spanDegrees >= computeMinPolygonSpanDegrees(zoom)
-    ? [areaFeature]
-    : [areaFeature, { role: 'marker', geometry: buildCenterPoint(bounds), properties }];
+    ? buildAreaFeatures(area, properties, zoom)
+    : [{ role: 'marker', geometry: buildCenterPoint(bounds), properties }];
 }
 
 /** Yields the map features of a record whose content was read. */
@@ -60,6 +64,6 @@ export function* generateRecordFeatures(
     for (const area of record.tfr.areas) yield* buildTfrFeatures(area, viewport.zoom, currentTime);
   } else {
     const properties = { kind: record.kind, isActive: isWithinPeriod(record, currentTime) };
-    if (isDrawn(properties)) yield buildAreaFeature(record, properties, viewport.zoom);
+    if (isDrawn(properties)) yield* buildAreaFeatures(record, properties, viewport.zoom);
   }
 }

@@ -1,4 +1,4 @@
-import type { MultiPoint, Point, Polygon } from 'geojson';
+import type { LineString, MultiPoint, Point, Polygon } from 'geojson';
 import type { AirspaceKind } from './airspace-record';
 import type { FloorClass } from './altitude';
 import type { Bounds } from './geometry';
@@ -47,5 +47,5 @@ export interface AreaProperties extends MarkerProperties {
 export type ViewportFeature =
   | { role: 'cell'; geometry: Polygon; properties: CellProperties }
   | { role: 'cellLabel'; geometry: Point; properties: CellProperties }
-  | { role: 'area'; geometry: Polygon; properties: AreaProperties }
+  | { role: 'area'; geometry: Polygon | LineString; properties: AreaProperties }
   | { role: 'marker'; geometry: Point | MultiPoint; properties: MarkerProperties };

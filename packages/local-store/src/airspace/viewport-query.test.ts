@@ -1,5 +1,5 @@
 import type { AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
-import { computeBoundsAround } from '@drone-pilot/domain/airspace/geometry';
+import { buildRectangle, computeBoundsAround } from '@drone-pilot/domain/airspace/geometry';
 import {
   buildArea,
   buildGridRecord,
@@ -41,7 +41,7 @@ it.each([
   ['a FRIA', 13, { area: 1 }, buildArea({ kind: 'fria' })],
   ['an expired FRIA', 5, {}, buildArea({ kind: 'fria', endsAt: PAST })],
   ['an expired FRIA', 13, {}, buildArea({ kind: 'fria', endsAt: PAST })],
-  ['a small TFR', 5, { area: 1, marker: 1 }, buildTfrRecord()],
+  ['a small TFR', 5, { marker: 1 }, buildTfrRecord()],
   ['an expired TFR', 13, {}, buildTfrRecord({ areas: [buildTfrArea({ endsAt: PAST })] })],
 ])('draws %s at zoom %i as %j', async (_, zoom, expectedCounts, record) => {
   const features = await getFeatures([record], zoom);
@@ -51,6 +51,15 @@ it.each([
 it.each(range(2, 19))('draws a restriction 40 m wide at zoom %i', async (zoom) => {
   const record = buildArea({ kind: 'security', geometry: buildSquare(TEST_SITE, 0.01) });
   expect(await getFeatures([record], zoom)).toMatchObject([{ properties: { kind: 'security' } }]);
+});
+
+it.each([
+  [5, ['Polygon', 'LineString']],
+  [14, ['Polygon']],
+])('draws a strip 20 m wide at zoom %i as %j', async (zoom, expectedTypes) => {
+  const geometry = buildRectangle({ west: -101, south: 40.5, east: -100, north: 40.50018 });
+  const features = await getFeatures([buildArea({ geometry })], zoom);
+  expect(features.map((feature) => feature.geometry.type)).toEqual(expectedTypes);
 });
 
 it('omits the cells outside the viewport', async () => {

@@ -14,6 +14,7 @@ export interface AreaStyle {
 
 /** In drawing order, so the most restrictive is last. The layers and the legend are built from it. */
 const STYLES = {
+  fria: { label: 'No Remote ID equipment needed', group: 'fria', color: 'fria', fillOpacity: 0.5 },
   grid: {
     label: 'Has a grid: zoom in to see it',
     group: 'grid',
@@ -43,7 +44,6 @@ const STYLES = {
     fillOpacity: 0.12,
     isDashed: true,
   },
-  fria: { label: 'No Remote ID equipment needed', group: 'fria', color: 'fria', fillOpacity: 0.5 },
   conditionalRestriction: {
     label: 'Part-time, overhead or with an MSL floor',
     group: 'restrictions',
