@@ -25,7 +25,12 @@ export function getDataCoverage(position: Position): DataCoverage {
   return isInside ? 'inside' : 'outside';
 }
 
+/** Six rules of a briefing ask about the same position. */
+const coverageCache = new WeakMap<Position, DataCoverage>();
+
 /** Returns why an empty result at `position` is unknown, or null if the data covers it. */
 export function getCoverageWarning(position: Position): string | null {
-  return COVERAGE_WARNINGS[getDataCoverage(position)];
+  const coverage = coverageCache.get(position) ?? getDataCoverage(position);
+  coverageCache.set(position, coverage);
+  return COVERAGE_WARNINGS[coverage];
 }

@@ -1,10 +1,10 @@
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { circle } from '@turf/circle';
-import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
 import type { Polygon } from 'geojson';
 import { z } from 'zod';
 import { NM_PER_LATITUDE_DEGREE, type Position } from '../values/position';
+import { computeLineDistanceNm } from './line-distance';
 
 /** A bounding box in decimal degrees. */
 export interface Bounds {
@@ -79,6 +79,8 @@ export function findDistanceWithinNm(
 ): number | null {
   if (booleanPointInPolygon([lon, lat], polygon)) return 0;
   if (radiusNm === 0) return null;
-  const distanceNm = pointToPolygonDistance([lon, lat], polygon, { units: 'nauticalmiles' });
+  const distanceNm = Math.min(
+    ...polygon.coordinates.map((ring) => computeLineDistanceNm({ lat, lon }, ring)),
+  );
   return distanceNm <= radiusNm ? distanceNm : null;
 }

@@ -1,63 +1,35 @@
-import { pointToLineDistance } from '@turf/point-to-line-distance';
-import type { LineString } from 'geojson';
+import { sumBy } from 'remeda';
 import type { Position } from '../values/position';
-import { computeBoundsAround, type Bounds } from './geometry';
+import { computeBoundsAround } from './geometry';
+import { computeLineDistanceNm } from './line-distance';
 import boundary from './us-boundary-sections.json';
 
-type Edge = [start: Position, end: Position];
+type Vertex = [lon: number, lat: number];
 
 /** scripts/generate-us-boundary.ts defines the format of `offsets`. */
-function decodeEdges(offsets: string): Edge[] {
+function decodeVertices(offsets: string): Vertex[] {
   const values = offsets.split(',');
-  const edges: Edge[] = [];
+  const vertices: Vertex[] = [];
   let lonUnits = 0;
   let latUnits = 0;
-  let start: Position | null = null;
   for (let index = 0; index < values.length; index += 2) {
     lonUnits += Number(values[index]);
     latUnits += Number(values[index + 1]);
-    const end = {
-      lat: latUnits / boundary.unitsPerDegree,
-      lon: lonUnits / boundary.unitsPerDegree,
-    };
-    if (start) edges.push([start, end]);
-    start = end;
+    vertices.push([lonUnits / boundary.unitsPerDegree, latUnits / boundary.unitsPerDegree]);
   }
-  return edges;
+  return vertices;
 }
 
-/** Decodes only the sections of the boundary that reach the latitudes of `bounds`. */
-function listEdges({ south, north }: Bounds): Edge[] {
-  return boundary.sections
-    .filter((section) => section.south <= north && section.north >= south)
-    .flatMap((section) => decodeEdges(section.offsets));
-}
-
-function crossesEastwardRay([start, end]: Edge, { lat, lon }: Position): boolean {
-  const startsNorth = start.lat > lat;
-  const endsNorth = end.lat > lat;
-  if (startsNorth === endsNorth) return false;
-  const fraction = (lat - start.lat) / (end.lat - start.lat);
-  return start.lon + fraction * (end.lon - start.lon) > lon;
-}
-
-function overlapsBounds([start, end]: Edge, { west, south, east, north }: Bounds): boolean {
-  return (
-    Math.min(start.lon, end.lon) <= east &&
-    Math.max(start.lon, end.lon) >= west &&
-    Math.min(start.lat, end.lat) <= north &&
-    Math.max(start.lat, end.lat) >= south
-  );
-}
-
-function computeEdgeDistanceNm(edge: Edge, position: Position): number {
-  const line: LineString = {
-    type: 'LineString',
-    coordinates: edge.map(({ lat, lon }) => [lon, lat]),
-  };
-  // A long edge follows the 49th parallel, which a great circle between its ends would not.
-  const options = { units: 'nauticalmiles', method: 'planar' } as const;
-  return pointToLineDistance([position.lon, position.lat], line, options);
+/** Counts the edges of the line through `vertices` that cross due east of the position. */
+function countEastwardCrossings({ lat, lon }: Position, vertices: Vertex[]): number {
+  return vertices.filter((start, index) => {
+    const end = vertices[index + 1] ?? start;
+    const startsNorth = start[1] > lat;
+    const endsNorth = end[1] > lat;
+    if (startsNorth === endsNorth) return false;
+    const fraction = (lat - start[1]) / (end[1] - start[1]);
+    return start[0] + fraction * (end[0] - start[0]) > lon;
+  }).length;
 }
 
 /** Tests `position` against the boundary of the US, its territories and their territorial sea. */
@@ -65,12 +37,13 @@ export function compareWithUsBoundary(
   position: Position,
   radiusNm: number,
 ): { isInside: boolean; isBoundaryWithinRadius: boolean } {
-  const bounds = computeBoundsAround(position, radiusNm);
-  const edges = listEdges(bounds);
+  const { south, north } = computeBoundsAround(position, radiusNm);
+  // A section at other latitudes can affect neither result, so it is not decoded.
+  const lines = boundary.sections
+    .filter((section) => section.south <= north && section.north >= south)
+    .map((section) => decodeVertices(section.offsets));
   return {
-    isInside: edges.filter((edge) => crossesEastwardRay(edge, position)).length % 2 === 1,
-    isBoundaryWithinRadius: edges.some(
-      (edge) => overlapsBounds(edge, bounds) && computeEdgeDistanceNm(edge, position) <= radiusNm,
-    ),
+    isInside: sumBy(lines, (line) => countEastwardCrossings(position, line)) % 2 === 1,
+    isBoundaryWithinRadius: lines.some((line) => computeLineDistanceNm(position, line) <= radiusNm),
   };
 }
