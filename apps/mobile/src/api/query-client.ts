@@ -1,4 +1,5 @@
-import { ApiError } from '@drone-pilot/domain/api/api-error';
+import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
+import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import type { LocalStore, StoreTopic } from '@drone-pilot/local-store/local-store';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { showAlert } from '../platform/dialogs';
@@ -27,8 +28,9 @@ export function createQueryClient(store: LocalStore): QueryClient {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
-        retry: (failureCount, error) =>
-          failureCount < 1 && error instanceof ApiError && error.statusCode === 500,
+        retry: (failureCount, error) => failureCount < 1 && hasStatusCode(error, 500),
+        // The delay cannot be canceled, so it applies only where the server needs time to recover.
+        retryDelay: (_failureCount, error) => (hasStatusCode(error, 500) ? SECOND_MS : 0),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -45,4 +47,16 @@ export function createQueryClient(store: LocalStore): QueryClient {
     });
   });
   return queryClient;
+}
+
+/**
+ * Empties the cache of a closed account. A screen that updates before it unmounts recreates its
+ * queries, and their `gcTime` timers would keep the cache in memory, so those are removed too.
+ */
+export function closeQueryClient(queryClient: QueryClient): void {
+  const queryCache = queryClient.getQueryCache();
+  queryClient.clear();
+  queryCache.subscribe((event) => {
+    if (event.type === 'observerRemoved') queryCache.remove(event.query);
+  });
 }

@@ -7,7 +7,7 @@ import {
 } from '@drone-pilot/local-store/sync/sync-scheduler';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from '../api/api-client';
-import { createQueryClient } from '../api/query-client';
+import { closeQueryClient, createQueryClient } from '../api/query-client';
 import { startQueryPersistence } from '../api/query-persistence';
 import { createSyncTransport } from '../api/sync-transport';
 import type { AppServices } from '../app-services';
@@ -83,7 +83,7 @@ export async function openUserSession(
       unsubscribeFromFocus();
       syncScheduler.stop();
       stopQueryPersistence();
-      queryClient.clear();
+      closeQueryClient(queryClient);
       await store.database.close();
     },
   };

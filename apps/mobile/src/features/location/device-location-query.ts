@@ -37,15 +37,19 @@ async function readLocation(location: LocationService): Promise<LocationResult> 
 function locateDevice(
   location: LocationService,
   queryClient: QueryClient,
+  signal: AbortSignal,
 ): Promise<LocationResult> {
   const pendingResult = readLocation(location).catch(() => UNAVAILABLE);
   return new Promise((resolve) => {
     const timer = setTimeout(() => {
       resolve(UNAVAILABLE);
       void pendingResult.then((result) => {
-        if (result.position) queryClient.setQueryData(LOCATION_QUERY_KEY, result);
+        // The query is absent after its account has closed, and setQueryData would recreate it.
+        const isCached = queryClient.getQueryState(LOCATION_QUERY_KEY) !== undefined;
+        if (isCached && result.position) queryClient.setQueryData(LOCATION_QUERY_KEY, result);
       });
     }, LOCATION_TIMEOUT_MS);
+    signal.addEventListener('abort', () => clearTimeout(timer));
     void pendingResult.then(resolve).finally(() => clearTimeout(timer));
   });
 }
@@ -55,7 +59,7 @@ export function getLocationQueryOptions(
 ): UseQueryOptions<LocationResult> {
   return {
     queryKey: LOCATION_QUERY_KEY,
-    queryFn: ({ client }) => locateDevice(location, client),
+    queryFn: ({ client, signal }) => locateDevice(location, client, signal),
     // A denial is rechecked on each return from the system settings. Other results are not, because
     // dismissing Android's "turn on location" dialog also counts as a return to the foreground.
     staleTime: ({ state }) => (state.data?.status === 'denied' ? 0 : MINUTE_MS),
