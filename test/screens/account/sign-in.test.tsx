@@ -22,6 +22,15 @@ describe('Sign-in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(FAILURE_MESSAGE);
   });
 
+  it('says that it needs a signal while offline', async () => {
+    const device = createTestDevice();
+    device.setOnline(false);
+
+    launchApp(device);
+
+    expect(await screen.findByText(/^You're offline. Signing in needs/)).toBeOnTheScreen();
+  });
+
   it('succeeds on a retry after a network failure', async () => {
     const device = createTestDevice();
     device.setOnline(false);

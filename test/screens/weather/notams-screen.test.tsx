@@ -49,17 +49,19 @@ it('shows no result count after a source error', async () => {
   expect(screen.queryByText(/^0 NOTAMs/)).not.toBeOnTheScreen();
 });
 
-it.each([UNAVAILABLE_MESSAGE, /^This is a saved result from .* [AP]M/, /^AIRSPACE UAS/])(
-  'shows %s after an offline restart',
-  async (expectedText) => {
-    const device = await launchWithNotams();
-    device.setOnline(false);
+it.each([
+  UNAVAILABLE_MESSAGE,
+  /^This is a saved result from .* [AP]M/,
+  /^\d+ NOTAMs in the saved result\. This is not/,
+  /^AIRSPACE UAS/,
+])('shows %s after an offline restart', async (expectedText) => {
+  const device = await launchWithNotams();
+  device.setOnline(false);
 
-    relaunchApp(device, '/notams?lat=37.63&lon=-122.39');
+  relaunchApp(device, '/notams?lat=37.63&lon=-122.39');
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
 
 it('asks for a place if the link has invalid coordinates', async () => {
   launchApp(await createSignedInDevice(), '/notams?lat=95&lon=west');

@@ -9,13 +9,17 @@ import {
 } from '@drone-pilot/local-store/repositories/preference-repository';
 import {
   keepPreviousData,
+  useInfiniteQuery,
   useMutation,
   useQuery,
   type QueryMeta,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useUserSession } from './user-session';
+
+export const PAGE_SIZE = 50;
 
 interface LocalQueryOptions {
   queryKey: unknown[];
@@ -44,6 +48,23 @@ export function useLocalQuery<Data>(
     ...getLocalQueryOptions(topics, key),
     queryFn: () => readData(store),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+/** Reads rows from the local store by offset, one page at a time. The data is all loaded rows. */
+export function useLocalPages<Row>(
+  topics: StoreTopic[],
+  key: unknown[],
+  readPage: (store: LocalStore, range: { limit: number; offset: number }) => Promise<Row[]>,
+): UseInfiniteQueryResult<Row[]> {
+  const { store } = useUserSession();
+  return useInfiniteQuery({
+    ...getLocalQueryOptions(topics, key),
+    queryFn: ({ pageParam }) => readPage(store, { limit: PAGE_SIZE, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (page, _pages, offset) =>
+      page.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined,
+    select: (data) => data.pages.flat(),
   });
 }
 

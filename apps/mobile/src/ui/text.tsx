@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, useColors, type ColorName } from './theme';
 
-export const textStyles = StyleSheet.create({
+const textStyles = StyleSheet.create({
   display: { fontFamily: FONTS.semibold, fontSize: 32, lineHeight: 38 },
   title: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 26 },
   strong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },

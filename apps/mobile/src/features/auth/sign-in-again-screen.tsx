@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../api/connectivity';
 import { useUserSession } from '../../session/user-session';
 import { EmptyState } from '../../ui/empty-state';
-import { Notice } from '../../ui/notice';
+import { OfflineNotice } from '../../ui/offline-notice';
 import { Screen } from '../../ui/screen';
 import { SignInControl } from './sign-in-control';
 
 export function SignInAgainScreen(): ReactNode {
   const { account } = useUserSession();
-  const isOnline = useIsOnline();
   return (
     <Screen title="Sign in again" footer={<SignInControl onSessionRenewed={router.back} />}>
-      {!isOnline && <Notice tone="warning" message="You're offline. Signing in needs a signal." />}
+      <OfflineNotice message="Signing in needs a signal." />
       <EmptyState
         icon={KeyRound}
         title={`Continue as ${account.email}`}

@@ -8,12 +8,13 @@ import logo from '../../../assets/logo.png';
 import { useSessionState } from '../../session/session-provider';
 import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
+import { OfflineNotice } from '../../ui/offline-notice';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
 import { SignInControl } from './sign-in-control';
 
 const HIGHLIGHTS = [
-  { icon: ClipboardCheck, text: 'Pre-flight checklists built on Part 107' },
+  { icon: ClipboardCheck, text: 'Pre-flight checklists built on Part\u00A0107' },
   { icon: BookOpen, text: 'A free logbook that stays yours' },
   { icon: WifiOff, text: 'Works in the field with no signal' },
 ];
@@ -45,6 +46,7 @@ export function SignInScreen(): ReactNode {
           {state.status === 'signedOut' && state.isAccountDeleted && (
             <Notice tone="neutral" message="Your account and its data were deleted." />
           )}
+          <OfflineNotice message="Signing in needs a signal. After that, the app works without one." />
           <SignInControl />
           <Text variant="caption" color="textMuted" style={styles.privacyNote}>
             No password, no ads, no tracking.

@@ -1,8 +1,8 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { describeError } from '../../api/describe-error';
 import { Notice } from '../../ui/notice';
+import { OfflineNotice } from '../../ui/offline-notice';
 
 interface ConnectionNoticeProps {
   /** The queries whose data the screen shows. */
@@ -12,15 +12,7 @@ interface ConnectionNoticeProps {
 /** Says why company actions are disabled, or that the data on the screen may be out of date. */
 export function ConnectionNotice({ queries = [] }: ConnectionNoticeProps): ReactNode {
   const isOnline = useIsOnline();
-  if (!isOnline) {
-    return (
-      <Notice
-        tone="neutral"
-        icon={WifiOff}
-        message="You're offline. Company actions and updates need a connection."
-      />
-    );
-  }
+  if (!isOnline) return <OfflineNotice message="Company actions and updates need a connection." />;
 
   const staleQuery = queries.find((query) => query.error && query.data !== undefined);
   if (!staleQuery) return null;

@@ -2,6 +2,7 @@ import {
   parseFlightLogForm,
   type FlightLogFormValues,
 } from '@drone-pilot/domain/logbook/flight-log-form';
+import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/sync/log-retention';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-repository';
 import { router } from 'expo-router';
@@ -24,7 +25,7 @@ import { TimeSection } from './time-section';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this entry?',
-  message: 'You can restore it from Recently deleted for 30 days.',
+  message: `You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`,
   confirmLabel: 'Delete',
 };
 

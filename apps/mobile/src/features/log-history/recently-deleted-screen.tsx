@@ -4,15 +4,14 @@ import {
   type DeletedEntry,
 } from '@drone-pilot/local-store/records/log-history';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../api/connectivity';
-import { getLocalQueryOptions, useLocalMutation } from '../../session/local-queries';
+import { useLocalMutation, useLocalPages } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
+import { OfflineNotice } from '../../ui/offline-notice';
 import { PagedList } from '../../ui/paged-list';
 import { ScreenFrame } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
@@ -20,23 +19,9 @@ import { SPACING } from '../../ui/theme';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { DeletedEntryRow } from './deleted-entry-row';
 
-const PAGE_SIZE = 50;
-
-function useDeletedEntries(): UseInfiniteQueryResult<DeletedEntry[]> {
-  const { store } = useUserSession();
-  return useInfiniteQuery({
-    ...getLocalQueryOptions(['log'], ['deleted-entries']),
-    queryFn: ({ pageParam }) => listDeletedEntries(store, { limit: PAGE_SIZE, offset: pageParam }),
-    initialPageParam: 0,
-    getNextPageParam: (page, pages) => (page.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
-    select: (data) => data.pages.flat(),
-  });
-}
-
 export function RecentlyDeletedScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
-  const isOnline = useIsOnline();
-  const entriesQuery = useDeletedEntries();
+  const entriesQuery = useLocalPages(['log'], ['deleted-entries'], listDeletedEntries);
   const restoration = useLocalMutation("Couldn't restore the entry", (store, entry: DeletedEntry) =>
     saveRecord(store, 'log', entry.id, entry.fields),
   );
@@ -47,12 +32,7 @@ export function RecentlyDeletedScreen(): ReactNode {
         You can restore a deleted entry for {DELETED_ENTRY_RETENTION_DAYS} days. After that it is
         erased for good.
       </Text>
-      {!isOnline && (
-        <Notice
-          tone="neutral"
-          message="You're offline. Entries deleted on another device appear after the next sync."
-        />
-      )}
+      <OfflineNotice message="Entries deleted on another device appear after the next sync." />
     </View>
   );
   const footer = restoration.isSuccess && (

@@ -13,10 +13,8 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getLocalQueryOptions, useLocalQuery } from '../../session/local-queries';
+import { getLocalQueryOptions, PAGE_SIZE, useLocalQuery } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
-
-const PAGE_SIZE = 50;
 
 export function useLogPages(
   filter: LocalLogbookFilter,

@@ -54,8 +54,11 @@ export function NotamsScreen(): ReactNode {
       {report && (
         // The provider's terms forbid describing the redistributed notices as FAA data.
         <Text variant="caption" color="textMuted">
-          {formatCount(notams.length, 'NOTAM')} {isStale ? 'in the saved result' : 'found'}, checked{' '}
-          {formatAge(report.fetchedAt, currentTime)}. This is not an official briefing.
+          {formatCount(notams.length, 'NOTAM')}{' '}
+          {isStale
+            ? 'in the saved result'
+            : `found, checked ${formatAge(report.fetchedAt, currentTime)}`}
+          . This is not an official briefing.
         </Text>
       )}
     </View>

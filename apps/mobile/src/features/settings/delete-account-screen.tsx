@@ -1,11 +1,10 @@
 import { isDeletionConfirmed } from '@drone-pilot/domain/account/account-deletion';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { useIsOnline } from '../../api/connectivity';
 import { IdentifierField } from '../../forms/text-field';
 import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
+import { OfflineNotice } from '../../ui/offline-notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -15,7 +14,6 @@ import { DeleteAccountControl } from './delete-account-control';
 
 export function DeleteAccountScreen(): ReactNode {
   const { account } = useUserSession();
-  const isOnline = useIsOnline();
   const csvExport = useCsvExport();
   const [typedText, setTypedText] = useState('');
   return (
@@ -23,9 +21,7 @@ export function DeleteAccountScreen(): ReactNode {
       title="Delete account"
       footer={<DeleteAccountControl isConfirmed={isDeletionConfirmed(typedText)} />}
     >
-      {!isOnline && (
-        <Notice tone="warning" message="You're offline. Deleting your account needs a signal." />
-      )}
+      <OfflineNotice message="Deleting your account needs a signal." />
       {/* The export lacks entries while the first download is incomplete or sync is paused. */}
       <SyncBanner />
       <Section title="1. Keep a copy" isPadded>

@@ -4,13 +4,13 @@ import { router } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../api/connectivity';
 import { TextField } from '../../forms/text-field';
 import { useFormDraft, type FormDraft } from '../../forms/use-record-form';
 import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
+import { OfflineNotice } from '../../ui/offline-notice';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -23,7 +23,6 @@ const BODY_LIMIT_LABEL = formatCount(MAX_SUPPORT_BODY_LENGTH, 'character');
 
 function SupportForm({ draft }: { draft: FormDraft }): ReactNode {
   const { account } = useUserSession();
-  const isOnline = useIsOnline();
   const form = useSupportForm(draft);
   const replyNote = `We'll reply to ${account.email}.`;
 
@@ -41,12 +40,7 @@ function SupportForm({ draft }: { draft: FormDraft }): ReactNode {
         <Button label="Send" icon={Send} isBusy={form.isSubmitting} onPress={form.submitForm} />
       }
     >
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          message="You're offline. What you type is kept here, so you can send it once you have a signal."
-        />
-      )}
+      <OfflineNotice message="What you type is kept here, so you can send it once you have a signal." />
       {form.hasDraftWriteFailed && (
         <Notice tone="danger" message="Couldn't keep a draft. Send before you leave this screen." />
       )}

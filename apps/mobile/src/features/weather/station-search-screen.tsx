@@ -1,6 +1,7 @@
 import type { Place } from '@drone-pilot/domain/search/place';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { OfflineNotice } from '../../ui/offline-notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useCurrentSite } from '../location/use-current-site';
@@ -16,6 +17,7 @@ export function StationSearchScreen(): ReactNode {
 
   return (
     <Screen title="Station search">
+      <OfflineNotice message="Search and new weather need a signal. Check another source before flight." />
       <PlaceSearch label="Station or place" autoFocus onSelect={selectPlace} />
       <Text variant="caption" color="textMuted">
         You get the weather of the nearest reporting station. Your choice is remembered.

@@ -8,10 +8,9 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldRow } from '../../../forms/field-frame';
 import { Button } from '../../../ui/button';
 import { QueryContent } from '../../../ui/query-content';
-import { SPACING } from '../../../ui/theme';
+import { layoutStyles, SPACING } from '../../../ui/theme';
 import { DateRangeFilter } from '../../logbook/date-range-filter';
 import { FilterChips } from '../../logbook/filter-chips';
 import { useCompanyFilterOptions, useCompanyLogTotals } from './company-log-queries';
@@ -24,6 +23,8 @@ interface CompanyLogFiltersProps {
   filter: CompanyLogFilter;
   selectedPilot: CompanyLogTotals['pilots'][number] | undefined;
   onChange: (filter: CompanyLogFilter) => void;
+  /** Shown above the filters. */
+  children: ReactNode;
 }
 
 export function CompanyLogFilters({
@@ -31,6 +32,7 @@ export function CompanyLogFilters({
   filter,
   selectedPilot,
   onChange,
+  children,
 }: CompanyLogFiltersProps): ReactNode {
   const [openPanel, setOpenPanel] = useState<Panel | null>(null);
   const totalsQuery = useCompanyLogTotals(companyId, filter);
@@ -49,7 +51,8 @@ export function CompanyLogFilters({
   return (
     <>
       <View style={styles.controls}>
-        <FieldRow>
+        {children}
+        <View style={layoutStyles.wrappingRow}>
           <Button
             variant="secondary"
             style={styles.toggle}
@@ -64,7 +67,7 @@ export function CompanyLogFilters({
             icon={openPanel === 'dates' ? ChevronUp : Calendar}
             onPress={() => togglePanel('dates')}
           />
-        </FieldRow>
+        </View>
         {openPanel === 'pilots' && (
           <QueryContent query={totalsQuery}>
             {(logTotals) => (
@@ -85,5 +88,5 @@ export function CompanyLogFilters({
 
 const styles = StyleSheet.create({
   toggle: { flexGrow: 1 },
-  controls: { gap: SPACING.md, paddingHorizontal: SPACING.md },
+  controls: { gap: SPACING.md, paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
 });

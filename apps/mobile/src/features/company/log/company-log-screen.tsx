@@ -4,13 +4,11 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useUserSession } from '../../../session/user-session';
 import { EmptyState } from '../../../ui/empty-state';
 import { PagedList } from '../../../ui/paged-list';
 import { ScreenFrame } from '../../../ui/screen-frame';
 import { Text } from '../../../ui/text';
-import { SPACING } from '../../../ui/theme';
 import { FlightKindTabs } from '../../logbook/flight-kind-tabs';
 import { LogRow } from '../../logbook/log-row';
 import { NoMatchingFlights } from '../../logbook/no-matching-flights';
@@ -74,17 +72,14 @@ function CompanyLog({ companyId }: { companyId: string }): ReactNode {
       <PagedList
         query={pagesQuery}
         header={
-          <>
-            <View style={styles.notice}>
-              <ConnectionNotice queries={[pagesQuery, totalsQuery]} />
-            </View>
-            <CompanyLogFilters
-              companyId={companyId}
-              filter={filter}
-              selectedPilot={selectedPilot}
-              onChange={setFilter}
-            />
-          </>
+          <CompanyLogFilters
+            companyId={companyId}
+            filter={filter}
+            selectedPilot={selectedPilot}
+            onChange={setFilter}
+          >
+            <ConnectionNotice queries={[pagesQuery, totalsQuery]} />
+          </CompanyLogFilters>
         }
         renderRow={(row) => <PilotLogRow {...row} />}
         emptyState={emptyState}
@@ -97,7 +92,3 @@ function CompanyLog({ companyId }: { companyId: string }): ReactNode {
 export function CompanyLogScreen(): ReactNode {
   return <OwnerGuard>{(companyId) => <CompanyLog companyId={companyId} />}</OwnerGuard>;
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.md / 2 },
-});
