@@ -1,23 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
-import { findRecord, saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildRun } from '../../support/record-builders';
+import { createDeviceWithRun } from '../checklists/run-device';
 import { launchApp } from '../launch-app';
-import { createLocatedDevice } from './located-device';
 
-async function createDeviceWithRun(run = buildRun()) {
-  const runId = randomUUID();
-  const device = await createLocatedDevice(({ store }) => saveRecord(store, 'run', runId, run));
+async function createLocatedRun(run = buildRun()) {
+  const device = await createDeviceWithRun(run);
+  device.location.permission = 'granted';
   return {
     device,
-    openRun: () => launchApp(device, `/runs/${runId}`),
-    readSnapshot: async () => (await findRecord(device.store, 'run', runId))?.metarSnapshot,
+    openRun: () => launchApp(device, device.runPath),
+    readSnapshot: async () => (await findRecord(device.store, 'run', device.runId))?.metarSnapshot,
   };
 }
 
 it('attaches the METAR, with the label of its sample source', async () => {
-  const { openRun, readSnapshot } = await createDeviceWithRun();
+  const { openRun, readSnapshot } = await createLocatedRun();
   openRun();
   await screen.findByText('This METAR is attached to the checklist.');
   await waitFor(async () =>
@@ -26,7 +25,7 @@ it('attaches the METAR, with the label of its sample source', async () => {
 });
 
 it('records that the attached METAR is stale', async () => {
-  const { device, openRun, readSnapshot } = await createDeviceWithRun();
+  const { device, openRun, readSnapshot } = await createLocatedRun();
   device.clock.advanceTime(2 * HOUR_MS);
   openRun();
   await screen.findByText(/^The attached METAR is stale/);
@@ -34,7 +33,7 @@ it('records that the attached METAR is stale', async () => {
 });
 
 it('says so if there is no METAR to attach', async () => {
-  const { device, openRun } = await createDeviceWithRun();
+  const { device, openRun } = await createLocatedRun();
   device.setOnline(false);
   openRun();
   await screen.findByText(/^Weather unknown. You're offline/);
@@ -42,7 +41,7 @@ it('says so if there is no METAR to attach', async () => {
 });
 
 it('keeps the earlier METAR if there is no new one', async () => {
-  const { device, openRun, readSnapshot } = await createDeviceWithRun(
+  const { device, openRun, readSnapshot } = await createLocatedRun(
     buildRun({ metarSnapshot: 'METAR KOAK' }),
   );
   device.setOnline(false);

@@ -59,7 +59,12 @@ export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
             <Section key={section.key} title={section.title} detail={`${answerCount}/${itemCount}`}>
               {section.key === 'environment' && (
                 <>
-                  <RunWeather run={run} />
+                  <RunWeather
+                    run={run}
+                    position={runSite.position}
+                    weather={runSite.weather}
+                    snapshot={runSite.metarSnapshot}
+                  />
                   <RunSiteFields run={run} runSite={runSite} actions={actions} />
                 </>
               )}

@@ -1,6 +1,7 @@
 import { BRIEFING_RADIUS_NM } from '@drone-pilot/domain/briefing/briefing-input';
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transitions';
+import type { Position } from '@drone-pilot/domain/values/position';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
 import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
 import { skipToken, useQuery } from '@tanstack/react-query';
@@ -10,9 +11,11 @@ import { useAirspaceLookup } from '../airspace/airspace-queries';
 import { useBriefing } from '../briefing/use-briefing';
 import { useCurrentSite } from '../location/use-current-site';
 import { fetchNearestPlaceName } from '../search/nearest-place';
-import { useWeather } from '../weather/use-weather';
+import { useWeather, type WeatherState } from '../weather/use-weather';
 
 export interface RunSite extends SiteSnapshot {
+  position: Position | null;
+  weather: WeatherState;
   /** The device is reading its position or its stored airspace. It never covers a network request. */
   isLoading: boolean;
 }
@@ -33,6 +36,8 @@ export function useRunSite(run: ChecklistRun): RunSite {
     gcTime: 0,
   });
   return {
+    position,
+    weather,
     briefing,
     metarSnapshot: weather.report && createMetarSnapshot(weather.report, weather.isStale),
     defaultSiteName: site?.name ?? nearestPlaceName ?? '',

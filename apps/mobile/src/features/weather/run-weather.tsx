@@ -1,14 +1,13 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
-import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
+import type { Position } from '@drone-pilot/domain/values/position';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/notice';
 import { SectionBlock } from '../../ui/section-block';
-import { useCurrentSite } from '../location/use-current-site';
 import { CurrentConditions } from './current-conditions';
 import { SiteChooser } from './site-chooser';
 import { useMetarAttachment } from './use-metar-attachment';
-import { useWeather } from './use-weather';
+import type { WeatherState } from './use-weather';
 
 interface AttachmentNoticeProps {
   run: ChecklistRun;
@@ -36,10 +35,15 @@ function AttachmentNotice({ run, snapshot, isStale }: AttachmentNoticeProps): Re
   );
 }
 
-export function RunWeather({ run }: { run: ChecklistRun }): ReactNode {
-  const position = useCurrentSite().site?.position ?? null;
-  const weather = useWeather(position);
-  const snapshot = weather.report && createMetarSnapshot(weather.report, weather.isStale);
+interface RunWeatherProps {
+  run: ChecklistRun;
+  position: Position | null;
+  weather: WeatherState;
+  /** The snapshot of the METAR in `weather`. */
+  snapshot: string | null;
+}
+
+export function RunWeather({ run, position, weather, snapshot }: RunWeatherProps): ReactNode {
   const { hasFailed, attachSnapshot } = useMetarAttachment(run, snapshot);
   return (
     <>
