@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
-import { fillField, openTab, pressButton } from './page-actions';
+import {
+  chooseGoogleAccount,
+  fillField,
+  generateAccountName,
+  openTab,
+  pressButton,
+} from './page-actions';
 
-export const COMPANY_NAME = 'Ridge Survey';
+const COMPANY_NAME = 'Ridge Survey';
 
 export async function buyCompanyPlan(page: Page) {
   await openTab(page, 'More');
@@ -19,9 +25,7 @@ export async function buyCompanyPlan(page: Page) {
 export async function registerFromInvite(page: Page, inviteUrl: string) {
   await page.goto(inviteUrl);
   await pressButton(page, 'Continue to sign-in');
-  await pressButton(page, 'Sign in with Google');
-  await fillField(page, 'Other account', `Pilot ${crypto.randomUUID().slice(0, 8)}`);
-  await page.keyboard.press('Enter');
+  await chooseGoogleAccount(page, generateAccountName());
   await pressButton(page, 'Save');
   await pressButton(page, 'Request to join');
   await page.getByText('Waiting for approval').waitFor();

@@ -1,6 +1,13 @@
 import { text } from 'node:stream/consumers';
 import { expect, test, type Page } from '@playwright/test';
-import { fillField, openTab, pressButton, registerPilot, signInAs } from './page-actions';
+import {
+  completeRun,
+  fillField,
+  openTab,
+  pressButton,
+  registerPilot,
+  signInAs,
+} from './page-actions';
 
 async function completeChecklistWithNewDrone(page: Page) {
   await pressButton(page, 'Start checklist');
@@ -11,10 +18,7 @@ async function completeChecklistWithNewDrone(page: Page) {
   await pressButton(page, 'Save');
   await page.getByRole('radio', { name: /^Work quad/ }).click();
   await pressButton(page, 'Start Multirotor checklist');
-  await page.getByRole('radio', { name: /^Severity 2, likelihood 2/ }).click();
-  for (const passButton of await page.getByRole('radio', { name: /^Pass: / }).all())
-    await passButton.click();
-  await pressButton(page, 'Complete');
+  await completeRun(page);
 }
 
 test('a flight logged offline after its checklist appears in a second browser profile', async ({

@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { pressButton, registerPilot } from './page-actions';
+import { chooseCsvFile, pressButton, registerPilot } from './page-actions';
 
 const CSV_TEXT =
   'My flights\r\nDATE;SITE;HOURS\r\n3/7/26;Café pier;0,5\r\nMar 8, 2026;Quarry;1\r\n';
@@ -7,11 +7,7 @@ const CSV_TEXT =
 async function importFile(page: Page) {
   await registerPilot(page);
   await page.goto('/import');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a CSV file');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'flights.csv', mimeType: 'text/csv', buffer: Buffer.from(CSV_TEXT) });
+  await chooseCsvFile(page, CSV_TEXT);
   await pressButton(page, 'Import 2 entries');
   await page.getByText('Added 2 entries to your logbook.').waitFor();
 }

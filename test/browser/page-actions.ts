@@ -13,16 +13,52 @@ export function openTab(page: Page, label: string) {
   return page.getByLabel(`${label} tab`).click();
 }
 
-export async function signInAs(page: Page, accountName: string) {
-  await page.goto('/');
+export function waitForText(page: Page, text: string) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export async function chooseCsvFile(page: Page, csvText: string) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a CSV file'),
+  ]);
+  const buffer = Buffer.from(csvText);
+  await fileChooser.setFiles({ name: 'flights.csv', mimeType: 'text/csv', buffer });
+}
+
+/** Grants location access, with SFO as the position. */
+export async function grantLocation(page: Page) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 37.6189, longitude: -122.375 });
+}
+
+/** Passes every item of the open checklist run and completes it. */
+export async function completeRun(page: Page) {
+  await page.getByRole('radio', { name: /^Severity 2, likelihood 2/ }).click();
+  for (const passButton of await page.getByRole('radio', { name: /^Pass: / }).all())
+    await passButton.click();
+  await pressButton(page, 'Complete');
+}
+
+export function generateAccountName() {
+  return `Pilot ${randomUUID().slice(0, 8)}`;
+}
+
+/** `page` must show the sign-in screen. */
+export async function chooseGoogleAccount(page: Page, accountName: string) {
   await pressButton(page, 'Sign in with Google');
   await fillField(page, 'Other account', accountName);
   await page.keyboard.press('Enter');
 }
 
+export async function signInAs(page: Page, accountName: string) {
+  await page.goto('/');
+  await chooseGoogleAccount(page, accountName);
+}
+
 /** Signs in to a new account, completes Profile setup, and returns the account name. */
 export async function registerPilot(page: Page) {
-  const accountName = `Pilot ${randomUUID().slice(0, 8)}`;
+  const accountName = generateAccountName();
   await signInAs(page, accountName);
   await fillField(page, 'Remote pilot certificate number', '4000001');
   await pressButton(page, 'Save');

@@ -1,9 +1,19 @@
 import type { Page } from '@playwright/test';
 import { buyCompanyPlan, logTaggedFlight, registerFromInvite } from './company-actions';
-import { fillField, openTab, pressButton, registerPilot, signInAs } from './page-actions';
-
-/** Called once for each screen of a tour, while `page` shows that screen. */
-type InspectScreen = (page: Page, screenName: string) => Promise<void>;
+import { tourOfflineFirstFlight } from './offline-tour';
+import {
+  chooseCsvFile,
+  completeRun,
+  fillField,
+  generateAccountName,
+  grantLocation,
+  openTab,
+  pressButton,
+  registerPilot,
+  signInAs,
+  waitForText,
+} from './page-actions';
+import { inspectOffline, OFFLINE_TEXT, type InspectScreen } from './screen-inspection';
 
 const POSITION_QUERY = 'lat=37.6189&lon=-122.375';
 
@@ -37,13 +47,23 @@ const LOADED_TEXT_BY_PATH = {
   '/unknown-path': 'Not found',
 };
 
-function waitForText(page: Page, text: string) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
+/** The paths whose screen changes when the connection is lost, and text that it then shows. */
+const OFFLINE_TEXT_BY_PATH: Record<string, string> = {
+  '/': OFFLINE_TEXT,
+  '/recently-deleted': OFFLINE_TEXT,
+  '/station-search': OFFLINE_TEXT,
+  [`/briefing?${POSITION_QUERY}`]: 'Stale. Last known:',
+  [`/notams?${POSITION_QUERY}`]: 'This is a saved result',
+  '/company': OFFLINE_TEXT,
+  '/create-company': OFFLINE_TEXT,
+  '/join-company': OFFLINE_TEXT,
+  '/contact-support': OFFLINE_TEXT,
+  '/delete-account': OFFLINE_TEXT,
+  '/sign-in-again': OFFLINE_TEXT,
+};
 
 async function tourSampleAccount(page: Page, inspectScreen: InspectScreen) {
-  await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: 37.6189, longitude: -122.375 });
+  await grantLocation(page);
   await signInAs(page, 'Sample pilot');
   await openTab(page, 'Map');
   await pressButton(page, 'Layers and legend');
@@ -52,11 +72,14 @@ async function tourSampleAccount(page: Page, inspectScreen: InspectScreen) {
   await page.keyboard.press('Enter');
   await waitForText(page, 'Grid ceiling 0 ft');
   await inspectScreen(page, 'Map point');
+  await inspectOffline(page, inspectScreen, 'Map point', 'Offline.');
 
   for (const [path, loadedText] of Object.entries(LOADED_TEXT_BY_PATH)) {
     await page.goto(path);
     await waitForText(page, loadedText);
     await inspectScreen(page, path);
+    const offlineText = OFFLINE_TEXT_BY_PATH[path];
+    if (offlineText) await inspectOffline(page, inspectScreen, path, offlineText);
   }
 }
 
@@ -64,7 +87,7 @@ async function tourFirstFlight(page: Page, inspectScreen: InspectScreen) {
   await page.goto('/');
   await waitForText(page, 'Sign in with Google');
   await inspectScreen(page, 'Sign-in');
-  await signInAs(page, `Pilot ${crypto.randomUUID().slice(0, 8)}`);
+  await signInAs(page, generateAccountName());
   await waitForText(page, 'Wrong account?');
   await inspectScreen(page, 'Profile setup');
   await pressButton(page, 'Save');
@@ -77,9 +100,7 @@ async function tourFirstFlight(page: Page, inspectScreen: InspectScreen) {
   await page.getByRole('radio', { name: /^Severity 2, likelihood 2/ }).click();
   await page.getByRole('radio', { name: /^Fail: Airframe/ }).click();
   await inspectScreen(page, 'Checklist run');
-  for (const passButton of await page.getByRole('radio', { name: /^Pass: / }).all())
-    await passButton.click();
-  await pressButton(page, 'Complete');
+  await completeRun(page);
   await waitForText(page, 'Log this flight');
   await inspectScreen(page, 'Checklist record');
 
@@ -87,6 +108,10 @@ async function tourFirstFlight(page: Page, inspectScreen: InspectScreen) {
   await pressButton(page, 'Save');
   await waitForText(page, 'Not saved.');
   await inspectScreen(page, 'Log entry with errors');
+  await pressButton(page, /^Multirotor checklist/);
+  await page.waitForURL(/\/linked-run/);
+  await waitForText(page, 'No item failed.');
+  await inspectScreen(page, '/linked-run');
 }
 
 async function tourImport(page: Page, inspectScreen: InspectScreen) {
@@ -95,12 +120,7 @@ async function tourImport(page: Page, inspectScreen: InspectScreen) {
   await waitForText(page, 'Choose a CSV file');
   await inspectScreen(page, 'Import');
 
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose a CSV file'),
-  ]);
-  const buffer = Buffer.from('Date,Site,Hours\n2026-03-07,Quarry,1\ninvalid,Pier,1\n');
-  await fileChooser.setFiles({ name: 'flights.csv', mimeType: 'text/csv', buffer });
+  await chooseCsvFile(page, 'Date,Site,Hours\n2026-03-07,Quarry,1\ninvalid,Pier,1\n');
   await waitForText(page, 'Import 1 entry');
   await inspectScreen(page, 'Import preview');
   await pressButton(page, /columns/i);
@@ -128,29 +148,36 @@ async function tourCompany(page: Page, inspectScreen: InspectScreen) {
   await page.reload();
   await waitForText(page, 'Approve');
   await inspectScreen(page, 'Company of an owner');
+  await inspectOffline(page, inspectScreen, 'Company of an owner');
   await pressButton(page, /^Approve/);
   await pilotPage.getByRole('button', { name: 'Leave' }).waitFor();
   await inspectScreen(pilotPage, 'Company of a member');
+  await inspectOffline(pilotPage, inspectScreen, 'Company of a member');
   await logTaggedFlight(pilotPage, 'North quarry');
   await pilotPage.close();
 
   await pressButton(page, /^Pilot /);
   await inspectScreen(page, 'Member');
+  await inspectOffline(page, inspectScreen, 'Member');
   await pressButton(page, 'Go back');
   await pressButton(page, 'Company log');
   await waitForText(page, 'North quarry');
   await inspectScreen(page, 'Company log');
+  await inspectOffline(page, inspectScreen, 'Company log');
   await pressButton(page, /^North quarry/);
   await waitForText(page, 'Company flight');
   await inspectScreen(page, 'Company flight');
+  await inspectOffline(page, inspectScreen, 'Company flight');
   await page.goto(inviteUrl);
   await waitForText(page, 'already a member');
   await inspectScreen(page, 'Invite');
+  await inspectOffline(page, inspectScreen, 'Invite');
 }
 
 export const SCREEN_TOURS = {
   'the sample account': tourSampleAccount,
   'a first flight': tourFirstFlight,
+  'a first flight with no signal': tourOfflineFirstFlight,
   'an import': tourImport,
   'a company': tourCompany,
 };

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { fillField, pressButton, registerPilot } from './page-actions';
+import { fillField, grantLocation, pressButton, registerPilot } from './page-actions';
 
 test('a station chosen without location access shows its METAR after a reload', async ({
   page,
@@ -15,9 +15,8 @@ test('a station chosen without location access shows its METAR after a reload', 
   await expect(page.getByText(/^METAR KHAF/)).toBeVisible();
 });
 
-test('the NOTAMs at the browser position open to their full text', async ({ page, context }) => {
-  await context.grantPermissions(['geolocation']);
-  await context.setGeolocation({ latitude: 37.6189, longitude: -122.375 });
+test('the NOTAMs at the browser position open to their full text', async ({ page }) => {
+  await grantLocation(page);
   await registerPilot(page);
   await page.goto('/notams');
 
