@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Alert, type Role } from 'react-native';
+import { Alert, AppState, type Role } from 'react-native';
 
 /** Waits until the control exists and is enabled, then presses it. */
 export async function pressControl(role: Role, name: string | RegExp) {
@@ -35,4 +35,11 @@ export function answerAlertsWith(buttonLabel: string) {
   return jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => {
     buttons?.find((button) => button.text === buttonLabel)?.onPress?.();
   });
+}
+
+/** Sends the app to the background and back. Call it inside `act`. */
+export function returnToForeground() {
+  for (const status of ['background', 'active'] as const) {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(status);
+  }
 }

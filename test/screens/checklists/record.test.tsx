@@ -71,3 +71,12 @@ it('starts a recheck with the carried-over answers', async () => {
 
   expect(await screen.findByText('15 of 33')).toBeOnTheScreen();
 });
+
+it('does not offer to log a run that is opened from its log entry', async () => {
+  launchApp(device, `/log-entry?runId=${device.runId}`);
+
+  await pressButton(/^Multirotor checklist/);
+
+  await screen.findByRole('heading', { name: 'No-go' });
+  expect(screen.queryByRole('button', { name: 'Log this flight' })).not.toBeOnTheScreen();
+});

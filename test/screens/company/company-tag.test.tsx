@@ -1,9 +1,9 @@
 import { getUtcDate } from '@drone-pilot/domain/values/time';
-import { listLogPage } from '@drone-pilot/local-store/repositories/log-repository';
 import { findPreference } from '@drone-pilot/local-store/repositories/preference-repository';
 import { COMPANY_STATUS_PREFERENCE } from '@drone-pilot/mobile/src/features/company/use-active-company';
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../launch-app';
+import { listSavedEntries } from '../logbook/logbook-fixtures';
 import { fillField, pressButton, pressControl, saveForm } from '../user-actions';
 import { callApi, createCompany } from './company-accounts';
 
@@ -11,10 +11,6 @@ let company;
 beforeEach(async () => {
   company = await createCompany();
 });
-
-function listEntries({ store }) {
-  return listLogPage(store, { filter: {}, isSimulator: false, limit: 10, cursor: null });
-}
 
 function waitForStoredStatus({ store }) {
   return waitFor(async () =>
@@ -35,7 +31,7 @@ it('tags a flight after an offline restart', async () => {
   await pressControl('radio', company.name);
   await saveForm();
 
-  expect(await listEntries(member)).toMatchObject([{ companyId: company.id }]);
+  expect(await listSavedEntries(member)).toMatchObject([{ companyId: company.id }]);
 });
 
 it('names the company that can see a tagged entry', async () => {
@@ -70,5 +66,7 @@ it.each([
   await fillField('Notes', 'Edited');
   await saveForm();
 
-  expect(await listEntries(member)).toMatchObject([{ companyId: company.id, notes: 'Edited' }]);
+  expect(await listSavedEntries(member)).toMatchObject([
+    { companyId: company.id, notes: 'Edited' },
+  ]);
 });

@@ -58,13 +58,19 @@ it('withdraws a request', async () => {
   await waitFor(() => expect(screen.queryAllByText('Waiting for approval').length).toBe(0));
 });
 
-it('disables Leave offline and gives the reason', async () => {
-  const member = await (await createCompany()).addMember();
-  launchApp(member, '/company');
-  await screen.findByRole('button', { name: 'Leave' });
+describe('a member who is offline', () => {
+  beforeEach(async () => {
+    const member = await (await createCompany()).addMember();
+    launchApp(member, '/company');
+    await screen.findByRole('button', { name: 'Leave' });
+    act(() => member.setOnline(false));
+  });
 
-  act(() => member.setOnline(false));
+  it('cannot press Leave', () => {
+    expect(screen.getByRole('button', { name: 'Leave' })).toBeDisabled();
+  });
 
-  expect(await screen.findByText(/^You're offline. Company actions/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Leave' })).toBeDisabled();
+  it('sees that company actions need a connection', () => {
+    expect(screen.getByText(/^You're offline. Company actions/)).toBeOnTheScreen();
+  });
 });

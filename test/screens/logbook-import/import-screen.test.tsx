@@ -37,20 +37,33 @@ async function confirmImport() {
   return listRecentLogs(device.store, 10);
 }
 
-it('previews the count, the hours and each problem', async () => {
+it.each(['New entries: 2', 'Flight 1.5 hours'])('previews %j', async (expectedLabel) => {
   await chooseFile(CSV_TEXT);
 
-  expect(await screen.findByLabelText('New entries: 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Flight 1.5 hours')).toBeOnTheScreen();
-  expect(screen.getByText('Row 4 · Duration (min)')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
-it('imports offline and links the matching fleet drone', async () => {
+it('lists a problem with its row and column', async () => {
+  await chooseFile(CSV_TEXT);
+
+  expect(await screen.findByText('Row 4 · Duration (min)')).toBeOnTheScreen();
+});
+
+it('decodes UTF-8 with a byte order mark', async () => {
   await chooseFile(`\uFEFF${CSV_TEXT}`);
 
   expect(await confirmImport()).toMatchObject([
-    { locationName: 'Quarry', droneId: null },
-    { locationName: 'Café pier', droneId: expect.any(String), registration: 'FA3TEST001' },
+    { locationName: 'Quarry' },
+    { locationName: 'Café pier' },
+  ]);
+});
+
+it('links the matching fleet drone', async () => {
+  await chooseFile(CSV_TEXT);
+
+  expect(await confirmImport()).toMatchObject([
+    { droneModel: 'Mini 4 Pro', droneId: null },
+    { droneModel: 'Mavic 3', droneId: expect.any(String), registration: 'FA3TEST001' },
   ]);
 });
 

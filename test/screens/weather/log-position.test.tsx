@@ -36,19 +36,19 @@ it('removes the coordinates', async () => {
 });
 
 it('explains the use of location before the first system prompt', async () => {
-  const showAlert = answerAlertsWith('Continue');
+  const alertSpy = answerAlertsWith('Continue');
   launchApp(await createSignedInDevice(), '/log-entry');
   await pressButton('Use current position');
   await screen.findByText(COORDINATES);
-  expect(showAlert.mock.calls[0][1]).toContain('airspace and weather');
+  expect(alertSpy.mock.calls[0][1]).toContain('airspace and weather');
 });
 
 it('does not style the confirmation of the explanation as destructive', async () => {
-  const showAlert = answerAlertsWith('Continue');
+  const alertSpy = answerAlertsWith('Continue');
   launchApp(await createSignedInDevice(), '/log-entry');
   await pressButton('Use current position');
   await screen.findByText(COORDINATES);
-  expect(showAlert.mock.calls[0][2]).toContainEqual(
+  expect(alertSpy.mock.calls[0][2]).toContainEqual(
     expect.objectContaining({ text: 'Continue', style: 'default' }),
   );
 });

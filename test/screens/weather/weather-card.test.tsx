@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { buildAwcMetar } from '../../support/provider-report-builders';
 import { launchApp, relaunchApp } from '../launch-app';
+import { returnToForeground } from '../user-actions';
 import { createLocatedDevice, stubMetar } from './located-device';
 
 async function launchWithReport() {
@@ -22,10 +22,7 @@ async function resumeAfterMinutes(minutes: number) {
   launchApp(device);
   await screen.findByText(/Observed just now/);
   device.clock.advanceTime(minutes * MINUTE_MS);
-  act(() => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      listener('active');
-  });
+  act(returnToForeground);
 }
 
 it('sends coordinates rounded to two decimals', async () => {
