@@ -1,10 +1,10 @@
 import { computeRetentionCutoff } from '@drone-pilot/domain/sync/log-retention';
 import type { LogVersion } from '@drone-pilot/domain/sync/sync-protocol';
 import { and, between, eq, lte, max, sql } from 'drizzle-orm';
+import { upsertRows } from '../../database/batch-statements';
 import type { QueryExecutor } from '../../database/database';
 import { logVersions } from '../../database/schema/log-versions';
 import { tombstones } from '../../database/schema/sync';
-import { upsertRows } from '../../database/upsert-rows';
 
 /** Stores `supersededVersions[n]` with the sync version `firstVersion + n`. */
 export function writeLogVersions(

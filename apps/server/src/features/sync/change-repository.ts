@@ -5,8 +5,9 @@ import {
   type RecordType,
 } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { entries, groupBy, keys, mapValues, omit, partition } from 'remeda';
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { groupBy, keys, mapValues, omit } from 'remeda';
+import { insertRows } from '../../database/batch-statements';
 import type { QueryExecutor } from '../../database/database';
 import { buildJsonObject, formatIsoTimestamp } from '../../database/json-object';
 import { customItems, runs } from '../../database/schema/checklists';
@@ -15,7 +16,6 @@ import { logs } from '../../database/schema/logs';
 import { profiles } from '../../database/schema/profiles';
 import { tombstones } from '../../database/schema/sync';
 import { syncColumns } from '../../database/schema/sync-columns';
-import { upsertRows } from '../../database/upsert-rows';
 
 /** `satisfies` fails to compile if a table lacks a column for a field of its record type. */
 const RECORD_TABLES = {
@@ -83,43 +83,45 @@ export function readChangesByVersion(
   return readChanges(executor, RECORD_TYPES, condition);
 }
 
-/** Stores `changes[n]` with version `firstVersion + n`, and removes the rows they replace. */
-export async function writeChanges(
+function getChangeTable(change: SyncChange): SyncedTable {
+  return change.fields === null ? tombstones : RECORD_TABLES[change.recordType];
+}
+
+function groupByTable(changes: SyncChange[]): [SyncedTable, SyncChange[]][] {
+  const groups = groupBy(changes, (change) => getTableName(getChangeTable(change)));
+  return Object.values(groups).map((group) => [getChangeTable(group[0]), group]);
+}
+
+/** Deletes the record or tombstone from which each of `storedChanges` was read. */
+export async function deleteChanges(
+  executor: QueryExecutor,
+  userId: string,
+  storedChanges: SyncChange[],
+): Promise<void> {
+  for (const [table, group] of groupByTable(storedChanges)) {
+    const ids = group.map((change) => change.id);
+    await executor.delete(table).where(buildIdCondition(userId, ids));
+  }
+}
+
+/** Stores `changes` with consecutive versions from `firstVersion`. */
+export async function insertChanges(
   executor: QueryExecutor,
   userId: string,
   changes: SyncChange[],
   firstVersion: number,
 ): Promise<void> {
-  const versionedChanges = changes.map((change, index) => ({
-    version: firstVersion + index,
-    ...change,
-  }));
-
-  async function moveRows(
-    group: typeof versionedChanges,
-    from: SyncedTable,
-    to: SyncedTable,
-  ): Promise<void> {
-    if (group.length === 0) return;
-    const ids = group.map((change) => change.id);
-    const rows = group.map(({ recordType, id, updatedAt, changeId, version, fields }) => ({
+  let version = firstVersion;
+  for (const [table, group] of groupByTable(changes)) {
+    const rows = group.map(({ recordType, id, updatedAt, changeId, fields }) => ({
       userId,
       recordType,
       id,
       updatedAt,
       changeId,
-      version,
+      version: version++,
       ...fields,
     }));
-    await executor.delete(from).where(buildIdCondition(userId, ids));
-    await upsertRows(executor, to, ['userId', 'id'], rows);
-  }
-
-  for (const [recordType, group] of entries(
-    groupBy(versionedChanges, (change) => change.recordType),
-  )) {
-    const [deletions, edits] = partition(group, (change) => change.fields === null);
-    await moveRows(edits, tombstones, RECORD_TABLES[recordType]);
-    await moveRows(deletions, RECORD_TABLES[recordType], tombstones);
+    await insertRows(executor, table, rows);
   }
 }

@@ -26,10 +26,8 @@ function validateChange(
   if (change.fields === null) return { change };
 
   // An older app omits the fields that it does not know, and those keep their stored values.
-  const result = FIELD_SCHEMAS[change.recordType].safeParse({
-    ...storedChange?.fields,
-    ...change.fields,
-  });
+  const fields = storedChange ? { ...storedChange.fields, ...change.fields } : change.fields;
+  const result = FIELD_SCHEMAS[change.recordType].safeParse(fields);
   if (!result.success) return { reason: result.error.issues[0]?.message ?? result.error.message };
   if ('date' in result.data && result.data.date > maxFlightDate)
     return { reason: FUTURE_DATE_MESSAGE };

@@ -14,7 +14,12 @@ import type { QueryExecutor } from '../../database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { readLogVersions, writeLogVersions } from '../log-history/log-version-repository';
 import { collectSupersededVersions } from '../log-history/superseded-versions';
-import { readChangesById, readChangesByVersion, writeChanges } from './change-repository';
+import {
+  deleteChanges,
+  insertChanges,
+  readChangesById,
+  readChangesByVersion,
+} from './change-repository';
 import { resolveChange, type ChangeResolution } from './change-resolution';
 import {
   findSyncHead,
@@ -73,17 +78,17 @@ export function pushChanges(
     const resolutions = changes.map((change) =>
       resolveChange(change, storedChanges.get(change.id), maxFlightDate),
     );
-    const appliedChanges = resolutions
-      .filter((resolution) => resolution.status === 'applied')
-      .map((resolution) => resolution.change);
-
+    const appliedResolutions = resolutions.filter((resolution) => resolution.status === 'applied');
+    const appliedChanges = appliedResolutions.map(({ change }) => change);
+    const replacedChanges = appliedResolutions.flatMap(({ storedChange }) => storedChange ?? []);
     const supersededVersions = collectSupersededVersions(resolutions, clock.getCurrentTime());
 
     // Superseded versions are numbered first, so a device has one before its entry is replaced.
     const previousVersion = head.version + supersededVersions.length;
     const currentVersion = previousVersion + appliedChanges.length;
     await writeLogVersions(transaction, userId, supersededVersions, head.version + 1);
-    await writeChanges(transaction, userId, appliedChanges, previousVersion + 1);
+    await deleteChanges(transaction, userId, replacedChanges);
+    await insertChanges(transaction, userId, appliedChanges, previousVersion + 1);
     await updateSyncVersion(transaction, userId, currentVersion);
     return {
       epoch: head.epoch,

@@ -1,0 +1,53 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { QueryExecutor } from './database';
+
+type Row = Record<string, unknown>;
+
+function quoteColumnName(propertyName: string): string {
+  return `"${toSnakeCase(propertyName)}"`;
+}
+
+/**
+ * Binds each column as one array, because Drizzle spends longer building a multi-row VALUES list
+ * than PostgreSQL spends executing it.
+ */
+function buildInsertStatement(table: PgTable, rows: Row[]): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const columnNames = columns.map(([propertyName]) => quoteColumnName(propertyName));
+  const selections = columns.map(([propertyName, column]) => {
+    const values = rows.map((row) => {
+      const value = row[propertyName] ?? null;
+      return value === null ? null : column.mapToDriverValue(value);
+    });
+    return sql`unnest(${sql.param(values)}::${sql.raw(column.getSQLType())}[])`;
+  });
+  return sql`insert into ${table} (${sql.raw(columnNames.join())}) select ${sql.join(selections, sql`, `)}`;
+}
+
+/** An absent property is NULL, and a property without a column is ignored. */
+export async function insertRows(
+  executor: QueryExecutor,
+  table: PgTable,
+  rows: Row[],
+): Promise<void> {
+  if (rows.length > 0) await executor.execute(buildInsertStatement(table, rows));
+}
+
+/** Like `insertRows`, and replaces any row with the same `keyProperties`. */
+export async function upsertRows(
+  executor: QueryExecutor,
+  table: PgTable,
+  keyProperties: string[],
+  rows: Row[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const assignments = Object.keys(getTableColumns(table))
+    .map(quoteColumnName)
+    .map((columnName) => `${columnName} = excluded.${columnName}`);
+  await executor.execute(sql`
+    ${buildInsertStatement(table, rows)}
+    on conflict (${sql.raw(keyProperties.map(quoteColumnName).join())})
+    do update set ${sql.raw(assignments.join())}`);
+}
