@@ -1,20 +1,29 @@
-import type { SqliteConnection } from '@drone-pilot/local-store/sqlite/sqlite-connection';
-import initSqlJs from 'sql.js';
+import {
+  createSqliteConnection,
+  type PreparedStatement,
+  type SqliteConnection,
+} from '@drone-pilot/local-store/sqlite/sqlite-connection';
+import initSqlJs, { type Database } from 'sql.js';
+
+async function prepareStatement(database: Database, sql: string): Promise<PreparedStatement> {
+  const statement = database.prepare(sql);
+  return {
+    async execute(parameters) {
+      statement.bind(parameters);
+      const rows = [];
+      while (statement.step()) rows.push(statement.get());
+      statement.reset();
+      return rows;
+    },
+    finalize: async () => statement.free(),
+  };
+}
 
 /** Opens an in-memory SQLite database. Its content outlives `close`, as a file's would. */
 export async function openSqlJsConnection(): Promise<SqliteConnection> {
   const database = new (await initSqlJs()).Database();
-  return {
-    async executeStatement(sql, parameters) {
-      const statement = database.prepare(sql, parameters);
-      try {
-        const rows = [];
-        while (statement.step()) rows.push(statement.get());
-        return rows;
-      } finally {
-        statement.free();
-      }
-    },
+  return createSqliteConnection({
+    prepareStatement: (sql) => prepareStatement(database, sql),
     close: () => Promise.resolve(),
-  };
+  });
 }

@@ -28,12 +28,16 @@ export async function readConflictStates(
   return states;
 }
 
-/** Stores `changes`, all of `recordType`, and removes the records or tombstones they replace. */
+/**
+ * Stores `changes`, all of `recordType`, and removes the records or tombstones they replace.
+ * `storedStates` is the result of `readConflictStates` for their IDs.
+ */
 export async function writeChanges(
   executor: QueryExecutor,
   recordType: RecordType,
   changes: SyncChange[],
   syncStatus: SyncStatus,
+  storedStates: Map<string, ConflictState>,
 ): Promise<void> {
   const recordTable = RECORD_TABLES[recordType];
   const [deletions, edits] = partition(changes, (change) => change.fields === null);
@@ -42,8 +46,10 @@ export async function writeChanges(
     { group: deletions, targetTable: tombstones, replacedTable: recordTable },
   ];
   for (const { group, targetTable, replacedTable } of groups) {
-    if (group.length === 0) continue;
-    const ids = group.map((change) => change.id);
+    const storedIds = group.map((change) => change.id).filter((id) => storedStates.has(id));
+    if (storedIds.length > 0) {
+      await executor.delete(replacedTable).where(buildInCondition(replacedTable.id, storedIds));
+    }
     const rows = group.map(({ id, updatedAt, changeId, fields }) => ({
       recordType,
       id,
@@ -52,7 +58,6 @@ export async function writeChanges(
       syncStatus,
       ...fields,
     }));
-    await executor.delete(replacedTable).where(buildInCondition(replacedTable.id, ids));
     await replaceRows(executor, targetTable, rows);
   }
 }

@@ -47,7 +47,7 @@ export async function runEditTransaction<Type extends RecordType, Result>(
     if (recordType === 'log' && previousStates.size > 0) {
       await archiveReplacedLogs(executor, changes, currentTime);
     }
-    await writeChanges(executor, recordType, changes, 'pending');
+    await writeChanges(executor, recordType, changes, 'pending', previousStates);
   }
 
   const result = await store.database.runTransaction((executor) =>

@@ -7,7 +7,8 @@ import type { SqliteValue } from './sqlite-connection';
 
 type Row = Record<string, unknown>;
 
-const ROWS_PER_STATEMENT = 250;
+/** SQLITE_MAX_VARIABLE_NUMBER. */
+const MAX_PARAMETER_COUNT = 32_766;
 
 /**
  * Inserts `rows`, replacing any row with the same primary key. An absent property is NULL. It
@@ -24,7 +25,7 @@ export async function replaceRows(
   const insertClause = `insert or replace into "${getTableName(table)}" (${columnNames.join()})`;
   const rowPlaceholders = `(${columns.map(() => '?').join()})`;
 
-  for (const statementRows of chunk(rows, ROWS_PER_STATEMENT)) {
+  for (const statementRows of chunk(rows, Math.floor(MAX_PARAMETER_COUNT / columns.length))) {
     const parameters: SqliteValue[] = [];
     for (const row of statementRows) {
       for (const [propertyName, column] of columns) {

@@ -19,6 +19,8 @@ export interface LocalDatabase {
 const CONNECTION_PRAGMAS = [
   // In KiB. With the default of 2 MB, a batch of inserts evicts the index pages that it needs.
   sql`pragma cache_size = -32000`,
+  // Keeps the statement journal of a batch insert out of a temporary file.
+  sql`pragma temp_store = memory`,
   // Without this, the implicit deletion of INSERT OR REPLACE fires no trigger.
   sql`pragma recursive_triggers = on`,
 ];

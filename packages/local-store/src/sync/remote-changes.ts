@@ -34,7 +34,7 @@ async function mergeRemoteChanges(
     if (recordType === 'log' && localStates.size > 0) {
       await archiveReplacedLogs(executor, winningChanges, currentTime, IS_UNSYNCED);
     }
-    await writeChanges(executor, recordType, winningChanges, 'synced');
+    await writeChanges(executor, recordType, winningChanges, 'synced', localStates);
   }
 }
 
