@@ -1,5 +1,6 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
-import { synchronizeStore, type SyncTransport } from '@drone-pilot/local-store/sync/sync-engine';
+import type { SyncTransport } from '@drone-pilot/local-store/sync/sync-context';
+import { synchronizeStore } from '@drone-pilot/local-store/sync/sync-engine';
 import { createTestClock } from './test-clock';
 import { openTestStore } from './test-store';
 import type { TestUser } from './test-user';

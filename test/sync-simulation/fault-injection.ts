@@ -1,5 +1,5 @@
 import type { SqliteConnection } from '@drone-pilot/local-store/sqlite/sqlite-connection';
-import type { SyncTransport } from '@drone-pilot/local-store/sync/sync-engine';
+import type { SyncTransport } from '@drone-pilot/local-store/sync/sync-context';
 import type { SyncOptions, Write } from './schedule';
 
 export class InjectedNetworkError extends Error {}

@@ -1,3 +1,5 @@
+import { findRecord } from '@drone-pilot/local-store/records/record-repository';
+import { isFirstDownloadComplete } from '@drone-pilot/local-store/sync/sync-checkpoint';
 import { times } from 'remeda';
 import { expect, vi } from 'vitest';
 import { buildChange, buildDrone } from '../support/record-builders';
@@ -34,13 +36,31 @@ it('pulls a change whose updatedAt precedes the last pull', async ({ user }) => 
   expect((await user.pullChanges({ cursor })).json().changes).toEqual([lateChange]);
 });
 
-it('does not download the entry that it has just created', async ({ phone }) => {
+it('sends no pull after a push from a device that was up to date', async ({ phone }) => {
   const pullChanges = vi.fn(phone.transport.pullChanges);
   await saveEntry(phone);
 
   await phone.runSync({ pullChanges });
 
-  expect(pullChanges).toHaveResolvedWith(expect.objectContaining({ changes: [] }));
+  expect(pullChanges).not.toHaveBeenCalled();
+});
+
+it('pulls after a push from a device that lacks a change', async ({ user, phone }) => {
+  const remoteChange = buildChange();
+  await user.pushChanges([remoteChange]);
+  await saveEntry(phone);
+
+  await phone.runSync();
+
+  expect(await findRecord(phone.store, 'log', remoteChange.id)).not.toBeNull();
+});
+
+it('completes the first download with a push to an empty account', async ({ phone }) => {
+  await saveEntry(phone);
+
+  await phone.runSync();
+
+  expect(await isFirstDownloadComplete(phone.store)).toBe(true);
 });
 
 it('resumes an interrupted download at the page that failed', async ({ user, phone }) => {

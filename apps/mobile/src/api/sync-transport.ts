@@ -1,6 +1,6 @@
 import { pullResponseSchema, pushResponseSchema } from '@drone-pilot/domain/sync/sync-protocol';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
-import type { SyncTransport } from '@drone-pilot/local-store/sync/sync-engine';
+import type { SyncTransport } from '@drone-pilot/local-store/sync/sync-context';
 import type { ApiClient } from './api-client';
 
 /** A full batch is about 1 MB, and the signal may be weak. */

@@ -61,6 +61,7 @@ export async function readPendingChanges(
       ...(await readPendingEdits(executor, recordType, condition, limit - changes.length)),
     );
   }
+  if (changes.length === limit) return changes;
 
   const rows = await executor
     .select()
@@ -83,6 +84,9 @@ export async function acknowledgeChanges(
   changes: SyncChange[],
   results: PushResult[],
 ): Promise<void> {
+  if (results.length !== changes.length) {
+    throw new Error(`results must have ${changes.length} elements, received ${results.length}`);
+  }
   const acknowledgements = zip(changes, results).map(([change, result]) => ({
     change,
     table: change.fields === null ? tombstones : RECORD_TABLES[change.recordType],

@@ -10,13 +10,15 @@ export interface SyncCheckpoint {
   cursor: number;
 }
 
-export async function findCheckpoint(
-  store: LocalStore,
-): Promise<typeof syncCheckpoints.$inferSelect | null> {
-  const [row] = await store.database.runQuery((executor) =>
-    executor.select().from(syncCheckpoints),
-  );
+type StoredCheckpoint = typeof syncCheckpoints.$inferSelect;
+
+export async function readCheckpoint(executor: QueryExecutor): Promise<StoredCheckpoint | null> {
+  const [row] = await executor.select().from(syncCheckpoints);
   return row ?? null;
+}
+
+export function findCheckpoint(store: LocalStore): Promise<StoredCheckpoint | null> {
+  return store.database.runQuery(readCheckpoint);
 }
 
 export async function writeCheckpoint(

@@ -21,9 +21,11 @@ beforeEach(async () => {
   store = await openTestStore();
   vi.useFakeTimers();
   pullChanges = vi.fn(async () => EMPTY_PAGE);
+  // `previousVersion` is ahead of the device's cursor, so each sync ends with one pull.
   const pushChanges = async ({ changes }) => ({
-    ...EMPTY_PAGE,
-    previousVersion: 0,
+    epoch: EMPTY_PAGE.epoch,
+    previousVersion: 1,
+    currentVersion: 1 + changes.length,
     results: changes.map(() => ({ status: 'applied' })),
   });
   scheduler = startSyncScheduler({

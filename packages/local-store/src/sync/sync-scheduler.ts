@@ -3,7 +3,8 @@ import { RECORD_TYPES } from '@drone-pilot/domain/sync/record-types';
 import { MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
 import { isIncludedIn } from 'remeda';
 import { createEventChannel } from '../event-channel';
-import { synchronizeStore, type SyncContext } from './sync-engine';
+import type { SyncContext } from './sync-context';
+import { synchronizeStore } from './sync-engine';
 
 /** Saves within this interval, such as consecutive checklist answers, share one sync. */
 const SAVE_DELAY_MS = 500;

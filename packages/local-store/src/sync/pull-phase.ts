@@ -1,0 +1,20 @@
+import { awaitBoth } from './await-both';
+import { applyPulledPage } from './remote-changes';
+import { readRequestHeader, type SyncContext } from './sync-context';
+
+/** The next page downloads while the current one is stored. */
+export async function pullRemoteChanges(context: SyncContext): Promise<void> {
+  const { store, transport } = context;
+  const header = await readRequestHeader(context);
+  let page = await transport.pullChanges(header);
+  while (page.cursor < page.currentVersion) {
+    const { epoch, cursor, currentVersion } = page;
+    [page] = await awaitBoth(
+      transport.pullChanges({ ...header, epoch, cursor }),
+      applyPulledPage(store, page).then(() =>
+        context.onDownloadProgress?.(cursor / currentVersion),
+      ),
+    );
+  }
+  await applyPulledPage(store, page);
+}

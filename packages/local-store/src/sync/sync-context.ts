@@ -1,0 +1,33 @@
+import {
+  SYNC_PROTOCOL_VERSION,
+  type PullRequest,
+  type PullResponse,
+  type PushRequest,
+  type PushResponse,
+} from '@drone-pilot/domain/sync/sync-protocol';
+import type { LocalStore } from '../local-store';
+import { findCheckpoint } from './sync-checkpoint';
+
+/** Both functions reject with an ApiError for an error response. */
+export interface SyncTransport {
+  pushChanges: (request: PushRequest) => Promise<PushResponse>;
+  pullChanges: (request: PullRequest) => Promise<PullResponse>;
+}
+
+export interface SyncContext {
+  store: LocalStore;
+  transport: SyncTransport;
+  userId: string;
+  /** Called between the pages of a pull with the downloaded fraction, from 0 to 1. */
+  onDownloadProgress?: (fraction: number) => void;
+}
+
+export async function readRequestHeader({ store, userId }: SyncContext): Promise<PullRequest> {
+  const checkpoint = await findCheckpoint(store);
+  return {
+    protocolVersion: SYNC_PROTOCOL_VERSION,
+    userId,
+    epoch: checkpoint?.epoch ?? null,
+    cursor: checkpoint?.cursor ?? 0,
+  };
+}
