@@ -11,6 +11,7 @@ import {
   type City,
   type ZipCode,
 } from '@drone-pilot/server/bundled-data';
+import { TERRITORY_CODES } from '@drone-pilot/server/features/search/state-names';
 import { round, uniqueBy } from 'remeda';
 import { z } from 'zod';
 import { readPackageFile } from './registry-package';
@@ -36,7 +37,6 @@ const ZIP_CODE_FILE = {
 };
 
 /** GeoNames lists each territory as a country. */
-const TERRITORY_CODES = ['PR', 'VI', 'GU', 'AS', 'MP'];
 const ZIP_CODE_PATTERN = /'(\d{5})': \{ latitude: ([-\d.]+), longitude: ([-\d.]+) \}/g;
 
 const facilitySchema = z.object({

@@ -12,6 +12,7 @@ import { registerSearchRoutes } from './features/search/search-routes';
 import { registerSupportRoutes } from './features/support/support-routes';
 import { registerSyncRoutes } from './features/sync/sync-routes';
 import { registerTemplateRoutes } from './features/templates/template-routes';
+import { createStationDirectory } from './features/weather/station-directory';
 import { registerWeatherRoutes } from './features/weather/weather-routes';
 import type { ApiServer } from './http/api-server';
 import { documentSessionRequirement } from './http/openapi';
@@ -27,6 +28,7 @@ export async function registerFeatures(
     maxCount: dependencies.settings.requestLimitPerMinute,
     windowMs: MINUTE_MS,
   });
+  const stationDirectory = createStationDirectory(dependencies, server.log);
   registerHealthRoutes(server, dependencies);
 
   await server.register((publicScope: ApiServer, _options, done) => {
@@ -47,9 +49,9 @@ export async function registerFeatures(
     registerAirspaceRoutes(sessionScope, dependencies);
     registerCompanyRoutes(sessionScope, dependencies);
     registerNotamRoutes(sessionScope, dependencies);
-    registerSearchRoutes(sessionScope);
+    registerSearchRoutes(sessionScope, stationDirectory);
     registerSupportRoutes(sessionScope, dependencies);
-    registerWeatherRoutes(sessionScope, dependencies);
+    registerWeatherRoutes(sessionScope, dependencies, stationDirectory);
     done();
   });
 }

@@ -6,10 +6,10 @@ import {
 import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
 import { once } from 'remeda';
 import type { ApiServer } from '../../http/api-server';
+import type { StationDirectory } from '../weather/station-directory';
 import { loadGazetteer } from './gazetteer';
 
-/** `server` must also have the weather routes, which provide `stationDirectory`. */
-export function registerSearchRoutes(server: ApiServer): void {
+export function registerSearchRoutes(server: ApiServer, stationDirectory: StationDirectory): void {
   const getGazetteer = once(loadGazetteer);
   server.get(
     '/places/search',
@@ -17,7 +17,7 @@ export function registerSearchRoutes(server: ApiServer): void {
       schema: { querystring: placeSearchQuerySchema, response: { 200: placeSearchResponseSchema } },
     },
     ({ query }) => {
-      const { nameIndex } = server.stationDirectory.getIndexes();
+      const { nameIndex } = stationDirectory.getIndexes();
       return { places: getGazetteer().searchPlaces(query.text, nameIndex) };
     },
   );

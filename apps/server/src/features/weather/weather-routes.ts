@@ -1,20 +1,15 @@
 import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
 import { weatherReportSchema } from '@drone-pilot/domain/weather/weather-report';
 import type { ApiServer } from '../../http/api-server';
-import { createStationDirectory, type StationDirectory } from './station-directory';
+import type { StationDirectory } from './station-directory';
 import type { WeatherDependencies } from './weather-cache';
 import { createWeatherService } from './weather-service';
 
-declare module 'fastify' {
-  interface FastifyInstance {
-    /** Set in the scope of `registerWeatherRoutes`, which shares it with the place search. */
-    stationDirectory: StationDirectory;
-  }
-}
-
-export function registerWeatherRoutes(server: ApiServer, dependencies: WeatherDependencies): void {
-  const stationDirectory = createStationDirectory(dependencies, server.log);
-  server.decorate('stationDirectory', stationDirectory);
+export function registerWeatherRoutes(
+  server: ApiServer,
+  dependencies: WeatherDependencies,
+  stationDirectory: StationDirectory,
+): void {
   const { getWeatherReport } = createWeatherService(dependencies, server.log, (center) =>
     stationDirectory.getIndexes().findNearbyStations(center),
   );
