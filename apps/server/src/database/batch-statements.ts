@@ -10,6 +10,15 @@ function quoteColumnName(propertyName: string): string {
 }
 
 /**
+ * A JSON array without escape sequences differs from an array literal only in its brackets, and
+ * `JSON.stringify` is five times as fast as the driver's encoder, which handles all other arrays.
+ */
+function encodeArray(values: unknown[]): string | unknown[] {
+  const json = JSON.stringify(values);
+  return json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
+}
+
+/**
  * Binds each column as one array, because Drizzle spends longer building a multi-row VALUES list
  * than PostgreSQL spends executing it.
  */
@@ -21,7 +30,7 @@ function buildInsertStatement(table: PgTable, rows: Row[]): SQL {
       const value = row[propertyName] ?? null;
       return value === null ? null : column.mapToDriverValue(value);
     });
-    return sql`unnest(${sql.param(values)}::${sql.raw(column.getSQLType())}[])`;
+    return sql`unnest(${sql.param(encodeArray(values))}::${sql.raw(column.getSQLType())}[])`;
   });
   return sql`insert into ${table} (${sql.raw(columnNames.join())}) select ${sql.join(selections, sql`, `)}`;
 }

@@ -46,6 +46,14 @@ it.each([
   expect((await user.pullChanges()).json().changes[0].fields.notes).toBe(expectedNotes);
 });
 
+it.each(['NULL', 'null', '', '{a, b}', '[a]', 'say "go"', 'C:\\new', 'a\nb', 'Café 🚁'])(
+  'pulls the pushed note %j unchanged',
+  async (notes) => {
+    await user.pushChanges([buildChange({ fields: buildLog({ notes }) })]);
+    expect((await user.pullChanges()).json().changes[0].fields.notes).toBe(notes);
+  },
+);
+
 it('continues a pull at the cursor of the previous page', async () => {
   const lastChange = buildChange();
   await user.pushChanges(times(1000, () => buildChange()));
