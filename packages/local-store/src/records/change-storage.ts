@@ -1,14 +1,22 @@
 import type { ConflictState } from '@drone-pilot/domain/sync/record-stamp';
 import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { isNotNull, sql } from 'drizzle-orm';
+import { isNotNull, sql, type SQL } from 'drizzle-orm';
 import { partition } from 'remeda';
 import { runs } from '../schema/runs';
 import { tombstones } from '../schema/sync';
 import type { SyncStatus } from '../schema/sync-columns';
-import { buildInCondition, replaceRows } from '../sqlite/batch-statements';
+import { buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
-import { RECORD_TABLES } from './record-tables';
+import { RECORD_TABLES, type SyncedTable } from './record-tables';
+
+/** Builds the condition that a row of `table` has the `id` and `changeId` of one of `changes`. */
+export function buildChangeCondition(table: SyncedTable, changes: SyncChange[]): SQL {
+  const idPairs = changes.map(({ id, changeId }) => [id, changeId]);
+  return sql`${table}.rowid in (
+    select ${table}.rowid from json_each(${JSON.stringify(idPairs)})
+    cross join ${table} on ${table.id} = value ->> 0 and ${table.changeId} = value ->> 1)`;
+}
 
 /** Returns the state of each record or tombstone among `ids`, by ID. */
 export async function readConflictStates(
@@ -22,7 +30,7 @@ export async function readConflictStates(
     const rows = await executor
       .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, isImmutable })
       .from(table)
-      .where(buildInCondition(table.id, ids));
+      .where(buildKeyCondition(table.id, ids));
     for (const row of rows) states.set(row.id, row);
   }
   return states;
@@ -48,7 +56,7 @@ export async function writeChanges(
   for (const { group, targetTable, replacedTable } of groups) {
     const storedIds = group.map((change) => change.id).filter((id) => storedStates.has(id));
     if (storedIds.length > 0) {
-      await executor.delete(replacedTable).where(buildInCondition(replacedTable.id, storedIds));
+      await executor.delete(replacedTable).where(buildKeyCondition(replacedTable.id, storedIds));
     }
     const rows = group.map(({ id, updatedAt, changeId, fields }) => ({
       recordType,

@@ -4,8 +4,9 @@ import { and, eq, inArray, lte, max, not, type SQL } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import { logs } from '../schema/logs';
 import { logVersions, tombstones } from '../schema/sync';
-import { buildInCondition, replaceRows } from '../sqlite/batch-statements';
+import { buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
+import { buildChangeCondition } from './change-storage';
 import { getFieldColumns } from './record-tables';
 
 /** Copies the log entries that `changes` replace, and that match `condition`, to `logVersions`. */
@@ -16,12 +17,11 @@ export async function archiveReplacedLogs(
   condition?: SQL,
 ): Promise<void> {
   const ids = changes.map((change) => change.id);
-  const changeIds = changes.map((change) => change.changeId);
   const { id, changeId, updatedAt, syncStatus } = logs;
   const rows = await executor
     .select({ entryId: id, changeId, updatedAt, syncStatus, fields: getFieldColumns('log') })
     .from(logs)
-    .where(and(buildInCondition(id, ids), not(buildInCondition(changeId, changeIds)), condition));
+    .where(and(buildKeyCondition(id, ids), not(buildChangeCondition(logs, changes)), condition));
 
   const supersededAt = currentTime.toISOString();
   await replaceRows(
@@ -63,7 +63,7 @@ export async function acknowledgeLogVersions(
   await executor
     .update(logVersions)
     .set({ isPending: false })
-    .where(buildInCondition(logVersions.changeId, changeIds));
+    .where(buildKeyCondition(logVersions.changeId, changeIds));
 }
 
 /** Deletes the acknowledged versions of each deleted entry whose retention period has ended. */

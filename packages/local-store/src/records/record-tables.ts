@@ -27,6 +27,7 @@ export const RECORD_TABLES = {
 
 /** Every table that has the sync columns. */
 export const SYNCED_TABLES = [...Object.values(RECORD_TABLES), tombstones];
+export type SyncedTable = (typeof SYNCED_TABLES)[number];
 
 /** Returns the columns of `recordType` other than the sync columns, by field name. */
 export function getFieldColumns(recordType: RecordType): Record<string, SQLiteColumn> {

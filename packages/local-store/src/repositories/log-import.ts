@@ -7,7 +7,7 @@ import type { LocalStore } from '../local-store';
 import { runEditTransaction } from '../records/record-repository';
 import { importedLogs, logImports } from '../schema/log-imports';
 import { logs } from '../schema/logs';
-import { buildInCondition, replaceRows } from '../sqlite/batch-statements';
+import { buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
 
 export interface LogImportRequest {
@@ -24,7 +24,7 @@ async function omitStoredEntries(
   const rows = await executor
     .select({ id: logs.id })
     .from(logs)
-    .where(buildInCondition(logs.id, ids));
+    .where(buildKeyCondition(logs.id, ids));
   const storedIds = new Set(rows.map((row) => row.id));
   return entries.filter((entry) => !storedIds.has(entry.id));
 }

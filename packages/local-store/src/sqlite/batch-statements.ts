@@ -38,7 +38,13 @@ export async function replaceRows(
   }
 }
 
-/** Builds the condition `column IN values`, with one parameter for any number of values. */
-export function buildInCondition(column: SQLiteColumn | SQL, values: string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+/**
+ * Builds the condition `keyColumn IN keys`, with one parameter for any number of keys. The join
+ * uses the index of `keyColumn`, whereas `IN` would first build a temporary index of `keys`.
+ */
+export function buildKeyCondition(keyColumn: SQLiteColumn, keys: string[]): SQL {
+  const { table } = keyColumn;
+  return sql`${table}.rowid in (
+    select ${table}.rowid from json_each(${JSON.stringify(keys)})
+    cross join ${table} on ${keyColumn} = json_each.value)`;
 }

@@ -1,13 +1,19 @@
 import { RECORD_TYPES, type RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableName, sql, type SQL } from 'drizzle-orm';
 import { groupBy, zip } from 'remeda';
 import type { LocalStore } from '../local-store';
+import { buildChangeCondition } from '../records/change-storage';
 import { acknowledgeLogVersions, readPendingLogVersions } from '../records/log-version-storage';
-import { getFieldColumns, RECORD_TABLES, SYNCED_TABLES } from '../records/record-tables';
+import {
+  getFieldColumns,
+  RECORD_TABLES,
+  SYNCED_TABLES,
+  type SyncedTable,
+} from '../records/record-tables';
 import { logVersions, tombstones } from '../schema/sync';
 import { IS_UNSYNCED } from '../schema/sync-columns';
-import { buildInCondition } from '../sqlite/batch-statements';
+import { buildKeyCondition } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { decodeChangeRows, type ChangeRow } from './change-rows';
 
@@ -27,10 +33,14 @@ async function listPendingRecordTypes(executor: QueryExecutor): Promise<RecordTy
   return RECORD_TYPES.filter((_, index) => flags[index] === 1);
 }
 
+function buildPendingCondition(table: SyncedTable, excludedIds: string[]): SQL {
+  return sql`${IS_PENDING} and not ${buildKeyCondition(table.id, excludedIds)}`;
+}
+
 async function readPendingEdits(
   executor: QueryExecutor,
   recordType: RecordType,
-  condition: SQL,
+  excludedIds: string[],
   limit: number,
 ): Promise<SyncChange[]> {
   const table = RECORD_TABLES[recordType];
@@ -38,27 +48,26 @@ async function readPendingEdits(
   const query = executor
     .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, ...fieldColumns })
     .from(table)
-    .where(condition)
+    .where(buildPendingCondition(table, excludedIds))
     .limit(limit);
   return decodeChangeRows(recordType, fieldColumns, await executor.values<ChangeRow>(query));
 }
 
 /**
- * Reads up to `limit` pending changes other than `changesInFlight`: edits in RECORD_TYPES order,
- * then tombstones. When all of those are acknowledged, it reads the superseded log versions, which
- * the server resolves like any late edit.
+ * Reads up to `limit` pending changes of records that have none in `changesInFlight`: edits in
+ * RECORD_TYPES order, then tombstones. When all of those are acknowledged, it reads the superseded
+ * log versions, which the server resolves like any late edit.
  */
 export async function readPendingChanges(
   executor: QueryExecutor,
   limit: number,
   changesInFlight: SyncChange[] = [],
 ): Promise<SyncChange[]> {
-  const changeIdsInFlight = changesInFlight.map((change) => change.changeId);
-  const condition = sql`${IS_PENDING} and not ${buildInCondition(sql`change_id`, changeIdsInFlight)}`;
+  const idsInFlight = changesInFlight.map((change) => change.id);
   const changes: SyncChange[] = [];
   for (const recordType of await listPendingRecordTypes(executor)) {
     changes.push(
-      ...(await readPendingEdits(executor, recordType, condition, limit - changes.length)),
+      ...(await readPendingEdits(executor, recordType, idsInFlight, limit - changes.length)),
     );
   }
   if (changes.length === limit) return changes;
@@ -66,7 +75,7 @@ export async function readPendingChanges(
   const rows = await executor
     .select()
     .from(tombstones)
-    .where(condition)
+    .where(buildPendingCondition(tombstones, idsInFlight))
     .limit(limit - changes.length);
   for (const { recordType, id, updatedAt, changeId } of rows) {
     changes.push({ recordType, id, updatedAt, changeId, fields: null });
@@ -99,12 +108,11 @@ export async function acknowledgeChanges(
 
   for (const group of Object.values(groups)) {
     const [{ table, rejectionReason }] = group;
-    const ids = group.map(({ change }) => change.id);
-    const changeIds = group.map(({ change }) => change.changeId);
+    const groupChanges = group.map(({ change }) => change);
     await executor
       .update(table)
       .set({ syncStatus: rejectionReason === null ? 'synced' : 'rejected', rejectionReason })
-      .where(and(buildInCondition(table.id, ids), buildInCondition(table.changeId, changeIds)));
+      .where(buildChangeCondition(table, groupChanges));
   }
   await acknowledgeLogVersions(executor, changes);
 }
