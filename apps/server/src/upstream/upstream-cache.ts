@@ -49,7 +49,7 @@ export function createUpstreamCache(
   const pendingLoads = new Map<string, Promise<UpstreamResponse>>();
 
   // No process changes a row before its `refreshAt`, so until then a copy is exact.
-  const rowCopies = new Map<string, UpstreamResponse>();
+  const rowCopies = new Map<string, { row: UpstreamResponse; refreshTimeMs: number }>();
 
   function getTimeAfter(offsetMs: number): Date {
     return new Date(clock.getCurrentTime().getTime() + offsetMs);
@@ -92,12 +92,12 @@ export function createUpstreamCache(
   async function getCurrentRow(request: UpstreamRequest<unknown>): Promise<UpstreamResponse> {
     const { key } = request;
     const rowCopy = rowCopies.get(key);
-    if (rowCopy && rowCopy.refreshAt > clock.getCurrentTime().toISOString()) return rowCopy;
+    if (rowCopy && rowCopy.refreshTimeMs > clock.getCurrentTime().getTime()) return rowCopy.row;
 
     const load = pendingLoads.get(key) ?? loadRow(request).finally(() => pendingLoads.delete(key));
     pendingLoads.set(key, load);
     const row = await load;
-    if (keepsRowsInMemory) rowCopies.set(key, row);
+    if (keepsRowsInMemory) rowCopies.set(key, { row, refreshTimeMs: Date.parse(row.refreshAt) });
     return row;
   }
 

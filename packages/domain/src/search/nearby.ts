@@ -1,4 +1,3 @@
-import { sortBy } from 'remeda';
 import { computeDistanceNm, NM_PER_LATITUDE_DEGREE, type Position } from '../values/position';
 
 /** Returns the `items` within `radiusNm` of `center`, the nearest first. */
@@ -14,5 +13,6 @@ export function findNearbyItems<Item extends { position: Position }>(
     )
     .map((item) => ({ item, distanceNm: computeDistanceNm(center, item.position) }))
     .filter(({ distanceNm }) => distanceNm <= radiusNm);
-  return sortBy(nearbyItems, ({ distanceNm }) => distanceNm).map(({ item }) => item);
+  nearbyItems.sort((first, second) => first.distanceNm - second.distanceNm);
+  return nearbyItems.map(({ item }) => item);
 }

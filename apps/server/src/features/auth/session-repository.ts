@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@drone-pilot/domain/values/time';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database';
@@ -8,10 +8,10 @@ import { sessions } from '../../database/schema/users';
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
 
-export type Session = typeof sessions.$inferSelect;
+export type Session = Pick<typeof sessions.$inferSelect, 'userId' | 'signedInAt'>;
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token, 'hex');
 }
 
 /** Creates a session and returns its token, of which only the hash is stored. */
@@ -32,7 +32,7 @@ export async function createSession(
 
 const getSessionQuery = cachePreparedQuery((executor) =>
   executor
-    .select()
+    .select({ userId: sessions.userId, signedInAt: sessions.signedInAt })
     .from(sessions)
     .where(
       and(

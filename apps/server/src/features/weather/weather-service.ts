@@ -31,22 +31,26 @@ export function createWeatherService(
   };
   const tafs = { name: 'taf', maxAgeMs: 10 * MINUTE_MS, fetchReports: weatherSource.fetchTafs };
 
+  function loadBatch<Report>(
+    { name, maxAgeMs, fetchReports }: Product<Report>,
+    { batchIds, batchHash }: BatchedStation,
+  ): Promise<CachedValue<Report[]>> {
+    const key = `${name}:${weatherSource.dataSource}:${batchHash}`;
+    return cache.loadValue({ key, maxAgeMs, fetchValue: () => fetchReports(batchIds) });
+  }
+
   /** Returns the report of the first of `nearbyStations` that has one. */
   async function findFirstReport<Report extends { stationId: string }>(
-    { name, maxAgeMs, fetchReports }: Product<Report>,
+    product: Product<Report>,
     nearbyStations: BatchedStation[],
-  ): Promise<(CachedValue<Report> & { station: Station }) | null> {
-    const loadedBatches = new Map<string, CachedValue<Report[]>>();
+  ): Promise<{ station: Station; report: Report; batch: CachedValue<Report[]> } | null> {
+    const batchesByHash = new Map<string, CachedValue<Report[]>>();
     for (const station of nearbyStations) {
-      const { batchIds, batchHash } = station;
-      const key = `${name}:${weatherSource.dataSource}:${batchHash}`;
-      const fetchValue = (): Promise<Report[]> => fetchReports(batchIds);
-      const batch =
-        loadedBatches.get(key) ?? (await cache.loadValue({ key, maxAgeMs, fetchValue }));
-      loadedBatches.set(key, batch);
+      const batch = batchesByHash.get(station.batchHash) ?? (await loadBatch(product, station));
+      batchesByHash.set(station.batchHash, batch);
 
       const report = batch.value.find(({ stationId }) => stationId === station.id);
-      if (report) return { ...batch, value: report, station };
+      if (report) return { station, report, batch };
     }
     return null;
   }
@@ -62,10 +66,10 @@ export function createWeatherService(
       return {
         source: weatherSource.dataSource,
         center,
-        fetchedAt: metar?.fetchedAt ?? clock.getCurrentTime().toISOString(),
-        isFallback: metar?.isFallback ?? false,
-        observation: metar && { station: metar.station, metar: metar.value },
-        forecast: taf && { station: taf.station, taf: taf.value },
+        fetchedAt: metar?.batch.fetchedAt ?? clock.getCurrentTime().toISOString(),
+        isFallback: metar?.batch.isFallback ?? false,
+        observation: metar && { station: metar.station, metar: metar.report },
+        forecast: taf && { station: taf.station, taf: taf.report },
       };
     },
   };
