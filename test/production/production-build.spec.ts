@@ -106,6 +106,14 @@ test('keeps an entry in SQLite across a page load', async ({ page }) => {
   await expect(page.getByLabel('Flight 0.5 hours')).toBeVisible();
 });
 
+for (const path of ['/', '/logbook']) {
+  test(`sends the content security policy with ${path}`, async ({ page }) => {
+    const response = await page.goto(`${PUBLIC_URL}${path}`);
+
+    expect(response?.headers()['content-security-policy']).toContain("default-src 'self'");
+  });
+}
+
 test('starts the map without a content security policy violation', async ({ page }) => {
   await registerPilot(page);
 

@@ -7,6 +7,7 @@ import { times } from 'remeda';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 const REQUEST_LIMIT = 100;
+const PAGE_URL = `${FAKE_CHECKOUT_PATH}?reference=${'a'.repeat(32)}`;
 let logText = '';
 const testServer = await createTestServer({
   settings: {
@@ -103,10 +104,21 @@ describe('limits', () => {
   });
 });
 
-it('sends HSTS', async () => {
-  expect((await server.inject('/health')).headers['strict-transport-security']).toContain(
-    'max-age=31536000',
-  );
+it.each([
+  ['JSON', '/health'],
+  ['an error', '/templates'],
+  ['a page', PAGE_URL],
+])('sends the transport and resource security headers with %s', async (_title, url) => {
+  expect((await server.inject(url)).headers).toMatchObject({
+    'strict-transport-security': expect.stringContaining('max-age=31536000'),
+    'x-content-type-options': 'nosniff',
+    'cross-origin-resource-policy': 'same-origin',
+  });
+});
+
+it('sends the content security policy with a page', async () => {
+  const { headers } = await server.inject(PAGE_URL);
+  expect(headers['content-security-policy']).toContain("default-src 'self'");
 });
 
 describe('logs', () => {

@@ -1,14 +1,27 @@
-import helmet from 'helmet';
+import helmet, {
+  crossOriginResourcePolicy,
+  strictTransportSecurity,
+  xContentTypeOptions,
+  xFrameOptions,
+} from 'helmet';
 import type { ServerSettings } from '../server-dependencies';
 import type { ApiServer } from './api-server';
 
 const GOOGLE_SIGN_IN_URL = 'https://accounts.google.com/gsi/';
 
-/** Sends Helmet's defaults, including HSTS, with the exceptions that the web app needs. */
+/** The other headers govern only pages and scripts, and are larger than a typical JSON body. */
+const JSON_MIDDLEWARES = [
+  strictTransportSecurity(),
+  xContentTypeOptions(),
+  xFrameOptions({ action: 'deny' }),
+  crossOriginResourcePolicy(),
+];
+
+/** A response that is not JSON gets Helmet's defaults, with the exceptions that the web app needs. */
 export function registerSecurityHeaders(server: ApiServer, settings: ServerSettings): void {
   const isHttps = settings.publicUrl.startsWith('https:');
   // Helmet is configured once here, whereas @fastify/helmet configures it for each request.
-  const setHeaders = helmet({
+  const pageMiddleware = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,7 +45,11 @@ export function registerSecurityHeaders(server: ApiServer, settings: ServerSetti
       policy: isHttps ? 'strict-origin-when-cross-origin' : 'no-referrer-when-downgrade',
     },
   });
-  server.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
+  server.addHook('onSend', (request, reply, _payload, done) => {
+    const isJson = String(reply.getHeader('content-type')).startsWith('application/json');
+    for (const setHeaders of isJson ? JSON_MIDDLEWARES : [pageMiddleware]) {
+      setHeaders(request.raw, reply.raw, () => undefined);
+    }
+    done();
+  });
 }
