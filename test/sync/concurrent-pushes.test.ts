@@ -11,63 +11,69 @@ import { createSyncFixture } from './sync-fixture';
 
 const { it, testServer } = await createSyncFixture();
 
-/** One full batch, and a second batch of one entry. */
-const ENTRY_COUNT = MAX_PUSH_CHANGE_COUNT + 1;
+/** A full batch that is sent alone, then a full batch and a batch of one entry concurrently. */
+const ENTRY_COUNT = 2 * MAX_PUSH_CHANGE_COUNT + 1;
 
-/**
- * Syncs two batches. The server stores the first, `operation` runs, and the server stores the
- * second. The device receives the first response only after it has acknowledged the second.
- */
-async function syncWithReorderedResponses(
-  { store, transport, runSync },
-  operation = async () => {},
-) {
-  await addRecords(
+function addEntries({ store }) {
+  return addRecords(
     store,
     'log',
     times(ENTRY_COUNT, () => buildLog()),
   );
-  const acknowledgement = new Promise((resolve) => store.events.subscribe(resolve));
-  const pullChanges = vi.fn(transport.pullChanges);
-  let firstResponse;
-  const pushChanges = vi
-    .fn(transport.pushChanges)
-    .mockImplementationOnce(async (request) => {
-      firstResponse = transport.pushChanges(request);
-      await acknowledgement;
-      return firstResponse;
-    })
-    .mockImplementationOnce(async (request) => {
-      await firstResponse;
-      await operation();
-      return transport.pushChanges(request);
-    });
-  await runSync({ pushChanges, pullChanges });
-  return { pullChanges };
 }
 
 it('does not download its own changes when the responses are reordered', async ({ phone }) => {
-  const { pullChanges } = await syncWithReorderedResponses(phone);
+  const { store, transport } = phone;
+  await addEntries(phone);
+  const pullChanges = vi.fn(transport.pullChanges);
+  let secondResponse;
+  const pushChanges = vi
+    .fn()
+    .mockImplementationOnce(transport.pushChanges)
+    .mockImplementationOnce(async (request) => {
+      secondResponse = transport.pushChanges(request);
+      // The next event follows the acknowledgement of the third batch.
+      await new Promise((resolve) => store.events.subscribe(resolve));
+      return secondResponse;
+    })
+    .mockImplementationOnce(async (request) => {
+      await secondResponse;
+      return transport.pushChanges(request);
+    });
+
+  await phone.runSync({ pushChanges, pullChanges });
+
   expect(pullChanges).not.toHaveBeenCalled();
 });
 
 it('pushes a batch again if a restore lost it during the first sync', async ({ user, phone }) => {
   const backup = await backUpUser(testServer.database, user.userId);
-  await syncWithReorderedResponses(phone, backup.restoreServer).catch(() => undefined);
+  await addEntries(phone);
+  const pushChanges = vi.fn(phone.transport.pushChanges).mockImplementationOnce(async (request) => {
+    const response = await phone.transport.pushChanges(request);
+    await backup.restoreServer();
+    return response;
+  });
 
-  await phone.runSync();
+  await phone.runSync({ pushChanges });
 
   expect(await testServer.database.$count(logs, eq(logs.userId, user.userId))).toBe(ENTRY_COUNT);
 });
 
-it('leaves only the batch that failed pending', async ({ phone }) => {
-  await addRecords(
-    phone.store,
-    'log',
-    times(ENTRY_COUNT, () => buildLog()),
-  );
+it('sends no other batch before the first has a response', async ({ phone }) => {
+  await addEntries(phone);
+  const pushChanges = vi.fn().mockRejectedValue(new Error('no response'));
+
+  await phone.runSync({ pushChanges }).catch(() => undefined);
+
+  expect(pushChanges).toHaveBeenCalledOnce();
+});
+
+it('leaves only the concurrent batch that failed pending', async ({ phone }) => {
+  await addEntries(phone);
   const pushChanges = vi
     .fn(phone.transport.pushChanges)
+    .mockImplementationOnce(phone.transport.pushChanges)
     .mockRejectedValueOnce(new Error('no response'));
 
   await phone.runSync({ pushChanges }).catch(() => undefined);

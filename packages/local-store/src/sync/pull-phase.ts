@@ -1,4 +1,4 @@
-import { awaitBoth } from './await-both';
+import { awaitAll } from './await-all';
 import { applyPulledPage } from './remote-changes';
 import { readRequestHeader, type SyncContext } from './sync-context';
 
@@ -9,12 +9,12 @@ export async function pullRemoteChanges(context: SyncContext): Promise<void> {
   let page = await transport.pullChanges(header);
   while (page.cursor < page.currentVersion) {
     const { epoch, cursor, currentVersion } = page;
-    [page] = await awaitBoth(
+    [page] = await awaitAll([
       transport.pullChanges({ ...header, epoch, cursor }),
       applyPulledPage(store, page).then(() =>
         context.onDownloadProgress?.(cursor / currentVersion),
       ),
-    );
+    ]);
   }
   await applyPulledPage(store, page);
 }

@@ -3,13 +3,17 @@ import {
   type PushResponse,
   type SyncChange,
 } from '@drone-pilot/domain/sync/sync-protocol';
+import { times } from 'remeda';
 import type { QueryExecutor } from '../sqlite/local-database';
-import { awaitBoth } from './await-both';
+import { awaitAll } from './await-all';
 import { limitBatchSize } from './batch-size';
 import { acknowledgeChanges, readPendingChanges } from './pending-changes';
 import { emitSyncEvents } from './remote-changes';
-import { markFirstDownloadComplete, readCheckpoint, writeCheckpoint } from './sync-checkpoint';
+import { markFirstDownloadComplete, writeCheckpoint } from './sync-checkpoint';
 import { readRequestHeader, type SyncContext } from './sync-context';
+
+/** The server stores one batch while the device reads and transfers the other. */
+const MAX_CONCURRENT_BATCH_COUNT = 2;
 
 /** Moves `cursor` past the device's own changes, which it need not download again. */
 function advanceCursor(cursor: number, responses: PushResponse[]): number {
@@ -19,12 +23,10 @@ function advanceCursor(cursor: number, responses: PushResponse[]): number {
   return nextResponse ? advanceCursor(nextResponse.currentVersion, responses) : cursor;
 }
 
-/**
- * Pushes every pending change. `isUpToDate` is true if the responses show that there is nothing to
- * pull. Two batches are in flight, so that the server stores one while the other is transferred.
- */
+/** Pushes every pending change. `isUpToDate` is true if the responses leave nothing to pull. */
 export async function pushPendingChanges(context: SyncContext): Promise<{ isUpToDate: boolean }> {
   const { store, transport } = context;
+  const header = await readRequestHeader(context);
   const batchesInFlight = new Set<SyncChange[]>();
   const responses: PushResponse[] = [];
   let isUpToDate = false;
@@ -38,35 +40,41 @@ export async function pushPendingChanges(context: SyncContext): Promise<{ isUpTo
   }
 
   async function advanceCheckpoint(executor: QueryExecutor, response: PushResponse): Promise<void> {
-    const { epoch } = response;
-    const checkpoint = await readCheckpoint(executor);
-    // The server was restored between two requests that both had a null epoch.
-    if (checkpoint && checkpoint.epoch !== epoch) {
-      throw new Error(`response epoch must be ${checkpoint.epoch}, received ${epoch}`);
-    }
+    header.epoch = response.epoch;
     responses.push(response);
-    const cursor = advanceCursor(checkpoint?.cursor ?? 0, responses);
+    const cursor = advanceCursor(header.cursor, responses);
     isUpToDate = cursor === Math.max(...responses.map(({ currentVersion }) => currentVersion));
-    await writeCheckpoint(executor, { epoch, cursor });
+    await writeCheckpoint(executor, { epoch: response.epoch, cursor });
     if (isUpToDate) await markFirstDownloadComplete(executor);
   }
 
-  async function pushBatches(): Promise<void> {
-    for (;;) {
-      const { protocolVersion, userId, epoch } = await readRequestHeader(context);
-      const changes = await store.database.runQuery(reserveBatch);
-      if (changes.length === 0) return;
+  /** Returns the number of changes that it pushed. */
+  async function pushBatch(): Promise<number> {
+    const changes = await store.database.runQuery(reserveBatch);
+    if (changes.length === 0) return 0;
 
-      const response = await transport.pushChanges({ protocolVersion, userId, epoch, changes });
-      await store.database.runTransaction(async (executor) => {
-        await acknowledgeChanges(executor, changes, response.results);
-        await advanceCheckpoint(executor, response);
-      });
-      batchesInFlight.delete(changes);
-      emitSyncEvents(store, changes);
-    }
+    const { protocolVersion, userId, epoch } = header;
+    const response = await transport.pushChanges({ protocolVersion, userId, epoch, changes });
+    await store.database.runTransaction(async (executor) => {
+      await acknowledgeChanges(executor, changes, response.results);
+      await advanceCheckpoint(executor, response);
+    });
+    batchesInFlight.delete(changes);
+    emitSyncEvents(store, changes);
+    return changes.length;
   }
 
-  await awaitBoth(pushBatches(), pushBatches());
+  async function pushRemainingBatches(): Promise<void> {
+    if ((await pushBatch()) > 0) await pushRemainingBatches();
+  }
+
+  // The first batch is sent alone. It has the whole bandwidth, so each sync makes progress on a
+  // slow connection, and its response provides the epoch that the concurrent requests share.
+  const firstChangeCount = await pushBatch();
+  if (firstChangeCount === MAX_PUSH_CHANGE_COUNT) {
+    await awaitAll(times(MAX_CONCURRENT_BATCH_COUNT, pushRemainingBatches));
+  } else if (firstChangeCount > 0) {
+    await pushRemainingBatches();
+  }
   return { isUpToDate };
 }

@@ -12,13 +12,11 @@ export interface SyncCheckpoint {
 
 type StoredCheckpoint = typeof syncCheckpoints.$inferSelect;
 
-export async function readCheckpoint(executor: QueryExecutor): Promise<StoredCheckpoint | null> {
-  const [row] = await executor.select().from(syncCheckpoints);
+export async function findCheckpoint(store: LocalStore): Promise<StoredCheckpoint | null> {
+  const [row] = await store.database.runQuery((executor) =>
+    executor.select().from(syncCheckpoints),
+  );
   return row ?? null;
-}
-
-export function findCheckpoint(store: LocalStore): Promise<StoredCheckpoint | null> {
-  return store.database.runQuery(readCheckpoint);
 }
 
 export async function writeCheckpoint(
