@@ -1,4 +1,4 @@
-import type { ProgressListener } from './batches';
+import type { ProgressListener } from '../scheduling/time-slices';
 import { describeMissingColumn, detectColumnMapping } from './column-mapping';
 import { assertFileSize } from './csv-file';
 import { detectFormat } from './formats/detect-format';

@@ -1,5 +1,5 @@
 import type { FlightLogFields } from '../logbook/flight-log';
-import type { ProgressListener } from './batches';
+import type { ProgressListener } from '../scheduling/time-slices';
 import type { ColumnMapping } from './import-fields';
 import type { ImportProblem } from './import-problem';
 import type { ImportAnswers, ImportQuestions } from './questions/import-question';

@@ -1,5 +1,5 @@
 import { entries, isEmpty } from 'remeda';
-import { runInTimeSlices, type ProgressListener } from './batches';
+import { runInTimeSlices, type ProgressListener } from '../scheduling/time-slices';
 import { isDateCell } from './cells/date-cell';
 import { hasContent, parseCsvChunk } from './csv-chunks';
 import type { ImportFormat } from './formats/import-format';

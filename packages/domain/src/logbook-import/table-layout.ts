@@ -1,5 +1,5 @@
 import { firstBy, unique } from 'remeda';
-import { yieldToEventLoop } from './batches';
+import { yieldToEventLoop } from '../scheduling/time-slices';
 import { isDateCell } from './cells/date-cell';
 import { getMatchKey } from './cells/match-key';
 import { hasContent, parseCsvChunk, type CsvDialect } from './csv-chunks';

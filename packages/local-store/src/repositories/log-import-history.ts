@@ -1,7 +1,7 @@
 import {
   processInBatches,
   type ProgressListener,
-} from '@drone-pilot/domain/logbook-import/batches';
+} from '@drone-pilot/domain/scheduling/time-slices';
 import { count, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import { runEditTransaction } from '../records/record-repository';

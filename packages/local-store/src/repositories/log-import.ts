@@ -1,7 +1,7 @@
 import {
   processInBatches,
   type ProgressListener,
-} from '@drone-pilot/domain/logbook-import/batches';
+} from '@drone-pilot/domain/scheduling/time-slices';
 import type { ImportedEntry } from '@drone-pilot/domain/logbook-import/parse-options';
 import type { LocalStore } from '../local-store';
 import { runEditTransaction } from '../records/record-repository';

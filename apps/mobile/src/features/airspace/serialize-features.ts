@@ -1,5 +1,5 @@
 import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport';
-import { yieldToEventLoop } from '@drone-pilot/domain/logbook-import/batches';
+import { yieldToEventLoop } from '@drone-pilot/domain/scheduling/time-slices';
 import { fromKeys, mapValues } from 'remeda';
 import { LAYER_GROUPS, type LayerGroup } from './layer-groups';
 import { AREA_STYLES, getAreaStyleId } from './map-style/area-styles';

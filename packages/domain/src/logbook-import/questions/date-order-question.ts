@@ -1,5 +1,5 @@
 import { only } from 'remeda';
-import { processInBatches } from '../batches';
+import { processInBatches } from '../../scheduling/time-slices';
 import { listPossibleDateOrders, parseDateCell, type DateOrder } from '../cells/date-cell';
 import { getColumnName, type SourceRow, type SourceTable } from '../source-table';
 import type { ImportQuestion, SampleCell } from './import-question';

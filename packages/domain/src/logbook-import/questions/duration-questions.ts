@@ -1,5 +1,5 @@
 import { entries, median, only } from 'remeda';
-import { processInBatches } from '../batches';
+import { processInBatches } from '../../scheduling/time-slices';
 import {
   parseHeaderUnits,
   parseTwoPartClock,

@@ -2,7 +2,7 @@ import type { FlightLogFields } from '../../logbook/flight-log';
 import { idSchema } from '../../sync/record-stamp';
 import { FIELD_SCHEMAS } from '../../sync/record-types';
 import { FUTURE_DATE_MESSAGE } from '../../values/time';
-import { processInBatches, type ProgressListener } from '../batches';
+import { processInBatches, type ProgressListener } from '../../scheduling/time-slices';
 import type { ImportProblem } from '../import-problem';
 import type { ImportedEntry, ParseOptions, ParseResult } from '../parse-options';
 import type { ImportAnswers } from '../questions/import-question';

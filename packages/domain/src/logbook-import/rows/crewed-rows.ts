@@ -1,4 +1,4 @@
-import { processInBatches } from '../batches';
+import { processInBatches } from '../../scheduling/time-slices';
 import type { ImportProblem } from '../import-problem';
 import type { SourceRow } from '../source-table';
 import { getAircraftLabel } from './row-aircraft';

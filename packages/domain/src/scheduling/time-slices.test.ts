@@ -1,5 +1,5 @@
 import { afterEach, expect, it, vi } from 'vitest';
-import { processInBatches } from './batches';
+import { processInBatches } from './time-slices';
 
 const ITEMS = [1, 2, 3, 4];
 
