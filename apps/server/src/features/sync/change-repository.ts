@@ -48,7 +48,7 @@ const RECORD_SELECTIONS = mapValues(RECORD_TABLES, (table, recordType) =>
   ),
 );
 
-/** Reads the matching records and tombstones of `recordTypes` as changes, in one statement. */
+/** Reads the matching records of `recordTypes` and all matching tombstones, in one statement. */
 async function readChanges(
   executor: QueryExecutor,
   recordTypes: readonly RecordType[],
@@ -60,9 +60,10 @@ async function readChanges(
   ];
   const queries = selections.map((selection) => sql`${selection} where ${condition}`);
   const { rows } = await executor.execute<SyncChange>(sql.join(queries, sql` union all `));
-  return rows.filter((change) => recordTypes.includes(change.recordType));
+  return rows;
 }
 
+/** Includes the tombstones of other record types, since all tombstones share one primary key. */
 export function readChangesById(
   executor: QueryExecutor,
   userId: string,
@@ -73,14 +74,16 @@ export function readChangesById(
 }
 
 /** Both `firstVersion` and `lastVersion` are inclusive. */
-export function readChangesByVersion(
+export async function readChangesByVersion(
   executor: QueryExecutor,
   userId: string,
   firstVersion: number,
   lastVersion: number,
 ): Promise<SyncChange[]> {
   const condition = sql`user_id = ${userId} and version between ${firstVersion} and ${lastVersion}`;
-  return readChanges(executor, RECORD_TYPES, condition);
+  const changes = await readChanges(executor, RECORD_TYPES, condition);
+  // A newer server process can store a tombstone whose record type this protocol version lacks.
+  return changes.filter((change) => RECORD_TYPES.includes(change.recordType));
 }
 
 function getChangeTable(change: SyncChange): SyncedTable {
