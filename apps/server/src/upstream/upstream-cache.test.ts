@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { queryObjects } from 'node:v8';
 import { DAY_MS, MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
@@ -86,4 +87,23 @@ it('deletes a response that nobody has requested for a day', async () => {
   await current.loadValue();
 
   expect(await findUpstreamResponse(database, unused.key)).toBeUndefined();
+});
+
+it('releases the memory of an expired value when it loads another key', async () => {
+  class Report {
+    stationId = 'KSFO';
+  }
+  const clock = createTestClock();
+  const cache = createUpstreamCache(
+    { database, clock },
+    { warn() {} },
+    { keepsRowsInMemory: true },
+  );
+  const request = { maxAgeMs: MINUTE_MS, fetchValue: async () => new Report() };
+  await cache.loadValue({ ...request, key: randomUUID() });
+  clock.advanceTime(MINUTE_MS);
+
+  await cache.loadValue({ ...request, key: randomUUID() });
+
+  expect(queryObjects(Report, { format: 'count' })).toBeLessThan(2);
 });

@@ -39,7 +39,7 @@ export interface UpstreamCache {
 /**
  * Concurrent loads of one key make one provider request: within a process they share a promise, and
  * across processes a lease. Unlike a lock, a lease holds no connection while the provider is slow.
- * `keepsRowsInMemory` never evicts a row, so it suits only a bounded set of keys.
+ * `keepsRowsInMemory` evicts only expired rows, so the number of keys in use must be bounded.
  */
 export function createUpstreamCache(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
@@ -89,6 +89,14 @@ export function createUpstreamCache(
     }
   }
 
+  function storeRowCopy(row: UpstreamResponse): void {
+    const currentTimeMs = clock.getCurrentTime().getTime();
+    for (const [key, { refreshTimeMs }] of rowCopies) {
+      if (refreshTimeMs <= currentTimeMs) rowCopies.delete(key);
+    }
+    rowCopies.set(row.key, { row, refreshTimeMs: Date.parse(row.refreshAt) });
+  }
+
   async function getCurrentRow(request: UpstreamRequest<unknown>): Promise<UpstreamResponse> {
     const { key } = request;
     const rowCopy = rowCopies.get(key);
@@ -97,7 +105,7 @@ export function createUpstreamCache(
     const load = pendingLoads.get(key) ?? loadRow(request).finally(() => pendingLoads.delete(key));
     pendingLoads.set(key, load);
     const row = await load;
-    if (keepsRowsInMemory) rowCopies.set(key, { row, refreshTimeMs: Date.parse(row.refreshAt) });
+    if (keepsRowsInMemory) storeRowCopy(row);
     return row;
   }
 
