@@ -1,13 +1,14 @@
 import { MAX_PUSH_CHANGE_COUNT } from '@drone-pilot/domain/sync/sync-protocol';
+import { findRecord, saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
 import { logs } from '@drone-pilot/server/database/schema/logs';
 import { eq } from 'drizzle-orm';
 import { times } from 'remeda';
 import { expect, vi } from 'vitest';
-import { buildLog } from '../support/record-builders';
+import { buildChange, buildLog } from '../support/record-builders';
 import { addRecords } from '../support/test-store';
 import { backUpUser } from './server-backup';
-import { createSyncFixture } from './sync-fixture';
+import { createSyncFixture, interruptSync } from './sync-fixture';
 
 const { it, testServer } = await createSyncFixture();
 
@@ -44,6 +45,33 @@ it('does not download its own changes when the responses are reordered', async (
   await phone.runSync({ pushChanges, pullChanges });
 
   expect(pullChanges).not.toHaveBeenCalled();
+});
+
+it('pulls a change that another device pushed between two batches', async ({ user, phone }) => {
+  await addEntries(phone);
+  const remoteChange = buildChange();
+
+  await interruptSync(phone, 'pushChanges', () => user.pushChanges([remoteChange]));
+
+  expect(await findRecord(phone.store, 'log', remoteChange.id)).not.toBeNull();
+});
+
+it('pushes an edit of an entry whose concurrent batch is in flight', async ({ phone, tablet }) => {
+  await addEntries(phone);
+  let editedId;
+  const pushChanges = vi
+    .fn(phone.transport.pushChanges)
+    .mockImplementationOnce(phone.transport.pushChanges)
+    .mockImplementationOnce(async (request) => {
+      editedId = request.changes[0].id;
+      await saveRecord(phone.store, 'log', editedId, buildLog({ notes: 'edited' }));
+      return phone.transport.pushChanges(request);
+    });
+
+  await phone.runSync({ pushChanges });
+
+  await tablet.runSync();
+  expect(await findRecord(tablet.store, 'log', editedId)).toMatchObject({ notes: 'edited' });
 });
 
 it('pushes a batch again if a restore lost it during the first sync', async ({ user, phone }) => {
