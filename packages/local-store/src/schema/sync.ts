@@ -15,7 +15,7 @@ export const syncCheckpoints = sqliteTable('sync_checkpoints', {
   id: integer().primaryKey(),
   epoch: text().notNull(),
   cursor: integer().notNull(),
-  /** True once a pull has reached the server's current version. */
+  /** True once `cursor` has reached the server's current version, by a pull or a push. */
   isFirstDownloadComplete: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
