@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { deleteRecord, findRecord } from '@drone-pilot/local-store/records/record-repository';
-import { describe, expect } from 'vitest';
-import { buildChange } from '../support/record-builders';
+import { times } from 'remeda';
+import { describe, expect, vi } from 'vitest';
+import { buildChange, buildLog } from '../support/record-builders';
 import { backUpUser } from './server-backup';
 import {
   createSyncFixture,
@@ -73,6 +74,47 @@ it('treats a cursor beyond the current version as a restore', async ({ user, pho
   await syncDevices(phone, tablet);
 
   expect(await findEntry(tablet)).not.toBeNull();
+});
+
+describe('a restore between two pages of a pull', () => {
+  /** Pushes a later edit of RECORD_ID, and enough other changes to fill its page. */
+  async function pushWinningEdit(user) {
+    await user.pushChanges([buildChange({ id: RECORD_ID, updatedAt: '2027-01-05T19:00:00.000Z' })]);
+    await user.pushChanges(times(1000, () => buildChange()));
+  }
+
+  function syncFirstPage(device) {
+    const pullChanges = vi
+      .fn()
+      .mockImplementationOnce(device.transport.pullChanges)
+      .mockRejectedValue(new Error('no response'));
+    return device.runSync({ pullChanges }).catch(() => undefined);
+  }
+
+  it('keeps an edit whose push was superseded', async ({ user, phone, tablet }) => {
+    const backup = await backUpUser(testServer.database, user.userId);
+    await saveEntry(phone, { notes: 'superseded' });
+    await pushWinningEdit(user);
+    await syncFirstPage(phone);
+    await backup.restoreServer();
+
+    await syncDevices(phone, tablet);
+
+    expect(await listEarlierNotes(tablet)).toEqual(['superseded']);
+  });
+
+  it('keeps a superseded edit whose push was delivered twice', async ({ user, phone, tablet }) => {
+    const change = buildChange({ id: RECORD_ID, fields: buildLog({ notes: 'superseded' }) });
+    const backup = await syncAfterBackup(user, phone, () => user.pushChanges([change]));
+    await pushWinningEdit(user);
+    await user.pushChanges([change]);
+    await syncFirstPage(phone);
+    await backup.restoreServer();
+
+    await syncDevices(phone, tablet);
+
+    expect(await listEarlierNotes(tablet)).toEqual(['superseded']);
+  });
 });
 
 describe('the rotate-sync-epoch command', () => {

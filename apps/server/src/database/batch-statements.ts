@@ -44,19 +44,12 @@ export async function insertRows(
   if (rows.length > 0) await executor.execute(buildInsertStatement(table, rows));
 }
 
-/** Like `insertRows`, and replaces any row with the same `keyProperties`. */
-export async function upsertRows(
+/** Like `insertRows`, and skips each row whose primary key is already stored. */
+export async function insertMissingRows(
   executor: QueryExecutor,
   table: PgTable,
-  keyProperties: string[],
   rows: Row[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const assignments = Object.keys(getTableColumns(table))
-    .map(quoteColumnName)
-    .map((columnName) => `${columnName} = excluded.${columnName}`);
-  await executor.execute(sql`
-    ${buildInsertStatement(table, rows)}
-    on conflict (${sql.raw(keyProperties.map(quoteColumnName).join())})
-    do update set ${sql.raw(assignments.join())}`);
+  await executor.execute(sql`${buildInsertStatement(table, rows)} on conflict do nothing`);
 }

@@ -9,19 +9,17 @@ import type { QueryExecutor } from '../sqlite/local-database';
 import { buildChangeCondition } from './change-storage';
 import { getFieldColumns } from './record-tables';
 
-/** Copies the log entries that `changes` replace, and that match `condition`, to `logVersions`. */
-export async function archiveReplacedLogs(
+/** Copies the log entries that match all of `conditions` to `logVersions`. */
+async function archiveLogs(
   executor: QueryExecutor,
-  changes: SyncChange[],
+  conditions: (SQL | undefined)[],
   currentTime: Date,
-  condition?: SQL,
 ): Promise<void> {
-  const ids = changes.map((change) => change.id);
   const { id, changeId, updatedAt, syncStatus } = logs;
   const rows = await executor
     .select({ entryId: id, changeId, updatedAt, syncStatus, fields: getFieldColumns('log') })
     .from(logs)
-    .where(and(buildKeyCondition(id, ids), not(buildChangeCondition(logs, changes)), condition));
+    .where(and(...conditions));
 
   const supersededAt = currentTime.toISOString();
   await replaceRows(
@@ -29,6 +27,31 @@ export async function archiveReplacedLogs(
     logVersions,
     rows.map((row) => ({ ...row, supersededAt, isPending: row.syncStatus === 'pending' })),
   );
+}
+
+/** Archives the log entries that `changes` replace and that match `condition`. */
+export function archiveReplacedLogs(
+  executor: QueryExecutor,
+  changes: SyncChange[],
+  currentTime: Date,
+  condition?: SQL,
+): Promise<void> {
+  const ids = changes.map((change) => change.id);
+  const isReplaced = and(buildKeyCondition(logs.id, ids), not(buildChangeCondition(logs, changes)));
+  return archiveLogs(executor, [isReplaced, condition], currentTime);
+}
+
+/**
+ * Archives the log entries that hold one of `supersededChanges`. The server's copy can be on a later
+ * page than the change that replaces the entry, and a restore between the two pages would lose it.
+ */
+export async function archiveSupersededLogs(
+  executor: QueryExecutor,
+  supersededChanges: SyncChange[],
+  currentTime: Date,
+): Promise<void> {
+  if (supersededChanges.length === 0) return;
+  await archiveLogs(executor, [buildChangeCondition(logs, supersededChanges)], currentTime);
 }
 
 export function writePulledLogVersions(

@@ -4,7 +4,11 @@ import { eq, getTableName, sql, type SQL } from 'drizzle-orm';
 import { groupBy, zip } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { buildChangeCondition } from '../records/change-storage';
-import { acknowledgeLogVersions, readPendingLogVersions } from '../records/log-version-storage';
+import {
+  acknowledgeLogVersions,
+  archiveSupersededLogs,
+  readPendingLogVersions,
+} from '../records/log-version-storage';
 import {
   getFieldColumns,
   RECORD_TABLES,
@@ -92,6 +96,7 @@ export async function acknowledgeChanges(
   executor: QueryExecutor,
   changes: SyncChange[],
   results: PushResult[],
+  currentTime: Date,
 ): Promise<void> {
   if (results.length !== changes.length) {
     throw new Error(`results must have ${changes.length} elements, received ${results.length}`);
@@ -115,6 +120,8 @@ export async function acknowledgeChanges(
       .where(buildChangeCondition(table, groupChanges));
   }
   await acknowledgeLogVersions(executor, changes);
+  const supersededChanges = changes.filter((_, index) => results[index]?.status === 'superseded');
+  await archiveSupersededLogs(executor, supersededChanges, currentTime);
 }
 
 /** One statement for all tables, because the logbook runs it after every write. */

@@ -56,7 +56,7 @@ export async function pushPendingChanges(context: SyncContext): Promise<{ isUpTo
     const { protocolVersion, userId, epoch } = header;
     const response = await transport.pushChanges({ protocolVersion, userId, epoch, changes });
     await store.database.runTransaction(async (executor) => {
-      await acknowledgeChanges(executor, changes, response.results);
+      await acknowledgeChanges(executor, changes, response.results, store.clock.getCurrentTime());
       await advanceCheckpoint(executor, response);
     });
     batchesInFlight.delete(changes);

@@ -1,12 +1,15 @@
 import { computeRetentionCutoff } from '@drone-pilot/domain/sync/log-retention';
 import type { LogVersion } from '@drone-pilot/domain/sync/sync-protocol';
 import { and, between, eq, lte, max, sql } from 'drizzle-orm';
-import { upsertRows } from '../../database/batch-statements';
+import { insertMissingRows } from '../../database/batch-statements';
 import type { QueryExecutor } from '../../database/database';
 import { logVersions } from '../../database/schema/log-versions';
 import { tombstones } from '../../database/schema/sync';
 
-/** Stores `supersededVersions[n]` with the sync version `firstVersion + n`. */
+/**
+ * Stores `supersededVersions[n]` with the sync version `firstVersion + n`. One that is already
+ * stored keeps its sync version, so a repeated push cannot move it after the change that replaced it.
+ */
 export function writeLogVersions(
   executor: QueryExecutor,
   userId: string,
@@ -18,7 +21,7 @@ export function writeLogVersions(
     userId,
     version: firstVersion + index,
   }));
-  return upsertRows(executor, logVersions, ['userId', 'entryId', 'changeId'], rows);
+  return insertMissingRows(executor, logVersions, rows);
 }
 
 /** Reads by sync version. Both `firstVersion` and `lastVersion` are inclusive. */
