@@ -51,6 +51,25 @@ it('draws the airspace of the new viewport after a pan', async () => {
   await waitFor(() => expect(getSourceValues('areas', 'styleId')).toContain('activeTfr'));
 });
 
+describe('the coverage warning', () => {
+  const TORONTO = { lat: 43.68, lon: -79.63 };
+  const WARNING_PATTERN = /^Map center: Outside the US/;
+
+  beforeEach(async () => launchMap(await createDeviceWithAirspace(), TORONTO));
+
+  it('shows while the center of the map is outside the US', async () => {
+    expect(await screen.findByText(WARNING_PATTERN)).toBeOnTheScreen();
+  });
+
+  it('is removed after a pan into the US', async () => {
+    await screen.findByText(WARNING_PATTERN);
+
+    moveMap(SAMPLE_POSITIONS.sfo, 13);
+
+    expect(screen.queryByText(WARNING_PATTERN)).toBeNull();
+  });
+});
+
 describe('a hidden layer', () => {
   it('is not drawn', async () => {
     await launchMapWithHiddenTfrs();

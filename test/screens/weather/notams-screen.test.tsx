@@ -63,6 +63,12 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('warns that an empty result outside the US is unknown', async () => {
+  launchApp(await createSignedInDevice(), '/notams?lat=43.68&lon=-79.63');
+  await screen.findByText(/^0 NOTAMs found/);
+  expect(screen.getByText(/^Outside the US/)).toBeOnTheScreen();
+});
+
 it('asks for a place if the link has invalid coordinates', async () => {
   launchApp(await createSignedInDevice(), '/notams?lat=95&lon=west');
   expect(await screen.findByText('Where are you flying?')).toBeOnTheScreen();

@@ -1,4 +1,6 @@
 import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
+import { getCoverageWarning } from '@drone-pilot/domain/airspace/data-coverage';
+import type { Position } from '@drone-pilot/domain/values/position';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
@@ -43,19 +45,31 @@ function DownloadBanner({ statuses }: { statuses: LayerStatuses }): ReactNode {
   );
 }
 
+function CoverageBanner({ mapCenter }: { mapCenter: Position }): ReactNode {
+  const coverageWarning = getCoverageWarning(mapCenter);
+  return coverageWarning !== null && <UnknownNotice message={`Map center: ${coverageWarning}`} />;
+}
+
 export interface MapBannersProps {
+  /** Undefined until the map reports its first viewport. */
+  mapCenter: Position | undefined;
   hasViewportError: boolean;
   /** The point sheet has the same data notices, and here they would cover the selected point. */
   isPointSheetOpen: boolean;
 }
 
 /** States each reason why the map may show less than the airspace in force. */
-export function MapBanners({ hasViewportError, isPointSheetOpen }: MapBannersProps): ReactNode {
+export function MapBanners({
+  mapCenter,
+  hasViewportError,
+  isPointSheetOpen,
+}: MapBannersProps): ReactNode {
   const { data: statuses, isError } = useLayerStatuses();
   return (
     <>
       {(isError || hasViewportError) && <UnknownNotice message={READ_FAILURE_MESSAGE} />}
       {statuses && <DownloadBanner statuses={statuses} />}
+      {mapCenter && !isPointSheetOpen && <CoverageBanner mapCenter={mapCenter} />}
       {statuses && !isPointSheetOpen && <AirspaceDataNotices statuses={statuses} />}
     </>
   );

@@ -60,6 +60,7 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
       />
       <MapTopBar
         visibility={visibility}
+        mapCenter={viewport?.center}
         hasViewportError={featuresQuery.isError}
         isPointSheetOpen={selectedPoint !== null}
         onSelectPlace={navigation.zoomToPoint}

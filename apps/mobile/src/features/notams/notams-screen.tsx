@@ -1,3 +1,4 @@
+import { getCoverageWarning } from '@drone-pilot/domain/airspace/data-coverage';
 import { hasNotamExpired } from '@drone-pilot/domain/notams/notam';
 import { MAX_NOTAM_RADIUS_NM, MIN_NOTAM_RADIUS_NM } from '@drone-pilot/domain/notams/notam-report';
 import { formatCount } from '@drone-pilot/domain/values/text';
@@ -12,6 +13,7 @@ import { ScreenFrame } from '../../ui/screen-frame';
 import { SegmentedTabs } from '../../ui/segmented-tabs';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
+import { UnknownNotice } from '../../ui/unknown-notice';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { PlaceSearch } from '../search/place-search';
@@ -33,6 +35,7 @@ export function NotamsScreen(): ReactNode {
   const currentTime = useCurrentTime();
   const { report, isStale } = state;
   const notams = report?.notams.filter((notam) => !hasNotamExpired(notam, currentTime)) ?? [];
+  const coverageWarning = center ? getCoverageWarning(center.position) : null;
 
   const header = (
     <View style={styles.header}>
@@ -50,6 +53,7 @@ export function NotamsScreen(): ReactNode {
           {report?.radiusNm ?? radiusNm} NM around {center.name}
         </Text>
       )}
+      {coverageWarning !== null && <UnknownNotice message={coverageWarning} />}
       {center && <NotamReportStatus state={state} />}
       {report && (
         // The provider's terms forbid describing the redistributed notices as FAA data.

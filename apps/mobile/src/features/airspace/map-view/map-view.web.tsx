@@ -46,7 +46,7 @@ export function MapView({
   );
 
   const reportViewport = useEffectEvent((map: MapLibreMap) => {
-    const { lat, lng } = map.getCenter();
+    const { lat, lng } = map.getCenter().wrap();
     const [[west, south], [east, north]] = map.getBounds().toArray();
     onViewportChange({
       center: { lat, lon: lng },
