@@ -5,13 +5,44 @@ import {
 import { SAMPLE_DATA_LABEL } from '@drone-pilot/domain/api/data-source';
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import { AIRSPACE_DATABASE_NAME } from '@drone-pilot/local-store/airspace/airspace-store';
+import * as serialization from '@drone-pilot/mobile/src/features/airspace/serialize-features';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSignedInDevice } from '../test-account';
+import type { TestDevice } from '../test-device';
 import { pressButton } from '../user-actions';
-import { createDeviceWithAirspace, getSourceValues, launchMap } from './map-actions';
+import {
+  createDeviceWithAirspace,
+  getSourceValues,
+  launchMap,
+  moveMap,
+  SAMPLE_POSITIONS,
+} from './map-actions';
 
 function waitForClassB() {
   return waitFor(() => expect(getSourceValues('areas', 'styleId')).toContain('classB'));
+}
+
+/** FRIAs are the last layer of a download. Returns the function that resumes it. */
+function pauseFriaDownload(device: TestDevice) {
+  const { fetch } = device.services;
+  let resumeDownload = () => {};
+  const resumption = new Promise<void>((resolve) => (resumeDownload = resolve));
+  device.services.fetch = async (input, init) => {
+    if (String(input).includes('/fria/')) await resumption;
+    return fetch(input, init);
+  };
+  return resumeDownload;
+}
+
+/** Resolves, once the next viewport has read its rows, to the function that resumes its load. */
+function pauseNextViewportLoad() {
+  const { serializeFeatures } = serialization;
+  return new Promise<() => void>((onPause) => {
+    jest.spyOn(serialization, 'serializeFeatures').mockImplementationOnce(async (features) => {
+      await new Promise<void>((resumeLoad) => onPause(resumeLoad));
+      return serializeFeatures(features);
+    });
+  });
 }
 
 describe('the first download', () => {
@@ -37,18 +68,28 @@ describe('the first download', () => {
 
   it('shows its progress', async () => {
     const device = await createSignedInDevice();
-    const { fetch } = device.services;
-    let resumeDownload = () => {};
-    const resumption = new Promise<void>((resolve) => (resumeDownload = resolve));
-    device.services.fetch = async (input, init) => {
-      if (String(input).includes('/fria/')) await resumption;
-      return fetch(input, init);
-    };
+    const resumeDownload = pauseFriaDownload(device);
 
     await launchMap(device);
 
     expect(await screen.findByText(/^Saving airspace for offline use: [1-9]\d%/)).toBeOnTheScreen();
     resumeDownload();
+  });
+
+  it('draws a layer that completes while a viewport is loading', async () => {
+    const device = await createSignedInDevice();
+    const resumeDownload = pauseFriaDownload(device);
+    await launchMap(device);
+    await screen.findByText(/^Not loaded: FRIAs/);
+    const pausedLoad = pauseNextViewportLoad();
+    moveMap(SAMPLE_POSITIONS.fria, 14);
+    const resumeViewportLoad = await act(() => pausedLoad);
+
+    resumeDownload();
+    await waitFor(() => expect(screen.queryAllByText(/^Not loaded/).length).toBe(0));
+    resumeViewportLoad();
+
+    await waitFor(() => expect(getSourceValues('areas', 'styleId')).toContain('fria'));
   });
 
   it('completes on "Try again" after a server error', async () => {

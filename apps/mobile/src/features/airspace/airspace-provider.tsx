@@ -48,11 +48,15 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
   useEffect(() => preloadMap(), []);
 
+  async function refetchAirspaceQueries(): Promise<void> {
+    // Invalidation alone would keep the result of a first read that started before the write.
+    await queryClient.cancelQueries({ queryKey: AIRSPACE_QUERY_KEY });
+    await queryClient.invalidateQueries({ queryKey: AIRSPACE_QUERY_KEY });
+  }
+
   async function downloadAirspace(signal: AbortSignal): Promise<DownloadResult> {
     const store = await getAirspaceStore(sqlite);
-    const unsubscribe = store.events.subscribe(
-      () => void queryClient.invalidateQueries({ queryKey: AIRSPACE_QUERY_KEY }),
-    );
+    const unsubscribe = store.events.subscribe(() => void refetchAirspaceQueries());
     try {
       await downloadChangedLayers(store, createAirspaceTransport(apiClient, signal), setProgress);
     } finally {
