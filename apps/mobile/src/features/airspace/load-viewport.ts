@@ -1,12 +1,10 @@
-import type { Bounds } from '@drone-pilot/domain/airspace/geometry';
 import type { Viewport } from '@drone-pilot/domain/airspace/viewport';
 import type { AirspaceStore } from '@drone-pilot/local-store/airspace/airspace-store';
 import { getViewportFeatures } from '@drone-pilot/local-store/airspace/viewport-query';
 import { serializeFeatures, type SerializedFeatures } from './serialize-features';
 
-export interface LoadedViewport {
-  /** `features` is complete only within these bounds. */
-  bounds: Bounds;
+export interface LoadedViewport extends Viewport {
+  /** Complete only within `bounds`, and simplified for `zoom`. */
   features: SerializedFeatures;
 }
 
@@ -17,5 +15,5 @@ export async function loadViewport(
   signal?: AbortSignal,
 ): Promise<LoadedViewport> {
   const features = await getViewportFeatures(store, viewport, currentTime);
-  return { bounds: viewport.bounds, features: await serializeFeatures(features, signal) };
+  return { ...viewport, features: await serializeFeatures(features, signal) };
 }

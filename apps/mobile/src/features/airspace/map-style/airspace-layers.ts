@@ -4,7 +4,8 @@ import {
   GRID_CELL_MIN_ZOOM,
   GRID_MIN_ZOOM,
 } from '@drone-pilot/domain/airspace/viewport';
-import type { OverlayLayer } from '../map-view/map-view-props';
+import { range } from 'remeda';
+import { MAX_ZOOM, type OverlayLayer } from '../map-view/map-view-props';
 import { AREA_STYLES } from './area-styles';
 import { FIRST_LINE_LAYER_ID } from './basemap-ground-layers';
 import { FIRST_LABEL_LAYER_ID } from './basemap-label-layers';
@@ -90,10 +91,13 @@ export function createMarkerLayers(colors: MapColors): OverlayLayer[] {
   });
 }
 
-export function createUnloadedLayer(colors: MapColors): OverlayLayer {
-  return {
-    id: 'unloaded',
+/** Draws each feature from its integer `minZoom`, so the shading follows a gesture in progress. */
+export function createUnloadedLayers(colors: MapColors): OverlayLayer[] {
+  return range(0, MAX_ZOOM + 1).map((minZoom) => ({
+    id: `unloaded-${minZoom}`,
     type: 'fill',
+    minzoom: minZoom,
+    filter: ['==', ['get', 'minZoom'], minZoom],
     paint: { 'fill-color': colors.unloaded, 'fill-opacity': 0.6, 'fill-antialias': false },
-  };
+  }));
 }

@@ -9,11 +9,13 @@ import {
   createAreaLayers,
   createCellLayers,
   createMarkerLayers,
-  createUnloadedLayer,
+  createUnloadedLayers,
 } from './airspace-layers';
 import type { MapColors } from './map-colors';
 
 const WORLD_BOUNDS: Bounds = { west: -180, south: -90, east: 180, north: 90 };
+/** This many levels above the loaded zoom, a marker can stand for an area 40 points wide. */
+const MAX_OVERZOOM_LEVELS = 2;
 
 function listBoxesOutside(bounds: Bounds): Bounds[] {
   return [
@@ -24,7 +26,22 @@ function listBoxesOutside(bounds: Bounds): Bounds[] {
   ].filter(({ west, south, east, north }) => west < east && south < north);
 }
 
-/** Everything outside `viewport` is shaded, because a blank map there would read as clear. */
+function serializeUnloadedBox(box: Bounds, minZoom = 0): string {
+  return serializeFeature(buildRectangle(box), { minZoom });
+}
+
+/**
+ * Shades everything outside `viewport`, and its inside at zooms for which its features are too
+ * coarse, because a blank map would read as clear.
+ */
+function serializeUnloadedBoxes(viewport: LoadedViewport | undefined): string[] {
+  if (!viewport) return [serializeUnloadedBox(WORLD_BOUNDS)];
+  return [
+    ...listBoxesOutside(viewport.bounds).map((box) => serializeUnloadedBox(box)),
+    serializeUnloadedBox(viewport.bounds, viewport.zoom + MAX_OVERZOOM_LEVELS),
+  ];
+}
+
 export function createAirspaceOverlays(
   viewport: LoadedViewport | undefined,
   hiddenGroups: LayerGroup[],
@@ -33,7 +50,6 @@ export function createAirspaceOverlays(
   const visibleGroups = LAYER_GROUPS.filter((group) => !hiddenGroups.includes(group));
   const joinFeatures = (role: ViewportFeature['role']): string =>
     serializeCollection(visibleGroups.map((group) => viewport?.features[role][group] ?? ''));
-  const unloadedBoxes = viewport ? listBoxesOutside(viewport.bounds) : [WORLD_BOUNDS];
   return [
     { id: 'cells', data: joinFeatures('cell'), layers: createCellLayers(colors) },
     { id: 'areas', data: joinFeatures('area'), layers: createAreaLayers(colors) },
@@ -41,8 +57,8 @@ export function createAirspaceOverlays(
     { id: 'cell-labels', data: joinFeatures('cellLabel'), layers: [CELL_LABEL_LAYER] },
     {
       id: 'unloaded',
-      data: serializeCollection(unloadedBoxes.map((box) => serializeFeature(buildRectangle(box)))),
-      layers: [createUnloadedLayer(colors)],
+      data: serializeCollection(serializeUnloadedBoxes(viewport)),
+      layers: createUnloadedLayers(colors),
     },
   ];
 }

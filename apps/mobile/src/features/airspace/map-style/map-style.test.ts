@@ -84,10 +84,20 @@ it.each([
 );
 
 describe('the shading of unloaded airspace', () => {
-  function isShaded(loadedViewport, coordinates: number[]) {
+  async function buildLoadedViewport() {
+    const bounds = { west: -100, south: 30, east: -90, north: 40 };
+    return { bounds, zoom: 5, features: await serializeFeatures([]) };
+  }
+
+  function isShaded(loadedViewport, coordinates: number[], zoom = 5) {
     const overlays = createAirspaceOverlays(loadedViewport, [], MAP_COLOR_SCHEMES.light);
-    const { features } = JSON.parse(overlays.find(({ id }) => id === 'unloaded').data);
-    return features.some((feature) => booleanPointInPolygon(coordinates, feature));
+    const { data, layers } = overlays.find(({ id }) => id === 'unloaded');
+    const visibleMinZooms = layers
+      .map(({ minzoom }) => minzoom)
+      .filter((minZoom) => minZoom <= zoom);
+    return JSON.parse(data)
+      .features.filter(({ properties }) => visibleMinZooms.includes(properties.minZoom))
+      .some((feature) => booleanPointInPolygon(coordinates, feature));
   }
 
   it('covers the map before the first load', () => {
@@ -101,10 +111,15 @@ describe('the shading of unloaded airspace', () => {
     [[-95, 29], true],
     [[-95, 41], true],
   ])('covers %j: %s', async (coordinates, expectedIsShaded) => {
-    const bounds = { west: -100, south: 30, east: -90, north: 40 };
+    expect(isShaded(await buildLoadedViewport(), coordinates)).toBe(expectedIsShaded);
+  });
 
-    expect(isShaded({ bounds, features: await serializeFeatures([]) }, coordinates)).toBe(
-      expectedIsShaded,
-    );
+  it.each([
+    [3, false],
+    [6.9, false],
+    [7, true],
+    [13, true],
+  ])('covers the features of zoom 5 at zoom %d: %s', async (zoom, expectedIsShaded) => {
+    expect(isShaded(await buildLoadedViewport(), [-95, 35], zoom)).toBe(expectedIsShaded);
   });
 });
