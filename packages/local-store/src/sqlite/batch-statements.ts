@@ -7,8 +7,8 @@ import type { SqliteValue } from './sqlite-connection';
 
 type Row = Record<string, unknown>;
 
-/** SQLITE_MAX_VARIABLE_NUMBER. */
-const MAX_PARAMETER_COUNT = 32_766;
+/** SQLite allows 32,766, but expo-sqlite blocks the JavaScript thread while it converts them. */
+const MAX_PARAMETER_COUNT = 7500;
 
 /**
  * Inserts `rows`, replacing any row with the same primary key. An absent property is NULL. It

@@ -17,7 +17,7 @@ interface SqliteDriver {
   close: () => Promise<void>;
 }
 
-/** The memory of a prepared statement grows with its SQL. A full batch insert has 70,000 characters. */
+/** The memory of a prepared statement grows with its SQL. A full batch insert has 17,000 characters. */
 export const MAX_CACHED_SQL_LENGTH = 250_000;
 
 /** The caller must not overlap calls on the connection, since they share prepared statements. */
