@@ -11,6 +11,7 @@ import { useAppServices } from '../../app-services';
 import { showAlert } from '../../platform/dialogs';
 import { useLocalMutation } from '../../session/local-queries';
 import { useProfile } from '../profile/profile-context';
+import { confirmPartialExport } from './confirm-partial-export';
 
 const LIMIT_MESSAGE = `One PDF holds up to ${formatCount(MAX_PRINTED_ENTRY_COUNT, 'entry', 'entries')}. Choose a date range and print it in parts.`;
 
@@ -19,6 +20,7 @@ export function useLogbookPrint(): UseMutationResult<void, Error, LocalLogbookFi
   const { clock, documents } = useAppServices();
   const profile = useProfile();
   return useLocalMutation("Couldn't create the PDF", async (store, filter: LocalLogbookFilter) => {
+    if (!(await confirmPartialExport(store))) return;
     const entries = await listAllLogs(store, filter, MAX_PRINTED_ENTRY_COUNT);
     if (!entries) return showAlert('Too many entries to print', LIMIT_MESSAGE);
     if (entries.length === 0) {

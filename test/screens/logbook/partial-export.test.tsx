@@ -1,0 +1,43 @@
+import { resetSyncState } from '@drone-pilot/local-store/sync/sync-checkpoint';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createDeviceWithFlight } from '../account/account-fixtures';
+import { launchApp } from '../launch-app';
+import { answerAlertsWith, pressButton } from '../user-actions';
+
+async function launchBeforeFirstDownload() {
+  const device = await createDeviceWithFlight();
+  await resetSyncState(device.store);
+  device.setOnline(false);
+  launchApp(device, '/logbook');
+  return device.services.documents;
+}
+
+it('exports the stored flights if the pilot confirms', async () => {
+  answerAlertsWith('Export anyway');
+  const { shareCsv } = await launchBeforeFirstDownload();
+
+  await pressButton('Export CSV');
+
+  await waitFor(() => expect(shareCsv.mock.lastCall?.[1]).toContain('Synced field'));
+});
+
+it('exports nothing if the pilot cancels', async () => {
+  const alertSpy = answerAlertsWith('Cancel');
+  const { shareCsv } = await launchBeforeFirstDownload();
+
+  await pressButton('Export CSV');
+  await waitFor(() => expect(alertSpy).toHaveBeenCalled());
+  await screen.findByRole('button', { name: 'Export CSV', disabled: false });
+
+  expect(shareCsv).not.toHaveBeenCalled();
+});
+
+it('asks before it prints the logbook', async () => {
+  const alertSpy = answerAlertsWith('Cancel');
+  await launchBeforeFirstDownload();
+
+  await pressButton('More actions');
+  await pressButton(/^Print logbook/);
+
+  await waitFor(() => expect(alertSpy.mock.lastCall?.[0]).toBe('Flights may be missing'));
+});
