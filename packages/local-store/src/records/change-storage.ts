@@ -6,16 +6,18 @@ import { partition } from 'remeda';
 import { runs } from '../schema/runs';
 import { tombstones } from '../schema/sync';
 import type { SyncStatus } from '../schema/sync-columns';
-import { buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
+import { buildJoinCondition, buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { RECORD_TABLES, type SyncedTable } from './record-tables';
 
 /** Builds the condition that a row of `table` has the `id` and `changeId` of one of `changes`. */
 export function buildChangeCondition(table: SyncedTable, changes: SyncChange[]): SQL {
   const idPairs = changes.map(({ id, changeId }) => [id, changeId]);
-  return sql`${table}.rowid in (
-    select ${table}.rowid from json_each(${JSON.stringify(idPairs)})
-    cross join ${table} on ${table.id} = value ->> 0 and ${table.changeId} = value ->> 1)`;
+  return buildJoinCondition(
+    table,
+    idPairs,
+    sql`${table.id} = json_each.value ->> 0 and ${table.changeId} = json_each.value ->> 1`,
+  );
 }
 
 /** Returns the state of each record or tombstone among `ids`, by ID. */

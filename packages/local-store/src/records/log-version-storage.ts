@@ -9,17 +9,17 @@ import type { QueryExecutor } from '../sqlite/local-database';
 import { buildChangeCondition } from './change-storage';
 import { getFieldColumns } from './record-tables';
 
-/** Copies the log entries that match all of `conditions` to `logVersions`. */
+/** Copies the log entries that match `condition` to `logVersions`. */
 async function archiveLogs(
   executor: QueryExecutor,
-  conditions: (SQL | undefined)[],
+  condition: SQL | undefined,
   currentTime: Date,
 ): Promise<void> {
   const { id, changeId, updatedAt, syncStatus } = logs;
   const rows = await executor
     .select({ entryId: id, changeId, updatedAt, syncStatus, fields: getFieldColumns('log') })
     .from(logs)
-    .where(and(...conditions));
+    .where(condition);
 
   const supersededAt = currentTime.toISOString();
   await replaceRows(
@@ -38,7 +38,7 @@ export function archiveReplacedLogs(
 ): Promise<void> {
   const ids = changes.map((change) => change.id);
   const isReplaced = and(buildKeyCondition(logs.id, ids), not(buildChangeCondition(logs, changes)));
-  return archiveLogs(executor, [isReplaced, condition], currentTime);
+  return archiveLogs(executor, and(isReplaced, condition), currentTime);
 }
 
 /**
@@ -51,7 +51,7 @@ export async function archiveSupersededLogs(
   currentTime: Date,
 ): Promise<void> {
   if (supersededChanges.length === 0) return;
-  await archiveLogs(executor, [buildChangeCondition(logs, supersededChanges)], currentTime);
+  await archiveLogs(executor, buildChangeCondition(logs, supersededChanges), currentTime);
 }
 
 export function writePulledLogVersions(

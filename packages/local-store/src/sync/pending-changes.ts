@@ -65,7 +65,7 @@ async function readPendingEdits(
 export async function readPendingChanges(
   executor: QueryExecutor,
   limit: number,
-  changesInFlight: SyncChange[] = [],
+  changesInFlight: SyncChange[],
 ): Promise<SyncChange[]> {
   const idsInFlight = changesInFlight.map((change) => change.id);
   const changes: SyncChange[] = [];

@@ -40,7 +40,6 @@ export async function pushPendingChanges(context: SyncContext): Promise<{ isUpTo
   }
 
   async function advanceCheckpoint(executor: QueryExecutor, response: PushResponse): Promise<void> {
-    header.epoch = response.epoch;
     responses.push(response);
     const cursor = advanceCursor(header.cursor, responses);
     isUpToDate = cursor === Math.max(...responses.map(({ currentVersion }) => currentVersion));
@@ -53,7 +52,8 @@ export async function pushPendingChanges(context: SyncContext): Promise<{ isUpTo
     const changes = await store.database.runQuery(reserveBatch);
     if (changes.length === 0) return 0;
 
-    const { protocolVersion, userId, epoch } = header;
+    const { protocolVersion, userId } = header;
+    const { epoch } = responses.at(-1) ?? header;
     const response = await transport.pushChanges({ protocolVersion, userId, epoch, changes });
     await store.database.runTransaction(async (executor) => {
       await acknowledgeChanges(executor, changes, response.results, store.clock.getCurrentTime());
