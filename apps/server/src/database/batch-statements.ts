@@ -1,13 +1,9 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { quoteColumnName } from './column-name';
 import type { QueryExecutor } from './database';
 
 type Row = Record<string, unknown>;
-
-function quoteColumnName(propertyName: string): string {
-  return `"${toSnakeCase(propertyName)}"`;
-}
 
 /**
  * A JSON array without escape sequences differs from an array literal only in its brackets, and

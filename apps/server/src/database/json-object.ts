@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { quoteColumnName } from './column-name';
 
 /** Returns SQL that formats a timestamp as `Date.toISOString` does. Connections are in UTC. */
 export function formatIsoTimestamp(columnName: string): string {
@@ -10,7 +10,7 @@ export function formatIsoTimestamp(columnName: string): string {
 /** Selects `columns` as one JSON object, which parses much faster than a cell for each column. */
 export function buildJsonObject(columns: Record<string, PgColumn>): SQL {
   const selections = Object.entries(columns).map(([propertyName, column]) => {
-    const columnName = `"${toSnakeCase(propertyName)}"`;
+    const columnName = quoteColumnName(propertyName);
     const isTimestamp = column.getSQLType().startsWith('timestamp');
     const value = isTimestamp ? formatIsoTimestamp(columnName) : columnName;
     return `${value} as "${propertyName}"`;
