@@ -1,10 +1,12 @@
+import { MAX_DRONE_ALTITUDE_FT } from '../airspace/altitude';
+import { CLOUD_CLEARANCE_FT } from '../weather/cloud-clearance';
 import type { Conditions, Wind } from '../weather/conditions';
 
 /** 14 CFR 107.51(c). */
 export const MIN_VISIBILITY_SM = 3;
 
-/** 400 ft plus the 500 ft of 14 CFR 107.51(d). A lower cloud base limits the altitude. */
-export const LOW_CLOUD_THRESHOLD_FT = 900;
+/** A lower cloud base limits the altitude. */
+export const LOW_CLOUD_THRESHOLD_FT = MAX_DRONE_ALTITUDE_FT + CLOUD_CLEARANCE_FT;
 
 /** Each pattern matches two-letter codes of a METAR or TAF weather group. */
 const HAZARD_PATTERNS = [

@@ -4,7 +4,7 @@ import { findLowestBaseFt } from './flight-category';
 import type { Metar } from './metar';
 
 /** 14 CFR 107.51(d). */
-const CLOUD_CLEARANCE_FT = 500;
+export const CLOUD_CLEARANCE_FT = 500;
 
 /**
  * Returns the altitude 500 ft below the lowest layer of any cover, within 0 to 400 ft. Returns null
