@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { createThemedStyles, SPACING } from './theme';
 
 /** A padded, ruled part of a Section. */
-export function SectionBlock({ children }: PropsWithChildren): ReactNode {
-  return <View style={useStyles().block}>{children}</View>;
+export function SectionBlock({
+  gap = SPACING.md,
+  children,
+}: PropsWithChildren<{ gap?: number }>): ReactNode {
+  return <View style={[useStyles().block, { gap }]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   block: {
-    gap: SPACING.md,
     padding: SPACING.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
