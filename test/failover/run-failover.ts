@@ -2,7 +2,7 @@
 // is restarted during the run. A device never pushes an acknowledged write again, so if the server
 // lost one, the other device of that user would lack it at the end.
 import assert from 'node:assert/strict';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { listLogPage } from '@drone-pilot/local-store/repositories/log-repository';
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
 import { synchronizeStore } from '@drone-pilot/local-store/sync/sync-engine';
@@ -49,7 +49,7 @@ async function runDevice(device) {
 
     await syncDevice(device, sample(servers, 1)[0]).catch(() => {
       failedSyncCount++;
-      return delay(RETRY_DELAY_MS);
+      return waitForTimeout(RETRY_DELAY_MS);
     });
   }
 }
