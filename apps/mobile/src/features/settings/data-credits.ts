@@ -32,6 +32,11 @@ export const DATA_CREDITS_BY_SECTION: Record<string, DataCredit[]> = {
       url: 'https://www.openstreetmap.org/copyright',
     },
     {
+      title: 'US border',
+      credit: '© OpenStreetMap contributors, ODbL 1.0',
+      url: 'https://www.openstreetmap.org/copyright',
+    },
+    {
       title: 'Place names',
       credit: 'A US extract of GeoNames (geonames.org), licensed under CC BY 4.0.',
       url: 'https://creativecommons.org/licenses/by/4.0/',
