@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{apps,packages,dev,test}/**/*.test.ts'],
+    include: ['{apps,packages,dev,scripts,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     unstubEnvs: true,

@@ -11,7 +11,7 @@ import {
   type City,
   type ZipCode,
 } from '@drone-pilot/server/bundled-data';
-import { TERRITORY_CODES } from '@drone-pilot/server/features/search/state-names';
+import { TERRITORY_CODES } from '@drone-pilot/server/gazetteer/state-names';
 import { round, uniqueBy } from 'remeda';
 import { z } from 'zod';
 import { readPackageFile } from './registry-package';

@@ -1,7 +1,7 @@
 // Reduces the Census Bureau boundaries in us-atlas to the three outlines that the map bundles.
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { buildFeature } from '@drone-pilot/domain/airspace/geojson-features';
+import { buildFeature } from '@drone-pilot/domain/geometry/geojson-features';
 import { simplify } from '@turf/simplify';
 import type { Geometry } from 'geojson';
 import { mapValues, round } from 'remeda';

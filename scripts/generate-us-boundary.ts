@@ -15,7 +15,7 @@ const COUNTRIES_FILE = {
   filePath: 'map.geo.json',
 };
 const OUTPUT_URL = new URL(
-  '../packages/domain/src/airspace/us-boundary-sections.json',
+  '../packages/domain/src/airspace/coverage/us-boundary-sections.json',
   import.meta.url,
 );
 const LICENSE = '(c) OpenStreetMap contributors, ODbL 1.0: https://www.openstreetmap.org/copyright';

@@ -1,9 +1,9 @@
 import { createFakeIdToken, FAKE_ACCOUNTS } from '@drone-pilot/dev-server/fakes/fake-google';
 import type { GoogleSignInButtonProps } from '@drone-pilot/mobile/src/app-services';
 import { TextField } from '@drone-pilot/mobile/src/forms/text-field';
-import { Button } from '@drone-pilot/mobile/src/ui/button';
-import { ListRow } from '@drone-pilot/mobile/src/ui/list-row';
-import { Section } from '@drone-pilot/mobile/src/ui/section';
+import { Button } from '@drone-pilot/mobile/src/ui/controls/button';
+import { ListRow } from '@drone-pilot/mobile/src/ui/layout/list-row';
+import { Section } from '@drone-pilot/mobile/src/ui/layout/section';
 import { useState, type ReactNode } from 'react';
 
 /** Replaces Google's account chooser with the fake accounts. Any other name is a new account. */

@@ -12,7 +12,7 @@ import {
   saveForm,
   signInAs,
 } from '../screens/user-actions';
-import { buildDrone, buildLog } from '../support/record-builders';
+import { buildDrone, buildLog } from '../support/builders/record-builders';
 import { addRecords } from '../support/test-store';
 
 it('acceptance check 1: a first flight of 30 minutes with PIC 30 totals Flight 0.5 and PIC 0.5', async () => {

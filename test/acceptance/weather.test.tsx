@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { launchApp } from '../screens/launch-app';
 import { createSignedInDevice } from '../screens/test-account';
 import { createLocatedDevice, stubMetar } from '../screens/weather/located-device';
-import { buildAwcMetar } from '../support/provider-report-builders';
+import { buildAwcMetar } from '../support/builders/provider-report-builders';
 
 it('acceptance check 7: a METAR with BKN008 and 10 SM shows the IFR badge', async () => {
   const device = await createLocatedDevice();

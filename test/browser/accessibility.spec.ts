@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import axeCore from 'axe-core';
-import { SCREEN_TOURS } from './screen-tours';
+import { SCREEN_SCENARIOS } from './screen-scenarios';
 
 /** Defined in the page by `axeCore.source`. */
 declare const axe: typeof axeCore;
@@ -23,9 +23,9 @@ async function expectNoSeriousViolations(page: Page, screenName: string) {
   }
 }
 
-for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
-  test(`the screens of ${tourName} have no serious axe violation`, async ({ page }) => {
+for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
+  test(`the screens of ${scenarioName} have no serious axe violation`, async ({ page }) => {
     test.slow();
-    await runTour(page, expectNoSeriousViolations);
+    await runScenario(page, expectNoSeriousViolations);
   });
 }

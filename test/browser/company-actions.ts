@@ -9,7 +9,7 @@ import {
 
 const COMPANY_NAME = 'Ridge Survey';
 
-export async function buyCompanyPlan(page: Page) {
+export async function purchaseCompanyPlan(page: Page) {
   await openTab(page, 'More');
   await pressButton(page, /^Company/);
   await pressButton(page, 'Create');

@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { buyCompanyPlan, logTaggedFlight, registerFromInvite } from './company-actions';
+import { purchaseCompanyPlan, logTaggedFlight, registerFromInvite } from './company-actions';
 import { pressButton, registerPilot } from './page-actions';
 
 test("an invited pilot's tagged flight appears in the company log", async ({ page, browser }) => {
   await registerPilot(page);
-  await buyCompanyPlan(page);
+  await purchaseCompanyPlan(page);
   await pressButton(page, 'Create invite link');
   const pilotPage = await browser.newPage();
   await registerFromInvite(pilotPage, await page.getByText('/invite/').innerText());

@@ -3,7 +3,7 @@ import { waitForText } from './page-actions';
 
 export const OFFLINE_TEXT = "You're offline.";
 
-/** Called once for each screen of a tour, while `page` shows that screen. */
+/** Called once for each screen of a scenario, while `page` shows that screen. */
 export type InspectScreen = (page: Page, screenName: string) => Promise<void>;
 
 /** Inspects the current screen offline, once it shows `offlineText`, and then reconnects. */

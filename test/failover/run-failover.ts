@@ -8,7 +8,7 @@ import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-chan
 import { synchronizeStore } from '@drone-pilot/local-store/sync/sync-engine';
 import { sample, times } from 'remeda';
 import { signInHttpUser } from '../support/http-user';
-import { buildLog } from '../support/record-builders';
+import { buildLog } from '../support/builders/record-builders';
 import { startServerProcess } from '../support/server-process';
 import { addRecords, openTestStore } from '../support/test-store';
 import { startTemporaryCluster } from './temporary-cluster';

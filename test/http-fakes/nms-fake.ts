@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildNmsResponse } from '../support/provider-report-builders';
+import { buildNmsResponse } from '../support/builders/provider-report-builders';
 import { startHttpFake, type FakeRequest, type FakeResponse } from './http-fake';
 
 export const NMS_CREDENTIALS = { clientId: 'test-client', clientSecret: 'test-secret' };

@@ -4,7 +4,7 @@ import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { createSessionController } from '@drone-pilot/mobile/src/session/session-controller';
 import type { UserSession } from '@drone-pilot/mobile/src/session/user-session';
-import { buildProfile } from '../support/record-builders';
+import { buildProfile } from '../support/builders/record-builders';
 import { createTestDevice } from './test-device';
 
 /**

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
-import { buildChange, buildLog } from './record-builders';
+import { buildChange, buildLog } from './builders/record-builders';
 import { TEST_TIMESTAMP } from './test-clock';
 import type { TestServer } from './test-server';
 import { signInTestUser, type TestUser } from './test-user';

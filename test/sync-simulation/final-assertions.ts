@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { LocalStore } from '@drone-pilot/local-store/local-store';
-import { listEarlierVersions } from '@drone-pilot/local-store/records/log-history';
+import { listEarlierVersions } from '@drone-pilot/local-store/records/earlier-version-repository';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
 import type { Database } from '@drone-pilot/server/database/database';

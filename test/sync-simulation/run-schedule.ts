@@ -22,7 +22,7 @@ function createIdGenerator() {
 }
 
 /** Ends all faults. Each device uploads and corrects its changes, then downloads the others'. */
-async function settleDevices(devices: SimulatedDevice[]) {
+async function syncUntilConverged(devices: SimulatedDevice[]) {
   for (const device of devices) {
     await device.signIn();
     await device.runSync();
@@ -69,7 +69,7 @@ export async function runSchedule(
     else if (step.type === 'restoreServer') await backup.restoreServer();
     else await device[step.type]();
   }
-  await settleDevices(devices);
+  await syncUntilConverged(devices);
 
   await assertServerState(database, userId, model);
   for (const [deviceIndex, device] of devices.entries()) {

@@ -1,7 +1,7 @@
 import type { LocalStore } from '@drone-pilot/local-store/local-store';
 import { readConflictStates } from '@drone-pilot/local-store/records/change-storage';
 import { deleteRecord, saveRecord } from '@drone-pilot/local-store/records/record-repository';
-import { buildDrone, buildLog } from '../support/record-builders';
+import { buildDrone, buildLog } from '../support/builders/record-builders';
 import type { SimulatedRecord, Write } from './schedule';
 import type { SyncModel } from './sync-model';
 

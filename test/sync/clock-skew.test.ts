@@ -1,6 +1,6 @@
 import { DAY_MS } from '@drone-pilot/domain/values/time';
 import { expect } from 'vitest';
-import { buildChange } from '../support/record-builders';
+import { buildChange } from '../support/builders/record-builders';
 import { createSyncFixture, findEntry, RECORD_ID, saveEntry, syncDevices } from './sync-fixture';
 
 const { it } = await createSyncFixture();

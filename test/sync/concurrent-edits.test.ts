@@ -6,7 +6,7 @@ import {
   saveRecord,
 } from '@drone-pilot/local-store/records/record-repository';
 import { describe, expect } from 'vitest';
-import { buildAnsweredRun, buildRun } from '../support/record-builders';
+import { buildAnsweredRun, buildRun } from '../support/builders/record-builders';
 import { TEST_TIMESTAMP } from '../support/test-clock';
 import {
   createSyncFixture,

@@ -5,7 +5,7 @@ import { logs } from '@drone-pilot/server/database/schema/logs';
 import { eq } from 'drizzle-orm';
 import { times } from 'remeda';
 import { expect, vi } from 'vitest';
-import { buildChange, buildLog } from '../support/record-builders';
+import { buildChange, buildLog } from '../support/builders/record-builders';
 import { addRecords } from '../support/test-store';
 import { backUpUser } from './server-backup';
 import { createSyncFixture, interruptSync } from './sync-fixture';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
 import { expect } from 'vitest';
-import { buildChange } from '../support/record-builders';
+import { buildChange } from '../support/builders/record-builders';
 import {
   createSyncFixture,
   findEntry,

@@ -1,7 +1,7 @@
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
 import { findCheckpoint } from '@drone-pilot/local-store/sync/sync-checkpoint';
 import { describe, expect } from 'vitest';
-import { buildChange } from '../support/record-builders';
+import { buildChange } from '../support/builders/record-builders';
 import { createSyncFixture, findEntry, interruptSync, RECORD_ID, saveEntry } from './sync-fixture';
 
 const { it } = await createSyncFixture();
@@ -24,19 +24,19 @@ describe('an edit during a push', () => {
 });
 
 describe('a lost push response', () => {
-  async function losePushResponse(device) {
+  async function dropPushResponse(device) {
     await saveEntry(device);
     const sync = interruptSync(device, 'pushChanges', () => Promise.reject(new Error('timeout')));
     await sync.catch(() => undefined);
   }
 
   it('leaves the change pending', async ({ phone }) => {
-    await losePushResponse(phone);
+    await dropPushResponse(phone);
     expect(await countUnsyncedChanges(phone.store)).toMatchObject({ pendingCount: 1 });
   });
 
   it('does not store the change twice', async ({ user, phone }) => {
-    await losePushResponse(phone);
+    await dropPushResponse(phone);
     await phone.runSync();
     expect((await user.pullChanges()).json()).toMatchObject({ currentVersion: 1, logVersions: [] });
   });

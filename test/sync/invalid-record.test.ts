@@ -4,7 +4,7 @@ import {
   retryRejectedRecords,
 } from '@drone-pilot/local-store/sync/rejected-records';
 import { expect, vi } from 'vitest';
-import { buildChange, buildDrone, buildLog } from '../support/record-builders';
+import { buildChange, buildDrone, buildLog } from '../support/builders/record-builders';
 import { createSyncFixture, findEntry, RECORD_ID, saveEntry, syncDevices } from './sync-fixture';
 
 const { it, serverClock } = await createSyncFixture();

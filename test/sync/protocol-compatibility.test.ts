@@ -1,7 +1,7 @@
 import { SYNC_PROTOCOL_VERSION } from '@drone-pilot/domain/sync/sync-protocol';
 import { omit } from 'remeda';
 import { expect } from 'vitest';
-import { buildChange, buildLog } from '../support/record-builders';
+import { buildChange, buildLog } from '../support/builders/record-builders';
 import { createSyncFixture, findEntry, RECORD_ID } from './sync-fixture';
 
 const { it } = await createSyncFixture();

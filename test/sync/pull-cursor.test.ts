@@ -2,7 +2,7 @@ import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { isFirstDownloadComplete } from '@drone-pilot/local-store/sync/sync-checkpoint';
 import { times } from 'remeda';
 import { expect, vi } from 'vitest';
-import { buildChange, buildDrone } from '../support/record-builders';
+import { buildChange, buildDrone } from '../support/builders/record-builders';
 import { createSyncFixture, saveEntry } from './sync-fixture';
 
 const { it, testServer } = await createSyncFixture();

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@drone-pilot/domain/values/time';
-import { listDeletedEntries } from '@drone-pilot/local-store/records/log-history';
+import { listDeletedEntries } from '@drone-pilot/local-store/records/earlier-version-repository';
 import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
 import { expect } from 'vitest';
 import {

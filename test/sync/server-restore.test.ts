@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { deleteRecord, findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { times } from 'remeda';
 import { describe, expect, vi } from 'vitest';
-import { buildChange, buildLog } from '../support/record-builders';
+import { buildChange, buildLog } from '../support/builders/record-builders';
 import { backUpUser } from './server-backup';
 import {
   createSyncFixture,

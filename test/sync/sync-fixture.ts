@@ -1,8 +1,8 @@
 import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
-import { listEarlierVersions } from '@drone-pilot/local-store/records/log-history';
+import { listEarlierVersions } from '@drone-pilot/local-store/records/earlier-version-repository';
 import { findRecord, saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { afterAll, test } from 'vitest';
-import { buildLog } from '../support/record-builders';
+import { buildLog } from '../support/builders/record-builders';
 import { createSyncDevice, type SyncDevice } from '../support/sync-device';
 import { createTestClock } from '../support/test-clock';
 import { createTestServer } from '../support/test-server';

@@ -3,7 +3,7 @@ import { MAX_NOTES_LENGTH } from '@drone-pilot/domain/values/text';
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
 import { times } from 'remeda';
 import { describe, expect } from 'vitest';
-import { buildChange, buildLog } from '../support/record-builders';
+import { buildChange, buildLog } from '../support/builders/record-builders';
 import { addRecords } from '../support/test-store';
 import { signInTestUser } from '../support/test-user';
 import { createSyncFixture, RECORD_ID, saveEntry } from './sync-fixture';

@@ -3,10 +3,10 @@ import { deleteRecord } from '@drone-pilot/local-store/records/record-repository
 import {
   PURGE_QUEUE_NAME,
   startLogHistoryJobs,
-} from '@drone-pilot/server/features/log-history/log-history-jobs';
-import { purgeExpiredLogVersions } from '@drone-pilot/server/features/log-history/log-version-repository';
+} from '@drone-pilot/server/features/sync/earlier-version-jobs';
+import { purgeExpiredLogVersions } from '@drone-pilot/server/features/sync/earlier-version-repository';
 import { expect } from 'vitest';
-import { buildChange } from '../support/record-builders';
+import { buildChange } from '../support/builders/record-builders';
 import { signInTestUser } from '../support/test-user';
 import { createSyncFixture, RECORD_ID, saveEntry } from './sync-fixture';
 

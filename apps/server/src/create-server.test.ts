@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FAKE_CHECKOUT_PATH } from '@drone-pilot/dev-server/fakes/fake-checkout';
-import { buildChange, buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildChange, buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
 import { times } from 'remeda';

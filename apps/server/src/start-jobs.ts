@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { runWithSchemaLock } from './database/schema-lock';
 import { startAirspaceJobs } from './features/airspace/airspace-jobs';
-import { startLogHistoryJobs } from './features/log-history/log-history-jobs';
+import { startLogHistoryJobs } from './features/sync/earlier-version-jobs';
 import { startMailJobs } from './features/mail/mail-jobs';
 import type { ServerDependencies } from './server-dependencies';
 

@@ -1,6 +1,6 @@
 import type { Period } from '@drone-pilot/domain/airspace/airspace-area';
 import { SURFACE } from '@drone-pilot/domain/airspace/altitude';
-import { buildCircle } from '@drone-pilot/domain/airspace/geometry';
+import { buildCircle } from '@drone-pilot/domain/geometry/geometry';
 import type { Tfr, TfrArea } from '@drone-pilot/domain/airspace/tfr';
 import { SAMPLE_DATA_LABEL } from '@drone-pilot/domain/api/data-source';
 import type { Position } from '@drone-pilot/domain/values/position';

@@ -1,9 +1,9 @@
-import { buildFeature } from '@drone-pilot/domain/airspace/geojson-features';
+import { buildFeature } from '@drone-pilot/domain/geometry/geojson-features';
 import {
   buildCircle,
   buildRectangle,
   computeBoundsAround,
-} from '@drone-pilot/domain/airspace/geometry';
+} from '@drone-pilot/domain/geometry/geometry';
 import type { ChartedLayer } from '@drone-pilot/server/features/airspace/airspace-source';
 import type { Feature, Polygon } from 'geojson';
 import type { SampleAirport } from './sample-grid';

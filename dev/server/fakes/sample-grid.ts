@@ -1,5 +1,5 @@
-import { buildFeature } from '@drone-pilot/domain/airspace/geojson-features';
-import { buildRectangle, computeBoundsAround } from '@drone-pilot/domain/airspace/geometry';
+import { buildFeature } from '@drone-pilot/domain/geometry/geojson-features';
+import { buildRectangle, computeBoundsAround } from '@drone-pilot/domain/geometry/geometry';
 import {
   computeRunBounds,
   getGridCellIndex,

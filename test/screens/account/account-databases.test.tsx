@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { applyRemoteChanges } from '@drone-pilot/local-store/sync/remote-changes';
 import { PERSISTED_QUERY_OPTIONS } from '@drone-pilot/mobile/src/api/query-persistence';
 import { waitFor } from '@testing-library/react-native';
-import { buildChange, buildLog } from '../../support/record-builders';
+import { buildChange, buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
 import { createTestDevice } from '../test-device';
 import {

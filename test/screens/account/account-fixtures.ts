@@ -11,7 +11,7 @@ import {
 } from '@drone-pilot/mobile/src/session/stored-account';
 import type { UserSession } from '@drone-pilot/mobile/src/session/user-session';
 import { z } from 'zod';
-import { buildLog } from '../../support/record-builders';
+import { buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { createSignedInDevice } from '../test-account';
 import { createTestDevice, type TestDevice } from '../test-device';

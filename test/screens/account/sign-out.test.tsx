@@ -5,7 +5,7 @@ import { writeCheckpoint } from '@drone-pilot/local-store/sync/sync-checkpoint';
 import type { UserSession } from '@drone-pilot/mobile/src/session/user-session';
 import { screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
-import { buildChange, buildLog } from '../../support/record-builders';
+import { buildChange, buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';

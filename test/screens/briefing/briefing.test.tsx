@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { buildDrone } from '../../support/record-builders';
+import { buildDrone } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { createDeviceWithAirspace } from '../airspace/map-actions';
 import { launchApp, relaunchApp } from '../launch-app';

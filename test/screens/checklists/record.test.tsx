@@ -2,7 +2,7 @@ import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildAnsweredRun } from '../../support/record-builders';
+import { buildAnsweredRun } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
 import { fillField, pressButton, saveForm } from '../user-actions';
 import { createDeviceWithRun } from './run-device';

@@ -1,6 +1,6 @@
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildAnsweredRun, buildDrone, buildRun } from '../../support/record-builders';
+import { buildAnsweredRun, buildDrone, buildRun } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';

@@ -5,7 +5,7 @@ import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { createApiClient, type ApiClient } from '@drone-pilot/mobile/src/api/api-client';
 import { z } from 'zod';
-import { buildLog, buildProfile } from '../../support/record-builders';
+import { buildLog, buildProfile } from '../../support/builders/record-builders';
 import { TEST_CHECKOUT_SECRET } from '../../support/test-checkout-secret';
 import { addRecords } from '../../support/test-store';
 import { createSignedInDevice } from '../test-account';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildDrone, buildLog } from '../../support/record-builders';
+import { buildDrone, buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp } from '../launch-app';
 import { listSavedEntries } from '../logbook/logbook-fixtures';

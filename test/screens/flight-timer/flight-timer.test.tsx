@@ -2,7 +2,7 @@ import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { DAY_MS, MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildAnsweredRun } from '../../support/record-builders';
+import { buildAnsweredRun } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { launchWithEntries, listSavedEntries } from '../logbook/logbook-fixtures';

@@ -3,7 +3,7 @@ import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { savePreference } from '@drone-pilot/local-store/repositories/preference-repository';
 import { COMPANY_STATUS_PREFERENCE } from '@drone-pilot/mobile/src/features/company/use-active-company';
 import { screen } from '@testing-library/react-native';
-import { buildLog, buildRun } from '../../support/record-builders';
+import { buildLog, buildRun } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp } from '../launch-app';
 import { launchWithEntries, listSavedEntries } from '../logbook/logbook-fixtures';

@@ -1,6 +1,6 @@
 import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildDrone } from '../../support/record-builders';
+import { buildDrone } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';

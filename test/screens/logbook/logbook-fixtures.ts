@@ -1,7 +1,7 @@
 import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
 import type { LocalStore } from '@drone-pilot/local-store/local-store';
 import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
-import { buildLog } from '../../support/record-builders';
+import { buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';

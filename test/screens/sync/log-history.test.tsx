@@ -1,6 +1,6 @@
 import { deleteRecord, saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { screen } from '@testing-library/react-native';
-import { buildLog } from '../../support/record-builders';
+import { buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';

@@ -1,6 +1,6 @@
 import { resetSyncState } from '@drone-pilot/local-store/sync/sync-checkpoint';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildLog } from '../../support/record-builders';
+import { buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';

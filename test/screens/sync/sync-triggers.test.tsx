@@ -2,7 +2,7 @@ import { SYNC_PROTOCOL_VERSION } from '@drone-pilot/domain/sync/sync-protocol';
 import { createSyncTransport } from '@drone-pilot/mobile/src/api/sync-transport';
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { buildChange, buildLog } from '../../support/record-builders';
+import { buildChange, buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import { returnToForeground } from '../user-actions';

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildRun } from '../../support/record-builders';
+import { buildRun } from '../../support/builders/record-builders';
 import { createDeviceWithRun } from '../checklists/run-device';
 import { launchApp } from '../launch-app';
 

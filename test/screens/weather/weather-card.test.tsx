@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { act, screen } from '@testing-library/react-native';
-import { buildAwcMetar } from '../../support/provider-report-builders';
+import { buildAwcMetar } from '../../support/builders/provider-report-builders';
 import { launchApp, relaunchApp } from '../launch-app';
 import { returnToForeground } from '../user-actions';
 import { createLocatedDevice, stubMetar } from './located-device';

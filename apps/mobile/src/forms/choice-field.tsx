@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../ui/chip';
-import type { Option } from '../ui/options';
+import { Chip } from '../ui/controls/chip';
+import type { Option } from '../ui/controls/options';
 import { layoutStyles } from '../ui/theme';
 import { FieldFrame, type FieldProps } from './field-frame';
 

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../ui/button';
+import { IconButton } from '../ui/controls/button';
 import { layoutStyles } from '../ui/theme';
 import { DateTimeInput, type DateTimeInputProps } from './date-time-input';
 import { FieldFrame, type FieldProps } from './field-frame';

@@ -7,7 +7,7 @@ import { Keyboard, Platform } from 'react-native';
 import { useAppServices } from '../app-services';
 import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
-import { Touchable } from '../ui/touchable';
+import { Touchable } from '../ui/controls/touchable';
 import { useInputStyles } from './field-frame';
 
 export interface DateTimeInputProps {

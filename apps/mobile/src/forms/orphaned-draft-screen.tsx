@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useLocalMutation } from '../session/local-queries';
-import { EmptyState } from '../ui/empty-state';
-import { Screen } from '../ui/screen';
+import { EmptyState } from '../ui/status/empty-state';
+import { Screen } from '../ui/layout/screen';
 
 /** Replaces the form of a record that was deleted while its draft `draftKey` existed. */
 export function OrphanedDraftScreen({ draftKey }: { draftKey: string }): ReactNode {

@@ -2,9 +2,9 @@ import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import type { LocalRecord } from '@drone-pilot/local-store/records/record-tables';
 import type { ReactNode } from 'react';
-import { NotFoundScreen } from '../navigation/not-found-screen';
+import { NotFoundScreen } from '../ui/layout/not-found-screen';
 import { useLocalQuery } from '../session/local-queries';
-import { QueryContent } from '../ui/query-content';
+import { QueryContent } from '../ui/status/query-content';
 import { OrphanedDraftScreen } from './orphaned-draft-screen';
 import { useFormDraft, type FormDraft } from './use-record-form';
 

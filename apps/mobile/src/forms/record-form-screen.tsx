@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { confirmAction } from '../platform/dialogs';
-import { Button } from '../ui/button';
-import { Notice } from '../ui/notice';
-import { Screen } from '../ui/screen';
+import { Button } from '../ui/controls/button';
+import { Notice } from '../ui/status/notice';
+import { Screen } from '../ui/layout/screen';
 import { Text } from '../ui/text';
 import type { RecordForm } from './use-record-form';
 

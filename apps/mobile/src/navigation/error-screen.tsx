@@ -3,8 +3,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useAppServices } from '../app-services';
-import { EmptyState } from '../ui/empty-state';
-import { FullScreenView } from '../ui/full-screen-view';
+import { EmptyState } from '../ui/status/empty-state';
+import { FullScreenView } from '../ui/layout/full-screen-view';
 
 /** Replaces the app after an error during rendering. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {

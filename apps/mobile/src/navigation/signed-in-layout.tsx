@@ -12,8 +12,8 @@ import { ProfileSetupScreen } from '../features/profile/profile-setup-screen';
 import { useRecord } from '../session/local-queries';
 import { useSessionState } from '../session/session-provider';
 import { UserSessionContext } from '../session/user-session';
-import { IconButton } from '../ui/button';
-import { QueryContent } from '../ui/query-content';
+import { IconButton } from '../ui/controls/button';
+import { QueryContent } from '../ui/status/query-content';
 import { HEADER_OPTIONS } from './navigation-theme';
 
 const MODAL_OPTIONS = {

@@ -1,7 +1,7 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { EmptyState } from '../ui/empty-state';
-import { FullScreenView } from '../ui/full-screen-view';
+import { EmptyState } from '../ui/status/empty-state';
+import { FullScreenView } from '../ui/layout/full-screen-view';
 import { useAppFonts } from '../ui/use-app-fonts';
 
 /** An uncontended lock is granted well within this time. */

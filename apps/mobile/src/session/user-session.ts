@@ -7,7 +7,7 @@ import {
 } from '@drone-pilot/local-store/sync/sync-scheduler';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from '../api/api-client';
-import { closeQueryClient, createQueryClient } from '../api/query-client';
+import { closeQueryClient, createQueryClient } from './query-client';
 import { startQueryPersistence } from '../api/query-persistence';
 import { createSyncTransport } from '../api/sync-transport';
 import type { AppServices } from '../app-services';

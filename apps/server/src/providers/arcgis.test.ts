@@ -4,7 +4,7 @@ import {
   buildQuotaErrorBody,
   startArcGisFake,
 } from '@drone-pilot/test/http-fakes/arcgis-fake';
-import { buildSourceFeature } from '@drone-pilot/test/support/airspace-builders';
+import { buildSourceFeature } from '@drone-pilot/test/support/builders/airspace-builders';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import type { ChartedLayer } from '../features/airspace/airspace-source';
 import { createArcGisSource } from './arcgis';

@@ -3,7 +3,7 @@ import { gunzip } from 'node:zlib';
 import { latitudeSchema, longitudeSchema } from '@drone-pilot/domain/values/position';
 import { uniqueBy } from 'remeda';
 import { z } from 'zod';
-import { TERRITORY_CODES } from '../features/search/state-names';
+import { TERRITORY_CODES } from '../gazetteer/state-names';
 import type { ProviderStation } from '../features/weather/weather-source';
 
 const GZIP_MAGIC_NUMBER = Buffer.from([0x1f, 0x8b]);

@@ -5,7 +5,7 @@ import {
   buildAwcMetar,
   buildAwcTaf,
   TEST_EPOCH_SECONDS,
-} from '@drone-pilot/test/support/provider-report-builders';
+} from '@drone-pilot/test/support/builders/provider-report-builders';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createAwcWeatherSource } from './awc';
 

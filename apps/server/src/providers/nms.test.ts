@@ -4,7 +4,7 @@ import { NMS_CREDENTIALS, startNmsFake } from '@drone-pilot/test/http-fakes/nms-
 import {
   buildNmsFeature,
   buildNmsResponse,
-} from '@drone-pilot/test/support/provider-report-builders';
+} from '@drone-pilot/test/support/builders/provider-report-builders';
 import { createTestClock } from '@drone-pilot/test/support/test-clock';
 import { expect, it, onTestFinished } from 'vitest';
 import { createNmsNotamSource } from './nms';

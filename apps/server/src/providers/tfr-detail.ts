@@ -1,8 +1,8 @@
 import { SURFACE, type Altitude } from '@drone-pilot/domain/airspace/altitude';
 import { tfrSchema, type Tfr, type TfrArea } from '@drone-pilot/domain/airspace/tfr';
 import { isDeepEqual } from 'remeda';
-import { compactPolygon } from '../features/airspace/source-geometry';
-import { parseChartedAltitude } from '../features/airspace/source-values';
+import { compactPolygon } from '../features/airspace/normalization/source-geometry';
+import { parseChartedAltitude } from '../features/airspace/normalization/source-values';
 import { parseXmlNotice, type XmlAreaGroup, type XmlNotice } from './tfr-xml';
 import { convertSchedules } from './tfr-xml-schedule';
 

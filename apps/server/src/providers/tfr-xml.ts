@@ -1,6 +1,9 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { numericSchema, optionalTextSchema } from '../features/airspace/source-values';
+import {
+  numericSchema,
+  optionalTextSchema,
+} from '../features/airspace/normalization/source-values';
 
 export const DAY_NAMES = [
   'Sunday',

@@ -1,7 +1,7 @@
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { z } from 'zod';
-import { optionalTextSchema } from '../features/airspace/source-values';
+import { optionalTextSchema } from '../features/airspace/normalization/source-values';
 import type { TfrSource } from '../features/airspace/tfr-source';
 import { fetchFromProvider } from './provider-fetch';
 import { parseTfrDetail } from './tfr-detail';

@@ -49,7 +49,7 @@ export function createUpstreamCache(
   const pendingLoads = new Map<string, Promise<UpstreamResponse>>();
 
   // No process changes a row before its `refreshAt`, so until then a copy is exact.
-  const rowCopies = new Map<string, { row: UpstreamResponse; refreshTimeMs: number }>();
+  const memoryCache = new Map<string, { row: UpstreamResponse; refreshTimeMs: number }>();
 
   function getTimeAfter(offsetMs: number): Date {
     return new Date(clock.getCurrentTime().getTime() + offsetMs);
@@ -91,16 +91,17 @@ export function createUpstreamCache(
 
   function storeRowCopy(row: UpstreamResponse): void {
     const currentTimeMs = clock.getCurrentTime().getTime();
-    for (const [key, { refreshTimeMs }] of rowCopies) {
-      if (refreshTimeMs <= currentTimeMs) rowCopies.delete(key);
+    for (const [key, { refreshTimeMs }] of memoryCache) {
+      if (refreshTimeMs <= currentTimeMs) memoryCache.delete(key);
     }
-    rowCopies.set(row.key, { row, refreshTimeMs: Date.parse(row.refreshAt) });
+    memoryCache.set(row.key, { row, refreshTimeMs: Date.parse(row.refreshAt) });
   }
 
   async function getCurrentRow(request: UpstreamRequest<unknown>): Promise<UpstreamResponse> {
     const { key } = request;
-    const rowCopy = rowCopies.get(key);
-    if (rowCopy && rowCopy.refreshTimeMs > clock.getCurrentTime().getTime()) return rowCopy.row;
+    const cacheEntry = memoryCache.get(key);
+    if (cacheEntry && cacheEntry.refreshTimeMs > clock.getCurrentTime().getTime())
+      return cacheEntry.row;
 
     const load = pendingLoads.get(key) ?? loadRow(request).finally(() => pendingLoads.delete(key));
     pendingLoads.set(key, load);

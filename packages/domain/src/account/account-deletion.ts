@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../sync/record-stamp';
+import { idSchema } from '../values/id';
 import { MINUTE_MS } from '../values/time';
 
 /** The code of the 401 response to a deleted account's token. The device then erases its data. */

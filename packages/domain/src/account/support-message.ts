@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, nameSchema } from '../values/text';
+import { createTextSchema, shortTextSchema } from '../values/text';
 
 export const MAX_SUPPORT_BODY_LENGTH = 2000;
 
 export const supportMessageSchema = z.object({
-  subject: nameSchema.min(1, 'Enter a subject.'),
+  subject: shortTextSchema.min(1, 'Enter a subject.'),
   body: createTextSchema(MAX_SUPPORT_BODY_LENGTH).min(1, 'Enter a message.'),
 });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../values/time';
 import { verticalLimitsSchema } from './altitude';
-import { polygonSchema } from './geometry';
+import { polygonSchema } from '../geometry/geometry';
 
 export const CONTROLLED_KINDS = ['classB', 'classC', 'classD', 'classE2'] as const;
 

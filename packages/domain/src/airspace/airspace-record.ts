@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { airspaceAreaSchema } from './airspace-area';
 import type { AirspaceLayer } from './airspace-layer';
-import { computeBounds, type Bounds } from './geometry';
+import { computeBounds, type Bounds } from '../geometry/geometry';
 import { computeRunBounds, gridRecordSchema } from './grid';
 import { tfrSchema } from './tfr';
 

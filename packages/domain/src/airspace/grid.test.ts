@@ -1,4 +1,4 @@
-import { buildGridRecord, TEST_SITE } from '@drone-pilot/test/support/airspace-builders';
+import { buildGridRecord, TEST_SITE } from '@drone-pilot/test/support/builders/airspace-builders';
 import { expect, it } from 'vitest';
 import { findGridCell, getGridCellIndex } from './grid';
 

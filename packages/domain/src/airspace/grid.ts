@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Position } from '../values/position';
 import { calendarDateSchema } from '../values/time';
-import type { Bounds } from './geometry';
+import type { Bounds } from '../geometry/geometry';
 
 /** The facility map's cells are 30 arc-seconds on each side. */
 const CELLS_PER_DEGREE = 120;

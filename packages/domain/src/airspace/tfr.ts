@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../values/time';
 import { verticalLimitsSchema } from './altitude';
-import { polygonSchema } from './geometry';
+import { polygonSchema } from '../geometry/geometry';
 import {
   getScheduleStatus,
   tfrScheduleSchema,

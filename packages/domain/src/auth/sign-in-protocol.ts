@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../sync/record-stamp';
+import { idSchema } from '../values/id';
 import { syncChangeSchema } from '../sync/sync-protocol';
 
 /** The code of the 409 response to an `idToken` that is not of `expectedGoogleUid`. */

@@ -4,7 +4,7 @@ import {
   buildBriefingInput,
   buildGridMatch,
   buildTfrMatch,
-} from '@drone-pilot/test/support/briefing-builders';
+} from '@drone-pilot/test/support/builders/briefing-builders';
 import { describe, expect, it } from 'vitest';
 import {
   checkControlledAirspace,

@@ -1,10 +1,10 @@
 import { isLayerStale, type AirspaceLayer } from '../airspace/airspace-layer';
-import type { AirspaceMatch } from '../airspace/airspace-match';
+import type { AirspaceMatch } from '../airspace/matches/airspace-match';
 import { LAYER_BY_KIND } from '../airspace/airspace-record';
 import { classifyFloor } from '../airspace/altitude';
-import { getCoverageWarning } from '../airspace/data-coverage';
-import { describeMatch } from '../airspace/match-description';
-import { rankMatches } from '../airspace/match-level';
+import { getCoverageWarning } from '../airspace/coverage/data-coverage';
+import { describeMatch } from '../airspace/matches/match-description';
+import { rankMatches } from '../airspace/matches/match-level';
 import { findNextActiveTime } from '../airspace/tfr-schedule';
 import { formatCount, joinDetails } from '../values/text';
 import type { Finding } from './briefing';

@@ -1,4 +1,4 @@
-import type { AirspaceLookup } from '../airspace/airspace-match';
+import type { AirspaceLookup } from '../airspace/matches/airspace-match';
 import type { Tfr } from '../airspace/tfr';
 import type { DroneFields } from '../fleet/drone';
 import type { NotamReport } from '../notams/notam-report';

@@ -7,7 +7,7 @@ import {
   buildTfrMatch,
   buildWeather,
   getOffsetTimestamp,
-} from '@drone-pilot/test/support/briefing-builders';
+} from '@drone-pilot/test/support/builders/briefing-builders';
 import fc from 'fast-check';
 import { setPath } from 'remeda';
 import { describe, expect, it } from 'vitest';

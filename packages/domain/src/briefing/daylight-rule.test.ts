@@ -1,4 +1,4 @@
-import { buildBriefingInput } from '@drone-pilot/test/support/briefing-builders';
+import { buildBriefingInput } from '@drone-pilot/test/support/builders/briefing-builders';
 import { expect, it } from 'vitest';
 import { checkDaylight } from './daylight-rule';
 

@@ -1,5 +1,5 @@
-import { buildBriefingInput } from '@drone-pilot/test/support/briefing-builders';
-import { buildDrone } from '@drone-pilot/test/support/record-builders';
+import { buildBriefingInput } from '@drone-pilot/test/support/builders/briefing-builders';
+import { buildDrone } from '@drone-pilot/test/support/builders/record-builders';
 import { expect, it } from 'vitest';
 import { checkRegistration, checkTraining, listExpiryWarnings } from './document-rules';
 import { computeTrainingExpiryDate } from './training-expiry';

@@ -3,7 +3,7 @@ import {
   buildWeather,
   getOffsetTimestamp,
   SITE_POSITION,
-} from '@drone-pilot/test/support/briefing-builders';
+} from '@drone-pilot/test/support/builders/briefing-builders';
 import { expect, it } from 'vitest';
 import {
   checkCloudClearance,

@@ -2,7 +2,7 @@ import {
   buildBriefingInput,
   buildNotamReport,
   getOffsetTimestamp,
-} from '@drone-pilot/test/support/briefing-builders';
+} from '@drone-pilot/test/support/builders/briefing-builders';
 import { expect, it } from 'vitest';
 import { checkNotams } from './notam-rule';
 

@@ -1,4 +1,4 @@
-import { getCoverageWarning } from '../airspace/data-coverage';
+import { getCoverageWarning } from '../airspace/coverage/data-coverage';
 import { hasNotamExpired, hasNotamStarted } from '../notams/notam';
 import {
   isNotamReportStale,

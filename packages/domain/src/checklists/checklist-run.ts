@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { briefingSchema } from '../briefing/briefing';
 import { droneTypeSchema } from '../fleet/drone';
-import { idSchema, type SyncedRecord } from '../sync/record-stamp';
+import type { SyncedRecord } from '../records/record-stamp';
+import { idSchema } from '../values/id';
 import { latitudeSchema, longitudeSchema } from '../values/position';
-import { createTextSchema, nameSchema } from '../values/text';
+import { createTextSchema, shortTextSchema } from '../values/text';
 import { timestampSchema } from '../values/time';
 import { checklistTemplateSchema, itemKeySchema } from './checklist-template';
 import { isOutcomeConsistent, isRiskScoreConsistent } from './run-progress';
@@ -40,14 +41,14 @@ const riskRatingSchema = z.int().min(1).max(5).nullable();
 
 /** A run copies the pilot, the aircraft and the item wording, so later edits cannot change it. */
 const runShapeSchema = z.object({
-  templateId: nameSchema,
-  pilotName: nameSchema,
-  certificateNumber: nameSchema,
+  templateId: shortTextSchema,
+  pilotName: shortTextSchema,
+  certificateNumber: shortTextSchema,
   droneId: idSchema.nullable(),
-  droneNickname: nameSchema,
-  droneModel: nameSchema,
+  droneNickname: shortTextSchema,
+  droneModel: shortTextSchema,
   droneType: droneTypeSchema,
-  registration: nameSchema,
+  registration: shortTextSchema,
   startedAt: timestampSchema,
   completedAt: timestampSchema.nullable(),
   sections: checklistTemplateSchema.shape.sections,
@@ -57,11 +58,11 @@ const runShapeSchema = z.object({
   riskScore: z.int().min(1).max(25).nullable(),
   metarSnapshot: createTextSchema(1000).nullable(),
   outcome: z.enum(RUN_OUTCOMES),
-  siteName: nameSchema,
+  siteName: shortTextSchema,
   lat: latitudeSchema.nullable(),
   lon: longitudeSchema.nullable(),
   /** The LAANC or waiver reference. */
-  authorizationReference: nameSchema,
+  authorizationReference: shortTextSchema,
   /** The briefing on screen at completion. Null if the site was unknown. */
   briefing: briefingSchema.nullable(),
   /** The No-go run that this run rechecks. */

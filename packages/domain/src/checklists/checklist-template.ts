@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { droneTypeSchema } from '../fleet/drone';
-import { createTextSchema, nameSchema } from '../values/text';
+import { createTextSchema, shortTextSchema } from '../values/text';
 
 export const SECTION_KEYS = [
   'visual',
@@ -29,19 +29,19 @@ export const checklistItemSchema = z.object({
   key: itemKeySchema,
   text: createTextSchema(300),
   /** The section or part of 14 CFR behind the item. */
-  regulation: nameSchema.optional(),
+  regulation: shortTextSchema.optional(),
 });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
 export const checklistSectionSchema = z.object({
   key: z.enum(SECTION_KEYS),
-  title: nameSchema,
+  title: shortTextSchema,
   items: z.array(checklistItemSchema).max(500),
 });
 export type ChecklistSection = z.infer<typeof checklistSectionSchema>;
 
 export const checklistTemplateSchema = z.object({
-  id: nameSchema,
+  id: shortTextSchema,
   aircraftType: droneTypeSchema,
   version: z.int().min(1),
   sections: z.array(checklistSectionSchema).max(SECTION_KEYS.length),

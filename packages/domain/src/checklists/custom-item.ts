@@ -1,7 +1,7 @@
 import { sortBy } from 'remeda';
 import { z } from 'zod';
 import { droneTypeSchema } from '../fleet/drone';
-import type { SyncedRecord } from '../sync/record-stamp';
+import type { SyncedRecord } from '../records/record-stamp';
 import { timestampSchema } from '../values/time';
 import { checklistItemSchema, SECTION_KEYS, type ChecklistTemplate } from './checklist-template';
 import { RISK_ACCEPTANCE_ITEM_KEY } from './risk';

@@ -1,5 +1,5 @@
-import { buildBriefingInput } from '@drone-pilot/test/support/briefing-builders';
-import { buildAnsweredRun } from '@drone-pilot/test/support/record-builders';
+import { buildBriefingInput } from '@drone-pilot/test/support/builders/briefing-builders';
+import { buildAnsweredRun } from '@drone-pilot/test/support/builders/record-builders';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { expect, it } from 'vitest';
 import { computeBriefing } from '../briefing/compute-briefing';

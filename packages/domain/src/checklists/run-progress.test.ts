@@ -1,4 +1,4 @@
-import { buildAnsweredRun } from '@drone-pilot/test/support/record-builders';
+import { buildAnsweredRun } from '@drone-pilot/test/support/builders/record-builders';
 import { describe, expect, it } from 'vitest';
 import { checklistRunFieldsSchema } from './checklist-run';
 import { RISK_ACCEPTANCE_ITEM_KEY } from './risk';

@@ -1,5 +1,8 @@
-import { buildBriefingInput, SITE_POSITION } from '@drone-pilot/test/support/briefing-builders';
-import { buildRun } from '@drone-pilot/test/support/record-builders';
+import {
+  buildBriefingInput,
+  SITE_POSITION,
+} from '@drone-pilot/test/support/builders/briefing-builders';
+import { buildRun } from '@drone-pilot/test/support/builders/record-builders';
 import { describe, expect, it } from 'vitest';
 import { computeBriefing } from '../briefing/compute-briefing';
 import { attachSite } from './run-transitions';

@@ -1,4 +1,4 @@
-import { buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { expect, it } from 'vitest';
 import { formatCsvRows } from '../logbook/csv-export';
 import { COMPANY_LOG_CSV_COLUMNS } from './company-log';

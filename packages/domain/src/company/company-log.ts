@@ -4,7 +4,7 @@ import { droneTypeSchema } from '../fleet/drone';
 import { LOGBOOK_CSV_COLUMNS, type CsvColumn } from '../logbook/csv-export';
 import { flightLogFieldsSchema, operationTypeSchema } from '../logbook/flight-log';
 import { logbookFilterSchema } from '../logbook/logbook-filter';
-import { idSchema } from '../sync/record-stamp';
+import { idSchema } from '../values/id';
 import { timestampSchema } from '../values/time';
 
 export const MAX_COMPANY_LOG_PAGE_SIZE = 1000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../sync/record-stamp';
+import { idSchema } from '../values/id';
 import { calendarDateSchema, timestampSchema } from '../values/time';
 import { companyNameSchema, companySchema, planStatusSchema } from './company';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../sync/record-stamp';
+import { idSchema } from '../values/id';
 import { createTextSchema } from '../values/text';
 
 export const PLAN_STATUSES = ['active', 'pastDue', 'cancelled'] as const;

@@ -1,4 +1,4 @@
-import { buildDrone } from '@drone-pilot/test/support/record-builders';
+import { buildDrone } from '@drone-pilot/test/support/builders/record-builders';
 import { expect, it } from 'vitest';
 import { convertDroneToForm, parseDroneForm } from './drone-form';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { SyncedRecord } from '../sync/record-stamp';
-import { nameSchema } from '../values/text';
+import type { SyncedRecord } from '../records/record-stamp';
+import { shortTextSchema } from '../values/text';
 import { calendarDateSchema } from '../values/time';
 
 export const DRONE_TYPES = ['multirotor', 'fixedWing', 'vtol', 'singleRotor'] as const;
@@ -15,12 +15,12 @@ export const DRONE_TYPE_LABELS: Record<DroneType, string> = {
 };
 
 export const droneFieldsSchema = z.object({
-  nickname: nameSchema.min(1, 'Enter a nickname.'),
-  model: nameSchema.min(1, 'Enter the model.'),
+  nickname: shortTextSchema.min(1, 'Enter a nickname.'),
+  model: shortTextSchema.min(1, 'Enter the model.'),
   type: droneTypeSchema,
   // Any format is accepted: Part 48 numbers start with FA, but N-numbers are valid too.
-  registration: nameSchema,
-  serial: nameSchema.nullable(),
+  registration: shortTextSchema,
+  serial: shortTextSchema.nullable(),
   // The maximum exceeds the 55 lb of 14 CFR 107.3 because exempted spray drones are heavier.
   weightGrams: z.int('Enter the weight in whole grams, such as 249.').min(1).max(1_000_000),
   retired: z.boolean(),

@@ -1,4 +1,8 @@
-import { buildLog, buildProfile, buildRun } from '@drone-pilot/test/support/record-builders';
+import {
+  buildLog,
+  buildProfile,
+  buildRun,
+} from '@drone-pilot/test/support/builders/record-builders';
 import { expect, it } from 'vitest';
 import { canLinkRun, createFlightTimer } from './create-flight-timer';
 

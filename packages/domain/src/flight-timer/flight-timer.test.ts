@@ -1,4 +1,4 @@
-import { buildProfile } from '@drone-pilot/test/support/record-builders';
+import { buildProfile } from '@drone-pilot/test/support/builders/record-builders';
 import { describe, expect, it } from 'vitest';
 import { parseFlightLogForm } from '../logbook/flight-log-form';
 import { createFlightTimer } from './create-flight-timer';
@@ -10,7 +10,7 @@ import {
   recordLanding,
   recordTakeoff,
 } from './flight-timer';
-import { SWAP_CHECK_ITEMS } from './swap-check';
+import { SWAP_CHECK_ITEMS } from '../checklists/swap-check';
 
 const START_TIME = new Date('2027-01-05T10:00:00');
 const NEW_TIMER = createFlightTimer(

@@ -2,7 +2,11 @@ import type { FlightLogFormValues } from '../logbook/flight-log-form';
 import { formatDuration, parseDurationMinutes } from '../values/duration';
 import { parseWholeNumber } from '../values/form';
 import { getAgeMs, getLocalDate, HOUR_MS, MINUTE_MS, SECOND_MS } from '../values/time';
-import { writeSwapCheckNote, type SwapCheckAnswers, type SwapCheckResult } from './swap-check';
+import {
+  writeSwapCheckNote,
+  type SwapCheckAnswers,
+  type SwapCheckResult,
+} from '../checklists/swap-check';
 
 /** The flights of one unsaved entry. It holds timestamps, so no code has to run during a flight. */
 export interface FlightTimer {

@@ -31,8 +31,8 @@ function isSplitDuration(
   const parseNumbers = ({ sampleCells }: TableColumn): number[] =>
     sampleCells.flatMap((cell) => parseNumberCell(cell) ?? []);
   const hours = parseNumbers(hoursColumn);
-  const holdsSameTime = sum(hours) * 60 === sum(parseNumbers(minutesColumn));
-  return hours.length > 0 && hours.every(Number.isInteger) && !holdsSameTime;
+  const hasEqualDuration = sum(hours) * 60 === sum(parseNumbers(minutesColumn));
+  return hours.length > 0 && hours.every(Number.isInteger) && !hasEqualDuration;
 }
 
 /** Judges by the sample cells. `totalColumn` is the flight time column, if one is mapped. */

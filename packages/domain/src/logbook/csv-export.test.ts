@@ -1,4 +1,4 @@
-import { buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
 import { formatCsvHeader, formatCsvRows, LOGBOOK_CSV_COLUMNS } from './csv-export';

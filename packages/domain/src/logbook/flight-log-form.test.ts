@@ -1,4 +1,4 @@
-import { buildLog, buildProfile } from '@drone-pilot/test/support/record-builders';
+import { buildLog, buildProfile } from '@drone-pilot/test/support/builders/record-builders';
 import { describe, expect, it, vi } from 'vitest';
 import { formatCalendarDate } from '../values/time';
 import {

@@ -1,4 +1,4 @@
-import { buildLog, buildRun } from '@drone-pilot/test/support/record-builders';
+import { buildLog, buildRun } from '@drone-pilot/test/support/builders/record-builders';
 import { describe, expect, it } from 'vitest';
 import { getRepeatPrefill, getRunPrefill } from './flight-log-prefill';
 

@@ -1,7 +1,7 @@
 import { omit } from 'remeda';
 import type { ChecklistRun } from '../checklists/checklist-run';
 import type { Drone } from '../fleet/drone';
-import { removeSwapCheckNotes } from '../flight-timer/swap-check';
+import { removeSwapCheckNotes } from '../checklists/swap-check';
 import type { ProfileFields } from '../profile/profile';
 import { getLocalDate } from '../values/time';
 import type { FlightLogFields } from './flight-log';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { droneTypeSchema } from '../fleet/drone';
-import { idSchema, type SyncedRecord } from '../sync/record-stamp';
+import type { SyncedRecord } from '../records/record-stamp';
+import { idSchema } from '../values/id';
 import { latitudeSchema, longitudeSchema } from '../values/position';
-import { createTextSchema, MAX_NOTES_LENGTH, nameSchema } from '../values/text';
+import { createTextSchema, MAX_NOTES_LENGTH, shortTextSchema } from '../values/text';
 import { calendarDateSchema, timestampSchema } from '../values/time';
 
 export const OPERATION_TYPES = [
@@ -28,11 +29,11 @@ export const MAX_TOTAL_MINUTES = 1440;
 export const flightLogFieldsSchema = z
   .object({
     date: calendarDateSchema,
-    locationName: nameSchema,
+    locationName: shortTextSchema,
     lat: latitudeSchema.nullable(),
     lon: longitudeSchema.nullable(),
     droneId: idSchema.nullable(),
-    droneModel: nameSchema,
+    droneModel: shortTextSchema,
     droneType: droneTypeSchema,
     totalMinutes: z
       .int('Flight time must be between 1 minute and 24 hours.')
@@ -42,8 +43,8 @@ export const flightLogFieldsSchema = z
     remotePicMinutes: z.int('Remote PIC time must be whole minutes, 0 or more.').min(0),
     flightCount: z.int('Enter a number of flights from 1 to 999.').min(1).max(999),
     operationType: operationTypeSchema,
-    registration: nameSchema,
-    certificateNumber: nameSchema,
+    registration: shortTextSchema,
+    certificateNumber: shortTextSchema,
     crewSize: z.int('Enter a crew size from 1 to 999.').min(1).max(999),
     notes: createTextSchema(MAX_NOTES_LENGTH),
     isSimulator: z.boolean(),
@@ -54,8 +55,8 @@ export const flightLogFieldsSchema = z
     /** Local time at the site, HH:mm. */
     startTime: z.iso.time({ precision: -1, error: 'Enter a valid time.' }).nullable().default(null),
     isNight: z.boolean().default(false),
-    jobReference: nameSchema.default(''),
-    authorizationReference: nameSchema.default(''),
+    jobReference: shortTextSchema.default(''),
+    authorizationReference: shortTextSchema.default(''),
   })
   .refine((entry) => entry.picMinutes <= entry.totalMinutes, {
     path: ['picMinutes'],

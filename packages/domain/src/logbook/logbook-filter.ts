@@ -1,7 +1,7 @@
 import { sortBy, unique } from 'remeda';
 import { z } from 'zod';
 import { DRONE_TYPES, droneTypeSchema, type DroneType } from '../fleet/drone';
-import { nameSchema } from '../values/text';
+import { shortTextSchema } from '../values/text';
 import { calendarDateSchema } from '../values/time';
 import { OPERATION_TYPES, operationTypeSchema, type OperationType } from './flight-log';
 
@@ -10,7 +10,7 @@ export const logbookFilterSchema = z
   .object({
     operationType: operationTypeSchema,
     droneType: droneTypeSchema,
-    droneModel: nameSchema,
+    droneModel: shortTextSchema,
     /** Inclusive. */
     startDate: calendarDateSchema,
     /** Inclusive. */

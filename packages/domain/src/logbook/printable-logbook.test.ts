@@ -1,4 +1,4 @@
-import { buildLog, buildProfile } from '@drone-pilot/test/support/record-builders';
+import { buildLog, buildProfile } from '@drone-pilot/test/support/builders/record-builders';
 import { expect, it } from 'vitest';
 import { renderLogbookDocument } from './printable-logbook';
 

@@ -1,7 +1,7 @@
 import {
   buildNmsFeature,
   buildNmsResponse,
-} from '@drone-pilot/test/support/provider-report-builders';
+} from '@drone-pilot/test/support/builders/provider-report-builders';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { expect, it } from 'vitest';
 import { parseNmsResponse } from './nms-response';

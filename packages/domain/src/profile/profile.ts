@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { SyncedRecord } from '../sync/record-stamp';
-import { nameSchema } from '../values/text';
+import type { SyncedRecord } from '../records/record-stamp';
+import { shortTextSchema } from '../values/text';
 import { calendarDateSchema } from '../values/time';
 
 /** An account has one profile, so every device writes it under the same record ID. */
@@ -15,8 +15,8 @@ export const PILOT_CATEGORY_LABELS: Record<PilotCategory, string> = {
 };
 
 export const profileFieldsSchema = z.object({
-  displayName: nameSchema.min(1, 'Enter your name.'),
-  certificateNumber: nameSchema.nullable(),
+  displayName: shortTextSchema.min(1, 'Enter your name.'),
+  certificateNumber: shortTextSchema.nullable(),
   pilotCategory: z.enum(PILOT_CATEGORIES, 'Choose a pilot category.'),
   /** Date of the last knowledge test or recurrent training (14 CFR 107.65). */
   trainingDate: calendarDateSchema.nullable().default(null),

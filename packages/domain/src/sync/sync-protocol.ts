@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../values/time';
-import { idSchema, type ConflictState } from './record-stamp';
+import type { ConflictState } from '../records/record-stamp';
+import { idSchema } from '../values/id';
 import { RECORD_TYPES } from './record-types';
 
 export const SYNC_PROTOCOL_VERSION = 1;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 200;
+export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 10_000;
 
 const NUL_OR_SURROGATE_PATTERN = /[\0\uD800-\uDFFF]/;
@@ -22,7 +22,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`);
 }
 
-export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
+export const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
 
 /** Formats `count` with the singular or plural noun, such as "1 flight" or "1,200 flights". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

@@ -1,4 +1,4 @@
-import { buildAwcMetar } from '@drone-pilot/test/support/provider-report-builders';
+import { buildAwcMetar } from '@drone-pilot/test/support/builders/provider-report-builders';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../values/time';

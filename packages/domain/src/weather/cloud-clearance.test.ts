@@ -1,4 +1,4 @@
-import { buildAwcMetar } from '@drone-pilot/test/support/provider-report-builders';
+import { buildAwcMetar } from '@drone-pilot/test/support/builders/provider-report-builders';
 import { expect, it } from 'vitest';
 import { parseAwcMetar } from './awc-metar';
 import { computeCloudClearanceLimitFt } from './cloud-clearance';

@@ -1,4 +1,7 @@
-import { buildAwcTaf, buildAwcTafGroup } from '@drone-pilot/test/support/provider-report-builders';
+import {
+  buildAwcTaf,
+  buildAwcTafGroup,
+} from '@drone-pilot/test/support/builders/provider-report-builders';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { expect, it } from 'vitest';
 import { parseAwcTaf } from './awc-taf';

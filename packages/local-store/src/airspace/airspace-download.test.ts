@@ -1,4 +1,8 @@
-import { buildArea, buildGridRecord, TEST_SITE } from '@drone-pilot/test/support/airspace-builders';
+import {
+  buildArea,
+  buildGridRecord,
+  TEST_SITE,
+} from '@drone-pilot/test/support/builders/airspace-builders';
 import {
   createMemoryTransport,
   openTestAirspaceStore,

@@ -4,7 +4,7 @@ import {
   buildSquare,
   buildTfrRecord,
   TEST_SITE,
-} from '@drone-pilot/test/support/airspace-builders';
+} from '@drone-pilot/test/support/builders/airspace-builders';
 import { openStoreWithRecords } from '@drone-pilot/test/support/airspace-device';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { expect, it } from 'vitest';

@@ -1,6 +1,9 @@
 import { AIRSPACE_LAYERS, type LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
-import { findMatches, type AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
-import { computeBoundsAround } from '@drone-pilot/domain/airspace/geometry';
+import {
+  findMatches,
+  type AirspaceLookup,
+} from '@drone-pilot/domain/airspace/matches/airspace-match';
+import { computeBoundsAround } from '@drone-pilot/domain/geometry/geometry';
 import { isTextOnlyTfr, type Tfr } from '@drone-pilot/domain/airspace/tfr';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { and, eq } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import { splitAtAntimeridian, type Bounds } from '@drone-pilot/domain/airspace/geometry';
+import { splitAtAntimeridian, type Bounds } from '@drone-pilot/domain/geometry/geometry';
 import { and, between, gte, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { range } from 'remeda';
 import { records, recordTiles } from './airspace-schema';

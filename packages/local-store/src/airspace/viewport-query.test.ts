@@ -1,5 +1,5 @@
 import type { AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
-import { buildRectangle, computeBoundsAround } from '@drone-pilot/domain/airspace/geometry';
+import { buildRectangle, computeBoundsAround } from '@drone-pilot/domain/geometry/geometry';
 import {
   buildArea,
   buildGridRecord,
@@ -7,7 +7,7 @@ import {
   buildTfrArea,
   buildTfrRecord,
   TEST_SITE,
-} from '@drone-pilot/test/support/airspace-builders';
+} from '@drone-pilot/test/support/builders/airspace-builders';
 import {
   createMemoryTransport,
   openStoreWithRecords,

@@ -6,8 +6,11 @@ import {
   type MarkerProperties,
   type Viewport,
   type ViewportFeature,
-} from '@drone-pilot/domain/airspace/viewport';
-import { generateRecordFeatures, isDrawn } from '@drone-pilot/domain/airspace/viewport-features';
+} from '@drone-pilot/domain/airspace/viewport/viewport';
+import {
+  generateRecordFeatures,
+  isDrawn,
+} from '@drone-pilot/domain/airspace/viewport/viewport-features';
 import { and, not, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { records } from './airspace-schema';

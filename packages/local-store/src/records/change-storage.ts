@@ -1,4 +1,4 @@
-import type { ConflictState } from '@drone-pilot/domain/sync/record-stamp';
+import type { ConflictState } from '@drone-pilot/domain/records/record-stamp';
 import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { isNotNull, sql, type SQL } from 'drizzle-orm';

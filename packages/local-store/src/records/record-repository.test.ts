@@ -4,7 +4,7 @@ import {
   buildDrone,
   buildLog,
   buildRun,
-} from '@drone-pilot/test/support/record-builders';
+} from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { beforeEach, expect, it } from 'vitest';
 import { commitDraft, findDraft, saveDraft } from '../repositories/draft-repository';

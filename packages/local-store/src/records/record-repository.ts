@@ -1,4 +1,4 @@
-import { computeUpdatedAt } from '@drone-pilot/domain/sync/record-stamp';
+import { computeUpdatedAt } from '@drone-pilot/domain/records/record-stamp';
 import {
   FIELD_SCHEMAS,
   type FieldsByRecordType,
@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { readConflictStates, writeChanges } from './change-storage';
-import { archiveReplacedLogs } from './log-version-storage';
+import { archiveReplacedLogs } from './earlier-version-storage';
 import { RECORD_TABLES, type LocalRecord } from './record-tables';
 
 export interface RecordEdit<Type extends RecordType> {

@@ -1,4 +1,4 @@
-import type { SyncedRecord } from '@drone-pilot/domain/sync/record-stamp';
+import type { SyncedRecord } from '@drone-pilot/domain/records/record-stamp';
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
 import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';

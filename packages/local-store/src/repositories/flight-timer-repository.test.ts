@@ -1,6 +1,6 @@
 import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
-import { buildAnsweredRun } from '@drone-pilot/test/support/record-builders';
+import { buildAnsweredRun } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { expect, it } from 'vitest';
 import { findLinkableRun } from './flight-timer-repository';

@@ -1,5 +1,5 @@
 import { parseCsvLines } from '@drone-pilot/test/support/csv-parsing';
-import { buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { deleteRecord, findRecord, updateRecord } from '../records/record-repository';

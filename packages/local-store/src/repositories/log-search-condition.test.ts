@@ -1,4 +1,4 @@
-import { buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { expect, it } from 'vitest';
 import { listLogPage } from './log-repository';

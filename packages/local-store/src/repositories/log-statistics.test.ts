@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { beforeAll, expect, it } from 'vitest';
 import { listDroneStatistics, listMonthlyTimes } from './log-statistics';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { computeLogbookTotals } from '@drone-pilot/domain/logbook/logbook-totals';
-import { buildChange, buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildChange, buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import fc from 'fast-check';
 import { times } from 'remeda';

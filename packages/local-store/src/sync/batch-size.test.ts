@@ -1,6 +1,6 @@
 import { MAX_PUSH_BODY_BYTES, MAX_PUSH_CHANGE_COUNT } from '@drone-pilot/domain/sync/sync-protocol';
 import { MAX_NOTES_LENGTH } from '@drone-pilot/domain/values/text';
-import { buildChange, buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildChange, buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { times } from 'remeda';
 import { expect, it } from 'vitest';
 import { limitBatchSize } from './batch-size';

@@ -8,7 +8,7 @@ import {
   acknowledgeLogVersions,
   archiveSupersededLogs,
   readPendingLogVersions,
-} from '../records/log-version-storage';
+} from '../records/earlier-version-storage';
 import {
   getFieldColumns,
   RECORD_TABLES,

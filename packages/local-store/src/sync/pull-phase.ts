@@ -1,11 +1,11 @@
 import { awaitAll } from './await-all';
 import { applyPulledPage } from './remote-changes';
-import { readRequestHeader, type SyncContext } from './sync-context';
+import { buildPullRequest, type SyncContext } from './sync-context';
 
 /** The next page downloads while the current one is stored. */
 export async function pullRemoteChanges(context: SyncContext): Promise<void> {
   const { store, transport } = context;
-  const header = await readRequestHeader(context);
+  const header = await buildPullRequest(context);
   let page = await transport.pullChanges(header);
   while (page.cursor < page.currentVersion) {
     const { epoch, cursor, currentVersion } = page;

@@ -10,7 +10,7 @@ import { limitBatchSize } from './batch-size';
 import { acknowledgeChanges, readPendingChanges } from './pending-changes';
 import { emitSyncEvents } from './remote-changes';
 import { markFirstDownloadComplete, writeCheckpoint } from './sync-checkpoint';
-import { readRequestHeader, type SyncContext } from './sync-context';
+import { buildPullRequest, type SyncContext } from './sync-context';
 
 /** The server stores one batch while the device reads and transfers the other. */
 const MAX_CONCURRENT_BATCH_COUNT = 2;
@@ -26,7 +26,7 @@ function advanceCursor(cursor: number, responses: PushResponse[]): number {
 /** Pushes every pending change. `isUpToDate` is true if the responses leave nothing to pull. */
 export async function pushPendingChanges(context: SyncContext): Promise<{ isUpToDate: boolean }> {
   const { store, transport } = context;
-  const header = await readRequestHeader(context);
+  const header = await buildPullRequest(context);
   const batchesInFlight = new Set<SyncChange[]>();
   const responses: PushResponse[] = [];
   let isUpToDate = false;

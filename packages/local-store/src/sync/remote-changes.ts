@@ -1,4 +1,4 @@
-import { supersedesServerState } from '@drone-pilot/domain/sync/record-stamp';
+import { supersedesServerState } from '@drone-pilot/domain/records/record-stamp';
 import {
   getConflictState,
   type PullResponse,
@@ -7,7 +7,7 @@ import {
 import { entries, groupBy, unique } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { readConflictStates, writeChanges } from '../records/change-storage';
-import { archiveReplacedLogs, writePulledLogVersions } from '../records/log-version-storage';
+import { archiveReplacedLogs, writePulledLogVersions } from '../records/earlier-version-storage';
 import { IS_UNSYNCED } from '../schema/sync-columns';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { markFirstDownloadComplete, writeCheckpoint } from './sync-checkpoint';

@@ -22,7 +22,7 @@ export interface SyncContext {
   onDownloadProgress?: (fraction: number) => void;
 }
 
-export async function readRequestHeader({ store, userId }: SyncContext): Promise<PullRequest> {
+export async function buildPullRequest({ store, userId }: SyncContext): Promise<PullRequest> {
   const checkpoint = await findCheckpoint(store);
   return {
     protocolVersion: SYNC_PROTOCOL_VERSION,

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@drone-pilot/domain/api/api-error';
 import { EPOCH_MISMATCH_CODE } from '@drone-pilot/domain/sync/sync-protocol';
-import { purgeExpiredLogVersions } from '../records/log-version-storage';
+import { purgeExpiredLogVersions } from '../records/earlier-version-storage';
 import { pullRemoteChanges } from './pull-phase';
 import { pushPendingChanges } from './push-phase';
 import { resetSyncState } from './sync-checkpoint';

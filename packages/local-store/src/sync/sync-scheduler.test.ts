@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import { HOUR_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
-import { buildChange, buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildChange, buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { saveDraft } from '../repositories/draft-repository';

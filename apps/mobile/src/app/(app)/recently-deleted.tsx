@@ -1,1 +1,1 @@
-export { RecentlyDeletedScreen as default } from '../../features/log-history/recently-deleted-screen';
+export { RecentlyDeletedScreen as default } from '../../features/recently-deleted/recently-deleted-screen';

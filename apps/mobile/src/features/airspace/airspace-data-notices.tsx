@@ -1,8 +1,8 @@
 import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
 import type { ReactNode } from 'react';
-import { Notice } from '../../ui/notice';
-import { SampleDataNotice } from '../../ui/sample-data-notice';
-import { UnknownNotice } from '../../ui/unknown-notice';
+import { Notice } from '../../ui/status/notice';
+import { SampleDataNotice } from '../../ui/status/sample-data-notice';
+import { UnknownNotice } from '../../ui/status/unknown-notice';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { describeMissingLayers, hasSampleLayer, listStaleWarnings } from './layer-status-text';
 

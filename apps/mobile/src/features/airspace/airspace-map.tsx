@@ -10,7 +10,7 @@ import { MAP_COLOR_SCHEMES } from './map-style/map-colors';
 import { createOutlineOverlays } from './map-style/outline-overlays';
 import { createPositionOverlays } from './map-style/position-overlays';
 import { MapView } from './map-view/map-view';
-import type { CameraTarget, MapViewHandle, MapViewProps } from './map-view/map-view-props';
+import type { CameraTarget, MapViewHandle, MapViewProps } from './map-view-props';
 
 interface AirspaceMapProps extends Pick<
   MapViewProps,

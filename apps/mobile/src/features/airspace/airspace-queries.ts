@@ -1,7 +1,7 @@
 import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
-import type { AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
+import type { AirspaceLookup } from '@drone-pilot/domain/airspace/matches/airspace-match';
 import type { Tfr } from '@drone-pilot/domain/airspace/tfr';
-import type { Viewport } from '@drone-pilot/domain/airspace/viewport';
+import type { Viewport } from '@drone-pilot/domain/airspace/viewport/viewport';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import {

@@ -1,4 +1,4 @@
-import type { Viewport } from '@drone-pilot/domain/airspace/viewport';
+import type { Viewport } from '@drone-pilot/domain/airspace/viewport/viewport';
 import type { AirspaceStore } from '@drone-pilot/local-store/airspace/airspace-store';
 import { getViewportFeatures } from '@drone-pilot/local-store/airspace/viewport-query';
 import { serializeFeatures, type SerializedFeatures } from './serialize-features';

@@ -4,7 +4,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useAppServices } from '../../app-services';
-import { IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/controls/button';
 import { Text } from '../../ui/text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
 import { usePositionRequest } from '../location/use-position-request';

@@ -2,7 +2,7 @@ import type { Place } from '@drone-pilot/domain/search/place';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../ui/notice';
+import { Notice } from '../../ui/status/notice';
 import { layoutStyles, SPACING } from '../../ui/theme';
 import { PlaceSearch } from '../search/place-search';
 import { LAYER_GROUP_LABELS } from './layer-groups';

@@ -1,5 +1,8 @@
-import type { Bounds } from '@drone-pilot/domain/airspace/geometry';
-import { convertPointsToDegrees, type Viewport } from '@drone-pilot/domain/airspace/viewport';
+import type { Bounds } from '@drone-pilot/domain/geometry/geometry';
+import {
+  convertPointsToDegrees,
+  type Viewport,
+} from '@drone-pilot/domain/airspace/viewport/viewport';
 
 const QUERY_MARGIN_POINTS = 192;
 /** A new query starts once less than this is left of the margin on any side. */

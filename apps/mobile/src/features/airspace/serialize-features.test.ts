@@ -1,5 +1,5 @@
-import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport';
-import { buildSquare } from '@drone-pilot/test/support/airspace-builders';
+import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport/viewport';
+import { buildSquare } from '@drone-pilot/test/support/builders/airspace-builders';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { serializeFeatures } from './serialize-features';
 

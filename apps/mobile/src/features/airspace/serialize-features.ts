@@ -1,4 +1,4 @@
-import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport';
+import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport/viewport';
 import { yieldToEventLoop } from '@drone-pilot/domain/scheduling/time-slices';
 import { fromKeys, mapValues } from 'remeda';
 import { LAYER_GROUPS, type LayerGroup } from './layer-groups';

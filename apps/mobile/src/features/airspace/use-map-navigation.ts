@@ -1,9 +1,9 @@
-import { CEILING_LABEL_MIN_ZOOM } from '@drone-pilot/domain/airspace/viewport';
+import { CEILING_LABEL_MIN_ZOOM } from '@drone-pilot/domain/airspace/viewport/viewport';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useDeviceLocation } from '../location/use-device-location';
-import type { CameraTarget, MapCamera } from './map-view/map-view-props';
+import type { CameraTarget, MapCamera } from './map-view-props';
 import type { SelectedPoint } from './sheets/point-sheet';
 
 /** iOS converts a zoom to an altitude and back, which can land just below the requested value. */

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
-import { EmptyState } from '../../ui/empty-state';
-import { OfflineNotice } from '../../ui/offline-notice';
-import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/status/empty-state';
+import { OfflineNotice } from '../../ui/status/offline-notice';
+import { Screen } from '../../ui/layout/screen';
 import { SignInControl } from './sign-in-control';
 
 export function SignInAgainScreen(): ReactNode {

@@ -3,7 +3,7 @@ import { DIFFERENT_ACCOUNT_CODE } from '@drone-pilot/domain/auth/sign-in-protoco
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { useSessionController, useSessionState } from '../../session/session-provider';
-import { Notice } from '../../ui/notice';
+import { Notice } from '../../ui/status/notice';
 
 type SignInStatus = 'idle' | 'pending' | 'renewed' | 'failed' | 'differentAccount';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { confirmAction, type Confirmation } from '../../platform/dialogs';
 import { useSessionController } from '../../session/session-provider';
 import { useUserSession } from '../../session/user-session';
-import { ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/layout/list-row';
 
 const SYNCED_CONFIRMATION: Confirmation = {
   title: 'Sign out?',

@@ -5,7 +5,7 @@ import {
 } from '@drone-pilot/domain/briefing/briefing';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../ui/badge';
+import { Badge } from '../../ui/status/badge';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
 

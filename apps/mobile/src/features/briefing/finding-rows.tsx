@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/controls/touchable';
 import { LevelBadge } from './level-badge';
 
 const LAANC_PROVIDERS_URL = 'https://www.faa.gov/uas/getting_started/laanc';

@@ -1,6 +1,6 @@
 import { FINDING_LEVEL_LABELS, type FindingLevel } from '@drone-pilot/domain/briefing/briefing';
 import type { ReactNode } from 'react';
-import { Badge } from '../../ui/badge';
+import { Badge } from '../../ui/status/badge';
 
 /** "Nothing found" is not green, because it is not permission to fly. */
 const LEVEL_TONES = {

@@ -13,18 +13,18 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useLocalMutation } from '../../session/local-queries';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { QueryContent } from '../../ui/query-content';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/layout/list-row';
+import { QueryContent } from '../../ui/status/query-content';
+import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { useCustomItems } from '../custom-items/use-custom-items';
 import { DRONE_TYPE_ICONS } from '../fleet/drone-type-display';
 import { useActiveDrones } from '../fleet/use-drones';
 import { useProfile } from '../profile/profile-context';
 import { useRunsInProgress } from './run-queries';
-import { RunRow } from './run-row';
+import { RunRow } from '../../components/checklist/run-row';
 
 /** A fleet drone, or an aircraft type without a drone. */
 interface AircraftSelection {

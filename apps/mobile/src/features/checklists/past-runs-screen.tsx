@@ -1,11 +1,11 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
-import { EmptyState } from '../../ui/empty-state';
-import { PagedList } from '../../ui/paged-list';
-import { ScreenFrame } from '../../ui/screen-frame';
+import { EmptyState } from '../../ui/status/empty-state';
+import { PagedList } from '../../ui/layout/paged-list';
+import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { useCompletedRuns } from './run-queries';
-import { RunRow } from './run-row';
+import { RunRow } from '../../components/checklist/run-row';
 
 export function PastRunsScreen(): ReactNode {
   const { syncScheduler } = useUserSession();

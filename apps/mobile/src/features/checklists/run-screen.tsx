@@ -1,12 +1,12 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { NotFoundScreen } from '../../navigation/not-found-screen';
+import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { useRecord } from '../../session/local-queries';
-import { QueryContent } from '../../ui/query-content';
-import { RecordFooter } from './record-footer';
-import { RunEditor } from './run-editor';
-import { RunRecord } from './run-record';
+import { QueryContent } from '../../ui/status/query-content';
+import { RecordFooter } from './record/record-footer';
+import { RunEditor } from './editor/run-editor';
+import { RunRecord } from './record/run-record';
 
 function RunLoader({ children }: { children: (run: ChecklistRun) => ReactNode }): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { confirmAction, type Confirmation } from '../../platform/dialogs';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/controls/button';
 import { useCompanyAction, type SendCommand } from './use-company-action';
 
 interface CompanyActionButtonProps extends Omit<

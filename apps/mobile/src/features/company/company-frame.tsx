@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
-import { Screen } from '../../ui/screen';
-import type { ScreenFrameProps } from '../../ui/screen-frame';
+import { Screen } from '../../ui/layout/screen';
+import type { ScreenFrameProps } from '../../ui/layout/screen-frame';
 import { useCompanyStatus } from './company-status';
 import { ConnectionNotice } from './connection-notice';
 import { refreshCompanyQueries } from './use-company-action';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { QueryContent } from '../../ui/query-content';
+import { QueryContent } from '../../ui/status/query-content';
 import { CompanyFrame } from './company-frame';
 import { useCompanyStatus } from './company-status';
 import { CheckoutView } from './joining/checkout-view';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { describeError } from '../../api/describe-error';
-import { Notice } from '../../ui/notice';
-import { OfflineNotice } from '../../ui/offline-notice';
+import { Notice } from '../../ui/status/notice';
+import { OfflineNotice } from '../../ui/status/offline-notice';
 
 interface ConnectionNoticeProps {
   /** The queries whose data the screen shows. */

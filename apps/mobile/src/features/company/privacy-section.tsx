@@ -2,8 +2,8 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
 
 export const REQUEST_DISCLOSURE =
   'A request shows the owner your name, email address and certificate number.';

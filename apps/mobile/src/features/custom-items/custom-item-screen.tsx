@@ -14,9 +14,9 @@ import { RecordFormLoader } from '../../forms/record-form-loader';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { TextField } from '../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
-import { Button } from '../../ui/button';
-import { createOptions } from '../../ui/options';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { createOptions } from '../../ui/controls/options';
+import { Section } from '../../ui/layout/section';
 import { DRONE_TYPE_OPTIONS } from '../fleet/drone-type-display';
 
 const SECTION_OPTIONS = createOptions(SECTION_KEYS, SECTION_TITLES);

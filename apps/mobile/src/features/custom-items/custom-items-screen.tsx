@@ -5,12 +5,12 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { entries, groupBy } from 'remeda';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
-import { QueryContent } from '../../ui/query-content';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/status/empty-state';
+import { ListRow } from '../../ui/layout/list-row';
+import { QueryContent } from '../../ui/status/query-content';
+import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { useCustomItems } from './use-custom-items';
 
 export function CustomItemsScreen(): ReactNode {

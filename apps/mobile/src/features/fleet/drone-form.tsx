@@ -15,8 +15,8 @@ import { FieldRow } from '../../forms/field-frame';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { IdentifierField, TextField } from '../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
-import { Button } from '../../ui/button';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { Section } from '../../ui/layout/section';
 import { DRONE_TYPE_OPTIONS } from './drone-type-display';
 
 const DELETE_CONFIRMATION = {

@@ -6,7 +6,7 @@ import { listDroneStatistics } from '@drone-pilot/local-store/repositories/log-s
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
-import { ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
 import { DRONE_TYPE_ICONS } from './drone-type-display';
 

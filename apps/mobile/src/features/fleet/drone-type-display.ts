@@ -4,7 +4,7 @@ import Helicopter from 'lucide-react-native/icons/helicopter';
 import Plane from 'lucide-react-native/icons/plane';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import type { IconComponent } from '../../ui/icon';
-import { createOptions } from '../../ui/options';
+import { createOptions } from '../../ui/controls/options';
 
 export const DRONE_TYPE_OPTIONS = createOptions(DRONE_TYPES, DRONE_TYPE_LABELS);
 

@@ -2,10 +2,10 @@ import type { FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer'
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { QueryContent } from '../../ui/query-content';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/layout/list-row';
+import { QueryContent } from '../../ui/status/query-content';
+import { Section } from '../../ui/layout/section';
 import { openFlightTimer } from './flight-timer-route';
 import { SwapCheckNotice } from './swap-check-section';
 import { TimerButtons } from './timer-buttons';

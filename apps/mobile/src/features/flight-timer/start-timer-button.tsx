@@ -2,7 +2,7 @@ import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run'
 import { canLinkRun } from '@drone-pilot/domain/flight-timer/create-flight-timer';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/controls/button';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { openFlightTimer } from './flight-timer-route';
 

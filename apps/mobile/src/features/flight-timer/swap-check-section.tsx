@@ -4,14 +4,14 @@ import {
   SWAP_CHECK_ITEMS,
   type SwapCheckAnswers,
   type SwapCheckResult,
-} from '@drone-pilot/domain/flight-timer/swap-check';
+} from '@drone-pilot/domain/checklists/swap-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Notice } from '../../ui/notice';
-import { Section } from '../../ui/section';
+import { Notice } from '../../ui/status/notice';
+import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
-import { AnswerButton } from '../checklists/answer-button';
+import { AnswerButton } from '../../components/checklist/answer-button';
 import { useTimerTransition } from './use-flight-timer';
 
 const RESULTS: SwapCheckResult[] = ['pass', 'fail'];

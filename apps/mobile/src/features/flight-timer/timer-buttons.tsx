@@ -8,7 +8,7 @@ import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '../../platform/haptics';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/controls/button';
 import { layoutStyles } from '../../ui/theme';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { openLogEntry } from '../log-entry/log-entry-route';

@@ -1,6 +1,6 @@
 import { listExpiryWarnings } from '@drone-pilot/domain/briefing/document-rules';
 import type { ReactNode } from 'react';
-import { Notice } from '../../ui/notice';
+import { Notice } from '../../ui/status/notice';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { useActiveDrones } from '../fleet/use-drones';
 import { useProfile } from '../profile/profile-context';

@@ -6,9 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
-import { ListRow } from '../../ui/list-row';
-import { QueryContent } from '../../ui/query-content';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { QueryContent } from '../../ui/status/query-content';
+import { Section } from '../../ui/layout/section';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { LocalLogRow } from '../logbook/local-log-row';
 

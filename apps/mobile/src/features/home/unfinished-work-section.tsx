@@ -1,10 +1,10 @@
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
 import { useRunsInProgress } from '../checklists/run-queries';
-import { RunRow } from '../checklists/run-row';
+import { RunRow } from '../../components/checklist/run-row';
 import { LOG_DRAFT_KEY_PREFIX, openLogEntry, parseLogDraftKey } from '../log-entry/log-entry-route';
 
 /** Links to the interrupted checklists and the half-typed log entries. */

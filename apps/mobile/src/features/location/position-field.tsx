@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUserSession } from '../../session/user-session';
-import { Button, IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/controls/button';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';

@@ -2,7 +2,7 @@ import { getDroneDetails } from '@drone-pilot/domain/logbook/flight-log-prefill'
 import type { ReactNode } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
 import { IdentifierField, TextField } from '../../forms/text-field';
-import { Section } from '../../ui/section';
+import { Section } from '../../ui/layout/section';
 import { DRONE_TYPE_OPTIONS } from '../fleet/drone-type-display';
 import { useDrones } from '../fleet/use-drones';
 import type { LogSectionProps } from './log-section-props';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DateField } from '../../forms/date-field';
 import { SwitchField } from '../../forms/switch-field';
 import { TextField } from '../../forms/text-field';
-import { Section } from '../../ui/section';
+import { Section } from '../../ui/layout/section';
 import { PositionField, type NamedPosition } from '../location/position-field';
 import type { LogSectionProps } from './log-section-props';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useRecord } from '../../session/local-queries';
-import { Section } from '../../ui/section';
-import { RunRow } from '../checklists/run-row';
+import { Section } from '../../ui/layout/section';
+import { RunRow } from '../../components/checklist/run-row';
 
 export function LinkedRunSection({ runId }: { runId: string | null }): ReactNode {
   const run = useRecord('run', runId).data;

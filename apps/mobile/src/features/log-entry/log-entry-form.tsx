@@ -2,7 +2,7 @@ import {
   parseFlightLogForm,
   type FlightLogFormValues,
 } from '@drone-pilot/domain/logbook/flight-log-form';
-import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/sync/log-retention';
+import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-repository';
 import { router } from 'expo-router';
@@ -12,10 +12,10 @@ import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
-import { CompanyTagSection } from '../company/company-tag-section';
-import { EarlierVersionsSection } from '../log-history/earlier-versions-section';
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/status/notice';
+import { CompanyTagSection } from './company-tag-section';
+import { EarlierVersionsSection } from './earlier-versions-section';
 import { AircraftSection } from './aircraft-section';
 import { FlightSection } from './flight-section';
 import { LinkedRunSection } from './linked-run-section';

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RecordFormLoader } from '../../forms/record-form-loader';
 import { useLocalQuery } from '../../session/local-queries';
-import { QueryContent } from '../../ui/query-content';
+import { QueryContent } from '../../ui/status/query-content';
 import { LogEntryForm } from './log-entry-form';
 import { getLogDraftKey, logEntryParamsSchema, type LogEntryParams } from './log-entry-route';
 import { NewEntryForm } from './new-entry-form';

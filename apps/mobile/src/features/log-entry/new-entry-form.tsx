@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import type { FormDraft } from '../../forms/use-record-form';
 import { useLocalQuery } from '../../session/local-queries';
-import { LoadingIndicator, QueryContent } from '../../ui/query-content';
+import { LoadingIndicator, QueryContent } from '../../ui/status/query-content';
 import { useActiveCompany } from '../company/use-active-company';
 import { useProfile } from '../profile/profile-context';
 import { LogEntryForm } from './log-entry-form';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
 import { FieldRow } from '../../forms/field-frame';
 import { IdentifierField, TextField } from '../../forms/text-field';
-import { createOptions } from '../../ui/options';
-import { Section } from '../../ui/section';
+import { createOptions } from '../../ui/controls/options';
+import { Section } from '../../ui/layout/section';
 import type { LogSectionProps } from './log-section-props';
 
 export const OPERATION_TYPE_OPTIONS = createOptions(OPERATION_TYPES, OPERATION_TYPE_LABELS);

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { OptionalDateTimeField } from '../../forms/date-field';
 import { SwitchField } from '../../forms/switch-field';
 import { IdentifierField } from '../../forms/text-field';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
 import type { LogSectionProps } from './log-section-props';
 
 /** One row until the pilot opens it or one of its fields has a value. It then stays open. */

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { fromKeys } from 'remeda';
 import { FieldRow } from '../../forms/field-frame';
 import { TextField, type TextFieldProps } from '../../forms/text-field';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/status/notice';
+import { Section } from '../../ui/layout/section';
 import type { LogSectionProps } from './log-section-props';
 
 const PIC_FIELD_NAMES = ['picMinutes', 'remotePicMinutes'] as const;

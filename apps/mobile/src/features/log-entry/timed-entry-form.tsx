@@ -6,9 +6,9 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormDraft } from '../../forms/use-record-form';
-import { NotFoundScreen } from '../../navigation/not-found-screen';
+import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { useLocalQuery } from '../../session/local-queries';
-import { QueryContent } from '../../ui/query-content';
+import { QueryContent } from '../../ui/status/query-content';
 import { LogEntryForm } from './log-entry-form';
 
 /** The entry of the flight timer. Saving ends the timer, and closing the form leaves it as it is. */

@@ -9,10 +9,10 @@ import type { TableColumn } from '@drone-pilot/domain/logbook-import/table-layou
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { keys, partition } from 'remeda';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/status/notice';
+import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { layoutStyles } from '../../ui/theme';
 import { ColumnPicker } from './column-picker';
 

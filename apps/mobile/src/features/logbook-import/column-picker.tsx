@@ -3,7 +3,7 @@ import type { TableColumn } from '@drone-pilot/domain/logbook-import/table-layou
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/layout/list-row';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 
 const NO_COLUMN_LABEL = 'No column';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IdentifierField } from '../../forms/text-field';
-import { Chip } from '../../ui/chip';
-import { Section } from '../../ui/section';
+import { Chip } from '../../ui/controls/chip';
+import { Section } from '../../ui/layout/section';
 import { layoutStyles } from '../../ui/theme';
 import type { PreviewSectionProps } from './preview-section-props';
 

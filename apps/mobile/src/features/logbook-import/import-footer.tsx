@@ -4,8 +4,8 @@ import { importLogs } from '@drone-pilot/local-store/repositories/log-import';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocalMutation } from '../../session/local-queries';
-import { Button } from '../../ui/button';
-import { ProgressBar } from '../../ui/progress-bar';
+import { Button } from '../../ui/controls/button';
+import { ProgressBar } from '../../ui/status/progress-bar';
 import { layoutStyles } from '../../ui/theme';
 import { useProgress } from './use-progress';
 

@@ -8,11 +8,11 @@ import {
 import type { ReactNode } from 'react';
 import { confirmAction } from '../../platform/dialogs';
 import { useLocalMutation, useLocalQuery } from '../../session/local-queries';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { ProgressBar } from '../../ui/progress-bar';
-import { QueryContent } from '../../ui/query-content';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/layout/list-row';
+import { ProgressBar } from '../../ui/status/progress-bar';
+import { QueryContent } from '../../ui/status/query-content';
+import { Section } from '../../ui/layout/section';
 import { useProgress } from './use-progress';
 
 interface PastImportsSectionProps {

@@ -1,9 +1,9 @@
 import { hasRequiredColumns } from '@drone-pilot/domain/logbook-import/import-fields';
 import type { ImportChoices } from '@drone-pilot/domain/logbook-import/parse-options';
 import { useState, type ReactNode } from 'react';
-import { QueryContent } from '../../ui/query-content';
-import { Screen } from '../../ui/screen';
-import { TotalsBar } from '../logbook/totals-bar';
+import { QueryContent } from '../../ui/status/query-content';
+import { Screen } from '../../ui/layout/screen';
+import { TotalsBar } from '../../components/logbook/totals-bar';
 import { useProfile } from '../profile/profile-context';
 import { ColumnMappingStep } from './column-mapping-step';
 import { DefaultsSection } from './defaults-section';

@@ -1,9 +1,9 @@
 import type { ImportProblem } from '@drone-pilot/domain/logbook-import/import-problem';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 50;

@@ -3,8 +3,8 @@ import type { ImportAnswers } from '@drone-pilot/domain/logbook-import/questions
 import type { ReactNode } from 'react';
 import { keys } from 'remeda';
 import { ChoiceField } from '../../forms/choice-field';
-import type { Option } from '../../ui/options';
-import { Section } from '../../ui/section';
+import type { Option } from '../../ui/controls/options';
+import { Section } from '../../ui/layout/section';
 import type { PreviewSectionProps } from './preview-section-props';
 
 const ANSWER_OPTIONS: { [Name in keyof ImportAnswers]: Option<ImportAnswers[Name]>[] } = {

@@ -1,9 +1,9 @@
 import { formatCount } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { Notice } from '../../ui/status/notice';
+import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import type { ImportPreview } from './use-import-preview';
 

@@ -10,11 +10,11 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/icon';
-import { Notice } from '../../ui/notice';
+import { Notice } from '../../ui/status/notice';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { DateRangeFilter } from './date-range-filter';
-import { FilterChips } from './filter-chips';
+import { Touchable } from '../../ui/controls/touchable';
+import { DateRangeFilter } from '../../components/logbook/date-range-filter';
+import { FilterChips } from '../../components/logbook/filter-chips';
 import { SearchField } from './search-field';
 
 interface PanelToggleProps {

@@ -6,8 +6,8 @@ import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
 import { createThemedStyles, layoutStyles, SPACING, useColors } from '../../ui/theme';
 import { useLogbookPrint } from './use-logbook-print';
 

@@ -11,20 +11,20 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useDebouncedText } from '../../forms/use-debounced-text';
 import { useUserSession } from '../../session/user-session';
-import { Button, IconButton } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { PagedList } from '../../ui/paged-list';
-import { ScreenFrame } from '../../ui/screen-frame';
+import { Button, IconButton } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/status/empty-state';
+import { PagedList } from '../../ui/layout/paged-list';
+import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { SyncStatusLine } from '../sync/sync-status-line';
-import { FlightKindTabs } from './flight-kind-tabs';
+import { FlightKindTabs } from '../../components/logbook/flight-kind-tabs';
 import { LocalLogRow } from './local-log-row';
 import { LogbookControls } from './logbook-controls';
 import { LogbookMenu } from './logbook-menu';
 import { useFilterOptions, useLogbookTotals, useLogPages } from './logbook-queries';
 import { MonthlyHoursChart } from './monthly-hours-chart';
-import { NoMatchingFlights } from './no-matching-flights';
-import { TotalsBar } from './totals-bar';
+import { NoMatchingFlights } from '../../components/logbook/no-matching-flights';
+import { TotalsBar } from '../../components/logbook/totals-bar';
 import { useCsvExport } from './use-csv-export';
 
 /** A search reads every entry, so it starts only after a pause in typing. */

@@ -4,9 +4,9 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { ListRow } from '../../ui/list-row';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 
 const DESTINATIONS = [
   { path: '/fleet', icon: Drone, title: 'Fleet', subtitle: 'The drones you own or operate' },

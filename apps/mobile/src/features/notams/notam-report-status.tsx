@@ -2,9 +2,9 @@ import { NOTAMS_UNAVAILABLE_MESSAGE } from '@drone-pilot/domain/notams/notam-rep
 import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { Notice } from '../../ui/notice';
-import { LoadingIndicator } from '../../ui/query-content';
-import { SampleDataNotice } from '../../ui/sample-data-notice';
+import { Notice } from '../../ui/status/notice';
+import { LoadingIndicator } from '../../ui/status/query-content';
+import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import type { NotamState } from './use-notams';
 
 export function NotamReportStatus({ state }: { state: NotamState }): ReactNode {

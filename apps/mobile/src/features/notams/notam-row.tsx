@@ -11,11 +11,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../ui/badge';
+import { Badge } from '../../ui/status/badge';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING, type Tone } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/controls/touchable';
 import { NotamTimes } from './notam-times';
 
 const CATEGORY_BADGES: Record<NotamCategory, { label: string; tone: Tone }> = {

@@ -4,7 +4,7 @@ import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useCurrentSite } from '../location/use-current-site';
-import { useLastSearchedPlace } from '../location/use-last-searched-place';
+import { useLastSearchedPlace } from '../search/use-last-searched-place';
 
 interface SearchCenter {
   center: Pick<Place, 'name' | 'position'> | null;

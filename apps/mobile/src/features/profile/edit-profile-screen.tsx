@@ -2,7 +2,7 @@ import { convertProfileToForm } from '@drone-pilot/domain/profile/profile-form';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormDraft } from '../../forms/use-record-form';
-import { QueryContent } from '../../ui/query-content';
+import { QueryContent } from '../../ui/status/query-content';
 import { useProfile } from './profile-context';
 import { PROFILE_DRAFT_KEY, ProfileForm } from './profile-form';
 

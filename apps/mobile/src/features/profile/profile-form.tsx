@@ -12,8 +12,8 @@ import { OptionalDateTimeField } from '../../forms/date-field';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { IdentifierField, TextField } from '../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
-import { createOptions } from '../../ui/options';
-import { Section } from '../../ui/section';
+import { createOptions } from '../../ui/controls/options';
+import { Section } from '../../ui/layout/section';
 
 export const PROFILE_DRAFT_KEY = 'profile';
 

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useInputStyles } from '../../forms/field-frame';
-import { IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/controls/button';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
 

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { ListRow } from '../../ui/list-row';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { ListRow } from '../../ui/layout/list-row';
+import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { DATA_CREDITS_BY_SECTION } from './data-credits';
 
 export function DataCreditsScreen(): ReactNode {

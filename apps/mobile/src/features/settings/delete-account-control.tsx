@@ -6,8 +6,8 @@ import { Keyboard } from 'react-native';
 import { describeError } from '../../api/describe-error';
 import { useSessionController } from '../../session/session-provider';
 import { useUserSession } from '../../session/user-session';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/status/notice';
 import { SignInControl } from '../auth/sign-in-control';
 
 function DeletionErrorNotice({ error }: { error: Error }): ReactNode {

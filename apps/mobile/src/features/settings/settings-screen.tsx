@@ -6,10 +6,10 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { DetailRow } from '../../ui/detail-row';
-import { ListRow } from '../../ui/list-row';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { DetailRow } from '../../ui/layout/detail-row';
+import { ListRow } from '../../ui/layout/list-row';
+import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { SignOutRow } from '../auth/sign-out-row';
 import { useProfile } from '../profile/profile-context';
 

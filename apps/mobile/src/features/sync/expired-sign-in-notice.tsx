@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Notice } from '../../ui/notice';
+import { Notice } from '../../ui/status/notice';
 
 export function ExpiredSignInNotice(): ReactNode {
   return (

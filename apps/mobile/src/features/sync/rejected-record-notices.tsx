@@ -10,11 +10,11 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocalMutation, useLocalQuery } from '../../session/local-queries';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/status/notice';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
-import { getRunTitle } from '../checklists/run-row';
+import { getRunTitle } from '../../components/checklist/run-row';
 
 /** Correcting a record makes room for the next one. */
 const MAX_NOTICE_COUNT = 3;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUserSession } from '../../session/user-session';
-import { Notice } from '../../ui/notice';
-import { ProgressBar } from '../../ui/progress-bar';
-import { Section } from '../../ui/section';
+import { Notice } from '../../ui/status/notice';
+import { ProgressBar } from '../../ui/status/progress-bar';
+import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
 import { ExpiredSignInNotice } from './expired-sign-in-notice';

@@ -3,9 +3,9 @@ import { MAX_STATION_DISTANCE_NM } from '@drone-pilot/domain/weather/weather-rep
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
-import { Notice } from '../../ui/notice';
-import { LoadingIndicator } from '../../ui/query-content';
-import { SampleDataNotice } from '../../ui/sample-data-notice';
+import { Notice } from '../../ui/status/notice';
+import { LoadingIndicator } from '../../ui/status/query-content';
+import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { MetarSummary } from './metar-summary';
 import type { WeatherState } from './use-weather';
 

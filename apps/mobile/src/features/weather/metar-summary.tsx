@@ -6,7 +6,7 @@ import type { Station } from '@drone-pilot/domain/weather/weather-report';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../ui/badge';
+import { Badge } from '../../ui/status/badge';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
 import { useCurrentTime } from '../../ui/use-current-time';

@@ -5,7 +5,7 @@ import { useInputStyles } from '../../forms/field-frame';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/controls/touchable';
 
 /** Opens the search as a modal: halfway down a screen, the keyboard would cover its results. */
 export function StationSearchField(): ReactNode {

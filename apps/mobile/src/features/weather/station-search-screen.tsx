@@ -1,8 +1,8 @@
 import type { Place } from '@drone-pilot/domain/search/place';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { OfflineNotice } from '../../ui/offline-notice';
-import { Screen } from '../../ui/screen';
+import { OfflineNotice } from '../../ui/status/offline-notice';
+import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
 import { useCurrentSite } from '../location/use-current-site';
 import { PlaceSearch } from '../search/place-search';

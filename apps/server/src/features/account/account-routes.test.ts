@@ -8,7 +8,7 @@ import {
   buildDrone,
   buildProfile,
   buildRun,
-} from '@drone-pilot/test/support/record-builders';
+} from '@drone-pilot/test/support/builders/record-builders';
 import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';

@@ -5,7 +5,7 @@ import {
   airspaceManifestSchema,
   getChunkPath,
 } from '@drone-pilot/domain/airspace/airspace-protocol';
-import { rankMatches } from '@drone-pilot/domain/airspace/match-level';
+import { rankMatches } from '@drone-pilot/domain/airspace/matches/match-level';
 import { downloadChangedLayers } from '@drone-pilot/local-store/airspace/airspace-download';
 import { lookUpAirspace } from '@drone-pilot/local-store/airspace/airspace-queries';
 import { openTestAirspaceStore } from '@drone-pilot/test/support/airspace-device';

@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { buildCellFeatures } from '@drone-pilot/test/support/airspace-builders';
+import { buildCellFeatures } from '@drone-pilot/test/support/builders/airspace-builders';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { airspaceDataSets } from '../../database/schema/airspace';

@@ -6,7 +6,7 @@ import { findDataSet } from './airspace-repository';
 import type { ChartedLayer } from './airspace-source';
 import { reportProgress } from './feature-progress';
 import { readGeoJsonFile } from './geojson-file';
-import { normalizeLayer, type NormalizedLayer } from './normalize-layer';
+import { normalizeLayer, type NormalizedLayer } from './normalization/normalize-layer';
 import { publishDataSet } from './publish-data-set';
 
 interface ImportOptions {

@@ -1,6 +1,6 @@
 import { createFakeAirspaceSource } from '@drone-pilot/dev-server/fakes/fake-airspace-source';
 import { DAY_MS } from '@drone-pilot/domain/values/time';
-import { buildCellFeatures } from '@drone-pilot/test/support/airspace-builders';
+import { buildCellFeatures } from '@drone-pilot/test/support/builders/airspace-builders';
 import { createTestClock } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { afterAll, beforeEach, expect, it, vi } from 'vitest';

@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { ServerDependencies } from '../../server-dependencies';
 import { findDataSet, updateCheckedAt } from './airspace-repository';
 import type { ChartedLayer } from './airspace-source';
-import { normalizeLayer } from './normalize-layer';
+import { normalizeLayer } from './normalization/normalize-layer';
 import { publishDataSet } from './publish-data-set';
 
 /** Downloads and publishes `layer`, unless the source reports no edit since the last download. */

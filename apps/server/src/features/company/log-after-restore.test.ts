@@ -1,4 +1,4 @@
-import { buildChange, buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildChange, buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { createTestClock } from '@drone-pilot/test/support/test-clock';
 import { createTestCompany, LEAVE_DATE } from '@drone-pilot/test/support/test-company';
 import { createTestServer } from '@drone-pilot/test/support/test-server';

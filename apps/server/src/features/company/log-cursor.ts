@@ -1,6 +1,6 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import type { CompanyLogRow } from '@drone-pilot/domain/company/company-log';
-import { idSchema } from '@drone-pilot/domain/sync/record-stamp';
+import { idSchema } from '@drone-pilot/domain/values/id';
 import { calendarDateSchema, timestampSchema } from '@drone-pilot/domain/values/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';

@@ -6,7 +6,7 @@ import {
   buildLog,
   buildProfile,
   buildRun,
-} from '@drone-pilot/test/support/record-builders';
+} from '@drone-pilot/test/support/builders/record-builders';
 import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { createTestCompany } from '@drone-pilot/test/support/test-company';
 import { createTestServer } from '@drone-pilot/test/support/test-server';

@@ -1,4 +1,4 @@
-import { idSchema } from '@drone-pilot/domain/sync/record-stamp';
+import { idSchema } from '@drone-pilot/domain/values/id';
 import { z } from 'zod';
 
 export const companyParamsSchema = z.object({ companyId: idSchema });

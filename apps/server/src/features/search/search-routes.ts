@@ -7,7 +7,7 @@ import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
 import { once } from 'remeda';
 import type { ApiServer } from '../../http/api-server';
 import type { StationDirectory } from '../weather/station-directory';
-import { loadGazetteer } from './gazetteer';
+import { loadGazetteer } from '../../gazetteer/gazetteer';
 
 export function registerSearchRoutes(server: ApiServer, stationDirectory: StationDirectory): void {
   const getGazetteer = once(loadGazetteer);

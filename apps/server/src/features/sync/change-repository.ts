@@ -1,4 +1,4 @@
-import type { SyncedRecord } from '@drone-pilot/domain/sync/record-stamp';
+import type { SyncedRecord } from '@drone-pilot/domain/records/record-stamp';
 import {
   RECORD_TYPES,
   type FieldsByRecordType,

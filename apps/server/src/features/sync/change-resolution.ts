@@ -1,5 +1,5 @@
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
-import { supersedesServerState } from '@drone-pilot/domain/sync/record-stamp';
+import { supersedesServerState } from '@drone-pilot/domain/records/record-stamp';
 import { FIELD_SCHEMAS } from '@drone-pilot/domain/sync/record-types';
 import { getConflictState, type SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { FUTURE_DATE_MESSAGE } from '@drone-pilot/domain/values/time';

@@ -5,7 +5,7 @@ import {
   buildDrone,
   buildLog,
   buildProfile,
-} from '@drone-pilot/test/support/record-builders';
+} from '@drone-pilot/test/support/builders/record-builders';
 import { createTestClock } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';

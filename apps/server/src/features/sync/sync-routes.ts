@@ -7,12 +7,11 @@ import {
   pushResponseSchema,
 } from '@drone-pilot/domain/sync/sync-protocol';
 import type { ApiServer } from '../../http/api-server';
-import type { Session } from '../auth/session-repository';
 import { pullChanges, pushChanges, type SyncDependencies } from './sync-service';
 
 /** A browser's cookie can change to another account while the first account's database is open. */
-function assertSessionUser(session: Session, userId: string): void {
-  if (session.userId !== userId) {
+function assertSessionUser(sessionUserId: string, userId: string): void {
+  if (sessionUserId !== userId) {
     throw new ApiError(401, 'unauthenticated', `userId ${userId} is not the session user`);
   }
 }
@@ -25,7 +24,7 @@ export function registerSyncRoutes(server: ApiServer, dependencies: SyncDependen
       schema: { body: pushRequestSchema, response: { 200: pushResponseSchema } },
     },
     ({ session, body }) => {
-      assertSessionUser(session, body.userId);
+      assertSessionUser(session.userId, body.userId);
       return pushChanges(dependencies, body);
     },
   );
@@ -38,7 +37,7 @@ export function registerSyncRoutes(server: ApiServer, dependencies: SyncDependen
       schema: { body: pullRequestSchema, response: { 200: pullResponseSchema } },
     },
     ({ session, body }) => {
-      assertSessionUser(session, body.userId);
+      assertSessionUser(session.userId, body.userId);
       return pullChanges(dependencies, body);
     },
   );

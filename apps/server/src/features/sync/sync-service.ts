@@ -12,8 +12,8 @@ import { DAY_MS, getUtcDate } from '@drone-pilot/domain/values/time';
 import { entries, groupBy } from 'remeda';
 import type { QueryExecutor } from '../../database/database';
 import type { ServerDependencies } from '../../server-dependencies';
-import { readLogVersions, writeLogVersions } from '../log-history/log-version-repository';
-import { collectSupersededVersions } from '../log-history/superseded-versions';
+import { readLogVersions, writeLogVersions } from './earlier-version-repository';
+import { collectSupersededVersions } from './earlier-versions';
 import {
   deleteChanges,
   insertChanges,

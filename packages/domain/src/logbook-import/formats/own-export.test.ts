@@ -1,5 +1,5 @@
 import { parseCsvLines } from '@drone-pilot/test/support/csv-parsing';
-import { buildDrone, buildLog } from '@drone-pilot/test/support/record-builders';
+import { buildDrone, buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { DRONE_TYPES } from '../../fleet/drone';

@@ -1,5 +1,5 @@
 import type { FlightLogFields } from '../../logbook/flight-log';
-import { idSchema } from '../../sync/record-stamp';
+import { idSchema } from '../../values/id';
 import { FIELD_SCHEMAS } from '../../sync/record-types';
 import { FUTURE_DATE_MESSAGE } from '../../values/time';
 import { processInBatches, type ProgressListener } from '../../scheduling/time-slices';

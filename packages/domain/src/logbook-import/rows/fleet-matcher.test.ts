@@ -1,5 +1,5 @@
 import { parseCsvLines } from '@drone-pilot/test/support/csv-parsing';
-import { buildDrone } from '@drone-pilot/test/support/record-builders';
+import { buildDrone } from '@drone-pilot/test/support/builders/record-builders';
 import { expect, it } from 'vitest';
 import { createFleetMatcher } from './fleet-matcher';
 

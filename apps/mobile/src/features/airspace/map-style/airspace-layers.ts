@@ -3,9 +3,9 @@ import {
   CEILING_LABEL_MIN_ZOOM,
   GRID_CELL_MIN_ZOOM,
   GRID_MIN_ZOOM,
-} from '@drone-pilot/domain/airspace/viewport';
+} from '@drone-pilot/domain/airspace/viewport/viewport';
 import { range } from 'remeda';
-import { MAX_ZOOM, type OverlayLayer } from '../map-view/map-view-props';
+import { MAX_ZOOM, type OverlayLayer } from '../map-view-props';
 import { AREA_STYLES } from './area-styles';
 import { FIRST_LINE_LAYER_ID } from './basemap-ground-layers';
 import { FIRST_LABEL_LAYER_ID } from './basemap-label-layers';

@@ -1,9 +1,9 @@
-import { buildRectangle, type Bounds } from '@drone-pilot/domain/airspace/geometry';
-import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport';
+import { buildRectangle, type Bounds } from '@drone-pilot/domain/geometry/geometry';
+import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport/viewport';
 import { LAYER_GROUPS, type LayerGroup } from '../layer-groups';
 import type { LoadedViewport } from '../load-viewport';
 import { serializeCollection, serializeFeature } from '../map-view/geojson-text';
-import type { Overlay } from '../map-view/map-view-props';
+import type { Overlay } from '../map-view-props';
 import {
   CELL_LABEL_LAYER,
   createAreaLayers,

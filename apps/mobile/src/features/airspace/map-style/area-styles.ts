@@ -1,5 +1,5 @@
 import type { FloorClass } from '@drone-pilot/domain/airspace/altitude';
-import type { MarkerProperties } from '@drone-pilot/domain/airspace/viewport';
+import type { MarkerProperties } from '@drone-pilot/domain/airspace/viewport/viewport';
 import type { LayerGroup } from '../layer-groups';
 import type { MapColors } from './map-colors';
 

@@ -1,5 +1,5 @@
 import outlines from '../../../../assets/map/us-outlines.json';
-import type { Overlay, OverlayLayer } from '../map-view/map-view-props';
+import type { Overlay, OverlayLayer } from '../map-view-props';
 import { FIRST_GROUND_LAYER_ID } from './basemap-ground-layers';
 import { OUTLINE_MAX_ZOOM } from './basemap-style';
 import type { BasemapColors } from './map-colors';

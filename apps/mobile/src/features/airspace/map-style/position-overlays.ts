@@ -1,6 +1,6 @@
 import type { Position } from '@drone-pilot/domain/values/position';
 import { serializeCollection, serializeFeature } from '../map-view/geojson-text';
-import type { Overlay, OverlayLayer } from '../map-view/map-view-props';
+import type { Overlay, OverlayLayer } from '../map-view-props';
 import type { MapColors } from './map-colors';
 
 function createPointData(position: Position | null): string {

@@ -5,7 +5,7 @@ import { MapLibreMap, prewarm, setWorkerUrl, type VectorTileSource } from 'mapli
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { mapValues, once } from 'remeda';
 import { CEILING_IMAGES } from '../map-style/ceiling-images';
-import { MAP_LABEL, MAX_ZOOM, MIN_ZOOM, type MapCamera } from './map-view-props';
+import { MAP_LABEL, MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../map-view-props';
 
 /** scripts/copy-maplibre-worker.ts puts this file in public/. */
 const WORKER_URL = '/maplibre-gl-worker.mjs';

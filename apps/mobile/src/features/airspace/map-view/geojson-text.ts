@@ -1,4 +1,4 @@
-import { buildFeature } from '@drone-pilot/domain/airspace/geojson-features';
+import { buildFeature } from '@drone-pilot/domain/geometry/geojson-features';
 import type { Geometry } from 'geojson';
 
 export function serializeFeature(geometry: Geometry, properties: object = {}): string {

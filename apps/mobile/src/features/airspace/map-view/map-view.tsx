@@ -10,7 +10,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { memo, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { CEILING_IMAGES } from '../map-style/ceiling-images';
-import { MAP_LABEL, MAX_ZOOM, MIN_ZOOM, type MapViewProps, type Overlay } from './map-view-props';
+import { MAP_LABEL, MAX_ZOOM, MIN_ZOOM, type MapViewProps, type Overlay } from '../map-view-props';
 
 // Memoized because each Layer converts its style on each render.
 const OverlaySource = memo(function OverlaySource({ id, data, layers }: Overlay): ReactNode {

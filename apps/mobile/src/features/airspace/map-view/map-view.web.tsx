@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { createWebMap } from './create-web-map';
-import type { MapViewProps } from './map-view-props';
+import type { MapViewProps } from '../map-view-props';
 
 // Without a GPU, Chromium culls the wrong half of a WebGL canvas that a sheet partly covers. A blur
 // filter turns that culling off.

@@ -1,9 +1,9 @@
 import { AIRSPACE_LAYERS, LAYER_LABELS } from '@drone-pilot/domain/airspace/airspace-layer';
 import type { ReactNode } from 'react';
 import { SwitchField } from '../../../forms/switch-field';
-import { ListRow } from '../../../ui/list-row';
-import { QueryContent } from '../../../ui/query-content';
-import { Section } from '../../../ui/section';
+import { ListRow } from '../../../ui/layout/list-row';
+import { QueryContent } from '../../../ui/status/query-content';
+import { Section } from '../../../ui/layout/section';
 import { useLayerStatuses } from '../airspace-queries';
 import { describeDataDate } from '../layer-status-text';
 import { LAYER_GROUP_LABELS, LAYER_GROUPS } from '../layer-groups';

@@ -1,13 +1,13 @@
-import type { AirspaceLookup } from '@drone-pilot/domain/airspace/airspace-match';
-import { getCoverageWarning } from '@drone-pilot/domain/airspace/data-coverage';
-import { describeMatch } from '@drone-pilot/domain/airspace/match-description';
-import { rankMatches } from '@drone-pilot/domain/airspace/match-level';
+import type { AirspaceLookup } from '@drone-pilot/domain/airspace/matches/airspace-match';
+import { getCoverageWarning } from '@drone-pilot/domain/airspace/coverage/data-coverage';
+import { describeMatch } from '@drone-pilot/domain/airspace/matches/match-description';
+import { rankMatches } from '@drone-pilot/domain/airspace/matches/match-level';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
 import { unique } from 'remeda';
 import { Text } from '../../../ui/text';
-import { UnknownNotice } from '../../../ui/unknown-notice';
+import { UnknownNotice } from '../../../ui/status/unknown-notice';
 import { useCurrentTime } from '../../../ui/use-current-time';
 import { AirspaceDataNotices } from '../airspace-data-notices';
 import { hasSampleLayer, listMissingLayers, listStaleWarnings } from '../layer-status-text';

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/button';
+import { IconButton } from '../../../ui/controls/button';
 import { createThemedStyles, layoutStyles, SPACING } from '../../../ui/theme';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { useAndroidBackHandler } from './use-android-back-handler';

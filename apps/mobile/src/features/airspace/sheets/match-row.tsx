@@ -1,11 +1,11 @@
 import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
-import type { AirspaceMatch } from '@drone-pilot/domain/airspace/airspace-match';
-import { describeMatch } from '@drone-pilot/domain/airspace/match-description';
-import type { MatchLevel } from '@drone-pilot/domain/airspace/match-level';
+import type { AirspaceMatch } from '@drone-pilot/domain/airspace/matches/airspace-match';
+import { describeMatch } from '@drone-pilot/domain/airspace/matches/match-description';
+import type { MatchLevel } from '@drone-pilot/domain/airspace/matches/match-level';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../ui/badge';
+import { Badge } from '../../../ui/status/badge';
 import { Text } from '../../../ui/text';
 import { layoutStyles, type Tone } from '../../../ui/theme';
 import { describeDataDate } from '../layer-status-text';

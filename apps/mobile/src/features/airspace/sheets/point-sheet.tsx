@@ -2,8 +2,8 @@ import { formatPosition, type Position } from '@drone-pilot/domain/values/positi
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../ui/button';
-import { QueryContent } from '../../../ui/query-content';
+import { Button } from '../../../ui/controls/button';
+import { QueryContent } from '../../../ui/status/query-content';
 import { useAirspaceLookup } from '../airspace-queries';
 import { TfrListLink } from '../tfr-list/tfr-list-link';
 import { LookupResults } from './lookup-results';

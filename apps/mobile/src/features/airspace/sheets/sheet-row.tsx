@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { SectionBlock } from '../../../ui/section-block';
+import { SectionBlock } from '../../../ui/layout/section-block';
 import { SPACING } from '../../../ui/theme';
 
 /** A ruled row that stacks its children. */

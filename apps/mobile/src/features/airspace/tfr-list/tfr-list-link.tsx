@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { ListRow } from '../../../ui/list-row';
+import { ListRow } from '../../../ui/layout/list-row';
 import { useTextOnlyTfrs } from '../airspace-queries';
 
 export const TFR_LIST_TITLE = 'TFRs not on the map';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { layoutStyles } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
+import { Touchable } from '../../../ui/controls/touchable';
 
 interface TfrTextProps {
   tfr: Pick<Tfr, 'id' | 'text'>;

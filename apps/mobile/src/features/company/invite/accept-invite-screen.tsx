@@ -3,9 +3,9 @@ import { companySchema, type Company } from '@drone-pilot/domain/company/company
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useUserSession } from '../../../session/user-session';
-import { Notice } from '../../../ui/notice';
-import { QueryContent } from '../../../ui/query-content';
-import { Screen } from '../../../ui/screen';
+import { Notice } from '../../../ui/status/notice';
+import { QueryContent } from '../../../ui/status/query-content';
+import { Screen } from '../../../ui/layout/screen';
 import { CompanyHeading } from '../company-heading';
 import { useCompanyStatus } from '../company-status';
 import { ConnectionNotice } from '../connection-notice';

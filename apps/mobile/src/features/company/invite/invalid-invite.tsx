@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../ui/empty-state';
+import { EmptyState } from '../../../ui/status/empty-state';
 
 export function InvalidInvite({ exitPath }: { exitPath: string }): ReactNode {
   return (

@@ -2,7 +2,7 @@ import { buildInviteDeepLink } from '@drone-pilot/domain/company/invite-link';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Button } from '../../../ui/button';
+import { Button } from '../../../ui/controls/button';
 
 /** Passes the invite from the web app to the installed app. */
 export function OpenInAppButton({ token }: { token: string }): ReactNode {

@@ -7,11 +7,11 @@ import { formatPosition } from '@drone-pilot/domain/values/position';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { formatCalendarDate, formatLocalTimestamp } from '@drone-pilot/domain/values/time';
 import type { ReactNode } from 'react';
-import { Badge } from '../../../ui/badge';
-import { DetailRow } from '../../../ui/detail-row';
-import { ListRow } from '../../../ui/list-row';
-import { Section } from '../../../ui/section';
-import { OUTCOME_TONES } from '../../checklists/run-row';
+import { Badge } from '../../../ui/status/badge';
+import { DetailRow } from '../../../ui/layout/detail-row';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Section } from '../../../ui/layout/section';
+import { OUTCOME_TONES } from '../../../components/checklist/run-row';
 
 function ChecklistRow({ checklist }: Pick<CompanyLogEntry, 'checklist'>): ReactNode {
   if (!checklist) {

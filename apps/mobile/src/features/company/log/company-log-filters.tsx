@@ -8,11 +8,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/button';
-import { QueryContent } from '../../../ui/query-content';
+import { Button } from '../../../ui/controls/button';
+import { QueryContent } from '../../../ui/status/query-content';
 import { layoutStyles, SPACING } from '../../../ui/theme';
-import { DateRangeFilter } from '../../logbook/date-range-filter';
-import { FilterChips } from '../../logbook/filter-chips';
+import { DateRangeFilter } from '../../../components/logbook/date-range-filter';
+import { FilterChips } from '../../../components/logbook/filter-chips';
 import { useCompanyFilterOptions, useCompanyLogTotals } from './company-log-queries';
 import { PilotHoursList } from './pilot-hours-list';
 

@@ -4,8 +4,8 @@ import { formatHours } from '@drone-pilot/domain/values/duration';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListRow } from '../../../ui/list-row';
-import { Section } from '../../../ui/section';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Section } from '../../../ui/layout/section';
 import { Text } from '../../../ui/text';
 
 interface PilotHoursListProps {

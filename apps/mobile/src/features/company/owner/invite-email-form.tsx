@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { TextField } from '../../../forms/text-field';
 import { useValidatedForm } from '../../../forms/use-validated-form';
-import { Notice } from '../../../ui/notice';
+import { Notice } from '../../../ui/status/notice';
 import { OnlineButton } from '../company-action-button';
 import { useCompanyAction } from '../use-company-action';
 

@@ -1,9 +1,9 @@
 import type { CompanyDetails } from '@drone-pilot/domain/company/company-protocol';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Badge } from '../../../ui/badge';
-import { ListRow } from '../../../ui/list-row';
-import { Section } from '../../../ui/section';
+import { Badge } from '../../../ui/status/badge';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Section } from '../../../ui/layout/section';
 
 export function MembersSection({ company }: { company: CompanyDetails }): ReactNode {
   return (

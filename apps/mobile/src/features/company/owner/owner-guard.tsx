@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../ui/empty-state';
-import { QueryContent } from '../../../ui/query-content';
-import { Screen } from '../../../ui/screen';
+import { EmptyState } from '../../../ui/status/empty-state';
+import { QueryContent } from '../../../ui/status/query-content';
+import { Screen } from '../../../ui/layout/screen';
 import { getOwnedCompanyId, useCompanyStatus } from '../company-status';
 
 /** Renders an owner's screen, and unmounts it as soon as the pilot no longer owns a company. */

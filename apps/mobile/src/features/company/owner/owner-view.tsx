@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { QueryContent } from '../../../ui/query-content';
+import { QueryContent } from '../../../ui/status/query-content';
 import { Text } from '../../../ui/text';
 import { CompanyActionButton, OnlineButton } from '../company-action-button';
 import { CompanyFrame } from '../company-frame';

@@ -4,10 +4,10 @@ import { formatCalendarDate, getLocalDate } from '@drone-pilot/domain/values/tim
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { Badge } from '../../../ui/badge';
-import { ListRow } from '../../../ui/list-row';
-import { Notice } from '../../../ui/notice';
-import { Section } from '../../../ui/section';
+import { Badge } from '../../../ui/status/badge';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Notice } from '../../../ui/status/notice';
+import { Section } from '../../../ui/layout/section';
 import type { Tone } from '../../../ui/theme';
 import { CompanyActionButton } from '../company-action-button';
 

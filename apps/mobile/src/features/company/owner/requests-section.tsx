@@ -3,8 +3,8 @@ import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldRow } from '../../../forms/field-frame';
-import { ListRow } from '../../../ui/list-row';
-import { Section } from '../../../ui/section';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Section } from '../../../ui/layout/section';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { CompanyActionButton } from '../company-action-button';
 

@@ -1,0 +1,90 @@
+import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
+import { OPERATION_TYPE_LABELS } from '@drone-pilot/domain/logbook/flight-log';
+import type { FilterOptions, LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { unique } from 'remeda';
+import { Chip } from '../../ui/controls/chip';
+import { Text } from '../../ui/text';
+import { layoutStyles, SPACING } from '../../ui/theme';
+
+interface ChipGroupProps<Value extends string> {
+  title: string;
+  values: Value[];
+  labels?: Record<Value, string>;
+  selectedValue: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+function ChipGroup<Value extends string>({
+  title,
+  values,
+  labels,
+  selectedValue,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  // The selected chip stays after its last entry is deleted, so that it can be switched off.
+  const visibleValues = selectedValue ? unique([...values, selectedValue]) : values;
+  if (visibleValues.length === 0) return null;
+  return (
+    <View role="group" aria-label={title} style={styles.group}>
+      <Text variant="overline" color="textMuted">
+        {title}
+      </Text>
+      <View style={layoutStyles.row}>
+        {visibleValues.map((value) => (
+          <Chip
+            key={value}
+            role="checkbox"
+            label={labels?.[value] ?? value}
+            isSelected={value === selectedValue}
+            onPress={() => onChange(value === selectedValue ? undefined : value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface FilterChipsProps {
+  options: FilterOptions;
+  filter: LogbookFilter;
+  onChange: (filter: LogbookFilter) => void;
+}
+
+export function FilterChips({ options, filter, onChange }: FilterChipsProps): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.groups}
+    >
+      <ChipGroup
+        title="Drone type"
+        values={options.droneTypes}
+        labels={DRONE_TYPE_LABELS}
+        selectedValue={filter.droneType}
+        onChange={(droneType) => onChange({ ...filter, droneType })}
+      />
+      <ChipGroup
+        title="Operation"
+        values={options.operationTypes}
+        labels={OPERATION_TYPE_LABELS}
+        selectedValue={filter.operationType}
+        onChange={(operationType) => onChange({ ...filter, operationType })}
+      />
+      <ChipGroup
+        title="Model"
+        values={options.droneModels}
+        selectedValue={filter.droneModel}
+        onChange={(droneModel) => onChange({ ...filter, droneModel })}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: SPACING.lg, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  group: { gap: SPACING.xs },
+});

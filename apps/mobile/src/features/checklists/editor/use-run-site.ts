@@ -1,0 +1,46 @@
+import { BRIEFING_RADIUS_NM } from '@drone-pilot/domain/briefing/briefing-input';
+import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transitions';
+import type { Position } from '@drone-pilot/domain/values/position';
+import { roundPosition } from '@drone-pilot/domain/weather/area-report';
+import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useRecord } from '../../../session/local-queries';
+import { useUserSession } from '../../../session/user-session';
+import { useAirspaceLookup } from '../../airspace/airspace-queries';
+import { useBriefing } from '../../briefing/use-briefing';
+import { useCurrentSite } from '../../location/use-current-site';
+import { fetchNearestPlaceName } from '../../search/nearest-place';
+import { useWeather, type WeatherState } from '../../weather/use-weather';
+
+export interface RunSite extends SiteSnapshot {
+  position: Position | null;
+  weather: WeatherState;
+  /** The device is reading its position or its stored airspace. It never covers a network request. */
+  isLoading: boolean;
+}
+
+export function useRunSite(run: ChecklistRun): RunSite {
+  const { apiClient } = useUserSession();
+  const { site, isLoading: isLocating } = useCurrentSite();
+  const position = site?.position ?? null;
+  const drone = useRecord('drone', run.droneId).data ?? null;
+  const briefing = useBriefing(position, drone, site?.name ?? undefined);
+  const weather = useWeather(position);
+  const airspaceLookup = useAirspaceLookup(position, BRIEFING_RADIUS_NM);
+
+  const devicePosition = site?.origin === 'device' ? roundPosition(site.position) : null;
+  const { data: nearestPlaceName } = useQuery({
+    queryKey: ['nearest-place-name', devicePosition],
+    queryFn: devicePosition ? () => fetchNearestPlaceName(apiClient, devicePosition) : skipToken,
+    gcTime: 0,
+  });
+  return {
+    position,
+    weather,
+    briefing,
+    metarSnapshot: weather.report && createMetarSnapshot(weather.report, weather.isStale),
+    defaultSiteName: site?.name ?? nearestPlaceName ?? '',
+    isLoading: isLocating || airspaceLookup.isLoading,
+  };
+}

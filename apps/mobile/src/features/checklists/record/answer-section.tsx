@@ -1,0 +1,63 @@
+import {
+  ANSWER_RESULT_LABELS,
+  type ChecklistRun,
+} from '@drone-pilot/domain/checklists/checklist-run';
+import type { ChecklistItem } from '@drone-pilot/domain/checklists/checklist-template';
+import { getCarriedOverTimestamp } from '@drone-pilot/domain/checklists/recheck';
+import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../ui/status/badge';
+import { Section } from '../../../ui/layout/section';
+import { Text } from '../../../ui/text';
+import { createThemedStyles, layoutStyles, SPACING } from '../../../ui/theme';
+import { ANSWER_DISPLAY } from '../../../components/checklist/answer-display';
+
+/** The recorded answers to `items`. It renders nothing without items. */
+export function AnswerSection({
+  title,
+  items,
+  run,
+}: {
+  title: string;
+  items: ChecklistItem[];
+  run: ChecklistRun;
+}): ReactNode {
+  const styles = useStyles();
+  if (items.length === 0) return null;
+  return (
+    <Section title={title}>
+      {items.map((item) => {
+        const answer = run.answers[item.key];
+        const carriedOverAt = getCarriedOverTimestamp(run, answer);
+        return (
+          <View key={item.key} accessible style={[layoutStyles.row, styles.answerRow]}>
+            <View style={layoutStyles.fill}>
+              <Text>{item.text}</Text>
+              {carriedOverAt !== null && (
+                <Text variant="caption" color="textMuted">
+                  Carried over from {formatLocalTimestamp(carriedOverAt)}
+                </Text>
+              )}
+              {answer?.note ? (
+                <Text variant="caption" color="textMuted">
+                  Note: {answer.note}
+                </Text>
+              ) : null}
+            </View>
+            {answer?.result ? (
+              <Badge
+                label={ANSWER_RESULT_LABELS[answer.result]}
+                {...ANSWER_DISPLAY[answer.result]}
+              />
+            ) : null}
+          </View>
+        );
+      })}
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  answerRow: { padding: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.rule },
+}));

@@ -1,0 +1,62 @@
+import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
+import {
+  listDeletedEntries,
+  type DeletedEntry,
+} from '@drone-pilot/local-store/records/earlier-version-repository';
+import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocalMutation, useLocalPages } from '../../session/local-queries';
+import { useUserSession } from '../../session/user-session';
+import { EmptyState } from '../../ui/status/empty-state';
+import { Notice } from '../../ui/status/notice';
+import { OfflineNotice } from '../../ui/status/offline-notice';
+import { PagedList } from '../../ui/layout/paged-list';
+import { ScreenFrame } from '../../ui/layout/screen-frame';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { openLogEntry } from '../log-entry/log-entry-route';
+import { DeletedEntryRow } from './deleted-entry-row';
+
+export function RecentlyDeletedScreen(): ReactNode {
+  const { syncScheduler } = useUserSession();
+  const entriesQuery = useLocalPages(['log'], ['deleted-entries'], listDeletedEntries);
+  const restoration = useLocalMutation("Couldn't restore the entry", (store, entry: DeletedEntry) =>
+    saveRecord(store, 'log', entry.id, entry.fields),
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <Text variant="caption" color="textMuted">
+        You can restore a deleted entry for {DELETED_ENTRY_RETENTION_DAYS} days. After that it is
+        erased for good.
+      </Text>
+      <OfflineNotice message="Entries deleted on another device appear after the next sync." />
+    </View>
+  );
+  const footer = restoration.isSuccess && (
+    <Notice
+      tone="success"
+      message="The entry is back in your logbook."
+      action={{ label: 'Open', onPress: () => openLogEntry({ id: restoration.variables.id }) }}
+    />
+  );
+  return (
+    <ScreenFrame title="Recently deleted" footer={footer}>
+      <PagedList
+        query={entriesQuery}
+        header={header}
+        renderRow={(entry) => (
+          <DeletedEntryRow entry={entry} onRestore={() => restoration.mutate(entry)} />
+        )}
+        emptyState={<EmptyState icon={Trash} title="No recently deleted entries" />}
+        onRefresh={syncScheduler.requestSync}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, padding: SPACING.md },
+});

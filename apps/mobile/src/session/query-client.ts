@@ -1,0 +1,62 @@
+import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
+import { SECOND_MS } from '@drone-pilot/domain/values/time';
+import type { LocalStore, StoreTopic } from '@drone-pilot/local-store/local-store';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { showAlert } from '../platform/dialogs';
+import { describeError } from '../api/describe-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** The query reads the local store and is refetched after a write to one of these topics. */
+      topics?: StoreTopic[];
+      /** The query's data survives a restart. Set it through PERSISTED_QUERY_OPTIONS. */
+      isPersisted?: boolean;
+    };
+    mutationMeta: {
+      /** The title of the alert that a failure shows. Without it, the screen shows the error. */
+      errorTitle?: string;
+    };
+  }
+}
+
+/** Creates the query cache of the account that owns `store`. */
+export function createQueryClient(store: LocalStore): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // With 'always', a request made offline fails and shows its error instead of loading forever.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failureCount, error) => failureCount < 1 && hasStatusCode(error, 500),
+        // The delay cannot be canceled, so it applies only where the server needs time to recover.
+        retryDelay: (_failureCount, error) => (hasStatusCode(error, 500) ? SECOND_MS : 0),
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    mutationCache: new MutationCache({
+      onError(error, _variables, _context, mutation) {
+        if (mutation.meta?.errorTitle) showAlert(mutation.meta.errorTitle, describeError(error));
+      },
+    }),
+  });
+
+  store.events.subscribe(({ topic }) => {
+    void queryClient.invalidateQueries({
+      predicate: (query) => query.meta?.topics?.includes(topic) ?? false,
+    });
+  });
+  return queryClient;
+}
+
+/**
+ * Empties the cache of a closed account. A screen that updates before it unmounts recreates its
+ * queries, and their `gcTime` timers would keep the cache in memory, so those are removed too.
+ */
+export function closeQueryClient(queryClient: QueryClient): void {
+  const queryCache = queryClient.getQueryCache();
+  queryClient.clear();
+  queryCache.subscribe((event) => {
+    if (event.type === 'observerRemoved') queryCache.remove(event.query);
+  });
+}

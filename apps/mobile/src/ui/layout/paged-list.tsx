@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { QueryContent } from '../status/query-content';
+import { layoutStyles } from '../theme';
+import { useRefreshControl } from './use-refresh-control';
+
+interface PagedListProps<Row> {
+  /** An infinite query whose `select` flattens the pages. */
+  query: UseInfiniteQueryResult<Row[]>;
+  renderRow: (row: Row) => ReactElement;
+  emptyState: ReactNode;
+  header?: ReactElement;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A virtualized list that loads the next page near its end. Place it in a ScreenFrame. */
+export function PagedList<Row extends { id: string }>({
+  query,
+  renderRow,
+  emptyState,
+  header,
+  onRefresh,
+}: PagedListProps<Row>): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <View style={[layoutStyles.fill, layoutStyles.column]}>
+      <FlashList
+        data={query.data}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+        onEndReached={() => {
+          // Without cancelRefetch: false, this would discard a refetch of the loaded pages.
+          if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+        }}
+        onEndReachedThreshold={2}
+        // The default keeps the first visible row in place, which hides a new row above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        // The keyboard covers the last rows. On the web, any scroll would blur a search field.
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+        refreshControl={refreshControl}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from '../icon';
+import { Text } from '../text';
+import { RADIUS, SPACING, useColors, type Tone } from '../theme';
+import { Touchable } from '../controls/touchable';
+
+const TONE_ICONS: Record<Tone, IconComponent> = {
+  accent: Info,
+  neutral: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: OctagonAlert,
+};
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface NoticeProps {
+  tone: Tone;
+  message: string;
+  icon?: IconComponent;
+  action?: Action;
+}
+
+export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: NoticeProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View
+      style={[styles.notice, { backgroundColor: colors[`${tone}Soft`], borderColor: colors[tone] }]}
+    >
+      <Icon icon={icon} color={tone} size={18} />
+      <Text role={tone === 'danger' ? 'alert' : undefined} variant="caption" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="label" color={tone} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+  action: { maxWidth: '40%' },
+  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+});

@@ -1,0 +1,73 @@
+import type { Place } from '@drone-pilot/domain/search/place';
+import { joinDetails } from '@drone-pilot/domain/values/text';
+import type { Station } from '@drone-pilot/domain/weather/weather-report';
+import type { Airport, City } from '../bundled-data';
+import { normalizeSearchText } from './search-text';
+
+/** A private airport ranks as if it were this much smaller. */
+const PRIVATE_AIRPORT_DIVISOR = 100;
+
+export interface GazetteerEntry {
+  place: Place;
+  state: string;
+  /** Normalized. */
+  name: string;
+  /** Every normalized word that can match, each preceded by a space. */
+  keywords: string;
+  identifiers: string[];
+  /** Ranks equally good matches: a city's population, an airport's runway length in feet, or 0. */
+  weight: number;
+}
+
+export function createCityEntry({ name, state, population, position }: City): GazetteerEntry {
+  const normalizedName = normalizeSearchText(name);
+  const detail = population > 0 ? `Population ${population.toLocaleString('en-US')}` : 'Town';
+  return {
+    place: { kind: 'city', name: `${name}, ${state}`, detail, position },
+    state,
+    name: normalizedName,
+    keywords: ` ${normalizedName}`,
+    identifiers: [],
+    weight: population,
+  };
+}
+
+export function createAirportEntry(airport: Airport): GazetteerEntry {
+  const { faaId, icaoId, name, city, state, isPublic, position } = airport;
+  const identifiers = icaoId ? [icaoId, faaId] : [faaId];
+  return {
+    place: {
+      kind: 'airport',
+      name: `${name} (${icaoId ?? faaId})`,
+      detail: joinDetails([`${city}, ${state}`, !isPublic && 'Private use']),
+      position,
+    },
+    state,
+    name: normalizeSearchText(`${name} airport`),
+    keywords: ` ${normalizeSearchText(`${name} ${city} airport ${identifiers.join(' ')}`)}`,
+    identifiers,
+    weight: airport.totalRunwayLengthFt / (isPublic ? 1 : PRIVATE_AIRPORT_DIVISOR),
+  };
+}
+
+export function createStationEntry({
+  id,
+  name,
+  state,
+  position,
+}: Station & { state: string }): GazetteerEntry {
+  return {
+    place: {
+      // Released apps reject a response with an unknown `kind`, so stations have none of their own.
+      kind: 'coordinates',
+      name: `${name} (${id})`,
+      detail: joinDetails(['Weather station', state]),
+      position,
+    },
+    state,
+    name: normalizeSearchText(`${name} weather station`),
+    keywords: ` ${normalizeSearchText(`${name} weather station ${id}`)}`,
+    identifiers: [id],
+    weight: 0,
+  };
+}

@@ -1,0 +1,69 @@
+import type { Polygon } from 'geojson';
+import { isWithinPeriod } from '../airspace-area';
+import type { AirspaceRecord } from '../airspace-record';
+import { classifyFloor, type Altitude } from '../altitude';
+import { buildCenterPoint } from '../../geometry/geojson-features';
+import { computeBounds } from '../../geometry/geometry';
+import { generateGridFeatures } from './grid-features';
+import { computeMeanWidthDegrees } from '../../geometry/ring-width';
+import { simplifyPolygon } from '../../geometry/simplify-polygon';
+import type { TfrArea } from '../tfr';
+import { getScheduleStatus } from '../tfr-schedule';
+import {
+  computeMinPolygonSpanDegrees,
+  convertPointsToDegrees,
+  type MarkerProperties,
+  type Viewport,
+  type ViewportFeature,
+} from './viewport';
+
+const OUTLINE_TOLERANCE_POINTS = 1;
+
+/** An inactive restriction is drawn in another style. A FRIA outside its term is not drawn. */
+export function isDrawn({ kind, isActive }: MarkerProperties): boolean {
+  return isActive || kind !== 'fria';
+}
+
+/** MapLibre drops a polygon of almost no area, however long, so a narrow strip also gets a line. */
+function buildAreaFeatures(
+  { geometry, floor }: { geometry: Polygon; floor: Altitude },
+  markerProperties: MarkerProperties,
+  zoom: number,
+): ViewportFeature[] {
+  const toleranceDegrees = convertPointsToDegrees(OUTLINE_TOLERANCE_POINTS, zoom);
+  const polygon = simplifyPolygon(geometry, toleranceDegrees);
+  const [outerRing = []] = polygon.coordinates;
+  const line = { type: 'LineString', coordinates: outerRing } as const;
+  const shapes =
+    computeMeanWidthDegrees(outerRing) < toleranceDegrees ? [polygon, line] : [polygon];
+  const properties = { ...markerProperties, floorClass: classifyFloor(floor) };
+  return shapes.map((shape) => ({ role: 'area', geometry: shape, properties }));
+}
+
+/** An area that is too small to see becomes a marker. */
+function buildTfrFeatures(area: TfrArea, zoom: number, currentTime: Date): ViewportFeature[] {
+  const status = getScheduleStatus(area.schedules, currentTime);
+  if (status === 'expired') return [];
+  const properties = { kind: 'tfr', isActive: status === 'active' } as const;
+  const bounds = computeBounds([area.geometry]);
+  const spanDegrees = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
+  return spanDegrees >= computeMinPolygonSpanDegrees(zoom)
+    ? buildAreaFeatures(area, properties, zoom)
+    : [{ role: 'marker', geometry: buildCenterPoint(bounds), properties }];
+}
+
+/** Yields the map features of a record whose content was read. */
+export function* generateRecordFeatures(
+  record: AirspaceRecord,
+  viewport: Viewport,
+  currentTime: Date,
+): Generator<ViewportFeature> {
+  if (record.kind === 'grid') {
+    yield* generateGridFeatures(record, viewport);
+  } else if (record.kind === 'tfr') {
+    for (const area of record.tfr.areas) yield* buildTfrFeatures(area, viewport.zoom, currentTime);
+  } else {
+    const properties = { kind: record.kind, isActive: isWithinPeriod(record, currentTime) };
+    if (isDrawn(properties)) yield* buildAreaFeatures(record, properties, viewport.zoom);
+  }
+}

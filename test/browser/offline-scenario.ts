@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+import {
+  chooseGoogleAccount,
+  completeRun,
+  fillField,
+  generateAccountName,
+  grantLocation,
+  openTab,
+  pressButton,
+  signInAs,
+  waitForText,
+} from './page-actions';
+import type { InspectScreen } from './screen-inspection';
+
+/** The connection ends at Profile setup, so the device has no airspace, weather or company data. */
+export async function inspectOfflineScreens(page: Page, inspectScreen: InspectScreen) {
+  async function inspectAfterText(screenName: string, text: string) {
+    await waitForText(page, text);
+    await inspectScreen(page, `${screenName}, offline with no saved data`);
+  }
+
+  await grantLocation(page);
+  await page.goto('/');
+  await waitForText(page, 'Sign in with Google');
+  await page.context().setOffline(true);
+  await chooseGoogleAccount(page, generateAccountName());
+  await inspectAfterText('Sign-in', 'Sign-in failed');
+  await page.context().setOffline(false);
+
+  await signInAs(page, generateAccountName());
+  await waitForText(page, 'Wrong account?');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Save');
+  await inspectAfterText('Home', 'Weather unknown.');
+  await pressButton(page, /^Lowest altitude limit/);
+  await inspectAfterText('Briefing', 'Findings');
+  await pressButton(page, 'Go back');
+
+  await pressButton(page, 'Start checklist');
+  await pressButton(page, 'Start Multirotor checklist');
+  await inspectAfterText('Checklist run', 'No METAR is attached');
+  await completeRun(page);
+  await inspectAfterText('Checklist record', 'None was available');
+  await pressButton(page, 'Log this flight');
+  await fillField(page, 'Total flight time', '1:30');
+  await pressButton(page, 'Save');
+  await inspectAfterText('Logbook', 'waiting to sync');
+
+  await openTab(page, 'Map');
+  await inspectAfterText('Map', 'Offline.');
+  await openTab(page, 'More');
+  await pressButton(page, /^NOTAMs/);
+  await inspectAfterText('NOTAMs', 'NOTAMs unavailable');
+  await pressButton(page, 'Go back');
+  await pressButton(page, /^Company/);
+  await inspectAfterText('Company', 'Company actions and updates need a connection.');
+}
