@@ -6,13 +6,17 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { FakeGoogleSignInButton } from './fake-google-sign-in-button';
 
-// The server runs on the same machine as Metro.
-const metroHost = Platform.OS === 'web' ? window.location.host : Constants.expoConfig?.hostUri;
-const { hostname } = new URL(`http://${metroHost ?? 'localhost'}`);
+/** The server runs on Metro's host. An exported web app has no Metro, and the server serves it. */
+function getApiUrl(): string {
+  if (Platform.OS === 'web' && !__DEV__) return window.location.origin;
+  const metroHost = Platform.OS === 'web' ? window.location.host : Constants.expoConfig?.hostUri;
+  const { hostname } = new URL(`http://${metroHost ?? 'localhost'}`);
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
+}
 
 const services = {
   ...createDeviceServices(),
-  apiUrl: `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
+  apiUrl: getApiUrl(),
   basemapUrl: process.env.EXPO_PUBLIC_BASEMAP_URL,
   GoogleSignInButton: FakeGoogleSignInButton,
 };

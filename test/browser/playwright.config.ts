@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { CONTEXT_OPTIONS, LAUNCH_OPTIONS } from './chromium-options';
 
-const PORT = 3100;
+const PORT = Number(process.env.TEST_PORT ?? 3100);
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -18,7 +18,7 @@ export default defineConfig({
   webServer: {
     cwd: '../..',
     command: `npm exec --workspace dev/mobile -- expo export --platform web && node --import tsx test/support/serve-test-server.ts --port ${PORT} --web-directory dev/mobile/dist`,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: String(PORT) },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     port: PORT,
     timeout: 900_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
