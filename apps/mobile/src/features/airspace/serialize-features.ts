@@ -3,7 +3,7 @@ import { yieldToEventLoop } from '@drone-pilot/domain/scheduling/time-slices';
 import { fromKeys, mapValues } from 'remeda';
 import { LAYER_GROUPS, type LayerGroup } from './layer-groups';
 import { AREA_STYLES, getAreaStyleId } from './map-style/area-styles';
-import { serializeFeature } from './map-view/geojson-text';
+import { serializeFeature } from './map-style/geojson-text';
 
 /** The rest of a 16 ms frame is for the feature that overruns the slice, and for rendering. */
 const TIME_SLICE_MS = 6;

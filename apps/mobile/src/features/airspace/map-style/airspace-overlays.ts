@@ -2,7 +2,7 @@ import { buildRectangle, type Bounds } from '@drone-pilot/domain/geometry/geomet
 import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport/viewport';
 import { LAYER_GROUPS, type LayerGroup } from '../layer-groups';
 import type { LoadedViewport } from '../load-viewport';
-import { serializeCollection, serializeFeature } from '../map-view/geojson-text';
+import { serializeCollection, serializeFeature } from './geojson-text';
 import type { Overlay } from '../map-view-props';
 import {
   CELL_LABEL_LAYER,

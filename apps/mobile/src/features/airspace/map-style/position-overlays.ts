@@ -1,5 +1,5 @@
 import type { Position } from '@drone-pilot/domain/values/position';
-import { serializeCollection, serializeFeature } from '../map-view/geojson-text';
+import { serializeCollection, serializeFeature } from './geojson-text';
 import type { Overlay, OverlayLayer } from '../map-view-props';
 import type { MapColors } from './map-colors';
 

@@ -12,7 +12,7 @@ import { CeilingScale } from '../legend/ceiling-scale';
 import { TfrListLink } from '../tfr-list/tfr-list-link';
 import type { LayerVisibility } from '../use-layer-visibility';
 import { MapSheet } from './map-sheet';
-import { SheetRow } from './sheet-row';
+import { SheetRow } from '../sheet-row';
 
 interface LayersSheetProps {
   visibility: LayerVisibility;

@@ -12,7 +12,7 @@ import { useCurrentTime } from '../../../ui/use-current-time';
 import { AirspaceDataNotices } from '../airspace-data-notices';
 import { hasSampleLayer, listMissingLayers, listStaleWarnings } from '../layer-status-text';
 import { MatchRow } from './match-row';
-import { SheetRow } from './sheet-row';
+import { SheetRow } from '../sheet-row';
 
 /** Lists every match, including those of hidden layers. */
 export function LookupResults({

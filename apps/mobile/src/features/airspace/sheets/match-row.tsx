@@ -10,7 +10,7 @@ import { Text } from '../../../ui/text';
 import { layoutStyles, type Tone } from '../../../ui/theme';
 import { describeDataDate } from '../layer-status-text';
 import { TfrText } from '../tfr-list/tfr-text';
-import { SheetRow } from './sheet-row';
+import { SheetRow } from '../sheet-row';
 
 const LEVEL_BADGES: Record<MatchLevel, { label: string; tone: Tone }> = {
   restricted: { label: 'Restricted', tone: 'danger' },

@@ -16,7 +16,7 @@ import { AirspaceDataNotices } from '../airspace-data-notices';
 import { useAirspaceDownload } from '../airspace-provider';
 import { useLayerStatuses, useTextOnlyTfrs } from '../airspace-queries';
 import { describeDataDate } from '../layer-status-text';
-import { SheetRow } from '../sheets/sheet-row';
+import { SheetRow } from '../sheet-row';
 import { TFR_LIST_TITLE } from './tfr-list-link';
 import { TfrText } from './tfr-text';
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { SectionBlock } from '../../../ui/layout/section-block';
-import { SPACING } from '../../../ui/theme';
+import { SectionBlock } from '../../ui/layout/section-block';
+import { SPACING } from '../../ui/theme';
 
 /** A ruled row that stacks its children. */
 export function SheetRow({ children }: PropsWithChildren): ReactNode {
