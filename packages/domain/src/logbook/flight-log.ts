@@ -50,7 +50,7 @@ export const flightLogFieldsSchema = z
     isSimulator: z.boolean(),
     companyId: idSchema.nullable(),
     checklistRunId: idSchema.nullable(),
-    /** Orders the entries of one date. An edit does not change it. */
+    /** Orders the entries of one date and start time. An edit does not change it. */
     createdAt: timestampSchema,
     /** Local time at the site, HH:mm. */
     startTime: z.iso.time({ precision: -1, error: 'Enter a valid time.' }).nullable().default(null),
@@ -69,3 +69,8 @@ export const flightLogFieldsSchema = z
 
 export type FlightLogFields = z.infer<typeof flightLogFieldsSchema>;
 export type FlightLog = SyncedRecord<FlightLogFields>;
+
+/** Sorts by date, then start time, then creation. Entries without a start time open their day. */
+export function getChronologicalKey(entry: FlightLogFields): string {
+  return `${entry.date} ${entry.startTime ?? ''} ${entry.createdAt}`;
+}

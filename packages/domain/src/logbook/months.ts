@@ -24,14 +24,6 @@ function getLastDate(month: string): string {
   return getLocalDate(endOfMonth(parseISO(month)));
 }
 
-/** Lists the months, at most two, that the date range of `filter` covers only in part. */
-export function listPartialMonths({ startDate, endDate }: LogbookFilter): string[] {
-  const months = new Set<string>();
-  if (startDate && !startDate.endsWith('-01')) months.add(getMonth(startDate));
-  if (endDate && endDate !== getLastDate(getMonth(endDate))) months.add(getMonth(endDate));
-  return [...months];
-}
-
 /** Intersects the date range of `filter` with the months from `firstMonth` through `lastMonth`. */
 export function restrictToMonths<Filter extends LogbookFilter>(
   filter: Filter,

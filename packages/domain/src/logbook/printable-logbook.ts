@@ -6,7 +6,7 @@ import { formatDuration, formatHours } from '../values/duration';
 import { formatCount, joinDetails } from '../values/text';
 import { formatCalendarDate } from '../values/time';
 import { describeFilter } from './describe-filter';
-import { OPERATION_TYPE_LABELS, type FlightLogFields } from './flight-log';
+import { getChronologicalKey, OPERATION_TYPE_LABELS, type FlightLogFields } from './flight-log';
 import type { LocalLogbookFilter } from './logbook-filter';
 import { computeLogbookTotals } from './logbook-totals';
 
@@ -104,7 +104,7 @@ export function renderLogbookDocument({
   filter,
   currentDate,
 }: PrintableLogbook): string {
-  const sortedEntries = sortBy(entries, (entry) => entry.date + entry.createdAt);
+  const sortedEntries = sortBy(entries, getChronologicalKey);
   const [simulatorEntries, realEntries] = partition(sortedEntries, (entry) => entry.isSimulator);
   const totals = computeLogbookTotals(entries);
   const pilotDetails = joinDetails([

@@ -37,6 +37,19 @@ it('lists the most recent entries by date', async () => {
   expect(entries.map((entry) => entry.date)).toEqual(['2026-04-01', '2026-03-01', '2026-02-01']);
 });
 
+it('lists the entries of one day by start time', async () => {
+  const dayStore = await openTestStore();
+  await addRecords(dayStore, 'log', [
+    buildLog({ startTime: '15:00', createdAt: '2026-11-01T01:00:00.000Z' }),
+    buildLog({ startTime: null, createdAt: '2026-11-01T02:00:00.000Z' }),
+    buildLog({ startTime: '08:30', createdAt: '2026-11-01T03:00:00.000Z' }),
+  ]);
+
+  const entries = await listAllLogs(dayStore, {}, 3);
+
+  expect(entries.map((entry) => entry.startTime)).toEqual(['15:00', '08:30', null]);
+});
+
 it('lists all entries if their count equals maxEntryCount', async () => {
   expect(await listAllLogs(store, {}, 4)).toHaveLength(4);
 });
@@ -58,7 +71,7 @@ it('pages through entries with equal sort keys exactly once', async () => {
   const expectedIds = await addRecords(
     largeStore,
     'log',
-    times(1200, () => buildLog()),
+    times(1200, (index) => buildLog({ startTime: index % 2 ? '09:00' : null })),
   );
 
   const ids = [];

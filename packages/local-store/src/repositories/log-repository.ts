@@ -1,3 +1,4 @@
+import { getChronologicalKey } from '@drone-pilot/domain/logbook/flight-log';
 import {
   collectFilterOptions,
   type FilterOptions,
@@ -5,20 +6,20 @@ import {
 } from '@drone-pilot/domain/logbook/logbook-filter';
 import {
   computeLogbookTotals,
+  type FlightTimes,
   type LogbookTotals,
 } from '@drone-pilot/domain/logbook/logbook-totals';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { sortBy } from 'remeda';
 import type { LocalStore } from '../local-store';
 import type { LocalRecord } from '../records/record-tables';
-import { ALL_TIME_PERIOD, logs, logSummaries } from '../schema/logs';
+import { logs } from '../schema/logs';
 import { buildFilterCondition } from './log-filter-condition';
-import { readLogSubtotals } from './log-subtotals';
 
 export type LocalFlightLog = LocalRecord<'log'>;
 
 /** The sort key of the last entry of the previous page. */
-export type LogPageCursor = Pick<LocalFlightLog, 'date' | 'createdAt' | 'id'>;
+export type LogPageCursor = Pick<LocalFlightLog, 'date' | 'startTime' | 'createdAt' | 'id'>;
 
 interface LogPageQuery {
   filter: LocalLogbookFilter;
@@ -35,14 +36,15 @@ export function listLogPage(
   { filter, isSimulator, limit, cursor }: LogPageQuery,
 ): Promise<LocalFlightLog[]> {
   const cursorCondition = cursor
-    ? sql`(${logs.date}, ${logs.createdAt}, ${logs.id}) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`
+    ? sql`(${logs.date}, coalesce(${logs.startTime}, ''), ${logs.createdAt}, ${logs.id})
+        < (${cursor.date}, ${cursor.startTime ?? ''}, ${cursor.createdAt}, ${cursor.id})`
     : undefined;
   return store.database.runQuery((executor) =>
     executor
       .select()
       .from(logs)
       .where(and(eq(logs.isSimulator, isSimulator), buildFilterCondition(filter), cursorCondition))
-      .orderBy(desc(logs.date), desc(logs.createdAt), desc(logs.id))
+      .orderBy(desc(logs.date), desc(logs.startTime), desc(logs.createdAt), desc(logs.id))
       .limit(limit),
   );
 }
@@ -81,24 +83,44 @@ export async function listRecentLogs(store: LocalStore, limit: number): Promise<
   const pages = await Promise.all(
     [false, true].map((isSimulator) => listLogPage(store, { filter: {}, isSimulator, limit })),
   );
-  return sortBy(pages.flat(), [(entry) => entry.date + entry.createdAt, 'desc']).slice(0, limit);
+  return sortBy(pages.flat(), [getChronologicalKey, 'desc']).slice(0, limit);
+}
+
+/** Uses FILTER, because with GROUP BY SQLite walks logs_page and looks up each row separately. */
+function selectTimeSums(
+  isSimulator: boolean,
+): Record<Exclude<keyof FlightTimes, 'isSimulator'>, SQL<number>> {
+  const sumColumn = (column: Column): SQL<number> =>
+    sql`coalesce(sum(${column}) filter (where ${eq(logs.isSimulator, isSimulator)}), 0)`;
+  return {
+    totalMinutes: sumColumn(logs.totalMinutes),
+    picMinutes: sumColumn(logs.picMinutes),
+    remotePicMinutes: sumColumn(logs.remotePicMinutes),
+  };
 }
 
 export async function getLogbookTotals(
   store: LocalStore,
   filter: LocalLogbookFilter,
 ): Promise<LogbookTotals> {
-  const subtotals = await store.database.runQuery((executor) => readLogSubtotals(executor, filter));
-  return computeLogbookTotals(subtotals);
+  const rows = await store.database.runQuery((executor) =>
+    executor
+      .select({ real: selectTimeSums(false), simulator: selectTimeSums(true) })
+      .from(logs)
+      .where(buildFilterCondition(filter)),
+  );
+  return computeLogbookTotals(
+    rows.flatMap(({ real, simulator }) => [
+      { ...real, isSimulator: false },
+      { ...simulator, isSimulator: true },
+    ]),
+  );
 }
 
 export async function getFilterOptions(store: LocalStore): Promise<FilterOptions> {
-  const { period, droneModel, droneType, operationType } = logSummaries;
+  const { droneModel, droneType, operationType } = logs;
   const rows = await store.database.runQuery((executor) =>
-    executor
-      .selectDistinct({ droneModel, droneType, operationType })
-      .from(logSummaries)
-      .where(eq(period, ALL_TIME_PERIOD)),
+    executor.selectDistinct({ droneModel, droneType, operationType }).from(logs),
   );
   return collectFilterOptions(rows);
 }

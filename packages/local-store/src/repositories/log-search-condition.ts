@@ -1,5 +1,15 @@
 import { and, sql, type SQL } from 'drizzle-orm';
-import { SEARCHED_TEXT } from '../schema/logs';
+import { logs } from '../schema/logs';
+
+const SEARCHED_COLUMNS = [
+  logs.locationName,
+  logs.droneModel,
+  logs.registration,
+  logs.jobReference,
+  logs.authorizationReference,
+  logs.notes,
+];
+const SEARCHED_TEXT = sql`(${sql.join(SEARCHED_COLUMNS, sql` || ' ' || `)})`;
 
 /** The iOS keyboard types the curly apostrophe, while imported files have the straight one. */
 const APOSTROPHES = "'’";

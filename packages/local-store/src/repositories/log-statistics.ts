@@ -1,11 +1,11 @@
 import type { DroneStatistics } from '@drone-pilot/domain/fleet/drone-statistics';
 import type { LocalLogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import { addToMonth, restrictToMonths } from '@drone-pilot/domain/logbook/months';
-import { and, eq, max, ne, sql, sum } from 'drizzle-orm';
-import { sumBy, times } from 'remeda';
+import { and, eq, isNotNull, max, sql, sum } from 'drizzle-orm';
+import { times } from 'remeda';
 import type { LocalStore } from '../local-store';
-import { ALL_TIME_PERIOD, logs, logSummaries } from '../schema/logs';
-import { readMonthlySubtotals } from './log-subtotals';
+import { logs } from '../schema/logs';
+import { buildFilterCondition } from './log-filter-condition';
 
 export interface MonthlyTime {
   /** YYYY-MM. */
@@ -26,33 +26,33 @@ export async function listMonthlyTimes(
   { filter, isSimulator, lastMonth, monthCount }: MonthlyTimeQuery,
 ): Promise<MonthlyTime[]> {
   const firstMonth = addToMonth(lastMonth, 1 - monthCount);
-  const subtotals = await store.database.runQuery((executor) =>
-    readMonthlySubtotals(executor, restrictToMonths(filter, firstMonth, lastMonth)),
+  const condition = buildFilterCondition(restrictToMonths(filter, firstMonth, lastMonth));
+  const entryMonth = sql<string>`substr(${logs.date}, 1, 7)`;
+  const rows = await store.database.runQuery((executor) =>
+    executor
+      .select({ month: entryMonth, totalMinutes: sum(logs.totalMinutes).mapWith(Number) })
+      .from(logs)
+      .where(and(eq(logs.isSimulator, isSimulator), condition))
+      .groupBy(entryMonth),
   );
   return times(monthCount, (index) => {
     const month = addToMonth(firstMonth, index);
-    const rows = subtotals.filter((row) => row.month === month && row.isSimulator === isSimulator);
-    return { month, totalMinutes: sumBy(rows, (row) => row.totalMinutes) };
+    return rows.find((row) => row.month === month) ?? { month, totalMinutes: 0 };
   });
 }
 
 /** Lists the statistics of each drone that has real flights. Simulator time is not airframe time. */
 export function listDroneStatistics(store: LocalStore): Promise<DroneStatistics[]> {
-  const { period, isSimulator, droneId } = logSummaries;
-  return store.database.runQuery((executor) => {
-    const lastFlightDate = executor
-      .select({ date: max(logs.date) })
-      .from(logs)
-      .where(and(eq(logs.droneId, droneId), eq(logs.isSimulator, false)));
-    return executor
+  return store.database.runQuery((executor) =>
+    executor
       .select({
-        droneId,
-        totalMinutes: sum(logSummaries.totalMinutes).mapWith(Number),
-        flightCount: sum(logSummaries.flightCount).mapWith(Number),
-        lastFlightDate: sql<string>`${lastFlightDate}`,
+        droneId: sql<string>`${logs.droneId}`,
+        totalMinutes: sum(logs.totalMinutes).mapWith(Number),
+        flightCount: sum(logs.flightCount).mapWith(Number),
+        lastFlightDate: max(logs.date).mapWith(String),
       })
-      .from(logSummaries)
-      .where(and(eq(period, ALL_TIME_PERIOD), eq(isSimulator, false), ne(droneId, '')))
-      .groupBy(droneId);
-  });
+      .from(logs)
+      .where(and(isNotNull(logs.droneId), eq(logs.isSimulator, false)))
+      .groupBy(logs.droneId),
+  );
 }

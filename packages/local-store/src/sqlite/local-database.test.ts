@@ -39,8 +39,8 @@ it('rolls back a failed migration', async () => {
   expect(await connection.executeStatement('select name from sqlite_schema', [])).toEqual([]);
 });
 
-it('has only additive migrations for the account database', () => {
+it('drops nothing from the account database but the derived log_summaries', () => {
   expect(
     storeMigrations.flat().filter((statement) => /drop (table|column)|rename/i.test(statement)),
-  ).toEqual([]);
+  ).toEqual(['DROP TABLE `log_summaries`;']);
 });
