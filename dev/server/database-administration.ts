@@ -10,10 +10,10 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 /** Runs `operation` on the maintenance database of the server that `databaseUrl` names. */
-async function administerDatabase(
+export async function administerDatabase<Result>(
   databaseUrl: string,
-  operation: (client: pg.Client, databaseName: string) => Promise<void>,
-): Promise<void> {
+  operation: (client: pg.Client, databaseName: string) => Promise<Result>,
+): Promise<Result> {
   if (!URL.canParse(databaseUrl))
     throw new Error(`DATABASE_URL must be a URL such as ${DEFAULT_DATABASE_URL}`);
   const { host, pathname } = new URL(databaseUrl);
@@ -28,18 +28,23 @@ async function administerDatabase(
     );
   });
   try {
-    await operation(client, decodeURIComponent(pathname.slice(1)));
+    return await operation(client, decodeURIComponent(pathname.slice(1)));
   } finally {
     await client.end();
   }
 }
 
+export async function hasDatabase(client: pg.Client, databaseName: string): Promise<boolean> {
+  const { rowCount } = await client.query('select from pg_database where datname = $1', [
+    databaseName,
+  ]);
+  return rowCount === 1;
+}
+
 export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   return administerDatabase(databaseUrl, async (client, databaseName) => {
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [
-      databaseName,
-    ]);
-    if (rowCount === 0) await client.query(`create database ${pg.escapeIdentifier(databaseName)}`);
+    if (!(await hasDatabase(client, databaseName)))
+      await client.query(`create database ${pg.escapeIdentifier(databaseName)}`);
   });
 }
 

@@ -1,19 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { createDevServer, type DevServerOptions } from '@drone-pilot/dev-server/create-dev-server';
-import {
-  DEFAULT_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from '@drone-pilot/dev-server/database-administration';
-
-export function generateTestDatabaseUrl() {
-  const databaseName = `drone_pilot_test_${randomUUID().replaceAll('-', '')}`;
-  return replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, databaseName);
-}
+import { dropDatabase } from '@drone-pilot/dev-server/database-administration';
+import { createMigratedDatabase } from './test-database';
 
 /** Builds the real server, with fake providers, on a new database that `close` drops. */
 export async function createTestServer(options: DevServerOptions = {}) {
-  const databaseUrl = generateTestDatabaseUrl();
+  const databaseUrl = await createMigratedDatabase();
   const devServer = await createDevServer(databaseUrl, options);
   return {
     ...devServer,

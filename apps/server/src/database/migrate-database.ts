@@ -7,12 +7,14 @@ import { templates } from './schema/checklists';
 import { syncEpochs } from './schema/sync';
 import { runWithSchemaLock } from './schema-lock';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url));
+export const MIGRATION_CONFIG = {
+  migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)),
+};
 
 /** Applies pending migrations and inserts the built-in rows. */
 export function migrateDatabase(database: Database): Promise<void> {
   return runWithSchemaLock(database, async () => {
-    await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrate(database, MIGRATION_CONFIG);
     await database.insert(syncEpochs).values({}).onConflictDoNothing();
     await database
       .insert(templates)
