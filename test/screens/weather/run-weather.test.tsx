@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildRun } from '../../support/builders/record-builders';
 import { createDeviceWithRun } from '../checklists/run-device';
 import { launchApp } from '../launch-app';
+import { fillField } from '../user-actions';
 
 async function createLocatedRun(run = buildRun()) {
   const device = await createDeviceWithRun(run);
@@ -15,10 +16,21 @@ async function createLocatedRun(run = buildRun()) {
   };
 }
 
-it('attaches the METAR, with the label of its sample source', async () => {
+it('writes nothing while the pilot only views the run', async () => {
+  const { device, openRun } = await createLocatedRun(buildRun({ metarSnapshot: 'METAR KOAK' }));
+  const expectedRun = await findRecord(device.store, 'run', device.runId);
+  openRun();
+  await screen.findByText('This METAR is attached to the checklist.');
+  expect(await findRecord(device.store, 'run', device.runId)).toMatchObject({
+    changeId: expectedRun!.changeId,
+  });
+});
+
+it('stores the METAR with an edit, with the label of its sample source', async () => {
   const { openRun, readSnapshot } = await createLocatedRun();
   openRun();
   await screen.findByText('This METAR is attached to the checklist.');
+  await fillField('Site name', 'Pier');
   await waitFor(async () =>
     expect(await readSnapshot()).toMatch(/^METAR KSFO .*\nSample data – not for flight$/),
   );
@@ -29,6 +41,7 @@ it('records that the attached METAR is stale', async () => {
   device.clock.advanceTime(2 * HOUR_MS);
   openRun();
   await screen.findByText(/^The attached METAR is stale/);
+  await fillField('Site name', 'Pier');
   await waitFor(async () => expect(await readSnapshot()).toMatch(/\nStale: observed .* UTC/));
 });
 

@@ -26,8 +26,8 @@ const RISK_MATRIX_TARGET = 'risk-matrix';
 
 export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const actions = useRunActions(run.id);
   const runSite = useRunSite(run);
+  const actions = useRunActions(run.id, runSite.metarSnapshot);
   const { scrollRef, contentRef, createTargetRef, scrollToTarget } = useScrollTargets();
 
   return (

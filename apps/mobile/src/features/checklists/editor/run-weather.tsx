@@ -6,7 +6,6 @@ import { Notice } from '../../../ui/status/notice';
 import { SectionBlock } from '../../../ui/layout/section-block';
 import { CurrentConditions } from '../../weather/current-conditions';
 import { SiteChooser } from '../../weather/site-chooser';
-import { useMetarAttachment } from './use-metar-attachment';
 import type { WeatherState } from '../../weather/use-weather';
 
 interface AttachmentNoticeProps {
@@ -44,21 +43,12 @@ interface RunWeatherProps {
 }
 
 export function RunWeather({ run, position, weather, snapshot }: RunWeatherProps): ReactNode {
-  const { hasFailed, attachSnapshot } = useMetarAttachment(run, snapshot);
   return (
     <>
       <SiteChooser />
       <SectionBlock>
         {position && <CurrentConditions weather={weather} position={position} />}
-        {hasFailed ? (
-          <Notice
-            tone="danger"
-            message="Couldn't attach this METAR."
-            action={{ label: 'Try again', onPress: attachSnapshot }}
-          />
-        ) : (
-          <AttachmentNotice run={run} snapshot={snapshot} isStale={weather.isStale} />
-        )}
+        <AttachmentNotice run={run} snapshot={snapshot} isStale={weather.isStale} />
       </SectionBlock>
     </>
   );

@@ -31,9 +31,9 @@ const DISCARD_CONFIRMATION = {
 };
 
 /** The returned object is stable, so an answer re-renders only its own memoized row. */
-export function useRunActions(runId: string): RunActions {
+export function useRunActions(runId: string, metarSnapshot: string | null): RunActions {
   const { clock } = useAppServices();
-  const updateRun = useRunUpdate(runId);
+  const updateRun = useRunUpdate(runId, metarSnapshot);
   const { mutate: confirmDiscard } = useLocalMutation(
     "Couldn't discard the checklist",
     async (store) => {
