@@ -12,6 +12,8 @@ const ESM_PACKAGE_PREFIXES = [
   'ofetch',
   'destr',
   'ufo',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function createProject(platform) {

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
 import type { SqliteConnection, SqliteValue } from './sqlite-connection';
 
 /** Drizzle, and the driver's `executeStatement` for the batch statements. */
@@ -54,13 +55,7 @@ export async function openLocalDatabase(
     executeStatement: connection.executeStatement,
   });
 
-  let queueTail: Promise<unknown> = Promise.resolve();
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
-
+  const enqueueTask = pLimit(1);
   for (const pragma of CONNECTION_PRAGMAS) await executor.run(pragma);
   await executor.transaction(() => applyMigrations(executor, migrations));
   return {
