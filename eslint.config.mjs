@@ -4,6 +4,13 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TIMER_GLOBALS = [
+  'setTimeout',
+  'setInterval',
+  'setImmediate',
+  'requestAnimationFrame',
+  'performance',
+];
 
 const FAKES = {
   regex: '^@drone-pilot/(dev-|test)|(^|/)(dev|test)/',
@@ -85,6 +92,17 @@ export default defineConfig(
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
           message: 'Take the time as a parameter or from a Clock.',
         },
+      ],
+    },
+  },
+  {
+    files: ['packages/domain/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        ...TIMER_GLOBALS.map((name) => ({ name, message: 'Take a YieldControl as a parameter.' })),
       ],
     },
   },

@@ -169,13 +169,12 @@ describe('a file of several chunks', () => {
     expect(entries.map((entry) => entry.notes)).toEqual(notes);
   });
 
-  it('yields to the event loop', async () => {
-    const onTimeout = vi.fn();
-    setTimeout(onTimeout, 0);
+  it('calls yieldControl at least once for each 100 rows', async () => {
+    const yieldControl = vi.fn();
 
-    await parseCsvLines(lines);
+    await parseCsvLines(lines, { yieldControl });
 
-    expect(onTimeout).toHaveBeenCalled();
+    expect(yieldControl.mock.calls.length).toBeGreaterThan(notes.length / 100);
   });
 
   it('reports increasing progress up to 1', async () => {
@@ -189,14 +188,9 @@ describe('a file of several chunks', () => {
     ]);
   });
 
-  it('rejects after the signal is aborted', async () => {
-    const controller = new AbortController();
+  it('rejects if yieldControl rejects', async () => {
+    const yieldControl = () => Promise.reject(new Error('aborted'));
 
-    const result = parseCsvLines(lines, {
-      signal: controller.signal,
-      onProgress: () => controller.abort(),
-    });
-
-    await expect(result).rejects.toThrow('aborted');
+    await expect(parseCsvLines(lines, { yieldControl })).rejects.toThrow('aborted');
   });
 });

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../scheduling/time-slices';
+import type { BatchOptions } from '../scheduling/batches';
 import { describeMissingColumn, detectColumnMapping } from './column-mapping';
 import { assertFileSize } from './csv-file';
 import { detectFormat } from './formats/detect-format';
@@ -28,18 +28,19 @@ function createResult(overrides: Partial<ParseResult>): ParseResult {
   };
 }
 
-/** Maps the progress of one phase to the range from `start` to `end`, and checks the signal. */
-function createPhaseListener(options: ParseOptions, start: number, end: number): ProgressListener {
-  return (fraction) => {
-    if (options.signal?.aborted) throw new Error('parseLogbookCsv was aborted by options.signal');
-    options.onProgress?.(start + fraction * (end - start));
-  };
+/** Maps the progress of one phase to the range from `start` to `end`. */
+function createPhaseOptions(
+  { onProgress, yieldControl }: BatchOptions,
+  start: number,
+  end: number,
+): BatchOptions {
+  return { yieldControl, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) };
 }
 
 async function detectTable(csvText: string, options: ParseOptions): Promise<SourceTable> {
   // Each UTF-16 code unit takes at least one byte in the file.
   assertFileSize(csvText.length);
-  const layout = await detectTableLayout(csvText);
+  const layout = await detectTableLayout(csvText, options.yieldControl);
   const format = detectFormat(layout.columns.map((column) => column.name));
   if (format.refusalMessage) throw new ImportFileError(format.refusalMessage);
   const columnMapping = options.columnMapping ?? detectColumnMapping(layout.columns, format);
@@ -51,10 +52,15 @@ async function parseFlightRows(
   rows: SourceRow[],
   options: ParseOptions,
 ): Promise<Partial<ParseResult>> {
-  const { questions, answers, errors } = await resolveQuestions(table, rows, options.answers);
+  const { questions, answers, errors } = await resolveQuestions(
+    table,
+    rows,
+    options.answers,
+    options.yieldControl,
+  );
   if (errors.length > 0) return { questions, errors };
-  const onProgress = createPhaseListener(options, READING_FRACTION, 1);
-  const conversion = await convertRows(table, rows, answers, options, onProgress);
+  const phaseOptions = createPhaseOptions(options, READING_FRACTION, 1);
+  const conversion = await convertRows(table, rows, answers, options, phaseOptions);
   return { ...conversion, questions, isComplete: true };
 }
 
@@ -66,15 +72,19 @@ async function parseTable(
   if (!hasRequiredColumns(table.columnMapping)) {
     return { errors: [describeMissingColumn(table.layout.columns, table.columnMapping)] };
   }
-  const onProgress = createPhaseListener(options, 0, READING_FRACTION);
-  const { rows, skippedRows } = await readSourceRows(csvText, table, onProgress);
+  const phaseOptions = createPhaseOptions(options, 0, READING_FRACTION);
+  const { rows, skippedRows } = await readSourceRows(csvText, table, phaseOptions);
   if (rows.length === 0) throw new ImportFileError('This file has no flights below its header.');
   if (!table.format.hasCrewedFlights) {
     return { skippedRows, ...(await parseFlightRows(table, rows, options)) };
   }
 
   const { droneLabels = [] } = options;
-  const { droneRows, crewedRows, aircraftLabels } = await partitionCrewedRows(rows, droneLabels);
+  const { droneRows, crewedRows, aircraftLabels } = await partitionCrewedRows(
+    rows,
+    droneLabels,
+    options.yieldControl,
+  );
   if (droneRows.length === 0) return { aircraftLabels, errors: [NO_DRONE_SELECTED_PROBLEM] };
   return {
     aircraftLabels,

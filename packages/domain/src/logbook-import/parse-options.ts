@@ -1,5 +1,5 @@
 import type { FlightLogFields } from '../logbook/flight-log';
-import type { ProgressListener } from '../scheduling/time-slices';
+import type { BatchOptions } from '../scheduling/batches';
 import type { ColumnMapping } from './import-fields';
 import type { ImportProblem } from './import-problem';
 import type { ImportAnswers, ImportQuestions } from './questions/import-question';
@@ -32,13 +32,10 @@ export interface ImportChoices {
   droneLabels?: string[];
 }
 
-export interface ParseOptions extends ImportChoices {
+export interface ParseOptions extends ImportChoices, BatchOptions {
   /** Today in the device's time zone, YYYY-MM-DD. A later flight date is an error. */
   currentDate: string;
   fleet?: FleetDrone[];
-  onProgress?: ProgressListener;
-  /** Parsing rejects after this is aborted. */
-  signal?: { aborted: boolean };
 }
 
 /** The same flight has the same `id` in every import. */

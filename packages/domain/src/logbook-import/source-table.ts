@@ -1,5 +1,5 @@
 import { entries, isEmpty } from 'remeda';
-import { runInTimeSlices, type ProgressListener } from '../scheduling/time-slices';
+import type { BatchOptions } from '../scheduling/batches';
 import { isDateCell } from './cells/date-cell';
 import { hasContent, parseCsvChunk } from './csv-chunks';
 import type { ImportFormat } from './formats/import-format';
@@ -66,7 +66,7 @@ function getSkipReason(table: SourceTable, row: SourceRow, allCells: string[]): 
 export async function readSourceRows(
   csvText: string,
   table: SourceTable,
-  onProgress: ProgressListener,
+  { onProgress, yieldControl }: BatchOptions,
 ): Promise<{ rows: SourceRow[]; skippedRows: ImportProblem[] }> {
   const { dialect, headerRowNumber, cellCount } = table.layout;
   const { decodeCell = normalizeCell } = table.format;
@@ -88,8 +88,8 @@ export async function readSourceRows(
 
   let rowNumber = 0;
   let offset = 0;
-
-  function readChunk(): number {
+  while (offset < csvText.length) {
+    await yieldControl?.();
     const csvRows = parseCsvChunk(csvText, offset, dialect, ROWS_PER_CHUNK);
     if (csvRows.length === 0) throw new ImportFileError(INVALID_QUOTES_MESSAGE, rowNumber + 1);
     for (const { cells, hasInvalidQuotes, endOffset } of csvRows) {
@@ -102,9 +102,7 @@ export async function readSourceRows(
     if (Math.max(rows.length, skippedRows.length) > MAX_ROW_COUNT || rowNumber > MAX_LINE_COUNT) {
       throw new ImportFileError(TOO_MANY_ROWS_MESSAGE);
     }
-    return Math.min(1, offset / csvText.length);
+    onProgress?.(Math.min(1, offset / csvText.length));
   }
-
-  await runInTimeSlices(readChunk, onProgress);
   return { rows, skippedRows };
 }

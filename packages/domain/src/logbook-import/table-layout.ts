@@ -1,5 +1,5 @@
 import { firstBy, unique } from 'remeda';
-import { yieldToEventLoop } from '../scheduling/time-slices';
+import type { YieldControl } from '../scheduling/batches';
 import { isDateCell } from './cells/date-cell';
 import { getMatchKey } from './cells/match-key';
 import { hasContent, parseCsvChunk, type CsvDialect } from './csv-chunks';
@@ -50,13 +50,16 @@ function scoreHeaderRow(cells: string[], knownHeaderKeys: Set<string>): HeaderSc
   return { knownHeaderCount, textCellCount: textCells.length };
 }
 
-async function listHeaderCandidates(csvText: string): Promise<HeaderCandidate[]> {
+async function listHeaderCandidates(
+  csvText: string,
+  yieldControl?: YieldControl,
+): Promise<HeaderCandidate[]> {
   const knownHeaderKeys = collectKnownHeaderKeys();
   const newline = /\r{0,2}\n|\r/.exec(csvText)?.[0] === '\r' ? '\r' : '\n';
   const maxRowCount = MAX_HEADER_ROW_NUMBER + SAMPLE_ROW_COUNT;
   const candidates: HeaderCandidate[] = [];
   for (const delimiter of DELIMITERS) {
-    await yieldToEventLoop();
+    await yieldControl?.();
     const dialect: CsvDialect = { delimiter, newline };
     const rows = parseCsvChunk(csvText, 0, dialect, maxRowCount).map((row) => row.cells);
     for (const [rowIndex, cells] of rows.slice(0, MAX_HEADER_ROW_NUMBER).entries()) {
@@ -80,10 +83,13 @@ function describeColumns(headers: string[], sampleRows: string[][]): TableColumn
 }
 
 /** Finds the delimiter and the header row: the pair with the most known headers, or the most text. */
-export async function detectTableLayout(csvText: string): Promise<TableLayout> {
+export async function detectTableLayout(
+  csvText: string,
+  yieldControl?: YieldControl,
+): Promise<TableLayout> {
   if (!/[^\s,;]/.test(csvText)) throw new ImportFileError('This file is empty.');
   const candidate = firstBy(
-    await listHeaderCandidates(csvText),
+    await listHeaderCandidates(csvText, yieldControl),
     [({ knownHeaderCount }) => knownHeaderCount, 'desc'],
     [({ textCellCount }) => textCellCount, 'desc'],
   );

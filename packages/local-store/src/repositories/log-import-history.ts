@@ -1,7 +1,4 @@
-import {
-  processInBatches,
-  type ProgressListener,
-} from '@drone-pilot/domain/scheduling/time-slices';
+import { processInBatches, type BatchOptions } from '@drone-pilot/domain/scheduling/batches';
 import { count, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import { runEditTransaction } from '../records/record-repository';
@@ -28,7 +25,7 @@ export function listLogImports(store: LocalStore): Promise<LogImport[]> {
 export function undoLogImport(
   store: LocalStore,
   importId: string,
-  onProgress?: ProgressListener,
+  batchOptions: BatchOptions = {},
 ): Promise<void> {
   return runEditTransaction(store, 'log', async ({ executor, writeEdits }) => {
     const rows = await executor
@@ -39,7 +36,7 @@ export function undoLogImport(
     await processInBatches(
       rows,
       (batch) => writeEdits(batch.map(({ id }) => ({ id, fields: null }))),
-      onProgress,
+      batchOptions,
     );
     await executor.delete(importedLogs).where(eq(importedLogs.importId, importId));
     await executor.delete(logImports).where(eq(logImports.id, importId));

@@ -1,7 +1,4 @@
-import {
-  processInBatches,
-  type ProgressListener,
-} from '@drone-pilot/domain/scheduling/time-slices';
+import { processInBatches, type BatchOptions } from '@drone-pilot/domain/scheduling/batches';
 import type { ImportedEntry } from '@drone-pilot/domain/logbook-import/parse-options';
 import type { LocalStore } from '../local-store';
 import { runEditTransaction } from '../records/record-repository';
@@ -10,10 +7,9 @@ import { logs } from '../schema/logs';
 import { buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
 
-export interface LogImportRequest {
+export interface LogImportRequest extends BatchOptions {
   fileName: string;
   entries: ImportedEntry[];
-  onProgress?: ProgressListener;
 }
 
 async function omitStoredEntries(
@@ -33,14 +29,19 @@ async function omitStoredEntries(
 export async function filterNewEntries(
   store: LocalStore,
   entries: ImportedEntry[],
+  batchOptions: BatchOptions = {},
 ): Promise<ImportedEntry[]> {
   const newEntries: ImportedEntry[] = [];
-  await processInBatches(entries, async (batch) => {
-    const newBatch = await store.database.runQuery((executor) =>
-      omitStoredEntries(executor, batch),
-    );
-    newEntries.push(...newBatch);
-  });
+  await processInBatches(
+    entries,
+    async (batch) => {
+      const newBatch = await store.database.runQuery((executor) =>
+        omitStoredEntries(executor, batch),
+      );
+      newEntries.push(...newBatch);
+    },
+    batchOptions,
+  );
   return newEntries;
 }
 
@@ -50,7 +51,7 @@ export async function filterNewEntries(
  */
 export function importLogs(
   store: LocalStore,
-  { fileName, entries, onProgress }: LogImportRequest,
+  { fileName, entries, ...batchOptions }: LogImportRequest,
 ): Promise<number> {
   return runEditTransaction(store, 'log', async ({ executor, writeEdits }) => {
     const importId = store.generateId();
@@ -64,7 +65,7 @@ export function importLogs(
       addedCount += newEntries.length;
     }
 
-    await processInBatches(entries, importBatch, onProgress);
+    await processInBatches(entries, importBatch, batchOptions);
     if (addedCount > 0) {
       const importedAt = store.clock.getCurrentTime().toISOString();
       await executor.insert(logImports).values({ id: importId, fileName, importedAt });

@@ -3,6 +3,7 @@ import { formatCount } from '@drone-pilot/domain/values/text';
 import { importLogs } from '@drone-pilot/local-store/repositories/log-import';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { createTimeSlicer } from '../../platform/time-slicer';
 import { useLocalMutation } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
 import { ProgressBar } from '../../ui/status/progress-bar';
@@ -28,7 +29,10 @@ export function ImportFooter({
   const [importProgress, onProgress] = useProgress();
   const { mutate: runImport, isPending } = useLocalMutation(
     "Couldn't import. Nothing was added.",
-    async (store) => onImported(await importLogs(store, { fileName, entries, onProgress })),
+    async (store) => {
+      const yieldControl = createTimeSlicer();
+      onImported(await importLogs(store, { fileName, entries, onProgress, yieldControl }));
+    },
   );
   const hasEntries = entries.length > 0;
   return (

@@ -7,6 +7,7 @@ import {
 } from '@drone-pilot/local-store/repositories/log-import-history';
 import type { ReactNode } from 'react';
 import { confirmAction } from '../../platform/dialogs';
+import { createTimeSlicer } from '../../platform/time-slicer';
 import { useLocalMutation, useLocalQuery } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
 import { ListRow } from '../../ui/layout/list-row';
@@ -23,10 +24,10 @@ function PastImportRow({
   logImport,
   onUndo,
 }: PastImportsSectionProps & { logImport: LogImport }): ReactNode {
-  const [progress, setProgress] = useProgress();
+  const [progress, onProgress] = useProgress();
   const entryCountText = formatCount(logImport.entryCount, 'entry', 'entries');
   const undoMutation = useLocalMutation("Couldn't undo the import", async (store) => {
-    await undoLogImport(store, logImport.id, setProgress);
+    await undoLogImport(store, logImport.id, { onProgress, yieldControl: createTimeSlicer() });
     onUndo();
   });
 

@@ -12,6 +12,7 @@ import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
 import { filterNewEntries } from '@drone-pilot/local-store/repositories/log-import';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createTimeSlicer } from '../../platform/time-slicer';
 import { getLocalQueryOptions } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 import { useProgress } from './use-progress';
@@ -45,9 +46,10 @@ export function useImportPreview(
       const fleet = await listDrones(store);
       onProgress(0);
       const currentDate = getLocalDate(store.clock.getCurrentTime());
-      const options = { ...choices, currentDate, fleet, onProgress, signal };
+      const yieldControl = createTimeSlicer(signal);
+      const options = { ...choices, currentDate, fleet, onProgress, yieldControl };
       const result = await parseLogbookCsv(file.csvText, options);
-      const newEntries = await filterNewEntries(store, result.entries);
+      const newEntries = await filterNewEntries(store, result.entries, { yieldControl });
       return {
         ...result,
         newEntries,

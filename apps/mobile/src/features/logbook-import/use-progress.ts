@@ -1,4 +1,4 @@
-import type { ProgressListener } from '@drone-pilot/domain/scheduling/time-slices';
+import type { ProgressListener } from '@drone-pilot/domain/scheduling/batches';
 import { useState } from 'react';
 
 const STEP_COUNT = 50;

@@ -1,5 +1,5 @@
 import { only } from 'remeda';
-import { processInBatches } from '../../scheduling/time-slices';
+import { processInBatches, type YieldControl } from '../../scheduling/batches';
 import { listPossibleDateOrders, parseDateCell, type DateOrder } from '../cells/date-cell';
 import { getColumnName, type SourceRow, type SourceTable } from '../source-table';
 import type { ImportQuestion, SampleCell } from './import-question';
@@ -18,20 +18,21 @@ function suggestDateOrder(
 export async function findDateOrderQuestion(
   table: SourceTable,
   rows: SourceRow[],
+  yieldControl?: YieldControl,
 ): Promise<ImportQuestion<DateOrder> | null> {
   const columnName = getColumnName(table, 'date');
   const samples = new Map<DateOrder | 'ambiguous', SampleCell>();
-  await processInBatches(rows, (batch) => {
-    for (const { rowNumber, cells } of batch) {
-      const cell = cells.date ?? '';
-      const [dateOrder, otherDateOrder] = listPossibleDateOrders(cell);
-      if (dateOrder === undefined) continue;
-      const kind = otherDateOrder === undefined ? dateOrder : 'ambiguous';
-      if (samples.has(kind) || parseDateCell(cell, dateOrder) === null) continue;
-      samples.set(kind, { rowNumber, columnName, cell });
-    }
-  });
 
+  function addSample({ rowNumber, cells }: SourceRow): void {
+    const cell = cells.date ?? '';
+    const [dateOrder, otherDateOrder] = listPossibleDateOrders(cell);
+    if (dateOrder === undefined) return;
+    const kind = otherDateOrder === undefined ? dateOrder : 'ambiguous';
+    if (samples.has(kind) || parseDateCell(cell, dateOrder) === null) return;
+    samples.set(kind, { rowNumber, columnName, cell });
+  }
+
+  await processInBatches(rows, (batch) => batch.forEach(addSample), { yieldControl });
   const sample = samples.get('ambiguous') ?? samples.get('dayFirst');
   if (!sample) return null;
   const provenOrders = [...samples.keys()].filter((kind) => kind !== 'ambiguous');

@@ -1,5 +1,5 @@
 import { entries, median, only } from 'remeda';
-import { processInBatches } from '../../scheduling/time-slices';
+import { processInBatches, type YieldControl } from '../../scheduling/batches';
 import {
   parseHeaderUnits,
   parseTwoPartClock,
@@ -34,6 +34,7 @@ async function collectAmounts(
   table: SourceTable,
   rows: SourceRow[],
   unitName: keyof DurationUnits,
+  yieldControl?: YieldControl,
 ): Promise<{ amounts: number[]; sample?: SampleCell }> {
   const parseAmount = unitName === 'numberUnit' ? parseNumberCell : parseTwoPartClock;
   const amounts: number[] = [];
@@ -41,16 +42,20 @@ async function collectAmounts(
   for (const field of DURATION_FIELDS) {
     const columnName = getColumnName(table, field);
     if (columnName === null || getStatedUnits(table, field)[unitName]) continue;
-    await processInBatches(rows, (batch) => {
-      if (amounts.length >= MAX_SAMPLE_COUNT) return;
-      for (const { rowNumber, cells } of batch) {
-        const cell = cells[field] ?? '';
-        const amount = parseAmount(cell) ?? 0;
-        if (amount <= 0) continue;
-        amounts.push(amount);
-        sample ??= { rowNumber, columnName, cell };
-      }
-    });
+    await processInBatches(
+      rows,
+      (batch) => {
+        if (amounts.length >= MAX_SAMPLE_COUNT) return;
+        for (const { rowNumber, cells } of batch) {
+          const cell = cells[field] ?? '';
+          const amount = parseAmount(cell) ?? 0;
+          if (amount <= 0) continue;
+          amounts.push(amount);
+          sample ??= { rowNumber, columnName, cell };
+        }
+      },
+      { yieldControl },
+    );
   }
   return { amounts, sample };
 }
@@ -76,8 +81,9 @@ function suggestClockUnit(amounts: number[]): ClockUnit | null {
 export async function findNumberUnitQuestion(
   table: SourceTable,
   rows: SourceRow[],
+  yieldControl?: YieldControl,
 ): Promise<ImportQuestion<DurationUnit> | null> {
-  const { amounts, sample } = await collectAmounts(table, rows, 'numberUnit');
+  const { amounts, sample } = await collectAmounts(table, rows, 'numberUnit', yieldControl);
   const totalUnit = getStatedUnits(table, 'totalMinutes').numberUnit;
   return sample ? { sample, suggestedAnswer: suggestNumberUnit(amounts, totalUnit) } : null;
 }
@@ -86,7 +92,8 @@ export async function findNumberUnitQuestion(
 export async function findClockUnitQuestion(
   table: SourceTable,
   rows: SourceRow[],
+  yieldControl?: YieldControl,
 ): Promise<ImportQuestion<ClockUnit> | null> {
-  const { amounts, sample } = await collectAmounts(table, rows, 'clockUnit');
+  const { amounts, sample } = await collectAmounts(table, rows, 'clockUnit', yieldControl);
   return sample ? { sample, suggestedAnswer: suggestClockUnit(amounts) } : null;
 }

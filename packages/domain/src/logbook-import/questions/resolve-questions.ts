@@ -1,4 +1,5 @@
 import { keys } from 'remeda';
+import type { YieldControl } from '../../scheduling/batches';
 import { quoteCell, type ImportProblem } from '../import-problem';
 import type { SourceRow, SourceTable } from '../source-table';
 import { findDateOrderQuestion } from './date-order-question';
@@ -22,11 +23,12 @@ export async function resolveQuestions(
   table: SourceTable,
   rows: SourceRow[],
   pilotAnswers: Partial<ImportAnswers> = {},
+  yieldControl?: YieldControl,
 ): Promise<QuestionResolution> {
   const questions = {
-    dateOrder: await findDateOrderQuestion(table, rows),
-    numberUnit: await findNumberUnitQuestion(table, rows),
-    clockUnit: await findClockUnitQuestion(table, rows),
+    dateOrder: await findDateOrderQuestion(table, rows, yieldControl),
+    numberUnit: await findNumberUnitQuestion(table, rows, yieldControl),
+    clockUnit: await findClockUnitQuestion(table, rows, yieldControl),
   };
   const errors = keys(questions).flatMap((name) => {
     const question = questions[name];

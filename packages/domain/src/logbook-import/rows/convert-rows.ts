@@ -2,7 +2,7 @@ import type { FlightLogFields } from '../../logbook/flight-log';
 import { idSchema } from '../../values/id';
 import { FIELD_SCHEMAS } from '../../sync/record-types';
 import { FUTURE_DATE_MESSAGE } from '../../values/time';
-import { processInBatches, type ProgressListener } from '../../scheduling/time-slices';
+import { processInBatches, type BatchOptions } from '../../scheduling/batches';
 import type { ImportProblem } from '../import-problem';
 import type { ImportedEntry, ParseOptions, ParseResult } from '../parse-options';
 import type { ImportAnswers } from '../questions/import-question';
@@ -48,7 +48,7 @@ export async function convertRows(
   rows: SourceRow[],
   answers: ImportAnswers,
   options: ParseOptions,
-  onProgress: ProgressListener,
+  batchOptions: BatchOptions,
 ): Promise<Pick<ParseResult, 'entries' | 'errors' | 'appliedDefaultNames'>> {
   const sources = createFieldSources(table, answers, options);
   const generateEntryId = createEntryIdGenerator();
@@ -78,6 +78,6 @@ export async function convertRows(
     else errors.push(...reader.problems);
   }
 
-  await processInBatches(rows, (batch) => batch.forEach(convertRow), onProgress, BATCH_SIZE);
+  await processInBatches(rows, (batch) => batch.forEach(convertRow), batchOptions, BATCH_SIZE);
   return { entries, errors, appliedDefaultNames: [...sources.appliedDefaultNames] };
 }

@@ -1,4 +1,4 @@
-import { processInBatches } from '../../scheduling/time-slices';
+import { processInBatches, type YieldControl } from '../../scheduling/batches';
 import type { ImportProblem } from '../import-problem';
 import type { SourceRow } from '../source-table';
 import { getAircraftLabel } from './row-aircraft';
@@ -14,21 +14,23 @@ export const NO_DRONE_SELECTED_PROBLEM: ImportProblem = {
 export async function partitionCrewedRows(
   rows: SourceRow[],
   droneLabels: string[],
+  yieldControl?: YieldControl,
 ): Promise<{ droneRows: SourceRow[]; crewedRows: ImportProblem[]; aircraftLabels: string[] }> {
   const droneRows: SourceRow[] = [];
   const crewedRows: ImportProblem[] = [];
   const aircraftLabels = new Set<string>();
-  await processInBatches(rows, (batch) => {
-    for (const row of batch) {
-      const label = getAircraftLabel(row.cells);
-      aircraftLabels.add(label);
-      if (droneLabels.includes(label)) {
-        droneRows.push(row);
-      } else {
-        const message = `${label} isn't marked as a drone`;
-        crewedRows.push({ rowNumber: row.rowNumber, columnName: null, message });
-      }
+
+  function addRow(row: SourceRow): void {
+    const label = getAircraftLabel(row.cells);
+    aircraftLabels.add(label);
+    if (droneLabels.includes(label)) {
+      droneRows.push(row);
+    } else {
+      const message = `${label} isn't marked as a drone`;
+      crewedRows.push({ rowNumber: row.rowNumber, columnName: null, message });
     }
-  });
+  }
+
+  await processInBatches(rows, (batch) => batch.forEach(addRow), { yieldControl });
   return { droneRows, crewedRows, aircraftLabels: [...aircraftLabels] };
 }
