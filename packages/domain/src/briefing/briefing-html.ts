@@ -7,6 +7,24 @@ import {
   UNCHECKED_TOPICS_TEXT,
   type Briefing,
 } from './briefing';
+import { AIRSPACE_STATUS_TONES, describeUnknownFindings, getSiteStatus } from './site-status';
+
+/** The colors of the app's light theme. */
+const TONE_STYLES = {
+  danger: 'color: #ae231b; background: #fbe7e5; border: 1pt solid',
+  warning: 'color: #784a00; background: #fff0cf; border: 1pt solid',
+  neutral: 'color: #46585f; background: #eef2f3; border: 1pt dashed',
+  accent: 'color: #0a5566; background: #d9eaee; border: 1pt solid',
+};
+
+/** The printed form of the app's `SiteStatusBanner`. */
+export function renderSiteStatus(briefing: Briefing): Html {
+  const { airspaceStatus, headline } = getSiteStatus(briefing);
+  const toneStyle = TONE_STYLES[AIRSPACE_STATUS_TONES[airspaceStatus]];
+  return html`<p style="padding: 3pt 6pt; ${toneStyle}">
+    <b>${headline}</b><br />${describeUnknownFindings(briefing)}
+  </p>`;
+}
 
 /** Renders the briefing section of a run's document. Ages are as of the time of the briefing. */
 export function renderBriefing(briefing: Briefing | null): Html {
@@ -24,6 +42,7 @@ export function renderBriefing(briefing: Briefing | null): Html {
   );
   return html`
     <h2>Site briefing</h2>
+    ${renderSiteStatus(briefing)}
     <p>
       <b>Lowest altitude limit: ${briefing.altitudeLimit.limitFt} ft AGL.</b>
       ${describeAltitudeLimit(briefing.altitudeLimit)}

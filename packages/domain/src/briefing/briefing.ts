@@ -21,6 +21,17 @@ export const FINDING_LEVEL_LABELS: Record<FindingLevel, string> = {
   nothingFound: 'Nothing found',
 };
 
+/** The first that applies is the status of a site. */
+export const AIRSPACE_STATUSES = [
+  'restricted',
+  'authorizationRequired',
+  'unknown',
+  'authorized',
+  'caution',
+  'nothingFound',
+] as const;
+export type AirspaceStatus = (typeof AIRSPACE_STATUSES)[number];
+
 export const UNCHECKED_TOPICS_TEXT =
   'Not checked: local and park rules, people, obstacles, and airspace outside the US. This briefing is not an authorization.';
 
@@ -38,15 +49,37 @@ const findingSchema = z.object({
   /** Feet AGL, if the finding limits the altitude at the site. */
   altitudeLimitFt: z.number().optional(),
   link: z.enum(['laancProviders', 'tfrList', 'notams']).optional(),
+  /** The site's headline if this finding ranks first. By default, that is built from `title`. */
+  headline: findingTextSchema.optional(),
+  /** With level `nothingFound`: something is there, such as a FRIA, but it restricts nothing. */
+  isInformational: z.boolean().optional(),
+  /** The pilot's own authorization covers this controlled airspace. */
+  isAuthorized: z.boolean().optional(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 
-/** A completed run stores its briefing, so changes to this schema must be additive. */
+/** Returns whether `finding` only records that a check had no result. */
+export function isEmptyFinding({ level, isInformational }: Finding): boolean {
+  return level === 'nothingFound' && !isInformational;
+}
+
+const siteStatusSchema = z.object({
+  airspaceStatus: z.enum(AIRSPACE_STATUSES),
+  headline: findingTextSchema,
+});
+export type SiteStatus = z.infer<typeof siteStatusSchema>;
+
+/**
+ * A completed run stores its briefing and syncs it to older apps, which reject an unknown enum
+ * value. Extend this schema only with optional fields.
+ */
 export const briefingSchema = z.object({
   createdAt: timestampSchema,
   position: positionSchema,
   /** Set if `position` is that of a station or place that the pilot chose, not of the device. */
   manualSiteName: findingTextSchema.optional(),
+  /** Read it with `getSiteStatus`. */
+  siteStatus: siteStatusSchema.optional(),
   /** Most severe first. */
   findings: z.array(findingSchema).max(500),
   /** The lowest limit among the findings and the 400 ft of 14 CFR 107.51. */

@@ -1,0 +1,41 @@
+import { expect, it } from 'vitest';
+import { computeSiteStatus, describeUnknownFindings, getSiteStatus } from './site-status';
+
+const FINDINGS = {
+  restricted: { level: 'restricted' },
+  authorizationRequired: { level: 'actionNeeded' },
+  unknown: { level: 'unknown' },
+  authorized: { level: 'nothingFound', isAuthorized: true },
+  caution: { level: 'caution' },
+  nothingFound: { level: 'nothingFound' },
+};
+
+it.each([
+  ['restricted', 'authorizationRequired'],
+  ['authorizationRequired', 'unknown'],
+  ['unknown', 'authorized'],
+  ['authorized', 'caution'],
+  ['caution', 'nothingFound'],
+])('ranks %s above %s', (higherStatus, lowerStatus) => {
+  const findings = [FINDINGS[lowerStatus], FINDINGS[higherStatus]];
+  expect(computeSiteStatus(findings).airspaceStatus).toBe(higherStatus);
+});
+
+it('derives the status of a briefing that was stored without one', () => {
+  const findings = [
+    { topic: 'visibility', level: 'restricted', title: 'Visibility' },
+    { topic: 'airspace', level: 'actionNeeded', title: 'Class B' },
+  ];
+  expect(getSiteStatus({ findings })).toEqual({
+    airspaceStatus: 'authorizationRequired',
+    headline: 'Authorization needed: Class B',
+  });
+});
+
+it('names only the unknown findings about airspace', () => {
+  const findings = [
+    { topic: 'airspace', level: 'unknown', title: 'TFRs' },
+    { topic: 'documents', level: 'unknown', title: 'Training' },
+  ];
+  expect(describeUnknownFindings({ findings })).toBe('Unknown: TFRs');
+});
