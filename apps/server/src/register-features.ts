@@ -5,7 +5,7 @@ import { registerAuthRoutes } from './features/auth/auth-routes';
 import { requireSession } from './features/auth/require-session';
 import { registerClientConfigRoutes } from './features/client-config/client-config-routes';
 import { registerCompanyRoutes } from './features/company/company-routes';
-import { registerPlanRoutes } from './features/company/plan-routes';
+import { registerPlanRoutes } from './features/company/plan/plan-routes';
 import { registerHealthRoutes } from './features/health/health-routes';
 import { registerNotamRoutes } from './features/notams/notam-routes';
 import { registerSearchRoutes } from './features/search/search-routes';

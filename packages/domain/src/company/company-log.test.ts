@@ -9,3 +9,10 @@ it('exports a pilot name that looks like a formula as text', () => {
   ]);
   expect(csvText).toMatch(/^"'=1\+1",/);
 });
+
+it('says in the export that notes are withheld', () => {
+  const row = { pilotName: 'Pilot', entry: buildLog({ notes: '' }), areNotesWithheld: true };
+  expect(formatCsvRows(COMPANY_LOG_CSV_COLUMNS, [row])).toContain(
+    "Withheld, because this entry synced after the pilot's membership ended.",
+  );
+});

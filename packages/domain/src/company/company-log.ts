@@ -1,9 +1,11 @@
+import { entries, omit } from 'remeda';
 import { z } from 'zod';
 import { RUN_OUTCOMES } from '../checklists/checklist-run';
 import { droneTypeSchema } from '../fleet/drone';
-import { LOGBOOK_CSV_COLUMNS, type CsvColumn } from '../logbook/csv-export';
-import { flightLogFieldsSchema, operationTypeSchema } from '../logbook/flight-log';
+import { SHARED_CSV_COLUMNS, type CsvColumn } from '../logbook/csv-export';
+import { operationTypeSchema } from '../logbook/flight-log';
 import { logbookFilterSchema } from '../logbook/logbook-filter';
+import { sharedFlightLogSchema } from '../logbook/shared-flight-log';
 import { idSchema } from '../values/id';
 import { timestampSchema } from '../values/time';
 
@@ -23,12 +25,8 @@ export type CompanyLogPageRequest = z.infer<typeof companyLogPageRequestSchema>;
 const companyLogRowSchema = z.object({
   pilotId: idSchema,
   pilotName: z.string(),
-  entry: flightLogFieldsSchema.safeExtend({
-    id: idSchema,
-    updatedAt: timestampSchema,
-    changeId: idSchema,
-  }),
-  /** True if the entry was written after its pilot left. `entry.notes` is then empty. */
+  entry: sharedFlightLogSchema,
+  /** True if the notes reached the server after the pilot left. `entry.notes` is then empty. */
   areNotesWithheld: z.boolean(),
 });
 export type CompanyLogRow = z.infer<typeof companyLogRowSchema>;
@@ -40,7 +38,7 @@ export const companyLogPageSchema = z.object({
 export type CompanyLogPage = z.infer<typeof companyLogPageSchema>;
 
 export const companyLogEntrySchema = companyLogRowSchema.extend({
-  /** True if the server has received more than one version of the entry. */
+  /** See `isFlightEdited`. */
   isEdited: z.boolean(),
   /** Has no answers or notes, because those of IMSAFE are health information. */
   checklist: z
@@ -70,10 +68,28 @@ export const companyFilterOptionsSchema = z.object({
   droneModels: z.array(z.string()),
 });
 
+/** True if an earlier version describes the flight differently. The tag and the fleet link do not count. */
+export function isFlightEdited(
+  { entry, areNotesWithheld }: CompanyLogRow,
+  earlierVersions: Record<string, unknown>[],
+): boolean {
+  const flightFields = entries(omit(entry, ['companyId', 'droneId'])).filter(
+    ([name]) => name !== 'notes' || !areNotesWithheld,
+  );
+  return earlierVersions.some((version) =>
+    flightFields.some(([name, value]) => name in version && version[name] !== value),
+  );
+}
+
+/** The server knows when it received an entry, but not when the pilot wrote it. */
+export const WITHHELD_NOTES_TEXT =
+  "Withheld, because this entry synced after the pilot's membership ended.";
+
 export const COMPANY_LOG_CSV_COLUMNS: CsvColumn<CompanyLogRow>[] = [
   { header: 'Pilot', getValue: (row) => row.pilotName },
-  ...LOGBOOK_CSV_COLUMNS.map(({ header, getValue }) => ({
+  ...SHARED_CSV_COLUMNS.map(({ header, getValue }) => ({
     header,
-    getValue: (row: CompanyLogRow) => getValue(row.entry),
+    getValue: ({ entry, areNotesWithheld }: CompanyLogRow) =>
+      getValue(areNotesWithheld ? { ...entry, notes: WITHHELD_NOTES_TEXT } : entry),
   })),
 ];

@@ -8,15 +8,36 @@ export const companyTokenSchema = z
   .string()
   .regex(/^[\w-]{32}$/, 'token must be 32 base64url characters');
 
-export const checkoutSchema = z.object({ companyName: z.string(), url: z.string() });
+export const checkoutSchema = z.object({
+  companyName: z.string(),
+  url: z.string(),
+  /** Present once the website has reported that the first payment did not succeed. */
+  planStatus: planStatusSchema.optional(),
+});
 export type Checkout = z.infer<typeof checkoutSchema>;
 
-/** How the signed-in pilot relates to companies. */
+const formerCompanySchema = companySchema.extend({
+  leaveDate: calendarDateSchema,
+  /** The server's time of the leave, or null if it was not recorded. */
+  leftAt: timestampSchema.nullable().default(null),
+  wasRemoved: z.boolean().default(false),
+});
+export type FormerCompany = z.infer<typeof formerCompanySchema>;
+
+const companyNoticeSchema = z.object({
+  companyId: idSchema,
+  message: z.string(),
+  createdAt: timestampSchema,
+});
+export type CompanyNotice = z.infer<typeof companyNoticeSchema>;
+
+/** How the signed-in pilot relates to companies. Devices store it, so a new property needs a default. */
 export const companyStatusSchema = z.object({
   activeCompany: companySchema.extend({ isOwner: z.boolean() }).nullable(),
   requestedCompanies: z.array(companySchema),
-  formerCompanies: z.array(companySchema.extend({ leaveDate: calendarDateSchema })),
+  formerCompanies: z.array(formerCompanySchema),
   checkout: checkoutSchema.nullable(),
+  notices: z.array(companyNoticeSchema).default([]),
 });
 export type CompanyStatus = z.infer<typeof companyStatusSchema>;
 
@@ -35,6 +56,8 @@ export const companyDetailsSchema = companySchema.extend({
   ownerId: idSchema,
   planStatus: planStatusSchema,
   planRenewsAt: timestampSchema.nullable(),
+  /** Later flights are hidden until the plan is active again. */
+  planLapseDate: calendarDateSchema.nullable(),
   planUrl: z.string(),
   inviteUrl: z.string().nullable(),
   members: z.array(companyPilotSchema),
@@ -51,5 +74,7 @@ export const inviteEmailRequestSchema = z.object({
 
 /** `leaveDate` is the calendar date on the device of the pilot who leaves or the owner who removes. */
 export const leaveRequestSchema = z.object({ leaveDate: calendarDateSchema });
+
+export const knownLeavesRequestSchema = companyStatusSchema.pick({ formerCompanies: true });
 
 export const transferRequestSchema = z.object({ pilotId: idSchema });

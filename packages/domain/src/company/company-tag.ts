@@ -15,9 +15,10 @@ export function describeTagVisibility(
 
   const formerCompany = status.formerCompanies.find((company) => company.id === companyId);
   if (!formerCompany) return 'The tag stays in your logbook, but no company can see this entry.';
-  const { name, leaveDate } = formerCompany;
-  const leaveText = `You left ${name} on ${formatCalendarDate(leaveDate)}.`;
+  const { name, leaveDate, wasRemoved } = formerCompany;
+  const event = wasRemoved ? `${name} removed you` : `You left ${name}`;
+  const leaveText = `${event} on ${formatCalendarDate(leaveDate)}.`;
   return date <= leaveDate
-    ? `${leaveText} It can still see this entry, but not the notes once you save a change.`
+    ? `${leaveText} It can still see this entry, but not notes that you write or change now.`
     : `${leaveText} It can't see flights after that date.`;
 }

@@ -26,3 +26,8 @@ export const companyNameSchema = createTextSchema(MAX_COMPANY_NAME_LENGTH)
 /** All that anyone but the owner learns about a company. */
 export const companySchema = z.object({ id: idSchema, name: z.string() });
 export type Company = z.infer<typeof companySchema>;
+
+/** Returns a code such as "4F2A-91C3", which distinguishes companies that have the same name. */
+export function formatCompanyCode({ id }: Company): string {
+  return `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
+}

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { DRONE_TYPE_LABELS } from '../fleet/drone';
 import { OPERATION_TYPE_LABELS, type FlightLog } from './flight-log';
+import type { SharedFlightLog } from './shared-flight-log';
 
 export interface CsvColumn<Row> {
   header: string;
@@ -21,7 +22,8 @@ function formatBoolean(value: boolean): string {
   return value ? 'Yes' : 'No';
 }
 
-export const LOGBOOK_CSV_COLUMNS: CsvColumn<FlightLog>[] = [
+/** The columns that a company's export also has. */
+export const SHARED_CSV_COLUMNS: CsvColumn<SharedFlightLog>[] = [
   { header: 'Date', getValue: (entry) => entry.date },
   { header: 'Start Time', getValue: (entry) => entry.startTime },
   { header: 'Location', getValue: (entry) => entry.locationName },
@@ -48,6 +50,9 @@ export const LOGBOOK_CSV_COLUMNS: CsvColumn<FlightLog>[] = [
   { header: 'Company ID', getValue: (entry) => entry.companyId },
   { header: 'Created At', getValue: (entry) => entry.createdAt },
 ];
+
+/** The column of a private field belongs here, after the shared ones. */
+export const LOGBOOK_CSV_COLUMNS: CsvColumn<FlightLog>[] = [...SHARED_CSV_COLUMNS];
 
 /** Formats the start of a CSV file: the byte order mark and the header line. */
 export function formatCsvHeader<Row>(columns: CsvColumn<Row>[]): string {

@@ -1,8 +1,6 @@
 import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
-import {
-  OPERATION_TYPE_LABELS,
-  type FlightLogFields,
-} from '@drone-pilot/domain/logbook/flight-log';
+import { OPERATION_TYPE_LABELS } from '@drone-pilot/domain/logbook/flight-log';
+import type { SharedFlightLog } from '@drone-pilot/domain/logbook/shared-flight-log';
 import { formatDuration } from '@drone-pilot/domain/values/duration';
 import { formatCount, joinDetails } from '@drone-pilot/domain/values/text';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
@@ -14,7 +12,7 @@ import { Text } from '../../ui/text';
 const NO_BREAK_SPACE = '\u00A0';
 
 interface LogRowProps extends PropsWithChildren {
-  entry: FlightLogFields;
+  entry: Omit<SharedFlightLog, 'id' | 'updatedAt' | 'changeId'>;
   onPress?: () => void;
 }
 

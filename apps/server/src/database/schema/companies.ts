@@ -1,8 +1,10 @@
 import { MEMBERSHIP_STATUSES, PLAN_STATUSES } from '@drone-pilot/domain/company/company';
+import type { PlanChange } from '@drone-pilot/domain/company/plan-history';
 import type { PlanUpdate } from '@drone-pilot/domain/company/plan-update';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   date,
   index,
@@ -29,6 +31,7 @@ export const checkouts = pgTable('checkouts', {
   companyName: text().notNull(),
   /** The latest update that was not 'active'. It applies if an older 'active' one arrives late. */
   latestPlanUpdate: jsonb().$type<PlanUpdate>(),
+  planHistory: jsonb().$type<PlanChange[]>().notNull().default([]),
 });
 
 export const companies = pgTable('companies', {
@@ -43,19 +46,24 @@ export const companies = pgTable('companies', {
   planRenewsAt: isoTimestamp(),
   /** `occurredAt` of the applied plan update. An update that is not newer is ignored. */
   planChangedAt: isoTimestamp().notNull(),
+  /** The updates since the last activation, which date a lapse in whatever order they arrive. */
+  planHistory: jsonb().$type<PlanChange[]>().notNull().default([]),
   /** Null while the company has no invite link. */
   inviteToken: text().unique('companies_invite_token'),
 });
 
+const companyId = uuid()
+  .notNull()
+  .references(() => companies.id, { onDelete: 'cascade' });
+const userId = uuid()
+  .notNull()
+  .references(() => users.id, { onDelete: 'cascade' });
+
 export const memberships = pgTable(
   'memberships',
   {
-    companyId: uuid()
-      .notNull()
-      .references(() => companies.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    companyId,
+    userId,
     status: membershipStatusEnum().notNull(),
     requestedAt: isoTimestamp().notNull(),
     decidedAt: isoTimestamp(),
@@ -63,6 +71,12 @@ export const memberships = pgTable(
     leaveDate: date(),
     /** `users.syncVersion` at that moment. A log with a higher `version` was written afterward. */
     leaveSyncVersion: bigint({ mode: 'number' }),
+    /** The server's time at that moment. */
+    leftAt: isoTimestamp(),
+    /** The pilot's name at that moment. */
+    leaveName: text(),
+    /** True if the owner, not the pilot, ended the membership. */
+    wasRemoved: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.userId] }),
@@ -75,4 +89,45 @@ export const memberships = pgTable(
       sql`(${table.leaveDate} is null) = (${table.leaveSyncVersion} is null)`,
     ),
   ],
+);
+
+/** Whether a company could read a text of an entry's notes when the pilot left or rejoined. */
+export const noteVisibilities = pgTable(
+  'note_visibilities',
+  {
+    companyId,
+    userId,
+    entryId: uuid().notNull(),
+    /** SHA-256 of the text, hex encoded. */
+    notesHash: text().notNull(),
+    isWithheld: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.companyId, table.entryId, table.notesHash] }),
+  ],
+);
+
+/** A company's latest decision about a pilot, until the pilot dismisses it. */
+export const companyNotices = pgTable(
+  'company_notices',
+  {
+    userId,
+    /** Not a foreign key: the notice of a deletion outlives the company. */
+    companyId: uuid().notNull(),
+    message: text().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.companyId] })],
+);
+
+/** Detects the repeat of an invite mail. */
+export const recentInviteMails = pgTable(
+  'recent_invite_mails',
+  {
+    companyId,
+    /** SHA-256 of the invite token and the recipient, hex encoded. */
+    mailHash: text().notNull(),
+    queuedAt: isoTimestamp().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.mailHash] })],
 );

@@ -1,7 +1,7 @@
 import { MAX_SIGN_IN_AGE_MS } from '@drone-pilot/domain/account/account-deletion';
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import { getAgeMs, MINUTE_MS } from '@drone-pilot/domain/values/time';
-import { assertUserOwnsNoCompany } from '../company/company-ownership';
+import { assertUserOwnsNoCompany } from '../company/company-access';
 import type { ServerDependencies } from '../../server-dependencies';
 import { recordAccountDeletion } from '../auth/deleted-account-repository';
 import type { Session } from '../auth/session-repository';

@@ -32,7 +32,8 @@ const ACTOR_FACTORIES = {
 const OWNER_ONLY = [200, 403, 403, 403, 403, 403, 403, 401];
 const ANY_USER = [200, 200, 200, 200, 200, 200, 200, 401];
 const USERS_WITHOUT_COMPANY = [409, 409, 200, 200, 200, 409, 200, 401];
-const MEMBERS_EXCEPT_OWNER = [409, 200, 403, 403, 403, 403, 403, 401];
+const USERS_WITHOUT_OTHER_COMPANY = [200, 200, 200, 200, 200, 409, 200, 401];
+const CURRENT_AND_PAST_MEMBERS = [409, 200, 403, 200, 200, 403, 403, 401];
 
 /** Creates a company with a member, an entry, a request and an invite link. */
 async function createScenario() {
@@ -50,6 +51,7 @@ async function createScenario() {
       email: 'pilot@example.com',
       leaveDate: LEAVE_DATE,
       pilotId: member.userId,
+      formerCompanies: [],
     },
     buildUrl: (route) =>
       route
@@ -67,10 +69,12 @@ describe.each([
   ['PUT', '/companies/checkout', USERS_WITHOUT_COMPANY],
   ['DELETE', '/companies/checkout', ANY_USER],
   ['GET', '/companies/invites/:token', ANY_USER],
-  ['PUT', '/companies/invites/:token/join-request', USERS_WITHOUT_COMPANY],
-  ['PUT', '/companies/:company/join-request', USERS_WITHOUT_COMPANY],
+  ['PUT', '/companies/invites/:token/join-request', USERS_WITHOUT_OTHER_COMPANY],
+  ['PUT', '/companies/:company/join-request', USERS_WITHOUT_OTHER_COMPANY],
   ['DELETE', '/companies/:company/join-request', ANY_USER],
-  ['POST', '/companies/:company/leave', MEMBERS_EXCEPT_OWNER],
+  ['POST', '/companies/:company/leave', CURRENT_AND_PAST_MEMBERS],
+  ['POST', '/companies/known-leaves', ANY_USER],
+  ['DELETE', '/companies/:company/notice', ANY_USER],
   ['GET', '/companies/:company', OWNER_ONLY],
   ['DELETE', '/companies/:company', OWNER_ONLY],
   ['PUT', '/companies/:company/owner', OWNER_ONLY],

@@ -1,5 +1,5 @@
 import { RUN_OUTCOME_LABELS } from '@drone-pilot/domain/checklists/checklist-run';
-import type { CompanyLogEntry } from '@drone-pilot/domain/company/company-log';
+import { WITHHELD_NOTES_TEXT, type CompanyLogEntry } from '@drone-pilot/domain/company/company-log';
 import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPE_LABELS } from '@drone-pilot/domain/logbook/flight-log';
 import { formatDuration } from '@drone-pilot/domain/values/duration';
@@ -45,7 +45,10 @@ export function CompanyEntryDetails({
       <Section title="Record" detail="Read-only">
         <ListRow
           title={pilotName}
-          subtitle={`${isEdited ? 'Last edited' : 'Logged'} ${formatLocalTimestamp(entry.updatedAt)}`}
+          subtitle={joinDetails([
+            `Logged ${formatLocalTimestamp(entry.createdAt)}`,
+            isEdited && `Last saved ${formatLocalTimestamp(entry.updatedAt)}`,
+          ])}
           trailing={isEdited && <Badge label="Edited later" tone="warning" />}
         />
         <ChecklistRow checklist={checklist} />
@@ -79,14 +82,7 @@ export function CompanyEntryDetails({
         <DetailRow label="Crew size" value={String(entry.crewSize)} />
         <DetailRow label="Job" value={entry.jobReference} />
         <DetailRow label="Authorization" value={entry.authorizationReference} />
-        <DetailRow
-          label="Notes"
-          value={
-            areNotesWithheld
-              ? 'Withheld, because the pilot saved this entry after leaving.'
-              : entry.notes
-          }
-        />
+        <DetailRow label="Notes" value={areNotesWithheld ? WITHHELD_NOTES_TEXT : entry.notes} />
       </Section>
     </>
   );

@@ -1,0 +1,43 @@
+// What a company may read of a pilot's log. Every company log query uses these definitions.
+import type { CompanyLogFilter } from '@drone-pilot/domain/company/company-log';
+import { getPlanLapseDate } from '@drone-pilot/domain/company/plan-history';
+import { sharedFlightLogSchema } from '@drone-pilot/domain/logbook/shared-flight-log';
+import { and, eq, getTableColumns, gte, lte, or, sql, type SQL } from 'drizzle-orm';
+import { keys, pick } from 'remeda';
+import { memberships } from '../../../database/schema/companies';
+import { logs } from '../../../database/schema/logs';
+import type { CompanyRow } from '../company-repository';
+import { PILOT_NAME_COLUMN } from '../membership/membership-repository';
+import { ARE_NOTES_WITHHELD } from '../membership/note-visibility-repository';
+
+export const IS_MEMBER = sql<boolean>`${memberships.status} = 'active'`;
+
+export const VISIBLE_ENTRY_COLUMNS = {
+  ...pick(getTableColumns(logs), keys(sharedFlightLogSchema.shape)),
+  notes: sql<string>`case when ${ARE_NOTES_WITHHELD} then '' else ${logs.notes} end`,
+};
+
+/** A past member keeps the name that they had at the leave. Requires a left join of `profiles`. */
+export const VISIBLE_PILOT_NAME = sql<string>`coalesce(
+  case when not ${IS_MEMBER} then ${memberships.leaveName} end, ${PILOT_NAME_COLUMN})`;
+
+/** Matches the visible entries that pass `filter`. Join `memberships` on MEMBERSHIP_JOIN_CONDITION. */
+export function matchVisibleEntries(
+  company: CompanyRow,
+  filter: CompanyLogFilter,
+): SQL | undefined {
+  const { pilotId, operationType, droneType, droneModel, startDate, endDate } = filter;
+  const planLapseDate = getPlanLapseDate(company);
+  return and(
+    eq(logs.companyId, company.id),
+    // `leaveDate` is null for a pilot who was never approved, so no entry of theirs matches.
+    or(IS_MEMBER, lte(logs.date, memberships.leaveDate)),
+    planLapseDate ? lte(logs.date, planLapseDate) : undefined,
+    pilotId ? eq(logs.userId, pilotId) : undefined,
+    operationType ? eq(logs.operationType, operationType) : undefined,
+    droneType ? eq(logs.droneType, droneType) : undefined,
+    droneModel ? sql`lower(${logs.droneModel}) = lower(${droneModel})` : undefined,
+    startDate ? gte(logs.date, startDate) : undefined,
+    endDate ? lte(logs.date, endDate) : undefined,
+  );
+}
