@@ -93,6 +93,32 @@ it('does not add a flight to the entry of an earlier day', async () => {
   expect(screen.queryByRole('button', { name: 'Take off' })).not.toBeOnTheScreen();
 });
 
+it('does not add a flight to an entry that was landed two days late', async () => {
+  const device = await launchWithEntries([], '/');
+  await timeFlight(device, (2 * DAY_MS) / MINUTE_MS);
+
+  relaunchApp(device);
+
+  await screen.findByText(/^These flights are from an earlier day/);
+  expect(screen.queryByRole('button', { name: 'Take off' })).not.toBeOnTheScreen();
+});
+
+describe('the second tap of a double tap', () => {
+  it.each(['Take off', 'Finish and log'])('on Land cannot press %s', async (name) => {
+    await timeFlight(await launchWithEntries([], '/flight-timer'), 10);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  it('on Take off cannot press Land', async () => {
+    await launchWithEntries([], '/');
+
+    await startFlight();
+
+    expect(screen.getByRole('button', { name: 'Land' })).toBeDisabled();
+  });
+});
+
 it('discards timed flights after confirmation', async () => {
   answerAlertsWith('Discard');
   const device = await launchWithEntries([], '/flight-timer');

@@ -74,6 +74,22 @@ it('ignores a repeated takeoff', () => {
   expect(recordTakeoff(timer, addSeconds(60))).toEqual(timer);
 });
 
+it.each([
+  ['2027-01-05T10:00', '2027-01-05T10:20', '2027-01-05T23:00', true],
+  ['2027-01-05T23:50', '2027-01-06T00:10', '2027-01-06T00:30', true],
+  ['2027-01-05T23:50', '2027-01-06T00:10', '2027-01-06T10:00', false],
+  ['2027-01-05T10:00', '2027-01-07T09:00', '2027-01-07T09:05', false],
+])(
+  'after a flight from %s to %s, a takeoff at %s joins the entry: %s',
+  (takeoffTime, landingTime, nextTakeoffTime, expectedResult) => {
+    const timer = recordLanding(
+      recordTakeoff(NEW_TIMER, new Date(takeoffTime)),
+      new Date(landingTime),
+    );
+    expect(recordTakeoff(timer, new Date(nextTakeoffTime)).takeoffAt !== null).toBe(expectedResult);
+  },
+);
+
 describe('cancelTakeoff', () => {
   it('removes a timer without flights', () => {
     expect(cancelTakeoff(recordTakeoff(NEW_TIMER, START_TIME))).toBeNull();

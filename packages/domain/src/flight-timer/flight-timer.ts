@@ -16,6 +16,8 @@ export interface FlightTimer {
   takeoffAt: string | null;
   /** Null until the first landing. */
   lastLandingAt: string | null;
+  /** The takeoff of the last completed flight. Absent until the first landing. */
+  lastTakeoffAt?: string;
   /** The exact duration of the completed flights. */
   flownMs: number;
   /** The battery swap check since the last landing. */
@@ -32,9 +34,15 @@ export function isSameFlyingDay(timestamp: string, currentTime: Date): boolean {
   );
 }
 
-/** False if another flight would be added to the entry of an earlier day. */
-export function canTakeOff(timer: FlightTimer, currentTime: Date): boolean {
-  return timer.lastLandingAt === null || isSameFlyingDay(timer.lastLandingAt, currentTime);
+/**
+ * False if another flight would be added to the entry of an earlier day. It tests the last takeoff,
+ * since a pilot who forgot the timer taps Land days after the flight.
+ */
+export function canTakeOff({ entry, lastTakeoffAt }: FlightTimer, currentTime: Date): boolean {
+  if (entry.date >= getLocalDate(currentTime)) return true;
+  return (
+    lastTakeoffAt !== undefined && getAgeMs(lastTakeoffAt, currentTime) < MAX_OVERNIGHT_PAUSE_MS
+  );
 }
 
 /** Returns the duration of the current flight. It is 0 on the ground or if the clock was set back. */
@@ -54,7 +62,8 @@ export function getTimedTotals({ entry }: FlightTimer): {
 }
 
 export function recordTakeoff(timer: FlightTimer, currentTime: Date): FlightTimer {
-  return { ...timer, takeoffAt: timer.takeoffAt ?? currentTime.toISOString() };
+  if (timer.takeoffAt !== null || !canTakeOff(timer, currentTime)) return timer;
+  return { ...timer, takeoffAt: currentTime.toISOString() };
 }
 
 /** Returns null if the canceled takeoff was the first, since nothing is left to log. */
@@ -91,6 +100,7 @@ export function recordLanding(timer: FlightTimer, currentTime: Date): FlightTime
     },
     takeoffAt: null,
     lastLandingAt: currentTime.toISOString(),
+    lastTakeoffAt: timer.takeoffAt,
     flownMs,
     swapCheckAnswers: {},
   };

@@ -11,6 +11,7 @@ import { SwapCheckNotice } from './swap-check-section';
 import { TimerButtons } from './timer-buttons';
 import { TimerDisplay } from './timer-display';
 import { useFlightTimer } from './use-flight-timer';
+import { useTransitionLockout } from './use-transition-lockout';
 
 function IdleTimerCard(): ReactNode {
   return (
@@ -25,6 +26,7 @@ function IdleTimerCard(): ReactNode {
 }
 
 function ActiveTimerCard({ timer }: { timer: FlightTimer }): ReactNode {
+  const isLockedOut = useTransitionLockout(timer);
   const isAirborne = timer.takeoffAt !== null;
   return (
     <Section title="Flight timer" detail={timer.entry.droneModel} isPadded>
@@ -35,6 +37,7 @@ function ActiveTimerCard({ timer }: { timer: FlightTimer }): ReactNode {
         variant="plain"
         icon={isAirborne ? Timer : BatteryCharging}
         label={isAirborne ? 'Open timer' : 'Battery swap check'}
+        isDisabled={isLockedOut}
         onPress={openFlightTimer}
       />
     </Section>

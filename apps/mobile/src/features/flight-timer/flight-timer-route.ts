@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 
 /** `runId` is the checklist run that a new timer is linked to. */
 export function openFlightTimer(params: { runId?: string } = {}): void {
-  router.push({ pathname: '/flight-timer', params });
+  router.navigate({ pathname: '/flight-timer', params });
 }

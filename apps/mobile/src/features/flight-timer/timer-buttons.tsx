@@ -13,6 +13,7 @@ import { layoutStyles } from '../../ui/theme';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { useTakeoff, useTimerTransition } from './use-flight-timer';
+import { useTransitionLockout } from './use-transition-lockout';
 
 interface TimerButtonsProps {
   timer: FlightTimer | null;
@@ -26,6 +27,7 @@ export function TimerButtons({ timer, variant, runId }: TimerButtonsProps): Reac
   const currentTime = useCurrentTime();
   const takeoff = useTakeoff(runId);
   const applyTransition = useTimerTransition();
+  const isLockedOut = useTransitionLockout(timer);
   const isAirborne = Boolean(timer?.takeoffAt);
 
   function toggleFlight(): void {
@@ -41,6 +43,7 @@ export function TimerButtons({ timer, variant, runId }: TimerButtonsProps): Reac
         <Button
           variant="secondary"
           label="Finish and log"
+          isDisabled={isLockedOut}
           onPress={() => openLogEntry({ kind: 'timer' })}
           style={styles.button}
         />
@@ -50,6 +53,7 @@ export function TimerButtons({ timer, variant, runId }: TimerButtonsProps): Reac
           variant={variant}
           icon={isAirborne ? PlaneLanding : PlaneTakeoff}
           label={isAirborne ? 'Land' : 'Take off'}
+          isDisabled={isLockedOut}
           onPress={toggleFlight}
           style={styles.button}
         />

@@ -25,5 +25,6 @@ export function parseLogDraftKey(key: string): LogEntryParams {
 }
 
 export function openLogEntry(params: LogEntryParams): void {
-  router.push({ pathname: '/log-entry', params });
+  // Unlike push, navigate opens one form on a double tap.
+  router.navigate({ pathname: '/log-entry', params });
 }
