@@ -16,6 +16,7 @@ function describeDateRange({ startDate, endDate }: LogbookFilter): string | unde
 export function describeFilter(filter: LocalLogbookFilter): string {
   return joinDetails([
     describeDateRange(filter),
+    filter.companyTag?.label,
     filter.droneType && DRONE_TYPE_LABELS[filter.droneType],
     filter.operationType && OPERATION_TYPE_LABELS[filter.operationType],
     filter.droneModel,

@@ -1,4 +1,4 @@
-import { sortBy, unique } from 'remeda';
+import { sortBy, uniqueBy } from 'remeda';
 import { z } from 'zod';
 import { DRONE_TYPES, droneTypeSchema, type DroneType } from '../fleet/drone';
 import { shortTextSchema } from '../values/text';
@@ -10,6 +10,7 @@ export const logbookFilterSchema = z
   .object({
     operationType: operationTypeSchema,
     droneType: droneTypeSchema,
+    /** Matches in any letter case. */
     droneModel: shortTextSchema,
     /** Inclusive. */
     startDate: calendarDateSchema,
@@ -22,8 +23,10 @@ export type LogbookFilter = z.infer<typeof logbookFilterSchema>;
 
 /** The filter of the pilot's own logbook, which can also be searched. */
 export interface LocalLogbookFilter extends LogbookFilter {
-  /** An entry matches if each word occurs in one of its text fields, in any letter case. */
+  /** An entry matches if each word occurs in its text, types or drone's nickname, in any case. */
   searchText?: string;
+  /** A null `companyId` selects the untagged entries. `label` names the tag for the pilot. */
+  companyTag?: { companyId: string | null; label: string };
 }
 
 /** The values that occur in a logbook, each of which gets a filter chip. */
@@ -36,7 +39,9 @@ export interface FilterOptions {
 export function collectFilterOptions(
   rows: { droneType: DroneType; operationType: OperationType; droneModel: string }[],
 ): FilterOptions {
-  const droneModels = unique(rows.map((row) => row.droneModel)).filter(Boolean);
+  // Uppercase letters sort first, so "Mavic 3" represents "mavic 3" in any order of `rows`.
+  const spellings = rows.map((row) => row.droneModel).sort();
+  const droneModels = uniqueBy(spellings, (model) => model.toLowerCase()).filter(Boolean);
   return {
     droneTypes: DRONE_TYPES.filter((type) => rows.some((row) => row.droneType === type)),
     operationTypes: OPERATION_TYPES.filter((type) =>

@@ -35,7 +35,16 @@ it('lists the oldest entry first', () => {
   expect(renderText({ entries })).toMatch(/Apr 1, 2026.*May 1, 2026/);
 });
 
+it('lists the flights of one day by start time', () => {
+  const entries = [
+    buildLog({ startTime: '15:00', createdAt: '2026-03-08T01:00:00.000Z' }),
+    buildLog({ startTime: '08:30', createdAt: '2026-03-08T02:00:00.000Z' }),
+  ];
+  expect(renderText({ entries })).toMatch(/08:30.*15:00/);
+});
+
 it.each([
+  [{ companyTag: { companyId: null, label: 'Personal' } }, 'Personal'],
   [{}, 'Whole logbook'],
   [{ startDate: '2026-01-01', endDate: '2026-12-31' }, 'Jan 1, 2026 to Dec 31, 2026'],
   [{ startDate: '2026-01-01', droneType: 'vtol' }, 'From Jan 1, 2026 · VTOL hybrid'],

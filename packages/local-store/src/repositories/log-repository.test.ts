@@ -1,20 +1,23 @@
 import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { times } from 'remeda';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import {
   getFilterOptions,
   getLogbookTotals,
   iterateLogPages,
   listAllLogs,
   listRecentLogs,
+  listTaggedCompanyIds,
 } from './log-repository';
+
+const COMPANY_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 
 let store;
 beforeAll(async () => {
   store = await openTestStore();
   await addRecords(store, 'log', [
-    buildLog({ date: '2026-01-01', totalMinutes: 1 }),
+    buildLog({ date: '2026-01-01', totalMinutes: 1, companyId: COMPANY_ID }),
     buildLog({ date: '2026-04-01', totalMinutes: 2, droneType: 'fixedWing', droneModel: 'eBee X' }),
     buildLog({ date: '2026-02-01', totalMinutes: 4, operationType: 'training' }),
     buildLog({ date: '2026-03-01', totalMinutes: 8, isSimulator: true, droneModel: '' }),
@@ -28,6 +31,8 @@ it.each([
   [{ operationType: 'part107', droneType: 'multirotor' }, 1],
   [{ startDate: '2026-02-01', endDate: '2026-02-01' }, 4],
   [{ droneType: 'vtol' }, 0],
+  [{ companyTag: { companyId: COMPANY_ID } }, 1],
+  [{ companyTag: { companyId: null } }, 6],
 ])('totals the filter %j as %i flight minutes', async (filter, expectedMinutes) => {
   expect((await getLogbookTotals(store, filter)).flightMinutes).toBe(expectedMinutes);
 });
@@ -63,6 +68,32 @@ it('offers the filter values that occur in the logbook', async () => {
     droneTypes: ['multirotor', 'fixedWing'],
     operationTypes: ['part107', 'training'],
     droneModels: ['eBee X', 'Mavic 3'],
+  });
+});
+
+it('lists the companies that have a tagged entry', async () => {
+  expect(await listTaggedCompanyIds(store)).toEqual([COMPANY_ID]);
+});
+
+describe('models that differ in letter case', () => {
+  let modelStore;
+  beforeAll(async () => {
+    modelStore = await openTestStore();
+    const models = ['mavic 3', 'Mavic 3', 'Mavic 3 Pro', 'élan', 'Élan'];
+    await addRecords(
+      modelStore,
+      'log',
+      models.map((droneModel) => buildLog({ droneModel })),
+    );
+  });
+
+  it('are one filter option', async () => {
+    const { droneModels } = await getFilterOptions(modelStore);
+    expect(droneModels).toEqual(['Mavic 3', 'Mavic 3 Pro', 'Élan']);
+  });
+
+  it.each(['Mavic 3', 'Élan'])('are totaled together for %s', async (droneModel) => {
+    expect((await getLogbookTotals(modelStore, { droneModel })).flightMinutes).toBe(60);
   });
 });
 

@@ -10,7 +10,7 @@ import {
   type LogbookTotals,
 } from '@drone-pilot/domain/logbook/logbook-totals';
 import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
-import { sortBy } from 'remeda';
+import { isNonNull, sortBy } from 'remeda';
 import type { LocalStore } from '../local-store';
 import type { LocalRecord } from '../records/record-tables';
 import { logs } from '../schema/logs';
@@ -123,4 +123,12 @@ export async function getFilterOptions(store: LocalStore): Promise<FilterOptions
     executor.selectDistinct({ droneModel, droneType, operationType }).from(logs),
   );
   return collectFilterOptions(rows);
+}
+
+/** Lists the companies to which at least one entry is tagged. */
+export async function listTaggedCompanyIds(store: LocalStore): Promise<string[]> {
+  const rows = await store.database.runQuery((executor) =>
+    executor.selectDistinct({ companyId: logs.companyId }).from(logs).orderBy(logs.companyId),
+  );
+  return rows.map((row) => row.companyId).filter(isNonNull);
 }

@@ -1,5 +1,9 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
+import { OPERATION_TYPE_LABELS } from '@drone-pilot/domain/logbook/flight-log';
+import { and, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { drones } from '../schema/drones';
 import { logs } from '../schema/logs';
+import { buildSubstringCondition } from './text-match';
 
 const SEARCHED_COLUMNS = [
   logs.locationName,
@@ -9,29 +13,35 @@ const SEARCHED_COLUMNS = [
   logs.authorizationReference,
   logs.notes,
 ];
-const SEARCHED_TEXT = sql`(${sql.join(SEARCHED_COLUMNS, sql` || ' ' || `)})`;
 
-/** The iOS keyboard types the curly apostrophe, while imported files have the straight one. */
-const APOSTROPHES = "'’";
+/** Without a minimum, the 7 of "lot 7" would match every Part 107 entry. */
+const MIN_LABEL_MATCH_LENGTH = 3;
 
-/** A GLOB character class that matches `character` in either case, and never as a wildcard. */
-function buildCharacterClass(character: string): string {
-  if (APOSTROPHES.includes(character)) return `[${APOSTROPHES}]`;
-  if ('*?['.includes(character)) return `[${character}]`;
-  const [lowerCase, upperCase] = [character.toLowerCase(), character.toUpperCase()];
-  return lowerCase === upperCase ? character : `[${lowerCase}${upperCase}]`;
+function normalizeLabel(text: string): string {
+  return text.toLowerCase().replace(/[ -]/g, '');
 }
 
-/**
- * LIKE is faster than GLOB, but ignores the case of ASCII letters only. So LIKE gets a wildcard
- * for each other character, and GLOB then tests those characters in the rows that remain.
- */
+/** Tests that the label of the enum value in `column` contains `word`. */
+function buildLabelCondition(
+  column: Column,
+  labels: Record<string, string>,
+  word: string,
+): SQL | undefined {
+  const normalizedWord = normalizeLabel(word);
+  if (normalizedWord.length < MIN_LABEL_MATCH_LENGTH) return undefined;
+  const values = Object.entries(labels)
+    .filter(([, label]) => normalizeLabel(label).includes(normalizedWord))
+    .map(([value]) => value);
+  return inArray(column, values);
+}
+
 function buildWordCondition(word: string): SQL | undefined {
-  const likePattern = `%${word.replace(/[^a-zA-Z0-9]/gu, '_')}%`;
-  const globPattern = `*${[...word].map(buildCharacterClass).join('')}*`;
-  return and(
-    sql`${SEARCHED_TEXT} like ${likePattern}`,
-    likePattern.includes('_') ? sql`${SEARCHED_TEXT} glob ${globPattern}` : undefined,
+  const nicknameCondition = buildSubstringCondition(drones.nickname, word);
+  return or(
+    ...SEARCHED_COLUMNS.map((column) => buildSubstringCondition(column, word)),
+    buildLabelCondition(logs.operationType, OPERATION_TYPE_LABELS, word),
+    buildLabelCondition(logs.droneType, DRONE_TYPE_LABELS, word),
+    sql`${logs.droneId} in (select ${drones.id} from ${drones} where ${nicknameCondition})`,
   );
 }
 

@@ -1,7 +1,7 @@
 import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPE_LABELS } from '@drone-pilot/domain/logbook/flight-log';
 import type { FilterOptions, LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { unique } from 'remeda';
 import { Chip } from '../../ui/controls/chip';
@@ -11,15 +11,15 @@ import { layoutStyles, SPACING } from '../../ui/theme';
 interface ChipGroupProps<Value extends string> {
   title: string;
   values: Value[];
-  labels?: Record<Value, string>;
+  getLabel?: (value: Value) => string;
   selectedValue: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
 
-function ChipGroup<Value extends string>({
+export function ChipGroup<Value extends string>({
   title,
   values,
-  labels,
+  getLabel = String,
   selectedValue,
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
@@ -36,7 +36,7 @@ function ChipGroup<Value extends string>({
           <Chip
             key={value}
             role="checkbox"
-            label={labels?.[value] ?? value}
+            label={getLabel(value)}
             isSelected={value === selectedValue}
             onPress={() => onChange(value === selectedValue ? undefined : value)}
           />
@@ -46,13 +46,14 @@ function ChipGroup<Value extends string>({
   );
 }
 
-interface FilterChipsProps {
+interface FilterChipsProps extends PropsWithChildren {
   options: FilterOptions;
   filter: LogbookFilter;
   onChange: (filter: LogbookFilter) => void;
 }
 
-export function FilterChips({ options, filter, onChange }: FilterChipsProps): ReactNode {
+/** `children` are further ChipGroups, which come first. */
+export function FilterChips({ options, filter, onChange, children }: FilterChipsProps): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -60,17 +61,18 @@ export function FilterChips({ options, filter, onChange }: FilterChipsProps): Re
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.groups}
     >
+      {children}
       <ChipGroup
         title="Drone type"
         values={options.droneTypes}
-        labels={DRONE_TYPE_LABELS}
+        getLabel={(type) => DRONE_TYPE_LABELS[type]}
         selectedValue={filter.droneType}
         onChange={(droneType) => onChange({ ...filter, droneType })}
       />
       <ChipGroup
         title="Operation"
         values={options.operationTypes}
-        labels={OPERATION_TYPE_LABELS}
+        getLabel={(type) => OPERATION_TYPE_LABELS[type]}
         selectedValue={filter.operationType}
         onChange={(operationType) => onChange({ ...filter, operationType })}
       />

@@ -15,6 +15,7 @@ import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/controls/touchable';
 import { DateRangeFilter } from '../../components/logbook/date-range-filter';
 import { FilterChips } from '../../components/logbook/filter-chips';
+import { CompanyTagChips } from './company-tag-chips';
 import { SearchField } from './search-field';
 
 interface PanelToggleProps {
@@ -77,7 +78,12 @@ export function LogbookControls({
         />
       </View>
       {isDateRangeOpen && <DateRangeFilter filter={filter} onChange={onChange} />}
-      <FilterChips options={options} filter={filter} onChange={onChange} />
+      <FilterChips options={options} filter={filter} onChange={onChange}>
+        <CompanyTagChips
+          value={filter.companyTag}
+          onChange={(companyTag) => onChange({ ...filter, companyTag })}
+        />
+      </FilterChips>
       {isFilterActive(filter) && (
         <View style={styles.panel}>
           <Notice

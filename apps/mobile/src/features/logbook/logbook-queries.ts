@@ -1,5 +1,6 @@
 import type { FilterOptions, LocalLogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import type { LogbookTotals } from '@drone-pilot/domain/logbook/logbook-totals';
+import type { StoreTopic } from '@drone-pilot/local-store/local-store';
 import {
   getFilterOptions,
   getLogbookTotals,
@@ -16,13 +17,16 @@ import {
 import { getLocalQueryOptions, PAGE_SIZE, useLocalQuery } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 
+/** The tables that a filter reads. A search matches the nicknames of drones. */
+export const FILTER_TOPICS: StoreTopic[] = ['log', 'drone'];
+
 export function useLogPages(
   filter: LocalLogbookFilter,
   isSimulator: boolean,
 ): UseInfiniteQueryResult<LocalFlightLog[]> {
   const { store } = useUserSession();
   return useInfiniteQuery({
-    ...getLocalQueryOptions(['log'], ['log-pages', filter, isSimulator]),
+    ...getLocalQueryOptions(FILTER_TOPICS, ['log-pages', filter, isSimulator]),
     queryFn: ({ pageParam }) =>
       listLogPage(store, { filter, isSimulator, limit: PAGE_SIZE, cursor: pageParam }),
     initialPageParam: null as LogPageCursor | null,
@@ -34,7 +38,7 @@ export function useLogPages(
 
 export function useLogbookTotals(filter: LocalLogbookFilter): UseQueryResult<LogbookTotals> {
   return useLocalQuery(
-    ['log'],
+    FILTER_TOPICS,
     ['logbook-totals', filter],
     (store) => getLogbookTotals(store, filter),
     { keepsPreviousData: true },

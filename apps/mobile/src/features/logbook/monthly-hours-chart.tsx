@@ -13,6 +13,7 @@ import { QueryContent } from '../../ui/status/query-content';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
+import { FILTER_TOPICS } from './logbook-queries';
 import { MonthBars } from './month-bars';
 
 const MONTH_COUNT = 12;
@@ -30,7 +31,7 @@ export function MonthlyHoursChart({ filter, isSimulator }: MonthlyHoursChartProp
   const lastMonth = addToMonth(getMonth(endDate), monthOffset);
   const parameters = { filter, isSimulator, lastMonth, monthCount: MONTH_COUNT };
   const query = useLocalQuery(
-    ['log'],
+    FILTER_TOPICS,
     ['monthly-times', parameters],
     (store) => listMonthlyTimes(store, parameters),
     { keepsPreviousData: true },
