@@ -47,7 +47,6 @@ export async function createDevServer(
     supportEmail: 'support@example.com',
     checkoutUrl: publicUrl + FAKE_CHECKOUT_PATH,
     checkoutSecret: randomUUID(),
-    notamRequestIntervalMs: 0,
     facilityMapSnapshotPath: null,
     ...options.settings,
   };

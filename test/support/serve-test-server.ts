@@ -2,6 +2,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { seedSampleAccount } from '@drone-pilot/dev-server/seed-sample-account';
+import { refreshNotamMirror } from '@drone-pilot/server/features/notams/refresh-mirror';
 import { createTestServer } from './test-server';
 import { TEST_CHECKOUT_SECRET } from './test-checkout-secret';
 
@@ -17,6 +18,8 @@ const testServer = await createTestServer({
   },
 });
 await seedSampleAccount(testServer);
+// A test may search for NOTAMs before the first job has run.
+await refreshNotamMirror(testServer);
 await testServer.startJobs();
 process.once('SIGTERM', () => void testServer.close());
 console.log(await testServer.server.listen({ host: '127.0.0.1', port: Number(values.port) }));

@@ -27,7 +27,7 @@ it('accepts an environment without NOTAM credentials', () => {
   expect(parseEnvironment(REQUIRED_VARIABLES).notam).toBeNull();
 });
 
-it('requires NOTAM_REQUEST_INTERVAL_MS with NOTAM credentials', () => {
-  const variables = { ...REQUIRED_VARIABLES, NOTAM_CLIENT_ID: 'id', NOTAM_CLIENT_SECRET: 'secret' };
-  expect(() => parseEnvironment(variables)).toThrow('NOTAM_REQUEST_INTERVAL_MS: is missing');
+it('requires NOTAM_CLIENT_SECRET with NOTAM_CLIENT_ID', () => {
+  const variables = { ...REQUIRED_VARIABLES, NOTAM_CLIENT_ID: 'id' };
+  expect(() => parseEnvironment(variables)).toThrow('NOTAM_CLIENT_SECRET: is missing');
 });

@@ -30,8 +30,6 @@ const serverVariablesSchema = z.object({
 const notamVariablesSchema = z.object({
   NOTAM_CLIENT_ID: z.string(),
   NOTAM_CLIENT_SECRET: z.string(),
-  // It has no default, because the permitted rate depends on the operator's agreement with the FAA.
-  NOTAM_REQUEST_INTERVAL_MS: z.string().pipe(z.coerce.number<string>().int().positive()),
   NOTAM_URL: secureUrlSchema.optional(),
 });
 

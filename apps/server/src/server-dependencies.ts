@@ -37,8 +37,6 @@ export interface ServerSettings {
   checkoutUrl: string;
   /** The bearer token with which the website reports a company's plan status. */
   checkoutSecret: string;
-  /** The minimum time between two NOTAM requests of all processes together. */
-  notamRequestIntervalMs: number;
   /** The bundled facility map, as gzipped GeoJSON. The file may be absent. */
   facilityMapSnapshotPath: string | null;
 }

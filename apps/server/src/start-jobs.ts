@@ -3,11 +3,17 @@ import { runWithSchemaLock } from './database/schema-lock';
 import { startAirspaceJobs } from './features/airspace/airspace-jobs';
 import { startLogHistoryJobs } from './features/sync/earlier-version-jobs';
 import { startMailJobs } from './features/mail/mail-jobs';
+import { startNotamJobs } from './features/notams/notam-jobs';
 import type { ServerDependencies } from './server-dependencies';
 
 type JobStarter = (dependencies: ServerDependencies, logger: FastifyBaseLogger) => Promise<void>;
 
-const JOB_STARTERS: JobStarter[] = [startMailJobs, startLogHistoryJobs, startAirspaceJobs];
+const JOB_STARTERS: JobStarter[] = [
+  startMailJobs,
+  startLogHistoryJobs,
+  startAirspaceJobs,
+  startNotamJobs,
+];
 
 /** Creates the queues and schedules of every feature, and starts their workers in this process. */
 export async function startJobs(

@@ -35,7 +35,6 @@ function createSettings(environment: Environment): ServerSettings {
     supportEmail: environment.SUPPORT_EMAIL,
     checkoutUrl: environment.CHECKOUT_URL,
     checkoutSecret: environment.CHECKOUT_SECRET,
-    notamRequestIntervalMs: environment.notam?.NOTAM_REQUEST_INTERVAL_MS ?? 0,
   };
 }
 

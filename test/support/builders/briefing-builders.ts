@@ -58,6 +58,11 @@ export function buildNotamReport(notams = []) {
     startsAt: TEST_TIMESTAMP,
     endsAt: null,
     isEndEstimated: false,
+    id: 'NMS_ID_1',
+    text: 'AIRSPACE UAS SFC-400FT AGL',
+    schedule: null,
+    area: { center: SITE_POSITION, radiusNm: 1 },
+    filedArea: null,
   };
   return {
     ...REPORT_HEADER,

@@ -10,6 +10,8 @@ async function runWithLockConnection<Result>(
   try {
     return await operation(connection);
   } finally {
+    // Destroying does not wait, so the caller's next attempt could still find the lock held.
+    await connection.query('select pg_advisory_unlock_all()').catch(() => undefined);
     connection.release(true);
   }
 }

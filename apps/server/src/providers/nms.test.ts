@@ -1,70 +1,111 @@
+import { Readable } from 'node:stream';
+import { gzipSync } from 'node:zlib';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
-import type { FakeResponse } from '@drone-pilot/test/http-fakes/http-fake';
-import { NMS_CREDENTIALS, startNmsFake } from '@drone-pilot/test/http-fakes/nms-fake';
+import {
+  CONTENT_PATH,
+  NMS_CREDENTIALS,
+  QUERY_PATH,
+  startNmsFake,
+} from '@drone-pilot/test/http-fakes/nms-fake';
 import {
   buildNmsFeature,
   buildNmsResponse,
 } from '@drone-pilot/test/support/builders/provider-report-builders';
-import { createTestClock } from '@drone-pilot/test/support/test-clock';
+import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { expect, it, onTestFinished } from 'vitest';
 import { createNmsNotamSource } from './nms';
 
-const AREA = { center: { lat: 37.5, lon: -122.25 }, radiusNm: 40 };
+const FEATURES = [buildNmsFeature()];
+const ARRAY_JSON = JSON.stringify(FEATURES);
+const RESPONSE_JSON = JSON.stringify(buildNmsResponse(FEATURES));
 
-async function connectToFake(queryResponse?: FakeResponse, credentials = NMS_CREDENTIALS) {
-  const fake = await startNmsFake(queryResponse);
-  onTestFinished(fake.close);
+async function connectToFake(credentials = NMS_CREDENTIALS) {
   const clock = createTestClock();
+  const fake = await startNmsFake(clock);
+  onTestFinished(fake.close);
+  fake.publishFeatures(FEATURES);
+  const source = createNmsNotamSource({
+    ...credentials,
+    baseUrl: fake.url,
+    clock,
+    waitForDelay: () => Promise.resolve(),
+  });
   return {
     fake,
     clock,
-    source: createNmsNotamSource({ baseUrl: fake.url, clock, ...credentials }),
+    fetchDelta: () => source.fetchChangedFeatures(new Date(TEST_TIMESTAMP)),
+    fetchBulk: () => Readable.from(source.streamAllFeatures()).toArray(),
   };
 }
 
-it('returns the notices of the response', async () => {
-  const { source } = await connectToFake({ body: buildNmsResponse([buildNmsFeature()]) });
-  expect(await source.fetchNotams(AREA)).toMatchObject([{ text: 'TWY A CLSD' }]);
+it.each([
+  ['an array', ARRAY_JSON],
+  ['a gzipped array', gzipSync(ARRAY_JSON)],
+  ['a response', RESPONSE_JSON],
+  ['a gzipped response', gzipSync(RESPONSE_JSON)],
+])('reads a bulk file that is %s', async (_description, body) => {
+  const { fake, fetchBulk } = await connectToFake();
+  fake.stubbedResponses.set(`${CONTENT_PATH}FDC`, { body });
+  expect(await fetchBulk()).toEqual(FEATURES);
 });
 
-it('queries by center and radius', async () => {
-  const { source, fake } = await connectToFake();
-  await source.fetchNotams(AREA);
-  expect(fake.requests.at(-1).url.search).toBe('?latitude=37.5&longitude=-122.25&radius=40');
+it.each([
+  ['empty', '', 'must not be empty'],
+  ['truncated JSON', ARRAY_JSON.slice(0, -1), 'ended'],
+  ['truncated gzip', gzipSync(ARRAY_JSON).subarray(0, -20), 'unexpected end'],
+  ['a failure', { status: 'Failure' }, 'received Failure'],
+  ['another format', { items: FEATURES }, 'must be an array'],
+])('rejects a bulk file that is %s', async (_description, body, expectedMessage) => {
+  const { fake, fetchBulk } = await connectToFake();
+  fake.stubbedResponses.set(`${CONTENT_PATH}FDC`, { body });
+  await expect(fetchBulk()).rejects.toThrow(expectedMessage);
 });
 
-it('reads a response without geojson as no notices', async () => {
-  const { source } = await connectToFake({ body: { status: 'Success', data: {} } });
-  expect(await source.fetchNotams(AREA)).toEqual([]);
+it.each(['/v1/content/file', '/nmsapi/v1/content/file'])(
+  'downloads the bulk URL %s',
+  async (url) => {
+    const { fake, fetchBulk } = await connectToFake();
+    fake.stubbedResponses.set(QUERY_PATH, { body: { data: { url } } });
+    await fetchBulk();
+    expect(fake.requests.at(-1).url.pathname).toBe(`${CONTENT_PATH}file`);
+  },
+);
+
+it('returns the features of a delta', async () => {
+  const { fetchDelta } = await connectToFake();
+  expect(await fetchDelta()).toEqual(FEATURES);
+});
+
+it('reads a delta without geojson as no changes', async () => {
+  const { fake, fetchDelta } = await connectToFake();
+  fake.stubbedResponses.set(QUERY_PATH, { body: { status: 'Success', data: {} } });
+  expect(await fetchDelta()).toEqual([]);
 });
 
 it.each([
   [28, 1],
   [29, 2],
 ])('after %i minutes has requested %i tokens', async (minutes, expectedTokenCount) => {
-  const { source, fake, clock } = await connectToFake();
-  await source.fetchNotams(AREA);
+  const { fake, clock, fetchDelta } = await connectToFake();
+  await fetchDelta();
   clock.advanceTime(minutes * MINUTE_MS);
 
-  await source.fetchNotams(AREA);
+  await fetchDelta();
 
   expect(fake.requests.filter(({ method }) => method === 'POST')).toHaveLength(expectedTokenCount);
 });
 
 it('renews a revoked token', async () => {
-  const { source, fake } = await connectToFake({ body: buildNmsResponse([buildNmsFeature()]) });
-  await source.fetchNotams(AREA);
+  const { fake, fetchDelta } = await connectToFake();
+  await fetchDelta();
   fake.revokeTokens();
 
-  expect(await source.fetchNotams(AREA)).toHaveLength(1);
+  expect(await fetchDelta()).toEqual(FEATURES);
 });
 
 it('rejects with invalid credentials', async () => {
-  const { source } = await connectToFake(undefined, {
-    ...NMS_CREDENTIALS,
-    clientSecret: 'invalid',
-  });
-  await expect(source.fetchNotams(AREA)).rejects.toThrow('401');
+  const { fetchDelta } = await connectToFake({ ...NMS_CREDENTIALS, clientSecret: 'invalid' });
+  await expect(fetchDelta()).rejects.toThrow('401');
 });
 
 it.each([
@@ -73,10 +114,12 @@ it.each([
     'received Failure',
   ],
   [{ statusCode: 401 }, '401'],
+  [{ statusCode: 403 }, '403'],
   [{ statusCode: 408 }, '408'],
   [{ statusCode: 429 }, '429'],
   [{ statusCode: 500 }, '500'],
-])('rejects the response %j', async (response, expectedMessage) => {
-  const { source } = await connectToFake(response);
-  await expect(source.fetchNotams(AREA)).rejects.toThrow(expectedMessage);
+])('rejects the delta response %j', async (response, expectedMessage) => {
+  const { fake, fetchDelta } = await connectToFake();
+  fake.stubbedResponses.set(QUERY_PATH, response);
+  await expect(fetchDelta()).rejects.toThrow(expectedMessage);
 });

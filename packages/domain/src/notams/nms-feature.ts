@@ -1,88 +1,59 @@
-import { chunk } from 'remeda';
+import { decodeXML } from 'entities';
 import { z } from 'zod';
-import { positionSchema } from '../values/position';
-import type { Circle, Notam } from './notam';
-import {
-  classifyNotamText,
-  computeEnclosingCircle,
-  findAreaInText,
-  findScheduleInText,
-  unwrapText,
-} from './notam-text';
+import { normalizeText } from '../values/text';
+import { timestampSchema } from '../values/time';
 
-/** EST after an end time means estimated, not Eastern time. */
-const ESTIMATED_END_PATTERN = /\d{10} ?EST\b/;
+/** The service writes entity names in either case, and XML defines only the lowercase ones. */
+function decodeText(text: string): string {
+  return normalizeText(decodeXML(text.replace(/&\w+;/g, (entity) => entity.toLowerCase())));
+}
+
+const textSchema = z.string().default('').transform(decodeText).catch('');
 
 const nmsTimestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((timestamp) => new Date(timestamp).toISOString());
+  .transform((timestamp) => new Date(timestamp).toISOString())
+  .pipe(timestampSchema);
 
 const geometrySchema = z.object({ coordinates: z.array(z.unknown()).default([]) });
 
-/** One GeoJSON feature of the NOTAM Management Service. */
-export const nmsFeatureSchema = z.object({
-  geometry: geometrySchema.extend({ geometries: z.array(geometrySchema).default([]) }).nullish(),
-  properties: z.object({
-    coreNOTAMData: z.object({
-      notam: z.object({
-        id: z.string(),
-        number: z.string(),
-        type: z.string().nullish(),
-        classification: z.string(),
-        location: z.string(),
-        text: z.string(),
-        effectiveStart: nmsTimestampSchema,
-        effectiveEnd: z.union([z.literal('PERM'), nmsTimestampSchema]),
-        estimated: z.string().nullish(),
-        schedule: z.string().nullish(),
-        cancelationDate: nmsTimestampSchema.nullish(),
-      }),
-      notamTranslation: z
-        .array(z.object({ simpleText: z.string().nullish(), formattedText: z.string().nullish() }))
-        .default([]),
-    }),
-  }),
+const coreDataSchema = z.object({
+  notam: z
+    .object({
+      id: textSchema,
+      number: textSchema,
+      type: textSchema,
+      classification: textSchema,
+      location: textSchema,
+      affectedFir: textSchema,
+      text: textSchema,
+      estimated: textSchema,
+      schedule: textSchema,
+      effectiveStart: nmsTimestampSchema.nullable().default(null).catch(null),
+      effectiveEnd: z.literal('PERM').or(nmsTimestampSchema).nullable().default(null).catch(null),
+      cancelationDate: nmsTimestampSchema.nullable().default(null).catch(null),
+    })
+    .prefault({}),
+  notamTranslation: z
+    .array(z.object({ simpleText: textSchema, formattedText: textSchema }))
+    .default([])
+    .catch([]),
 });
-export type NmsFeature = z.infer<typeof nmsFeatureSchema>;
 
-function readFiledArea({ geometry }: NmsFeature): Circle | null {
-  const geometries = geometry ? [geometry, ...geometry.geometries] : [];
-  const positions = geometries
-    // The coordinates of a MultiPolygon, the deepest geometry, are nested three more levels.
-    .flatMap(({ coordinates }) => chunk(coordinates.flat(3), 2))
-    .flatMap(([lon, lat]) => positionSchema.safeParse({ lat, lon }).data ?? [])
-    // The service sends [0, 0] for an unknown position.
-    .filter(({ lat, lon }) => lat !== 0 || lon !== 0);
-  return computeEnclosingCircle(positions, 0);
-}
+const featureSchema = z
+  .object({
+    geometry: geometrySchema
+      .extend({ geometries: z.array(geometrySchema).default([]) })
+      .nullable()
+      .catch(null),
+    properties: z.object({ coreNOTAMData: coreDataSchema.prefault({}) }).prefault({}),
+  })
+  .transform(({ geometry, properties }) => ({ geometry, ...properties.coreNOTAMData }));
 
-/** The `schedule` field can be absent, or lack the hours that the text has. */
-function readSchedule(scheduleField: string, text: string): string | null {
-  const textSchedule = findScheduleInText(text);
-  return textSchedule?.includes(scheduleField) ? textSchedule : scheduleField || null;
-}
+/** One GeoJSON feature of the NOTAM Management Service. A missing or invalid value is '' or null. */
+export type NmsFeature = z.infer<typeof featureSchema>;
 
-export function convertNmsFeature(feature: NmsFeature): Notam {
-  const { notam, notamTranslation } = feature.properties.coreNOTAMData;
-  const text = unwrapText(notam.text);
-  const translations = [
-    ...notamTranslation.flatMap(({ simpleText }) => simpleText || []),
-    ...notamTranslation.flatMap(({ formattedText }) => formattedText || []),
-  ];
-  return {
-    id: notam.id,
-    number: notam.number,
-    locationId: notam.location,
-    category: classifyNotamText(text),
-    text,
-    fullText: translations[0] ?? notam.text,
-    startsAt: notam.effectiveStart,
-    endsAt: notam.effectiveEnd === 'PERM' ? null : notam.effectiveEnd,
-    isEndEstimated:
-      notam.estimated?.toLowerCase() === 'true' ||
-      [text, ...translations].some((version) => ESTIMATED_END_PATTERN.test(version)),
-    schedule: readSchedule(unwrapText(notam.schedule ?? ''), text),
-    area: findAreaInText(text),
-    filedArea: readFiledArea(feature),
-  };
+/** Never throws, so that one malformed record cannot hide the others. */
+export function parseNmsFeature(value: unknown): NmsFeature {
+  return featureSchema.safeParse(value).data ?? featureSchema.parse({});
 }

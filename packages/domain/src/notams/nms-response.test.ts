@@ -3,8 +3,10 @@ import {
   buildNmsResponse,
 } from '@drone-pilot/test/support/builders/provider-report-builders';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { parseNmsResponse } from './nms-response';
+import { notamSchema } from './notam';
 
 function parseFeatures(...features: object[]) {
   return parseNmsResponse(buildNmsResponse(features), new Date(TEST_TIMESTAMP));
@@ -30,6 +32,8 @@ it.each([
   [{ schedule: 'MON-FRI 1300-2200' }, 'MON-FRI 1300-2200'],
   [{ text: 'AIRSPACE UAS SFC-400FT AGL DLY\nSR-SS' }, 'DLY SR-SS'],
   [{ schedule: 'TUE THU', text: 'AIRSPACE PJE TUE THU 1500-2100' }, 'TUE THU 1500-2100'],
+  [{ schedule: 'MON TUE WED THU FRI', text: 'UAS MON-FRI 1600-0130' }, 'MON-FRI 1600-0130'],
+  [{ schedule: 'Daily:1600-0500~DLY 1600-0500' }, 'DLY 1600-0500'],
   [{ text: 'TWY A CLSD' }, null],
 ])('reads the schedule of %j as %s', (overrides, expectedSchedule) => {
   expect(parseFeatures(buildNmsFeature(overrides))).toMatchObject([{ schedule: expectedSchedule }]);
@@ -56,6 +60,8 @@ it('omits the notice that a cancellation names', () => {
 it.each([
   ['NAV VOR U/S', 'SFO NAV VOR U/S'],
   ['OBST TOWER LGT U/S', 'TOWER LGT U/S'],
+  ['AIRSPACE ADS-B MAY NOT BE AVBL.SFC-7000FT.', 'AIRSPACE ADS-B MAY NOT BE AVBL.'],
+  ['!CARF 01/001 SFO AIRSPACE ALT RESERVATION SFC-UNL', 'SFO AIRSPACE ALT RESERVATION'],
   ['IAP RWY 28L\nNA. 2701010000-2702010000EST', 'IAP RWY 28L NA.'],
 ])('lists %j once, without its international copy', (domesticText, internationalText) => {
   const copy = buildNmsFeature({
@@ -85,8 +91,48 @@ it('prefers the domestic format as the full text', () => {
   ]);
 });
 
-it('rejects a response with one malformed record', () => {
-  expect(() => parseFeatures(buildNmsFeature(), buildNmsFeature({ effectiveStart: '' }))).toThrow(
-    'effectiveStart',
+it.each([
+  buildNmsFeature({ text: 'RWY 10 CLSD', effectiveEnd: undefined }),
+  buildNmsFeature({ text: 'RWY 10 CLSD', effectiveStart: 'WIE' }),
+  buildNmsFeature({ text: 10 }, { notamTranslation: [{ simpleText: 'RWY 10 CLSD' }] }),
+  { properties: 'RWY 10 CLSD' },
+])('lists unreadable record %# as raw text beside the others', (feature) => {
+  expect(parseFeatures(buildNmsFeature(), feature)).toMatchObject([
+    { isUnreadable: false },
+    { isUnreadable: true, fullText: expect.stringContaining('RWY 10 CLSD') },
+  ]);
+});
+
+it('converts any JSON value to a valid notice', () => {
+  fc.assert(
+    fc.property(fc.jsonValue(), (value) => notamSchema.safeParse(parseFeatures(value)[0]).success),
+  );
+});
+
+it('omits a cancellation without effectiveEnd', () => {
+  expect(parseFeatures(buildNmsFeature({ type: 'C', effectiveEnd: undefined }))).toEqual([]);
+});
+
+it('reads a schedule that only the translation has', () => {
+  const notamTranslation = [
+    { simpleText: '!SFO 01/001 SFO TWY A CLSD DLY 1400-2330 2701010000-PERM' },
+  ];
+  expect(parseFeatures(buildNmsFeature({}, { notamTranslation }))).toMatchObject([
+    { schedule: 'DLY 1400-2330' },
+  ]);
+});
+
+it.each([
+  ['&apos;NTL DEFENSE AIRSPACE&apos;', "'NTL DEFENSE AIRSPACE'"],
+  ['&QUOT;A&QUOT; &amp; &APOS;B&APOS;', `"A" & 'B'`],
+  ['TEMPORARY FLIGHT \r\nRESTRICTIONS', 'TEMPORARY FLIGHT RESTRICTIONS'],
+  ['A) KSFO\r\nE) TWY A\nCLSD', 'A) KSFO\nE) TWY A CLSD'],
+])('reads the full text %j as %j', (text, expectedText) => {
+  expect(parseFeatures(buildNmsFeature({ text }))).toMatchObject([{ fullText: expectedText }]);
+});
+
+it('rejects a response with the status Failure', () => {
+  expect(() => parseNmsResponse({ status: 'Failure', data: {} }, new Date(TEST_TIMESTAMP))).toThrow(
+    'received Failure',
   );
 });

@@ -1,59 +1,57 @@
-import { sortBy, uniqueBy } from 'remeda';
+import { partition } from 'remeda';
 import { z } from 'zod';
-import { convertNmsFeature, nmsFeatureSchema, type NmsFeature } from './nms-feature';
+import { parseNmsRecord, type NotamRecord } from './nms-record';
 import type { Notam } from './notam';
-
-/** Captures the number of the notice that a cancellation or a replacement supersedes. */
-const SUPERSEDED_NUMBER_PATTERN = /\bNOTAM[CR] (\S+)/;
-const TRAILING_TIMES_PATTERN = /\d{10}-(\d{10}(EST)?|PERM)$/;
+import { removeDuplicateNotams } from './notam-selection';
+import { removeEffectiveTimes } from './notam-text';
 
 const responseSchema = z.object({
   status: z.literal('Success', {
     error: ({ input }) => `status must be Success, received ${String(input)}`,
   }),
   /** An empty result has no `geojson`. */
-  data: z.object({ geojson: z.array(nmsFeatureSchema).default([]) }),
+  data: z.object({ geojson: z.array(z.unknown()).default([]) }),
 });
 
-type NmsNotam = NmsFeature['properties']['coreNOTAMData']['notam'];
-
-function getNmsNotam(feature: NmsFeature): NmsNotam {
-  return feature.properties.coreNOTAMData.notam;
+/** Returns the unparsed features of `response`. Throws unless it reports success. */
+export function readNmsFeatures(response: unknown): unknown[] {
+  return responseSchema.parse(response).data.geojson;
 }
 
-/** The domestic and international copies of a notice differ by a location prefix and the times. */
-function getContentKey({ locationId, startsAt, endsAt, schedule, text }: Notam): string {
-  const body = text.startsWith(`${locationId} `) ? text.slice(locationId.length + 1) : text;
-  const subject = body
-    .replace(/^OBST /, '')
-    .replace(TRAILING_TIMES_PATTERN, '')
-    .trim();
-  return [locationId, startsAt, endsAt, schedule, subject].join('|');
-}
-
-function removeCanceledFeatures(features: NmsFeature[], currentTime: Date): NmsFeature[] {
+function removeCanceledRecords(records: NotamRecord[]): NotamRecord[] {
   const supersededKeys = new Set(
-    features.map(getNmsNotam).flatMap(({ location, text }) => {
-      const [, number] = SUPERSEDED_NUMBER_PATTERN.exec(text) ?? [];
-      return number ? `${location} ${number}` : [];
-    }),
+    records.flatMap(({ notam, supersededNumber }) =>
+      supersededNumber ? `${notam.locationId} ${supersededNumber}` : [],
+    ),
   );
-  return features.filter((feature) => {
-    const { type, location, number, cancelationDate } = getNmsNotam(feature);
-    if (type === 'C' || supersededKeys.has(`${location} ${number}`)) return false;
-    return !cancelationDate || cancelationDate > currentTime.toISOString();
-  });
+  return records.filter(
+    ({ notam, isCanceled }) =>
+      !isCanceled && !supersededKeys.has(`${notam.locationId} ${notam.number}`),
+  );
+}
+
+/** An international copy may add the location, and omit the keyword, altitudes and schedule. */
+function isCopyOf(copy: Notam, original: Notam): boolean {
+  const fieldNames = ['locationId', 'startsAt', 'endsAt', 'schedule'] as const;
+  if (fieldNames.some((name) => copy[name] !== original[name])) return false;
+  const prefix = `${copy.locationId} `;
+  const body = copy.text.startsWith(prefix) ? copy.text.slice(prefix.length) : copy.text;
+  return original.text.includes(removeEffectiveTimes(body));
 }
 
 /**
  * Parses a NOTAM Management Service response to its notices, without cancellations and duplicates.
- * Throws if any record is malformed, because a partial list would look complete.
+ * An unreadable record becomes a notice with its raw text.
  */
 export function parseNmsResponse(response: unknown, currentTime: Date): Notam[] {
-  const features = removeCanceledFeatures(responseSchema.parse(response).data.geojson, currentTime);
-  const domesticFirst = sortBy(
-    features,
-    (feature) => getNmsNotam(feature).classification === 'INTL',
+  const records = readNmsFeatures(response).map((feature) => parseNmsRecord(feature, currentTime));
+  const [internationalRecords, domesticRecords] = partition(
+    removeCanceledRecords(records),
+    (record) => record.isInternational,
   );
-  return uniqueBy(domesticFirst.map(convertNmsFeature), getContentKey);
+  const domesticNotams = domesticRecords.map((record) => record.notam);
+  const internationalNotams = internationalRecords
+    .map((record) => record.notam)
+    .filter((notam) => !domesticNotams.some((original) => isCopyOf(notam, original)));
+  return removeDuplicateNotams([...domesticNotams, ...internationalNotams]);
 }

@@ -30,7 +30,7 @@ export const notamQuerySchema = positionQuerySchema.extend({
 
 export const notamReportSchema = areaReportSchema.extend({
   radiusNm: z.number(),
-  /** Current and future notices, the most relevant first. */
+  /** Current and future notices, the most relevant first, including those without a location. */
   notams: z.array(notamSchema),
 });
 export type NotamReport = z.infer<typeof notamReportSchema>;

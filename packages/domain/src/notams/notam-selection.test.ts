@@ -5,7 +5,7 @@ import {
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { expect, it } from 'vitest';
 import { parseNmsResponse } from './nms-response';
-import { selectNotams } from './notam-selection';
+import { groupNotams, selectNotams } from './notam-selection';
 
 const SEARCH_AREA = { center: { lat: 37.62, lon: -122.38 }, radiusNm: 5 };
 const FILED_OUTSIDE = { coordinates: [-121.93, 37.36] };
@@ -38,8 +38,13 @@ it.each([
     buildNmsFeature({ effectiveEnd: TEST_TIMESTAMP, estimated: 'true' }),
   ],
   ['a notice filed at [0, 0]', buildNmsFeature({}, { coordinates: [0, 0] })],
-  ['a TFR filed elsewhere', buildNmsFeature({ text: 'TFR' }, FILED_OUTSIDE)],
-  ['airspace of unknown extent', buildNmsFeature({ text: 'AIRSPACE R2531 ACT' }, FILED_OUTSIDE)],
+  [
+    'airspace on a radial that may reach the area',
+    buildNmsFeature(
+      { location: 'SJC', text: 'AIRSPACE PJE 2NM RADIUS OF SJC300021.5' },
+      FILED_OUTSIDE,
+    ),
+  ],
   [
     'a nearby obstacle filed elsewhere',
     buildNmsFeature({ text: 'OBST 373700N1222300W' }, FILED_OUTSIDE),
@@ -54,6 +59,20 @@ it.each([
 
 it.each([
   ['an expired notice', buildNmsFeature({ effectiveEnd: TEST_TIMESTAMP })],
+  [
+    'a TFR 100 NM away',
+    buildNmsFeature({ location: 'ZOA', text: 'TFR 3NM RADIUS OF 391700N1222300W' }),
+  ],
+  [
+    'an obstacle outside the area, filed inside it',
+    buildNmsFeature({ text: 'OBST 372200N1215600W' }),
+  ],
+  [
+    'a long polygon that passes the area',
+    buildNmsFeature({
+      text: 'UAS WI AN AREA DEFINED AS 370000N1220000W TO 380000N1220000W TO END PART 1 OF 2 PART 2 OF 2 380000N1215900W TO POINT OF ORIGIN',
+    }),
+  ],
   ['a taxiway outside the area', buildNmsFeature({}, FILED_OUTSIDE)],
   [
     'a circle outside the area',
@@ -61,4 +80,15 @@ it.each([
   ],
 ])('omits %s', (_description, feature) => {
   expect(selectFeatures(feature)).toEqual([]);
+});
+
+it.each([
+  ['ZOA', 1],
+  ['FDC', 1],
+  ['ZPH', 0],
+])('sets apart a notice without coordinates under %s %i times', (location, expectedCount) => {
+  const notams = selectFeatures(buildNmsFeature({ location, text: 'AIRSPACE DOME MOA ACT' }));
+  expect(groupNotams(notams, SEARCH_AREA, new Date(TEST_TIMESTAMP)).unlocatedNotams).toHaveLength(
+    expectedCount,
+  );
 });

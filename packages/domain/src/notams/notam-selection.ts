@@ -1,36 +1,48 @@
-import { sortBy } from 'remeda';
+import { partition, sortBy, uniqueBy } from 'remeda';
 import {
-  computeDistanceToCircleNm,
   hasNotamExpired,
   hasNotamStarted,
   NOTAM_CATEGORIES,
   type Circle,
   type Notam,
 } from './notam';
+import { computeNotamDistanceNm, getNotamCircle } from './notam-location';
 
-/** False only if the notice is known to lie outside `searchArea`. */
-function canAffectArea({ category, area, filedArea }: Notam, searchArea: Circle): boolean {
-  // A TFR, or airspace without coordinates, can reach far from the point where it is filed.
-  const isAirspace = category === 'uas' || category === 'airspace';
-  if (category === 'tfr' || (isAirspace && area === null)) return true;
-
-  const distancesNm = [area, filedArea].flatMap((circle) =>
-    circle ? computeDistanceToCircleNm(searchArea.center, circle) : [],
-  );
-  return distancesNm.length === 0 || Math.min(...distancesNm) <= searchArea.radiusNm;
+export interface NotamGroups {
+  nearbyNotams: Notam[];
+  /** Notices for the region, or the whole country, that give no location. */
+  unlocatedNotams: Notam[];
 }
 
-/** Returns the unexpired notices for `searchArea`: by category, then started first, then nearest. */
-export function selectNotams(notams: Notam[], searchArea: Circle, currentTime: Date): Notam[] {
-  return sortBy(
-    notams.filter(
-      (notam) => !hasNotamExpired(notam, currentTime) && canAffectArea(notam, searchArea),
-    ),
-    (notam) => NOTAM_CATEGORIES.indexOf(notam.category),
-    (notam) => !hasNotamStarted(notam, currentTime),
-    ({ area, filedArea }) => {
-      const circle = area ?? filedArea;
-      return circle ? computeDistanceToCircleNm(searchArea.center, circle) : 0;
-    },
+/** Keeps the first of the notices that differ only by their number. */
+export function removeDuplicateNotams(notams: Notam[]): Notam[] {
+  return uniqueBy(notams, ({ locationId, startsAt, endsAt, schedule, text }) =>
+    [locationId, startsAt, endsAt, schedule, text].join('|'),
   );
+}
+
+/**
+ * Returns the unexpired notices that are not known to lie outside `searchArea`: by category, then
+ * started first, then nearest.
+ */
+export function selectNotams(notams: Notam[], searchArea: Circle, currentTime: Date): Notam[] {
+  const matches = removeDuplicateNotams(notams)
+    .filter((notam) => !hasNotamExpired(notam, currentTime))
+    .map((notam) => ({ notam, distanceNm: computeNotamDistanceNm(notam, searchArea.center) ?? 0 }))
+    .filter(({ distanceNm }) => distanceNm <= searchArea.radiusNm);
+  return sortBy(
+    matches,
+    ({ notam }) => NOTAM_CATEGORIES.indexOf(notam.category),
+    ({ notam }) => !hasNotamStarted(notam, currentTime),
+    ({ distanceNm }) => distanceNm,
+  ).map(({ notam }) => notam);
+}
+
+/** Like `selectNotams`, with the notices that have no location set apart. */
+export function groupNotams(notams: Notam[], searchArea: Circle, currentTime: Date): NotamGroups {
+  const [nearbyNotams, unlocatedNotams] = partition(
+    selectNotams(notams, searchArea, currentTime),
+    (notam) => getNotamCircle(notam) !== null,
+  );
+  return { nearbyNotams, unlocatedNotams };
 }

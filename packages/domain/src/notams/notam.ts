@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { computeDistanceNm, positionSchema, type Position } from '../values/position';
+import { polygonSchema } from '../geometry/geometry';
+import { positionSchema } from '../values/position';
 import { timestampSchema } from '../values/time';
 
 /** In order of relevance to a drone flight. */
@@ -24,10 +25,14 @@ export const notamSchema = z.object({
   isEndEstimated: z.boolean(),
   /** The days and UTC hours of activity, such as "DLY 1400-0300". Null if continuous. */
   schedule: z.string().nullable(),
-  /** Encloses the coordinates and radii in `text`. Null if `text` has no coordinates. */
+  /** Encloses the subject of the notice. Null if neither `text` nor a map layer locates it. */
   area: circleSchema.nullable(),
-  /** Encloses the provider's geometry, which is often the airport rather than the subject. */
+  /** The exact shape inside `area`, where it is known. */
+  outlines: z.array(polygonSchema).optional(),
+  /** The filing airport, with a margin for the subject. Null under an en route center. */
   filedArea: circleSchema.nullable(),
+  /** The record lacks a valid text or period: `fullText` is raw, and the times are not its own. */
+  isUnreadable: z.boolean().optional(),
 });
 export type Notam = z.infer<typeof notamSchema>;
 
@@ -40,7 +45,7 @@ export function hasNotamStarted({ startsAt }: Notam, currentTime: Date): boolean
   return startsAt <= currentTime.toISOString();
 }
 
-/** Returns 0 for a `position` inside `circle`. */
-export function computeDistanceToCircleNm(position: Position, circle: Circle): number {
-  return Math.max(0, computeDistanceNm(position, circle.center) - circle.radiusNm);
+/** Formats the name by which pilots cite `notam`, such as "SFO 01/004". */
+export function formatNotamName({ locationId, number }: Notam): string {
+  return `${locationId} ${number}`.trim() || 'without a number';
 }

@@ -1,9 +1,5 @@
-import {
-  computeDistanceToCircleNm,
-  hasNotamStarted,
-  type Notam,
-  type NotamCategory,
-} from '@drone-pilot/domain/notams/notam';
+import { hasNotamStarted, type Notam, type NotamCategory } from '@drone-pilot/domain/notams/notam';
+import { describeNotamLocation } from '@drone-pilot/domain/notams/notam-location';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { useRecyclingState } from '@shopify/flash-list';
@@ -38,12 +34,6 @@ function describeStatus(notam: Notam, currentTime: Date): string {
   return notam.schedule === null ? 'In force' : 'On a schedule';
 }
 
-function describeDistance({ area }: Notam, position: Position): string | null {
-  if (!area) return null;
-  const distanceNm = Math.floor(computeDistanceToCircleNm(position, area));
-  return distanceNm === 0 ? 'Close by' : `About ${distanceNm} NM away`;
-}
-
 /** Shows the start of the notice, and its full text after a tap. */
 export function NotamRow({ notam, position, currentTime }: NotamRowProps): ReactNode {
   const styles = useStyles();
@@ -62,7 +52,7 @@ export function NotamRow({ notam, position, currentTime }: NotamRowProps): React
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="controlBorder" />
       </View>
       <Text variant="strong">
-        {joinDetails([describeStatus(notam, currentTime), describeDistance(notam, position)])}
+        {joinDetails([describeStatus(notam, currentTime), describeNotamLocation(notam, position)])}
       </Text>
       <Text variant="code" numberOfLines={isExpanded ? undefined : 3}>
         {isExpanded ? notam.fullText : notam.text}

@@ -1,80 +1,137 @@
 import { createFakeNotamSource } from '@drone-pilot/dev-server/fakes/fake-notam-source';
-import { HOUR_MS, MINUTE_MS } from '@drone-pilot/domain/values/time';
-import { createTestClock } from '@drone-pilot/test/support/test-clock';
+import { SURFACE } from '@drone-pilot/domain/airspace/altitude';
+import { buildCircle } from '@drone-pilot/domain/geometry/geometry';
+import { MINUTE_MS } from '@drone-pilot/domain/values/time';
+import { createTestMirror } from '@drone-pilot/test/notam-mirror/test-mirror';
+import { buildNmsFeature } from '@drone-pilot/test/support/builders/provider-report-builders';
+import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
-import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { publishDataSet } from '../airspace/publish-data-set';
+import { startNotamJobs } from './notam-jobs';
+import { refreshNotamMirror } from './refresh-mirror';
 
-const SFO_QUERY = 'lat=37.62&lon=-122.38&radiusNm=5';
+const SFO_PATH = '/notams/search?lat=37.62&lon=-122.38&radiusNm=5';
+const SFO_FEATURE = buildNmsFeature({ id: 'sfo', affectedFir: 'KZOA' });
 
-const clock = createTestClock();
-const notamSource = createFakeNotamSource(clock);
-const fetchNotams = vi.spyOn(notamSource, 'fetchNotams');
-const settings = { logLevel: 'error', notamRequestIntervalMs: 3 * MINUTE_MS };
-const testServer = await createTestServer({ clock, notamSource, settings });
-const defaultUser = await signInTestUser(testServer);
-afterAll(testServer.close);
+async function openMirror(...features) {
+  const mirror = await createTestMirror([SFO_FEATURE, ...features]);
+  onTestFinished(mirror.close);
+  return mirror;
+}
 
-beforeEach(() => {
-  fetchNotams.mockReset();
-  // Expires the cached responses and the request slot of the previous test.
-  clock.advanceTime(HOUR_MS);
-});
-
-async function searchNotams(query = SFO_QUERY, user = defaultUser) {
-  return (await user.sendRequest('GET', `/notams/search?${query}`)).json();
+/** Makes the bulk load and the first delta. */
+async function loadMirror(...features) {
+  const mirror = await openMirror(...features);
+  await mirror.refreshAfter();
+  await mirror.refreshAfter();
+  return mirror;
 }
 
 it.each([
-  [5, false],
-  [10, true],
-])('whether a radius of %i NM includes OAK is %s', async (radiusNm, expected) => {
-  const { notams } = await searchNotams(`lat=37.62&lon=-122.38&radiusNm=${radiusNm}`);
-  expect(notams.some((notam) => notam.locationId === 'OAK')).toBe(expected);
+  [5, ['SFO']],
+  [10, ['SFO', 'OAK']],
+])(
+  'locates a notice without geometry at its airport: %i NM has %j',
+  async (radiusNm, expectedIds) => {
+    const mirror = await loadMirror(buildNmsFeature({ location: 'OAK' }, { coordinates: [0, 0] }));
+    const { notams } = await mirror.searchNotams(`lat=37.62&lon=-122.38&radiusNm=${radiusNm}`);
+    expect(notams.map((notam) => notam.locationId)).toEqual(expectedIds);
+  },
+);
+
+it('lists the unlocated notices of the region and the nation only', async () => {
+  const mirror = await loadMirror(
+    ...['ZOA', 'ZNY', 'FDC'].map((location) => buildNmsFeature({ id: location, location })),
+  );
+  const { notams } = await mirror.searchNotams();
+  expect(notams.map((notam) => notam.locationId)).toEqual(['FDC', 'ZOA', 'SFO']);
 });
 
-it('answers a nearby search with another radius from the same provider request', async () => {
-  const { fetchedAt } = await searchNotams();
-  clock.advanceTime(5 * MINUTE_MS);
+const PERIOD = { startsAt: null, endsAt: null };
+const DISTANT_AREA = {
+  ...PERIOD,
+  floor: SURFACE,
+  ceiling: null,
+  geometry: buildCircle({ lat: 39, lon: -121 }, 3),
+};
+const DISTANT_TFR = {
+  ...PERIOD,
+  id: '7/0001',
+  title: '',
+  text: '',
+  regulation: null,
+  isParsed: true,
+  areas: [{ ...DISTANT_AREA, schedules: [{ ...PERIOD, dailyWindow: null }] }],
+};
 
-  expect(await searchNotams('lat=37.55&lon=-122.45&radiusNm=30')).toMatchObject({
-    fetchedAt,
-    isFallback: false,
+it.each([
+  ['tfr', { number: '7/0001', text: 'TFR' }, { kind: 'tfr', tfr: DISTANT_TFR }],
+  [
+    'special-use',
+    { text: 'AIRSPACE R2510A ACT' },
+    { ...DISTANT_AREA, kind: 'restricted', name: 'R-2510A', timesOfUse: null, agency: null },
+  ],
+])('omits a notice whose outline in the layer %s is far away', async (layer, fields, record) => {
+  const mirror = await loadMirror(buildNmsFeature({ location: 'ZOA', ...fields }));
+  await mirror.searchNotams();
+
+  await publishDataSet(mirror.testServer.database, {
+    layer,
+    records: [record],
+    featureCount: 1,
+    source: 'live',
+    dataDate: '2027-01-05',
+    checkedAt: TEST_TIMESTAMP,
+    sourceRevisions: {},
   });
+
+  expect((await mirror.searchNotams()).notams).toMatchObject([{ id: 'sfo' }]);
 });
 
-it('reports a source error if the next request slot is more than 8 s away', async () => {
-  await searchNotams();
-  expect((await searchNotams('lat=35.04&lon=-89.98&radiusNm=5')).code).toBe('source_unavailable');
+it('makes no provider request', async () => {
+  const mirror = await openMirror();
+  await mirror.searchNotams();
+  expect(mirror.fake.requests).toEqual([]);
 });
 
-it('reports a provider failure if nothing is cached', async () => {
-  fetchNotams.mockRejectedValue(new Error('HTTP 429'));
-  const uncachedQuery = 'lat=39.86&lon=-104.67&radiusNm=5';
-  expect((await searchNotams(uncachedQuery)).code).toBe('source_unavailable');
+it.each([
+  [10, false],
+  [11, true],
+])('%i minutes after the last pull, isFallback is %s', async (minutes, expectedIsFallback) => {
+  const mirror = await loadMirror();
+  mirror.clock.advanceTime(minutes * MINUTE_MS);
+  expect((await mirror.searchNotams()).isFallback).toBe(expectedIsFallback);
 });
 
-it('marks the cached result as a fallback if the provider fails', async () => {
-  const cachedReport = await searchNotams();
-  fetchNotams.mockRejectedValue(new Error('HTTP 429'));
-  clock.advanceTime(HOUR_MS);
+it('answers once the job has loaded the mirror', async () => {
+  const mirror = await openMirror();
+  await startNotamJobs(mirror.testServer, mirror.testServer.server.log);
+  await expect.poll(() => mirror.searchNotams(), { timeout: 10_000 }).toHaveProperty('notams');
+});
 
-  expect(await searchNotams()).toEqual({ ...cachedReport, isFallback: true });
+it("reports a source error while the mirror holds another source's data", async () => {
+  const { testServer, clock, searchNotams } = await loadMirror();
+  await refreshNotamMirror({ ...testServer, notamSource: createFakeNotamSource(clock) });
+  expect((await searchNotams()).code).toBe('source_unavailable');
 });
 
 it('reports a source error without credentials', async () => {
-  const unconfiguredServer = await createTestServer({ notamSource: null });
-  onTestFinished(unconfiguredServer.close);
-  const user = await signInTestUser(unconfiguredServer);
+  const testServer = await createTestServer({ notamSource: null });
+  onTestFinished(testServer.close);
+  const user = await signInTestUser(testServer);
 
-  expect((await searchNotams(SFO_QUERY, user)).code).toBe('source_unavailable');
+  expect((await user.sendRequest('GET', SFO_PATH)).json().code).toBe('source_unavailable');
 });
 
 it.each([4, 31])('rejects a radiusNm of %i', async (radiusNm) => {
-  const { message } = await searchNotams(`lat=37.62&lon=-122.38&radiusNm=${radiusNm}`);
+  const mirror = await openMirror();
+  const { message } = await mirror.searchNotams(`lat=37.62&lon=-122.38&radiusNm=${radiusNm}`);
   expect(message).toContain(`radiusNm must be between 5 and 30, received ${radiusNm}`);
 });
 
 it('requires a session', async () => {
-  expect((await testServer.server.inject(`/notams/search?${SFO_QUERY}`)).statusCode).toBe(401);
+  const { testServer } = await openMirror();
+  expect((await testServer.server.inject(SFO_PATH)).statusCode).toBe(401);
 });

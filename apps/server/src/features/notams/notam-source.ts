@@ -1,8 +1,17 @@
 import type { DataSource } from '@drone-pilot/domain/api/data-source';
-import type { Circle, Notam } from '@drone-pilot/domain/notams/notam';
+
+/** Features in the format of the NOTAM Management Service. */
+export type NotamFeatures = AsyncIterable<unknown> | Iterable<unknown>;
 
 export interface NotamSource {
+  /** Distinguishes hosts, so that a mirror of sample or staging data is never served as another's. */
+  id: string;
   dataSource: DataSource;
-  /** Returns each notice in `area` once, without canceled notices. */
-  fetchNotams: (area: Circle) => Promise<Notam[]>;
+  /** A bulk load can lack the changes of this long before its request. */
+  maxBulkAgeMs: number;
+  /** Obtains a token if necessary. Unlike the requests below, it does not count as a pull. */
+  ensureAccess: () => Promise<void>;
+  streamAllFeatures: () => NotamFeatures;
+  /** Includes canceled notices. `since` is at most 24 hours ago. */
+  fetchChangedFeatures: (since: Date) => Promise<unknown[]>;
 }
