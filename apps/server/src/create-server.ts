@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { registerAcknowledgement } from './http/acknowledgement';
 import type { ApiServer } from './http/api-server';
 import { handleError } from './http/error-handler';
 import { LOG_SERIALIZERS } from './http/log-serializers';
@@ -33,6 +34,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   registerSecurityHeaders(server, settings);
   await registerOriginPolicy(server, webOrigins);
   await server.register(cookie);
+  registerAcknowledgement(server);
   await server.register(compress, { globalDecompression: false });
   await registerOpenApi(server);
   await registerFeatures(server, dependencies);

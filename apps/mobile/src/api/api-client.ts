@@ -1,6 +1,7 @@
 import { ApiError, errorResponseSchema } from '@drone-pilot/domain/api/api-error';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { createFetch } from 'ofetch';
+import { isObjectType } from 'remeda';
 import type { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
@@ -9,14 +10,14 @@ export interface ApiRequest<Result> {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   query?: Record<string, string | number | boolean | undefined>;
   body?: object;
-  /** Parses the response body. Use `z.unknown()` for a response without one. */
+  /** Parses the response body. Use `acknowledgementSchema` for a write without a result. */
   responseSchema: z.ZodType<Result>;
   /** Covers the whole exchange, including the response body. */
   timeoutMs?: number;
 }
 
 export interface ApiClient {
-  /** Rejects with an ApiError for an error response, or a NetworkError for no complete one. */
+  /** Rejects with an ApiError for the server's error response, or a NetworkError for no response of its own. */
   sendRequest: <Result>(path: string, request: ApiRequest<Result>) => Promise<Result>;
 }
 
@@ -50,17 +51,13 @@ export function createApiClient({ apiUrl, fetch, getSessionToken }: ApiClientOpt
         })
         .finally(() => clearTimeout(timer));
 
-      // On Android, Expo's fetch returns the partial body of an interrupted response. ofetch passes
-      // invalid JSON through as a string.
-      if (response.ok && typeof response._data === 'string' && response._data !== '')
-        throw new NetworkError(`response body from ${path} is not complete JSON`);
-      if (response.ok) return responseSchema.parse(response._data);
-      const error = errorResponseSchema.safeParse(response._data).data;
-      throw new ApiError(
-        response.status,
-        error?.code ?? 'unknown',
-        error?.message ?? `HTTP ${response.status} from ${path}`,
-      );
+      // A proxy can send any status code, so only a body in the server's format counts. On Android,
+      // Expo's fetch returns an interrupted body as partial or empty text, which ofetch passes through.
+      const { ok, status, _data: body } = response;
+      if (ok && isObjectType(body)) return responseSchema.parse(body);
+      const error = errorResponseSchema.safeParse(body).data;
+      if (error) throw new ApiError(status, error.code, error.message);
+      throw new NetworkError(`HTTP ${status} from ${path} has no complete API response body`);
     },
   };
 }

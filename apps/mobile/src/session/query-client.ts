@@ -2,8 +2,7 @@ import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import type { LocalStore, StoreTopic } from '@drone-pilot/local-store/local-store';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { showAlert } from '../platform/dialogs';
-import { describeError } from '../api/describe-error';
+import { showErrorAlert } from '../api/error-recovery';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -36,7 +35,7 @@ export function createQueryClient(store: LocalStore): QueryClient {
     },
     mutationCache: new MutationCache({
       onError(error, _variables, _context, mutation) {
-        if (mutation.meta?.errorTitle) showAlert(mutation.meta.errorTitle, describeError(error));
+        if (mutation.meta?.errorTitle) showErrorAlert(mutation.meta.errorTitle, error);
       },
     }),
   });

@@ -1,7 +1,8 @@
+import { acknowledgementSchema } from '@drone-pilot/domain/api/acknowledgement';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { createEventChannel } from '@drone-pilot/local-store/event-channel';
-import { z } from 'zod';
 import type { AppServices } from '../app-services';
+import { attemptSync } from './attempt-sync';
 import { sendPendingRevocation } from './session-revocation';
 import {
   closeSession,
@@ -12,7 +13,7 @@ import {
   type TransitionContext,
 } from './session-transitions';
 import type { StoredAccount } from './stored-account';
-import { attemptFinalSync, hasUnsyncedWork } from './unsynced-work';
+import { hasUnsyncedWork } from './unsynced-work';
 import { openUserSession, type UserSession } from './user-session';
 
 export type SessionState =
@@ -77,7 +78,8 @@ export function createSessionController(services: AppServices): SessionControlle
     signIn: (idToken, expectedGoogleUid) =>
       enqueueTransition(() => signIn(context, idToken, expectedGoogleUid)),
     async signOut(confirmSignOut) {
-      if (state.session) await attemptFinalSync(state.session);
+      // Only a sync detects a restored server.
+      if (state.session) await attemptSync(state.session.syncScheduler);
       // The sync closes the session if it reports that the account is deleted.
       if (!state.session) return;
       const keepsDatabase = await hasUnsyncedWork(state.session);
@@ -89,7 +91,7 @@ export function createSessionController(services: AppServices): SessionControlle
       await apiClient.sendRequest('/account', {
         method: 'DELETE',
         body: { expectedUserId: account.userId },
-        responseSchema: z.unknown(),
+        responseSchema: acknowledgementSchema,
         timeoutMs: MINUTE_MS,
       });
       await enqueueTransition(() => eraseDeletedAccount(context, account.databaseName));

@@ -1,3 +1,4 @@
+import { acknowledgementSchema } from '@drone-pilot/domain/api/acknowledgement';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { z } from 'zod';
 import { createApiClient } from '../api/api-client';
@@ -28,7 +29,7 @@ export async function sendPendingRevocation(services: AppServices): Promise<void
   try {
     await apiClient.sendRequest('/auth/sign-out', {
       method: 'POST',
-      responseSchema: z.unknown(),
+      responseSchema: acknowledgementSchema,
       timeoutMs: TIMEOUT_MS,
     });
   } catch {

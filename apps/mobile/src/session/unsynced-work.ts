@@ -1,21 +1,7 @@
-import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
 import { onlineManager } from '@tanstack/react-query';
 import type { UserSession } from './user-session';
-
-const FINAL_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
-
-/** Resolves after one sync attempt or FINAL_SYNC_TIMEOUT_MS. Only a sync detects a restored server. */
-export function attemptFinalSync({ syncScheduler }: UserSession): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS);
-    void syncScheduler.requestSync().then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
 
 /** Returns true if the device may hold the only copy of some of the account's data. */
 export async function hasUnsyncedWork({ store, syncScheduler }: UserSession): Promise<boolean> {

@@ -19,8 +19,8 @@ export type SyncState =
   | { status: 'unauthenticated'; error: unknown };
 
 export interface SyncScheduler {
-  /** Resolves after a sync attempt that started after this call. Failures appear in the state. */
-  requestSync: () => Promise<void>;
+  /** Resolves after a sync attempt that started after this call, to true if it succeeded. */
+  requestSync: () => Promise<boolean>;
   /** Like `requestSync`, and also ends the pause after a 401. Call it after a new sign-in. */
   resumeSync: () => Promise<void>;
   getState: () => SyncState;
@@ -35,7 +35,7 @@ export function startSyncScheduler(context: SyncContext): SyncScheduler {
   let isStopped = false;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let lastAttempt = Promise.resolve();
+  let lastAttempt = Promise.resolve(false);
   let isAttemptQueued = false;
 
   function setState(nextState: SyncState): void {
@@ -48,9 +48,16 @@ export function startSyncScheduler(context: SyncContext): SyncScheduler {
     if (!isStopped) timer = setTimeout(() => void requestSync(), delayMs);
   }
 
-  async function attemptSync(): Promise<void> {
+  function handleFailure(error: unknown): void {
+    if (hasStatusCode(error, 401)) return setState({ status: 'unauthenticated', error });
+    scheduleSync(retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    setState({ status: 'failed', error });
+  }
+
+  async function attemptSync(): Promise<boolean> {
     isAttemptQueued = false;
-    if (isStopped || state.status === 'unauthenticated') return;
+    if (isStopped || state.status === 'unauthenticated') return false;
     clearTimeout(timer);
     setState({ status: 'syncing', downloadFraction: null });
     try {
@@ -60,15 +67,14 @@ export function startSyncScheduler(context: SyncContext): SyncScheduler {
       });
       retryDelayMs = MIN_RETRY_DELAY_MS;
       setState({ status: 'idle' });
+      return true;
     } catch (error) {
-      if (hasStatusCode(error, 401)) return setState({ status: 'unauthenticated', error });
-      scheduleSync(retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      setState({ status: 'failed', error });
+      handleFailure(error);
+      return false;
     }
   }
 
-  function requestSync(): Promise<void> {
+  function requestSync(): Promise<boolean> {
     if (!isAttemptQueued) {
       isAttemptQueued = true;
       lastAttempt = lastAttempt.then(attemptSync);

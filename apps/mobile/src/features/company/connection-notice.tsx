@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { describeError } from '../../api/describe-error';
+import { getRecoveryAction } from '../../api/error-recovery';
 import { Notice } from '../../ui/status/notice';
 import { OfflineNotice } from '../../ui/status/offline-notice';
 
@@ -20,7 +21,11 @@ export function ConnectionNotice({ queries = [] }: ConnectionNoticeProps): React
     <Notice
       tone="warning"
       message={`This may be incomplete or out of date. ${describeError(staleQuery.error)}`}
-      action={{ label: 'Refresh', onPress: () => queries.forEach((query) => void query.refetch()) }}
+      action={getRecoveryAction(
+        staleQuery.error,
+        () => queries.forEach((query) => void query.refetch()),
+        'Refresh',
+      )}
     />
   );
 }

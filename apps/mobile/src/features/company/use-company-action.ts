@@ -1,15 +1,15 @@
+import { acknowledgementSchema } from '@drone-pilot/domain/api/acknowledgement';
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import type { CompanyStatus } from '@drone-pilot/domain/company/company-protocol';
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { z } from 'zod';
 import { NetworkError } from '../../api/api-client';
 import { describeError } from '../../api/describe-error';
-import { showAlert } from '../../platform/dialogs';
+import { showErrorAlert } from '../../api/error-recovery';
 import { useUserSession } from '../../session/user-session';
 import { COMPANY_STATUS_QUERY_KEY, getOwnedCompanyId } from './company-status';
 import { getOwnerQueryKey } from './owner/owner-queries';
 
-/** Sends a request whose response has no body. */
+/** Sends a write that has no result. */
 export type SendCommand = (
   method: 'POST' | 'PUT' | 'DELETE',
   path: string,
@@ -49,11 +49,11 @@ export function useCompanyAction<Variables = void>(
 ): UseMutationResult<unknown, Error, Variables> {
   const { apiClient, queryClient } = useUserSession();
   const sendCommand: SendCommand = (method, path, body) =>
-    apiClient.sendRequest(path, { method, body, responseSchema: z.unknown() });
+    apiClient.sendRequest(path, { method, body, responseSchema: acknowledgementSchema });
 
   return useMutation({
     mutationFn: (variables) => runAction(sendCommand, variables),
-    onError: (error) => showAlert(errorTitle, describeCompanyError(error)),
+    onError: (error) => showErrorAlert(errorTitle, error, describeCompanyError(error)),
     async onSettled(_result, error) {
       // A refusal also refreshes, since it usually means that the screen was out of date.
       if (!(error instanceof NetworkError)) await refreshCompanyQueries(queryClient);

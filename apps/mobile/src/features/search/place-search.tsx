@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { describeError } from '../../api/describe-error';
+import { getRecoveryAction } from '../../api/error-recovery';
 import { Notice } from '../../ui/status/notice';
 import { SPACING } from '../../ui/theme';
 import { useLastSearchedPlace } from './use-last-searched-place';
@@ -59,7 +60,7 @@ export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): R
         <Notice
           tone="warning"
           message={describeError(error)}
-          action={{ label: 'Try again', onPress: retrySearch }}
+          action={getRecoveryAction(error, retrySearch)}
         />
       )}
       {places && <PlaceResults places={places} onSelect={selectPlace} />}

@@ -1,3 +1,4 @@
+import { acknowledgementSchema } from '@drone-pilot/domain/api/acknowledgement';
 import {
   supportMessageSchema,
   type SupportMessage,
@@ -34,12 +35,12 @@ export function useSupportForm(draft: FormDraft): SupportForm {
     initialValues: draftSchema.parse(draft.storedValues),
     parseValues: (values) => parseFormFields(supportMessageSchema, values),
     errorTitle: "Couldn't send your message",
-    onValuesChange: draftWrite.mutate,
+    onValuesChange: (values) => draftWrite.mutate(values),
     async onSubmit(message) {
       await apiClient.sendRequest('/support/messages', {
         method: 'POST',
         body: message,
-        responseSchema: z.unknown(),
+        responseSchema: acknowledgementSchema,
       });
       await deleteDraft(store, draft.key);
       setIsSent(true);

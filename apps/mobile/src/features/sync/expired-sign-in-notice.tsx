@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SIGN_IN_AGAIN_ACTION } from '../../api/error-recovery';
 import { Notice } from '../../ui/status/notice';
 
 export function ExpiredSignInNotice(): ReactNode {
@@ -7,7 +7,7 @@ export function ExpiredSignInNotice(): ReactNode {
     <Notice
       tone="warning"
       message="Your sign-in has expired. Your work is saved on this device and syncs once you sign in."
-      action={{ label: 'Sign in again', onPress: () => router.push('/sign-in-again') }}
+      action={SIGN_IN_AGAIN_ACTION}
     />
   );
 }

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { describeError } from '../../api/describe-error';
+import { getRecoveryAction } from '../../api/error-recovery';
 import { EmptyState } from './empty-state';
 import { SPACING, useColors } from '../theme';
 
@@ -29,7 +30,7 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
       icon={CircleAlert}
       title="Couldn't load this"
       message={describeError(query.error)}
-      action={{ label: 'Try again', onPress: () => void query.refetch() }}
+      action={getRecoveryAction(query.error, query.refetch)}
     />
   );
 }

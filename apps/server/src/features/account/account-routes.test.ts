@@ -96,7 +96,7 @@ it("keeps another user's rows", async () => {
 });
 
 it.each([
-  [10 * MINUTE_MS, 204],
+  [10 * MINUTE_MS, 200],
   [10 * MINUTE_MS + 1, 401],
 ])('answers a deletion %i ms after the sign-in with %i', async (ageMs, expectedStatusCode) => {
   const user = await signInTestUser(testServer);

@@ -8,13 +8,12 @@ export function registerAccountRoutes(server: ApiServer, dependencies: ServerDep
   server.delete(
     '/account',
     { schema: { body: deleteAccountRequestSchema } },
-    async ({ session, body }, reply) => {
+    async ({ session, body }) => {
       if (body && body.expectedUserId !== session.userId) {
         throw new ApiError(401, 'unauthenticated', 'expectedUserId is not the session user');
       }
-      await deleteAccount(dependencies, session);
       // A browser keeps its revoked cookie, so that it still learns of the deletion after a crash.
-      return reply.code(204).send();
+      await deleteAccount(dependencies, session);
     },
   );
 }

@@ -27,6 +27,5 @@ export function registerAuthRoutes(server: ApiServer, dependencies: ServerDepend
     const token = getSessionToken(request);
     if (token) await deleteSession(dependencies.database, token);
     clearSessionCookie(reply);
-    return reply.code(204).send();
   });
 }

@@ -1,3 +1,4 @@
+import { ACKNOWLEDGEMENT } from '@drone-pilot/domain/api/acknowledgement';
 import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser, type TestUser } from '@drone-pilot/test/support/test-user';
@@ -47,10 +48,10 @@ it('queues a mail to supportEmail with the user as replyTo', async () => {
 
 it.each([
   ['subject', 0, 400],
-  ['subject', 200, 204],
+  ['subject', 200, 200],
   ['subject', 201, 400],
   ['body', 0, 400],
-  ['body', 2000, 204],
+  ['body', 2000, 200],
   ['body', 2001, 400],
 ])('answers a %s of %i characters with %i', async (fieldName, length, expectedStatusCode) => {
   const user = await signInTestUser(testServer);
@@ -64,5 +65,9 @@ it('answers 429 beyond the rate limit', async () => {
 
 it('applies the rate limit to each user separately', async () => {
   await createUserAtRateLimit();
-  expect((await sendMessage(await signInTestUser(testServer))).statusCode).toBe(204);
+  expect((await sendMessage(await signInTestUser(testServer))).statusCode).toBe(200);
+});
+
+it('answers with the acknowledgement body', async () => {
+  expect((await sendMessage(await signInTestUser(testServer))).json()).toEqual(ACKNOWLEDGEMENT);
 });

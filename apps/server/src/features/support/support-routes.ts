@@ -16,10 +16,9 @@ export function registerSupportRoutes(server: ApiServer, dependencies: ServerDep
   server.post(
     '/support/messages',
     { schema: { body: supportMessageSchema } },
-    async ({ session, body }, reply) => {
+    async ({ session, body }) => {
       await rateLimiter.consumeQuota(session.userId);
       await submitSupportMessage(dependencies, session.userId, body);
-      return reply.code(204).send();
     },
   );
 }
