@@ -1,7 +1,8 @@
 import { resetSyncState } from '@drone-pilot/local-store/sync/sync-checkpoint';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createDeviceWithFlight } from '../account/account-fixtures';
+import { addFlight, createDeviceWithFlight, runSignedIn } from '../account/account-fixtures';
 import { launchApp } from '../launch-app';
+import { createTestDevice } from '../test-device';
 import { answerAlertsWith, pressButton } from '../user-actions';
 
 async function launchBeforeFirstDownload() {
@@ -40,4 +41,30 @@ it('asks before it prints the logbook', async () => {
   await pressButton(/^Print logbook/);
 
   await waitFor(() => expect(alertSpy.mock.lastCall?.[0]).toBe('Flights may be missing'));
+});
+
+it('exports a flight that another device logged while the screen was open', async () => {
+  const device = await createDeviceWithFlight();
+  launchApp(device, '/delete-account');
+  await screen.findByRole('button', { name: 'Export logbook as CSV' });
+  await runSignedIn(createTestDevice(), device.accountName, async ({ store, syncScheduler }) => {
+    await addFlight(store, 'Other device');
+    await syncScheduler.requestSync();
+  });
+
+  await pressButton('Export logbook as CSV');
+
+  const { shareCsv } = device.services.documents;
+  await waitFor(() => expect(shareCsv.mock.lastCall?.[1]).toContain('Other device'));
+});
+
+it('says so if the sync before an export fails', async () => {
+  const alertSpy = answerAlertsWith('Cancel');
+  const device = await createDeviceWithFlight();
+  device.setOnline(false);
+  launchApp(device, '/logbook');
+
+  await pressButton('Export CSV');
+
+  await waitFor(() => expect(alertSpy.mock.lastCall?.[1]).toMatch(/^Couldn't sync just now/));
 });

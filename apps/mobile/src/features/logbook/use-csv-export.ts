@@ -4,13 +4,15 @@ import { exportLogbookCsv } from '@drone-pilot/local-store/repositories/log-expo
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useAppServices } from '../../app-services';
 import { useLocalMutation } from '../../session/local-queries';
-import { confirmPartialExport } from './confirm-partial-export';
+import { useUserSession } from '../../session/user-session';
+import { syncBeforeExport } from './sync-before-export';
 
 /** Shares the entries that match a filter as a CSV file. `{}` exports the whole logbook. */
 export function useCsvExport(): UseMutationResult<void, Error, LogbookFilter> {
   const { clock, documents } = useAppServices();
+  const session = useUserSession();
   return useLocalMutation("Couldn't export", async (store, filter: LogbookFilter) => {
-    if (!(await confirmPartialExport(store))) return;
+    if (!(await syncBeforeExport(session))) return;
     const fileName = `logbook-${getLocalDate(clock.getCurrentTime())}.csv`;
     await documents.shareCsv(fileName, await exportLogbookCsv(store, filter));
   });
