@@ -1,5 +1,6 @@
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { FormResult } from '@drone-pilot/domain/values/form';
+import { findRecord, updateRecord } from '@drone-pilot/local-store/records/record-repository';
 import {
   commitDraft,
   deleteDraft,
@@ -7,9 +8,9 @@ import {
   saveDraft,
 } from '@drone-pilot/local-store/repositories/draft-repository';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
-import { isDeepEqual, isPlainObject } from 'remeda';
-import { confirmAction, type Confirmation } from '../platform/dialogs';
+import { useRef, useState } from 'react';
+import { isDeepEqual, isEmptyish, isPlainObject } from 'remeda';
+import { confirmAction, showAlert, type Confirmation } from '../platform/dialogs';
 import { useLocalMutation, useLocalQuery } from '../session/local-queries';
 import { useUserSession } from '../session/user-session';
 import { useValidatedForm, type ValidatedForm } from './use-validated-form';
@@ -32,12 +33,17 @@ interface RecordFormOptions<Type extends RecordType, Values> {
   recordType: Type;
   /** Undefined for a new record. */
   recordId: string | undefined;
+  /** Set it for a new record whose `recordId` is fixed. */
+  isNewRecord?: boolean;
   draft: FormDraft;
   /** Another draft, the source of `initialValues`, that saving the record deletes. */
   sourceDraftKey?: string;
   /** The values to show when there is no draft. */
   initialValues: Values;
+  convertFields: (fields: FieldsByRecordType[Type]) => Values;
   parseValues: (values: Values) => FormResult<FieldsByRecordType[Type]>;
+  /** Awaited before each save, which is stamped with the result. The default is the current time. */
+  getEditTime?: () => Promise<Date>;
   /** Called after the record is saved or deleted. */
   onCommit?: () => void;
 }
@@ -49,49 +55,96 @@ export interface RecordForm<Values> extends ValidatedForm<Values> {
   confirmDeletion: (confirmation: Confirmation) => Promise<void>;
 }
 
-function pickChangedValues<Values extends object>(values: Values, pristineValues: Values): object {
-  const changedEntries = Object.entries(values).filter(
-    ([name, value]) => !isDeepEqual(value, pristineValues[name as keyof Values]),
-  );
-  return Object.fromEntries(changedEntries);
+/**
+ * Returns `changes` after `update`. The fields of one update, such as a fleet drone's ID, model and
+ * registration, count as changed together, so that a merge never combines parts of two choices.
+ */
+function accumulateChanges(changes: object, update: object, pristineValues: object): object {
+  if (!isDeepEqual({ ...pristineValues, ...update }, pristineValues))
+    return { ...changes, ...update };
+  return Object.fromEntries(Object.entries(changes).filter(([name]) => !(name in update)));
 }
 
-/** A form for a synced record. Each change is stored as a draft, so it survives a killed app. */
+/**
+ * A form for a synced record. Each change is stored as a draft, so it survives a killed app. Sync
+ * can change the record meanwhile, so a save writes only the changed fields onto the stored record.
+ */
 export function useRecordForm<Type extends RecordType, Values extends object>({
   recordType,
   recordId,
+  isNewRecord = recordId === undefined,
   draft,
   sourceDraftKey,
   initialValues,
+  convertFields,
   parseValues,
+  getEditTime,
   onCommit,
 }: RecordFormOptions<Type, Values>): RecordForm<Values> {
+  type Fields = FieldsByRecordType[Type];
   const { store } = useUserSession();
   const [id] = useState(() => recordId ?? store.generateId());
-  const [pristineValues] = useState(initialValues);
+  const [pristineValues, setPristineValues] = useState(initialValues);
   const [isDraftRestored, setIsDraftRestored] = useState(draft.storedValues !== null);
+  const draftValues = isPlainObject(draft.storedValues) ? draft.storedValues : {};
+  const changesRef = useRef<object>(draftValues);
 
-  async function commitFields(fields: FieldsByRecordType[Type] | null): Promise<void> {
-    await commitDraft(store, draft.key, recordType, { id, fields }, sourceDraftKey);
+  function showInvalidMerge(storedFields: Fields): void {
+    const storedValues = convertFields(storedFields);
+    setPristineValues(storedValues);
+    form.setValues({ ...storedValues, ...changesRef.current });
+    showAlert(
+      'Changed on another device',
+      "Those changes don't fit with yours. The form now shows both. Correct it and save again.",
+    );
+  }
+
+  async function saveFields(fields: Fields, overrides: Partial<Values>): Promise<void> {
+    const editTime = await getEditTime?.();
+    const editStore = editTime ? { ...store, clock: { getCurrentTime: () => editTime } } : store;
+    const changes = { ...changesRef.current, ...overrides };
+    const mergeChanges = (storedFields: Fields): FormResult<Fields> =>
+      parseValues({ ...convertFields(storedFields), ...changes });
+
+    const record = await findRecord(store, recordType, id);
+    if (record) {
+      if (!mergeChanges(record).isValid) return showInvalidMerge(record);
+      await updateRecord(editStore, recordType, id, (storedFields) => {
+        const result = mergeChanges(storedFields);
+        if (!result.isValid) throw new Error(`${recordType} ${id} changed during the save`);
+        return result.fields;
+      });
+      await deleteDraft(store, draft.key);
+    } else if (isNewRecord || !isEmptyish(changes)) {
+      // An edit also recreates a record that another device deleted while the form was open.
+      await commitDraft(editStore, draft.key, recordType, { id, fields }, sourceDraftKey);
+    }
     onCommit?.();
   }
 
-  const deletion = useLocalMutation("Couldn't delete", () => commitFields(null));
-  const draftWrite = useMutation({
-    mutationFn(values: Values) {
-      if (isDeepEqual(values, pristineValues)) return deleteDraft(store, draft.key);
-      // Sync can change the other fields of an existing record before the draft is restored.
-      const draftValues = recordId ? pickChangedValues(values, pristineValues) : values;
-      return saveDraft(store, draft.key, draftValues);
-    },
+  const deletion = useLocalMutation("Couldn't delete", async () => {
+    await commitDraft(store, draft.key, recordType, { id, fields: null });
+    onCommit?.();
   });
-  const form = useValidatedForm({
-    initialValues: isPlainObject(draft.storedValues)
-      ? { ...pristineValues, ...draft.storedValues }
-      : pristineValues,
+  const draftWrite = useMutation({
+    mutationFn: (values: object | null) =>
+      values ? saveDraft(store, draft.key, values) : deleteDraft(store, draft.key),
+  });
+
+  function clearChanges(): void {
+    changesRef.current = {};
+    draftWrite.mutate(null);
+  }
+
+  const form: ValidatedForm<Values> = useValidatedForm<Values, Fields>({
+    initialValues: { ...pristineValues, ...draftValues },
     parseValues,
-    onSubmit: commitFields,
-    onValuesChange: draftWrite.mutate,
+    onSubmit: saveFields,
+    onValuesChange(values, update) {
+      if (isDeepEqual(values, pristineValues)) return clearChanges();
+      changesRef.current = accumulateChanges(changesRef.current, update, pristineValues);
+      draftWrite.mutate(recordId ? changesRef.current : values);
+    },
   });
 
   const restoreStatus = isDraftRestored ? 'restored' : 'none';
@@ -100,7 +153,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
     draftStatus: draftWrite.isError ? 'writeFailed' : restoreStatus,
     discardDraft() {
       form.resetValues(pristineValues);
-      draftWrite.mutate(pristineValues);
+      clearChanges();
       setIsDraftRestored(false);
     },
     async confirmDeletion(confirmation) {

@@ -1,8 +1,7 @@
 import type { FormResult } from '@drone-pilot/domain/values/form';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
-import { describeError } from '../api/describe-error';
-import { showAlert } from '../platform/dialogs';
+import { showErrorAlert } from '../api/error-recovery';
 import type { FieldBinding } from './field-frame';
 
 export interface ValidatedFormOptions<Values, Fields> {
@@ -11,9 +10,9 @@ export interface ValidatedFormOptions<Values, Fields> {
   /** The form's rules, from `domain`. */
   parseValues: (values: Values) => FormResult<Fields>;
   /** If it rejects, an alert titled `errorTitle` appears and the form keeps its values. */
-  onSubmit: (fields: Fields) => Promise<void>;
+  onSubmit: (fields: Fields, overrides: Partial<Values>) => Promise<void>;
   errorTitle?: string;
-  onValuesChange?: (values: Values) => void;
+  onValuesChange?: (values: Values, update: Partial<Values>) => void;
 }
 
 export interface ValidatedForm<Values> {
@@ -23,8 +22,12 @@ export interface ValidatedForm<Values> {
   firstError: string | undefined;
   getFieldProps: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
   updateValues: (update: Partial<Values>) => void;
+  /** Sets values that are not the user's input, so `onValuesChange` is not called. */
+  setValues: (values: Partial<Values>) => void;
   resetValues: (values: Values) => void;
   submitForm: () => void;
+  /** Submits with `overrides` applied. They apply to this attempt only. */
+  submitWithOverrides: (overrides: Partial<Values>) => void;
 }
 
 export function useValidatedForm<Values extends object, Fields>({
@@ -39,9 +42,10 @@ export function useValidatedForm<Values extends object, Fields>({
 
   const form = useForm({
     defaultValues,
-    async onSubmit({ value }) {
-      const result = parseValues(value);
-      if (result.isValid) return onSubmit(result.fields);
+    onSubmitMeta: {} as Partial<Values>,
+    async onSubmit({ value, meta: overrides }) {
+      const result = parseValues({ ...value, ...overrides });
+      if (result.isValid) return onSubmit(result.fields, overrides);
       const [fieldName = ''] = Object.keys(result.fieldErrors);
       setFocusRequest(({ id }) => ({ id: id + 1, fieldName }));
     },
@@ -50,10 +54,19 @@ export function useValidatedForm<Values extends object, Fields>({
   const result = submissionAttempts > 0 ? parseValues(values) : null;
   const fieldErrors = result?.isValid === false ? result.fieldErrors : {};
 
-  function updateValues(update: object): void {
+  function setValues(update: object): void {
     // TanStack Form cannot resolve the value type of a field of a generic `Values`.
     for (const [name, value] of Object.entries(update)) form.setFieldValue(name, value as never);
-    onValuesChange?.(form.state.values);
+  }
+
+  function updateValues(update: object): void {
+    setValues(update);
+    onValuesChange?.(form.state.values, update);
+  }
+
+  function submitWithOverrides(overrides: Partial<Values>): void {
+    if (form.state.isSubmitting) return;
+    form.handleSubmit(overrides).catch((error: unknown) => showErrorAlert(errorTitle, error));
   }
 
   return {
@@ -67,13 +80,12 @@ export function useValidatedForm<Values extends object, Fields>({
       focusRequestId: focusRequest.fieldName === name ? focusRequest.id : 0,
     }),
     updateValues,
+    setValues,
     resetValues(nextValues) {
       setDefaultValues(nextValues);
       form.reset(nextValues);
     },
-    submitForm() {
-      if (form.state.isSubmitting) return;
-      form.handleSubmit().catch((error: unknown) => showAlert(errorTitle, describeError(error)));
-    },
+    submitForm: () => submitWithOverrides({}),
+    submitWithOverrides,
   };
 }

@@ -40,6 +40,7 @@ function CustomItemForm({ item, draft }: { item: CustomItem | null; draft: FormD
     recordId: item?.id,
     draft,
     initialValues,
+    convertFields: (fields) => fields,
     parseValues: (values) => parseFormFields(customItemFieldsSchema, values),
     onCommit: router.back,
   });

@@ -31,14 +31,10 @@ export function DroneForm({ drone, draft }: { drone: Drone | null; draft: FormDr
     recordId: drone?.id,
     draft,
     initialValues: drone ? convertDroneToForm(drone) : EMPTY_DRONE_FORM,
+    convertFields: convertDroneToForm,
     parseValues: parseDroneForm,
     onCommit: router.back,
   });
-
-  function saveRetired(retired: boolean): void {
-    form.updateValues({ retired });
-    form.submitForm();
-  }
 
   return (
     <RecordFormScreen title={drone ? 'Edit drone' : 'New drone'} form={form}>
@@ -97,7 +93,7 @@ export function DroneForm({ drone, draft }: { drone: Drone | null; draft: FormDr
             variant="secondary"
             icon={drone.retired ? ArchiveRestore : Archive}
             label={drone.retired ? 'Restore to service' : 'Retire drone'}
-            onPress={() => saveRetired(!drone.retired)}
+            onPress={() => form.submitWithOverrides({ retired: !drone.retired })}
           />
           <Button
             variant="destructive"

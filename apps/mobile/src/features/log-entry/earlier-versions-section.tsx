@@ -37,8 +37,10 @@ export function EarlierVersionsSection({
 
   async function restoreVersion({ fields }: EarlierVersion): Promise<void> {
     if (!(await confirmAction(RESTORE_CONFIRMATION))) return;
-    form.updateValues(convertFlightLogToForm(fields));
-    form.submitForm();
+    const values = convertFlightLogToForm(fields);
+    form.updateValues(values);
+    // As overrides, the values also replace what sync has changed since the form opened.
+    form.submitWithOverrides(values);
   }
 
   if (versionsQuery.isError) {

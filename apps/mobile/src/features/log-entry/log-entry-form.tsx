@@ -1,4 +1,5 @@
 import {
+  convertFlightLogToForm,
   parseFlightLogForm,
   type FlightLogFormValues,
 } from '@drone-pilot/domain/logbook/flight-log-form';
@@ -44,6 +45,7 @@ export function LogEntryForm({ entry, ...formOptions }: LogEntryFormProps): Reac
     ...formOptions,
     recordType: 'log',
     recordId: entry?.id,
+    convertFields: convertFlightLogToForm,
     parseValues: (values) => parseFlightLogForm(values, getLocalDate(clock.getCurrentTime())),
   });
   return (

@@ -3,7 +3,11 @@ import {
   PILOT_CATEGORY_LABELS,
   PROFILE_ID,
 } from '@drone-pilot/domain/profile/profile';
-import { parseProfileForm, type ProfileFormValues } from '@drone-pilot/domain/profile/profile-form';
+import {
+  convertProfileToForm,
+  parseProfileForm,
+  type ProfileFormValues,
+} from '@drone-pilot/domain/profile/profile-form';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
@@ -23,6 +27,8 @@ interface ProfileFormProps extends PropsWithChildren {
   title: string;
   initialValues: ProfileFormValues;
   draft: FormDraft;
+  isNewRecord?: boolean;
+  getEditTime?: () => Promise<Date>;
   onCommit?: () => void;
 }
 
@@ -32,6 +38,7 @@ export function ProfileForm({ title, children, ...formOptions }: ProfileFormProp
     ...formOptions,
     recordType: 'profile',
     recordId: PROFILE_ID,
+    convertFields: convertProfileToForm,
     parseValues: (values) => parseProfileForm(values, getLocalDate(clock.getCurrentTime())),
   });
   return (

@@ -1,20 +1,31 @@
 import { createProfileForm } from '@drone-pilot/domain/profile/profile-form';
 import type { ReactNode } from 'react';
 import { useFormDraft } from '../../forms/use-record-form';
-import { useUserSession } from '../../session/user-session';
+import { attemptSync } from '../../session/attempt-sync';
+import { useUserSession, type UserSession } from '../../session/user-session';
 import { QueryContent } from '../../ui/status/query-content';
 import { Section } from '../../ui/layout/section';
 import { SignOutRow } from '../auth/sign-out-row';
 import { PROFILE_DRAFT_KEY, ProfileForm } from './profile-form';
 
+/**
+ * Another device may have created the profile. A sync downloads it, so that the save merges with it.
+ * Without a sync, the save gets the earliest time, so that it loses against any such profile.
+ */
+async function getSetupEditTime({ store, syncScheduler }: UserSession): Promise<Date> {
+  return (await attemptSync(syncScheduler)) ? store.clock.getCurrentTime() : new Date(0);
+}
+
 export function ProfileSetupScreen(): ReactNode {
-  const { account } = useUserSession();
+  const session = useUserSession();
   return (
     <QueryContent query={useFormDraft(PROFILE_DRAFT_KEY)}>
       {(draft) => (
         <ProfileForm
           title="Profile setup"
-          initialValues={createProfileForm(account.googleName)}
+          initialValues={createProfileForm(session.account.googleName)}
+          isNewRecord
+          getEditTime={() => getSetupEditTime(session)}
           draft={draft}
         >
           <Section title="Wrong account?">
