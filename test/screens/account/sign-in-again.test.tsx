@@ -1,9 +1,8 @@
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
-import { signInAs } from '../user-actions';
+import { answerAlertsWith, fillField, pressButton, signInAs } from '../user-actions';
 import { addFlight, invalidateToken } from './account-fixtures';
 
 async function launchWithExpiredSignIn(path = '/sign-in-again') {
@@ -30,8 +29,7 @@ it('pushes the entries that were saved while the token was invalid', async () =>
 
 it('reloads a screen whose request failed while the token was invalid', async () => {
   const device = await launchWithExpiredSignIn('/company');
-  await screen.findByText('Your sign-in has expired.');
-  act(() => router.push('/sign-in-again'));
+  await pressButton('Sign in again');
 
   await signInAs(device.accountName);
 
@@ -46,4 +44,15 @@ it('keeps the stored account when the pilot chooses a different Google account',
   await screen.findByText(/^That's a different Google account/);
 
   expect(device.storedItems.get('account')).toBe(expectedAccount);
+});
+
+it('leads from a refused support message to the sign-in button', async () => {
+  answerAlertsWith('Sign in again');
+  await launchWithExpiredSignIn('/contact-support');
+  await fillField('Subject', 'Import');
+  await fillField('Message', 'Which formats work?');
+
+  await pressButton('Send');
+
+  expect(await screen.findByRole('button', { name: 'Sign in with Google' })).toBeOnTheScreen();
 });

@@ -1,7 +1,5 @@
 import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
 import { router } from 'expo-router';
-import { confirmAction, showAlert } from '../platform/dialogs';
-import { describeError } from './describe-error';
 
 interface RecoveryAction {
   label: string;
@@ -21,21 +19,4 @@ export function getRecoveryAction(
 ): RecoveryAction {
   if (hasStatusCode(error, 401)) return SIGN_IN_AGAIN_ACTION;
   return { label: retryLabel, onPress: () => void retryRequest() };
-}
-
-/** Shows `error` in an alert, which offers a new sign-in if the current one has expired. */
-export function showErrorAlert(
-  title: string,
-  error: unknown,
-  message = describeError(error),
-): void {
-  if (!hasStatusCode(error, 401)) return showAlert(title, message);
-  void confirmAction({
-    title,
-    message: `${message} Sign in again now?`,
-    confirmLabel: SIGN_IN_AGAIN_ACTION.label,
-    isDestructive: false,
-  }).then((isConfirmed) => {
-    if (isConfirmed) SIGN_IN_AGAIN_ACTION.onPress();
-  });
 }

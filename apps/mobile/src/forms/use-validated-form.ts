@@ -1,7 +1,7 @@
 import type { FormResult } from '@drone-pilot/domain/values/form';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
-import { showErrorAlert } from '../api/error-recovery';
+import { showErrorAlert } from '../platform/error-alert';
 import type { FieldBinding } from './field-frame';
 
 export interface ValidatedFormOptions<Values, Fields> {

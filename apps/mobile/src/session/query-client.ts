@@ -2,7 +2,7 @@ import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import type { LocalStore, StoreTopic } from '@drone-pilot/local-store/local-store';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { showErrorAlert } from '../api/error-recovery';
+import { showErrorAlert } from '../platform/error-alert';
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -4,7 +4,7 @@ import type { CompanyStatus } from '@drone-pilot/domain/company/company-protocol
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { NetworkError } from '../../api/api-client';
 import { describeError } from '../../api/describe-error';
-import { showErrorAlert } from '../../api/error-recovery';
+import { showErrorAlert } from '../../platform/error-alert';
 import { useUserSession } from '../../session/user-session';
 import { COMPANY_STATUS_QUERY_KEY, getOwnedCompanyId } from './company-status';
 import { getOwnerQueryKey } from './owner/owner-queries';
