@@ -21,11 +21,16 @@ export function createTestDevice(clock = createTestClock(new Date().toISOString(
   const requestUrls: URL[] = [];
   let isOnline = true;
 
-  /** Tests assign to these properties. `promptResult` is the answer to the system prompt. */
+  /**
+   * Tests assign to these properties. `promptResult` is the answer to the system prompt. A watch
+   * reports `position` if `signal` is 'available', nothing if 'searching' and an error if 'disabled'.
+   */
   const location = {
     permission: 'undetermined' as LocationPermission,
     promptResult: 'granted' as LocationPermission,
     position: { lat: 37.6189, lon: -122.375 },
+    accuracyMeters: 5,
+    signal: 'available' as 'available' | 'searching' | 'disabled',
   };
 
   const services = {
@@ -61,11 +66,14 @@ export function createTestDevice(clock = createTestClock(new Date().toISOString(
     location: {
       getPermission: async () => location.permission,
       requestPermission: jest.fn(async () => (location.permission = location.promptResult)),
-      getCurrentPosition: jest.fn(async () => {
-        if (location.permission !== 'granted')
-          throw new Error(`permission is ${location.permission}`);
-        return location.position;
+      watchPosition: jest.fn((onFix, onError) => {
+        const { signal, position, accuracyMeters } = location;
+        if (signal === 'available') onFix({ position, accuracyMeters });
+        // The error also spares a test with an approximate fix the wait for a better one.
+        if (signal !== 'searching') onError(new Error('no further fix is available'));
+        return () => {};
       }),
+      openSettings: jest.fn(),
     },
     documents: { shareCsv: jest.fn(), sharePdf: jest.fn(), pickFile: jest.fn() },
   } satisfies AppServices;

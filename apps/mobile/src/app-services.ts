@@ -24,14 +24,26 @@ export interface SqliteService {
   deleteDatabase: (databaseName: string) => Promise<void>;
 }
 
+/** 'undetermined' means that the system would show its prompt. */
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocationFix {
+  position: Position;
+  /** The device is probably within this distance of `position`. */
+  accuracyMeters: number;
+}
 
 export interface LocationService {
   getPermission: () => Promise<LocationPermission>;
   /** Shows the system prompt for foreground access. */
   requestPermission: () => Promise<LocationPermission>;
-  /** Rejects if location is denied or disabled. It has no timeout. */
-  getCurrentPosition: () => Promise<Position>;
+  /** Calls `onError` if location is denied or disabled. Returns the function that stops the watch. */
+  watchPosition: (
+    onFix: (fix: LocationFix) => void,
+    onError: (error: unknown) => void,
+  ) => () => void;
+  /** Opens the app's page in the system settings. A browser has none. */
+  openSettings?: () => Promise<void>;
 }
 
 export interface PickedFile {

@@ -131,7 +131,7 @@ it('stores the METAR at completion', async () => {
 it('disables Complete while the position is being read', async () => {
   const device = await createDeviceWithRun(buildAnsweredRun());
   device.location.permission = 'granted';
-  device.services.location.getCurrentPosition.mockReturnValue(new Promise(() => {}));
+  device.location.signal = 'searching';
 
   launchApp(device, device.runPath);
 

@@ -10,7 +10,7 @@ export async function createLocatedDevice(...parameters: Parameters<typeof creat
 }
 
 /** Answers each weather request with a live report that holds `awcMetar`. */
-export function stubMetar(device: TestDevice, awcMetar: object) {
+export function stubMetar(device: TestDevice, awcMetar: object, reportOverrides = {}) {
   const { position } = device.location;
   device.stubResponse('/weather/report', {
     source: 'live',
@@ -22,5 +22,11 @@ export function stubMetar(device: TestDevice, awcMetar: object) {
       metar: parseAwcMetar(awcMetar),
     },
     forecast: null,
+    ...reportOverrides,
   });
+}
+
+/** On Home, only the briefing requests NOTAMs. */
+export function hasRequestedBriefing(requestUrls: URL[]) {
+  return requestUrls.some(({ pathname }) => pathname.startsWith('/notams'));
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import { fillField, pressButton } from '../user-actions';
-import { createLocatedDevice } from './located-device';
+import { createLocatedDevice, hasRequestedBriefing } from './located-device';
 
 async function launchAndSearch(text: string) {
   const device = await createSignedInDevice();
@@ -28,7 +28,7 @@ it('shows the nearest METAR once the pilot grants access', async () => {
 
 it('offers the station search if location services are disabled', async () => {
   const device = await createLocatedDevice();
-  device.services.location.getCurrentPosition.mockRejectedValue(new Error('location is disabled'));
+  device.location.signal = 'disabled';
   launchApp(device);
   expect(
     await screen.findByRole('button', { name: 'Search for a station or place' }),
@@ -43,6 +43,34 @@ it('remembers the chosen station after a restart', async () => {
   relaunchApp(device);
 
   expect(await screen.findByText(/^METAR KHAF/)).toBeOnTheScreen();
+});
+
+it.each(['KWHP', 'K79J'])('shows the report of the chosen station %s', async (stationId) => {
+  await launchAndSearch(stationId);
+  fireEvent(screen.getByLabelText('Station or place'), 'submitEditing');
+  expect(await screen.findByText(new RegExp(`^METAR ${stationId}`))).toBeOnTheScreen();
+});
+
+it('says that a chosen airport has no weather station', async () => {
+  await launchAndSearch('frazier lake');
+  await pressButton(/^Frazier Lake/);
+  expect(await screen.findByText(/has no weather station. KCVH is the nearest/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['san leandro ca', /Population/],
+  ['94621', /^94621/],
+])('asks for the exact point in the area "%s"', async (text, resultName) => {
+  await launchAndSearch(text);
+  await pressButton(resultName);
+  expect(await screen.findByText(/is an area.*exact takeoff point/)).toBeOnTheScreen();
+});
+
+it('gives a town weather and no briefing', async () => {
+  const { requestUrls } = await launchAndSearch('san leandro ca');
+  await pressButton(/Population/);
+  await screen.findByText(/^METAR KOAK/);
+  expect(hasRequestedBriefing(requestUrls)).toBe(false);
 });
 
 it('ignores the result of a submitted search after its screen has closed', async () => {

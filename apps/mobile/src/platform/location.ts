@@ -1,22 +1,53 @@
+import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import * as Location from 'expo-location';
-import type { LocationService } from '../app-services';
+import { Linking, Platform } from 'react-native';
+import type { LocationPermission, LocationService } from '../app-services';
 
-/** `maximumAge` is for the browser, where expo-location would return the first fix forever. */
-const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+const WATCH_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  distanceInterval: 0,
+  timeInterval: SECOND_MS,
+  // Otherwise each automatic retry would show Android's "turn on location" dialog.
+  mayShowUserSettingsDialog: false,
+};
 
-/** A facility map cell is about 900 m long. An approximate location can be several cells away. */
-const MAX_POSITION_ERROR_METERS = 500;
+const DRIVING_SPEED_METERS_PER_SECOND = 30;
+
+/** Android reports an expired "Only this time" grant as denied, with `canAskAgain`. */
+function convertPermission({
+  granted,
+  canAskAgain,
+}: Location.LocationPermissionResponse): LocationPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
 
 export const location: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  async getCurrentPosition() {
-    const { coords } = await Location.getCurrentPositionAsync(POSITION_OPTIONS);
-    if (coords.accuracy !== null && coords.accuracy > MAX_POSITION_ERROR_METERS) {
-      throw new Error(
-        `accuracy must be at most ${MAX_POSITION_ERROR_METERS} m, received ${coords.accuracy}`,
-      );
+  getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
+
+  async requestPermission() {
+    const permission = convertPermission(await Location.requestForegroundPermissionsAsync());
+    if (permission === 'granted' && Platform.OS === 'android') {
+      // Offers to turn on location services. If the pilot declines, the next watch gets no fix.
+      await Location.enableNetworkProviderAsync().catch(() => undefined);
     }
-    return { lat: coords.latitude, lon: coords.longitude };
+    return permission;
   },
+
+  watchPosition(onFix, onError) {
+    let isFirstFix = true;
+    const subscription = Location.watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) => {
+      // The first fix can come from the system's cache, and the device may have moved since then.
+      // Later timestamps are ignored, because the device's clock can differ from GPS time.
+      const ageSeconds = isFirstFix ? Math.max(0, Date.now() - timestamp) / SECOND_MS : 0;
+      isFirstFix = false;
+      onFix({
+        position: { lat: coords.latitude, lon: coords.longitude },
+        accuracyMeters: (coords.accuracy ?? 0) + ageSeconds * DRIVING_SPEED_METERS_PER_SECOND,
+      });
+    }).catch(onError);
+    return () => void subscription.then((activeSubscription) => activeSubscription?.remove());
+  },
+
+  openSettings: () => Linking.openSettings(),
 };

@@ -32,9 +32,15 @@ export function createCityEntry({ name, state, population, position }: City): Ga
   };
 }
 
+/** Weather reports name an airport without an ICAO code by K and its three-character FAA ID. */
+function listIdentifiers({ faaId, icaoId }: Airport): string[] {
+  if (icaoId) return [icaoId, faaId];
+  return faaId.length === 3 ? [`K${faaId}`, faaId] : [faaId];
+}
+
 export function createAirportEntry(airport: Airport): GazetteerEntry {
   const { faaId, icaoId, name, city, state, isPublic, position } = airport;
-  const identifiers = icaoId ? [icaoId, faaId] : [faaId];
+  const identifiers = listIdentifiers(airport);
   return {
     place: {
       kind: 'airport',

@@ -20,8 +20,8 @@ const RETENTION_MS = DAY_MS;
 interface UpstreamRequest<Value> {
   key: string;
   maxAgeMs: number;
-  /** The result must be JSON-serializable. */
-  fetchValue: () => Promise<Value>;
+  /** The result must be JSON-serializable. `previous` is the last successful result. */
+  fetchValue: (previous: Omit<CachedValue<Value>, 'isFallback'> | null) => Promise<Value>;
 }
 
 export interface CachedValue<Value> {
@@ -55,13 +55,14 @@ export function createUpstreamCache(
     return new Date(clock.getCurrentTime().getTime() + offsetMs);
   }
 
-  async function refreshRow(
+  async function refreshRow<Value>(
     leasedRow: UpstreamResponse,
-    { key, maxAgeMs, fetchValue }: UpstreamRequest<unknown>,
+    { key, maxAgeMs, fetchValue }: UpstreamRequest<Value>,
   ): Promise<UpstreamResponse> {
     const row: UpstreamResponse = { ...leasedRow, status: 'succeeded' };
+    const { value, fetchedAt } = leasedRow;
     try {
-      row.value = await fetchValue();
+      row.value = await fetchValue(fetchedAt ? { value: value as Value, fetchedAt } : null);
       row.refreshAt = getTimeAfter(maxAgeMs).toISOString();
       row.fetchedAt = clock.getCurrentTime().toISOString();
     } catch (error) {
@@ -74,7 +75,7 @@ export function createUpstreamCache(
     return row;
   }
 
-  async function loadRow(request: UpstreamRequest<unknown>): Promise<UpstreamResponse> {
+  async function loadRow<Value>(request: UpstreamRequest<Value>): Promise<UpstreamResponse> {
     for (;;) {
       const row = await findUpstreamResponse(database, request.key);
       const currentTime = clock.getCurrentTime();
@@ -97,7 +98,7 @@ export function createUpstreamCache(
     memoryCache.set(row.key, { row, refreshTimeMs: Date.parse(row.refreshAt) });
   }
 
-  async function getCurrentRow(request: UpstreamRequest<unknown>): Promise<UpstreamResponse> {
+  async function getCurrentRow<Value>(request: UpstreamRequest<Value>): Promise<UpstreamResponse> {
     const { key } = request;
     const cacheEntry = memoryCache.get(key);
     if (cacheEntry && cacheEntry.refreshTimeMs > clock.getCurrentTime().getTime())

@@ -1,9 +1,8 @@
 import { difference, isTruthy, unique } from 'remeda';
-import { getAgeMs, HOUR_MS } from '../values/time';
 import { FLIGHT_CATEGORIES, type Conditions } from '../weather/conditions';
 import { findLowestBaseFt } from '../weather/flight-category';
 import { isMetarStale, type Metar } from '../weather/metar';
-import { findTafPeriods, type Taf } from '../weather/taf';
+import { findTafPeriods, isTafStale, type Taf } from '../weather/taf';
 import type { Finding } from './briefing';
 import {
   applyStaleness,
@@ -17,9 +16,6 @@ import {
   LOW_CLOUD_THRESHOLD_FT,
   MIN_VISIBILITY_SM,
 } from './weather-hazards';
-
-/** A TAF is issued every 6 hours. */
-const MAX_TAF_AGE_MS = 7 * HOUR_MS;
 
 /** Describes the conditions that matter to a flight, in words that are equal for equal conditions. */
 function listConcerns(conditions: Conditions, maxWindKt: number): string[] {
@@ -92,8 +88,7 @@ export function checkForecast(input: BriefingInput): Finding[] {
     return [{ ...labels, level: 'unknown', detail: 'No forecast.', dataTimestamp: null }];
 
   const { taf } = input.weather.forecast;
-  const isStale =
-    input.weather.isFallback || getAgeMs(taf.issuedAt, input.currentTime) > MAX_TAF_AGE_MS;
+  const isStale = input.weather.isFallback || isTafStale(taf, input.currentTime);
   return [
     {
       ...labels,

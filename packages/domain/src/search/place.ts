@@ -13,6 +13,15 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+/** The position of an area is only its center, which must never get a site status. */
+export function isAreaPlace({ kind }: Place): boolean {
+  return kind === 'city' || kind === 'zipCode';
+}
+
+export function describeAreaPlace({ name }: Place): string {
+  return `${name} is an area, and the airspace can differ across it. Pick your exact takeoff point.`;
+}
+
 export const placeSearchQuerySchema = z.object({ text: z.string().max(MAX_SEARCH_TEXT_LENGTH) });
 
 /** The best match is first. */

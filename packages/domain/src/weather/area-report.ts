@@ -24,6 +24,9 @@ export const areaReportSchema = z.object({
 });
 export type AreaReport = z.infer<typeof areaReportSchema>;
 
+/** `roundPosition` moves no position farther than this. */
+export const MAX_ROUNDING_ERROR_NM = 0.43;
+
 /** Rounds to two decimals, about 1 km. A lookup never sends a more precise position. */
 export function roundPosition({ lat, lon }: Position): Position {
   return { lat: round(lat, 2), lon: round(lon, 2) };

@@ -1,3 +1,4 @@
+import { round } from 'remeda';
 import { z } from 'zod';
 import { SECOND_MS } from '../values/time';
 import { cloudLayerSchema, type CloudLayer, type Conditions, type Wind } from './conditions';
@@ -6,6 +7,7 @@ import { computeCeilingFt, computeFlightCategory } from './flight-category';
 const CLEAR_SKY_CODES = ['CLR', 'SKC', 'CAVOK', 'NSC', 'NCD'];
 const DECIMAL_PATTERN = /^(\d*\.?\d+)\+?$/;
 const FRACTION_PATTERN = /^(?:(\d+) )?(\d+)\/([1-9]\d*)$/;
+const METRIC_MILE_RATIO = 1600 / 1609.344;
 
 export const epochSecondsSchema = z
   .number()
@@ -36,10 +38,19 @@ export function readWind({ wdir, wspd, wgst }: AwcConditions): Wind {
   };
 }
 
+/**
+ * A report in meters uses 1,600 m for a mile, and the provider divides by 1,609 m. The resulting
+ * 2.98 for 3 SM would be below the minimum of Part 107 and in the wrong flight category.
+ */
+function correctMetricConversion(visibilitySm: number): number {
+  const wholeMiles = Math.round(visibilitySm);
+  return round(wholeMiles * METRIC_MILE_RATIO, 2) === visibilitySm ? wholeMiles : visibilitySm;
+}
+
 /** Reads a number, "10+" or "1 1/2". Any other text, such as "", means not reported. */
 export function readVisibilitySm({ visib }: AwcConditions): number | null {
   const decimalMatch = DECIMAL_PATTERN.exec(String(visib));
-  if (decimalMatch) return Number(decimalMatch[1]);
+  if (decimalMatch) return correctMetricConversion(Number(decimalMatch[1]));
 
   const fractionMatch = FRACTION_PATTERN.exec(String(visib));
   if (!fractionMatch) return null;

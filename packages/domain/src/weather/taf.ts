@@ -1,6 +1,13 @@
 import { z } from 'zod';
-import { timestampSchema } from '../values/time';
+import { getAgeMs, HOUR_MS, timestampSchema } from '../values/time';
 import { conditionsSchema } from './conditions';
+
+// A civil TAF is issued every 6 hours, and a military one every 8. Each may be an hour late.
+const MAX_CIVIL_TAF_AGE_MS = 7 * HOUR_MS;
+const MAX_MILITARY_TAF_AGE_MS = 9 * HOUR_MS;
+
+/** In the US, only a military TAF has a visibility in meters after its wind, or a QNH group. */
+const MILITARY_TAF_PATTERN = /KT\s+\d{4}\s|\bQNH\d{4}INS\b/;
 
 /** Each period is complete: a change group has inherited the values that it does not state. */
 const tafPeriodSchema = conditionsSchema.extend({
@@ -18,6 +25,11 @@ export const tafSchema = z.object({
   periods: z.array(tafPeriodSchema),
 });
 export type Taf = z.infer<typeof tafSchema>;
+
+export function isTafStale({ raw, issuedAt }: Taf, currentTime: Date): boolean {
+  const maxAgeMs = MILITARY_TAF_PATTERN.test(raw) ? MAX_MILITARY_TAF_AGE_MS : MAX_CIVIL_TAF_AGE_MS;
+  return getAgeMs(issuedAt, currentTime) > maxAgeMs;
+}
 
 /** Returns the periods that overlap the `durationMs` from `startTime`. */
 export function findTafPeriods(taf: Taf, startTime: Date, durationMs: number): TafPeriod[] {

@@ -12,10 +12,18 @@ export const MAX_STATION_DISTANCE_NM = 100;
 const stationSchema = z.object({ id: z.string(), name: z.string(), position: positionSchema });
 export type Station = z.infer<typeof stationSchema>;
 
+const observationSchema = z.object({ station: stationSchema, metar: metarSchema });
+const forecastSchema = z.object({ station: stationSchema, taf: tafSchema });
+
 export const weatherReportSchema = areaReportSchema.extend({
   /** Null if no station within MAX_STATION_DISTANCE_NM has a report. */
-  observation: z.object({ station: stationSchema, metar: metarSchema }).nullable(),
+  observation: observationSchema.nullable(),
   /** Null if no nearby station has a TAF, or if the TAF request failed. */
-  forecast: z.object({ station: stationSchema, taf: tafSchema }).nullable(),
+  forecast: forecastSchema.nullable(),
+  /** The reports of further stations that can be nearer to the position before its rounding. */
+  otherObservations: z.array(observationSchema).optional(),
+  otherForecasts: z.array(forecastSchema).optional(),
+  /** The stations that can be nearer than that of `observation`, and have no METAR. */
+  silentStations: z.array(stationSchema).optional(),
 });
 export type WeatherReport = z.infer<typeof weatherReportSchema>;

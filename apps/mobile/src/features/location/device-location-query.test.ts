@@ -1,59 +1,128 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { getLocationQueryOptions, LOCATION_TIMEOUT_MS } from './device-location-query';
+import {
+  getLocationQueryOptions,
+  REFRESH_INTERVAL_MS,
+  RETRY_INTERVAL_MS,
+} from './device-location-query';
+import { LOCATION_TIMEOUT_MS, MAX_FIX_AGE_MS } from './read-location';
 
-const POSITION = { lat: 37.6189, lon: -122.375 };
-const FIX_DELAY_MS = 3 * LOCATION_TIMEOUT_MS;
+// Without a `window`, TanStack Query assumes a server and starts no refetch interval.
+vi.hoisted(() => vi.stubGlobal('window', {}));
 
-/** Starts a request whose position takes FIX_DELAY_MS, and advances the time by `elapsedMs`. */
-async function startLocationQuery(elapsedMs: number) {
+const PRECISE_FIX = { position: { lat: 37.6189, lon: -122.375 }, accuracyMeters: 5 };
+const COARSE_FIX = { position: { lat: 37.63, lon: -122.38 }, accuracyMeters: 3000 };
+
+/** Observes the query, with its first watch started. */
+async function observeLocation() {
   vi.useFakeTimers();
-  onTestFinished(() => void vi.useRealTimers());
-  const queryClient = new QueryClient();
-  const options = getLocationQueryOptions({
-    getPermission: async () => 'granted',
-    requestPermission: async () => 'granted',
-    getCurrentPosition: () =>
-      new Promise((resolve) => setTimeout(() => resolve(POSITION), FIX_DELAY_MS)),
+  const watchListeners = new Set<(fix: object) => void>();
+  const observer = new QueryObserver(
+    new QueryClient(),
+    getLocationQueryOptions({
+      clock: { getCurrentTime: () => new Date() },
+      location: {
+        getPermission: async () => 'granted',
+        requestPermission: async () => 'granted',
+        watchPosition(onFix) {
+          watchListeners.add(onFix);
+          return () => watchListeners.delete(onFix);
+        },
+      },
+    }),
+  );
+  const unsubscribe = observer.subscribe(() => {});
+  onTestFinished(() => {
+    unsubscribe();
+    vi.useRealTimers();
   });
-  void queryClient.prefetchQuery(options);
-  await vi.advanceTimersByTimeAsync(elapsedMs);
-  return { queryClient, getData: () => queryClient.getQueryData(options.queryKey) };
+  await vi.advanceTimersByTimeAsync(0);
+  return {
+    watchListeners,
+    unsubscribe,
+    getReading: () => observer.getCurrentResult().data,
+    async emitFix(fix: object) {
+      for (const listener of watchListeners) listener(fix);
+      await vi.advanceTimersByTimeAsync(0);
+    },
+  };
 }
 
-it('reports a position as unavailable after the timeout', async () => {
-  const { getData } = await startLocationQuery(LOCATION_TIMEOUT_MS);
+/** Observes the query, with PRECISE_FIX received and the watch of its first refresh started. */
+async function observeRefresh() {
+  const observation = await observeLocation();
+  await observation.emitFix(PRECISE_FIX);
+  await vi.advanceTimersByTimeAsync(REFRESH_INTERVAL_MS);
+  return observation;
+}
 
-  expect(getData()).toEqual({
-    status: 'unavailable',
-    position: null,
-  });
+it('watches past a coarse fix until a precise one arrives', async () => {
+  const { emitFix, getReading } = await observeLocation();
+  await emitFix(COARSE_FIX);
+  await emitFix(PRECISE_FIX);
+  expect(getReading()).toMatchObject({ status: 'located', fix: PRECISE_FIX });
 });
 
-it('applies a position that arrives after the timeout', async () => {
-  const { getData } = await startLocationQuery(FIX_DELAY_MS);
-
-  expect(getData()).toEqual({ status: 'located', position: POSITION });
+it.each([
+  [500, 'located'],
+  [501, 'approximate'],
+  [50_001, 'unavailable'],
+])('reports an accuracy of %i m as %s', async (accuracyMeters, expectedStatus) => {
+  const { emitFix, getReading } = await observeLocation();
+  await emitFix({ ...PRECISE_FIX, accuracyMeters });
+  await vi.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+  expect(getReading().status).toBe(expectedStatus);
 });
 
-it.each([0, LOCATION_TIMEOUT_MS])(
-  'discards the position if the cache is cleared after %i ms',
-  async (elapsedMs) => {
-    const { queryClient, getData } = await startLocationQuery(elapsedMs);
+it('retries after a timeout', async () => {
+  const { emitFix, getReading } = await observeLocation();
+  await vi.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS + RETRY_INTERVAL_MS);
+  await emitFix(PRECISE_FIX);
+  expect(getReading().status).toBe('located');
+});
 
-    queryClient.clear();
-    await vi.advanceTimersByTimeAsync(FIX_DELAY_MS);
+it('keeps the recent fix if a refresh times out', async () => {
+  const { getReading } = await observeRefresh();
+  await vi.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+  expect(getReading()).toMatchObject({ status: 'lastKnown', fix: PRECISE_FIX });
+});
 
-    expect(getData()).toBeUndefined();
-  },
-);
+it('keeps the recent fix if a refresh is coarse', async () => {
+  const { emitFix, getReading } = await observeRefresh();
+  await emitFix(COARSE_FIX);
+  await vi.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+  expect(getReading()).toMatchObject({ status: 'lastKnown', fix: PRECISE_FIX });
+});
 
-it('clears its timeout when the cache is cleared', async () => {
-  const { queryClient } = await startLocationQuery(0);
-  const timerCount = vi.getTimerCount();
+it('drops the recent fix if a coarse one is elsewhere', async () => {
+  const { emitFix, getReading } = await observeRefresh();
+  await emitFix({ ...COARSE_FIX, position: { lat: 37.7, lon: -122.38 } });
+  await vi.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+  expect(getReading().status).toBe('approximate');
+});
 
-  queryClient.clear();
+it('drops the fix once it has expired', async () => {
+  const { getReading } = await observeRefresh();
+  await vi.advanceTimersByTimeAsync(MAX_FIX_AGE_MS);
+  expect(getReading()).toEqual({ status: 'unavailable', fix: null });
+});
+
+it('keeps the identity of the position through measurement noise', async () => {
+  const { emitFix, getReading } = await observeRefresh();
+  const expectedPosition = getReading().fix.position;
+  await emitFix({ ...PRECISE_FIX, position: { lat: 37.61893, lon: -122.375 } });
+  expect(getReading().fix.position).toBe(expectedPosition);
+});
+
+it('stops the watch after a precise fix', async () => {
+  const { emitFix, watchListeners } = await observeLocation();
+  await emitFix(PRECISE_FIX);
+  expect(watchListeners.size).toBe(0);
+});
+
+it('stops the watch when its last observer unsubscribes', async () => {
+  const { unsubscribe, watchListeners } = await observeLocation();
+  unsubscribe();
   await vi.advanceTimersByTimeAsync(0);
-
-  expect(vi.getTimerCount()).toBe(timerCount - 1);
+  expect(watchListeners.size).toBe(0);
 });

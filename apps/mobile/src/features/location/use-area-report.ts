@@ -2,6 +2,7 @@ import { computeDistanceNm, type Position } from '@drone-pilot/domain/values/pos
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { roundPosition, type AreaReport } from '@drone-pilot/domain/weather/area-report';
 import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { firstBy, sortBy } from 'remeda';
 import type { z } from 'zod';
 import { useIsOnline } from '../../api/connectivity';
@@ -22,6 +23,10 @@ interface AreaReportOptions<Report> {
   maxCachedReportCount: number;
   /** Whether a cached `report`, requested `distanceNm` from `position`, also applies there. */
   isReusable: (report: Report, distanceNm: number) => boolean;
+  /** Selects among all cached reports after a failed request. The default is the newest reusable one. */
+  selectFallback?: (cachedReports: Report[]) => Report | null;
+  /** Whether `response` has no data, so that the result of `selectFallback` replaces it. */
+  isEmpty?: (response: Report) => boolean;
 }
 
 export interface AreaReportState<Report> {
@@ -47,19 +52,21 @@ function evictOldestReports(queryClient: QueryClient, path: string, maxCount: nu
   const queryCache = queryClient.getQueryCache();
   const unusedQueries = queryCache.findAll({
     queryKey: [path],
-    predicate: (query) => query.getObserversCount() === 0,
+    predicate: (query) => query.getObserversCount() === 0 && query.state.fetchStatus === 'idle',
   });
   const newestFirst = sortBy(unusedQueries, [(query) => query.state.dataUpdatedAt, 'desc']);
   for (const query of newestFirst.slice(maxCount)) queryCache.remove(query);
 }
 
-/** Requests the report for the rounded `position`, keeps it current and persists it. */
+/** Requests and persists the report for the rounded `position`, while the screen has the focus. */
 export function useAreaReport<Report extends AreaReport>({
   path,
   position,
   parameters,
   maxCachedReportCount,
   isReusable,
+  selectFallback,
+  isEmpty,
   ...requestOptions
 }: AreaReportOptions<Report>): AreaReportState<Report> {
   const { apiClient, queryClient } = useUserSession();
@@ -69,10 +76,12 @@ export function useAreaReport<Report extends AreaReport>({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [path, query],
     enabled: position !== null,
-    async queryFn() {
+    subscribed: useIsFocused(),
+    async queryFn(): Promise<Report> {
       const response = await apiClient.sendRequest(path, { query, ...requestOptions });
+      const fallback = isEmpty?.(response) && selectFallback?.(getCachedReports(queryClient, path));
       evictOldestReports(queryClient, path, maxCachedReportCount);
-      return response;
+      return fallback ? { ...fallback, isFallback: true } : response;
     },
     staleTime: MINUTE_MS,
     refetchInterval: ({ state }) =>
@@ -89,7 +98,10 @@ export function useAreaReport<Report extends AreaReport>({
 
   // A query without data leaves its error state during each retry.
   const hasRequestFailed = !isOnline || (data ? isError : errorUpdateCount > 0);
-  const report = data && !hasRequestFailed ? data : findReusableReport();
+  const preferredReport = hasRequestFailed
+    ? selectFallback?.(getCachedReports(queryClient, path))
+    : data;
+  const report = preferredReport ?? findReusableReport();
   return {
     report,
     isLoading: isLoading && report === null,

@@ -16,7 +16,7 @@ interface SearchCenter {
 export function useSearchCenter(): SearchCenter {
   const [selectedPlace, selectPlace] = useState<Place | null>(null);
   const linkedPosition = positionQuerySchema.safeParse(useLocalSearchParams()).data;
-  const { site, isLoading: isLocating } = useCurrentSite();
+  const { weatherSite: site, isLoading: isLocating } = useCurrentSite();
   const [lastSearch] = useLastSearchedPlace();
 
   const linkedPlace = linkedPosition && createCoordinatesPlace(linkedPosition);

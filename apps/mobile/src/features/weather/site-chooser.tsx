@@ -1,24 +1,41 @@
+import { describeAreaPlace, isAreaPlace } from '@drone-pilot/domain/search/place';
+import { formatAge } from '@drone-pilot/domain/values/time';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Settings from 'lucide-react-native/icons/settings';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useAppServices } from '../../app-services';
 import { Button } from '../../ui/controls/button';
 import { ListRow } from '../../ui/layout/list-row';
 import { SectionBlock } from '../../ui/layout/section-block';
+import { Notice } from '../../ui/status/notice';
+import { UnknownNotice } from '../../ui/status/unknown-notice';
 import { Text } from '../../ui/text';
 import { layoutStyles, useColors } from '../../ui/theme';
-import { LOCATION_MESSAGES } from '../location/device-location-query';
+import { useCurrentTime } from '../../ui/use-current-time';
+import { LOCATION_MESSAGES } from '../location/location-messages';
 import { useCurrentSite } from '../location/use-current-site';
+import type { DeviceLocation } from '../location/use-device-location';
+import type { ManualSite } from '../location/use-manual-site';
 import { StationSearchField } from './station-search-field';
 
+interface ManualSiteRowProps extends PropsWithChildren {
+  site: ManualSite;
+  /** The pilot allows location access, and the device has no fix. */
+  isFallback: boolean;
+}
+
 /** Shows `children` after a tap on the row. */
-function ManualSiteRow({ name, children }: PropsWithChildren<{ name: string }>): ReactNode {
+function ManualSiteRow({ site, isFallback, children }: ManualSiteRowProps): ReactNode {
+  const currentTime = useCurrentTime();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
       <ListRow
         icon={MapPin}
-        title={name}
+        title={site.name}
+        subtitle={`Chosen ${site.chosenAt ? formatAge(site.chosenAt, currentTime) : 'earlier'}`}
         trailing={
           <Text variant="label" color="accent">
             {isExpanded ? 'Keep' : 'Change'}
@@ -27,23 +44,71 @@ function ManualSiteRow({ name, children }: PropsWithChildren<{ name: string }>):
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && children}
+      {isFallback && (
+        <SectionBlock>
+          <Notice
+            tone="warning"
+            message="Couldn't get your position, so this is the place you chose. Still trying."
+          />
+        </SectionBlock>
+      )}
+      {isAreaPlace(site) && (
+        <SectionBlock>
+          <UnknownNotice message={describeAreaPlace(site)} />
+        </SectionBlock>
+      )}
     </>
   );
 }
 
-/** Without a device position, explains and requests location access and offers the station search. */
+/** The control that can improve the location's status, if there is one. */
+function LocationAccessButton({ location }: { location: DeviceLocation }): ReactNode {
+  const { openSettings } = useAppServices().location;
+  if (location.status === 'denied' || location.status === 'approximate') {
+    return (
+      openSettings && (
+        <Button
+          variant="secondary"
+          icon={Settings}
+          label="Open Settings"
+          onPress={() => void openSettings()}
+        />
+      )
+    );
+  }
+  return (
+    <Button
+      variant="secondary"
+      icon={LocateFixed}
+      label="Use my location"
+      isBusy={location.isRequesting}
+      onPress={location.requestLocation}
+    />
+  );
+}
+
+/** Without a current, precise position, says what stands in for it and offers the alternatives. */
 export function SiteChooser(): ReactNode {
-  const { site, isLoading, deviceLocation } = useCurrentSite();
-  const { status, isRequesting, requestLocation } = deviceLocation;
+  const { manualSite, isLoading, deviceLocation } = useCurrentSite();
+  const { status, fix } = deviceLocation;
+  const currentTime = useCurrentTime();
   const colors = useColors();
 
   if (status === 'located') return null;
+  if (status === 'lastKnown') {
+    const age = formatAge(fix.receivedAt, currentTime);
+    return (
+      <SectionBlock>
+        <Notice tone="neutral" message={`Weak GPS signal. Using your position from ${age}.`} />
+      </SectionBlock>
+    );
+  }
   if (status === 'locating' || isLoading) {
     return (
       <SectionBlock>
         <View style={layoutStyles.row}>
           <ActivityIndicator aria-hidden color={colors.accent} />
-          <Text color="textMuted">Finding your position…</Text>
+          <Text color="textMuted">Locating…</Text>
         </View>
       </SectionBlock>
     );
@@ -52,21 +117,13 @@ export function SiteChooser(): ReactNode {
   const choices = (
     <SectionBlock>
       <Text>{LOCATION_MESSAGES[status]}</Text>
-      {status !== 'denied' && (
-        <Button
-          variant="secondary"
-          icon={LocateFixed}
-          label="Use my location"
-          isBusy={isRequesting}
-          onPress={() => void requestLocation()}
-        />
-      )}
+      <LocationAccessButton location={deviceLocation} />
       <StationSearchField />
     </SectionBlock>
   );
-  if (!site?.name) return choices;
+  if (!manualSite) return choices;
   return (
-    <ManualSiteRow key={site.name} name={site.name}>
+    <ManualSiteRow key={manualSite.name} site={manualSite} isFallback={status === 'unavailable'}>
       {choices}
     </ManualSiteRow>
   );

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { OfflineNotice } from '../../ui/status/offline-notice';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text';
-import { useCurrentSite } from '../location/use-current-site';
+import { useManualSite } from '../location/use-manual-site';
 import { PlaceSearch } from '../search/place-search';
 
 export function StationSearchScreen(): ReactNode {
-  const { saveManualSite } = useCurrentSite();
+  const [, saveManualSite] = useManualSite();
 
   function selectPlace(place: Place): void {
     saveManualSite(place);

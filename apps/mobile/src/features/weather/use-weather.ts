@@ -1,17 +1,22 @@
 import type { Position } from '@drone-pilot/domain/values/position';
 import { isMetarStale } from '@drone-pilot/domain/weather/metar';
 import {
+  selectNearestStations,
+  selectSavedReport,
+} from '@drone-pilot/domain/weather/report-selection';
+import {
   WEATHER_TIMEOUT_MS,
   weatherReportSchema,
   type WeatherReport,
 } from '@drone-pilot/domain/weather/weather-report';
+import { useMemo } from 'react';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { useAreaReport, type AreaReportState } from '../location/use-area-report';
 
 export const WEATHER_PATH = '/weather/report';
 
-/** Covers a drive from the last place with a signal. The station's distance is always shown. */
-const MAX_REUSE_DISTANCE_NM = 25;
+/** A report that was requested within this distance is the site's own. */
+const MAX_REUSE_DISTANCE_NM = 1.5;
 
 export interface WeatherState extends AreaReportState<WeatherReport> {
   /** The report could not be refreshed, or its METAR is older than 90 minutes. */
@@ -20,15 +25,21 @@ export interface WeatherState extends AreaReportState<WeatherReport> {
 
 export function useWeather(position: Position | null): WeatherState {
   const currentTime = useCurrentTime();
-  const state = useAreaReport({
+  const { report: areaReport, ...state } = useAreaReport({
     path: WEATHER_PATH,
     position,
     responseSchema: weatherReportSchema,
     timeoutMs: WEATHER_TIMEOUT_MS,
     maxCachedReportCount: 30,
     isReusable: (_report, distanceNm) => distanceNm <= MAX_REUSE_DISTANCE_NM,
+    isEmpty: ({ observation }) => observation === null,
+    selectFallback: (reports) => position && selectSavedReport(reports, position, currentTime),
   });
-  const metar = state.report?.observation?.metar;
+  const report = useMemo(
+    () => areaReport && position && selectNearestStations(areaReport, position),
+    [areaReport, position],
+  );
+  const metar = report?.observation?.metar;
   const isExpired = metar !== undefined && isMetarStale(metar, currentTime);
-  return { ...state, isStale: state.hasRefreshFailed || isExpired };
+  return { ...state, report, isStale: state.hasRefreshFailed || isExpired };
 }

@@ -19,11 +19,11 @@ function useLastReportPosition(): Position | null {
 }
 
 export function WeatherCard(): ReactNode {
-  const { site } = useCurrentSite();
+  const { weatherSite, manualSite, isLoading } = useCurrentSite();
   const isOnline = useIsOnline();
   const lastReportPosition = useLastReportPosition();
   // Offline, a pilot without a position cannot search either, so the last report is the best left.
-  const position = site?.position ?? (isOnline ? null : lastReportPosition);
+  const position = weatherSite?.position ?? (isOnline || isLoading ? null : lastReportPosition);
   const weather = useWeather(position);
   const { report } = weather;
   return (
@@ -31,8 +31,8 @@ export function WeatherCard(): ReactNode {
       <SiteChooser />
       {position && (
         <SectionBlock>
-          {!site && <Text variant="label">For the last place you checked</Text>}
-          <CurrentConditions weather={weather} position={position} />
+          {!weatherSite && <Text variant="label">For the last place you checked</Text>}
+          <CurrentConditions weather={weather} position={position} chosenPlace={manualSite} />
         </SectionBlock>
       )}
       {position && report && (

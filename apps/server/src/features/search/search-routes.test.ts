@@ -17,6 +17,7 @@ async function searchNames(text: string) {
 it.each([
   ['SFO', 'San Francisco Intl (KSFO)'],
   ['ksfo', 'San Francisco Intl (KSFO)'],
+  ['K79J', 'South Alabama Rgnl At Bill Benton Fld (79J)'],
   ['st louis', 'St. Louis, MO'],
   ['Saint Louis, MO', 'St. Louis, MO'],
   ['canon city', 'Cañon City, CO'],

@@ -21,9 +21,9 @@ export function createWeatherCache(
       cache.loadValue({
         key,
         maxAgeMs,
-        async fetchValue() {
+        async fetchValue(previous) {
           await rateLimiter.consumeQuota('all');
-          return fetchValue();
+          return fetchValue(previous);
         },
       }),
   };

@@ -10,7 +10,7 @@ import { rateLimits } from '../../database/schema/rate-limits';
 import { upstreamResponses } from '../../database/schema/upstream';
 import { assignStationBatches } from './station-batches';
 import { createStationFinder } from './station-finder';
-import { createWeatherService } from './weather-service';
+import { createWeatherService, MAX_EMPTY_REPLY_OUTAGE_MS } from './weather-service';
 
 const bundledStations = assignStationBatches(readBundledList('stations'));
 const clock = createTestClock();
@@ -66,6 +66,36 @@ it('answers with a station that only the provider lists, once the list has loade
 it('skips the nearest station if it has no report', async () => {
   fetchMetars.mockImplementation((ids) => fetchSampleMetars(ids.filter((id) => id !== 'KSFO')));
   expect((await requestReport()).observation.station.id).toBe('KHAF');
+});
+
+it('names the nearest station if it has no report', async () => {
+  fetchMetars.mockImplementation((ids) => fetchSampleMetars(ids.filter((id) => id !== 'KTRK')));
+  expect((await requestReport('lat=39.32&lon=-120.14')).silentStations).toMatchObject([
+    { id: 'KTRK' },
+  ]);
+});
+
+it('adds a station that can be the nearest to the position before its rounding', async () => {
+  expect(await requestReport('lat=34.26&lon=-118.41')).toMatchObject({
+    observation: { station: { id: 'KPAI' } },
+    otherObservations: [{ station: { id: 'KWHP' } }],
+  });
+});
+
+it('marks the cached report as a fallback if the provider answers with no reports', async () => {
+  const { observation } = await requestReport();
+  fetchMetars.mockResolvedValue([]);
+  clock.advanceTime(HOUR_MS);
+
+  expect(await requestReport()).toMatchObject({ observation, isFallback: true });
+});
+
+it('drops the cached report once its batch has been empty for 3 hours', async () => {
+  await requestReport();
+  fetchMetars.mockResolvedValue([]);
+  clock.advanceTime(MAX_EMPTY_REPLY_OUTAGE_MS + 1);
+
+  expect((await requestReport()).observation).toBeNull();
 });
 
 it('has no observation far from any station', async () => {

@@ -14,6 +14,7 @@ import { fetchNearestPlaceName } from '../../search/nearest-place';
 import { useWeather, type WeatherState } from '../../weather/use-weather';
 
 export interface RunSite extends SiteSnapshot {
+  /** The position of `weather`, which can be approximate. */
   position: Position | null;
   weather: WeatherState;
   /** The device is reading its position or its stored airspace. It never covers a network request. */
@@ -22,11 +23,12 @@ export interface RunSite extends SiteSnapshot {
 
 export function useRunSite(run: ChecklistRun): RunSite {
   const { apiClient } = useUserSession();
-  const { site, isLoading: isLocating } = useCurrentSite();
+  const { site, weatherSite, isLoading: isLocating } = useCurrentSite();
   const position = site?.position ?? null;
   const drone = useRecord('drone', run.droneId).data ?? null;
   const briefing = useBriefing(position, drone, site?.name ?? undefined);
-  const weather = useWeather(position);
+  const weatherPosition = weatherSite?.position ?? null;
+  const weather = useWeather(weatherPosition);
   const airspaceLookup = useAirspaceLookup(position, BRIEFING_RADIUS_NM);
 
   const devicePosition = site?.origin === 'device' ? roundPosition(site.position) : null;
@@ -36,11 +38,11 @@ export function useRunSite(run: ChecklistRun): RunSite {
     gcTime: 0,
   });
   return {
-    position,
+    position: weatherPosition,
     weather,
     briefing,
     metarSnapshot: weather.report && createMetarSnapshot(weather.report, weather.isStale),
-    defaultSiteName: site?.name ?? nearestPlaceName ?? '',
+    defaultSiteName: weatherSite?.name ?? nearestPlaceName ?? '',
     isLoading: isLocating || airspaceLookup.isLoading,
   };
 }
