@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
-import type { RecordType } from '@drone-pilot/domain/sync/record-types';
-import {
-  SYNC_PROTOCOL_VERSION,
-  type RecordFields,
-  type SyncChange,
-} from '@drone-pilot/domain/sync/sync-protocol';
+import type { RecordFields, RecordType } from '@drone-pilot/domain/sync/record-types';
+import { SYNC_PROTOCOL_VERSION, type SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
 import { signInWithGoogle } from '@drone-pilot/server/features/auth/sign-in-service';
-import { pushChanges } from '@drone-pilot/server/features/sync/sync-service';
+import { pushChanges } from '@drone-pilot/server/features/sync/push-service';
 import type { ServerDependencies } from '@drone-pilot/server/server-dependencies';
 import { createFakeIdToken, SAMPLE_ACCOUNT_NAME } from './fakes/fake-google';
 

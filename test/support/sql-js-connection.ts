@@ -20,8 +20,9 @@ async function prepareStatement(database: Database, sql: string): Promise<Prepar
 }
 
 /** Opens an in-memory SQLite database. Its content outlives `close`, as a file's would. */
-export async function openSqlJsConnection(): Promise<SqliteConnection> {
+export async function openSqlJsConnection(initialSql = ''): Promise<SqliteConnection> {
   const database = new (await initSqlJs()).Database();
+  database.exec(initialSql);
   return createSqliteConnection({
     prepareStatement: (sql) => prepareStatement(database, sql),
     close: () => Promise.resolve(),

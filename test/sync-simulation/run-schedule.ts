@@ -6,7 +6,7 @@ import { createTestClock } from '../support/test-clock';
 import type { TestServer } from '../support/test-server';
 import { backUpUser } from '../sync/server-backup';
 import { assertDeviceState, assertServerState } from './final-assertions';
-import { RECORDS, type Step } from './schedule';
+import { OLDER_DEVICE_INDEX, RECORDS, type Step } from './schedule';
 import { createSimulatedUser } from './simulated-account';
 import { createSimulatedDevice, type SimulatedDevice } from './simulated-device';
 import { createSyncModel } from './sync-model';
@@ -33,6 +33,7 @@ async function syncUntilConverged(devices: SimulatedDevice[]) {
     }
   }
   for (const device of devices) await device.deliverDelayedRequests();
+  for (const device of devices) await device.upgradeApp();
   for (const device of devices) await device.runSync();
 }
 
@@ -54,7 +55,9 @@ export async function runSchedule(
     generateId: createIdGenerator(),
   };
   const devices = await Promise.all(
-    connections.map((connection) => createSimulatedDevice(environment, connection)),
+    connections.map((connection, index) =>
+      createSimulatedDevice(environment, connection, index === OLDER_DEVICE_INDEX),
+    ),
   );
   let backup = await backUpUser(database, userId);
 

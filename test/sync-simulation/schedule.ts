@@ -2,6 +2,9 @@ import fc from 'fast-check';
 
 export const DEVICE_COUNT = 3;
 
+/** This device runs the older app until its 'upgradeApp' step. */
+export const OLDER_DEVICE_INDEX = 0;
+
 /** All devices write the same few records, so that conflicts are frequent. */
 export const RECORDS = [
   { recordType: 'log', id: '00000000-0000-4000-8000-000000000001' },
@@ -39,6 +42,7 @@ export type Step = { deviceIndex: number } & (
 const PARAMETERLESS_STEP_TYPES = [
   'advanceTime',
   'restartApp',
+  'upgradeApp',
   'expireSession',
   'signIn',
   'deliverDelayedRequests',

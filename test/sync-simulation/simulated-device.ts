@@ -4,6 +4,7 @@ import { openLocalStore } from '@drone-pilot/local-store/local-store';
 import type { SqliteConnection } from '@drone-pilot/local-store/sqlite/sqlite-connection';
 import { synchronizeStore } from '@drone-pilot/local-store/sync/sync-engine';
 import type { TestServer } from '../support/test-server';
+import { createOlderTransport, upgradeStore } from '../sync/older-app';
 import {
   createCrashableConnection,
   InjectedNetworkError,
@@ -25,8 +26,10 @@ interface DeviceEnvironment {
 export async function createSimulatedDevice(
   { testServer, userId, model, referenceClock, generateId }: DeviceEnvironment,
   sqliteConnection: SqliteConnection,
+  isOlderApp: boolean,
 ) {
-  const { transport, ...session } = await createSimulatedSession(testServer, userId);
+  const session = await createSimulatedSession(testServer, userId);
+  let transport = isOlderApp ? createOlderTransport(session.transport) : session.transport;
   const connection = createCrashableConnection(sqliteConnection);
   const settings = { isOnline: true, clockOffsetDays: 0 };
   const clock = {
@@ -37,12 +40,18 @@ export async function createSimulatedDevice(
   let store = await openLocalStore({ connection, clock, generateId });
 
   function performWrite(write: Write) {
-    return writeRecord(store, model, write);
+    return writeRecord(store, model, write, isOlderApp);
   }
 
   async function restartApp() {
     await connection.recoverDatabase();
     store = await openLocalStore({ connection, clock, generateId });
+  }
+
+  async function upgradeApp() {
+    if (isOlderApp) await upgradeStore(store);
+    isOlderApp = false;
+    transport = session.transport;
   }
 
   /** Rejects only with an error that no injected fault explains. */
@@ -68,6 +77,7 @@ export async function createSimulatedDevice(
     getStore: () => store,
     performWrite,
     restartApp,
+    upgradeApp,
     attemptSync,
     runSync: () => synchronizeStore({ store, userId, transport }),
     /** The device no longer waits for the responses, so an error response has no effect. */

@@ -7,10 +7,23 @@ export interface ModelWrite {
   /** Unique to the write. Null for a deletion. */
   content: string | null;
   isValid: boolean;
+  /** The older app leaves the new field as it is. */
+  isOlderApp: boolean;
+}
+
+interface OrderedWrite extends ModelWrite {
+  timestampMs: number;
+  baseWrite: OrderedWrite | undefined;
+}
+
+/** Returns the write whose value of the new field `write` builds on, if no deletion is in between. */
+function findNewFieldSource(write: OrderedWrite | undefined): OrderedWrite | undefined {
+  if (!write || write.content === null) return undefined;
+  return write.isOlderApp ? findNewFieldSource(write.baseWrite) : write;
 }
 
 export function createSyncModel() {
-  const writes: (ModelWrite & { timestampMs: number })[] = [];
+  const writes: OrderedWrite[] = [];
 
   function findLatestWrite(recordId: string) {
     return firstBy(
@@ -25,9 +38,16 @@ export function createSyncModel() {
     recordWrite(write: ModelWrite, clockMs: number, baseChangeId: string | undefined) {
       const baseWrite = writes.find(({ changeId }) => changeId === baseChangeId);
       const isClockBehind = baseWrite !== undefined && clockMs <= baseWrite.timestampMs;
-      writes.push({ ...write, timestampMs: isClockBehind ? baseWrite.timestampMs + 1 : clockMs });
+      const timestampMs = isClockBehind ? baseWrite.timestampMs + 1 : clockMs;
+      writes.push({ ...write, timestampMs, baseWrite });
     },
     getExpectedContent: (recordId: string) => findLatestWrite(recordId)?.content ?? null,
+    /** True unless the new field has lost the value that the latest write built on, to an older one. */
+    isNewFieldPreserved(recordId: string, value: string | undefined) {
+      const source = findNewFieldSource(findLatestWrite(recordId));
+      const valueWrite = writes.find(({ content }) => content === value);
+      return !source || (valueWrite !== undefined && valueWrite.timestampMs >= source.timestampMs);
+    },
     /** Returns the content of every valid save of `recordId` other than the latest write. */
     listSupersededContents(recordId: string) {
       const latestWrite = findLatestWrite(recordId);

@@ -19,7 +19,7 @@ async function editAndDeleteEntry(device) {
 }
 
 async function listDeletedNotes({ store }) {
-  return (await listDeletedEntries(store, { limit: 10 })).map((entry) => entry.fields.notes);
+  return (await listDeletedEntries(store, 'log', { limit: 10 })).map((entry) => entry.fields.notes);
 }
 
 it('lists the last version of an entry that was never synced', async ({ phone }) => {

@@ -43,7 +43,9 @@ export function findEntry({ store }: SyncDevice) {
 }
 
 export async function listEarlierNotes({ store }: SyncDevice) {
-  return (await listEarlierVersions(store, RECORD_ID)).map((version) => version.fields.notes);
+  return (await listEarlierVersions(store, 'log', RECORD_ID)).map(
+    (version) => version.fields.notes,
+  );
 }
 
 /** Syncs `device`, and runs `operation` before the first response of `method` reaches it. */

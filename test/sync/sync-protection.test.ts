@@ -1,4 +1,4 @@
-import { MAX_PUSH_BODY_BYTES, MAX_PUSH_CHANGE_COUNT } from '@drone-pilot/domain/sync/sync-protocol';
+import { MAX_PUSH_BODY_BYTES, MAX_PUSH_CHANGE_COUNT } from '@drone-pilot/domain/sync/size-limits';
 import { MAX_NOTES_LENGTH } from '@drone-pilot/domain/values/text';
 import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
 import { times } from 'remeda';

@@ -2,9 +2,9 @@ import { DAY_MS } from '@drone-pilot/domain/values/time';
 import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
 import {
   PURGE_QUEUE_NAME,
-  startLogHistoryJobs,
+  startEarlierVersionJobs,
 } from '@drone-pilot/server/features/sync/earlier-version-jobs';
-import { purgeExpiredLogVersions } from '@drone-pilot/server/features/sync/earlier-version-repository';
+import { purgeEarlierVersions } from '@drone-pilot/server/features/sync/earlier-version-repository';
 import { expect } from 'vitest';
 import { buildChange } from '../support/builders/record-builders';
 import { signInTestUser } from '../support/test-user';
@@ -20,7 +20,7 @@ async function syncDeletedEntry(device) {
 
 function purgeAfterDelay(delayMs) {
   serverClock.advanceTime(delayMs);
-  return purgeExpiredLogVersions(testServer.database, serverClock.getCurrentTime());
+  return purgeEarlierVersions(testServer.database, serverClock.getCurrentTime());
 }
 
 async function countVersions(user) {
@@ -70,14 +70,14 @@ it('keeps the versions of an entry whose ID another user deleted', async ({ user
 });
 
 it('schedules the purge job', async () => {
-  await startLogHistoryJobs(testServer);
+  await startEarlierVersionJobs(testServer);
   expect(await testServer.jobQueue.getSchedules()).toMatchObject([{ name: PURGE_QUEUE_NAME }]);
 });
 
 it('purges when the job runs', async ({ user, phone }) => {
   await syncDeletedEntry(phone);
   serverClock.advanceTime(30 * DAY_MS);
-  await startLogHistoryJobs(testServer);
+  await startEarlierVersionJobs(testServer);
 
   await testServer.jobQueue.send(PURGE_QUEUE_NAME, {});
 

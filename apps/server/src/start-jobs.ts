@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { runWithSchemaLock } from './database/schema-lock';
 import { startAirspaceJobs } from './features/airspace/airspace-jobs';
-import { startLogHistoryJobs } from './features/sync/earlier-version-jobs';
+import { startEarlierVersionJobs } from './features/sync/earlier-version-jobs';
 import { startMailJobs } from './features/mail/mail-jobs';
 import { startNotamJobs } from './features/notams/notam-jobs';
 import type { ServerDependencies } from './server-dependencies';
@@ -10,7 +10,7 @@ type JobStarter = (dependencies: ServerDependencies, logger: FastifyBaseLogger) 
 
 const JOB_STARTERS: JobStarter[] = [
   startMailJobs,
-  startLogHistoryJobs,
+  startEarlierVersionJobs,
   startAirspaceJobs,
   startNotamJobs,
 ];

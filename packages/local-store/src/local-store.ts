@@ -2,6 +2,7 @@ import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { Clock } from '@drone-pilot/domain/values/time';
 import { createEventChannel, type EventChannel } from './event-channel';
 import migrations from './migrations/statements.json';
+import { markAddedFieldsInherited } from './records/added-fields';
 import { openLocalDatabase, type LocalDatabase } from './sqlite/local-database';
 import type { SqliteConnection } from './sqlite/sqlite-connection';
 
@@ -30,6 +31,6 @@ export async function openLocalStore({
   clock,
   generateId,
 }: LocalStoreDependencies): Promise<LocalStore> {
-  const database = await openLocalDatabase(connection, migrations);
+  const database = await openLocalDatabase(connection, migrations, markAddedFieldsInherited);
   return { database, clock, generateId, events: createEventChannel() };
 }

@@ -1,37 +1,30 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import { quoteColumnName } from './column-name';
 import type { QueryExecutor } from './database';
 
+/** The rows of one call have the same properties. A property without a column is ignored. */
 type Row = Record<string, unknown>;
 
-/**
- * A JSON array without escape sequences differs from an array literal only in its brackets, and
- * `JSON.stringify` is five times as fast as the driver's encoder, which handles all other arrays.
- */
-function encodeArray(values: unknown[]): string | unknown[] {
-  const json = JSON.stringify(values);
-  return json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
+function listWrittenColumns(table: PgTable, [firstRow = {}]: Row[]): [string, PgColumn][] {
+  return Object.entries(getTableColumns(table)).filter(
+    ([propertyName]) => propertyName in firstRow,
+  );
 }
 
 /**
- * Binds each column as one array, because Drizzle spends longer building a multi-row VALUES list
- * than PostgreSQL spends executing it.
+ * Binds `rows` as one JSON parameter, because Drizzle spends longer building a multi-row VALUES
+ * list than PostgreSQL spends executing it.
  */
 function buildInsertStatement(table: PgTable, rows: Row[]): SQL {
-  const columns = Object.entries(getTableColumns(table));
-  const columnNames = columns.map(([propertyName]) => quoteColumnName(propertyName));
-  const selections = columns.map(([propertyName, column]) => {
-    const values = rows.map((row) => {
-      const value = row[propertyName] ?? null;
-      return value === null ? null : column.mapToDriverValue(value);
-    });
-    return sql`unnest(${sql.param(encodeArray(values))}::${sql.raw(column.getSQLType())}[])`;
-  });
-  return sql`insert into ${table} (${sql.raw(columnNames.join())}) select ${sql.join(selections, sql`, `)}`;
+  const columns = listWrittenColumns(table, rows);
+  const columnNames = columns.map(([, column]) => quoteColumnName(column));
+  const definitions = columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`);
+  return sql`
+    insert into ${table} (${sql.raw(columnNames.join())})
+    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(definitions.join())})`;
 }
 
-/** An absent property is NULL, and a property without a column is ignored. */
 export async function insertRows(
   executor: QueryExecutor,
   table: PgTable,
@@ -48,4 +41,25 @@ export async function insertMissingRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   await executor.execute(sql`${buildInsertStatement(table, rows)} on conflict do nothing`);
+}
+
+/**
+ * Like `insertRows`, and updates each row whose composite primary key is already stored. A column
+ * without a property keeps its value, also one that a newer server version added.
+ */
+export async function upsertRows(
+  executor: QueryExecutor,
+  table: PgTable,
+  rows: Row[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const keyNames = getTableConfig(table).primaryKeys.flatMap(({ columns }) =>
+    columns.map(quoteColumnName),
+  );
+  const assignments = listWrittenColumns(table, rows)
+    .map(([, column]) => quoteColumnName(column))
+    .map((columnName) => `${columnName} = excluded.${columnName}`);
+  await executor.execute(sql`
+    ${buildInsertStatement(table, rows)}
+    on conflict (${sql.raw(keyNames.join())}) do update set ${sql.raw(assignments.join())}`);
 }

@@ -1,6 +1,6 @@
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
-/** Returns the quoted SQL name of the column that the schema declares as `propertyName`. */
-export function quoteColumnName(propertyName: string): string {
-  return `"${toSnakeCase(propertyName)}"`;
+export function quoteColumnName(column: PgColumn): string {
+  return `"${toSnakeCase(column.name)}"`;
 }

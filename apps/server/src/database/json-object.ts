@@ -10,7 +10,7 @@ export function formatIsoTimestamp(columnName: string): string {
 /** Selects `columns` as one JSON object, which parses much faster than a cell for each column. */
 export function buildJsonObject(columns: Record<string, PgColumn>): SQL {
   const selections = Object.entries(columns).map(([propertyName, column]) => {
-    const columnName = quoteColumnName(propertyName);
+    const columnName = quoteColumnName(column);
     const isTimestamp = column.getSQLType().startsWith('timestamp');
     const value = isTimestamp ? formatIsoTimestamp(columnName) : columnName;
     return `${value} as "${propertyName}"`;

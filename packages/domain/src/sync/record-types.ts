@@ -1,27 +1,73 @@
+import { keys, mapValues } from 'remeda';
 import { z } from 'zod';
-import { checklistRunFieldsSchema, type ChecklistRunFields } from '../checklists/checklist-run';
-import { customItemFieldsSchema, type CustomItemFields } from '../checklists/custom-item';
-import { droneFieldsSchema, type DroneFields } from '../fleet/drone';
-import { flightLogFieldsSchema, type FlightLogFields } from '../logbook/flight-log';
-import { profileFieldsSchema, type ProfileFields } from '../profile/profile';
+import { checklistRunFieldsSchema } from '../checklists/checklist-run';
+import { customItemFieldsSchema } from '../checklists/custom-item';
+import { droneFieldsSchema } from '../fleet/drone';
+import { flightLogFieldsSchema } from '../logbook/flight-log';
+import { PROFILE_ID, profileFieldsSchema } from '../profile/profile';
+import { DAY_MS, FUTURE_DATE_MESSAGE, getUtcDate } from '../values/time';
 
-/** In push order: the small tables come before the logbook. */
-export const RECORD_TYPES = ['profile', 'drone', 'customItem', 'run', 'log'] as const;
-export type RecordType = (typeof RECORD_TYPES)[number];
+export type RecordFields = Record<string, unknown>;
 
-export interface FieldsByRecordType {
-  profile: ProfileFields;
-  drone: DroneFields;
-  customItem: CustomItemFields;
-  run: ChecklistRunFields;
-  log: FlightLogFields;
+/** All that the sync engine knows about a record type, on the device and on the server. */
+export interface RecordDeclaration<Fields = RecordFields> {
+  /** A field that is added after the type's first release needs a default. */
+  fieldsSchema: z.ZodType<Fields> & Pick<z.ZodObject, 'shape'>;
+  /** Each replaced or deleted edit stays restorable. */
+  keepsEarlierVersions?: boolean;
+  /** The ID of the account's only record of this type. That record cannot be deleted. */
+  singletonId?: string;
+  /** An immutable record supersedes every mutable one, and cannot be edited or deleted. */
+  isImmutable?(fields: Fields): boolean;
+  /** A check against the server's clock. Returns the reason that the pilot sees, or null. */
+  findRejectionReason?(fields: NoInfer<Fields>, serverTime: Date): string | null;
 }
 
-export const FIELD_SCHEMAS: { [Type in RecordType]: z.ZodType<FieldsByRecordType[Type]> } = {
-  profile: profileFieldsSchema,
-  drone: droneFieldsSchema,
-  customItem: customItemFieldsSchema,
-  run: checklistRunFieldsSchema,
-  // Compiled, because an import or a push validates thousands of entries.
-  log: z.compile(flightLogFieldsSchema),
+/** Infers `Fields` from the schema, and compiles it, since a sync validates thousands of records. */
+function declareRecordType<Fields>(
+  declaration: RecordDeclaration<Fields>,
+): RecordDeclaration<Fields> {
+  return { ...declaration, fieldsSchema: z.compile(declaration.fieldsSchema) };
+}
+
+/** East of Greenwich the local date can be one day ahead of the UTC date. */
+function rejectFutureDate({ date }: { date: string }, serverTime: Date): string | null {
+  return date > getUtcDate(new Date(serverTime.getTime() + DAY_MS)) ? FUTURE_DATE_MESSAGE : null;
+}
+
+/** In push order: the small tables come before the logbook. */
+const DECLARATIONS = {
+  profile: declareRecordType({ fieldsSchema: profileFieldsSchema, singletonId: PROFILE_ID }),
+  drone: declareRecordType({ fieldsSchema: droneFieldsSchema }),
+  customItem: declareRecordType({ fieldsSchema: customItemFieldsSchema }),
+  run: declareRecordType({
+    fieldsSchema: checklistRunFieldsSchema,
+    isImmutable: (run) => Boolean(run.completedAt),
+  }),
+  log: declareRecordType({
+    fieldsSchema: flightLogFieldsSchema,
+    keepsEarlierVersions: true,
+    findRejectionReason: rejectFutureDate,
+  }),
 };
+
+export type RecordType = keyof typeof DECLARATIONS;
+export const RECORD_TYPES = keys(DECLARATIONS) as [RecordType, ...RecordType[]];
+
+export type FieldsByRecordType = {
+  [Type in RecordType]: z.infer<(typeof DECLARATIONS)[Type]['fieldsSchema']>;
+};
+
+export const FIELD_SCHEMAS = mapValues(DECLARATIONS, ({ fieldsSchema }) => fieldsSchema) as {
+  [Type in RecordType]: z.ZodType<FieldsByRecordType[Type]>;
+};
+
+const FIELD_NAMES = mapValues(DECLARATIONS, ({ fieldsSchema }) => Object.keys(fieldsSchema.shape));
+
+export function getDeclaration(recordType: RecordType): RecordDeclaration {
+  return DECLARATIONS[recordType];
+}
+
+export function listFieldNames(recordType: RecordType): string[] {
+  return FIELD_NAMES[recordType];
+}

@@ -1,73 +1,82 @@
-import type { ConflictState } from '@drone-pilot/domain/records/record-stamp';
 import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { partition } from 'remeda';
-import { runs } from '../schema/runs';
 import { tombstones } from '../schema/sync';
 import type { SyncStatus } from '../schema/sync-columns';
-import { buildJoinCondition, buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
+import { replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
-import { RECORD_TABLES, type SyncedTable } from './record-tables';
+import { convertChangeToRow, convertRowToChange, type LocalChange } from './change-conversion';
+import { RECORD_TABLES } from './record-tables';
 
-/** Builds the condition that a row of `table` has the `id` and `changeId` of one of `changes`. */
-export function buildChangeCondition(table: SyncedTable, changes: SyncChange[]): SQL {
-  const idPairs = changes.map(({ id, changeId }) => [id, changeId]);
-  return buildJoinCondition(
-    table,
-    idPairs,
-    sql`${table.id} = json_each.value ->> 0 and ${table.changeId} = json_each.value ->> 1`,
-  );
+export async function readEdits(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  condition: SQL,
+  limit: number,
+): Promise<LocalChange[]> {
+  if (limit === 0) return [];
+  const table = RECORD_TABLES[recordType];
+  const rows = await executor.select().from(table).where(condition).limit(limit);
+  return rows.map((row) => convertRowToChange(recordType, row));
 }
 
-/** Returns the state of each record or tombstone among `ids`, by ID. */
-export async function readConflictStates(
+export async function readDeletions(
+  executor: QueryExecutor,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<LocalChange[]> {
+  if (limit === 0) return [];
+  const rows = await executor.select().from(tombstones).where(condition).limit(limit);
+  return rows.map(({ recordType, id, updatedAt, changeId, syncStatus }) => ({
+    change: { recordType, id, updatedAt, changeId, fields: null },
+    knownFields: null,
+    syncStatus,
+  }));
+}
+
+function buildTombstoneCondition(recordType: RecordType, ids: string[]): SQL | undefined {
+  return and(eq(tombstones.recordType, recordType), inArray(tombstones.id, ids));
+}
+
+/** Returns the record or tombstone of each of `ids` that has one, by ID. */
+export async function readLocalChanges(
   executor: QueryExecutor,
   recordType: RecordType,
   ids: string[],
-): Promise<Map<string, ConflictState>> {
-  const states = new Map<string, ConflictState>();
-  for (const table of [RECORD_TABLES[recordType], tombstones]) {
-    const isImmutable = (table === runs ? isNotNull(runs.completedAt) : sql`0`).mapWith(Boolean);
-    const rows = await executor
-      .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, isImmutable })
-      .from(table)
-      .where(buildKeyCondition(table.id, ids));
-    for (const row of rows) states.set(row.id, row);
-  }
-  return states;
+): Promise<Map<string, LocalChange>> {
+  const hasId = inArray(RECORD_TABLES[recordType].id, ids);
+  const edits = await readEdits(executor, recordType, hasId, ids.length);
+  const isTombstone = buildTombstoneCondition(recordType, ids);
+  const deletions = await readDeletions(executor, isTombstone, ids.length - edits.length);
+  return new Map([...edits, ...deletions].map((local) => [local.change.id, local]));
 }
 
 /**
  * Stores `changes`, all of `recordType`, and removes the records or tombstones they replace.
- * `storedStates` is the result of `readConflictStates` for their IDs.
+ * `localChanges` is the result of `readLocalChanges` for their IDs.
  */
 export async function writeChanges(
   executor: QueryExecutor,
   recordType: RecordType,
   changes: SyncChange[],
   syncStatus: SyncStatus,
-  storedStates: Map<string, ConflictState>,
+  localChanges: Map<string, LocalChange>,
 ): Promise<void> {
-  const recordTable = RECORD_TABLES[recordType];
+  const table = RECORD_TABLES[recordType];
   const [deletions, edits] = partition(changes, (change) => change.fields === null);
-  const groups = [
-    { group: edits, targetTable: recordTable, replacedTable: tombstones },
-    { group: deletions, targetTable: tombstones, replacedTable: recordTable },
-  ];
-  for (const { group, targetTable, replacedTable } of groups) {
-    const storedIds = group.map((change) => change.id).filter((id) => storedStates.has(id));
-    if (storedIds.length > 0) {
-      await executor.delete(replacedTable).where(buildKeyCondition(replacedTable.id, storedIds));
-    }
-    const rows = group.map(({ id, updatedAt, changeId, fields }) => ({
-      recordType,
-      id,
-      updatedAt,
-      changeId,
-      syncStatus,
-      ...fields,
-    }));
-    await replaceRows(executor, targetTable, rows);
+
+  const deletedIds = deletions.map(({ id }) => id);
+  if (deletedIds.length > 0) await executor.delete(table).where(inArray(table.id, deletedIds));
+  const restoredIds = edits
+    .map(({ id }) => id)
+    .filter((id) => localChanges.get(id)?.knownFields === null);
+  if (restoredIds.length > 0) {
+    await executor.delete(tombstones).where(buildTombstoneCondition(recordType, restoredIds));
   }
+
+  const recordRows = edits.map((change) => convertChangeToRow(change, syncStatus));
+  const tombstoneRows = deletions.map((change) => convertChangeToRow(change, syncStatus));
+  await replaceRows(executor, table, recordRows);
+  await replaceRows(executor, tombstones, tombstoneRows);
 }

@@ -1,68 +1,75 @@
-import {
-  flightLogFieldsSchema,
-  type FlightLogFields,
-} from '@drone-pilot/domain/logbook/flight-log';
 import { computeRetentionCutoff } from '@drone-pilot/domain/records/deletion-retention';
-import { desc, eq, gt, max, sql } from 'drizzle-orm';
+import type { WriteStamp } from '@drone-pilot/domain/records/record-stamp';
+import { readKnownFields } from '@drone-pilot/domain/sync/known-fields';
+import {
+  FIELD_SCHEMAS,
+  type FieldsByRecordType,
+  type RecordType,
+} from '@drone-pilot/domain/sync/record-types';
+import { and, desc, eq, gt, max, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { LocalStore } from '../local-store';
-import { logVersions, tombstones } from '../schema/sync';
+import { earlierVersions, tombstones } from '../schema/sync';
+import { TOMBSTONE_JOIN_CONDITION } from './earlier-version-storage';
 
-export interface EarlierVersion {
-  changeId: string;
-  updatedAt: string;
-  fields: FlightLogFields;
+export interface LocalEarlierVersion<Type extends RecordType> extends WriteStamp {
+  fields: FieldsByRecordType[Type];
 }
 
-export interface DeletedEntry {
+export interface DeletedEntry<Type extends RecordType> {
   id: string;
   /** The start of the retention period. */
   lastSupersededAt: string;
   /** The newest version. Saving it under `id` restores the entry. */
-  fields: FlightLogFields;
+  fields: FieldsByRecordType[Type];
 }
 
-/** Lists the superseded versions of the entry `entryId`, newest first. */
-export async function listEarlierVersions(
+/** Lists the earlier versions of the entry `entryId`, newest first. */
+export async function listEarlierVersions<Type extends RecordType>(
   store: LocalStore,
+  recordType: Type,
   entryId: string,
-): Promise<EarlierVersion[]> {
-  const { changeId, updatedAt, fields } = logVersions;
+): Promise<LocalEarlierVersion<Type>[]> {
+  const { changeId, updatedAt, fields } = earlierVersions;
   const rows = await store.database.runQuery((executor) =>
     executor
       .select({ changeId, updatedAt, fields })
-      .from(logVersions)
-      .where(eq(logVersions.entryId, entryId))
+      .from(earlierVersions)
+      .where(and(eq(earlierVersions.recordType, recordType), eq(earlierVersions.entryId, entryId)))
       .orderBy(desc(updatedAt), desc(changeId)),
   );
-  return rows.map((row) => ({ ...row, fields: flightLogFieldsSchema.parse(row.fields) }));
+  const schema = FIELD_SCHEMAS[recordType];
+  return rows.map((row) => ({ ...row, fields: readKnownFields(schema, row.fields) }));
 }
 
 /** Lists one page of the deleted entries that are restorable, most recently deleted first. */
-export async function listDeletedEntries(
+export async function listDeletedEntries<Type extends RecordType>(
   store: LocalStore,
+  recordType: Type,
   { limit, offset = 0 }: { limit: number; offset?: number },
-): Promise<DeletedEntry[]> {
+): Promise<DeletedEntry<Type>[]> {
   const cutoff = computeRetentionCutoff(store.clock.getCurrentTime());
-  const lastSupersededAt = max(logVersions.supersededAt).mapWith(String);
+  const lastSupersededAt = max(earlierVersions.supersededAt).mapWith(String);
   const rows = await store.database.runQuery((executor) => {
-    const candidates = alias(logVersions, 'candidates');
+    const candidates = alias(earlierVersions, 'candidates');
     const newestFields = executor
       .select({ fields: candidates.fields })
       .from(candidates)
-      .where(eq(candidates.entryId, tombstones.id))
+      .where(and(eq(candidates.recordType, recordType), eq(candidates.entryId, tombstones.id)))
       .orderBy(desc(candidates.updatedAt), desc(candidates.changeId))
       .limit(1);
-    const fields = sql`${newestFields}`.mapWith(logVersions.fields);
+    const fields = sql`${newestFields}`.mapWith(earlierVersions.fields);
     return executor
       .select({ id: tombstones.id, lastSupersededAt, fields })
-      .from(logVersions)
-      .innerJoin(tombstones, eq(tombstones.id, logVersions.entryId))
-      .groupBy(logVersions.entryId)
+      .from(earlierVersions)
+      .innerJoin(tombstones, TOMBSTONE_JOIN_CONDITION)
+      .where(eq(tombstones.recordType, recordType))
+      .groupBy(earlierVersions.entryId)
       .having(gt(lastSupersededAt, cutoff))
       .orderBy(desc(tombstones.updatedAt), tombstones.id)
       .limit(limit)
       .offset(offset);
   });
-  return rows.map((row) => ({ ...row, fields: flightLogFieldsSchema.parse(row.fields) }));
+  const schema = FIELD_SCHEMAS[recordType];
+  return rows.map((row) => ({ ...row, fields: readKnownFields(schema, row.fields) }));
 }

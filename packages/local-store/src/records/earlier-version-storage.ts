@@ -1,106 +1,102 @@
 import { computeRetentionCutoff } from '@drone-pilot/domain/records/deletion-retention';
-import type { LogVersion, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { and, eq, inArray, lte, max, not, type SQL } from 'drizzle-orm';
+import type { RecordType } from '@drone-pilot/domain/sync/record-types';
+import {
+  convertEarlierVersionToChange,
+  convertToEarlierVersions,
+  type EarlierVersion,
+  type SyncChange,
+} from '@drone-pilot/domain/sync/sync-protocol';
+import { and, eq, inArray, lte, max } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
-import { logs } from '../schema/logs';
-import { logVersions, tombstones } from '../schema/sync';
-import { buildKeyCondition, replaceRows } from '../sqlite/batch-statements';
+import { earlierVersions, tombstones } from '../schema/sync';
+import { replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
-import { buildChangeCondition } from './change-storage';
-import { getFieldColumns } from './record-tables';
+import type { LocalChange } from './change-conversion';
 
-/** Copies the log entries that match `condition` to `logVersions`. */
-async function archiveLogs(
+/** Joins an earlier version to the tombstone of its entry. */
+export const TOMBSTONE_JOIN_CONDITION = and(
+  eq(tombstones.recordType, earlierVersions.recordType),
+  eq(tombstones.id, earlierVersions.entryId),
+);
+
+/** Stores `replacedChanges` as earlier versions, if their record type keeps them. */
+export function keepEarlierVersions(
   executor: QueryExecutor,
-  condition: SQL | undefined,
+  replacedChanges: LocalChange[],
   currentTime: Date,
 ): Promise<void> {
-  const { id, changeId, updatedAt, syncStatus } = logs;
-  const rows = await executor
-    .select({ entryId: id, changeId, updatedAt, syncStatus, fields: getFieldColumns('log') })
-    .from(logs)
-    .where(condition);
-
-  const supersededAt = currentTime.toISOString();
-  await replaceRows(
-    executor,
-    logVersions,
-    rows.map((row) => ({ ...row, supersededAt, isPending: row.syncStatus === 'pending' })),
+  const rows = replacedChanges.flatMap(({ change, syncStatus }) =>
+    convertToEarlierVersions([change], currentTime).map((version) => ({
+      ...version,
+      isPending: syncStatus === 'pending',
+    })),
   );
+  return replaceRows(executor, earlierVersions, rows);
 }
 
-/** Archives the log entries that `changes` replace and that match `condition`. */
-export function archiveReplacedLogs(
+export function writePulledEarlierVersions(
   executor: QueryExecutor,
-  changes: SyncChange[],
-  currentTime: Date,
-  condition?: SQL,
-): Promise<void> {
-  const ids = changes.map((change) => change.id);
-  const isReplaced = and(buildKeyCondition(logs.id, ids), not(buildChangeCondition(logs, changes)));
-  return archiveLogs(executor, and(isReplaced, condition), currentTime);
-}
-
-/**
- * Archives the log entries that hold one of `supersededChanges`. The server's copy can be on a later
- * page than the change that replaces the entry, and a restore between the two pages would lose it.
- */
-export async function archiveSupersededLogs(
-  executor: QueryExecutor,
-  supersededChanges: SyncChange[],
-  currentTime: Date,
-): Promise<void> {
-  if (supersededChanges.length === 0) return;
-  await archiveLogs(executor, buildChangeCondition(logs, supersededChanges), currentTime);
-}
-
-export function writePulledLogVersions(
-  executor: QueryExecutor,
-  versions: LogVersion[],
+  versions: EarlierVersion[],
 ): Promise<void> {
   const rows = versions.map((version) => ({ ...version, isPending: false }));
-  return replaceRows(executor, logVersions, rows);
+  return replaceRows(executor, earlierVersions, rows);
 }
 
-/** Reads at most one version of each entry, because the IDs of a push must be distinct. */
-export async function readPendingLogVersions(
+/** Reads at most one version of each entry, because the records of a push must be distinct. */
+export async function readPendingEarlierVersions(
   executor: QueryExecutor,
   limit: number,
 ): Promise<SyncChange[]> {
-  const { entryId, changeId, updatedAt, fields } = logVersions;
   const rows = await executor
-    .select({ id: entryId, changeId, updatedAt, fields })
-    .from(logVersions)
-    .where(eq(logVersions.isPending, true))
-    .groupBy(entryId)
+    .select()
+    .from(earlierVersions)
+    .where(eq(earlierVersions.isPending, true))
+    .groupBy(earlierVersions.entryId)
     .limit(limit);
-  return rows.map((row) => ({ recordType: 'log', ...row }));
+  return rows.map(convertEarlierVersionToChange);
 }
 
 /** A version that the server rejected is not sent again, and remains on this device only. */
-export async function acknowledgeLogVersions(
+export async function acknowledgeEarlierVersions(
   executor: QueryExecutor,
   changes: SyncChange[],
 ): Promise<void> {
   const changeIds = changes.map((change) => change.changeId);
   await executor
-    .update(logVersions)
+    .update(earlierVersions)
     .set({ isPending: false })
-    .where(buildKeyCondition(logVersions.changeId, changeIds));
+    .where(inArray(earlierVersions.changeId, changeIds));
 }
 
 /** Deletes the acknowledged versions of each deleted entry whose retention period has ended. */
-export async function purgeExpiredLogVersions(store: LocalStore): Promise<void> {
+export async function purgeEarlierVersions(store: LocalStore): Promise<void> {
   const cutoff = computeRetentionCutoff(store.clock.getCurrentTime());
+  const { entryId, supersededAt, isPending } = earlierVersions;
   await store.database.runQuery((executor) => {
     const expiredEntryIds = executor
-      .select({ entryId: logVersions.entryId })
-      .from(logVersions)
-      .innerJoin(tombstones, eq(tombstones.id, logVersions.entryId))
-      .groupBy(logVersions.entryId)
-      .having(lte(max(logVersions.supersededAt), cutoff));
+      .select({ entryId })
+      .from(earlierVersions)
+      .innerJoin(tombstones, TOMBSTONE_JOIN_CONDITION)
+      .groupBy(entryId)
+      .having(lte(max(supersededAt), cutoff));
     return executor
-      .delete(logVersions)
-      .where(and(inArray(logVersions.entryId, expiredEntryIds), eq(logVersions.isPending, false)));
+      .delete(earlierVersions)
+      .where(and(inArray(entryId, expiredEntryIds), eq(isPending, false)));
   });
+}
+
+/** Returns the newest earlier version of each of `entryIds` that has one, by ID. */
+export async function readNewestEarlierVersions(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  entryIds: string[],
+): Promise<Map<string, SyncChange>> {
+  if (entryIds.length === 0) return new Map();
+  const { entryId, updatedAt, changeId } = earlierVersions;
+  const rows = await executor
+    .select()
+    .from(earlierVersions)
+    .where(and(eq(earlierVersions.recordType, recordType), inArray(entryId, entryIds)))
+    .orderBy(updatedAt, changeId);
+  return new Map(rows.map((row) => [row.entryId, convertEarlierVersionToChange(row)]));
 }

@@ -45,6 +45,15 @@ it('returns null for a deleted record', async () => {
   expect(await findRecord(store, 'log', id)).toBeNull();
 });
 
+it('writes nothing for a save without a change', async () => {
+  const [id] = await addRecords(store, 'log', [buildLog()]);
+  const expectedRecord = await findRecord(store, 'log', id);
+
+  await updateRecord(store, 'log', id, (entry) => ({ ...entry, notes: ' ' }));
+
+  expect(await findRecord(store, 'log', id)).toEqual(expectedRecord);
+});
+
 it('keeps both of two concurrent updates', async () => {
   const [id] = await addRecords(store, 'run', [buildRun()]);
 

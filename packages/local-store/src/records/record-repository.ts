@@ -1,15 +1,13 @@
-import { computeUpdatedAt } from '@drone-pilot/domain/records/record-stamp';
-import {
-  FIELD_SCHEMAS,
-  type FieldsByRecordType,
-  type RecordType,
-} from '@drone-pilot/domain/sync/record-types';
+import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
 import { eq } from 'drizzle-orm';
+import { chunk } from 'remeda';
 import type { LocalStore } from '../local-store';
 import type { QueryExecutor } from '../sqlite/local-database';
-import { readConflictStates, writeChanges } from './change-storage';
-import { archiveReplacedLogs } from './earlier-version-storage';
-import { RECORD_TABLES, type LocalRecord } from './record-tables';
+import { storeEdits } from './edit-storage';
+import { RECORD_TABLES, type LocalRecord, type RecordTable } from './record-tables';
+
+/** Keeps each statement within SQLite's limit on parameters. */
+const EDIT_BATCH_SIZE = 1000;
 
 export interface RecordEdit<Type extends RecordType> {
   id: string;
@@ -19,7 +17,7 @@ export interface RecordEdit<Type extends RecordType> {
 
 export interface EditTransaction<Type extends RecordType> {
   executor: QueryExecutor;
-  /** Validates and stamps `edits`, and stores them as pending changes. */
+  /** Validates and stamps `edits`, and stores them as pending. An edit that changes nothing is skipped. */
   writeEdits: (edits: RecordEdit<Type>[]) => Promise<void>;
 }
 
@@ -30,24 +28,9 @@ export async function runEditTransaction<Type extends RecordType, Result>(
   operation: (transaction: EditTransaction<Type>) => Promise<Result>,
 ): Promise<Result> {
   async function writeEdits(executor: QueryExecutor, edits: RecordEdit<Type>[]): Promise<void> {
-    const ids = edits.map((edit) => edit.id);
-    const previousStates = await readConflictStates(executor, recordType, ids);
-    const currentTime = store.clock.getCurrentTime();
-    const changes = edits.map(({ id, fields }) => {
-      const previousState = previousStates.get(id);
-      if (previousState?.isImmutable) throw new Error(`${recordType} ${id} is immutable`);
-      return {
-        recordType,
-        id,
-        updatedAt: computeUpdatedAt(currentTime, previousState?.updatedAt),
-        changeId: store.generateId(),
-        fields: fields && FIELD_SCHEMAS[recordType].parse(fields),
-      };
-    });
-    if (recordType === 'log' && previousStates.size > 0) {
-      await archiveReplacedLogs(executor, changes, currentTime);
+    for (const batch of chunk(edits, EDIT_BATCH_SIZE)) {
+      await storeEdits(store, executor, recordType, batch);
     }
-    await writeChanges(executor, recordType, changes, 'pending', previousStates);
   }
 
   const result = await store.database.runTransaction((executor) =>
@@ -62,7 +45,7 @@ async function readRecord<Type extends RecordType>(
   recordType: Type,
   id: string,
 ): Promise<LocalRecord<Type> | null> {
-  const table: (typeof RECORD_TABLES)[RecordType] = RECORD_TABLES[recordType];
+  const table: RecordTable = RECORD_TABLES[recordType];
   const [row] = await executor.select().from(table).where(eq(table.id, id));
   return (row as LocalRecord<Type> | undefined) ?? null;
 }

@@ -1,15 +1,12 @@
 import type { SyncedRecord } from '@drone-pilot/domain/records/record-stamp';
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
-import { getTableColumns } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { keys, omit } from 'remeda';
 import { customItems } from '../schema/custom-items';
 import { drones } from '../schema/drones';
 import { logs } from '../schema/logs';
 import { profiles } from '../schema/profiles';
 import { runs } from '../schema/runs';
 import { tombstones } from '../schema/sync';
-import { syncColumns, type SyncStatus } from '../schema/sync-columns';
+import type { SyncStatus } from '../schema/sync-columns';
 
 export type LocalRecord<Type extends RecordType> = SyncedRecord<FieldsByRecordType[Type]> & {
   syncStatus: SyncStatus;
@@ -25,11 +22,7 @@ export const RECORD_TABLES = {
   log: logs,
 } satisfies { [Type in RecordType]: { $inferSelect: LocalRecord<Type> } };
 
+export type RecordTable = (typeof RECORD_TABLES)[RecordType];
+
 /** Every table that has the sync columns. */
 export const SYNCED_TABLES = [...Object.values(RECORD_TABLES), tombstones];
-export type SyncedTable = (typeof SYNCED_TABLES)[number];
-
-/** Returns the columns of `recordType` other than the sync columns, by field name. */
-export function getFieldColumns(recordType: RecordType): Record<string, SQLiteColumn> {
-  return omit(getTableColumns(RECORD_TABLES[recordType]), keys(syncColumns));
-}

@@ -1,9 +1,9 @@
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { syncColumns } from './sync-columns';
+import { recordColumns } from './sync-columns';
 
 export const drones = sqliteTable('drones', {
-  ...syncColumns,
+  ...recordColumns,
   nickname: text().notNull(),
   model: text().notNull(),
   type: text({ enum: DRONE_TYPES }).notNull(),

@@ -1,12 +1,12 @@
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPES } from '@drone-pilot/domain/logbook/flight-log';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { createUnsyncedIndex, syncColumns } from './sync-columns';
+import { createUnsyncedIndex, recordColumns } from './sync-columns';
 
 export const logs = sqliteTable(
   'logs',
   {
-    ...syncColumns,
+    ...recordColumns,
     date: text().notNull(),
     locationName: text().notNull(),
     lat: real(),

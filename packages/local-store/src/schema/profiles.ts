@@ -1,9 +1,9 @@
 import { PILOT_CATEGORIES } from '@drone-pilot/domain/profile/profile';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { syncColumns } from './sync-columns';
+import { recordColumns } from './sync-columns';
 
 export const profiles = sqliteTable('profiles', {
-  ...syncColumns,
+  ...recordColumns,
   displayName: text().notNull(),
   certificateNumber: text(),
   pilotCategory: text({ enum: PILOT_CATEGORIES }).notNull(),

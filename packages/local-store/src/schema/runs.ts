@@ -4,12 +4,12 @@ import {
 } from '@drone-pilot/domain/checklists/checklist-run';
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { createUnsyncedIndex, syncColumns } from './sync-columns';
+import { createUnsyncedIndex, recordColumns } from './sync-columns';
 
 export const runs = sqliteTable(
   'runs',
   {
-    ...syncColumns,
+    ...recordColumns,
     templateId: text().notNull(),
     pilotName: text().notNull(),
     certificateNumber: text().notNull(),

@@ -1,6 +1,6 @@
-import { getTableColumns, getTableName, sql, type SQL, type Table } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'remeda';
 import type { QueryExecutor } from './local-database';
 import type { SqliteValue } from './sqlite-connection';
@@ -38,18 +38,4 @@ export async function replaceRows(
   }
 }
 
-/**
- * Builds the condition that a row of `table` satisfies `joinCondition` with an element of `values`,
- * which it reads as `json_each.value`. The join uses an index of `table`, whereas `IN` would first
- * build a temporary index of `values`.
- */
-export function buildJoinCondition(table: Table, values: unknown[], joinCondition: SQL): SQL {
-  return sql`${table}.rowid in (
-    select ${table}.rowid from json_each(${JSON.stringify(values)})
-    cross join ${table} on ${joinCondition})`;
-}
-
-/** Builds the condition `keyColumn IN keys`, with one parameter for any number of keys. */
-export function buildKeyCondition(keyColumn: SQLiteColumn, keys: string[]): SQL {
-  return buildJoinCondition(keyColumn.table, keys, sql`${keyColumn} = json_each.value`);
-}
+export { inArray as buildKeyCondition } from 'drizzle-orm';

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
+import { difference } from 'remeda';
 import type { SqliteConnection, SqliteValue } from './sqlite-connection';
 
 /** Drizzle, and the driver's `executeStatement` for the batch statements. */
@@ -22,16 +23,32 @@ const CONNECTION_PRAGMAS = [
   sql`pragma cache_size = -32000`,
   // Keeps the statement journal of a batch insert out of a temporary file.
   sql`pragma temp_store = memory`,
-  // Without this, the implicit deletion of INSERT OR REPLACE fires no trigger.
-  sql`pragma recursive_triggers = on`,
 ];
 
+/** Runs in the transaction of an upgrade, with the name of each new column as "table.column". */
+type UpgradeHandler = (executor: QueryExecutor, addedColumnNames: string[]) => Promise<void>;
+
+async function listColumnNames(executor: QueryExecutor): Promise<string[]> {
+  const rows = await executor.values<[string]>(sql`
+    select tables.name || '.' || columns.name
+    from sqlite_schema as tables, pragma_table_info(tables.name) as columns`);
+  return rows.flat();
+}
+
 /** `migrations[n]` holds the statements that raise `PRAGMA user_version` from n to n + 1. */
-async function applyMigrations(executor: QueryExecutor, migrations: string[][]): Promise<void> {
+async function applyMigrations(
+  executor: QueryExecutor,
+  migrations: string[][],
+  onUpgrade?: UpgradeHandler,
+): Promise<void> {
   const [schemaVersion] = await executor.get<[number]>(sql`pragma user_version`);
   if (schemaVersion >= migrations.length) return;
+  const previousColumnNames = await listColumnNames(executor);
   for (const statement of migrations.slice(schemaVersion).flat()) {
     await executor.run(sql.raw(statement));
+  }
+  if (schemaVersion > 0) {
+    await onUpgrade?.(executor, difference(await listColumnNames(executor), previousColumnNames));
   }
   await executor.run(sql.raw(`pragma user_version = ${migrations.length}`));
 }
@@ -39,6 +56,7 @@ async function applyMigrations(executor: QueryExecutor, migrations: string[][]):
 export async function openLocalDatabase(
   connection: SqliteConnection,
   migrations: string[][],
+  onUpgrade?: UpgradeHandler,
 ): Promise<LocalDatabase> {
   const drizzleDatabase = drizzle(
     async (statement, parameters: SqliteValue[], method) => {
@@ -57,7 +75,7 @@ export async function openLocalDatabase(
 
   const enqueueTask = pLimit(1);
   for (const pragma of CONNECTION_PRAGMAS) await executor.run(pragma);
-  await executor.transaction(() => applyMigrations(executor, migrations));
+  await executor.transaction(() => applyMigrations(executor, migrations, onUpgrade));
   return {
     runQuery: (operation) => enqueueTask(() => operation(executor)),
     runTransaction: (operation) =>

@@ -1,28 +1,33 @@
-import { MAX_PUSH_BODY_BYTES, MAX_PUSH_CHANGE_COUNT } from '@drone-pilot/domain/sync/sync-protocol';
+import { MAX_PAGE_BYTES, MAX_PUSH_CHANGE_COUNT } from '@drone-pilot/domain/sync/size-limits';
 import { MAX_NOTES_LENGTH } from '@drone-pilot/domain/values/text';
 import { buildChange, buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { times } from 'remeda';
 import { expect, it } from 'vitest';
-import { limitBatchSize } from './batch-size';
+import { splitIntoBatches } from './batch-size';
 
-function buildFullBatch(fields) {
-  return times(MAX_PUSH_CHANGE_COUNT, () => buildChange({ fields }));
+function buildChanges(changeCount, fields) {
+  return times(changeCount, () => buildChange({ fields }));
 }
 
-it('keeps a full batch of ordinary entries', () => {
-  expect(limitBatchSize(buildFullBatch(buildLog()))).toHaveLength(MAX_PUSH_CHANGE_COUNT);
+it('keeps a full batch of ordinary entries whole', () => {
+  expect(splitIntoBatches(buildChanges(MAX_PUSH_CHANGE_COUNT, buildLog()))).toHaveLength(1);
 });
 
 it.each([
   ['multibyte characters', buildLog({ notes: '€'.repeat(MAX_NOTES_LENGTH) })],
   ['control characters', buildLog({ notes: '\u0001'.repeat(MAX_NOTES_LENGTH) })],
   ['nested text', { answers: { wind: { note: '€'.repeat(MAX_NOTES_LENGTH) } } }],
-])('stays within MAX_PUSH_BODY_BYTES with %s', (_title, fields) => {
-  const batch = limitBatchSize(buildFullBatch(fields));
-  expect(Buffer.byteLength(JSON.stringify(batch))).toBeLessThan(MAX_PUSH_BODY_BYTES);
+])('stays within MAX_PAGE_BYTES with %s', (_title, fields) => {
+  const batches = splitIntoBatches([
+    ...buildChanges(100, fields),
+    ...buildChanges(500, buildLog()),
+  ]);
+  const byteCounts = batches.map((batch) => Buffer.byteLength(JSON.stringify(batch)));
+  expect(Math.max(...byteCounts)).toBeLessThanOrEqual(MAX_PAGE_BYTES);
 });
 
-it('keeps a single change whose estimate exceeds the limit', () => {
-  const changes = [buildChange({ fields: { notes: 'x'.repeat(MAX_PUSH_BODY_BYTES / 2) } })];
-  expect(limitBatchSize(changes)).toHaveLength(1);
+it('gives a change above the limit its own batch', () => {
+  const largeChange = buildChange({ fields: { notes: 'x'.repeat(MAX_PAGE_BYTES) } });
+  const smallChange = buildChange();
+  expect(splitIntoBatches([largeChange, smallChange])).toEqual([[largeChange], [smallChange]]);
 });

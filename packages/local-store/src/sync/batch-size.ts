@@ -1,25 +1,10 @@
-import { MAX_PUSH_BODY_BYTES, type SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
+import { countJsonBytes, MAX_PAGE_BYTES } from '@drone-pilot/domain/sync/size-limits';
+import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
+import { chunk } from 'remeda';
 
-/** JSON spends the most on a control character, such as \u0001. */
-const MAX_BYTES_PER_CODE_UNIT = 6;
-/** Covers the stamp, the field names, the numbers and booleans, and a share of the envelope. */
-const MAX_OVERHEAD_BYTES = 2000;
-
-/** An upper bound, which is much faster to compute than the JSON of `change`. */
-function estimateByteCount({ fields }: SyncChange): number {
-  let codeUnitCount = 0;
-  for (const value of Object.values(fields ?? {})) {
-    if (typeof value === 'string') codeUnitCount += value.length;
-    else if (value && typeof value === 'object') codeUnitCount += JSON.stringify(value).length;
-  }
-  return MAX_OVERHEAD_BYTES + MAX_BYTES_PER_CODE_UNIT * codeUnitCount;
-}
-
-/** Returns a prefix of `changes` that fits the server's body limit, and at least the first one. */
-export function limitBatchSize(changes: SyncChange[]): SyncChange[] {
-  let byteCount = 0;
-  return changes.filter((change, index) => {
-    byteCount += estimateByteCount(change);
-    return index === 0 || byteCount <= MAX_PUSH_BODY_BYTES;
-  });
+/** Splits `changes` into batches of at most MAX_PAGE_BYTES. A larger change is a batch by itself. */
+export function splitIntoBatches(changes: SyncChange[]): SyncChange[][] {
+  const batchCount = Math.ceil(countJsonBytes(changes) / MAX_PAGE_BYTES);
+  if (batchCount === 1 || changes.length === 1) return [changes];
+  return chunk(changes, Math.ceil(changes.length / batchCount)).flatMap(splitIntoBatches);
 }

@@ -1,25 +1,19 @@
 import { RECORD_TYPES, type RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { eq, getTableName, sql, type SQL } from 'drizzle-orm';
-import { groupBy, zip } from 'remeda';
+import { and, eq, getTableName, inArray, sql } from 'drizzle-orm';
+import { entries, groupBy, zip } from 'remeda';
 import type { LocalStore } from '../local-store';
-import { buildChangeCondition } from '../records/change-storage';
+import type { LocalChange } from '../records/change-conversion';
+import { readDeletions, readEdits, readLocalChanges } from '../records/change-storage';
 import {
-  acknowledgeLogVersions,
-  archiveSupersededLogs,
-  readPendingLogVersions,
+  acknowledgeEarlierVersions,
+  keepEarlierVersions,
+  readPendingEarlierVersions,
 } from '../records/earlier-version-storage';
-import {
-  getFieldColumns,
-  RECORD_TABLES,
-  SYNCED_TABLES,
-  type SyncedTable,
-} from '../records/record-tables';
-import { logVersions, tombstones } from '../schema/sync';
+import { RECORD_TABLES, SYNCED_TABLES } from '../records/record-tables';
+import { earlierVersions, tombstones } from '../schema/sync';
 import { IS_UNSYNCED } from '../schema/sync-columns';
-import { buildKeyCondition } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
-import { decodeChangeRows, type ChangeRow } from './change-rows';
 
 const IS_PENDING = sql`${IS_UNSYNCED} and sync_status = 'pending'`;
 
@@ -37,55 +31,40 @@ async function listPendingRecordTypes(executor: QueryExecutor): Promise<RecordTy
   return RECORD_TYPES.filter((_, index) => flags[index] === 1);
 }
 
-function buildPendingCondition(table: SyncedTable, excludedIds: string[]): SQL {
-  return sql`${IS_PENDING} and not ${buildKeyCondition(table.id, excludedIds)}`;
-}
-
-async function readPendingEdits(
-  executor: QueryExecutor,
-  recordType: RecordType,
-  excludedIds: string[],
-  limit: number,
-): Promise<SyncChange[]> {
-  const table = RECORD_TABLES[recordType];
-  const fieldColumns = getFieldColumns(recordType);
-  const query = executor
-    .select({ id: table.id, updatedAt: table.updatedAt, changeId: table.changeId, ...fieldColumns })
-    .from(table)
-    .where(buildPendingCondition(table, excludedIds))
-    .limit(limit);
-  return decodeChangeRows(recordType, fieldColumns, await executor.values<ChangeRow>(query));
-}
-
 /**
- * Reads up to `limit` pending changes of records that have none in `changesInFlight`: edits in
- * RECORD_TYPES order, then tombstones. When all of those are acknowledged, it reads the superseded
- * log versions, which the server resolves like any late edit.
+ * Reads up to `limit` pending changes: edits in RECORD_TYPES order, then deletions. When all of
+ * those are acknowledged, it reads the earlier versions, which the server resolves like any late edit.
  */
 export async function readPendingChanges(
   executor: QueryExecutor,
   limit: number,
-  changesInFlight: SyncChange[],
 ): Promise<SyncChange[]> {
-  const idsInFlight = changesInFlight.map((change) => change.id);
-  const changes: SyncChange[] = [];
+  const pending: LocalChange[] = [];
   for (const recordType of await listPendingRecordTypes(executor)) {
-    changes.push(
-      ...(await readPendingEdits(executor, recordType, idsInFlight, limit - changes.length)),
-    );
+    pending.push(...(await readEdits(executor, recordType, IS_PENDING, limit - pending.length)));
   }
-  if (changes.length === limit) return changes;
+  pending.push(...(await readDeletions(executor, IS_PENDING, limit - pending.length)));
+  if (pending.length === 0) return readPendingEarlierVersions(executor, limit);
+  return pending.map(({ change }) => change);
+}
 
-  const rows = await executor
-    .select()
-    .from(tombstones)
-    .where(buildPendingCondition(tombstones, idsInFlight))
-    .limit(limit - changes.length);
-  for (const { recordType, id, updatedAt, changeId } of rows) {
-    changes.push({ recordType, id, updatedAt, changeId, fields: null });
+/**
+ * Keeps each of `supersededChanges` that is still the local record. The server's copy can be on a
+ * later page than the change that replaces the record, and a restore between the two would lose it.
+ */
+async function keepSupersededRecords(
+  executor: QueryExecutor,
+  supersededChanges: SyncChange[],
+  currentTime: Date,
+): Promise<void> {
+  const groups = groupBy(supersededChanges, (change) => change.recordType);
+  for (const [recordType, group] of entries(groups)) {
+    const ids = group.map(({ id }) => id);
+    const changeIds = new Set(group.map(({ changeId }) => changeId));
+    const localChanges = [...(await readLocalChanges(executor, recordType, ids)).values()];
+    const records = localChanges.filter(({ change }) => changeIds.has(change.changeId));
+    await keepEarlierVersions(executor, records, currentTime);
   }
-  if (changes.length > 0 || changesInFlight.length > 0) return changes;
-  return readPendingLogVersions(executor, limit);
 }
 
 /**
@@ -113,22 +92,23 @@ export async function acknowledgeChanges(
 
   for (const group of Object.values(groups)) {
     const [{ table, rejectionReason }] = group;
-    const groupChanges = group.map(({ change }) => change);
+    const ids = group.map(({ change }) => change.id);
+    const changeIds = group.map(({ change }) => change.changeId);
     await executor
       .update(table)
       .set({ syncStatus: rejectionReason === null ? 'synced' : 'rejected', rejectionReason })
-      .where(buildChangeCondition(table, groupChanges));
+      .where(and(inArray(table.id, ids), inArray(table.changeId, changeIds)));
   }
-  await acknowledgeLogVersions(executor, changes);
+  await acknowledgeEarlierVersions(executor, changes);
   const supersededChanges = changes.filter((_, index) => results[index]?.status === 'superseded');
-  await archiveSupersededLogs(executor, supersededChanges, currentTime);
+  await keepSupersededRecords(executor, supersededChanges, currentTime);
 }
 
 /** One statement for all tables, because the logbook runs it after every write. */
 export async function countUnsyncedChanges(store: LocalStore): Promise<UnsyncedCounts> {
   const selections = [
     ...SYNCED_TABLES.map((table) => sql`select sync_status from ${table} where ${IS_UNSYNCED}`),
-    sql`select 'pending' from ${logVersions} where ${eq(logVersions.isPending, true)}`,
+    sql`select 'pending' from ${earlierVersions} where ${eq(earlierVersions.isPending, true)}`,
   ];
   const [pendingCount, rejectedCount] = await store.database.runQuery((executor) =>
     executor.get<[number, number]>(sql`

@@ -1,14 +1,20 @@
 import { supersedesServerState } from '@drone-pilot/domain/records/record-stamp';
+import { inheritFields } from '@drone-pilot/domain/sync/inherited-fields';
 import {
   getConflictState,
   type PullResponse,
   type SyncChange,
 } from '@drone-pilot/domain/sync/sync-protocol';
-import { entries, groupBy, unique } from 'remeda';
+import { eq } from 'drizzle-orm';
+import { entries, groupBy, partition, unique } from 'remeda';
 import type { LocalStore } from '../local-store';
-import { readConflictStates, writeChanges } from '../records/change-storage';
-import { archiveReplacedLogs, writePulledLogVersions } from '../records/earlier-version-storage';
-import { IS_UNSYNCED } from '../schema/sync-columns';
+import { convertChangeToRow, type LocalChange } from '../records/change-conversion';
+import { readLocalChanges, writeChanges } from '../records/change-storage';
+import {
+  keepEarlierVersions,
+  writePulledEarlierVersions,
+} from '../records/earlier-version-storage';
+import { RECORD_TABLES } from '../records/record-tables';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { markFirstDownloadComplete, writeCheckpoint } from './sync-checkpoint';
 
@@ -18,6 +24,28 @@ export function emitSyncEvents(store: LocalStore, changes: Pick<SyncChange, 'rec
   }
 }
 
+function supersedesRemoteChange(local: LocalChange | undefined, remoteChange: SyncChange): boolean {
+  if (!local) return false;
+  // After a restore, the pending copy of a change can have fields that the server's copy lacks.
+  if (local.change.changeId === remoteChange.changeId) return local.syncStatus === 'pending';
+  return supersedesServerState(getConflictState(local.change), getConflictState(remoteChange));
+}
+
+/** Gives `local` the values that it will inherit on the server, since it is not pulled after its push. */
+async function inheritRemoteFields(
+  executor: QueryExecutor,
+  local: LocalChange | undefined,
+  remoteChange: SyncChange,
+): Promise<void> {
+  if (!local?.change.inheritedFields) return;
+  const { change, syncStatus } = local;
+  const table = RECORD_TABLES[change.recordType];
+  await executor
+    .update(table)
+    .set(convertChangeToRow(inheritFields(change, remoteChange), syncStatus))
+    .where(eq(table.id, change.id));
+}
+
 async function mergeRemoteChanges(
   executor: QueryExecutor,
   changes: SyncChange[],
@@ -25,16 +53,19 @@ async function mergeRemoteChanges(
 ): Promise<void> {
   for (const [recordType, group] of entries(groupBy(changes, (change) => change.recordType))) {
     const ids = group.map((change) => change.id);
-    const localStates = await readConflictStates(executor, recordType, ids);
-    const winningChanges = group.filter((change) => {
-      const localState = localStates.get(change.id);
-      return !localState || !supersedesServerState(localState, getConflictState(change));
-    });
-    // The server archives a synced entry, but this device has the only copy of an unsynced one.
-    if (recordType === 'log' && localStates.size > 0) {
-      await archiveReplacedLogs(executor, winningChanges, currentTime, IS_UNSYNCED);
+    const localChanges = await readLocalChanges(executor, recordType, ids);
+    const [losingChanges, winningChanges] = partition(group, (change) =>
+      supersedesRemoteChange(localChanges.get(change.id), change),
+    );
+    for (const change of losingChanges) {
+      await inheritRemoteFields(executor, localChanges.get(change.id), change);
     }
-    await writeChanges(executor, recordType, winningChanges, 'synced', localStates);
+    // The server keeps a synced edit, but this device has the only copy of an unsynced one.
+    const unsyncedChanges = winningChanges
+      .flatMap((change) => localChanges.get(change.id) ?? [])
+      .filter(({ syncStatus }) => syncStatus !== 'synced');
+    await keepEarlierVersions(executor, unsyncedChanges, currentTime);
+    await writeChanges(executor, recordType, winningChanges, 'synced', localChanges);
   }
 }
 
@@ -50,10 +81,9 @@ export async function applyRemoteChanges(store: LocalStore, changes: SyncChange[
 export async function applyPulledPage(store: LocalStore, page: PullResponse): Promise<void> {
   await store.database.runTransaction(async (executor) => {
     await mergeRemoteChanges(executor, page.changes, store.clock.getCurrentTime());
-    await writePulledLogVersions(executor, page.logVersions);
+    await writePulledEarlierVersions(executor, page.logVersions);
     await writeCheckpoint(executor, page);
     if (page.cursor >= page.currentVersion) await markFirstDownloadComplete(executor);
   });
-  const hasLogVersions = page.logVersions.length > 0;
-  emitSyncEvents(store, hasLogVersions ? [...page.changes, { recordType: 'log' }] : page.changes);
+  emitSyncEvents(store, [...page.changes, ...page.logVersions]);
 }

@@ -1,6 +1,9 @@
+import { FIELD_SCHEMAS } from '@drone-pilot/domain/sync/record-types';
+import { once } from 'remeda';
+import { z } from 'zod';
 import type { LocalStore } from '../local-store';
 import { SYNCED_TABLES } from '../records/record-tables';
-import { logVersions, syncCheckpoints } from '../schema/sync';
+import { earlierVersions, syncCheckpoints } from '../schema/sync';
 import type { QueryExecutor } from '../sqlite/local-database';
 
 const CHECKPOINT_ROW_ID = 1;
@@ -19,14 +22,24 @@ export async function findCheckpoint(store: LocalStore): Promise<StoredCheckpoin
   return row ?? null;
 }
 
+const serializeRecordSchemas = once(() =>
+  JSON.stringify(z.toJSONSchema(z.object(FIELD_SCHEMAS), { io: 'input' })),
+);
+
+/** An app with other record schemas may have skipped what this one can store, so this one starts at 0. */
+export function getValidCursor({ cursor, recordSchemas }: StoredCheckpoint): number {
+  return recordSchemas === serializeRecordSchemas() ? cursor : 0;
+}
+
 export async function writeCheckpoint(
   executor: QueryExecutor,
   { epoch, cursor }: SyncCheckpoint,
 ): Promise<void> {
+  const values = { epoch, cursor, recordSchemas: serializeRecordSchemas() };
   await executor
     .insert(syncCheckpoints)
-    .values({ id: CHECKPOINT_ROW_ID, epoch, cursor })
-    .onConflictDoUpdate({ target: syncCheckpoints.id, set: { epoch, cursor } });
+    .values({ id: CHECKPOINT_ROW_ID, ...values })
+    .onConflictDoUpdate({ target: syncCheckpoints.id, set: values });
 }
 
 export async function markFirstDownloadComplete(executor: QueryExecutor): Promise<void> {
@@ -42,7 +55,7 @@ export async function isFirstDownloadComplete(store: LocalStore): Promise<boolea
 export function resetSyncState(store: LocalStore): Promise<void> {
   return store.database.runTransaction(async (executor) => {
     await executor.delete(syncCheckpoints);
-    await executor.update(logVersions).set({ isPending: true });
+    await executor.update(earlierVersions).set({ isPending: true });
     for (const table of SYNCED_TABLES) {
       await executor.update(table).set({ syncStatus: 'pending', rejectionReason: null });
     }

@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '@drone-pilot/domain/sync/record-types';
 import {
   SYNC_PROTOCOL_VERSION,
   type PullRequest,
@@ -6,7 +7,7 @@ import {
   type PushResponse,
 } from '@drone-pilot/domain/sync/sync-protocol';
 import type { LocalStore } from '../local-store';
-import { findCheckpoint } from './sync-checkpoint';
+import { findCheckpoint, getValidCursor } from './sync-checkpoint';
 
 /** Both functions reject with an ApiError for an error response. */
 export interface SyncTransport {
@@ -28,6 +29,7 @@ export async function buildPullRequest({ store, userId }: SyncContext): Promise<
     protocolVersion: SYNC_PROTOCOL_VERSION,
     userId,
     epoch: checkpoint?.epoch ?? null,
-    cursor: checkpoint?.cursor ?? 0,
+    cursor: checkpoint ? getValidCursor(checkpoint) : 0,
+    recordTypes: RECORD_TYPES,
   };
 }

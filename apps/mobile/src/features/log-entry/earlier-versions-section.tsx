@@ -3,7 +3,7 @@ import { describeLogDifferences } from '@drone-pilot/domain/logbook/log-differen
 import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
 import {
   listEarlierVersions,
-  type EarlierVersion,
+  type LocalEarlierVersion,
 } from '@drone-pilot/local-store/records/earlier-version-repository';
 import { useState, type ReactNode } from 'react';
 import { confirmAction } from '../../platform/dialogs';
@@ -32,10 +32,10 @@ export function EarlierVersionsSection({
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const entry = useRecord('log', entryId).data;
   const versionsQuery = useLocalQuery(['log'], ['earlier-versions', entryId], (store) =>
-    listEarlierVersions(store, entryId),
+    listEarlierVersions(store, 'log', entryId),
   );
 
-  async function restoreVersion({ fields }: EarlierVersion): Promise<void> {
+  async function restoreVersion({ fields }: LocalEarlierVersion<'log'>): Promise<void> {
     if (!(await confirmAction(RESTORE_CONFIRMATION))) return;
     const values = convertFlightLogToForm(fields);
     form.updateValues(values);

@@ -12,7 +12,7 @@ import { useCurrentTime } from '../../ui/use-current-time';
 import { LogRow } from '../../components/logbook/log-row';
 
 interface DeletedEntryRowProps {
-  entry: DeletedEntry;
+  entry: DeletedEntry<'log'>;
   onRestore: () => void;
 }
 

@@ -21,9 +21,12 @@ import { DeletedEntryRow } from './deleted-entry-row';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
-  const entriesQuery = useLocalPages(['log'], ['deleted-entries'], listDeletedEntries);
-  const restoration = useLocalMutation("Couldn't restore the entry", (store, entry: DeletedEntry) =>
-    saveRecord(store, 'log', entry.id, entry.fields),
+  const entriesQuery = useLocalPages(['log'], ['deleted-entries'], (store, range) =>
+    listDeletedEntries(store, 'log', range),
+  );
+  const restoration = useLocalMutation(
+    "Couldn't restore the entry",
+    (store, entry: DeletedEntry<'log'>) => saveRecord(store, 'log', entry.id, entry.fields),
   );
 
   const header = (

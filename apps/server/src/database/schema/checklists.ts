@@ -18,7 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { droneTypeEnum, isoTimestamp } from './column-types';
-import { createSyncConstraints, syncColumns } from './sync-columns';
+import { createSyncConstraints, recordColumns } from './sync-columns';
 
 export const runOutcomeEnum = pgEnum('run_outcome', RUN_OUTCOMES);
 export const sectionKeyEnum = pgEnum('section_key', SECTION_KEYS);
@@ -33,7 +33,7 @@ export const templates = pgTable('templates', {
 export const runs = pgTable(
   'runs',
   {
-    ...syncColumns,
+    ...recordColumns,
     templateId: text().notNull(),
     pilotName: text().notNull(),
     certificateNumber: text().notNull(),
@@ -68,7 +68,7 @@ export const runs = pgTable(
 export const customItems = pgTable(
   'custom_items',
   {
-    ...syncColumns,
+    ...recordColumns,
     aircraftType: droneTypeEnum().notNull(),
     sectionKey: sectionKeyEnum().notNull(),
     text: text().notNull(),

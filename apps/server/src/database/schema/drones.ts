@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { droneTypeEnum } from './column-types';
-import { createSyncConstraints, syncColumns } from './sync-columns';
+import { createSyncConstraints, recordColumns } from './sync-columns';
 
 export const drones = pgTable(
   'drones',
   {
-    ...syncColumns,
+    ...recordColumns,
     nickname: text().notNull(),
     model: text().notNull(),
     type: droneTypeEnum().notNull(),

@@ -13,14 +13,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { droneTypeEnum, isoTimestamp } from './column-types';
-import { createSyncConstraints, syncColumns } from './sync-columns';
+import { createSyncConstraints, recordColumns } from './sync-columns';
 
 export const operationTypeEnum = pgEnum('operation_type', OPERATION_TYPES);
 
 export const logs = pgTable(
   'logs',
   {
-    ...syncColumns,
+    ...recordColumns,
     date: date().notNull(),
     locationName: text().notNull(),
     lat: doublePrecision(),

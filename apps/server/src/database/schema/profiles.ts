@@ -1,13 +1,13 @@
 import { PILOT_CATEGORIES } from '@drone-pilot/domain/profile/profile';
 import { date, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { createSyncConstraints, syncColumns } from './sync-columns';
+import { createSyncConstraints, recordColumns } from './sync-columns';
 
 export const pilotCategoryEnum = pgEnum('pilot_category', PILOT_CATEGORIES);
 
 export const profiles = pgTable(
   'profiles',
   {
-    ...syncColumns,
+    ...recordColumns,
     displayName: text().notNull(),
     certificateNumber: text(),
     pilotCategory: pilotCategoryEnum().notNull(),

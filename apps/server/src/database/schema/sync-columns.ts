@@ -1,7 +1,10 @@
+import type { InheritedFields } from '@drone-pilot/domain/sync/sync-protocol';
 import {
   bigint,
   foreignKey,
   index,
+  integer,
+  jsonb,
   primaryKey,
   uuid,
   type ExtraConfigColumn,
@@ -17,6 +20,14 @@ export const syncColumns = {
   changeId: uuid().notNull(),
   /** The pull cursor: unique among all synced rows of the user, in commit order. */
   version: bigint({ mode: 'number' }).notNull(),
+  /** The size of the row as JSON. */
+  byteCount: integer().notNull().default(0),
+};
+
+/** The columns of every record table. The table adds one for each field. */
+export const recordColumns = {
+  ...syncColumns,
+  inheritedFields: jsonb().$type<InheritedFields>(),
 };
 
 /**
@@ -26,9 +37,10 @@ export const syncColumns = {
 export function createSyncConstraints(
   tableName: string,
   table: Record<keyof typeof syncColumns, ExtraConfigColumn>,
+  ...otherKeyColumns: ExtraConfigColumn[]
 ): PgTableExtraConfigValue[] {
   return [
-    primaryKey({ columns: [table.userId, table.id] }),
+    primaryKey({ columns: [table.userId, table.id, ...otherKeyColumns] }),
     foreignKey({ columns: [table.userId], foreignColumns: [users.id] }).onDelete('cascade'),
     index(`${tableName}_version`).on(table.userId, table.version),
   ];

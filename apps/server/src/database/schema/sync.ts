@@ -9,7 +9,7 @@ export const recordTypeEnum = pgEnum('record_type', RECORD_TYPES);
 export const tombstones = pgTable(
   'tombstones',
   { ...syncColumns, recordType: recordTypeEnum().notNull() },
-  (table) => createSyncConstraints('tombstones', table),
+  (table) => createSyncConstraints('tombstones', table, table.recordType),
 );
 
 /** One row. Restoring a backup replaces `epoch`, which makes every device push all of its rows. */

@@ -7,6 +7,8 @@ export const users = pgTable('users', {
   email: text().notNull(),
   /** The highest `version` assigned to any synced row of this user. */
   syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+  /** An upper bound on the size of this user's synced rows. Each push adds what it writes. */
+  syncByteCount: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: isoTimestamp().notNull(),
 });
 

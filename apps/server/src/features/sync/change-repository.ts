@@ -1,30 +1,27 @@
-import type { SyncedRecord } from '@drone-pilot/domain/records/record-stamp';
 import {
+  listFieldNames,
   RECORD_TYPES,
-  type FieldsByRecordType,
   type RecordType,
 } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
-import { groupBy, keys, mapValues, omit } from 'remeda';
-import { insertRows } from '../../database/batch-statements';
+import { and, eq, getTableColumns, getTableName, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { groupBy, mapValues, pick } from 'remeda';
+import { upsertRows } from '../../database/batch-statements';
 import type { QueryExecutor } from '../../database/database';
 import { buildJsonObject, formatIsoTimestamp } from '../../database/json-object';
-import { customItems, runs } from '../../database/schema/checklists';
-import { drones } from '../../database/schema/drones';
-import { logs } from '../../database/schema/logs';
-import { profiles } from '../../database/schema/profiles';
 import { tombstones } from '../../database/schema/sync';
-import { syncColumns } from '../../database/schema/sync-columns';
+import type { Sized } from './byte-count';
+import type { ChangeResolution } from './change-resolution';
+import { RECORD_TABLES } from './record-tables';
 
-/** `satisfies` fails to compile if a table lacks a column for a field of its record type. */
-const RECORD_TABLES = {
-  profile: profiles,
-  drone: drones,
-  customItem: customItems,
-  run: runs,
-  log: logs,
-} satisfies { [Type in RecordType]: { $inferSelect: SyncedRecord<FieldsByRecordType[Type]> } };
+/** The rows of a pulled page. Both `firstVersion` and `lastVersion` are inclusive. */
+export interface VersionRange {
+  userId: string;
+  recordTypes: RecordType[];
+  firstVersion: number;
+  lastVersion: number;
+}
 
 type SyncedTable = (typeof RECORD_TABLES)[RecordType] | typeof tombstones;
 
@@ -32,38 +29,37 @@ function buildIdCondition(userId: string, ids: string[]): SQL {
   return sql`user_id = ${userId} and id = any(${sql.param(ids)})`;
 }
 
-function buildChangeSelection(table: SyncedTable, recordType: SQL, fields: SQL): SQL {
-  return sql`
-    select ${recordType}::text as "recordType", id, ${sql.raw(formatIsoTimestamp('updated_at'))} as "updatedAt",
-      change_id as "changeId", ${fields} as fields
-    from ${table}`;
-}
-
-const TOMBSTONE_SELECTION = buildChangeSelection(tombstones, sql`record_type`, sql`null`);
-const RECORD_SELECTIONS = mapValues(RECORD_TABLES, (table, recordType) =>
-  buildChangeSelection(
-    table,
-    sql`${recordType}`,
-    buildJsonObject(omit(getTableColumns(table), keys(syncColumns))),
-  ),
+const STAMP_COLUMNS = sql.raw(
+  `id, ${formatIsoTimestamp('updated_at')} as "updatedAt", change_id as "changeId"`,
 );
 
-/** Reads the matching records of `recordTypes` and all matching tombstones, in one statement. */
+const TOMBSTONE_SELECTION = sql`
+  select record_type::text as "recordType", ${STAMP_COLUMNS},
+    null::json as fields, null::jsonb as "inheritedFields"
+  from ${tombstones}`;
+
+const RECORD_SELECTIONS = mapValues(RECORD_TABLES, (table, recordType) => {
+  const columns: Record<string, PgColumn> = getTableColumns(table);
+  const fields = buildJsonObject(pick(columns, listFieldNames(recordType)));
+  return sql`select ${recordType}::text, ${STAMP_COLUMNS}, ${fields}, inherited_fields from ${table}`;
+});
+
+/** Reads the matching records and tombstones of `recordTypes`, in one statement. */
 async function readChanges(
   executor: QueryExecutor,
-  recordTypes: readonly RecordType[],
+  recordTypes: RecordType[],
   condition: SQL,
 ): Promise<SyncChange[]> {
-  const selections = [
-    ...recordTypes.map((recordType) => RECORD_SELECTIONS[recordType]),
-    TOMBSTONE_SELECTION,
+  const queries = [
+    sql`${TOMBSTONE_SELECTION} where ${condition} and ${inArray(tombstones.recordType, recordTypes)}`,
+    ...RECORD_TYPES.filter((recordType) => recordTypes.includes(recordType)).map(
+      (recordType) => sql`${RECORD_SELECTIONS[recordType]} where ${condition}`,
+    ),
   ];
-  const queries = selections.map((selection) => sql`${selection} where ${condition}`);
   const { rows } = await executor.execute<SyncChange>(sql.join(queries, sql` union all `));
-  return rows;
+  return rows.map((row) => ({ ...row, inheritedFields: row.inheritedFields ?? undefined }));
 }
 
-/** Includes the tombstones of other record types, since all tombstones share one primary key. */
 export function readChangesById(
   executor: QueryExecutor,
   userId: string,
@@ -73,58 +69,60 @@ export function readChangesById(
   return readChanges(executor, [recordType], buildIdCondition(userId, ids));
 }
 
-/** Both `firstVersion` and `lastVersion` are inclusive. */
-export async function readChangesByVersion(
+export function readChangesByVersion(
   executor: QueryExecutor,
-  userId: string,
-  firstVersion: number,
-  lastVersion: number,
+  { userId, recordTypes, firstVersion, lastVersion }: VersionRange,
 ): Promise<SyncChange[]> {
   const condition = sql`user_id = ${userId} and version between ${firstVersion} and ${lastVersion}`;
-  const changes = await readChanges(executor, RECORD_TYPES, condition);
-  // A newer server process can store a tombstone whose record type this protocol version lacks.
-  return changes.filter((change) => RECORD_TYPES.includes(change.recordType));
+  return readChanges(executor, recordTypes, condition);
 }
 
 function getChangeTable(change: SyncChange): SyncedTable {
   return change.fields === null ? tombstones : RECORD_TABLES[change.recordType];
 }
 
-function groupByTable(changes: SyncChange[]): [SyncedTable, SyncChange[]][] {
-  const groups = groupBy(changes, (change) => getTableName(getChangeTable(change)));
-  return Object.values(groups).map((group) => [getChangeTable(group[0]), group]);
+function groupByTable<Change extends SyncChange>(changes: Change[]): [Change, ...Change[]][] {
+  return Object.values(
+    groupBy(changes, (change) => `${change.recordType} ${getTableName(getChangeTable(change))}`),
+  );
 }
 
-/** Deletes the record or tombstone from which each of `storedChanges` was read. */
-export async function deleteChanges(
+/** Deletes each record that a tombstone replaces, and each tombstone that a record replaces. */
+export async function deleteReplacedRows(
   executor: QueryExecutor,
   userId: string,
-  storedChanges: SyncChange[],
+  resolutions: ChangeResolution[],
 ): Promise<void> {
-  for (const [table, group] of groupByTable(storedChanges)) {
+  const replacedChanges = resolutions.flatMap(({ appliedChange, supersededChange }) => {
+    if (!appliedChange || !supersededChange) return [];
+    return getChangeTable(appliedChange) === getChangeTable(supersededChange)
+      ? []
+      : supersededChange;
+  });
+  for (const group of groupByTable(replacedChanges)) {
+    const table = getChangeTable(group[0]);
     const ids = group.map((change) => change.id);
-    await executor.delete(table).where(buildIdCondition(userId, ids));
+    const hasType =
+      table === tombstones ? eq(tombstones.recordType, group[0].recordType) : undefined;
+    await executor.delete(table).where(and(buildIdCondition(userId, ids), hasType));
   }
 }
 
 /** Stores `changes` with consecutive versions from `firstVersion`. */
-export async function insertChanges(
+export async function writeChanges(
   executor: QueryExecutor,
   userId: string,
-  changes: SyncChange[],
+  changes: Sized<SyncChange>[],
   firstVersion: number,
 ): Promise<void> {
   let version = firstVersion;
-  for (const [table, group] of groupByTable(changes)) {
-    const rows = group.map(({ recordType, id, updatedAt, changeId, fields }) => ({
+  for (const group of groupByTable(changes)) {
+    const rows = group.map(({ fields, ...columns }) => ({
       userId,
-      recordType,
-      id,
-      updatedAt,
-      changeId,
       version: version++,
+      ...columns,
       ...fields,
     }));
-    await insertRows(executor, table, rows);
+    await upsertRows(executor, getChangeTable(group[0]), rows);
   }
 }

@@ -1,10 +1,10 @@
 import type { ServerDependencies } from '../../server-dependencies';
-import { purgeExpiredLogVersions } from './earlier-version-repository';
+import { purgeEarlierVersions } from './earlier-version-repository';
 
 export const PURGE_QUEUE_NAME = 'purge-log-versions';
 const HOURLY_CRON_EXPRESSION = '17 * * * *';
 
-export async function startLogHistoryJobs({
+export async function startEarlierVersionJobs({
   database,
   clock,
   jobQueue,
@@ -12,6 +12,6 @@ export async function startLogHistoryJobs({
   await jobQueue.createQueue(PURGE_QUEUE_NAME);
   await jobQueue.schedule(PURGE_QUEUE_NAME, HOURLY_CRON_EXPRESSION);
   await jobQueue.work(PURGE_QUEUE_NAME, () =>
-    purgeExpiredLogVersions(database, clock.getCurrentTime()),
+    purgeEarlierVersions(database, clock.getCurrentTime()),
   );
 }

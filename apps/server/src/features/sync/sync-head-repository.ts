@@ -8,10 +8,12 @@ import { users } from '../../database/schema/users';
 export interface SyncHead {
   epoch: string;
   version: number;
+  byteCount: number;
 }
 
 const HEAD_COLUMNS = {
   version: users.syncVersion,
+  byteCount: users.syncByteCount,
   epoch: sql<string>`(select epoch from ${syncEpochs})`,
 };
 
@@ -45,12 +47,15 @@ export async function lockSyncHead(
   return head ?? null;
 }
 
-export async function updateSyncVersion(
+export async function updateSyncHead(
   executor: QueryExecutor,
   userId: string,
-  syncVersion: number,
+  { version, byteCount }: Omit<SyncHead, 'epoch'>,
 ): Promise<void> {
-  await executor.update(users).set({ syncVersion }).where(eq(users.id, userId));
+  await executor
+    .update(users)
+    .set({ syncVersion: version, syncByteCount: byteCount })
+    .where(eq(users.id, userId));
 }
 
 /** Replaces the epoch and returns the new one. Every device then pushes all of its rows. */

@@ -1,13 +1,14 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
+import { MAX_PUSH_BODY_BYTES } from '@drone-pilot/domain/sync/size-limits';
 import {
-  MAX_PUSH_BODY_BYTES,
   pullRequestSchema,
   pullResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
 } from '@drone-pilot/domain/sync/sync-protocol';
 import type { ApiServer } from '../../http/api-server';
-import { pullChanges, pushChanges, type SyncDependencies } from './sync-service';
+import { pullChanges } from './pull-service';
+import { pushChanges, type SyncDependencies } from './push-service';
 
 /** A browser's cookie can change to another account while the first account's database is open. */
 function assertSessionUser(sessionUserId: string, userId: string): void {
@@ -38,7 +39,7 @@ export function registerSyncRoutes(server: ApiServer, dependencies: SyncDependen
     },
     ({ session, body }) => {
       assertSessionUser(session.userId, body.userId);
-      return pullChanges(dependencies, body);
+      return pullChanges(dependencies.database, body);
     },
   );
 }

@@ -7,7 +7,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { Database } from '../../../database/database';
 import { runs } from '../../../database/schema/checklists';
 import { memberships } from '../../../database/schema/companies';
-import { logVersions } from '../../../database/schema/log-versions';
+import { earlierVersions } from '../../../database/schema/earlier-versions';
 import { logs } from '../../../database/schema/logs';
 import { profiles } from '../../../database/schema/profiles';
 import type { CompanyRow } from '../company-repository';
@@ -75,8 +75,8 @@ export async function listEarlierVersionFields(
   { pilotId, entryId }: EntryKey,
 ): Promise<Record<string, unknown>[]> {
   const rows = await database
-    .select({ fields: logVersions.fields })
-    .from(logVersions)
-    .where(and(eq(logVersions.userId, pilotId), eq(logVersions.entryId, entryId)));
+    .select({ fields: earlierVersions.fields })
+    .from(earlierVersions)
+    .where(and(eq(earlierVersions.userId, pilotId), eq(earlierVersions.entryId, entryId)));
   return rows.map((row) => row.fields);
 }
