@@ -1,4 +1,4 @@
-import { entries, omit, omitBy } from 'remeda';
+import { keys, omit, omitBy } from 'remeda';
 import { getMatchKey } from './cells/match-key';
 import { canHoldField } from './column-content';
 import type { ImportFormat } from './formats/import-format';
@@ -6,6 +6,9 @@ import type { ColumnMapping, ImportField } from './import-fields';
 import { quoteCell, type ImportProblem } from './import-problem';
 import { isCumulativeTotal, isMonotonicTotal } from './running-total';
 import type { TableColumn } from './table-layout';
+
+/** These fields take a column that no other field can hold, so that its words reach the notes. */
+const FALLBACK_FIELDS = ['operationType', 'droneType'] as const;
 
 /** Assigns each column to at most one field, by its header and its sample cells. */
 export function detectColumnMapping(columns: TableColumn[], format: ImportFormat): ColumnMapping {
@@ -16,16 +19,22 @@ export function detectColumnMapping(columns: TableColumn[], format: ImportFormat
     matchKeys: [column.name, column.name.split('(')[0] ?? ''].map(getMatchKey),
   }));
   let totalColumn: TableColumn | undefined;
-  for (const [field, headers] of entries(format.headersByField)) {
-    const match = headers
+
+  function mapField(field: ImportField, canHold: (column: TableColumn) => boolean): void {
+    const match = (format.headersByField[field] ?? [])
       .map(getMatchKey)
       .flatMap((matchKey) => candidates.filter(({ matchKeys }) => matchKeys.includes(matchKey)))
-      .find(({ column }) => canHoldField(column, field, totalColumn));
-    if (!match) continue;
+      .find(({ column }) => canHold(column));
+    if (!match || field in mapping) return;
     mapping[field] = match.column.index;
     if (field === 'totalMinutes') totalColumn = match.column;
     candidates = candidates.filter((candidate) => candidate !== match);
   }
+
+  for (const field of keys(format.headersByField)) {
+    mapField(field, (column) => canHoldField(column, field, totalColumn));
+  }
+  for (const field of FALLBACK_FIELDS) mapField(field, () => true);
   const unmappedColumns = candidates.map(({ column }) => column);
   return totalColumn && isCumulativeTotal(totalColumn, unmappedColumns)
     ? omit(mapping, ['totalMinutes'])

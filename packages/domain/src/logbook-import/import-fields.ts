@@ -6,6 +6,7 @@ export const IMPORT_FIELD_LABELS = {
   droneModel: 'Drone model',
   picMinutes: 'PIC time',
   remotePicMinutes: 'Remote PIC time',
+  simulatorMinutes: 'Simulator time',
   notes: 'Notes',
   startTime: 'Start time',
   endTime: 'End time',
@@ -16,6 +17,7 @@ export const IMPORT_FIELD_LABELS = {
   droneName: 'Drone nickname',
   droneSerial: 'Drone serial number',
   registration: 'Registration',
+  pilotName: "Pilot's name",
   certificateNumber: 'Certificate number',
   crewSize: 'Crew size',
   isSimulator: 'Simulator',
@@ -42,7 +44,12 @@ export type ColumnMapping = Partial<Record<ImportField, number>>;
 /** The trimmed, non-empty cells of one row. */
 export type CellsByField = Partial<Record<ImportField, string>>;
 
-export const DURATION_FIELDS = ['totalMinutes', 'picMinutes', 'remotePicMinutes'] as const;
+export const DURATION_FIELDS = [
+  'totalMinutes',
+  'picMinutes',
+  'remotePicMinutes',
+  'simulatorMinutes',
+] as const;
 export type DurationField = (typeof DURATION_FIELDS)[number];
 
 /** An entry needs a date, and either a flight time or a start and an end time. */

@@ -1,4 +1,4 @@
-/** Why a row or a whole file is not imported. `message` is shown to the pilot. */
+/** Why a cell, a row or a whole file is not imported. `message` is shown to the pilot. */
 export interface ImportProblem {
   /** The row number that a spreadsheet shows, from 1. Null if the problem concerns the whole file. */
   rowNumber: number | null;

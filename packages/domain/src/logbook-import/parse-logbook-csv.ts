@@ -7,7 +7,8 @@ import { ImportFileError } from './import-problem';
 import type { ParseOptions, ParseResult } from './parse-options';
 import { resolveQuestions } from './questions/resolve-questions';
 import { convertRows } from './rows/convert-rows';
-import { NO_DRONE_SELECTED_PROBLEM, partitionCrewedRows } from './rows/crewed-rows';
+import { fillDownRows } from './rows/fill-down';
+import { selectRows } from './rows/row-selection';
 import { readSourceRows, type SourceRow, type SourceTable } from './source-table';
 import { detectTableLayout } from './table-layout';
 
@@ -20,9 +21,13 @@ function createResult(overrides: Partial<ParseResult>): ParseResult {
     errors: [],
     isComplete: false,
     skippedRows: [],
+    unreadableCells: [],
+    filledRowCount: 0,
+    taggedEntryCount: 0,
     table: null,
     questions: null,
     aircraftLabels: [],
+    pilotNames: [],
     appliedDefaultNames: [],
     ...overrides,
   };
@@ -52,12 +57,8 @@ async function parseFlightRows(
   rows: SourceRow[],
   options: ParseOptions,
 ): Promise<Partial<ParseResult>> {
-  const { questions, answers, errors } = await resolveQuestions(
-    table,
-    rows,
-    options.answers,
-    options.yieldControl,
-  );
+  const source = { table, rows, yieldControl: options.yieldControl };
+  const { questions, answers, errors } = await resolveQuestions(source, options.answers);
   if (errors.length > 0) return { questions, errors };
   const phaseOptions = createPhaseOptions(options, READING_FRACTION, 1);
   const conversion = await convertRows(table, rows, answers, options, phaseOptions);
@@ -75,27 +76,23 @@ async function parseTable(
   const phaseOptions = createPhaseOptions(options, 0, READING_FRACTION);
   const { rows, skippedRows } = await readSourceRows(csvText, table, phaseOptions);
   if (rows.length === 0) throw new ImportFileError('This file has no flights below its header.');
-  if (!table.format.hasCrewedFlights) {
-    return { skippedRows, ...(await parseFlightRows(table, rows, options)) };
-  }
+  await fillDownRows(rows, options.yieldControl);
 
-  const { droneLabels = [] } = options;
-  const { droneRows, crewedRows, aircraftLabels } = await partitionCrewedRows(
-    rows,
-    droneLabels,
-    options.yieldControl,
-  );
-  if (droneRows.length === 0) return { aircraftLabels, errors: [NO_DRONE_SELECTED_PROBLEM] };
+  const selection = await selectRows(table, rows, options);
+  const { aircraftLabels, pilotNames, problem } = selection;
+  if (problem) return { aircraftLabels, pilotNames, errors: [problem] };
   return {
     aircraftLabels,
-    skippedRows: skippedRows.concat(crewedRows),
-    ...(await parseFlightRows(table, droneRows, options)),
+    pilotNames,
+    skippedRows: skippedRows.concat(selection.skippedRows),
+    filledRowCount: selection.rows.filter((row) => row.isFilledDown).length,
+    ...(await parseFlightRows(table, selection.rows, options)),
   };
 }
 
 /**
- * Converts a logbook in any supported CSV format to valid entries. It works in time slices and
- * yields to the event loop between them. Invalid content is reported in `errors`, not thrown.
+ * Converts a logbook in any supported CSV format to valid entries. It awaits `yieldControl` between
+ * batches of rows. Invalid content is reported in `errors`, not thrown.
  */
 export async function parseLogbookCsv(
   csvText: string,

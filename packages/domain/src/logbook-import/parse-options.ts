@@ -30,6 +30,10 @@ export interface ImportChoices {
   defaults?: Partial<ImportDefaults>;
   /** The elements of `aircraftLabels` that are drones. */
   droneLabels?: string[];
+  /** The elements of `pilotNames` whose rows are imported. */
+  selectedPilotNames?: string[];
+  /** Unless this is true, no entry has a `companyId`, which shares it with that company. */
+  keepsCompanyTags?: boolean;
 }
 
 export interface ParseOptions extends ImportChoices, BatchOptions {
@@ -48,12 +52,20 @@ export interface ParseResult {
   isComplete: boolean;
   /** The non-empty rows that are not drone flights, such as titles and totals. */
   skippedRows: ImportProblem[];
+  /** The optional cells of `entries` that could not be read. Their text is in the notes. */
+  unreadableCells: ImportProblem[];
+  /** The number of rows that took a missing date or a ditto mark's value from the row above. */
+  filledRowCount: number;
+  /** The number of `entries` whose row has a company tag, whether or not it is kept. */
+  taggedEntryCount: number;
   /** Null if the file is refused. `errors` then holds the reason. */
   table: SourceTable | null;
   /** Null if parsing stopped before it examined the values. */
   questions: ImportQuestions | null;
   /** The aircraft of a logbook with crewed flights. Empty for any other file. */
   aircraftLabels: string[];
+  /** The pilots of a file with several. Empty for any other file. */
+  pilotNames: string[];
   /** The defaults that at least one row needs. */
   appliedDefaultNames: (keyof ImportDefaults)[];
 }

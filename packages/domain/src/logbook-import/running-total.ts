@@ -10,14 +10,13 @@ const MIN_RUNNING_TOTAL_ROW_COUNT = 4;
 const MAX_TYPICAL_FLIGHT_HOURS = 8;
 const ROUNDING_TOLERANCE = 0.011;
 
-/** A duration that states its own units, such as `1h 30m`, is returned in hours. */
+/** Returns the number in `cell`, the hours of a duration such as `1h 30m`, or NaN. */
+export function parseAmount(cell: string): number {
+  return parseNumberCell(cell) ?? parseTwoPartClock(cell) ?? parseExplicitSeconds(cell) / 3600;
+}
+
 function parseAmounts({ sampleCells }: TableColumn): number[] {
-  return sampleCells
-    .map(
-      (cell) =>
-        parseNumberCell(cell) ?? parseTwoPartClock(cell) ?? parseExplicitSeconds(cell) / 3600,
-    )
-    .filter((amount) => !Number.isNaN(amount));
+  return sampleCells.map(parseAmount).filter((amount) => !Number.isNaN(amount));
 }
 
 function listDifferences(amounts: number[]): number[] {

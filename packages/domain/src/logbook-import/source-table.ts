@@ -5,7 +5,7 @@ import { hasContent, parseCsvChunk } from './csv-chunks';
 import type { ImportFormat } from './formats/import-format';
 import type { CellsByField, ColumnMapping, ImportField } from './import-fields';
 import { ImportFileError, type ImportProblem } from './import-problem';
-import type { TableLayout } from './table-layout';
+import type { TableColumn, TableLayout } from './table-layout';
 
 export const MAX_ROW_COUNT = 100_000;
 
@@ -19,7 +19,8 @@ const TOO_MANY_ROWS_MESSAGE =
 const INVALID_QUOTES_MESSAGE =
   'A quotation mark (") in this row is not closed properly, or the row is too long. Fix the row and choose the file again.';
 
-const TOTALS_LABEL_PATTERN = /^(grand |sub-?)?totals?\b|\btotals?:?$|^sum:?$/i;
+const TOTALS_LABEL_PATTERN =
+  /^(grand |sub-?)?totals?\b|\btotals?:?$|^(sum|average|ytd):?$|\b(carried|brought) (forward|over)\b/i;
 /** Papa Parse keeps the quotes of a cell that has a space after the delimiter: `25, "Pier"`. */
 const INDENTED_QUOTES_PATTERN = /^ +"([^"]*)"\s*$/;
 const NON_ASCII_PATTERN = /[^ -~]/;
@@ -35,11 +36,17 @@ export interface SourceRow {
   cells: CellsByField;
   /** True if the row has content beyond the last cell of the header row. */
   hasExtraCells: boolean;
+  /** True if one of `cells` comes from the row above. */
+  isFilledDown?: boolean;
+}
+
+export function findColumn(table: SourceTable, field: ImportField): TableColumn | undefined {
+  const columnIndex = table.columnMapping[field];
+  return table.layout.columns.find((column) => column.index === columnIndex);
 }
 
 export function getColumnName(table: SourceTable, field: ImportField): string | null {
-  const columnIndex = table.columnMapping[field];
-  return table.layout.columns.find((column) => column.index === columnIndex)?.name ?? null;
+  return findColumn(table, field)?.name ?? null;
 }
 
 function trimCell(cell: string): string {

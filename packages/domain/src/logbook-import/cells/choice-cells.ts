@@ -52,18 +52,20 @@ export function parseBooleanWord(cell: string): boolean | null {
   return findChoice(BOOLEAN_PATTERNS, cell);
 }
 
-/** A Night or Simulator column holds either words or times. A time above zero is true. */
-function parseFlagCell(cell: string): boolean | null {
-  const flag = parseBooleanWord(cell);
-  if (flag !== null) return flag;
+/** A Night column holds either words or times. A time above zero is true. */
+export function parseNightCell(cell: string): boolean | null {
+  const isNight = findChoice(NIGHT_PATTERNS, cell) ?? parseBooleanWord(cell);
+  if (isNight !== null) return isNight;
   const minutes = parseDurationCell(cell, { numberUnit: 'minutes', clockUnit: 'hours' });
   return minutes === null ? null : minutes > 0;
 }
 
-export function parseNightCell(cell: string): boolean | null {
-  return findChoice(NIGHT_PATTERNS, cell) ?? parseFlagCell(cell);
+/** Parses "Simulator" to true and "Real" to false. */
+export function parseSimulatorWord(cell: string): boolean | null {
+  return findChoice(SIMULATOR_PATTERNS, cell);
 }
 
 export function parseSimulatorCell(cell: string): boolean | null {
-  return findChoice(SIMULATOR_PATTERNS, cell) ?? parseFlagCell(cell);
+  if (cell === '0' || cell === '1') return cell === '1';
+  return parseBooleanWord(cell) ?? parseSimulatorWord(cell);
 }

@@ -12,11 +12,19 @@ export interface DurationUnits {
   clockUnit: ClockUnit;
 }
 
+/** How to read the cells of one duration column. */
+export interface DurationFormat extends DurationUnits {
+  /** The result of `hasPaddedClocks` for the column. */
+  isPadded?: boolean;
+}
+
 const SECONDS_PER_UNIT: Record<DurationUnit, number> = { hours: 3600, minutes: 60, seconds: 1 };
 
-const TWO_PART_CLOCK_PATTERN = /^(\d*):([0-5]\d)$/;
-/** A spreadsheet saves a typed 23:50 as 23:50:00. Below 3:00:00, the value is read as h:mm:ss. */
-const PADDED_CLOCK_PATTERN = /^(0?[3-9]|[1-9]\d):([0-5]\d):00$/;
+/** Few flights are this long, so from 3:00:00 up a cell may be padded in any column. */
+const MIN_AMBIGUOUS_HOURS = 3;
+
+/** A spreadsheet pads a typed 23:50 to 23:50:00. */
+const TWO_PART_CLOCK_PATTERN = /^(\d*):([0-5]\d)(:00)?$/;
 const THREE_PART_CLOCK_PATTERN = /^(\d+):([0-5]\d):([0-5]\d)(?:[.,]\d+)?$/;
 const LABELED_PARTS_PATTERN =
   /^(?:([\d.,]+)h(?:ours?|rs?)?)?(?:([\d.,]+)m(?:inutes?|ins?)?)?(?:([\d.,]+)s(?:econds?|ecs?)?)?$/;
@@ -30,10 +38,20 @@ const GROUPED_NUMBER_PATTERN = /^\d{1,2}(\s\d{3}([.,]\d+)?|,\d{3}\.\d+|\.\d{3},\
 const SINGLE_SEPARATOR_PATTERN = /^([1-9]\d?)[.,](\d{3})$/;
 
 /** Parses `12:30` or `12:30:00` to 12.5, in the unit of its first part. */
-export function parseTwoPartClock(cell: string): number | null {
-  const [, first, second] =
-    TWO_PART_CLOCK_PATTERN.exec(cell) ?? PADDED_CLOCK_PATTERN.exec(cell) ?? [];
-  return second === undefined ? null : Number(first) + Number(second) / 60;
+export function parseTwoPartClock(cell: string, isPadded = false): number | null {
+  const [, first, second, zeroSeconds] = TWO_PART_CLOCK_PATTERN.exec(cell) ?? [];
+  const hasThreeParts = zeroSeconds && !isPadded && Number(first) < MIN_AMBIGUOUS_HOURS;
+  return second === undefined || hasThreeParts ? null : Number(first) + Number(second) / 60;
+}
+
+/** True if the column's cells such as `2:30:00` may be a typed 2:30 that a spreadsheet padded. */
+export function hasPaddedClocks(header: string, cells: string[]): boolean {
+  const clockCells = cells.filter((cell) => /^\d+:/.test(cell));
+  const otherCells = clockCells.filter((cell) => !/:\d\d:00$/.test(cell));
+  if (otherCells.length === clockCells.length) return false;
+  // 1:05:00 is h:mm:ss beside 0:12:34, and also beside 45:10 unless the header says mm:ss.
+  const isInMinutes = parseHeaderUnits(header).clockUnit === 'minutes';
+  return otherCells.every((cell) => isInMinutes && TWO_PART_CLOCK_PATTERN.test(cell));
 }
 
 /** True for `1,200` or `1.200` minutes: both 1.2 and 1200 are valid flight times. */
@@ -83,9 +101,9 @@ export function parseExplicitSeconds(cell: string): number {
 }
 
 /** Returns NaN if `cell` is not a duration. */
-function parseSeconds(cell: string, { numberUnit, clockUnit }: DurationUnits): number {
+function parseSeconds(cell: string, { numberUnit, clockUnit, isPadded }: DurationFormat): number {
   if (!/[:hms]/i.test(cell)) return convertToSeconds(cell, numberUnit);
-  const clockAmount = parseTwoPartClock(cell);
+  const clockAmount = parseTwoPartClock(cell, isPadded);
   if (clockAmount === null) return parseExplicitSeconds(cell);
   return Math.round(clockAmount * SECONDS_PER_UNIT[clockUnit]);
 }
@@ -94,8 +112,8 @@ function parseSeconds(cell: string, { numberUnit, clockUnit }: DurationUnits): n
  * Parses `25`, `0,4`, `1:30`, `0:12:34`, `1.5 h`, `1h30` or `12m 34s` to the nearest whole minute.
  * A duration above zero gives at least 1.
  */
-export function parseDurationCell(cell: string, units: DurationUnits): number | null {
-  const seconds = parseSeconds(cell, units);
+export function parseDurationCell(cell: string, format: DurationFormat): number | null {
+  const seconds = parseSeconds(cell, format);
   if (!Number.isFinite(seconds) || seconds < 0) return null;
   return seconds === 0 ? 0 : Math.max(1, Math.round(seconds / 60));
 }

@@ -13,6 +13,7 @@ export const AIRDATA_FORMAT: ImportFormat = {
     droneName: ['Drone Name'],
     droneSerial: ['Drone Serial Number'],
     registration: ['Drone Registration Number'],
+    pilotName: ['Pilot-in-Command'],
     certificateNumber: ['License Number'],
     isNight: ['Day/Night Flight'],
     title: ['Flight Title'],

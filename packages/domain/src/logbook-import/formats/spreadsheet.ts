@@ -15,29 +15,31 @@ function listDurationHeaders(names: string[]): string[] {
   return names.flatMap((name) => [...appendUnits(name), name]);
 }
 
+/** The headers that start with "Total" come last, because such a column may be a running total. */
+const FLIGHT_TIME_HEADERS = [
+  ...listDurationHeaders(['Duration', 'Flight Duration', 'Flight Time', 'Flt Time', 'Air Time']),
+  ...appendUnits('Time'),
+  ...UNIT_WORDS.flatMap((unit) => [`Flight ${unit}`, `Air ${unit}`, unit]),
+  ...listDurationHeaders(['Total Flight Duration', 'Total Duration', 'Total Flight Time']),
+  ...listDurationHeaders(['Total Time', 'Total Flight', 'Total']),
+];
+
 /** A sheet that a pilot made. It is the format of any file that matches no signature. */
 export const SPREADSHEET_FORMAT: ImportFormat = {
   name: 'Spreadsheet',
   signatures: [],
   headersByField: {
     date: ['Date', 'Flight Date', 'Date of Flight', 'Date Flown', 'Date/Time', 'Flight Date/Time'],
-    // The headers that start with "Total" come last, because such a column may be a running total.
-    totalMinutes: [
-      ...listDurationHeaders([
-        'Duration',
-        'Flight Duration',
-        'Flight Time',
-        'Flt Time',
-        'Air Time',
-      ]),
-      ...appendUnits('Time'),
-      ...UNIT_WORDS.flatMap((unit) => [`Flight ${unit}`, `Air ${unit}`, unit]),
-      ...listDurationHeaders(['Total Flight Duration', 'Total Duration', 'Total Flight Time']),
-      ...listDurationHeaders(['Total Time', 'Total Flight', 'Total']),
-    ],
-    wholeHours: ['Hours', 'Hrs', 'Flight Hours'],
+    totalMinutes: FLIGHT_TIME_HEADERS,
+    wholeHours: FLIGHT_TIME_HEADERS,
     picMinutes: listDurationHeaders(['PIC Time', 'PIC', 'Pilot in Command']),
     remotePicMinutes: listDurationHeaders(['Remote PIC Time', 'Remote PIC', 'RPIC Time', 'RPIC']),
+    simulatorMinutes: listDurationHeaders(['Simulator Time', 'Sim Time', 'Simulator', 'Sim']),
+    // After the PIC times, which take a "PIC" column unless it holds names.
+    pilotName: [
+      ...['Pilot', 'Pilot Name', 'Remote Pilot', 'PIC Name', 'RPIC Name', 'Flown By'],
+      ...['Pilot in Command', 'Remote Pilot in Command', 'Remote PIC', 'RPIC', 'PIC', 'Operator'],
+    ],
     startTime: ['Start Time', 'Takeoff Time', 'Launch Time', 'Start', 'Takeoff', 'Time'],
     endTime: ['End Time', 'Landing Time', 'Stop Time', 'End', 'Landing'],
     locationName: [
@@ -46,7 +48,10 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
     ],
     lat: ['Latitude', 'Lat'],
     lon: ['Longitude', 'Lon', 'Long', 'Lng'],
-    position: ['Lat/Long', 'Lat/Lon', 'Coordinates'],
+    position: [
+      ...['Lat/Long', 'Lat/Lon', 'Lat/Lng', 'Latitude/Longitude', 'Coordinates', 'Coords'],
+      ...['GPS', 'GPS Coordinates', 'GPS Coords', 'GPS Location', 'GPS Position'],
+    ],
     // Before droneModel, which takes a "Drone Type" column only if it holds no drone types.
     droneType: ['Drone Type', 'Aircraft Type', 'UAS Type', 'Type'],
     droneModel: [
@@ -64,8 +69,8 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
     certificateNumber: ['Certificate Number', 'Certificate', 'Certificate No', 'Cert'],
     crewSize: ['Crew Size', 'Crew'],
     isSimulator: [
-      ...listDurationHeaders(['Simulator', 'Sim', 'Simulator Time', 'Sim Time']),
-      ...['Is Simulator', 'Simulator Flight', 'Real/Sim', 'Flight Type', 'Type'],
+      ...['Simulator', 'Sim', 'Is Simulator', 'Simulator Flight', 'Real/Sim'],
+      ...['Flight Type', 'Type'],
     ],
     isNight: [
       ...listDurationHeaders(['Night', 'Night Time']),

@@ -1,8 +1,9 @@
 import { only } from 'remeda';
-import { processInBatches, type YieldControl } from '../../scheduling/batches';
+import { processInBatches } from '../../scheduling/batches';
 import { listPossibleDateOrders, parseDateCell, type DateOrder } from '../cells/date-cell';
-import { getColumnName, type SourceRow, type SourceTable } from '../source-table';
+import { getColumnName, type SourceRow } from '../source-table';
 import type { ImportQuestion, SampleCell } from './import-question';
+import type { QuestionSource } from './sample-column';
 
 function suggestDateOrder(
   provenOrders: DateOrder[],
@@ -15,11 +16,11 @@ function suggestDateOrder(
 }
 
 /** Dates such as 3/7/26 are month first, unless the header or a date such as 14/3/26 disagrees. */
-export async function findDateOrderQuestion(
-  table: SourceTable,
-  rows: SourceRow[],
-  yieldControl?: YieldControl,
-): Promise<ImportQuestion<DateOrder> | null> {
+export async function findDateOrderQuestion({
+  table,
+  rows,
+  yieldControl,
+}: QuestionSource): Promise<ImportQuestion<DateOrder> | null> {
   const columnName = getColumnName(table, 'date');
   const samples = new Map<DateOrder | 'ambiguous', SampleCell>();
 

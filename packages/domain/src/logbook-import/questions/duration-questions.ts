@@ -1,16 +1,18 @@
 import { entries, median, only } from 'remeda';
-import { processInBatches, type YieldControl } from '../../scheduling/batches';
 import {
+  hasPaddedClocks,
   parseHeaderUnits,
   parseTwoPartClock,
   type ClockUnit,
+  type DurationFormat,
   type DurationUnit,
   type DurationUnits,
 } from '../cells/duration-cell';
 import { parseNumberCell } from '../cells/number-cell';
 import { DURATION_FIELDS, type DurationField } from '../import-fields';
-import { getColumnName, type SourceRow, type SourceTable } from '../source-table';
+import { findColumn, getColumnName, type SourceTable } from '../source-table';
 import type { ImportQuestion, SampleCell } from './import-question';
+import { sampleColumn, type QuestionSource } from './sample-column';
 
 /** The range of the median entry of a drone logbook. A median in two ranges is ambiguous. */
 const MEDIAN_RANGES: Record<DurationUnit, [minimum: number, maximum: number]> = {
@@ -22,40 +24,53 @@ const MEDIAN_RANGES: Record<DurationUnit, [minimum: number, maximum: number]> = 
 /** A median from 2:00 to 24:00 is plausible both as h:mm and as m:ss. */
 const AMBIGUOUS_CLOCK_RANGE = { minimum: 2, maximum: 24 };
 
-const MAX_SAMPLE_COUNT = 1000;
-
 /** Returns the units that the header of `field` or the format states. */
-export function getStatedUnits(table: SourceTable, field: DurationField): Partial<DurationUnits> {
+function getStatedUnits(table: SourceTable, field: DurationField): Partial<DurationUnits> {
   return { ...table.format.durationUnits, ...parseHeaderUnits(getColumnName(table, field) ?? '') };
 }
 
-/** Collects positive amounts from the columns that do not state the unit `unitName`. */
-async function collectAmounts(
+function isPaddedColumn(table: SourceTable, field: DurationField): boolean {
+  const column = findColumn(table, field);
+  return !!column && hasPaddedClocks(column.name, column.sampleCells);
+}
+
+/** Under "mm:ss", a padded 0:45:00 is 45 seconds if 0:45 was typed, and otherwise 45 minutes. */
+function getCertainUnits(table: SourceTable, field: DurationField): Partial<DurationUnits> {
+  const { numberUnit, clockUnit } = getStatedUnits(table, field);
+  const isUncertain = clockUnit === 'minutes' && isPaddedColumn(table, field);
+  return { numberUnit, clockUnit: isUncertain ? undefined : clockUnit };
+}
+
+/** `answers` supplies the units that are not certain. */
+export function getDurationFormat(
   table: SourceTable,
-  rows: SourceRow[],
+  field: DurationField,
+  answers: DurationUnits,
+): DurationFormat {
+  const { numberUnit = answers.numberUnit, clockUnit = answers.clockUnit } = getCertainUnits(
+    table,
+    field,
+  );
+  return { numberUnit, clockUnit, isPadded: isPaddedColumn(table, field) };
+}
+
+/** Collects positive amounts from the columns whose unit `unitName` is not certain. */
+async function collectAmounts(
+  source: QuestionSource,
   unitName: keyof DurationUnits,
-  yieldControl?: YieldControl,
 ): Promise<{ amounts: number[]; sample?: SampleCell }> {
-  const parseAmount = unitName === 'numberUnit' ? parseNumberCell : parseTwoPartClock;
   const amounts: number[] = [];
   let sample: SampleCell | undefined;
   for (const field of DURATION_FIELDS) {
-    const columnName = getColumnName(table, field);
-    if (columnName === null || getStatedUnits(table, field)[unitName]) continue;
-    await processInBatches(
-      rows,
-      (batch) => {
-        if (amounts.length >= MAX_SAMPLE_COUNT) return;
-        for (const { rowNumber, cells } of batch) {
-          const cell = cells[field] ?? '';
-          const amount = parseAmount(cell) ?? 0;
-          if (amount <= 0) continue;
-          amounts.push(amount);
-          sample ??= { rowNumber, columnName, cell };
-        }
-      },
-      { yieldControl },
-    );
+    if (getCertainUnits(source.table, field)[unitName]) continue;
+    const isPadded = isPaddedColumn(source.table, field);
+    const column = await sampleColumn(source, field, (cell) => {
+      const amount =
+        unitName === 'numberUnit' ? parseNumberCell(cell) : parseTwoPartClock(cell, isPadded);
+      return amount !== null && amount > 0 ? amount : null;
+    });
+    amounts.push(...column.values);
+    sample ??= column.sample;
   }
   return { amounts, sample };
 }
@@ -71,29 +86,29 @@ function suggestNumberUnit(amounts: number[], totalUnit?: DurationUnit): Duratio
   return only(plausibleUnits) ?? null;
 }
 
-function suggestClockUnit(amounts: number[]): ClockUnit | null {
+/** `totalUnit` is the stated unit of the flight time. */
+function suggestClockUnit(amounts: number[], totalUnit?: ClockUnit): ClockUnit | null {
   const medianAmount = median(amounts) ?? 0;
+  // No logbook consists mostly of flights of less than a minute.
+  if (totalUnit === 'minutes') return amounts.length > 1 && medianAmount < 1 ? null : totalUnit;
   if (medianAmount < AMBIGUOUS_CLOCK_RANGE.minimum) return 'hours';
   return medianAmount > AMBIGUOUS_CLOCK_RANGE.maximum ? 'minutes' : null;
 }
 
 /** Asks for the unit of a number such as 25 below a header that states none. */
 export async function findNumberUnitQuestion(
-  table: SourceTable,
-  rows: SourceRow[],
-  yieldControl?: YieldControl,
+  source: QuestionSource,
 ): Promise<ImportQuestion<DurationUnit> | null> {
-  const { amounts, sample } = await collectAmounts(table, rows, 'numberUnit', yieldControl);
-  const totalUnit = getStatedUnits(table, 'totalMinutes').numberUnit;
+  const { amounts, sample } = await collectAmounts(source, 'numberUnit');
+  const totalUnit = getStatedUnits(source.table, 'totalMinutes').numberUnit;
   return sample ? { sample, suggestedAnswer: suggestNumberUnit(amounts, totalUnit) } : null;
 }
 
 /** Asks whether a duration such as 12:34 is h:mm or m:ss. */
 export async function findClockUnitQuestion(
-  table: SourceTable,
-  rows: SourceRow[],
-  yieldControl?: YieldControl,
+  source: QuestionSource,
 ): Promise<ImportQuestion<ClockUnit> | null> {
-  const { amounts, sample } = await collectAmounts(table, rows, 'clockUnit', yieldControl);
-  return sample ? { sample, suggestedAnswer: suggestClockUnit(amounts) } : null;
+  const { amounts, sample } = await collectAmounts(source, 'clockUnit');
+  const totalUnit = getStatedUnits(source.table, 'totalMinutes').clockUnit;
+  return sample ? { sample, suggestedAnswer: suggestClockUnit(amounts, totalUnit) } : null;
 }

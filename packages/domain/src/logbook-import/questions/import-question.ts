@@ -4,6 +4,12 @@ import type { DurationUnits } from '../cells/duration-cell';
 /** How to read the cells that have more than one meaning. */
 export interface ImportAnswers extends DurationUnits {
   dateOrder: DateOrder;
+  /** Whether a column of hours is added to the column of minutes beside it. */
+  wholeHours: 'added' | 'ignored';
+  /** Whether the flight time of a row includes its simulator time. */
+  simulatorTime: 'included' | 'separate';
+  /** The meaning of a word in the Simulator column that is neither yes nor no. */
+  unknownFlightKind: 'simulator' | 'real';
 }
 
 export interface SampleCell {

@@ -1,15 +1,22 @@
 import { keys } from 'remeda';
-import type { YieldControl } from '../../scheduling/batches';
 import { quoteCell, type ImportProblem } from '../import-problem';
-import type { SourceRow, SourceTable } from '../source-table';
 import { findDateOrderQuestion } from './date-order-question';
 import { findClockUnitQuestion, findNumberUnitQuestion } from './duration-questions';
+import {
+  findFlightKindQuestion,
+  findSimulatorTimeQuestion,
+  findWholeHoursQuestion,
+} from './hours-questions';
 import type { ImportAnswers, ImportQuestions } from './import-question';
+import type { QuestionSource } from './sample-column';
 
 const AMBIGUITY_MESSAGES: Record<keyof ImportAnswers, string> = {
   dateOrder: 'could be month first or day first in this file. Choose the date order.',
   numberUnit: 'has no unit. Choose hours, minutes or seconds.',
   clockUnit: 'could be hours and minutes, or minutes and seconds. Choose the unit.',
+  wholeHours: 'may be part of the flight time. Choose whether to add it.',
+  simulatorTime: 'may be part of the flight time in its row. Choose whether it is.',
+  unknownFlightKind: 'could mean a real flight or a simulator session. Choose which.',
 };
 
 interface QuestionResolution {
@@ -20,15 +27,22 @@ interface QuestionResolution {
 }
 
 export async function resolveQuestions(
-  table: SourceTable,
-  rows: SourceRow[],
+  source: QuestionSource,
   pilotAnswers: Partial<ImportAnswers> = {},
-  yieldControl?: YieldControl,
 ): Promise<QuestionResolution> {
+  const numberUnit = await findNumberUnitQuestion(source);
+  const clockUnit = await findClockUnitQuestion(source);
+  const units = {
+    numberUnit: pilotAnswers.numberUnit ?? numberUnit?.suggestedAnswer ?? 'minutes',
+    clockUnit: pilotAnswers.clockUnit ?? clockUnit?.suggestedAnswer ?? 'hours',
+  };
   const questions = {
-    dateOrder: await findDateOrderQuestion(table, rows, yieldControl),
-    numberUnit: await findNumberUnitQuestion(table, rows, yieldControl),
-    clockUnit: await findClockUnitQuestion(table, rows, yieldControl),
+    dateOrder: await findDateOrderQuestion(source),
+    numberUnit,
+    clockUnit,
+    wholeHours: await findWholeHoursQuestion(source),
+    simulatorTime: await findSimulatorTimeQuestion(source, units),
+    unknownFlightKind: await findFlightKindQuestion(source),
   };
   const errors = keys(questions).flatMap((name) => {
     const question = questions[name];
@@ -38,8 +52,10 @@ export async function resolveQuestions(
   });
   const answers: ImportAnswers = {
     dateOrder: questions.dateOrder?.suggestedAnswer ?? 'monthFirst',
-    numberUnit: questions.numberUnit?.suggestedAnswer ?? 'minutes',
-    clockUnit: questions.clockUnit?.suggestedAnswer ?? 'hours',
+    ...units,
+    wholeHours: questions.wholeHours?.suggestedAnswer ?? 'added',
+    simulatorTime: questions.simulatorTime?.suggestedAnswer ?? 'included',
+    unknownFlightKind: questions.unknownFlightKind?.suggestedAnswer ?? 'real',
     ...pilotAnswers,
   };
   return { questions, answers, errors };

@@ -1,22 +1,22 @@
+import { forEachObj } from 'remeda';
 import type { FlightLogFields } from '../../logbook/flight-log';
-import { idSchema } from '../../values/id';
 import { FIELD_SCHEMAS } from '../../sync/record-types';
 import { FUTURE_DATE_MESSAGE } from '../../values/time';
 import { processInBatches, type BatchOptions } from '../../scheduling/batches';
-import type { ImportProblem } from '../import-problem';
+import { quoteCell, type ImportProblem } from '../import-problem';
 import type { ImportedEntry, ParseOptions, ParseResult } from '../parse-options';
 import type { ImportAnswers } from '../questions/import-question';
-import type { SourceRow, SourceTable } from '../source-table';
+import { getColumnName, type SourceRow, type SourceTable } from '../source-table';
 import { createEntryIdGenerator } from './entry-id';
 import { createFieldSources } from './field-sources';
+import { readEntryTimes } from './row-durations';
 import { readFields } from './row-fields';
 import { createRowReader, type RowReader, type ValueCache } from './row-reader';
+import { readIsSimulator } from './row-simulator';
 import { readTakeoff } from './row-takeoff';
 
 /** A time slice cannot end within a batch, and conversion is the slowest work for each row. */
 const BATCH_SIZE = 10;
-
-const ID_FIELDS = ['id', 'droneId', 'checklistRunId', 'companyId'] as const;
 
 const EXTRA_CELLS_MESSAGE =
   'This row has more cells than the header. Put quotation marks around text that contains the separator, with no space before the first one.';
@@ -27,11 +27,6 @@ function validateFields(
   currentDate: string,
 ): FlightLogFields | null {
   if (fields.date > currentDate) reader.reportProblem('date', FUTURE_DATE_MESSAGE);
-  for (const field of ID_FIELDS) {
-    const id = reader.cells[field]?.toLowerCase();
-    if (id === undefined || idSchema.safeParse(id).success) continue;
-    reader.reportProblem(field, "This isn't an ID from this app. Clear the cell.");
-  }
   // An unreadable cell would cause further, misleading issues, such as PIC time above a total of 0.
   if (reader.problems.length > 0) return null;
 
@@ -42,29 +37,42 @@ function validateFields(
   return result.data ?? null;
 }
 
-/** Converts each of `rows` to either one entry or at least one error. */
+type Conversion = Pick<
+  ParseResult,
+  'entries' | 'errors' | 'unreadableCells' | 'taggedEntryCount' | 'appliedDefaultNames'
+>;
+
+/** Converts each of `rows` to a flight, a simulator session or both, or to at least one error. */
 export async function convertRows(
   table: SourceTable,
   rows: SourceRow[],
   answers: ImportAnswers,
   options: ParseOptions,
   batchOptions: BatchOptions,
-): Promise<Pick<ParseResult, 'entries' | 'errors' | 'appliedDefaultNames'>> {
+): Promise<Conversion> {
   const sources = createFieldSources(table, answers, options);
   const generateEntryId = createEntryIdGenerator();
   const valueCache: ValueCache = {};
   const entries: ImportedEntry[] = [];
   const errors: ImportProblem[] = [];
+  const unreadableCells: ImportProblem[] = [];
+  let taggedEntryCount = 0;
 
-  function readEntry(reader: RowReader): ImportedEntry | null {
+  function readEntries(reader: RowReader): ImportedEntry[] {
     const takeoff = readTakeoff(reader, answers.dateOrder);
-    if (!takeoff) return null;
+    if (!takeoff) return [];
     const date = table.format.getLocalDate?.(takeoff) ?? takeoff.date;
-    const input = readFields(reader, { ...takeoff, date }, entries.length, sources);
-    const fields = validateFields(reader, input, options.currentDate);
-    if (!fields) return null;
-    const id = generateEntryId({ cells: reader.cells, takeoff, totalMinutes: fields.totalMinutes });
-    return { id, ...fields };
+    const isSimulator = readIsSimulator(reader, answers);
+    const entryTimes = readEntryTimes(reader, sources.durationSettings, isSimulator);
+    const entryFields = entryTimes.flatMap((times) => {
+      const input = readFields(reader, { ...takeoff, date }, times, entries.length, sources);
+      return validateFields(reader, input, options.currentDate) ?? [];
+    });
+    if (reader.problems.length > 0) return [];
+    return entryFields.map((fields) => ({
+      id: generateEntryId({ cells: reader.cells, takeoff, totalMinutes: fields.totalMinutes }),
+      ...fields,
+    }));
   }
 
   function convertRow(row: SourceRow): void {
@@ -73,11 +81,28 @@ export async function convertRows(
       return;
     }
     const reader = createRowReader(table, row, valueCache);
-    const entry = readEntry(reader);
-    if (entry) entries.push(entry);
-    else errors.push(...reader.problems);
+    const rowEntries = readEntries(reader);
+    errors.push(...reader.problems);
+    if (rowEntries.length === 0) return;
+
+    entries.push(...rowEntries);
+    if (row.cells.companyId !== undefined) taggedEntryCount += rowEntries.length;
+    forEachObj(reader.unreadableCells, (cell, field) => {
+      const message = `${quoteCell(cell)} isn't a value this app knows, so it goes in the notes.`;
+      unreadableCells.push({
+        rowNumber: row.rowNumber,
+        columnName: getColumnName(table, field),
+        message,
+      });
+    });
   }
 
   await processInBatches(rows, (batch) => batch.forEach(convertRow), batchOptions, BATCH_SIZE);
-  return { entries, errors, appliedDefaultNames: [...sources.appliedDefaultNames] };
+  return {
+    entries,
+    errors,
+    unreadableCells,
+    taggedEntryCount,
+    appliedDefaultNames: [...sources.appliedDefaultNames],
+  };
 }

@@ -1,4 +1,5 @@
 // Changing how an ID is derived makes every earlier import invisible to duplicate detection.
+import { parseIdCell } from '../cells/id-cell';
 import type { Takeoff } from '../formats/import-format';
 import type { CellsByField } from '../import-fields';
 import { deriveUuid } from './derived-uuid';
@@ -40,7 +41,7 @@ export function createEntryIdGenerator(): (identity: FlightIdentity) => string {
   }
 
   return (identity) => {
-    let id = identity.cells.id?.toLowerCase() ?? deriveNextId(identity);
+    let id = parseIdCell(identity.cells.id) ?? deriveNextId(identity);
     // An exported ID repeats when the pilot copies a row to add a flight.
     while (assignedIds.has(id)) id = deriveNextId(identity);
     assignedIds.add(id);

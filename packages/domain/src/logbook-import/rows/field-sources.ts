@@ -1,18 +1,25 @@
 import { fromKeys } from 'remeda';
+import { createSpellingUnifier } from '../cells/spelling';
 import { DURATION_FIELDS } from '../import-fields';
 import { STANDARD_DEFAULTS, type ImportDefaults, type ParseOptions } from '../parse-options';
-import { getStatedUnits } from '../questions/duration-questions';
+import { getDurationFormat } from '../questions/duration-questions';
 import type { ImportAnswers } from '../questions/import-question';
 import type { SourceTable } from '../source-table';
 import { createFleetMatcher } from './fleet-matcher';
+import type { DurationSettings } from './row-durations';
 import type { FieldSources } from './row-fields';
 
-/** `appliedDefaultNames` grows as rows are read. The preview offers only those defaults. */
+interface ConversionSources extends FieldSources {
+  durationSettings: DurationSettings;
+  /** Grows as rows are read. The preview offers only these defaults. */
+  appliedDefaultNames: Set<keyof ImportDefaults>;
+}
+
 export function createFieldSources(
   table: SourceTable,
   answers: ImportAnswers,
   options: ParseOptions,
-): FieldSources & { appliedDefaultNames: Set<keyof ImportDefaults> } {
+): ConversionSources {
   const mapping = table.columnMapping;
   const defaults = { ...STANDARD_DEFAULTS, ...options.defaults };
   // In a file that records certificate numbers, an empty cell is a flight without one.
@@ -25,20 +32,23 @@ export function createFieldSources(
   }
 
   const hasPicColumn = mapping.picMinutes !== undefined || mapping.remotePicMinutes !== undefined;
-  const unitsByField = fromKeys(DURATION_FIELDS, (field) => {
-    const statedUnits = getStatedUnits(table, field);
-    return {
-      numberUnit: statedUnits.numberUnit ?? answers.numberUnit,
-      clockUnit: statedUnits.clockUnit ?? answers.clockUnit,
-    };
-  });
+  const { fleet = [], keepsCompanyTags = false } = options;
+  const unifyModelSpelling = createSpellingUnifier();
+  // The fleet's spelling of a model takes precedence over the file's.
+  for (const drone of fleet) unifyModelSpelling(drone.model);
   return {
+    table,
+    keepsCompanyTags,
+    unifyModelSpelling,
     durationSettings: {
-      unitsByField,
+      answers,
+      formatsByField: fromKeys(DURATION_FIELDS, (field) =>
+        getDurationFormat(table, field, answers),
+      ),
       hasTotalColumn: mapping.totalMinutes !== undefined,
       creditedField: hasPicColumn ? null : getDefault('picField'),
     },
-    matchDrone: createFleetMatcher(options.fleet ?? []),
+    matchDrone: createFleetMatcher(fleet),
     getDefault,
     appliedDefaultNames,
   };

@@ -13,7 +13,7 @@ export type FleetMatcher = (cells: CellsByField) => FleetDrone | null;
 type Identifier = string | null | undefined;
 
 /** Logbooks name the same model with and without its manufacturer. */
-function normalizeIdentifier(identifier: string): string {
+export function normalizeIdentifier(identifier: string): string {
   return identifier.toLowerCase().replace(/^(dji|autel|parrot|skydio)\s|[\s-]+/g, '');
 }
 
@@ -38,6 +38,7 @@ function findDrone(fleet: FleetDrone[], cells: CellsByField): FleetDrone | null 
       (names.length === 0 || [drone.nickname, drone.model, drone.registration].some(hasName)),
   );
   return (
+    fleet.find((drone) => drone.id === cells.droneId?.toLowerCase()) ??
     only(fleet.filter((drone) => isSameIdentifier(drone.serial, cells.droneSerial))) ??
     only(candidates.filter((drone) => isSameIdentifier(drone.registration, cells.registration))) ??
     only(candidates.filter((drone) => isSameIdentifier(drone.nickname, cells.droneName))) ??
@@ -49,9 +50,8 @@ function findDrone(fleet: FleetDrone[], cells: CellsByField): FleetDrone | null 
 export function createFleetMatcher(fleet: FleetDrone[]): FleetMatcher {
   const dronesByKey = new Map<string, FleetDrone | null>();
   return (cells) => {
-    const key = [cells.droneSerial, cells.registration, cells.droneName, cells.droneModel].join(
-      '\0',
-    );
+    const { droneId, droneSerial, registration, droneName, droneModel } = cells;
+    const key = [droneId, droneSerial, registration, droneName, droneModel].join('\0');
     if (!dronesByKey.has(key)) dronesByKey.set(key, findDrone(fleet, cells));
     return dronesByKey.get(key) ?? null;
   };

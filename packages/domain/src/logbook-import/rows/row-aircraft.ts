@@ -2,6 +2,7 @@ import type { DroneType } from '../../fleet/drone';
 import type { DroneDetails } from '../../logbook/flight-log-prefill';
 import { joinDetails } from '../../values/text';
 import { parseDroneTypeCell } from '../cells/choice-cells';
+import { parseIdCell } from '../cells/id-cell';
 import type { CellsByField } from '../import-fields';
 import { isSameIdentifier, type FleetMatcher } from './fleet-matcher';
 import type { RowReader } from './row-reader';
@@ -18,27 +19,29 @@ export function getAircraftLabel(cells: CellsByField): string {
 
 /** The cells of the row take precedence. A matching fleet drone fills in the rest. */
 export function readAircraft(
-  { cells, readValue }: RowReader,
+  { cells, readOptionalValue }: RowReader,
   matchDrone: FleetMatcher,
+  unifyModelSpelling: (model: string) => string,
 ): RowAircraft {
   const model = cells.droneModel ?? cells.droneName ?? '';
-  // An exported entry, which has an ID, keeps the link that it was exported with.
-  const drone = cells.id === undefined ? matchDrone(cells) : null;
+  const drone = matchDrone(cells);
+  // An exported Drone ID without a match is kept, because its drone may not have synced yet.
+  const droneId = drone?.id ?? parseIdCell(cells.droneId);
+  const droneType = readOptionalValue('droneType', parseDroneTypeCell) ?? drone?.type ?? null;
+  // An exported entry, which has an ID, keeps its text.
+  if (cells.id !== undefined) {
+    return { droneId, droneType, droneModel: model, registration: cells.registration ?? '' };
+  }
   const usesFleetModel =
     drone !== null &&
     (cells.droneModel === undefined ||
       [drone.nickname, drone.model, drone.registration].some((name) =>
         isSameIdentifier(name, model),
       ));
-  const droneType = readValue(
-    'droneType',
-    parseDroneTypeCell,
-    'Multirotor, Fixed-wing, VTOL hybrid or Single-rotor',
-  );
   return {
-    droneId: cells.droneId?.toLowerCase() ?? drone?.id ?? null,
-    droneModel: usesFleetModel ? drone.model : model,
-    droneType: droneType ?? drone?.type ?? null,
+    droneId,
+    droneType,
+    droneModel: usesFleetModel ? drone.model : unifyModelSpelling(model),
     registration: cells.registration ?? drone?.registration ?? '',
   };
 }

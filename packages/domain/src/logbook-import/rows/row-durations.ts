@@ -1,14 +1,16 @@
+import type { FlightLogFields } from '../../logbook/flight-log';
 import { parseBooleanWord } from '../cells/choice-cells';
 import {
   hasAmbiguousSeparator,
   isClockLabeledAsMinutes,
   parseDurationCell,
-  type DurationUnits,
+  type DurationFormat,
 } from '../cells/duration-cell';
 import { parseNumberCell } from '../cells/number-cell';
+import { parseTimeCell } from '../cells/time-cell';
 import type { DurationField } from '../import-fields';
+import type { ImportAnswers } from '../questions/import-question';
 import type { RowReader } from './row-reader';
-import { readMinuteOfDay } from './row-takeoff';
 
 /** A longer interval across midnight is more likely a time without its PM, as in 11:30 to 1:15. */
 const MAX_OVERNIGHT_MINUTES = 360;
@@ -16,16 +18,25 @@ const MAX_OVERNIGHT_MINUTES = 360;
 /** A longer interval is more likely a start time without its PM, as in 1:00 to 2:30 PM. */
 const MAX_SAME_DAY_MINUTES = 720;
 
+const EXPECTED_TIME_OF_DAY = 'a time of day like 13:45 or 1:45 PM';
+
+/** The fields of an entry that count toward the totals. */
+export type EntryTimes = Pick<
+  FlightLogFields,
+  'totalMinutes' | 'picMinutes' | 'remotePicMinutes' | 'isSimulator'
+>;
+
 export interface DurationSettings {
-  unitsByField: Record<DurationField, DurationUnits>;
+  answers: ImportAnswers;
+  formatsByField: Record<DurationField, DurationFormat>;
   /** If false, the flight time is the interval from the start time to the end time. */
   hasTotalColumn: boolean;
   /** The field that receives the whole flight time, in a file without PIC time. */
   creditedField: DurationField | null;
 }
 
-function describeExpectedDuration(units: DurationUnits, cell = ''): string {
-  if (hasAmbiguousSeparator(cell, units.numberUnit)) {
+function describeExpectedDuration({ numberUnit }: DurationFormat, cell = ''): string {
+  if (hasAmbiguousSeparator(cell, numberUnit)) {
     return 'clear, because its separator could mark decimals or thousands. Write it like 1.2 or 1200';
   }
   return isClockLabeledAsMinutes(cell)
@@ -34,8 +45,8 @@ function describeExpectedDuration(units: DurationUnits, cell = ''): string {
 }
 
 function readElapsedMinutes(reader: RowReader): number | null {
-  const startMinute = readMinuteOfDay(reader, 'startTime');
-  const endMinute = readMinuteOfDay(reader, 'endTime');
+  const startMinute = reader.readValue('startTime', parseTimeCell, EXPECTED_TIME_OF_DAY);
+  const endMinute = reader.readValue('endTime', parseTimeCell, EXPECTED_TIME_OF_DAY);
   if (startMinute === null || endMinute === null) return null;
   if (endMinute - startMinute > MAX_SAME_DAY_MINUTES) {
     reader.reportProblem(
@@ -51,52 +62,84 @@ function readElapsedMinutes(reader: RowReader): number | null {
   return overnightMinutes;
 }
 
-function readRecordedMinutes({ cells, readValue }: RowReader, units: DurationUnits): number | null {
-  const expectedValue = describeExpectedDuration(units, cells.totalMinutes);
+function readRecordedMinutes(
+  { cells, readValue }: RowReader,
+  settings: DurationSettings,
+): number | null {
+  const format = settings.formatsByField.totalMinutes;
   const minutes = readValue(
     'totalMinutes',
-    (cell) => parseDurationCell(cell, units),
-    expectedValue,
+    (cell) => parseDurationCell(cell, format),
+    describeExpectedDuration(format, cells.totalMinutes),
   );
+  if (settings.answers.wholeHours === 'ignored') return minutes;
   const hours = readValue('wholeHours', parseNumberCell, 'a number of hours');
   return hours === null ? minutes : Math.round(hours * 60) + (minutes ?? 0);
 }
 
-function readTotalMinutes(reader: RowReader, settings: DurationSettings): number {
-  const minutes = settings.hasTotalColumn
-    ? readRecordedMinutes(reader, settings.unitsByField.totalMinutes)
-    : readElapsedMinutes(reader);
-  const field = settings.hasTotalColumn ? 'totalMinutes' : 'endTime';
-  if (minutes === null) reader.reportProblem(field, 'The flight time is missing.');
-  if (minutes === 0) reader.reportProblem(field, 'The flight time is zero.');
-  return minutes ?? 0;
-}
-
-/** "Yes" in a PIC column stands for the whole flight. */
-function readPicMinutes(
-  { cells, readValue }: RowReader,
+/** "Yes" in a PIC or simulator time column stands for the whole flight time. */
+function readOptionalMinutes(
+  { readOptionalValue }: RowReader,
   settings: DurationSettings,
   field: DurationField,
   totalMinutes: number,
 ): number {
   if (field === settings.creditedField) return totalMinutes;
-  const units = settings.unitsByField[field];
-  const value = readValue(
+  const value = readOptionalValue(
     field,
-    (cell) => parseDurationCell(cell, units) ?? parseBooleanWord(cell),
-    describeExpectedDuration(units, cells[field]),
+    (cell) => parseDurationCell(cell, settings.formatsByField[field]) ?? parseBooleanWord(cell),
   );
   return value === true ? totalMinutes : value || 0;
 }
 
-export function readDurations(
+/** Divides a row with both a flight time and a simulator time. The PIC time is the flight's. */
+function splitTimes(
+  times: EntryTimes,
+  simulatorMinutes: number,
+  { simulatorTime }: ImportAnswers,
+): EntryTimes[] {
+  const totalMinutes = times.totalMinutes - (simulatorTime === 'included' ? simulatorMinutes : 0);
+  if (totalMinutes <= 0) return [{ ...times, totalMinutes: simulatorMinutes, isSimulator: true }];
+  return [
+    {
+      totalMinutes,
+      picMinutes: Math.min(times.picMinutes, totalMinutes),
+      remotePicMinutes: Math.min(times.remotePicMinutes, totalMinutes),
+      isSimulator: times.isSimulator,
+    },
+    { totalMinutes: simulatorMinutes, picMinutes: 0, remotePicMinutes: 0, isSimulator: true },
+  ];
+}
+
+/** Returns the times of a flight, of a simulator session, or of both. */
+export function readEntryTimes(
   reader: RowReader,
   settings: DurationSettings,
-): Record<DurationField, number> {
-  const totalMinutes = readTotalMinutes(reader, settings);
-  return {
+  isSimulator: boolean,
+): EntryTimes[] {
+  const flightMinutes = settings.hasTotalColumn
+    ? readRecordedMinutes(reader, settings)
+    : readElapsedMinutes(reader);
+  const simulatorMinutes = readOptionalMinutes(
+    reader,
+    settings,
+    'simulatorMinutes',
+    flightMinutes ?? 0,
+  );
+  const totalMinutes = flightMinutes || simulatorMinutes;
+  if (totalMinutes === 0) {
+    reader.reportProblem(
+      settings.hasTotalColumn ? 'totalMinutes' : 'endTime',
+      flightMinutes === null ? 'The flight time is missing.' : 'The flight time is zero.',
+    );
+  }
+  const times = {
     totalMinutes,
-    picMinutes: readPicMinutes(reader, settings, 'picMinutes', totalMinutes),
-    remotePicMinutes: readPicMinutes(reader, settings, 'remotePicMinutes', totalMinutes),
+    picMinutes: readOptionalMinutes(reader, settings, 'picMinutes', totalMinutes),
+    remotePicMinutes: readOptionalMinutes(reader, settings, 'remotePicMinutes', totalMinutes),
+    isSimulator: isSimulator || !flightMinutes,
   };
+  return flightMinutes && simulatorMinutes
+    ? splitTimes(times, simulatorMinutes, settings.answers)
+    : [times];
 }

@@ -1,27 +1,54 @@
 import { parseISO } from 'date-fns/parseISO';
-import type { FlightLogFields } from '../../logbook/flight-log';
+import { entries } from 'remeda';
+import {
+  flightLogFieldsSchema,
+  type FlightLogFields,
+  type OperationType,
+} from '../../logbook/flight-log';
 import { MINUTE_MS } from '../../values/time';
-import { parseNightCell, parseOperationTypeCell, parseSimulatorCell } from '../cells/choice-cells';
+import { parseNightCell, parseOperationTypeCell, parseSimulatorWord } from '../cells/choice-cells';
 import { isDateCell } from '../cells/date-cell';
-import { parseNumberCell } from '../cells/number-cell';
+import { parseIdCell } from '../cells/id-cell';
+import { parseNumberCell, restrictParser } from '../cells/number-cell';
 import { formatMinuteOfDay } from '../cells/time-cell';
 import type { Takeoff } from '../formats/import-format';
 import type { CellsByField } from '../import-fields';
 import type { ImportDefaults } from '../parse-options';
+import { getColumnName, type SourceTable } from '../source-table';
 import type { FleetMatcher } from './fleet-matcher';
 import { readAircraft } from './row-aircraft';
-import { readDurations, type DurationSettings } from './row-durations';
+import type { EntryTimes } from './row-durations';
 import type { RowReader } from './row-reader';
 
+const parseFlightCount = restrictParser(parseNumberCell, flightLogFieldsSchema.shape.flightCount);
+const parseCrewSize = restrictParser(parseNumberCell, flightLogFieldsSchema.shape.crewSize);
+
 export interface FieldSources {
-  durationSettings: DurationSettings;
+  table: SourceTable;
+  keepsCompanyTags: boolean;
+  unifyModelSpelling: (model: string) => string;
   matchDrone: FleetMatcher;
   getDefault: <Name extends keyof ImportDefaults>(name: Name) => ImportDefaults[Name];
 }
 
-function joinNotes({ title = '', description, notes }: CellsByField): string {
+function joinNotes({ cells, unreadableCells }: RowReader, table: SourceTable): string {
+  const { title = '', description, notes } = cells;
+  const unreadableLines = entries(unreadableCells).map(
+    ([field, cell]) => `${getColumnName(table, field)}: ${cell}`,
+  );
   // A title that is only a date adds nothing to the entry.
-  return [title && !isDateCell(title) && title, description, notes].filter(Boolean).join('\n');
+  return [title && !isDateCell(title) && title, description, notes, ...unreadableLines]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** The column may also hold "Simulator" or "Real", which `readIsSimulator` reads. */
+function readOperationType({ readOptionalValue }: RowReader): OperationType | null {
+  const value = readOptionalValue(
+    'operationType',
+    (cell) => parseOperationTypeCell(cell) ?? parseSimulatorWord(cell),
+  );
+  return typeof value === 'boolean' ? null : value;
 }
 
 /** Returns the ISO 8601 `cell` as `toISOString` formats it, or null if it is invalid. */
@@ -43,16 +70,16 @@ function getCreatedAt(cells: CellsByField, takeoff: Takeoff, entryIndex: number)
 export function readFields(
   reader: RowReader,
   takeoff: Takeoff,
+  times: EntryTimes,
   entryIndex: number,
-  { durationSettings, matchDrone, getDefault }: FieldSources,
+  { table, keepsCompanyTags, unifyModelSpelling, matchDrone, getDefault }: FieldSources,
 ): FlightLogFields {
-  const { cells, readValue } = reader;
-  const { totalMinutes, picMinutes, remotePicMinutes } = readDurations(reader, durationSettings);
-  const { droneId, droneModel, droneType, registration } = readAircraft(reader, matchDrone);
-  const operationType = readValue(
-    'operationType',
-    parseOperationTypeCell,
-    'Part 107, Recreational, Public COA, Training or Other',
+  const { cells, readOptionalValue } = reader;
+  const { totalMinutes, picMinutes, remotePicMinutes, isSimulator } = times;
+  const { droneId, droneModel, droneType, registration } = readAircraft(
+    reader,
+    matchDrone,
+    unifyModelSpelling,
   );
   return {
     date: takeoff.date,
@@ -67,18 +94,18 @@ export function readFields(
     totalMinutes,
     picMinutes,
     remotePicMinutes,
-    flightCount: readValue('flightCount', parseNumberCell, 'a number') ?? 1,
-    operationType: operationType ?? getDefault('operationType'),
+    flightCount: readOptionalValue('flightCount', parseFlightCount) ?? 1,
+    operationType: readOperationType(reader) ?? getDefault('operationType'),
     certificateNumber: cells.certificateNumber ?? getDefault('certificateNumber'),
-    crewSize: readValue('crewSize', parseNumberCell, 'a number') ?? 1,
-    isSimulator:
-      readValue('isSimulator', parseSimulatorCell, 'Simulator, Real, Yes or No') ?? false,
-    isNight: readValue('isNight', parseNightCell, 'Yes or No') ?? false,
+    crewSize: readOptionalValue('crewSize', parseCrewSize) ?? 1,
+    isSimulator,
+    isNight: readOptionalValue('isNight', parseNightCell) ?? false,
     jobReference: cells.jobReference ?? '',
     authorizationReference: cells.authorizationReference ?? '',
-    notes: joinNotes(cells),
-    companyId: cells.companyId?.toLowerCase() ?? null,
-    checklistRunId: cells.checklistRunId?.toLowerCase() ?? null,
+    companyId: keepsCompanyTags ? parseIdCell(cells.companyId) : null,
+    checklistRunId: parseIdCell(cells.checklistRunId),
     createdAt: getCreatedAt(cells, takeoff, entryIndex),
+    // Last, because the reads above collect the unreadable cells.
+    notes: joinNotes(reader, table),
   };
 }

@@ -1,8 +1,7 @@
+import { isPlaceholderCell } from '../cells/placeholder-cell';
 import type { CellsByField, ImportField } from '../import-fields';
 import { quoteCell, type ImportProblem } from '../import-problem';
 import { getColumnName, type SourceRow, type SourceTable } from '../source-table';
-
-const PLACEHOLDER_PATTERN = /^([-–—]+|n\/?a|none|null)$/i;
 
 /** No date, number or choice is longer. The limit bounds the running time of their patterns. */
 const MAX_VALUE_LENGTH = 64;
@@ -13,10 +12,14 @@ const MAX_CACHED_VALUE_COUNT = 5000;
 /** The parsed value of each cell text of each field. Dates, durations and choices repeat often. */
 export type ValueCache = Partial<Record<ImportField, Map<string, unknown>>>;
 
+type CellParser<Value> = (cell: string) => Value | null;
+
 /** Reads the cells of one row and collects its problems. */
 export interface RowReader {
   cells: CellsByField;
   problems: ImportProblem[];
+  /** The optional cells that could not be read. */
+  unreadableCells: CellsByField;
   /** Records at most one problem for each column. */
   reportProblem: (field: ImportField, message: string) => void;
   /**
@@ -26,9 +29,11 @@ export interface RowReader {
    */
   readValue: <Value>(
     field: ImportField,
-    parseCell: (cell: string) => Value | null,
+    parseCell: CellParser<Value>,
     expectedValue: string,
   ) => Value | null;
+  /** Like `readValue`, but an unreadable cell is added to `unreadableCells` and is no problem. */
+  readOptionalValue: <Value>(field: ImportField, parseCell: CellParser<Value>) => Value | null;
 }
 
 export function createRowReader(
@@ -37,6 +42,7 @@ export function createRowReader(
   valueCache: ValueCache,
 ): RowReader {
   const problems: ImportProblem[] = [];
+  const unreadableCells: CellsByField = {};
 
   function reportProblem(field: ImportField, message: string): void {
     const columnName = getColumnName(table, field);
@@ -44,22 +50,33 @@ export function createRowReader(
     problems.push({ rowNumber, columnName, message });
   }
 
-  function readValue<Value>(
+  function parseField<Value>(
     field: ImportField,
-    parseCell: (cell: string) => Value | null,
-    expectedValue: string,
+    parseCell: CellParser<Value>,
+    onUnreadable: (cell: string) => void,
   ): Value | null {
     const cell = cells[field];
     if (cell === undefined) return null;
     const cachedValues = (valueCache[field] ??= new Map());
     if (cachedValues.has(cell)) return cachedValues.get(cell) as Value;
-    if (PLACEHOLDER_PATTERN.test(cell)) return null;
+    if (isPlaceholderCell(cell)) return null;
 
     const value = cell.length <= MAX_VALUE_LENGTH ? parseCell(cell) : null;
-    if (value === null) reportProblem(field, `${quoteCell(cell)} isn't ${expectedValue}.`);
+    if (value === null) onUnreadable(cell);
     else if (cachedValues.size < MAX_CACHED_VALUE_COUNT) cachedValues.set(cell, value);
     return value;
   }
 
-  return { cells, problems, reportProblem, readValue };
+  return {
+    cells,
+    problems,
+    unreadableCells,
+    reportProblem,
+    readValue: (field, parseCell, expectedValue) =>
+      parseField(field, parseCell, (cell) =>
+        reportProblem(field, `${quoteCell(cell)} isn't ${expectedValue}.`),
+      ),
+    readOptionalValue: (field, parseCell) =>
+      parseField(field, parseCell, (cell) => (unreadableCells[field] = cell)),
+  };
 }

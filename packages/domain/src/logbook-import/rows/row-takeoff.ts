@@ -1,21 +1,17 @@
+import { latitudeSchema, longitudeSchema } from '../../values/position';
 import { parseDateCell, type DateOrder } from '../cells/date-cell';
-import { parseCoordinateCell, parsePositionCell } from '../cells/number-cell';
+import { parseCoordinateCell, parsePositionCell, restrictParser } from '../cells/number-cell';
 import { parseTimeCell } from '../cells/time-cell';
 import type { Takeoff } from '../formats/import-format';
 import type { RowReader } from './row-reader';
 
-export function readMinuteOfDay(reader: RowReader, field: 'startTime' | 'endTime'): number | null {
-  return reader.readValue(field, parseTimeCell, 'a time of day like 13:45 or 1:45 PM');
-}
+const parseLatitude = restrictParser(parseCoordinateCell, latitudeSchema);
+const parseLongitude = restrictParser(parseCoordinateCell, longitudeSchema);
 
-function readCoordinates({ cells, readValue }: RowReader): Pick<Takeoff, 'lat' | 'lon'> {
-  const { lat, lon } = readValue(
-    'position',
-    parsePositionCell,
-    'a position like 37.62, -122.38',
-  ) ?? {
-    lat: readValue('lat', parseCoordinateCell, 'a latitude like 37.62'),
-    lon: readValue('lon', parseCoordinateCell, 'a longitude like -122.38'),
+function readCoordinates({ cells, readOptionalValue }: RowReader): Pick<Takeoff, 'lat' | 'lon'> {
+  const { lat, lon } = readOptionalValue('position', parsePositionCell) ?? {
+    lat: readOptionalValue('lat', parseLatitude),
+    lon: readOptionalValue('lon', parseLongitude),
   };
   // A drone records 0, 0 without a GPS fix. An exported entry, which has an ID, is kept as it is.
   const lacksGpsFix = lat === 0 && lon === 0 && cells.id === undefined;
@@ -33,6 +29,6 @@ export function readTakeoff(reader: RowReader, dateOrder: DateOrder): Takeoff | 
     reader.reportProblem('date', 'The date is missing.');
     return null;
   }
-  const minuteOfDay = readMinuteOfDay(reader, 'startTime') ?? dateTime.minuteOfDay;
+  const minuteOfDay = reader.readOptionalValue('startTime', parseTimeCell) ?? dateTime.minuteOfDay;
   return { date: dateTime.date, minuteOfDay, ...readCoordinates(reader) };
 }
