@@ -20,7 +20,7 @@ export function waitForText(page: Page, text: string) {
 export async function chooseCsvFile(page: Page, csvText: string) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose a CSV file'),
+    pressButton(page, 'Choose a file'),
   ]);
   const buffer = Buffer.from(csvText);
   await fileChooser.setFiles({ name: 'flights.csv', mimeType: 'text/csv', buffer });

@@ -117,7 +117,7 @@ async function inspectFirstFlightScreens(page: Page, inspectScreen: InspectScree
 async function inspectImportScreens(page: Page, inspectScreen: InspectScreen) {
   await registerPilot(page);
   await page.goto('/import');
-  await waitForText(page, 'Choose a CSV file');
+  await waitForText(page, 'Choose a file');
   await inspectScreen(page, 'Import');
 
   await chooseCsvFile(page, 'Date,Site,Hours\n2026-03-07,Quarry,1\ninvalid,Pier,1\n');

@@ -1,6 +1,7 @@
 import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDrone } from '../../support/builders/record-builders';
+import { buildXlsxBytes } from '../../support/builders/xlsx-builder';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
@@ -20,14 +21,14 @@ beforeEach(async () => {
   launchApp(device, '/import');
 });
 
-async function chooseFile(text, encoding = 'utf8') {
-  const bytes = new Uint8Array(Buffer.from(text, encoding));
+async function chooseFile(content, encoding = 'utf8') {
+  const bytes = new Uint8Array(Buffer.from(content, encoding));
   device.services.documents.pickFile.mockResolvedValue({
     name: 'flights.csv',
     sizeBytes: bytes.length,
     readBytes: async () => bytes,
   });
-  await pressButton('Choose a CSV file');
+  await pressButton('Choose a file');
 }
 
 /** Presses Import and returns the entries of the logbook, newest first. */
@@ -86,6 +87,76 @@ it('counts the entries of an imported file as duplicates', async () => {
 
   expect(await screen.findByLabelText('Duplicates: 2')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
+describe('a likely duplicate', () => {
+  beforeEach(async () => {
+    await chooseFile('Date,Minutes,Notes\n2026-03-07,30,Gusty');
+    await confirmImport();
+    await chooseFile('Date,Minutes,Notes\n2026-03-07,30,Calm\n2026-03-08,10,');
+  });
+
+  it('is left out by default', async () => {
+    await screen.findByLabelText('Likely duplicates: 1');
+
+    expect(await confirmImport()).toHaveLength(2);
+  });
+
+  it('is imported on request', async () => {
+    await pressControl('checkbox', 'Add anyway');
+
+    expect(await confirmImport()).toHaveLength(3);
+  });
+});
+
+describe("a company's file", () => {
+  const COMPANY_ID = '33333333-3333-4333-8333-333333333333';
+
+  beforeEach(async () => {
+    await chooseFile(
+      [
+        'Pilot,Date,Total (min),PIC (min),Remote PIC (min),Company ID',
+        `Pilot A,2026-03-07,30,0,0,${COMPANY_ID}`,
+        `Pilot B,2026-03-07,45,0,0,${COMPANY_ID}`,
+      ].join('\n'),
+    );
+    await pressControl('checkbox', 'Pilot B');
+  });
+
+  it("gives the chosen pilot's flights without their tag", async () => {
+    expect(await confirmImport()).toMatchObject([{ totalMinutes: 45, companyId: null }]);
+  });
+
+  it('keeps the tags on request', async () => {
+    fireEvent(await screen.findByLabelText('Keep company tags'), 'valueChange', true);
+    await waitFor(() => expect(screen.getByRole('button', { name: /^Import \d/ })).toBeEnabled());
+
+    expect(await confirmImport()).toMatchObject([{ companyId: COMPANY_ID }]);
+  });
+});
+
+it('warns that PIC and remote PIC time are counted twice', async () => {
+  await chooseFile('Date,Minutes,PIC,Remote PIC\n2026-03-07,30,30,30');
+
+  expect(await screen.findByText(/^In 1 entry, PIC and remote PIC/)).toBeOnTheScreen();
+});
+
+it('says that a date was filled down', async () => {
+  await chooseFile('Date,Minutes\n2026-03-07,30\n,20');
+
+  expect(await screen.findByLabelText('Rows filled down: 1')).toBeOnTheScreen();
+});
+
+it('imports the chosen sheet of a workbook', async () => {
+  const flightRows = [
+    ['Date', 'Minutes'],
+    [{ format: 'date', days: 46088 }, 25],
+  ];
+  await chooseFile(buildXlsxBytes({ Batteries: [['Serial']], Flights: flightRows }));
+
+  await pressButton('Flights');
+
+  expect(await confirmImport()).toMatchObject([{ date: '2026-03-07', totalMinutes: 25 }]);
 });
 
 it('undoes an import after the app restarts', async () => {

@@ -1,6 +1,6 @@
 import type { BatchOptions } from '../scheduling/batches';
 import { describeMissingColumn, detectColumnMapping } from './column-mapping';
-import { assertFileSize } from './csv-file';
+import { assertFileSize } from './files/file-limits';
 import { detectFormat } from './formats/detect-format';
 import { hasRequiredColumns } from './import-fields';
 import { ImportFileError } from './import-problem';

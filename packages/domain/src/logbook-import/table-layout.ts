@@ -3,13 +3,17 @@ import type { YieldControl } from '../scheduling/batches';
 import { isDateCell } from './cells/date-cell';
 import { getMatchKey } from './cells/match-key';
 import { hasContent, parseCsvChunk, type CsvDialect } from './csv-chunks';
-import { NOT_CSV_MESSAGE } from './csv-file';
+import {
+  EMPTY_FILE_MESSAGE,
+  MAX_COLUMN_COUNT,
+  TOO_MANY_COLUMNS_MESSAGE,
+  UNSUPPORTED_FILE_MESSAGE,
+} from './files/file-limits';
 import { collectKnownHeaderKeys } from './formats/detect-format';
 import { ImportFileError } from './import-problem';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 300;
-const MAX_COLUMN_COUNT = 500;
 const SAMPLE_ROW_COUNT = 200;
 
 export interface TableColumn {
@@ -77,9 +81,7 @@ function describeColumns(headers: string[], sampleRows: string[][]): TableColumn
     return { index, name: header || `Column ${index + 1}`, sampleCells };
   });
   if (columns.length <= MAX_COLUMN_COUNT) return columns;
-  throw new ImportFileError(
-    `This file has more than ${MAX_COLUMN_COUNT} columns. Delete the ones you don't need.`,
-  );
+  throw new ImportFileError(TOO_MANY_COLUMNS_MESSAGE);
 }
 
 /** Finds the delimiter and the header row: the pair with the most known headers, or the most text. */
@@ -87,14 +89,15 @@ export async function detectTableLayout(
   csvText: string,
   yieldControl?: YieldControl,
 ): Promise<TableLayout> {
-  if (!/[^\s,;]/.test(csvText)) throw new ImportFileError('This file is empty.');
+  if (!/[^\s,;]/.test(csvText)) throw new ImportFileError(EMPTY_FILE_MESSAGE);
   const candidate = firstBy(
     await listHeaderCandidates(csvText, yieldControl),
     [({ knownHeaderCount }) => knownHeaderCount, 'desc'],
     [({ textCellCount }) => textCellCount, 'desc'],
   );
   const cells = candidate?.rows[candidate.rowIndex]?.map((cell) => cell.trim()) ?? [];
-  if (!candidate || cells.join().includes('\0')) throw new ImportFileError(NOT_CSV_MESSAGE);
+  if (!candidate || cells.join().includes('\0'))
+    throw new ImportFileError(UNSUPPORTED_FILE_MESSAGE);
 
   const isDataRow = candidate.knownHeaderCount === 0 && cells.some(isDateCell);
   const headerRowNumber = isDataRow ? 0 : candidate.rowIndex + 1;

@@ -1,6 +1,6 @@
-import { readCsvFile } from '@drone-pilot/domain/logbook-import/csv-file';
+import { readImportFile } from '@drone-pilot/domain/logbook-import/files/import-file';
 import { ImportFileError } from '@drone-pilot/domain/logbook-import/import-problem';
-import { formatCount } from '@drone-pilot/domain/values/text';
+import { formatCount, joinDetails } from '@drone-pilot/domain/values/text';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -18,14 +18,17 @@ import type { ImportFile } from './use-import-preview';
 const SOURCES = [
   {
     title: 'Your own spreadsheet',
-    subtitle: 'Save it as CSV UTF-8. It needs a date and a flight time.',
+    subtitle: 'An Excel (.xlsx) or CSV file with a date and a flight time.',
   },
   {
     title: 'AirData or Open DroneLog',
     subtitle: 'The flight list or summary, one row per flight.',
   },
   { title: 'Any other logbook', subtitle: 'Export a CSV file, then match its columns here.' },
-  { title: 'An export from this app', subtitle: 'Every field comes back as it was.' },
+  {
+    title: 'An export from this app',
+    subtitle: 'Every field comes back. You choose whether company tags do.',
+  },
 ];
 
 const READ_FAILURE_MESSAGE =
@@ -34,7 +37,7 @@ const READ_FAILURE_MESSAGE =
 interface FileChoiceStepProps {
   /** The number of entries that the import just before added, or null. */
   addedCount: number | null;
-  onFileRead: (file: ImportFile) => void;
+  onFileRead: (sheets: ImportFile[]) => void;
   onUndo: () => void;
 }
 
@@ -47,7 +50,15 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
   } = useMutation({
     async mutationFn() {
       const file = await documents.pickFile();
-      if (file) onFileRead({ id: generateId(), name: file.name, csvText: await readCsvFile(file) });
+      if (!file) return;
+      const sheets = await readImportFile(file);
+      onFileRead(
+        sheets.map((sheet) => ({
+          ...sheet,
+          id: generateId(),
+          name: joinDetails([file.name, sheet.sheetName]),
+        })),
+      );
     },
   });
   const hasImported = addedCount !== null;
@@ -61,7 +72,7 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
             <Button label="View logbook" onPress={() => router.dismissTo('/logbook')} />
           )}
           <Button
-            label="Choose a CSV file"
+            label="Choose a file"
             icon={FileUp}
             variant={hasImported ? 'secondary' : 'primary'}
             isBusy={isPending}
@@ -83,8 +94,8 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
         />
       ) : (
         <Text color="textMuted">
-          Bring in past flights from a CSV file, with or without a signal. You see a preview first,
-          and you can undo it later. Add your drones to Fleet first to see their hours there.
+          Bring in past flights from a spreadsheet, with or without a signal. You see a preview
+          first, and you can undo it later. Add your drones to Fleet first to see their hours there.
         </Text>
       )}
       <PastImportsSection onUndo={onUndo} />

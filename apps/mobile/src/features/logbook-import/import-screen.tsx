@@ -1,23 +1,44 @@
 import { useState, type ReactNode } from 'react';
+import { only } from 'remeda';
 import { FileChoiceStep } from './file-choice-step';
 import { PreviewStep } from './preview-step';
+import { SheetChoiceStep } from './sheet-choice-step';
 import type { ImportFile } from './use-import-preview';
 
 export function ImportScreen(): ReactNode {
-  const [file, setFile] = useState<ImportFile | null>(null);
+  const [sheets, setSheets] = useState<ImportFile[]>([]);
+  const [selectedSheet, setSelectedSheet] = useState<ImportFile | null>(null);
   const [addedCount, setAddedCount] = useState<number | null>(null);
 
-  function closePreview(nextAddedCount: number | null): void {
+  function closeFile(nextAddedCount: number | null): void {
     setAddedCount(nextAddedCount);
-    setFile(null);
+    setSelectedSheet(null);
+    setSheets([]);
   }
 
-  return file ? (
-    <PreviewStep file={file} onImported={closePreview} onCancel={() => closePreview(null)} />
-  ) : (
+  const file = selectedSheet ?? only(sheets);
+  if (file) {
+    return (
+      <PreviewStep
+        file={file}
+        onImported={closeFile}
+        onCancel={() => (selectedSheet ? setSelectedSheet(null) : closeFile(null))}
+      />
+    );
+  }
+  if (sheets.length > 1) {
+    return (
+      <SheetChoiceStep
+        sheets={sheets}
+        onSelect={setSelectedSheet}
+        onCancel={() => closeFile(null)}
+      />
+    );
+  }
+  return (
     <FileChoiceStep
       addedCount={addedCount}
-      onFileRead={setFile}
+      onFileRead={setSheets}
       onUndo={() => setAddedCount(null)}
     />
   );

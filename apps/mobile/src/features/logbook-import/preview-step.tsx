@@ -1,19 +1,23 @@
 import { hasRequiredColumns } from '@drone-pilot/domain/logbook-import/import-fields';
 import type { ImportChoices } from '@drone-pilot/domain/logbook-import/parse-options';
-import { useState, type ReactNode } from 'react';
+import { computeLogbookTotals } from '@drone-pilot/domain/logbook/logbook-totals';
+import { useMemo, useState, type ReactNode } from 'react';
 import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
 import { TotalsBar } from '../../components/logbook/totals-bar';
 import { useProfile } from '../profile/profile-context';
 import { ColumnMappingStep } from './column-mapping-step';
-import { DefaultsSection } from './defaults-section';
-import { DroneSelectionSection } from './drone-selection-section';
-import { FileSection } from './file-section';
-import { FirstEntriesSection } from './first-entries-section';
 import { ImportFooter } from './import-footer';
-import { ProblemsSection } from './problems-section';
-import { QuestionsSection } from './questions-section';
-import { SummarySection } from './summary-section';
+import { CompanyTagsSection } from './sections/company-tags-section';
+import { DefaultsSection } from './sections/defaults-section';
+import { FileSection } from './sections/file-section';
+import { FirstEntriesSection } from './sections/first-entries-section';
+import { LikelyDuplicatesSection } from './sections/likely-duplicates-section';
+import { PicTimeNotice } from './sections/pic-time-notice';
+import { ProblemsSection } from './sections/problems-section';
+import { QuestionsSection } from './sections/questions-section';
+import { RowSelectionSection } from './sections/row-selection-section';
+import { SummarySection } from './sections/summary-section';
 import { useImportPreview, type ImportFile } from './use-import-preview';
 
 interface PreviewStepProps {
@@ -29,6 +33,12 @@ export function PreviewStep({ file, onImported, onCancel }: PreviewStepProps): R
   });
   const [isEditingColumns, setIsEditingColumns] = useState(false);
   const { query, progress } = useImportPreview(file, choices);
+  const [includedDuplicateIds, setIncludedDuplicateIds] = useState(new Set<string>());
+  const entriesToImport = useMemo(() => {
+    const { newEntries = [], likelyDuplicates = [] } = query.data ?? {};
+    return newEntries.concat(likelyDuplicates.filter(({ id }) => includedDuplicateIds.has(id)));
+  }, [query.data, includedDuplicateIds]);
+  const totals = useMemo(() => computeLogbookTotals(entriesToImport), [entriesToImport]);
 
   function updateChoices(changedChoices: ImportChoices): void {
     setChoices({ ...choices, ...changedChoices });
@@ -55,11 +65,11 @@ export function PreviewStep({ file, onImported, onCancel }: PreviewStepProps): R
   return (
     <Screen
       title="Import preview"
-      topBar={<TotalsBar totals={query.data?.isComplete ? query.data.totals : undefined} />}
+      topBar={<TotalsBar totals={query.data?.isComplete ? totals : undefined} />}
       footer={
         <ImportFooter
           fileName={file.name}
-          entries={query.data?.newEntries ?? []}
+          entries={entriesToImport}
           parseProgress={query.isFetching ? progress : null}
           onImported={onImported}
           onCancel={onCancel}
@@ -70,11 +80,32 @@ export function PreviewStep({ file, onImported, onCancel }: PreviewStepProps): R
         {(preview) => (
           <>
             <SummarySection preview={preview} />
-            <DroneSelectionSection preview={preview} choices={choices} onChange={updateChoices} />
+            <PicTimeNotice entries={entriesToImport} />
+            <RowSelectionSection
+              title="Which are drones?"
+              searchLabel="Find an aircraft"
+              labels={preview.aircraftLabels}
+              selectedLabels={choices.droneLabels}
+              onChange={(droneLabels) => updateChoices({ droneLabels })}
+            />
+            <RowSelectionSection
+              title="Which pilot are you?"
+              searchLabel="Find your name"
+              labels={preview.pilotNames}
+              selectedLabels={choices.selectedPilotNames}
+              onChange={(selectedPilotNames) => updateChoices({ selectedPilotNames })}
+            />
             <QuestionsSection preview={preview} choices={choices} onChange={updateChoices} />
+            <LikelyDuplicatesSection
+              entries={preview.likelyDuplicates}
+              includedIds={includedDuplicateIds}
+              onChange={setIncludedDuplicateIds}
+            />
+            <CompanyTagsSection preview={preview} choices={choices} onChange={updateChoices} />
             {preview.isComplete && <ProblemsSection title="Problems" problems={preview.errors} />}
             <DefaultsSection preview={preview} choices={choices} onChange={updateChoices} />
-            <FirstEntriesSection entries={preview.newEntries} />
+            <FirstEntriesSection entries={entriesToImport} />
+            <ProblemsSection title="Cells kept as notes" problems={preview.unreadableCells} />
             <ProblemsSection title="Skipped rows" problems={preview.skippedRows} />
             <FileSection
               fileName={file.name}

@@ -1,34 +1,27 @@
+import type { ImportSheet } from '@drone-pilot/domain/logbook-import/files/xlsx-file';
 import { parseLogbookCsv } from '@drone-pilot/domain/logbook-import/parse-logbook-csv';
-import type {
-  ImportChoices,
-  ImportedEntry,
-  ParseResult,
-} from '@drone-pilot/domain/logbook-import/parse-options';
-import {
-  computeLogbookTotals,
-  type LogbookTotals,
-} from '@drone-pilot/domain/logbook/logbook-totals';
+import type { ImportChoices, ParseResult } from '@drone-pilot/domain/logbook-import/parse-options';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
-import { filterNewEntries } from '@drone-pilot/local-store/repositories/log-import';
+import {
+  classifyEntries,
+  type ClassifiedEntries,
+} from '@drone-pilot/local-store/repositories/log-import-duplicates';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createTimeSlicer } from '../../platform/time-slicer';
 import { getLocalQueryOptions } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 import { useProgress } from './use-progress';
 
-export interface ImportFile {
+/** A CSV file, or one sheet of a workbook. */
+export interface ImportFile extends ImportSheet {
   /** Differs for each choice of a file, because a corrected file keeps its name. */
   id: string;
   name: string;
-  csvText: string;
 }
 
-export interface ImportPreview extends ParseResult {
-  /** The entries that are not in the logbook yet. */
-  newEntries: ImportedEntry[];
+export interface ImportPreview extends ParseResult, ClassifiedEntries {
   /** Of `newEntries`. */
-  totals: LogbookTotals;
   linkedEntryCount: number;
   invalidRowCount: number;
 }
@@ -49,11 +42,15 @@ export function useImportPreview(
       const yieldControl = createTimeSlicer(signal);
       const options = { ...choices, currentDate, fleet, onProgress, yieldControl };
       const result = await parseLogbookCsv(file.csvText, options);
-      const newEntries = await filterNewEntries(store, result.entries, { yieldControl });
+      const { newEntries, likelyDuplicates } = await classifyEntries(
+        store,
+        result.entries,
+        yieldControl,
+      );
       return {
         ...result,
         newEntries,
-        totals: computeLogbookTotals(newEntries),
+        likelyDuplicates,
         linkedEntryCount: newEntries.filter(({ droneId }) => fleet.some(({ id }) => id === droneId))
           .length,
         invalidRowCount: new Set(result.errors.map((error) => error.rowNumber)).size,

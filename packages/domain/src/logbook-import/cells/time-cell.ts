@@ -1,8 +1,10 @@
+const DATE_PREFIX_PATTERN = /^\d+[-/]\d+[-/]\d+[ T]/;
 const TIME_PATTERN = /^(\d{1,2})(?::?([0-5]\d))?(?::[0-5]\d(?:\.\d+)?)?\s*(?:([ap])\.?m?\.?)?$/i;
 
-/** Parses `13:43`, `1343`, `1:43:20 PM` or `1pm` to minutes after midnight. */
+/** Parses `13:43`, `1343`, `1:43:20 PM`, `1pm` or `2026-03-07 13:43` to minutes after midnight. */
 export function parseTimeCell(cell: string): number | null {
-  const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(cell) ?? [];
+  const [, hourText, minuteText, meridiem] =
+    TIME_PATTERN.exec(cell.replace(DATE_PREFIX_PATTERN, '')) ?? [];
   if (minuteText === undefined && meridiem === undefined) return null;
   const hour = Number(hourText);
   const minute = Number(minuteText ?? 0);

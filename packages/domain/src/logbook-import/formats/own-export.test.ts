@@ -8,6 +8,7 @@ import { flightLogFieldsSchema, OPERATION_TYPES } from '../../logbook/flight-log
 
 const ENTRY_ID = '11111111-1111-4111-8111-111111111111';
 const DRONE_ID = '22222222-2222-4222-8222-222222222222';
+const OTHER_ID = '33333333-3333-4333-8333-333333333333';
 const SPECIAL_FRAGMENTS = [
   ...',;"\'=+-@|\t\r\n \uFEFF',
   'e\u0301',
@@ -78,7 +79,7 @@ it('round-trips arbitrary entries', async () => {
 
   await fc.assert(
     fc.asyncProperty(entriesArbitrary, async (entries) => {
-      expect(await roundTripEntries(entries)).toEqual(entries);
+      expect(await roundTripEntries(entries, { keepsCompanyTags: true })).toEqual(entries);
     }),
     { seed: 107, numRuns: 300 },
   );
@@ -93,15 +94,50 @@ it.each(['=SUM(A1)', '+1 observer', '-5 °C', '@tower', "'=quoted"])(
   },
 );
 
-it('applies neither the fleet nor the defaults to an exported entry', async () => {
+it('applies no default to an exported entry', async () => {
   const entries = [{ ...buildLog({ certificateNumber: '' }), id: ENTRY_ID }];
-  const options = {
-    fleet: [{ ...buildDrone(), id: DRONE_ID }],
-    defaults: { certificateNumber: '4000002' },
-  };
 
-  expect(await roundTripEntries(entries, options)).toEqual(entries);
+  expect(await roundTripEntries(entries, { defaults: { certificateNumber: '4000002' } })).toEqual(
+    entries,
+  );
 });
+
+it.each([OTHER_ID, null])(
+  "links an entry with the Drone ID %s to another account's fleet",
+  async (droneId) => {
+    const entry = { ...buildLog({ droneId }), id: ENTRY_ID };
+
+    const entries = await roundTripEntries([entry], { fleet: [{ ...buildDrone(), id: DRONE_ID }] });
+
+    expect(entries).toEqual([{ ...entry, droneId: DRONE_ID }]);
+  },
+);
+
+it('keeps the link to a fleet drone whose details have changed', async () => {
+  const fleet = [
+    { ...buildDrone(), id: OTHER_ID },
+    { ...buildDrone({ model: 'Air 3' }), id: DRONE_ID },
+  ];
+
+  const entries = await roundTripEntries([buildLog({ droneId: DRONE_ID })], { fleet });
+
+  expect(entries).toMatchObject([{ droneId: DRONE_ID }]);
+});
+
+it('removes a company tag by default', async () => {
+  const entries = await roundTripEntries([{ ...buildLog({ companyId: OTHER_ID }), id: ENTRY_ID }]);
+
+  expect(entries).toMatchObject([{ companyId: null }]);
+});
+
+it.each(['00000000-0000-0000-0000-000000000000', '17'])(
+  'derives an ID in place of the Entry ID %s',
+  async (id) => {
+    const expectedEntries = await roundTripEntries([buildLog()]);
+
+    expect(await roundTripEntries([{ ...buildLog(), id }])).toEqual(expectedEntries);
+  },
+);
 
 it('reads a Created At timestamp that was rewritten with a UTC offset', async () => {
   const [entry] = await roundTripEntries([buildLog({ createdAt: '2026-03-07 10:00:00-08:00' })]);

@@ -18,6 +18,9 @@ it.each([
   ['Day/Night', 'Night', { isNight: true }],
   ['Location', ' "Pier"', { locationName: 'Pier' }],
   ['Flights', 'n/a', { flightCount: 1 }],
+  ['GPS Coordinates', '"37.7749, -122.4194"', { lat: 37.7749, lon: -122.4194 }],
+  ['Aircraft', 'DJI Flight Simulator', { isSimulator: true }],
+  ['Sim', '1', { isSimulator: true, totalMinutes: 25 }],
   ['Longitude', '122.375° W', { lon: -122.375 }],
 ])('reads the column %j with the cell %j as %j', async (header, cell, expectedFields) => {
   const { entries } = await parseCsvLines([`Date,Minutes,${header}`, `2026-03-07,25,${cell}`]);
@@ -105,6 +108,7 @@ it('reads Total Hours that rise and fall as flight times', async () => {
 it.each([
   ['11:50 AM,12:15 PM', 25],
   ['23:50,00:20', 30],
+  ['2026-03-07 09:00:00,2026-03-07 09:25:00', 25],
 ])('computes the flight time of the start and end times %j', async (cells, expectedMinutes) => {
   const { entries } = await parseCsvLines(['Date,Start,End', `2026-03-07,${cells}`]);
 
@@ -121,6 +125,52 @@ it.each([
   const { entries } = await parseCsvLines(['Date,Hours,Minutes', `2026-03-07,${cells}`]);
 
   expect(entries[0].totalMinutes).toBe(expectedMinutes);
+});
+
+it('ignores the Hours beside Minutes if the pilot answers so', async () => {
+  const { entries } = await parseCsvLines(['Date,Hours,Minutes', '3/7/26,2,25'], {
+    answers: { wholeHours: 'ignored' },
+  });
+
+  expect(entries[0].totalMinutes).toBe(25);
+});
+
+it.each([
+  ['Flight Time (min),Hours,Rate', '25,2,150'],
+  ['Hours,Flight Time (min)', '2,25'],
+])('does not add the billed hours of %j', async (headers, cells) => {
+  const { entries } = await parseCsvLines([`Date,${headers}`, `3/7/26,${cells}`]);
+
+  expect(entries[0].totalMinutes).toBe(25);
+});
+
+it.each([
+  ['Flight Type', 'Real Estate', { operationType: 'part107' }],
+  ['Aircraft Type', 'FPV', { droneType: 'multirotor' }],
+  ['Crew', 'Solo', { crewSize: 1 }],
+  ['Flights', '0', { flightCount: 1 }],
+  ['Night', 'Partly', { isNight: false }],
+  ['Latitude', '377749', { lat: null }],
+])('keeps the unreadable %s %j in the notes', async (header, cell, expectedFields) => {
+  const result = await parseCsvLines([
+    `Date,Aircraft,Minutes,Notes,${header}`,
+    `3/7/26,Avata,25,Gusty,${cell}`,
+  ]);
+
+  expect(result).toMatchObject({
+    entries: [{ ...expectedFields, notes: `Gusty\n${header}: ${cell}` }],
+    unreadableCells: [{ rowNumber: 2, columnName: header }],
+  });
+});
+
+it('spells a model as its first row does', async () => {
+  const { entries } = await parseCsvLines([
+    'Date,Aircraft,Minutes',
+    '3/7/26,Mavic 3,25',
+    '3/8/26,mavic 3,25',
+  ]);
+
+  expect(entries[1].droneModel).toBe('Mavic 3');
 });
 
 it('reports an end time that lacks its PM', async () => {

@@ -24,6 +24,8 @@ const FLIGHT_TIME_HEADERS = [
   ...listDurationHeaders(['Total Time', 'Total Flight', 'Total']),
 ];
 
+const FLIGHT_TYPE_HEADERS = ['Flight Type', 'Type of Flight', 'Mission Type', 'Type'];
+
 /** A sheet that a pilot made. It is the format of any file that matches no signature. */
 export const SPREADSHEET_FORMAT: ImportFormat = {
   name: 'Spreadsheet',
@@ -65,12 +67,12 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
       ...['Reg', 'Reg No', 'Tail Number', 'Aircraft ID'],
     ],
     flightCount: ['Flights', 'Number of Flights', '# of Flights', 'Flight Count', 'Landings'],
-    operationType: ['Operation Type', 'Operation', 'Type of Operation', 'Flight Type', 'Type'],
+    operationType: ['Operation Type', 'Operation', 'Type of Operation', ...FLIGHT_TYPE_HEADERS],
     certificateNumber: ['Certificate Number', 'Certificate', 'Certificate No', 'Cert'],
     crewSize: ['Crew Size', 'Crew'],
     isSimulator: [
       ...['Simulator', 'Sim', 'Is Simulator', 'Simulator Flight', 'Real/Sim'],
-      ...['Flight Type', 'Type'],
+      ...FLIGHT_TYPE_HEADERS,
     ],
     isNight: [
       ...listDurationHeaders(['Night', 'Night Time']),

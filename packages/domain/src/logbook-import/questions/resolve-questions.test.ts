@@ -44,6 +44,31 @@ describe('date order', () => {
   });
 });
 
+describe('a clock that ends in :00', () => {
+  function parseClocks(header, cells) {
+    return parseCsvLines([`Date,${header}`, ...cells.map((cell) => `2026-03-07,${cell}`)]);
+  }
+
+  it.each([
+    ['Duration (mm:ss)', ['24:10:00', '2:30:00', '0:45:00'], [24, 3, 1]],
+    ['Duration (mm:ss)', ['12:34', '2:30:00'], [13, 3]],
+    ['Duration (mm:ss)', ['0:24:10', '0:45:00'], [24, 45]],
+    ['Duration', ['27:10:00', '25:40:00', '2:30:00'], [27, 26, 3]],
+    ['Duration', ['45:10', '1:05:00'], [45, 65]],
+    ['Duration', ['0:25:00', '1:05:00'], [25, 65]],
+  ])('under %j among %j gives the minutes %j', async (header, cells, expectedMinutes) => {
+    const { entries } = await parseClocks(header, cells);
+
+    expect(entries.map((entry) => entry.totalMinutes)).toEqual(expectedMinutes);
+  });
+
+  it('requires an answer if mm:ss would make most flights shorter than a minute', async () => {
+    const { errors } = await parseClocks('Duration (mm:ss)', ['0:25:00', '0:30:00']);
+
+    expect(errors).toMatchObject([{ message: expect.stringContaining('Choose the unit') }]);
+  });
+});
+
 describe('duration unit', () => {
   it.each([
     ['Duration', '25', 25],

@@ -48,3 +48,8 @@ export function createEntryIdGenerator(): (identity: FlightIdentity) => string {
     return id;
   };
 }
+
+/** Replaces an exported ID that a record of another type has, in the same way on every device. */
+export function deriveReplacementId(exportedId: string): string {
+  return deriveUuid(`replacement:${exportedId}`);
+}

@@ -1,5 +1,5 @@
 import type { ImportChoices } from '@drone-pilot/domain/logbook-import/parse-options';
-import type { ImportPreview } from './use-import-preview';
+import type { ImportPreview } from '../use-import-preview';
 
 export interface PreviewSectionProps {
   preview: ImportPreview;

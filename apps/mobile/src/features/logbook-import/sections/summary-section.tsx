@@ -1,11 +1,11 @@
 import { formatCount } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListRow } from '../../ui/layout/list-row';
-import { Notice } from '../../ui/status/notice';
-import { Section } from '../../ui/layout/section';
-import { Text } from '../../ui/text';
-import type { ImportPreview } from './use-import-preview';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Notice } from '../../../ui/status/notice';
+import { Section } from '../../../ui/layout/section';
+import { Text } from '../../../ui/text';
+import type { ImportPreview } from '../use-import-preview';
 
 interface CountRowProps {
   title: string;
@@ -35,7 +35,7 @@ function CountRow({ title, count, hint }: CountRowProps): ReactNode {
 
 /** The row counts, or the reason why the rows are not converted yet. */
 export function SummarySection({ preview }: { preview: ImportPreview }): ReactNode {
-  const { isComplete, table, errors, entries, newEntries, linkedEntryCount } = preview;
+  const { isComplete, table, errors, entries, newEntries, likelyDuplicates } = preview;
   if (!isComplete) {
     return errors.map(({ rowNumber, message }) => (
       <Notice
@@ -45,19 +45,40 @@ export function SummarySection({ preview }: { preview: ImportPreview }): ReactNo
       />
     ));
   }
-  const linkedCountText = formatCount(linkedEntryCount, 'entry is', 'entries are');
+  const linkedCountText = formatCount(preview.linkedEntryCount, 'entry is', 'entries are');
   return (
     <Section title="Summary">
       <CountRow
         title="New entries"
         count={newEntries.length}
-        hint={linkedEntryCount > 0 ? `${linkedCountText} linked to your fleet.` : undefined}
+        hint={preview.linkedEntryCount > 0 ? `${linkedCountText} linked to your fleet.` : undefined}
       />
       <CountRow
         title="Duplicates"
-        count={entries.length - newEntries.length}
+        count={entries.length - newEntries.length - likelyDuplicates.length}
         hint="Already in your logbook, so not added again."
       />
+      {likelyDuplicates.length > 0 && (
+        <CountRow
+          title="Likely duplicates"
+          count={likelyDuplicates.length}
+          hint="Left out unless you add them below."
+        />
+      )}
+      {preview.filledRowCount > 0 && (
+        <CountRow
+          title="Rows filled down"
+          count={preview.filledRowCount}
+          hint="A missing date or a ditto mark takes the value of the row above."
+        />
+      )}
+      {preview.unreadableCells.length > 0 && (
+        <CountRow
+          title="Cells kept as notes"
+          count={preview.unreadableCells.length}
+          hint="Their flights are imported. The cells are listed below."
+        />
+      )}
       <CountRow
         title="Rows with problems"
         count={preview.invalidRowCount}

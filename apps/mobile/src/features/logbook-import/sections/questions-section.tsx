@@ -2,9 +2,9 @@ import { quoteCell } from '@drone-pilot/domain/logbook-import/import-problem';
 import type { ImportAnswers } from '@drone-pilot/domain/logbook-import/questions/import-question';
 import type { ReactNode } from 'react';
 import { keys } from 'remeda';
-import { ChoiceField } from '../../forms/choice-field';
-import type { Option } from '../../ui/controls/options';
-import { Section } from '../../ui/layout/section';
+import { ChoiceField } from '../../../forms/choice-field';
+import type { Option } from '../../../ui/controls/options';
+import { Section } from '../../../ui/layout/section';
 import type { PreviewSectionProps } from './preview-section-props';
 
 const ANSWER_OPTIONS: { [Name in keyof ImportAnswers]: Option<ImportAnswers[Name]>[] } = {
@@ -20,6 +20,18 @@ const ANSWER_OPTIONS: { [Name in keyof ImportAnswers]: Option<ImportAnswers[Name
   clockUnit: [
     { value: 'hours', label: 'Hours:minutes' },
     { value: 'minutes', label: 'Minutes:seconds' },
+  ],
+  wholeHours: [
+    { value: 'added', label: 'Part of the flight time' },
+    { value: 'ignored', label: 'Something else' },
+  ],
+  simulatorTime: [
+    { value: 'separate', label: 'Besides the flight time' },
+    { value: 'included', label: 'Part of the flight time' },
+  ],
+  unknownFlightKind: [
+    { value: 'real', label: 'A real flight' },
+    { value: 'simulator', label: 'A simulator session' },
   ],
 };
 
@@ -39,7 +51,7 @@ export function QuestionsSection({ preview, choices, onChange }: PreviewSectionP
   });
   if (fields.length === 0) return null;
   return (
-    <Section title="Dates and units" isPadded>
+    <Section title="Dates and times" isPadded>
       {fields}
     </Section>
   );

@@ -1,7 +1,7 @@
 import type { SourceTable } from '@drone-pilot/domain/logbook-import/source-table';
 import type { ReactNode } from 'react';
-import { ListRow } from '../../ui/layout/list-row';
-import { Section } from '../../ui/layout/section';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Section } from '../../../ui/layout/section';
 
 const MAX_LISTED_COLUMN_COUNT = 4;
 

@@ -1,7 +1,7 @@
 import type { ImportedEntry } from '@drone-pilot/domain/logbook-import/parse-options';
 import type { ReactNode } from 'react';
-import { Section } from '../../ui/layout/section';
-import { LogRow } from '../../components/logbook/log-row';
+import { Section } from '../../../ui/layout/section';
+import { LogRow } from '../../../components/logbook/log-row';
 
 const VISIBLE_ENTRY_COUNT = 3;
 
