@@ -6,11 +6,12 @@ import {
   type FieldsByRecordType,
   type RecordType,
 } from '@drone-pilot/domain/sync/record-types';
-import { and, desc, eq, gt, max, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, max, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { LocalStore } from '../local-store';
 import { earlierVersions, tombstones } from '../schema/sync';
 import { TOMBSTONE_JOIN_CONDITION } from './earlier-version-storage';
+import { UNDONE_IMPORT_CONDITION } from './undone-import-marker';
 
 export interface LocalEarlierVersion<Type extends RecordType> extends WriteStamp {
   fields: FieldsByRecordType[Type];
@@ -22,6 +23,13 @@ export interface DeletedEntry<Type extends RecordType> {
   lastSupersededAt: string;
   /** The newest version. Saving it under `id` restores the entry. */
   fields: FieldsByRecordType[Type];
+}
+
+interface DeletedEntryQuery {
+  limit: number;
+  offset?: number;
+  /** Selects the entries of undone imports instead of those that the pilot deleted one by one. */
+  isUndoneImport?: boolean;
 }
 
 /** Lists the earlier versions of the entry `entryId`, newest first. */
@@ -46,9 +54,10 @@ export async function listEarlierVersions<Type extends RecordType>(
 export async function listDeletedEntries<Type extends RecordType>(
   store: LocalStore,
   recordType: Type,
-  { limit, offset = 0 }: { limit: number; offset?: number },
+  { limit, offset = 0, isUndoneImport = false }: DeletedEntryQuery,
 ): Promise<DeletedEntry<Type>[]> {
   const cutoff = computeRetentionCutoff(store.clock.getCurrentTime());
+  const causeCondition = isUndoneImport ? UNDONE_IMPORT_CONDITION : not(UNDONE_IMPORT_CONDITION);
   const lastSupersededAt = max(earlierVersions.supersededAt).mapWith(String);
   const rows = await store.database.runQuery((executor) => {
     const candidates = alias(earlierVersions, 'candidates');
@@ -63,7 +72,7 @@ export async function listDeletedEntries<Type extends RecordType>(
       .select({ id: tombstones.id, lastSupersededAt, fields })
       .from(earlierVersions)
       .innerJoin(tombstones, TOMBSTONE_JOIN_CONDITION)
-      .where(eq(tombstones.recordType, recordType))
+      .where(and(eq(tombstones.recordType, recordType), causeCondition))
       .groupBy(earlierVersions.entryId)
       .having(gt(lastSupersededAt, cutoff))
       .orderBy(desc(tombstones.updatedAt), tombstones.id)

@@ -2,6 +2,7 @@ import { processInBatches, type BatchOptions } from '@drone-pilot/domain/schedul
 import { count, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import { runEditTransaction } from '../records/record-repository';
+import { createUndoChangeId } from '../records/undone-import-marker';
 import { importedLogs, logImports } from '../schema/log-imports';
 import { logs } from '../schema/logs';
 
@@ -21,13 +22,14 @@ export function listLogImports(store: LocalStore): Promise<LogImport[]> {
   );
 }
 
-/** Deletes the entries that the import `importId` added, as ordinary deletions that sync. */
+/** Deletes the entries that the import `importId` added, with deletions that are marked as an undo. */
 export function undoLogImport(
   store: LocalStore,
   importId: string,
   batchOptions: BatchOptions = {},
 ): Promise<void> {
-  return runEditTransaction(store, 'log', async ({ executor, writeEdits }) => {
+  const undoStore = { ...store, generateId: () => createUndoChangeId(store.generateId()) };
+  return runEditTransaction(undoStore, 'log', async ({ executor, writeEdits }) => {
     const rows = await executor
       .select({ id: logs.id })
       .from(importedLogs)

@@ -3,6 +3,8 @@ import { createSyncDevice } from '@drone-pilot/test/support/sync-device';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
 import { afterAll, beforeEach, expect, it } from 'vitest';
+import { listDeletedEntries } from '../records/earlier-version-repository';
+import { deleteRecord } from '../records/record-repository';
 import { importLogs } from './log-import';
 import { listLogImports, undoLogImport } from './log-import-history';
 import { listRecentLogs } from './log-repository';
@@ -55,6 +57,24 @@ it('deletes the entries of an undone import on a second device', async () => {
 
   expect(await listRecentLogs(tablet.store, 10)).toEqual([]);
 });
+
+it.each([
+  ['deleted by the pilot', false, 0],
+  ['deleted by the undo', true, 1],
+])(
+  'a second device lists only the entry %s with isUndoneImport %s',
+  async (_cause, isUndoneImport, expectedIndex) => {
+    const entries = await listRecentLogs(phone.store, 10);
+    await deleteRecord(phone.store, 'log', entries[0].id);
+    await undoImport(phone);
+
+    await syncDevices();
+
+    expect(
+      await listDeletedEntries(tablet.store, 'log', { limit: 10, isUndoneImport }),
+    ).toMatchObject([{ id: entries[expectedIndex].id }]);
+  },
+);
 
 it('syncs an import that follows a synced undo', async () => {
   await undoImport(phone);

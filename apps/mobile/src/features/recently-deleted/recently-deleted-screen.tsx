@@ -5,10 +5,11 @@ import {
 } from '@drone-pilot/local-store/records/earlier-version-repository';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLocalMutation, useLocalPages } from '../../session/local-queries';
+import { useLocalMutation, useLocalPages, useLocalQuery } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
+import { SegmentedTabs } from '../../ui/controls/segmented-tabs';
 import { EmptyState } from '../../ui/status/empty-state';
 import { Notice } from '../../ui/status/notice';
 import { OfflineNotice } from '../../ui/status/offline-notice';
@@ -19,10 +20,24 @@ import { SPACING } from '../../ui/theme';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { DeletedEntryRow } from './deleted-entry-row';
 
+const TAB_OPTIONS = [
+  { value: false, label: 'Deleted' },
+  { value: true, label: 'Undone imports' },
+];
+
 export function RecentlyDeletedScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
-  const entriesQuery = useLocalPages(['log'], ['deleted-entries'], (store, range) =>
-    listDeletedEntries(store, 'log', range),
+  const [isUndoneImport, setIsUndoneImport] = useState(false);
+  const entriesQuery = useLocalPages(['log'], ['deleted-entries', isUndoneImport], (store, range) =>
+    listDeletedEntries(store, 'log', { ...range, isUndoneImport }),
+  );
+  const { data: hasUndoneImports } = useLocalQuery(
+    ['log'],
+    ['has-undone-imports'],
+    async (store) => {
+      const entries = await listDeletedEntries(store, 'log', { limit: 1, isUndoneImport: true });
+      return entries.length > 0;
+    },
   );
   const restoration = useLocalMutation(
     "Couldn't restore the entry",
@@ -38,6 +53,9 @@ export function RecentlyDeletedScreen(): ReactNode {
       <OfflineNotice message="Entries deleted on another device appear after the next sync." />
     </View>
   );
+  const tabs = (hasUndoneImports || isUndoneImport) && (
+    <SegmentedTabs options={TAB_OPTIONS} value={isUndoneImport} onChange={setIsUndoneImport} />
+  );
   const footer = restoration.isSuccess && (
     <Notice
       tone="success"
@@ -46,7 +64,7 @@ export function RecentlyDeletedScreen(): ReactNode {
     />
   );
   return (
-    <ScreenFrame title="Recently deleted" footer={footer}>
+    <ScreenFrame title="Recently deleted" topBar={tabs} footer={footer}>
       <PagedList
         query={entriesQuery}
         header={header}

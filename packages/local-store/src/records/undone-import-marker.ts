@@ -1,0 +1,17 @@
+// A deletion has no fields, so its changeId is what tells every device that it undoes an import.
+// Such an ID has the UUID version 8, which RFC 9562 reserves for custom use. Any other has version 4.
+import { sql } from 'drizzle-orm';
+import { tombstones } from '../schema/sync';
+
+const UUID_VERSION_INDEX = 14;
+const UNDONE_IMPORT_UUID_VERSION = '8';
+
+export function createUndoChangeId(randomId: string): string {
+  return (
+    randomId.slice(0, UUID_VERSION_INDEX) +
+    UNDONE_IMPORT_UUID_VERSION +
+    randomId.slice(UUID_VERSION_INDEX + 1)
+  );
+}
+
+export const UNDONE_IMPORT_CONDITION = sql`substr(${tombstones.changeId}, ${UUID_VERSION_INDEX + 1}, 1) = ${UNDONE_IMPORT_UUID_VERSION}`;
