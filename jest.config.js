@@ -15,18 +15,25 @@ const ESM_PACKAGE_PREFIXES = [
   'p-limit',
   'yocto-queue',
 ];
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  const transformer = ['<rootDir>/test/screens/babel-transformer.cjs', babelOptions];
   return {
+    // It names the directory of the transform cache. The default depends on the checkout's path.
+    id: `drone-pilot-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
     testMatch: ['**/*.test.tsx'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SOURCE_FILE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGE_PREFIXES.join('|')})`],
     setupFiles: ['<rootDir>/test/screens/native-module-mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/configure-testing-library.ts'],
+    // A lookup of a global is slow in Jest's vm context, so each module gets these as parameters.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect', 'Symbol'],
     clearMocks: true,
   };
 }

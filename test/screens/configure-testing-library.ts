@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React's development build captures a stack trace for each element. Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // The app syncs with a real server in the background, so state also changes between act() scopes.
 const logError = console.error;
 console.error = (...parameters) => {
