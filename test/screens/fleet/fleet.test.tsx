@@ -65,6 +65,35 @@ it.each([
   expect(await screen.findByRole('heading', { name: expectedSection })).toBeOnTheScreen();
 });
 
+it('only saves after Retire failed on a field', async () => {
+  await launchFleet();
+  await pressButton(/^Work quad/);
+  await fillField('Nickname', '');
+  await pressButton('Retire drone');
+  await screen.findByRole('alert');
+  await fillField('Nickname', 'Spare quad');
+
+  await saveForm();
+
+  await screen.findByText('Spare quad');
+  expect(screen.getByRole('heading', { name: 'In service' })).toBeOnTheScreen();
+});
+
+it('drops the link to a fleet drone when another model is typed', async () => {
+  const device = await createSignedInDevice(({ store }) =>
+    addRecords(store, 'drone', [buildDrone()]),
+  );
+  launchApp(device, '/logbook');
+  await pressButton('Log a flight');
+  await fillField('Total flight time', '30');
+  await pressControl('radio', 'Work quad');
+
+  await fillField('Drone model', 'Mini 4');
+  await saveForm();
+
+  expect(await listSavedEntries(device)).toMatchObject([{ droneId: null, droneModel: 'Mini 4' }]);
+});
+
 it('hides a retired drone from a new entry', async () => {
   const drones = [buildDrone(), buildDrone({ nickname: 'Old quad', retired: true })];
   launchApp(

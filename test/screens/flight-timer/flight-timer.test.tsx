@@ -105,17 +105,21 @@ it('does not add a flight to an entry that was landed two days late', async () =
 
 describe('the second tap of a double tap', () => {
   it.each(['Take off', 'Finish and log'])('on Land cannot press %s', async (name) => {
-    await timeFlight(await launchWithEntries([], '/flight-timer'), 10);
+    const device = await launchWithEntries([], '/flight-timer');
+    await startFlight();
+    device.clock.advanceTime(10 * MINUTE_MS);
 
-    expect(screen.getByRole('button', { name })).toBeDisabled();
+    await pressButton('Land');
+
+    expect(await screen.findByRole('button', { name, disabled: true })).toBeOnTheScreen();
   });
 
   it('on Take off cannot press Land', async () => {
     await launchWithEntries([], '/');
 
-    await startFlight();
+    await pressButton('Take off');
 
-    expect(screen.getByRole('button', { name: 'Land' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Land', disabled: true })).toBeOnTheScreen();
   });
 });
 

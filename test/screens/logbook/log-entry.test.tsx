@@ -64,6 +64,26 @@ it('rejects a decimal duration without a unit', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter a time like 90, 1:30 or 1.5h.');
 });
 
+it('cautions about an implausible time', async () => {
+  await openNewEntry();
+
+  await fillField('Total flight time', '18:42');
+
+  expect(screen.getByText(/^That's 18.7 hours/)).toBeOnTheScreen();
+});
+
+it('reads an implausible time as minutes and seconds on request', async () => {
+  const device = await openExistingEntry({ totalMinutes: 30, remotePicMinutes: 30 });
+  await fillField('Total flight time', '18:42');
+
+  await pressButton('Use 19 min');
+  await saveForm();
+
+  expect(await listSavedEntries(device)).toMatchObject([
+    { totalMinutes: 19, remotePicMinutes: 19 },
+  ]);
+});
+
 it('shortens PIC time with a total that it equaled', async () => {
   const device = await openExistingEntry({ totalMinutes: 30, remotePicMinutes: 30 });
   await fillField('Total flight time', '');

@@ -117,14 +117,18 @@ describe('sharing', () => {
     await pressButton(/^Print logbook/);
   }
 
-  it('exports the whole logbook as CSV despite a filter', async () => {
+  it.each([
+    [/^Export these flights/, ['Farm']],
+    [/^Export all flights/, ['Farm', 'Roof']],
+  ])('with a filter, %s exports %j as CSV', async (buttonName, expectedLocations) => {
     const { services } = await launchWithEntries(ENTRIES);
     await pressControl('checkbox', 'Fixed-wing');
 
     await pressButton('Export CSV');
+    await pressButton(buttonName);
 
     const csvText = await waitForSharedText(services.documents.shareCsv);
-    expect(csvText.match(/Farm|Roof/g)).toEqual(['Farm', 'Roof']);
+    expect(csvText.match(/Farm|Roof/g)).toEqual(expectedLocations);
   });
 
   it('reports a failed export', async () => {

@@ -9,12 +9,15 @@ import type { RecordForm } from './use-record-form';
 interface RecordFormScreenProps<Values> extends PropsWithChildren {
   title: string;
   form: RecordForm<Values>;
+  /** Pinned above Save. */
+  summary?: ReactNode;
 }
 
 /** The screen around the fields of a record: the draft notice above them and Save below. */
 export function RecordFormScreen<Values>({
   title,
   form,
+  summary,
   children,
 }: RecordFormScreenProps<Values>): ReactNode {
   async function confirmDiscard(): Promise<void> {
@@ -28,6 +31,7 @@ export function RecordFormScreen<Values>({
 
   const footer = (
     <>
+      {summary}
       {form.firstError !== undefined && (
         <Text variant="label" color="danger">
           Not saved. {form.firstError}

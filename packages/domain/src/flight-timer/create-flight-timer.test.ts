@@ -1,4 +1,5 @@
 import {
+  buildDrone,
   buildLog,
   buildProfile,
   buildRun,
@@ -14,6 +15,7 @@ function createEntry(sources) {
     profile: buildProfile(),
     run: null,
     lastEntry: null,
+    drones: [],
     activeCompanyId: null,
   };
   return createFlightTimer({ ...defaultSources, ...sources }, CURRENT_TIME).entry;
@@ -23,9 +25,37 @@ it('dates the entry by the first takeoff rather than by the run', () => {
   expect(createEntry({ run: RUN })).toMatchObject({ date: '2027-01-06', startTime: '09:05' });
 });
 
-it('copies the last entry, apart from its notes, if there is no run', () => {
-  const lastEntry = buildLog({ locationName: 'Quarry', notes: 'Gusty' });
+it('copies the last entry of the same day, apart from its notes, if there is no run', () => {
+  const lastEntry = buildLog({ date: '2027-01-06', locationName: 'Quarry', notes: 'Gusty' });
   expect(createEntry({ lastEntry })).toMatchObject({ locationName: 'Quarry', notes: '' });
+});
+
+it('takes only the aircraft from an entry of an earlier day', () => {
+  const lastEntry = buildLog({
+    date: '2027-01-05',
+    droneModel: 'Mavic 3',
+    lat: 37.5,
+    lon: -122.25,
+    jobReference: 'JOB-1',
+    companyId: 'company-1',
+    operationType: 'publicCoa',
+    crewSize: 3,
+  });
+  expect(createEntry({ lastEntry, activeCompanyId: 'company-1' })).toEqual({
+    ...createEntry({}),
+    droneModel: 'Mavic 3',
+  });
+});
+
+it.each([
+  ['run', { ...RUN, droneId: 'drone-1' }],
+  ['lastEntry', buildLog({ date: '2027-01-06', droneId: 'drone-1' })],
+])('does not take a retired drone from %s', (sourceName, source) => {
+  const drones = [{ ...buildDrone({ retired: true }), id: 'drone-1' }];
+  expect(createEntry({ [sourceName]: source, drones })).toMatchObject({
+    droneId: null,
+    droneModel: '',
+  });
 });
 
 it('prefers a new run to the last entry', () => {

@@ -1,8 +1,11 @@
 import { format } from 'date-fns/format';
 import type { ChecklistRun } from '../checklists/checklist-run';
+import type { Drone } from '../fleet/drone';
+import { getAircraftPrefill } from '../logbook/fleet-link';
 import type { FlightLogFields } from '../logbook/flight-log';
 import {
   createFlightLogForm,
+  getPreferredPicFieldName,
   getRepeatPrefill,
   getRunPrefill,
 } from '../logbook/flight-log-prefill';
@@ -16,6 +19,8 @@ export interface TimerSources {
   run: ChecklistRun | null;
   /** The newest real flight. */
   lastEntry: FlightLogFields | null;
+  /** The whole fleet, including retired drones. */
+  drones: Drone[];
   activeCompanyId: string | null;
 }
 
@@ -29,24 +34,29 @@ export function canLinkRun(
 
 /** Returns a timer on the ground, whose entry lacks only its flights. */
 export function createFlightTimer(
-  { profile, run, lastEntry, activeCompanyId }: TimerSources,
+  { profile, run, lastEntry, drones, activeCompanyId }: TimerSources,
   currentTime: Date,
 ): FlightTimer {
-  // A run that has no entry yet starts a new job, to which the last entry does not apply.
-  const isSameJob = lastEntry !== null && (run === null || lastEntry.checklistRunId === run.id);
-  const usesPicField = lastEntry !== null && lastEntry.picMinutes > lastEntry.remotePicMinutes;
+  const currentDate = getLocalDate(currentTime);
+  // A new run or a new day starts a new job, which takes no site, reference or tag from the last.
+  const isSameJob =
+    lastEntry !== null &&
+    (run ? lastEntry.checklistRunId === run.id : lastEntry.date === currentDate);
+  const aircraftSource = isSameJob ? lastEntry : (run ?? lastEntry);
   return {
     entry: {
       ...createFlightLogForm(profile, currentTime),
       ...(run && getRunPrefill(run)),
       ...(isSameJob && getRepeatPrefill(lastEntry, activeCompanyId)),
-      date: getLocalDate(currentTime),
+      ...(aircraftSource && getAircraftPrefill(aircraftSource, drones)),
+      date: currentDate,
       startTime: format(currentTime, 'HH:mm'),
       notes: '',
       flightCount: '0',
       totalMinutes: '0',
-      picMinutes: usesPicField ? '0' : '',
-      remotePicMinutes: usesPicField ? '' : '0',
+      picMinutes: '',
+      remotePicMinutes: '',
+      [getPreferredPicFieldName(lastEntry)]: '0',
     },
     takeoffAt: null,
     lastLandingAt: null,

@@ -14,7 +14,7 @@ import { SWAP_CHECK_ITEMS } from '../checklists/swap-check';
 
 const START_TIME = new Date('2027-01-05T10:00:00');
 const NEW_TIMER = createFlightTimer(
-  { profile: buildProfile(), run: null, lastEntry: null, activeCompanyId: null },
+  { profile: buildProfile(), run: null, lastEntry: null, drones: [], activeCompanyId: null },
   START_TIME,
 );
 

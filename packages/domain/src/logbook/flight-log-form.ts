@@ -8,7 +8,10 @@ import {
 import { FUTURE_DATE_MESSAGE } from '../values/time';
 import { flightLogFieldsSchema, type FlightLogFields } from './flight-log';
 
-const DURATION_FIELD_NAMES = ['totalMinutes', 'picMinutes', 'remotePicMinutes'] as const;
+export const PIC_FIELD_NAMES = ['picMinutes', 'remotePicMinutes'] as const;
+export type PicFieldName = (typeof PIC_FIELD_NAMES)[number];
+
+export const DURATION_FIELD_NAMES = ['totalMinutes', ...PIC_FIELD_NAMES] as const;
 type NumericFieldName = (typeof DURATION_FIELD_NAMES)[number] | 'flightCount' | 'crewSize';
 
 /** The fields of an entry, with the numeric ones as the pilot typed them. */

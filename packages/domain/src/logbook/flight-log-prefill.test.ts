@@ -1,6 +1,16 @@
-import { buildLog, buildRun } from '@drone-pilot/test/support/builders/record-builders';
+import {
+  buildDrone,
+  buildLog,
+  buildProfile,
+  buildRun,
+} from '@drone-pilot/test/support/builders/record-builders';
 import { describe, expect, it } from 'vitest';
-import { getRepeatPrefill, getRunPrefill } from './flight-log-prefill';
+import {
+  createFlightLogForm,
+  getRepeatPrefill,
+  getRunPrefill,
+  resumeEntryDraft,
+} from './flight-log-prefill';
 
 it('takes the site and the authorization from a run', () => {
   const details = { lat: 37.5, lon: -122.25, authorizationReference: 'LAANC-1' };
@@ -35,5 +45,23 @@ describe('getRepeatPrefill', () => {
   it('copies the notes without the results of swap checks', () => {
     const notes = 'North face\nBattery swap check after flight 1, 10:00 AM: passed';
     expect(getRepeatPrefill(buildLog({ notes }), null).notes).toBe('North face');
+  });
+});
+
+describe('resumeEntryDraft', () => {
+  const storedValues = createFlightLogForm(buildProfile(), new Date('2027-01-05T23:30'));
+  const initialValues = createFlightLogForm(buildProfile(), new Date('2027-01-10T09:00'));
+
+  it.each([
+    ['2027-01-05', '2027-01-10'],
+    ['2027-01-04', '2027-01-04'],
+  ])('resumes a draft of January 5 that is dated %s with the date %s', (date, expectedDate) => {
+    expect(resumeEntryDraft({ ...storedValues, date }, initialValues, []).date).toBe(expectedDate);
+  });
+
+  it('drops a drone that was retired since', () => {
+    const drone = { ...buildDrone({ retired: true }), id: 'drone-1' };
+    const values = resumeEntryDraft({ ...storedValues, droneId: drone.id }, initialValues, [drone]);
+    expect(values.droneId).toBeNull();
   });
 });

@@ -4,23 +4,13 @@ import type { Drone } from '../fleet/drone';
 import { removeSwapCheckNotes } from '../checklists/swap-check';
 import type { ProfileFields } from '../profile/profile';
 import { getLocalDate } from '../values/time';
+import { EMPTY_DRONE_DETAILS, getAircraftPrefill } from './fleet-link';
 import type { FlightLogFields } from './flight-log';
-import { convertFlightLogToForm, type FlightLogFormValues } from './flight-log-form';
-
-/** The details that an entry copies from a drone, so that they outlive the drone's record. */
-export type DroneDetails = Pick<
-  FlightLogFields,
-  'droneId' | 'droneModel' | 'droneType' | 'registration'
->;
-
-export function getDroneDetails(drone: Drone): DroneDetails {
-  return {
-    droneId: drone.id,
-    droneModel: drone.model,
-    droneType: drone.type,
-    registration: drone.registration,
-  };
-}
+import {
+  convertFlightLogToForm,
+  type FlightLogFormValues,
+  type PicFieldName,
+} from './flight-log-form';
 
 export function createFlightLogForm(
   profile: ProfileFields,
@@ -31,15 +21,12 @@ export function createFlightLogForm(
     locationName: '',
     lat: null,
     lon: null,
-    droneId: null,
-    droneModel: '',
-    droneType: 'multirotor',
+    ...EMPTY_DRONE_DETAILS,
     totalMinutes: '',
     picMinutes: '',
     remotePicMinutes: '',
     flightCount: '1',
     operationType: profile.pilotCategory,
-    registration: '',
     certificateNumber: profile.certificateNumber ?? '',
     crewSize: '1',
     notes: '',
@@ -70,6 +57,13 @@ export function getRunPrefill(run: ChecklistRun): Partial<FlightLogFormValues> {
   };
 }
 
+/** Returns the field in which the app fills in PIC time: the one that `lastEntry` mainly used. */
+export function getPreferredPicFieldName(lastEntry: FlightLogFields | null): PicFieldName {
+  return lastEntry && lastEntry.picMinutes > lastEntry.remotePicMinutes
+    ? 'picMinutes'
+    : 'remotePicMinutes';
+}
+
 /** The fields that describe one occasion, and so are never true of a later flight. */
 const UNREPEATED_FIELD_NAMES = [
   'date',
@@ -92,5 +86,25 @@ export function getRepeatPrefill(
     ...omit(convertFlightLogToForm(entry), UNREPEATED_FIELD_NAMES),
     notes: removeSwapCheckNotes(entry.notes),
     companyId: entry.companyId === activeCompanyId ? activeCompanyId : null,
+  };
+}
+
+/**
+ * Returns the values with which the draft of a new entry resumes. `initialValues` are those of the
+ * same form without a draft. A date that equals the draft's day of creation is a default, not the
+ * pilot's choice, and is replaced.
+ */
+export function resumeEntryDraft(
+  storedValues: Partial<FlightLogFormValues>,
+  initialValues: FlightLogFormValues,
+  drones: Drone[],
+): FlightLogFormValues {
+  const values = { ...initialValues, ...storedValues };
+  const hasDefaultDate = values.date === getLocalDate(new Date(values.createdAt));
+  return {
+    ...values,
+    ...getAircraftPrefill(values, drones),
+    date: hasDefaultDate ? initialValues.date : values.date,
+    createdAt: initialValues.createdAt,
   };
 }

@@ -86,6 +86,11 @@ export async function listRecentLogs(store: LocalStore, limit: number): Promise<
   return sortBy(pages.flat(), [getChronologicalKey, 'desc']).slice(0, limit);
 }
 
+export async function findLastRealFlight(store: LocalStore): Promise<LocalFlightLog | null> {
+  const [entry] = await listLogPage(store, { filter: {}, isSimulator: false, limit: 1 });
+  return entry ?? null;
+}
+
 /** Uses FILTER, because with GROUP BY SQLite walks logs_page and looks up each row separately. */
 function selectTimeSums(
   isSimulator: boolean,

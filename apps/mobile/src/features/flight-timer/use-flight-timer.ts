@@ -1,11 +1,12 @@
 import { createFlightTimer } from '@drone-pilot/domain/flight-timer/create-flight-timer';
 import { recordTakeoff, type FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer';
+import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
 import {
   findFlightTimer,
   findLinkableRun,
   updateFlightTimer,
 } from '@drone-pilot/local-store/repositories/flight-timer-repository';
-import { listLogPage } from '@drone-pilot/local-store/repositories/log-repository';
+import { findLastRealFlight } from '@drone-pilot/local-store/repositories/log-repository';
 import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { getLocalQueryOptions, useLocalMutation, useLocalQuery } from '../../session/local-queries';
 import { useActiveCompany } from '../company/use-active-company';
@@ -50,12 +51,12 @@ export function useTakeoff(runId?: string): UseMutationResult<void, Error, void>
   return useLocalMutation(ERROR_TITLE, async (store) => {
     const currentTime = store.clock.getCurrentTime();
     const run = await findLinkableRun(store, runId);
-    const [lastEntry = null] = await listLogPage(store, {
-      filter: {},
-      isSimulator: false,
-      limit: 1,
-    });
-    const newTimer = createFlightTimer({ profile, run, lastEntry, activeCompanyId }, currentTime);
+    const lastEntry = await findLastRealFlight(store);
+    const drones = await listDrones(store);
+    const newTimer = createFlightTimer(
+      { profile, run, lastEntry, drones, activeCompanyId },
+      currentTime,
+    );
     await updateFlightTimer(store, (timer) => recordTakeoff(timer ?? newTimer, currentTime));
   });
 }

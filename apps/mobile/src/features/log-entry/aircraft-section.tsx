@@ -1,4 +1,8 @@
-import { getDroneDetails } from '@drone-pilot/domain/logbook/flight-log-prefill';
+import {
+  contradictsDrone,
+  getDroneDetails,
+  type AircraftFields,
+} from '@drone-pilot/domain/logbook/fleet-link';
 import type { ReactNode } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
 import { IdentifierField, TextField } from '../../forms/text-field';
@@ -18,6 +22,13 @@ export function AircraftSection({ form }: LogSectionProps): ReactNode {
     form.updateValues(drone ? getDroneDetails(drone) : { droneId: null });
   }
 
+  /** Drops the link if the entry now names another aircraft, whose hours are not the drone's. */
+  function changeAircraft(update: Partial<AircraftFields>): void {
+    const drone = drones.find(({ id }) => id === droneId);
+    const keepsLink = drone !== undefined && !contradictsDrone(update, drone);
+    form.updateValues(keepsLink ? update : { ...update, droneId: null });
+  }
+
   return (
     <Section title="Aircraft" isPadded>
       {drones.length > 0 && (
@@ -34,16 +45,19 @@ export function AircraftSection({ form }: LogSectionProps): ReactNode {
         autoCorrect={false}
         returnKeyType="next"
         {...form.getFieldProps('droneModel')}
+        onChange={(droneModel) => changeAircraft({ droneModel })}
       />
       <ChoiceField
         label="Drone type"
         options={DRONE_TYPE_OPTIONS}
         {...form.getFieldProps('droneType')}
+        onChange={(droneType) => changeAircraft({ droneType })}
       />
       <IdentifierField
         label="Registration"
         returnKeyType="next"
         {...form.getFieldProps('registration')}
+        onChange={(registration) => changeAircraft({ registration })}
       />
     </Section>
   );

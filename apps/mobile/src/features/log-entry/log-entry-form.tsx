@@ -2,6 +2,7 @@ import {
   convertFlightLogToForm,
   parseFlightLogForm,
   type FlightLogFormValues,
+  type PicFieldName,
 } from '@drone-pilot/domain/logbook/flight-log-form';
 import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
@@ -22,6 +23,7 @@ import { FlightSection } from './flight-section';
 import { LinkedRunSection } from './linked-run-section';
 import { OperationSection } from './operation-section';
 import { OptionalDetailsSection } from './optional-details-section';
+import { SaveSummary } from './save-summary';
 import { TimeSection } from './time-section';
 
 const DELETE_CONFIRMATION = {
@@ -36,10 +38,15 @@ interface LogEntryFormProps {
   draft: FormDraft;
   sourceDraftKey?: string;
   initialValues: FlightLogFormValues;
+  defaultPicFieldName?: PicFieldName;
   onCommit: () => void;
 }
 
-export function LogEntryForm({ entry, ...formOptions }: LogEntryFormProps): ReactNode {
+export function LogEntryForm({
+  entry,
+  defaultPicFieldName,
+  ...formOptions
+}: LogEntryFormProps): ReactNode {
   const { clock } = useAppServices();
   const form = useRecordForm({
     ...formOptions,
@@ -48,16 +55,25 @@ export function LogEntryForm({ entry, ...formOptions }: LogEntryFormProps): Reac
     convertFields: convertFlightLogToForm,
     parseValues: (values) => parseFlightLogForm(values, getLocalDate(clock.getCurrentTime())),
   });
+  const { initialValues } = formOptions;
+  // The site of a run was recorded for this flight. Any other prefilled site is an earlier one's.
+  const copiedValues = entry || initialValues.checklistRunId ? null : initialValues;
   return (
-    <RecordFormScreen title={entry ? 'Edit entry' : 'New entry'} form={form}>
+    <RecordFormScreen
+      // The sections remember the values that they opened with, so discarding a draft remounts them.
+      key={String(form.draftStatus === 'restored')}
+      title={entry ? 'Edit entry' : 'New entry'}
+      form={form}
+      summary={<SaveSummary form={form} isNewEntry={!entry} />}
+    >
       {entry?.syncStatus === 'rejected' && (
         <Notice
           tone="danger"
           message={`This entry is only on this device. ${entry.rejectionReason} Correct it and save.`}
         />
       )}
-      <FlightSection form={form} />
-      <TimeSection form={form} />
+      <FlightSection form={form} copiedValues={copiedValues} />
+      <TimeSection form={form} defaultPicFieldName={defaultPicFieldName} />
       <AircraftSection form={form} />
       <OperationSection form={form} />
       <OptionalDetailsSection form={form} />

@@ -1,11 +1,17 @@
+import { getAircraftPrefill } from '@drone-pilot/domain/logbook/fleet-link';
 import {
   createFlightLogForm,
+  getPreferredPicFieldName,
   getRepeatPrefill,
   getRunPrefill,
+  resumeEntryDraft,
 } from '@drone-pilot/domain/logbook/flight-log-prefill';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
+import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
+import { findLastRealFlight } from '@drone-pilot/local-store/repositories/log-repository';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { isPlainObject } from 'remeda';
 import { useAppServices } from '../../app-services';
 import type { FormDraft } from '../../forms/use-record-form';
 import { useLocalQuery } from '../../session/local-queries';
@@ -32,25 +38,38 @@ export function NewEntryForm({ params, draft }: NewEntryFormProps): ReactNode {
     async (store) => ({
       run: runId ? await findRecord(store, 'run', runId) : null,
       repeatedEntry: repeatedEntryId ? await findRecord(store, 'log', repeatedEntryId) : null,
+      lastEntry: await findLastRealFlight(store),
+      drones: await listDrones(store),
     }),
   );
   if (activeCompany === undefined) return <LoadingIndicator />;
 
   return (
     <QueryContent query={sourcesQuery}>
-      {({ run, repeatedEntry }) => (
-        <LogEntryForm
-          entry={null}
-          draft={draft}
-          initialValues={{
-            ...createFlightLogForm(profile, clock.getCurrentTime()),
-            isSimulator: params.kind === 'simulator',
-            ...(run && getRunPrefill(run)),
-            ...(repeatedEntry && getRepeatPrefill(repeatedEntry, activeCompany?.id ?? null)),
-          }}
-          onCommit={run ? () => router.dismissTo('/logbook') : router.back}
-        />
-      )}
+      {({ run, repeatedEntry, lastEntry, drones }) => {
+        const initialValues = {
+          ...createFlightLogForm(profile, clock.getCurrentTime()),
+          isSimulator: params.kind === 'simulator',
+          // The run names the aircraft that was flown, so a retired drone loses only its link.
+          ...(run && { ...getRunPrefill(run), droneId: getAircraftPrefill(run, drones).droneId }),
+          ...(repeatedEntry && {
+            ...getRepeatPrefill(repeatedEntry, activeCompany?.id ?? null),
+            ...getAircraftPrefill(repeatedEntry, drones),
+          }),
+        };
+        const storedValues = isPlainObject(draft.storedValues)
+          ? resumeEntryDraft(draft.storedValues, initialValues, drones)
+          : null;
+        return (
+          <LogEntryForm
+            entry={null}
+            draft={{ ...draft, storedValues }}
+            initialValues={initialValues}
+            defaultPicFieldName={run ? getPreferredPicFieldName(lastEntry) : undefined}
+            onCommit={run ? () => router.dismissTo('/logbook') : router.back}
+          />
+        );
+      }}
     </QueryContent>
   );
 }

@@ -1,15 +1,16 @@
-import { isPicTimeCountedTwice } from '@drone-pilot/domain/logbook/flight-log-form';
+import {
+  isPicTimeCountedTwice,
+  PIC_FIELD_NAMES,
+  type PicFieldName,
+} from '@drone-pilot/domain/logbook/flight-log-form';
 import { useState, type ReactNode } from 'react';
-import { fromKeys } from 'remeda';
+import { difference, fromKeys } from 'remeda';
 import { FieldRow } from '../../forms/field-frame';
 import { TextField, type TextFieldProps } from '../../forms/text-field';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/status/notice';
 import { Section } from '../../ui/layout/section';
 import type { LogSectionProps } from './log-section-props';
-
-const PIC_FIELD_NAMES = ['picMinutes', 'remotePicMinutes'] as const;
-type PicFieldName = (typeof PIC_FIELD_NAMES)[number];
 
 /** A number pad lacks the ":" and "h" of a duration. Android falls back to its full keyboard. */
 function DurationField(props: TextFieldProps): ReactNode {
@@ -24,11 +25,19 @@ function DurationField(props: TextFieldProps): ReactNode {
   );
 }
 
-export function TimeSection({ form }: LogSectionProps): ReactNode {
+interface TimeSectionProps extends LogSectionProps {
+  /** The field that the app fills with the total, until the pilot types either PIC time. */
+  defaultPicFieldName?: PicFieldName;
+}
+
+export function TimeSection({ form, defaultPicFieldName }: TimeSectionProps): ReactNode {
   const { totalMinutes, picMinutes, remotePicMinutes } = form.values;
   // A PIC time that covers the whole flight follows the total until the pilot types in it.
   const [linkedFieldNames, setLinkedFieldNames] = useState(() =>
-    PIC_FIELD_NAMES.filter((name) => totalMinutes !== '' && form.values[name] === totalMinutes),
+    PIC_FIELD_NAMES.filter(
+      (name) =>
+        form.values[name] === totalMinutes && (totalMinutes !== '' || name === defaultPicFieldName),
+    ),
   );
 
   function changeTotal(text: string): void {
@@ -37,8 +46,9 @@ export function TimeSection({ form }: LogSectionProps): ReactNode {
   }
 
   function changePicTime(fieldName: PicFieldName, text: string): void {
-    setLinkedFieldNames(linkedFieldNames.filter((name) => name !== fieldName));
-    form.updateValues({ [fieldName]: text });
+    const filledFieldNames = linkedFieldNames.filter((name) => name === defaultPicFieldName);
+    setLinkedFieldNames(difference(linkedFieldNames, [fieldName, ...filledFieldNames]));
+    form.updateValues({ ...fromKeys(filledFieldNames, () => ''), [fieldName]: text });
   }
 
   function linkRemotePicTime(): void {

@@ -5,10 +5,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../ui/layout/list-row';
-import { Section } from '../../ui/layout/section';
-import { createThemedStyles, layoutStyles, SPACING, useColors } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
+import { HeaderMenu } from './header-menu';
 import { useLogbookPrint } from './use-logbook-print';
 
 interface LogbookMenuProps {
@@ -18,7 +18,6 @@ interface LogbookMenuProps {
 
 /** The less frequent actions, which unfold below the header. */
 export function LogbookMenu({ filter, onClose }: LogbookMenuProps): ReactNode {
-  const styles = useStyles();
   const colors = useColors();
   const print = useLogbookPrint();
 
@@ -28,29 +27,22 @@ export function LogbookMenu({ filter, onClose }: LogbookMenuProps): ReactNode {
   }
 
   return (
-    <ScrollView style={styles.band} contentContainerStyle={[layoutStyles.column, styles.content]}>
-      <Section>
-        <ListRow
-          icon={Printer}
-          title="Print logbook (PDF)"
-          subtitle={describeFilter(filter) || 'Whole logbook'}
-          trailing={
-            print.isPending && <ActivityIndicator aria-label="Creating PDF" color={colors.accent} />
-          }
-          onPress={print.isPending ? undefined : () => print.mutate(filter, { onSuccess: onClose })}
-        />
-        <ListRow icon={FileUp} title="Import from CSV" onPress={() => openScreen('/import')} />
-        <ListRow
-          icon={Trash}
-          title="Recently deleted"
-          onPress={() => openScreen('/recently-deleted')}
-        />
-      </Section>
-    </ScrollView>
+    <HeaderMenu>
+      <ListRow
+        icon={Printer}
+        title="Print logbook (PDF)"
+        subtitle={describeFilter(filter) || 'Whole logbook'}
+        trailing={
+          print.isPending && <ActivityIndicator aria-label="Creating PDF" color={colors.accent} />
+        }
+        onPress={print.isPending ? undefined : () => print.mutate(filter, { onSuccess: onClose })}
+      />
+      <ListRow icon={FileUp} title="Import from CSV" onPress={() => openScreen('/import')} />
+      <ListRow
+        icon={Trash}
+        title="Recently deleted"
+        onPress={() => openScreen('/recently-deleted')}
+      />
+    </HeaderMenu>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  band: { flexGrow: 0, backgroundColor: colors.band },
-  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-}));

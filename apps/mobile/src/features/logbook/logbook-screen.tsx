@@ -18,6 +18,7 @@ import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { SyncStatusLine } from '../sync/sync-status-line';
 import { FlightKindTabs } from '../../components/logbook/flight-kind-tabs';
+import { ExportMenu } from './export-menu';
 import { LocalLogRow } from './local-log-row';
 import { LogbookControls } from './logbook-controls';
 import { LogbookMenu } from './logbook-menu';
@@ -30,10 +31,12 @@ import { useCsvExport } from './use-csv-export';
 /** A search reads every entry, so it starts only after a pause in typing. */
 const SEARCH_DEBOUNCE_MS = 250;
 
+type MenuName = 'export' | 'actions';
+
 export function LogbookScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
   const [isSimulator, setIsSimulator] = useState(false);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [openMenu, setOpenMenu] = useState<MenuName | null>(null);
   const [filter, setFilter] = useState<LocalLogbookFilter>({});
   const searchText = useDebouncedText(filter.searchText?.trim() ?? '', SEARCH_DEBOUNCE_MS);
   const appliedFilter = { ...filter, searchText };
@@ -41,6 +44,17 @@ export function LogbookScreen(): ReactNode {
   const totals = useLogbookTotals(appliedFilter).data;
   const filterOptions = useFilterOptions().data;
   const csvExport = useCsvExport();
+  const isFiltered = isFilterActive(appliedFilter);
+  if (openMenu === 'export' && !isFiltered) setOpenMenu(null);
+
+  function toggleMenu(menuName: MenuName): void {
+    setOpenMenu(openMenu === menuName ? null : menuName);
+  }
+
+  function exportCsv(exportedFilter: LocalLogbookFilter): void {
+    setOpenMenu(null);
+    csvExport.mutate(exportedFilter);
+  }
 
   // Every entry has a drone type, so only an empty logbook has none to offer.
   const hasControls =
@@ -65,7 +79,7 @@ export function LogbookScreen(): ReactNode {
     </>
   );
 
-  const emptyState = isFilterActive(appliedFilter) ? (
+  const emptyState = isFiltered ? (
     <NoMatchingFlights onRemoveFilters={() => setFilter({})} />
   ) : (
     <EmptyState
@@ -85,20 +99,21 @@ export function LogbookScreen(): ReactNode {
             label="Export CSV"
             color="onBand"
             isDisabled={csvExport.isPending}
-            onPress={() => csvExport.mutate({})}
+            onPress={() => (isFiltered ? toggleMenu('export') : exportCsv({}))}
           />
           <IconButton
-            icon={isMenuOpen ? ChevronUp : Ellipsis}
-            label={isMenuOpen ? 'Hide actions' : 'More actions'}
+            icon={openMenu === 'actions' ? ChevronUp : Ellipsis}
+            label={openMenu === 'actions' ? 'Hide actions' : 'More actions'}
             color="onBand"
-            onPress={() => setIsMenuOpen(!isMenuOpen)}
+            onPress={() => toggleMenu('actions')}
           />
         </>
       }
       topBar={
         <>
-          {isMenuOpen && (
-            <LogbookMenu filter={appliedFilter} onClose={() => setIsMenuOpen(false)} />
+          {openMenu === 'export' && <ExportMenu filter={appliedFilter} onSelect={exportCsv} />}
+          {openMenu === 'actions' && (
+            <LogbookMenu filter={appliedFilter} onClose={() => setOpenMenu(null)} />
           )}
           <TotalsBar totals={totals} />
           <FlightKindTabs isSimulator={isSimulator} onChange={setIsSimulator} />

@@ -1,5 +1,5 @@
 import type { DroneType } from '../../fleet/drone';
-import type { DroneDetails } from '../../logbook/flight-log-prefill';
+import type { DroneDetails } from '../../logbook/fleet-link';
 import { joinDetails } from '../../values/text';
 import { parseDroneTypeCell } from '../cells/choice-cells';
 import { parseIdCell } from '../cells/id-cell';
