@@ -48,6 +48,28 @@ describe('Contact support', () => {
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   });
 
+  it('repeats the message ID after a lost response and a restart', async () => {
+    const alertSpy = answerAlertsWith('OK');
+    const device = await createSignedInDevice();
+    const fetchSpy = jest.spyOn(device.services, 'fetch');
+    const removeStub = device.stubResponse('/support/messages', '', 504);
+    launchApp(device, '/contact-support');
+    await fillField('Subject', 'Import');
+    await fillField('Message', BODY);
+    await pressButton('Send');
+    await waitFor(() => expect(alertSpy).toHaveBeenCalled());
+    removeStub();
+    relaunchApp(device, '/contact-support');
+
+    await pressButton('Send');
+    await screen.findByText('Message sent');
+
+    const [firstRequest, secondRequest] = fetchSpy.mock.calls
+      .filter(([url]) => url.endsWith('/support/messages'))
+      .map(([, init]) => JSON.parse(init.body));
+    expect(secondRequest.messageId).toMatch(firstRequest.messageId);
+  });
+
   it('restores the text after a failed send and a restart', async () => {
     const alertSpy = answerAlertsWith('OK');
     const device = await typeMessage();

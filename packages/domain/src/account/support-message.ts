@@ -9,3 +9,10 @@ export const supportMessageSchema = z.object({
 });
 
 export type SupportMessage = z.infer<typeof supportMessageSchema>;
+
+export const supportRequestSchema = supportMessageSchema.extend({
+  /** The idempotency key. The server stores and mails each ID once. */
+  messageId: z.uuid().optional(),
+});
+
+export type SupportRequest = z.infer<typeof supportRequestSchema>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ACKNOWLEDGEMENT } from '@drone-pilot/domain/api/acknowledgement';
 import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
@@ -70,4 +71,11 @@ it('applies the rate limit to each user separately', async () => {
 
 it('answers with the acknowledgement body', async () => {
   expect((await sendMessage(await signInTestUser(testServer))).json()).toEqual(ACKNOWLEDGEMENT);
+});
+
+it('queues one mail for concurrent requests with the same messageId', async () => {
+  const user = await signInTestUser(testServer);
+  const messageId = randomUUID();
+  await Promise.all(times(3, () => sendMessage(user, { messageId })));
+  expect(await database.$count(queuedMails, eq(queuedMails.userId, user.userId))).toBe(1);
 });

@@ -1,4 +1,4 @@
-import { supportMessageSchema } from '@drone-pilot/domain/account/support-message';
+import { supportRequestSchema } from '@drone-pilot/domain/account/support-message';
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import type { ApiServer } from '../../http/api-server';
 import { createRateLimiter, type RateLimit } from '../../http/rate-limiter';
@@ -15,7 +15,7 @@ export function registerSupportRoutes(server: ApiServer, dependencies: ServerDep
   const rateLimiter = createRateLimiter(dependencies.database, SUPPORT_RATE_LIMIT);
   server.post(
     '/support/messages',
-    { schema: { body: supportMessageSchema } },
+    { schema: { body: supportRequestSchema } },
     async ({ session, body }) => {
       await rateLimiter.consumeQuota(session.userId);
       await submitSupportMessage(dependencies, session.userId, body);
