@@ -4,7 +4,8 @@ import {
   type DownloadProgress,
 } from '@drone-pilot/local-store/airspace/airspace-download';
 import { getLayerStatuses } from '@drone-pilot/local-store/airspace/airspace-queries';
-import { useQuery, type QueryState } from '@tanstack/react-query';
+import { isCorruptionError } from '@drone-pilot/local-store/sqlite/corruption';
+import { partialMatchKey, useQuery, type QueryKey, type QueryState } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { createRequiredContext } from '../../create-required-context';
@@ -74,6 +75,20 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
     retry: 1,
     refetchInterval: (query) => computeRefreshIntervalMs(query.state),
   });
+
+  // A read can find the file corrupt between downloads. The next download replaces the file.
+  useEffect(
+    () =>
+      queryClient.getQueryCache().subscribe((event) => {
+        if (event.type !== 'updated' || event.action.type !== 'error') return;
+        const isAirspaceRead = partialMatchKey(
+          event.query.queryKey as QueryKey,
+          AIRSPACE_QUERY_KEY,
+        );
+        if (isAirspaceRead && isCorruptionError(event.action.error)) void refetch();
+      }),
+    [queryClient, refetch],
+  );
 
   const download: AirspaceDownload = {
     progress,
