@@ -46,6 +46,25 @@ it('leads from an expired sign-in on Home to the sign-in button', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in with Google' })).toBeOnTheScreen();
 });
 
+describe('with nothing pending', () => {
+  const EXPIRED_BODY = { code: 'unauthenticated', message: 'session expired' };
+
+  it.each([
+    ['/', 503, {}, /^Couldn't sync.* Last synced \w/],
+    ['/', 401, '<h1>Proxy</h1>', /^Couldn't sync/],
+    ['/logbook', 503, {}, 'Sync failed, retrying'],
+    ['/logbook', 503, {}, /^Last synced \w/],
+    ['/logbook', 401, EXPIRED_BODY, /^Your sign-in has expired.* Last synced \w/],
+  ])('%s answers a pull response %i %j with %s', async (path, statusCode, body, expectedText) => {
+    const device = await createSignedInDevice();
+    device.stubResponse('/sync/pull', body, statusCode);
+
+    launchApp(device, path);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('the first download', () => {
   let device, rejectPull;
   afterEach(() => rejectPull?.(new Error('the test has ended')));

@@ -12,9 +12,11 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { SignOutRow } from '../auth/sign-out-row';
 import { useProfile } from '../profile/profile-context';
+import { useLastSyncTime } from '../sync/use-sync-state';
 
 export function SettingsScreen(): ReactNode {
   const { displayName, pilotCategory, certificateNumber, trainingDate } = useProfile();
+  const lastSyncTime = useLastSyncTime();
   return (
     <Screen title="Settings">
       <Section title="Profile">
@@ -39,6 +41,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Section>
       <Section title="Account">
+        <DetailRow label="Last synced" value={lastSyncTime} />
         <SignOutRow />
         <ListRow
           icon={UserX}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOnline } from '../../api/connectivity';
 import { useUserSession } from '../../session/user-session';
 import { Notice } from '../../ui/status/notice';
 import { ProgressBar } from '../../ui/status/progress-bar';
@@ -7,8 +8,9 @@ import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
 import { ExpiredSignInNotice } from './expired-sign-in-notice';
+import { SyncProblemNotice } from './sync-problem-notice';
 import { useIsFirstDownloadIncomplete } from './use-first-download';
-import { useSyncState } from './use-sync-state';
+import { isSyncFailing, useSyncState } from './use-sync-state';
 
 function DownloadProgress({ fraction }: { fraction: number }): ReactNode {
   return (
@@ -26,13 +28,23 @@ function DownloadProgress({ fraction }: { fraction: number }): ReactNode {
   );
 }
 
-/** Shows an expired sign-in or an unfinished first download, and otherwise nothing. */
+/** Shows an expired sign-in, an unfinished first download, or a sync that fails despite a signal. */
 export function SyncBanner(): ReactNode {
   const { syncScheduler } = useUserSession();
   const syncState = useSyncState();
   const isFirstDownloadIncomplete = useIsFirstDownloadIncomplete();
+  const isOnline = useIsOnline();
+  const requestSync = (): void => void syncScheduler.requestSync();
 
   if (syncState.status === 'unauthenticated') return <ExpiredSignInNotice />;
+  if (!isFirstDownloadIncomplete && isOnline && isSyncFailing(syncState)) {
+    return (
+      <SyncProblemNotice
+        message="Couldn't sync, so flights and totals may be out of date."
+        action={{ label: 'Sync now', onPress: requestSync }}
+      />
+    );
+  }
   if (syncState.status === 'idle' || !isFirstDownloadIncomplete) return null;
   if (syncState.status === 'syncing') {
     return <DownloadProgress fraction={syncState.downloadFraction ?? 0} />;
@@ -41,7 +53,7 @@ export function SyncBanner(): ReactNode {
     <Notice
       tone="warning"
       message="Your logbook hasn't finished downloading, so flights and totals may be missing."
-      action={{ label: 'Resume', onPress: () => void syncScheduler.requestSync() }}
+      action={{ label: 'Resume', onPress: requestSync }}
     />
   );
 }

@@ -13,18 +13,21 @@ import { layoutStyles, SPACING } from '../../ui/theme';
 import { ExpiredSignInNotice } from './expired-sign-in-notice';
 import { RejectedRecordNotices } from './rejected-record-notices';
 import { useIsFirstDownloadIncomplete } from './use-first-download';
-import { useSyncState } from './use-sync-state';
+import { isSyncFailing, useLastSyncTime, useSyncState } from './use-sync-state';
 
-/** Shows what is waiting to sync and what was rejected. It renders nothing when all is synced. */
+/** Shows waiting and rejected changes and a failing sync. It renders nothing when all is synced. */
 export function SyncStatusLine(): ReactNode {
-  const { status } = useSyncState();
+  const syncState = useSyncState();
+  const lastSyncTime = useLastSyncTime();
   const isOnline = useIsOnline();
   const isFirstDownloadIncomplete = useIsFirstDownloadIncomplete();
   const countsQuery = useLocalQuery([...RECORD_TYPES], ['unsynced-counts'], countUnsyncedChanges);
   const { pendingCount = 0, rejectedCount = 0 } = countsQuery.data ?? {};
 
-  const isWaiting = pendingCount > 0 || isFirstDownloadIncomplete;
-  if (!isWaiting && rejectedCount === 0) return null;
+  const isFailing = isSyncFailing(syncState);
+  const isSignInExpired = syncState.status === 'unauthenticated';
+  const isWaiting = pendingCount > 0 || isFirstDownloadIncomplete || isFailing;
+  if (!isWaiting && !isSignInExpired && rejectedCount === 0) return null;
   return (
     <View style={styles.container}>
       {isWaiting && (
@@ -34,12 +37,17 @@ export function SyncStatusLine(): ReactNode {
             {joinDetails([
               isFirstDownloadIncomplete && 'Logbook not fully downloaded',
               pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting to sync`,
-              isOnline ? status === 'failed' && 'Last try failed, retrying' : 'Offline',
+              isOnline ? isFailing && 'Sync failed, retrying' : 'Offline',
             ])}
           </Text>
         </View>
       )}
-      {status === 'unauthenticated' && <ExpiredSignInNotice />}
+      {isFailing && lastSyncTime !== null && (
+        <Text variant="caption" color="textMuted">
+          Last synced {lastSyncTime}
+        </Text>
+      )}
+      {isSignInExpired && <ExpiredSignInNotice />}
       {rejectedCount > 0 && <RejectedRecordNotices rejectedCount={rejectedCount} />}
     </View>
   );
