@@ -1,5 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
-import { fillField, openTab, pressButton, registerPilot } from './page-actions';
+import { times } from 'remeda';
+import {
+  chooseGoogleAccount,
+  fillField,
+  generateAccountName,
+  openTab,
+  pressButton,
+  registerPilot,
+  signInAs,
+} from './page-actions';
 
 /** Searches the origin private file system, which holds the SQLite databases. */
 function isTextStored(page: Page, searchText: string) {
@@ -48,4 +57,33 @@ test('an offline sign-out clears the session cookie on reconnect', async ({ page
   await context.setOffline(false);
 
   await expect.poll(() => context.cookies()).toEqual([]);
+});
+
+test('keeps the drafts of more accounts than the SQLite file pool holds', async ({ page }) => {
+  page.on('dialog', (dialog) => dialog.accept());
+  const accountNames = times(7, generateAccountName);
+  await page.goto('/');
+  for (const accountName of accountNames) {
+    await chooseGoogleAccount(page, accountName);
+    await fillField(page, 'Display name', `Draft of ${accountName}`);
+    await pressButton(page, /^Sign out/);
+  }
+
+  for (const accountName of accountNames) {
+    await chooseGoogleAccount(page, accountName);
+    await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue(
+      `Draft of ${accountName}`,
+    );
+    await pressButton(page, /^Sign out/);
+  }
+});
+
+test('a reload during Profile setup leads to Home after Save', async ({ page }) => {
+  await signInAs(page, generateAccountName());
+  await page.getByRole('textbox', { name: 'Display name' }).waitFor();
+
+  await page.reload();
+  await pressButton(page, 'Save');
+
+  await expect(page.getByLabel('Home tab')).toBeVisible();
 });

@@ -75,7 +75,12 @@ export function createTestDevice(clock = createTestClock(new Date().toISOString(
       }),
       openSettings: jest.fn(),
     },
-    documents: { shareCsv: jest.fn(), sharePdf: jest.fn(), pickFile: jest.fn() },
+    documents: {
+      shareCsv: jest.fn(),
+      sharePdf: jest.fn(),
+      pickFile: jest.fn(),
+      deleteTemporaryFiles: jest.fn(),
+    },
   } satisfies AppServices;
 
   return {

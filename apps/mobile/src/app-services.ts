@@ -22,6 +22,11 @@ export interface SqliteService {
   openConnection: (databaseName: string) => Promise<SqliteConnection>;
   /** The database's connection must be closed. */
   deleteDatabase: (databaseName: string) => Promise<void>;
+  /**
+   * Only where the number of database files is limited: stores a closed database outside that limit
+   * until `openConnection` next opens it.
+   */
+  archiveDatabase?: (databaseName: string) => Promise<void>;
 }
 
 /** 'undetermined' means that the system would show its prompt. */
@@ -59,6 +64,8 @@ export interface DocumentService {
   sharePdf: (fileName: string, html: string) => Promise<void>;
   /** Returns null if the pilot cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Deletes the app's copies of all shared and picked files. */
+  deleteTemporaryFiles: () => void;
 }
 
 /** The services that are the same in production and in development. */

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { weatherReportSchema } from '@drone-pilot/domain/weather/weather-report';
 import { applyRemoteChanges } from '@drone-pilot/local-store/sync/remote-changes';
 import { PERSISTED_QUERY_OPTIONS } from '@drone-pilot/mobile/src/api/query-persistence';
+import { WEATHER_PATH } from '@drone-pilot/mobile/src/features/weather/use-weather';
 import { waitFor } from '@testing-library/react-native';
 import { buildChange, buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
@@ -19,12 +21,16 @@ async function createSignedOutDeviceWithKeptDatabase() {
   await runSignedIn(
     device,
     device.accountName,
-    async ({ store, queryClient, syncScheduler }, controller) => {
+    async ({ store, apiClient, queryClient, syncScheduler }, controller) => {
       syncScheduler.stop();
       await queryClient.fetchQuery({
         ...PERSISTED_QUERY_OPTIONS,
-        queryKey: ['cached'],
-        queryFn: () => 'data',
+        queryKey: [WEATHER_PATH],
+        queryFn: () =>
+          apiClient.sendRequest(WEATHER_PATH, {
+            query: { lat: 37.62, lon: -122.38 },
+            responseSchema: weatherReportSchema,
+          }),
       });
       await addFlight(store, 'Pending field');
       await controller.signOut();
@@ -48,7 +54,7 @@ describe('Second account', () => {
   it("sees none of the first account's cached queries", async () => {
     const device = await createSignedOutDeviceWithKeptDatabase();
     const cachedData = await runSignedIn(device, randomUUID(), async ({ queryClient }) =>
-      queryClient.getQueryData(['cached']),
+      queryClient.getQueryData([WEATHER_PATH]),
     );
     expect(cachedData).toBeUndefined();
   });
@@ -125,4 +131,13 @@ describe('Server restored from backup', () => {
     await deleteAccountOnAnotherDevice(device.accountName);
     expect(await listFlightLocations(device.accountName, device)).toEqual([]);
   });
+});
+
+it.each([
+  ['sign-out', (_session, controller) => controller.signOut()],
+  ['account deletion', (session, controller) => controller.deleteAccount(session)],
+])('deletes exported and imported files at %s', async (_title, endSession) => {
+  const device = createTestDevice();
+  await runSignedIn(device, randomUUID(), endSession);
+  expect(device.services.documents.deleteTemporaryFiles).toHaveBeenCalled();
 });

@@ -58,6 +58,14 @@ it('keeps the database if the server is unreachable', async () => {
   expect(hasAccountDatabase(device, device.userId)).toBe(true);
 });
 
+it.each([[''], [{}]])('keeps the database if a proxy answers 200 with %j', async (body) => {
+  const device = await openDeleteAccount();
+  device.stubResponse('/account', body);
+  await confirmDeletion();
+  await screen.findByRole('alert');
+  expect(hasAccountDatabase(device, device.userId)).toBe(true);
+});
+
 it('deletes the account after the pilot signs in again', async () => {
   const device = await requestDeletionWithOldSignIn();
   await signInAs(device.accountName);

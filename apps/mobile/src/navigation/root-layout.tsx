@@ -1,14 +1,13 @@
 import { Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useConnectivityTracking } from '../api/connectivity';
-import { useSessionController, useSessionState } from '../session/session-provider';
-import { EmptyState } from '../ui/status/empty-state';
+import { useSessionState } from '../session/session-provider';
 import { FullScreenView } from '../ui/layout/full-screen-view';
 import { useAppFonts } from '../ui/use-app-fonts';
+import { DatabaseFailureScreen } from './database-failure-screen';
 import { useNavigationTheme } from './navigation-theme';
 import { StatusBarBand } from './status-bar-band';
 
@@ -18,7 +17,6 @@ void SplashScreen.preventAutoHideAsync();
 function RootNavigator(): ReactNode {
   const areFontsReady = useAppFonts();
   const { status } = useSessionState();
-  const { restoreSession } = useSessionController();
   const isLoading = !areFontsReady || status === 'loading';
 
   useEffect(() => {
@@ -26,18 +24,7 @@ function RootNavigator(): ReactNode {
   }, [isLoading]);
 
   if (isLoading) return <FullScreenView />;
-  if (status === 'failed') {
-    return (
-      <FullScreenView>
-        <EmptyState
-          icon={CircleAlert}
-          title="Couldn't open your logbook"
-          message="Nothing was deleted. Check that this device has free storage."
-          action={{ label: 'Try again', onPress: () => void restoreSession() }}
-        />
-      </FullScreenView>
-    );
-  }
+  if (status === 'failed') return <DatabaseFailureScreen />;
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={status === 'signedIn'}>

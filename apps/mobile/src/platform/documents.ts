@@ -7,6 +7,9 @@ import type { DocumentService } from '../app-services';
 /** iOS ignores the margins of a CSS page rule. */
 const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
+/** The cache entries that hold a pilot's data: exports, and the directories of two Expo modules. */
+const TEMPORARY_ENTRY_PATTERN = /\.(csv|pdf)$|^(DocumentPicker|Print)$/;
+
 export const documents: DocumentService = {
   async shareCsv(fileName, csvText) {
     const file = new File(Paths.cache, fileName);
@@ -28,5 +31,12 @@ export const documents: DocumentService = {
     if (!asset) return null;
     const file = new File(asset.uri);
     return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  },
+
+  // The receiving app can read a shared file after the share sheet closes, so sharing cannot delete it.
+  deleteTemporaryFiles() {
+    for (const entry of Paths.cache.list()) {
+      if (TEMPORARY_ENTRY_PATTERN.test(entry.name)) entry.delete();
+    }
   },
 };

@@ -2,6 +2,12 @@ import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { DocumentService } from '../app-services';
 
+const PRINT_FRAME_ID = 'print-frame';
+
+function removePrintFrame(): void {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}
+
 export const documents: DocumentService = {
   shareCsv(fileName, csvText) {
     const link = document.createElement('a');
@@ -13,9 +19,9 @@ export const documents: DocumentService = {
   },
 
   sharePdf(fileName, html) {
-    document.getElementById('print-frame')?.remove();
+    removePrintFrame();
     const frame = document.createElement('iframe');
-    frame.id = 'print-frame';
+    frame.id = PRINT_FRAME_ID;
     frame.title = fileName;
     frame.hidden = true;
     // Without allow-scripts, nothing in the document can execute.
@@ -35,4 +41,6 @@ export const documents: DocumentService = {
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     };
   },
+
+  deleteTemporaryFiles: removePrintFrame,
 };

@@ -1,15 +1,18 @@
 import { acknowledgementSchema } from '@drone-pilot/domain/api/acknowledgement';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { createEventChannel } from '@drone-pilot/local-store/event-channel';
+import pLimit from 'p-limit';
 import type { AppServices } from '../app-services';
 import { attemptSync } from './attempt-sync';
 import { sendPendingRevocation } from './session-revocation';
 import {
   closeSession,
   eraseDeletedAccount,
+  replaceDamagedDatabase,
   restoreSession,
   signIn,
   signOut,
+  signOutIfDatabaseIsMissing,
   type TransitionContext,
 } from './session-transitions';
 import type { StoredAccount } from './stored-account';
@@ -27,6 +30,8 @@ export interface SessionController {
   subscribe: (listener: () => void) => () => void;
   /** Opens the stored account, if there is one. */
   restoreSession: () => Promise<void>;
+  /** In the failed state, sets the account's database aside and downloads the account again. */
+  replaceDamagedDatabase: () => Promise<void>;
   /** With `expectedGoogleUid`, it rejects for any other Google account and changes nothing. */
   signIn: (idToken: string, expectedGoogleUid?: string) => Promise<void>;
   /**
@@ -45,12 +50,7 @@ export interface SessionController {
 export function createSessionController(services: AppServices): SessionController {
   const stateEvents = createEventChannel<SessionState>();
   let state: SessionState = { status: 'loading', session: null };
-  let lastTransition = Promise.resolve();
-
-  function enqueueTransition(runTransition: () => Promise<void>): Promise<void> {
-    lastTransition = lastTransition.then(runTransition, runTransition);
-    return lastTransition;
-  }
+  const enqueueTransition = pLimit(1);
 
   function handleAccountDeleted({ userId, databaseName }: StoredAccount): void {
     enqueueTransition(async () => {
@@ -58,6 +58,15 @@ export function createSessionController(services: AppServices): SessionControlle
       if (state.session?.account.userId === userId)
         await eraseDeletedAccount(context, databaseName);
     }).catch((error: unknown) => console.error('eraseDeletedAccount failed', error));
+  }
+
+  function handleDatabaseCorrupt({ databaseName }: StoredAccount): void {
+    enqueueTransition(async () => {
+      const { session } = state;
+      if (session?.account.databaseName !== databaseName) return;
+      context.setState({ status: 'failed', session: null });
+      await session.close();
+    }).catch((error: unknown) => console.error('closing the corrupt database failed', error));
   }
 
   const context: TransitionContext = {
@@ -68,16 +77,28 @@ export function createSessionController(services: AppServices): SessionControlle
       stateEvents.emit(state);
     },
     openSession: (account) =>
-      openUserSession(services, account, () => handleAccountDeleted(account)),
+      openUserSession(services, account, {
+        onAccountDeleted: () => handleAccountDeleted(account),
+        onDatabaseCorrupt: () => handleDatabaseCorrupt(account),
+      }),
   };
 
   return {
     getState: context.getState,
     subscribe: stateEvents.subscribe,
-    restoreSession: () => enqueueTransition(() => restoreSession(context)),
+    restoreSession: () =>
+      enqueueTransition(async () => {
+        if (state.session) return;
+        // If the check cannot read the account or its database, restoreSession reports that failure.
+        await signOutIfDatabaseIsMissing(context).catch(() => undefined);
+        await restoreSession(context);
+      }),
+    replaceDamagedDatabase: () => enqueueTransition(() => replaceDamagedDatabase(context)),
     signIn: (idToken, expectedGoogleUid) =>
       enqueueTransition(() => signIn(context, idToken, expectedGoogleUid)),
     async signOut(confirmSignOut) {
+      // A database that cannot be opened may hold unsynced work.
+      if (state.status === 'failed') return enqueueTransition(() => signOut(context, true));
       // Only a sync detects a restored server.
       if (state.session) await attemptSync(state.session.syncScheduler);
       // The sync closes the session if it reports that the account is deleted.

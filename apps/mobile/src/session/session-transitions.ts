@@ -1,8 +1,11 @@
 import { applyRemoteChanges } from '@drone-pilot/local-store/sync/remote-changes';
 import type { AppServices } from '../app-services';
 import {
+  archiveOtherDatabases,
   assignAccountDatabase,
+  assignReplacementDatabase,
   eraseAccountDatabase,
+  isDatabaseMissing,
   listAccountDatabases,
 } from './account-databases';
 import type { SessionState } from './session-controller';
@@ -24,19 +27,55 @@ export interface TransitionContext {
   openSession: (account: StoredAccount) => Promise<UserSession>;
 }
 
-export async function restoreSession({
-  services,
-  setState,
-  openSession,
-}: TransitionContext): Promise<void> {
+/** A failure is only logged, since it must not stop a sign-out or an erasure halfway. */
+function deleteTemporaryFiles({ documents }: AppServices): void {
+  try {
+    documents.deleteTemporaryFiles();
+  } catch (error) {
+    console.error('deleteTemporaryFiles failed', error);
+  }
+}
+
+/** Opens the stored account. `prepareSession` runs before any screen sees the session. */
+export async function restoreSession(
+  context: TransitionContext,
+  prepareSession?: (session: UserSession) => Promise<void>,
+): Promise<void> {
+  const { services, setState, openSession } = context;
+  let session: UserSession | undefined;
   try {
     const account = await loadStoredAccount(services.deviceStorage);
-    const session = account && (await openSession(account));
-    setState(session ? { status: 'signedIn', session } : { status: 'signedOut', session });
+    if (!account) return setState({ status: 'signedOut', session: null });
+    session = await openSession(account);
+    await prepareSession?.(session);
+    setState({ status: 'signedIn', session });
   } catch (error) {
     console.error('restoreSession failed', error);
     setState({ status: 'failed', session: null });
+    await session?.close();
   }
+}
+
+/** The iOS keychain, which holds the stored account, survives an uninstall. The database does not. */
+export async function signOutIfDatabaseIsMissing({ services }: TransitionContext): Promise<void> {
+  const account = await loadStoredAccount(services.deviceStorage);
+  if (!account || !(await isDatabaseMissing(services, account.databaseName))) return;
+  await savePendingRevocation(services.deviceStorage, account.sessionToken);
+  await removeStoredAccount(services.deviceStorage);
+}
+
+/** Sets the stored account's database aside and opens an empty one, which sync then fills. */
+export async function replaceDamagedDatabase(context: TransitionContext): Promise<void> {
+  const { services, getState } = context;
+  const account = await loadStoredAccount(services.deviceStorage);
+  if (!account || getState().status !== 'failed') return;
+  const databaseName = await assignReplacementDatabase(services, account);
+  await saveStoredAccount(services.deviceStorage, {
+    ...account,
+    databaseName,
+    expectsProfile: true,
+  });
+  await restoreSession(context);
 }
 
 export async function closeSession({ getState, setState }: TransitionContext): Promise<void> {
@@ -57,6 +96,7 @@ export async function eraseDeletedAccount(
   }
   setState({ status: 'signedOut', session: null, isAccountDeleted: true });
   await session.close();
+  deleteTemporaryFiles(services);
   await eraseAccountDatabase(services, databaseName);
   // The token is removed last, so that the next launch repeats an interrupted erasure.
   await removeStoredAccount(services.deviceStorage);
@@ -67,7 +107,7 @@ export async function signIn(
   idToken: string,
   expectedGoogleUid?: string,
 ): Promise<void> {
-  const { services, getState, setState, openSession } = context;
+  const { services, getState } = context;
   const databases = await listAccountDatabases(services);
   const { profileChange, deletedUserIds, ...identity } = await requestSignIn(services, {
     idToken,
@@ -79,25 +119,27 @@ export async function signIn(
   }
   if (getState().session?.account.userId !== identity.userId) await closeSession(context);
 
-  const account = { ...identity, databaseName: await assignAccountDatabase(services, identity) };
+  await archiveOtherDatabases(services, identity.googleUid);
+  const databaseName = await assignAccountDatabase(services, identity);
+  const account = { ...identity, databaseName, expectsProfile: profileChange !== null };
   await saveStoredAccount(services.deviceStorage, account);
   const currentSession = getState().session;
   if (currentSession) return currentSession.renewToken(account.sessionToken);
 
-  const session = await openSession(account);
-  if (profileChange) await applyRemoteChanges(session.store, [profileChange]);
-  setState({ status: 'signedIn', session });
+  await restoreSession(context, async (session) => {
+    if (profileChange) await applyRemoteChanges(session.store, [profileChange]);
+  });
 }
 
 export async function signOut(context: TransitionContext, keepsDatabase: boolean): Promise<void> {
-  const { services } = context;
-  const { session } = context.getState();
-  const account = await loadStoredAccount(services.deviceStorage);
-  if (!session || !account) return;
-
-  await savePendingRevocation(services.deviceStorage, account.sessionToken);
+  const { services, getState, setState } = context;
+  // Sign-out is also the way out of a stored account that cannot be read.
+  const account = await loadStoredAccount(services.deviceStorage).catch(() => null);
+  if (account) await savePendingRevocation(services.deviceStorage, account.sessionToken);
   await removeStoredAccount(services.deviceStorage);
   await closeSession(context);
-  if (!keepsDatabase) await eraseAccountDatabase(services, account.databaseName);
+  if (getState().status === 'failed') setState({ status: 'signedOut', session: null });
+  deleteTemporaryFiles(services);
+  if (account && !keepsDatabase) await eraseAccountDatabase(services, account.databaseName);
   await sendPendingRevocation(services);
 }

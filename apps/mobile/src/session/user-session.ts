@@ -1,18 +1,20 @@
 import { ACCOUNT_DELETED_CODE } from '@drone-pilot/domain/account/account-deletion';
 import { hasErrorCode, hasStatusCode } from '@drone-pilot/domain/api/api-error';
-import { openLocalStore, type LocalStore } from '@drone-pilot/local-store/local-store';
+import type { LocalStore } from '@drone-pilot/local-store/local-store';
 import {
   startSyncScheduler,
   type SyncScheduler,
 } from '@drone-pilot/local-store/sync/sync-scheduler';
-import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from '../api/api-client';
+import { openAccountStore } from './account-databases';
 import { closeQueryClient, createQueryClient } from './query-client';
 import { startQueryPersistence } from '../api/query-persistence';
 import { createSyncTransport } from '../api/sync-transport';
 import type { AppServices } from '../app-services';
 import { createRequiredContext } from '../create-required-context';
 import type { StoredAccount } from './stored-account';
+import { startSyncTriggers } from './sync-triggers';
 
 /** Everything that exists once per signed-in account. */
 export interface UserSession {
@@ -30,25 +32,29 @@ export const [UserSessionContext, useUserSession] =
   createRequiredContext<UserSession>('UserSessionContext');
 
 /** Returns a client that also calls `listener` when a response says that the account is deleted. */
-function observeAccountDeletion(apiClient: ApiClient, listener?: () => void): ApiClient {
+function observeAccountDeletion(apiClient: ApiClient, listener: () => void): ApiClient {
   return {
     sendRequest: (path, request) =>
       apiClient.sendRequest(path, request).catch((error: unknown) => {
-        if (hasErrorCode(error, ACCOUNT_DELETED_CODE)) listener?.();
+        if (hasErrorCode(error, ACCOUNT_DELETED_CODE)) listener();
         throw error;
       }),
   };
+}
+
+interface SessionListeners {
+  onAccountDeleted: () => void;
+  onDatabaseCorrupt: () => void;
 }
 
 /** Opens the account's local data and starts syncing it. It never waits for the network. */
 export async function openUserSession(
   services: AppServices,
   account: StoredAccount,
-  onAccountDeleted?: () => void,
+  { onAccountDeleted, onDatabaseCorrupt }: SessionListeners,
 ): Promise<UserSession> {
   let { sessionToken } = account;
-  const connection = await services.sqlite.openConnection(account.databaseName);
-  const store = await openLocalStore({ ...services, connection });
+  const store = await openAccountStore(services, account.databaseName, onDatabaseCorrupt);
   const apiClient = observeAccountDeletion(
     createApiClient({ ...services, getSessionToken: () => sessionToken }),
     onAccountDeleted,
@@ -58,12 +64,7 @@ export async function openUserSession(
 
   const transport = createSyncTransport(apiClient);
   const syncScheduler = startSyncScheduler({ store, transport, userId: account.userId });
-  function requestSyncIf(isAvailable: boolean): void {
-    if (isAvailable) void syncScheduler.requestSync();
-  }
-  const unsubscribeFromNetwork = onlineManager.subscribe(requestSyncIf);
-  const unsubscribeFromFocus = focusManager.subscribe(requestSyncIf);
-  void syncScheduler.requestSync();
+  const stopSyncTriggers = startSyncTriggers(syncScheduler);
 
   return {
     account,
@@ -79,8 +80,7 @@ export async function openUserSession(
       });
     },
     async close() {
-      unsubscribeFromNetwork();
-      unsubscribeFromFocus();
+      stopSyncTriggers();
       syncScheduler.stop();
       stopQueryPersistence();
       closeQueryClient(queryClient);

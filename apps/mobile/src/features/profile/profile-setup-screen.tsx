@@ -6,6 +6,8 @@ import { useUserSession, type UserSession } from '../../session/user-session';
 import { QueryContent } from '../../ui/status/query-content';
 import { Section } from '../../ui/layout/section';
 import { SignOutRow } from '../auth/sign-out-row';
+import { useIsFirstDownloadIncomplete } from '../sync/use-first-download';
+import { ProfileDownloadScreen } from './profile-download-screen';
 import { PROFILE_DRAFT_KEY, ProfileForm } from './profile-form';
 
 /**
@@ -18,8 +20,11 @@ async function getSetupEditTime({ store, syncScheduler }: UserSession): Promise<
 
 export function ProfileSetupScreen(): ReactNode {
   const session = useUserSession();
+  const draftQuery = useFormDraft(PROFILE_DRAFT_KEY);
+  const isDownloading = useIsFirstDownloadIncomplete();
+  if (isDownloading && session.account.expectsProfile) return <ProfileDownloadScreen />;
   return (
-    <QueryContent query={useFormDraft(PROFILE_DRAFT_KEY)}>
+    <QueryContent query={draftQuery}>
       {(draft) => (
         <ProfileForm
           title="Profile setup"
