@@ -10,9 +10,9 @@ import { buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { createTestDevice } from '../test-device';
 
-jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () =>
-  jest.requireActual('./native-sqlite-mock'),
-);
+jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
+  ...jest.requireActual('./native-sqlite-mock'),
+}));
 // In development, expo-sqlite opens a WebSocket to the dev server for its inspector.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 
