@@ -3,6 +3,13 @@ import type { QueryExecutor } from '../../database/database';
 import { deletedAccountIds, deletedAccountTokens, sessions } from '../../database/schema/users';
 import { hashToken } from './session-repository';
 
+export async function recordDeletedUserIdHash(
+  executor: QueryExecutor,
+  idHash: string,
+): Promise<void> {
+  await executor.insert(deletedAccountIds).values({ idHash }).onConflictDoNothing();
+}
+
 /** Stores the hashes by which devices learn of the deletion. Call it before the user is deleted. */
 export async function recordAccountDeletion(
   transaction: QueryExecutor,
@@ -13,7 +20,7 @@ export async function recordAccountDeletion(
     .from(sessions)
     .where(eq(sessions.userId, userId));
   await transaction.insert(deletedAccountTokens).select(tokenHashes);
-  await transaction.insert(deletedAccountIds).values({ idHash: hashToken(userId) });
+  await recordDeletedUserIdHash(transaction, hashToken(userId));
 }
 
 export async function isDeletedAccountToken(

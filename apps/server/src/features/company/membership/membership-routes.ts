@@ -4,6 +4,8 @@ import {
   transferRequestSchema,
 } from '@drone-pilot/domain/company/company-protocol';
 import type { ApiServer } from '../../../http/api-server';
+import { logRestoreEvent } from '../../../restore-events';
+import { hashToken } from '../../auth/session-repository';
 import type { CompanyDependencies } from '../company-access';
 import { companyParamsSchema, pilotParamsSchema } from '../route-params';
 import { leaveCompany, removeMember, restoreLeaves } from './leave-service';
@@ -14,6 +16,8 @@ export function registerMembershipRoutes(
   server: ApiServer,
   dependencies: CompanyDependencies,
 ): void {
+  const { clock } = dependencies;
+
   server.post(
     '/companies/:companyId/leave',
     { schema: { params: companyParamsSchema, body: leaveRequestSchema } },
@@ -36,11 +40,21 @@ export function registerMembershipRoutes(
   server.put(
     '/companies/:companyId/owner',
     { schema: { params: companyParamsSchema, body: transferRequestSchema } },
-    (request) => transferOwnership(dependencies, request, request.body.pilotId),
+    async (request) => {
+      const { params, body, log } = request;
+      await transferOwnership(dependencies, request, body.pilotId);
+      const userIdHash = hashToken(body.pilotId);
+      logRestoreEvent(log, { type: 'companyTransferred', ...params, userIdHash }, clock);
+    },
   );
 
-  server.delete('/companies/:companyId', { schema: { params: companyParamsSchema } }, (request) =>
-    deleteCompany(dependencies, request),
+  server.delete(
+    '/companies/:companyId',
+    { schema: { params: companyParamsSchema } },
+    async (request) => {
+      await deleteCompany(dependencies, request);
+      logRestoreEvent(request.log, { type: 'companyDeleted', ...request.params }, clock);
+    },
   );
 
   server.delete(
