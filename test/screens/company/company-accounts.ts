@@ -37,16 +37,15 @@ export function reportPlanStatus(checkoutUrl: string, planStatus: PlanStatus) {
   });
 }
 
-export async function startCheckout() {
+export async function startCheckout(name = `Aerial ${randomUUID()}`) {
   const owner = await createSignedInDevice();
-  const name = `Aerial ${randomUUID()}`;
   const { url: checkoutUrl } = await callApi(owner, 'PUT', '/companies/checkout', { name });
   return { owner, name, checkoutUrl };
 }
 
 /** Creates a company with an active plan. Its pilots are devices on which the app is not running. */
-export async function createCompany() {
-  const { owner, name, checkoutUrl } = await startCheckout();
+export async function createCompany(companyName?: string) {
+  const { owner, name, checkoutUrl } = await startCheckout(companyName);
   await reportPlanStatus(checkoutUrl, 'active');
   const id: string = (await callApi(owner, 'GET', '/companies/status')).activeCompany.id;
   const path = `/companies/${id}`;

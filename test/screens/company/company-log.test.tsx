@@ -1,9 +1,9 @@
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import Papa from 'papaparse';
-import { launchApp } from '../launch-app';
+import { launchApp, relaunchApp } from '../launch-app';
 import { pressButton, pressControl } from '../user-actions';
-import { callApi, createCompany, MEMBER_NAME } from './company-accounts';
+import { callApi, createCompany, MEMBER_NAME, reportPlanStatus } from './company-accounts';
 
 let company, member;
 beforeEach(async () => {
@@ -30,6 +30,32 @@ it.each([
 ])('with the %s chip, totals %s', async (chipLabel, expectedTotal) => {
   await pressControl('checkbox', chipLabel);
   expect(await screen.findByLabelText(expectedTotal)).toBeOnTheScreen();
+});
+
+it('shows no totals of the previous filter while the new ones load', async () => {
+  await pressControl('checkbox', 'VTOL hybrid');
+  expect(screen.getByLabelText('Flight unknown hours')).toBeOnTheScreen();
+});
+
+it('retries failed totals', async () => {
+  const removeStub = company.owner.stubResponse(
+    `${company.path}/log/totals`,
+    { code: 'rate_limited', message: '' },
+    429,
+  );
+  await pressControl('checkbox', 'VTOL hybrid');
+  await screen.findByText(/^Couldn't load the totals/);
+  removeStub();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Flight 0.5 hours')).toBeOnTheScreen();
+});
+
+it('says that a lapsed plan hides later flights', async () => {
+  await reportPlanStatus(company.checkoutUrl, 'pastDue');
+  relaunchApp(company.owner, '/company/log');
+  expect(await screen.findByText(/^Your plan is past due.* flights up to/)).toBeOnTheScreen();
 });
 
 it('totals a date range', async () => {

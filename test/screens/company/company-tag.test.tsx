@@ -1,6 +1,6 @@
 import { getUtcDate } from '@drone-pilot/domain/values/time';
 import { findPreference } from '@drone-pilot/local-store/repositories/preference-repository';
-import { COMPANY_STATUS_PREFERENCE } from '@drone-pilot/mobile/src/features/company/use-active-company';
+import { COMPANY_STATUS_PREFERENCE } from '@drone-pilot/mobile/src/session/stored-company-status';
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../launch-app';
 import { listSavedEntries } from '../logbook/logbook-fixtures';

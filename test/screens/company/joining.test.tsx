@@ -1,9 +1,10 @@
+import { formatCompanyCode } from '@drone-pilot/domain/company/company';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import { answerAlertsWith, fillField, pressButton } from '../user-actions';
-import { createCompany, reportPlanStatus, startCheckout } from './company-accounts';
+import { callApi, createCompany, reportPlanStatus, startCheckout } from './company-accounts';
 
 it('opens the checkout URL with a reference', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -33,6 +34,16 @@ it('rechecks a checkout until the website reports the payment', async () => {
   expect(await screen.findByRole('button', { name: 'Company log' })).toBeOnTheScreen();
 });
 
+it.each([
+  ['pastDue', 'Payment past due'],
+  ['cancelled', 'Plan canceled'],
+])('explains a first payment that is %s', async (planStatus, expectedTitle) => {
+  const { owner, checkoutUrl } = await startCheckout();
+  await reportPlanStatus(checkoutUrl, planStatus);
+  launchApp(owner, '/company');
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
 it('offers Create again after a checkout is discarded', async () => {
   answerAlertsWith('Discard');
   launchApp((await startCheckout()).owner, '/company');
@@ -49,6 +60,60 @@ it('sends a request to a company found by name', async () => {
   await pressButton(`Request to join ${name}`);
 
   expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+});
+
+it('distinguishes two companies of one name by their codes', async () => {
+  const company = await createCompany();
+  const sameNameCompany = await createCompany(company.name);
+  launchApp(await createSignedInDevice(), '/join-company');
+
+  await fillField('Company name', company.name);
+
+  expect(await screen.findByText(`Code ${formatCompanyCode(company)}`)).toBeOnTheScreen();
+  expect(screen.getByText(`Code ${formatCompanyCode(sameNameCompany)}`)).toBeOnTheScreen();
+});
+
+describe('a pilot with a tagged flight that the company cannot see', () => {
+  let company, pilot;
+  beforeEach(async () => {
+    company = await createCompany();
+    pilot = await company.addApplicant([
+      { locationName: 'Quarry', date: '2026-03-01' },
+      { locationName: 'Backyard', companyId: null },
+    ]);
+    await callApi(pilot, 'DELETE', `${company.path}/join-request`);
+  });
+
+  async function requestFromSearch() {
+    launchApp(pilot, '/join-company');
+    await fillField('Company name', company.name);
+    await pressButton(`Request to join ${company.name}`);
+  }
+
+  async function requestFromInvite() {
+    launchApp(pilot, await company.createInvitePath());
+    await pressButton('Request to join');
+  }
+
+  it.each([
+    ['search', requestFromSearch],
+    ['an invite', requestFromInvite],
+  ])('is told of that flight in a request from %s', async (_title, sendRequest) => {
+    const alertSpy = answerAlertsWith('Send request');
+    await sendRequest();
+    await screen.findByText('Waiting for approval');
+    expect(alertSpy.mock.lastCall[1]).toContain('\n\nMar 1, 2026 · Quarry\n\n');
+  });
+
+  it('sends no request after Cancel', async () => {
+    const alertSpy = answerAlertsWith('Cancel');
+
+    await requestFromInvite();
+
+    await waitFor(() => expect(alertSpy).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Request to join', disabled: false });
+    expect((await callApi(company.owner, 'GET', company.path)).requests).toEqual([]);
+  });
 });
 
 it('withdraws a request', async () => {

@@ -51,6 +51,17 @@ it('removes a member', async () => {
   await waitFor(() => expect(screen.queryAllByText(MEMBER_NAME).length).toBe(0));
 });
 
+it('warns that a removed member can still change their flights', async () => {
+  await company.addMember();
+  const alertSpy = answerAlertsWith('Cancel');
+  launchApp(company.owner, '/company');
+  await pressButton(MEMBER_ROW_NAME);
+
+  await pressButton('Remove from company');
+
+  expect(alertSpy.mock.lastCall[1]).toContain('they can still edit, untag or delete them');
+});
+
 it('offers Leave after a transfer of ownership', async () => {
   await company.addMember();
   answerAlertsWith('Transfer');

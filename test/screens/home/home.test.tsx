@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { savePreference } from '@drone-pilot/local-store/repositories/preference-repository';
-import { COMPANY_STATUS_PREFERENCE } from '@drone-pilot/mobile/src/features/company/use-active-company';
+import { COMPANY_STATUS_PREFERENCE } from '@drone-pilot/mobile/src/session/stored-company-status';
 import { screen } from '@testing-library/react-native';
 import { buildLog, buildRun } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';

@@ -15,6 +15,7 @@ import type { AppServices } from '../app-services';
 import { createRequiredContext } from '../create-required-context';
 import type { StoredAccount } from './stored-account';
 import { startSyncTriggers } from './sync-triggers';
+import { reportKnownLeaves } from './stored-company-status';
 
 /** Everything that exists once per signed-in account. */
 export interface UserSession {
@@ -62,7 +63,7 @@ export async function openUserSession(
   const queryClient = createQueryClient(store);
   const stopQueryPersistence = await startQueryPersistence(queryClient, store);
 
-  const transport = createSyncTransport(apiClient);
+  const transport = createSyncTransport(apiClient, () => reportKnownLeaves(store, apiClient));
   const syncScheduler = startSyncScheduler({ store, transport, userId: account.userId });
   const stopSyncTriggers = startSyncTriggers(syncScheduler);
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { describeTagVisibility } from './company-tag';
+import { describeRevealedFlights, describeTagVisibility } from './company-tag';
 
 const status = {
   activeCompany: { id: 'active', name: 'Ridge Survey', isOwner: false },
@@ -26,4 +26,9 @@ it('does not describe a tagged entry as private while the status is unknown', ()
   expect(describeTagVisibility(null, { companyId: 'active', date: '2026-07-01' })).toContain(
     'A company may see this entry',
   );
+});
+
+it('counts the revealed flights beyond the first five', () => {
+  const flights = Array(7).fill({ date: '2026-07-01', locationName: 'Quarry' });
+  expect(describeRevealedFlights(flights)).toContain('Jul 1, 2026 · Quarry\nand 2 earlier flights');
 });

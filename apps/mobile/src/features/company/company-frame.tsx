@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
 import { Screen } from '../../ui/layout/screen';
 import type { ScreenFrameProps } from '../../ui/layout/screen-frame';
+import { CompanyNotices } from './company-notices';
 import { useCompanyStatus } from './company-status';
 import { ConnectionNotice } from './connection-notice';
 import { refreshCompanyQueries } from './use-company-action';
@@ -20,6 +21,7 @@ export function CompanyFrame({
   return (
     <Screen title="Company" {...frameProps} onRefresh={() => refreshCompanyQueries(queryClient)}>
       <ConnectionNotice queries={[statusQuery, ...queries]} />
+      <CompanyNotices />
       {children}
     </Screen>
   );

@@ -12,7 +12,13 @@ export function CompanyHeading({ name, caption }: { name: string; caption: strin
         <Text variant="overline" color="onBandMuted" maxFontSizeMultiplier={1.4}>
           {caption}
         </Text>
-        <Text role="heading" variant="title" color="onBand" maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onBand"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {name}
         </Text>
       </View>

@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { usePreference } from '../../session/local-queries';
+import { COMPANY_STATUS_PREFERENCE } from '../../session/stored-company-status';
 import { useUserSession } from '../../session/user-session';
 import { getOwnedCompanyId, useServerCompanyStatus } from './company-status';
 import { usePendingInviteRedirect } from './invite/pending-invite';
 import { getOwnerQueryKey } from './owner/owner-queries';
-import { COMPANY_STATUS_PREFERENCE } from './use-active-company';
 
 /** Stores the status for offline use, drops a company's data when access ends and opens an invite. */
 export function CompanySessionEffects(): ReactNode {

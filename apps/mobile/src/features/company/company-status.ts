@@ -5,8 +5,8 @@ import {
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { usePreference } from '../../session/local-queries';
+import { COMPANY_STATUS_PREFERENCE, reportKnownLeaves } from '../../session/stored-company-status';
 import { useUserSession } from '../../session/user-session';
-import { COMPANY_STATUS_PREFERENCE } from './use-active-company';
 
 export const COMPANY_STATUS_QUERY_KEY = ['company-status'];
 
@@ -28,11 +28,13 @@ function isAwaitingServer({ checkout, requestedCompanies }: CompanyStatus): bool
 
 /** With `isPolling`, the query rechecks while a payment or an approval is outstanding. */
 export function useServerCompanyStatus({ isPolling = false } = {}): UseQueryResult<CompanyStatus> {
-  const { apiClient } = useUserSession();
+  const { apiClient, store } = useUserSession();
   return useQuery({
     queryKey: COMPANY_STATUS_QUERY_KEY,
-    queryFn: () =>
-      apiClient.sendRequest('/companies/status', { responseSchema: companyStatusSchema }),
+    async queryFn() {
+      await reportKnownLeaves(store, apiClient);
+      return apiClient.sendRequest('/companies/status', { responseSchema: companyStatusSchema });
+    },
     refetchInterval: ({ state }) =>
       isPolling && state.data && isAwaitingServer(state.data) ? POLLING_INTERVAL_MS : false,
   });

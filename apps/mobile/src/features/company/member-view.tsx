@@ -15,7 +15,7 @@ export function MemberView({ company }: { company: Company }): ReactNode {
   const { syncScheduler } = useUserSession();
 
   async function leaveCompany(sendCommand: SendCommand): Promise<void> {
-    // An entry that syncs after the leave counts as edited after it, which withholds its notes.
+    // Notes that sync after the leave are withheld from the company.
     await syncScheduler.requestSync();
     const leaveDate = getLocalDate(clock.getCurrentTime());
     await sendCommand('POST', `/companies/${company.id}/leave`, { leaveDate });

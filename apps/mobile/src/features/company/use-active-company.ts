@@ -1,9 +1,6 @@
 import type { Company } from '@drone-pilot/domain/company/company';
-import { companyStatusSchema } from '@drone-pilot/domain/company/company-protocol';
 import { usePreference } from '../../session/local-queries';
-
-/** The last status from the server. Unlike a persisted query, it does not expire while offline. */
-export const COMPANY_STATUS_PREFERENCE = { key: 'company-status', schema: companyStatusSchema };
+import { COMPANY_STATUS_PREFERENCE } from '../../session/stored-company-status';
 
 /** Works offline. Returns null without an active membership, and undefined until the store is read. */
 export function useActiveCompany(): Company | null | undefined {

@@ -6,6 +6,7 @@ import { Button } from '../../ui/controls/button';
 import { Screen } from '../../ui/layout/screen';
 import { BriefingCard } from '../briefing/briefing-card';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
+import { CompanyNotices } from '../company/company-notices';
 import { FlightTimerCard } from '../flight-timer/flight-timer-card';
 import { useLogbookTotals } from '../logbook/logbook-queries';
 import { TotalsBar } from '../../components/logbook/totals-bar';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
       <SyncBanner />
       <ExpiryWarnings />
       <FlightTimerCard />
+      <CompanyNotices />
       <UnfinishedWorkSection />
       <BriefingCard />
       <WeatherCard />

@@ -1,5 +1,5 @@
 import { usePreference } from '../../session/local-queries';
-import { COMPANY_STATUS_PREFERENCE } from '../company/use-active-company';
+import { COMPANY_STATUS_PREFERENCE } from '../../session/stored-company-status';
 
 /** Returns the function that names the company of a tag. It reads the device only. */
 export function useCompanyNames(): (companyId: string) => string {

@@ -1,3 +1,4 @@
+import type { CompanyStatus } from '@drone-pilot/domain/company/company-protocol';
 import { router } from 'expo-router';
 import Drone from 'lucide-react-native/icons/drone';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -7,24 +8,48 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
+import { useCompanyStatus } from '../company/company-status';
 
-const DESTINATIONS = [
-  { path: '/fleet', icon: Drone, title: 'Fleet', subtitle: 'The drones you own or operate' },
-  { path: '/notams', icon: Megaphone, title: 'NOTAMs', subtitle: 'Notices by airport or location' },
-  { path: '/company', icon: Users, title: 'Company', subtitle: 'Create or join a team' },
-  {
-    path: '/settings',
-    icon: Settings,
-    title: 'Settings',
-    subtitle: 'Profile, support and account',
-  },
-];
+function describeCompanyStatus({
+  activeCompany,
+  checkout,
+  requestedCompanies,
+}: CompanyStatus): string {
+  if (activeCompany)
+    return `${activeCompany.isOwner ? 'Owner' : 'Member'} of ${activeCompany.name}`;
+  if (checkout) return `Finish setting up ${checkout.companyName}`;
+  return requestedCompanies.length > 0
+    ? 'Your request to join is pending'
+    : 'Create or join a team';
+}
 
 export function MoreScreen(): ReactNode {
+  const companyStatus = useCompanyStatus().data;
+  const destinations = [
+    { path: '/fleet', icon: Drone, title: 'Fleet', subtitle: 'The drones you own or operate' },
+    {
+      path: '/notams',
+      icon: Megaphone,
+      title: 'NOTAMs',
+      subtitle: 'Notices by airport or location',
+    },
+    {
+      path: '/company',
+      icon: Users,
+      title: 'Company',
+      subtitle: companyStatus && describeCompanyStatus(companyStatus),
+    },
+    {
+      path: '/settings',
+      icon: Settings,
+      title: 'Settings',
+      subtitle: 'Profile, support and account',
+    },
+  ];
   return (
     <Screen title="More">
       <Section>
-        {DESTINATIONS.map(({ path, ...rowProps }) => (
+        {destinations.map(({ path, ...rowProps }) => (
           <ListRow key={path} {...rowProps} onPress={() => router.push(path)} />
         ))}
       </Section>

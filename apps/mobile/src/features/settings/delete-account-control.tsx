@@ -10,7 +10,13 @@ import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/status/notice';
 import { SignInControl } from '../auth/sign-in-control';
 
-function DeletionErrorNotice({ error }: { error: Error }): ReactNode {
+function DeletionErrorNotice({
+  error,
+  onOpenCompany,
+}: {
+  error: Error;
+  onOpenCompany: () => void;
+}): ReactNode {
   if (!hasErrorCode(error, 'owns_company')) {
     return <Notice tone="danger" message={describeError(error)} />;
   }
@@ -18,7 +24,7 @@ function DeletionErrorNotice({ error }: { error: Error }): ReactNode {
     <Notice
       tone="danger"
       message="You own a company. Transfer it or delete it first."
-      action={{ label: 'Open Company', onPress: () => router.push('/company') }}
+      action={{ label: 'Open Company', onPress: onOpenCompany }}
     />
   );
 }
@@ -33,6 +39,12 @@ export function DeleteAccountControl({ isConfirmed }: { isConfirmed: boolean }):
   });
   const needsSignIn = hasStatusCode(deletion.error, 401);
 
+  function openCompany(): void {
+    // The pilot may no longer own the company on returning.
+    deletion.reset();
+    router.push('/company');
+  }
+
   if (needsSignIn && isConfirmed) {
     return (
       <>
@@ -46,7 +58,9 @@ export function DeleteAccountControl({ isConfirmed }: { isConfirmed: boolean }):
   }
   return (
     <>
-      {deletion.error && !needsSignIn && <DeletionErrorNotice error={deletion.error} />}
+      {deletion.error && !needsSignIn && (
+        <DeletionErrorNotice error={deletion.error} onOpenCompany={openCompany} />
+      )}
       <Button
         variant="destructive"
         label="Delete my account"

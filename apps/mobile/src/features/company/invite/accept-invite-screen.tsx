@@ -49,6 +49,7 @@ export function AcceptInviteScreen(): ReactNode {
         company && (
           <RequestToJoinButton
             label="Request to join"
+            company={company}
             resourcePath={invitePath}
             isDisabled={activeCompany !== null}
           />

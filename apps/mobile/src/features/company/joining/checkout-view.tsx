@@ -1,4 +1,5 @@
 import type { Checkout } from '@drone-pilot/domain/company/company-protocol';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
@@ -15,6 +16,27 @@ const DISCARD_CONFIRMATION = {
   confirmLabel: 'Discard',
 };
 
+const CHECKOUT_STATES = {
+  active: {
+    icon: Hourglass,
+    title: 'Activating…',
+    message:
+      "Your company opens here as soon as our website confirms the payment. If you haven't paid yet, resume the checkout.",
+  },
+  pastDue: {
+    icon: CreditCard,
+    title: 'Payment past due',
+    message:
+      "Your first payment didn't go through, so the company isn't open yet. Resume the checkout to pay.",
+  },
+  cancelled: {
+    icon: CreditCard,
+    title: 'Plan canceled',
+    message:
+      'The plan was canceled before its first payment. Resume the checkout to start it, or discard it.',
+  },
+};
+
 export function CheckoutView({ checkout }: { checkout: Checkout }): ReactNode {
   return (
     <CompanyFrame
@@ -29,11 +51,7 @@ export function CheckoutView({ checkout }: { checkout: Checkout }): ReactNode {
       }
     >
       <Section>
-        <EmptyState
-          icon={Hourglass}
-          title="Activating…"
-          message="Your company opens here as soon as our website confirms the payment. If you haven't paid yet, resume the checkout."
-        />
+        <EmptyState {...CHECKOUT_STATES[checkout.planStatus ?? 'active']} />
       </Section>
       <CompanyActionButton
         label="Discard checkout"

@@ -1,6 +1,7 @@
 import {
   companyNameSchema,
   companySchema,
+  formatCompanyCode,
   MAX_COMPANY_NAME_LENGTH,
   type Company,
 } from '@drone-pilot/domain/company/company';
@@ -12,6 +13,7 @@ import { TextField } from '../../../forms/text-field';
 import { useUserSession } from '../../../session/user-session';
 import { EmptyState } from '../../../ui/status/empty-state';
 import { ListRow } from '../../../ui/layout/list-row';
+import { Notice } from '../../../ui/status/notice';
 import { QueryContent } from '../../../ui/status/query-content';
 import { Screen } from '../../../ui/layout/screen';
 import { Section } from '../../../ui/layout/section';
@@ -30,22 +32,30 @@ function CompanyList({ companies }: { companies: Company[] }): ReactNode {
     );
   }
   return (
-    <Section title="Companies">
-      {companies.map(({ id, name }) => (
-        <ListRow
-          key={id}
-          title={name}
-          trailing={
-            <RequestToJoinButton
-              label="Request"
-              accessibilityLabel={`Request to join ${name}`}
-              variant="secondary"
-              resourcePath={`/companies/${id}`}
-            />
-          }
-        />
-      ))}
-    </Section>
+    <>
+      <Notice
+        tone="neutral"
+        message="Anyone can pick any company name. Check the code with your company's owner before you send a request."
+      />
+      <Section title="Companies">
+        {companies.map((company) => (
+          <ListRow
+            key={company.id}
+            title={company.name}
+            subtitle={`Code ${formatCompanyCode(company)}`}
+            trailing={
+              <RequestToJoinButton
+                label="Request"
+                accessibilityLabel={`Request to join ${company.name}`}
+                variant="secondary"
+                company={company}
+                resourcePath={`/companies/${company.id}`}
+              />
+            }
+          />
+        ))}
+      </Section>
+    </>
   );
 }
 

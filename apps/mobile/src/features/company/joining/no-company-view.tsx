@@ -1,4 +1,4 @@
-import type { Company } from '@drone-pilot/domain/company/company';
+import { formatCompanyCode, type Company } from '@drone-pilot/domain/company/company';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -27,7 +27,11 @@ function SentRequestRow({ company }: { company: Company }): ReactNode {
           }
         />
       }
-    />
+    >
+      <Text variant="caption" color="textMuted">
+        Code {formatCompanyCode(company)}
+      </Text>
+    </ListRow>
   );
 }
 

@@ -1,7 +1,4 @@
-import {
-  type CompanyLogFilter,
-  type CompanyLogTotals,
-} from '@drone-pilot/domain/company/company-log';
+import type { CompanyLogFilter } from '@drone-pilot/domain/company/company-log';
 import { describeFilter } from '@drone-pilot/domain/logbook/describe-filter';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -21,7 +18,6 @@ type Panel = 'pilots' | 'dates';
 interface CompanyLogFiltersProps {
   companyId: string;
   filter: CompanyLogFilter;
-  selectedPilot: CompanyLogTotals['pilots'][number] | undefined;
   onChange: (filter: CompanyLogFilter) => void;
   /** Shown above the filters. */
   children: ReactNode;
@@ -30,13 +26,15 @@ interface CompanyLogFiltersProps {
 export function CompanyLogFilters({
   companyId,
   filter,
-  selectedPilot,
   onChange,
   children,
 }: CompanyLogFiltersProps): ReactNode {
   const [openPanel, setOpenPanel] = useState<Panel | null>(null);
   const totalsQuery = useCompanyLogTotals(companyId, filter);
   const filterOptions = useCompanyFilterOptions(companyId).data;
+  // The unfiltered totals keep the pilot's name available while those of `filter` load.
+  const pilots = useCompanyLogTotals(companyId, {}).data?.pilots;
+  const selectedPilot = pilots?.find((pilot) => pilot.id === filter.pilotId);
   const { startDate, endDate } = filter;
 
   function togglePanel(panel: Panel): void {

@@ -10,7 +10,6 @@ import {
 } from '@drone-pilot/domain/company/company-log';
 import type { FilterOptions } from '@drone-pilot/domain/logbook/logbook-filter';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
@@ -54,7 +53,6 @@ export function useCompanyLogTotals(
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'log-totals', query),
     queryFn: () => sendRequest('/log/totals', { query, responseSchema: companyLogTotalsSchema }),
-    placeholderData: keepPreviousData,
   });
 }
 

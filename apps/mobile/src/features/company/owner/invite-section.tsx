@@ -1,3 +1,4 @@
+import { formatCompanyCode } from '@drone-pilot/domain/company/company';
 import type { CompanyDetails } from '@drone-pilot/domain/company/company-protocol';
 import { useMutation } from '@tanstack/react-query';
 import Link from 'lucide-react-native/icons/link';
@@ -64,7 +65,8 @@ export function InviteSection({ company }: { company: CompanyDetails }): ReactNo
   return (
     <Section title="Invite pilots" isPadded>
       <Text variant="caption" color="textMuted">
-        An invite lets a pilot ask to join. You still approve each one.
+        An invite lets a pilot ask to join. You still approve each one. Pilots who search by name
+        can recognize you by your company code, {formatCompanyCode(company)}.
       </Text>
       <InviteLinkControls company={company} />
       {company.planStatus === 'active' && <InviteEmailForm companyId={company.id} />}

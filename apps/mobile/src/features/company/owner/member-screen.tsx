@@ -67,7 +67,8 @@ function MemberDetails({
         errorTitle="Couldn't remove this pilot"
         confirmation={{
           title: `Remove ${member.name}?`,
-          message: 'Their tagged flights dated today or earlier stay in the company log.',
+          message:
+            "They're told of this. You keep seeing their tagged flights dated today or earlier, but they can still edit, untag or delete them. Export the log first if you need a record.",
           confirmLabel: 'Remove',
         }}
         runAction={removeMember}

@@ -49,7 +49,7 @@ export function OwnerView({ company }: { company: Company }): ReactNode {
       <QueryContent query={detailsQuery}>
         {(details) => (
           <>
-            <PlanNotice planStatus={details.planStatus} />
+            <PlanNotice company={details} />
             <RequestsSection company={details} />
             <InviteSection company={details} />
             <MembersSection company={details} />

@@ -17,13 +17,14 @@ const PLAN_TONES: Record<PlanStatus, Tone> = {
   cancelled: 'danger',
 };
 
-export function PlanNotice({ planStatus }: { planStatus: PlanStatus }): ReactNode {
-  if (planStatus === 'active') return null;
+export function PlanNotice({ company }: { company: CompanyDetails }): ReactNode {
+  const { planStatus, planLapseDate } = company;
+  if (planLapseDate === null) return null;
   const statusText = PLAN_STATUS_LABELS[planStatus].toLowerCase();
   return (
     <Notice
       tone="warning"
-      message={`Your plan is ${statusText}. You can still read and export the company log. To approve pilots, renew it with Manage plan below.`}
+      message={`Your plan is ${statusText}. You can still read and export flights up to ${formatCalendarDate(planLapseDate)}. To see later ones and approve pilots, renew it with Manage plan on the Company screen.`}
     />
   );
 }
