@@ -73,3 +73,24 @@ it('asks for a place if the link has invalid coordinates', async () => {
   launchApp(await createSignedInDevice(), '/notams?lat=95&lon=west');
   expect(await screen.findByText('Where are you flying?')).toBeOnTheScreen();
 });
+
+it('counts a notice without a location under its own heading', async () => {
+  launchApp(await createSignedInDevice(), '/notams?lat=36.5&lon=-117');
+  await screen.findByText(/^0 NOTAMs found.* Listed last: 1 without a location/);
+  expect(screen.getByRole('heading', { name: 'Location not given (1)' })).toBeOnTheScreen();
+});
+
+it('shows the source error and the age of a stale mirror', async () => {
+  const device = await createSignedInDevice();
+  device.stubResponse('/notams/search', {
+    source: 'live',
+    center: { lat: 37.62, lon: -122.37 },
+    radiusNm: 5,
+    notams: [],
+    fetchedAt: '2026-01-01T00:00:00.000Z',
+    isFallback: true,
+  });
+  launchApp(device, SFO_PATH);
+  await screen.findByText(UNAVAILABLE_MESSAGE);
+  expect(screen.getByText(/Dec 31, 2025, 4:00 PM PST \(\d+ days ago\)/)).toBeOnTheScreen();
+});

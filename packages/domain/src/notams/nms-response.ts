@@ -5,6 +5,9 @@ import type { Notam } from './notam';
 import { removeDuplicateNotams } from './notam-selection';
 import { removeEffectiveTimes } from './notam-text';
 
+/** Such as "SFC-7000FT" or "100FT AGL-FL180". */
+const ALTITUDES_PATTERN = /\b(SFC|FL\d+|\d+FT( AGL)?)-(UNL|FL\d+|\d+FT( AGL)?)/g;
+
 const responseSchema = z.object({
   status: z.literal('Success', {
     error: ({ input }) => `status must be Success, received ${String(input)}`,
@@ -30,13 +33,16 @@ function removeCanceledRecords(records: NotamRecord[]): NotamRecord[] {
   );
 }
 
+function getSubject({ locationId, text }: Notam): string {
+  const body = text.startsWith(`${locationId} `) ? text.slice(locationId.length) : text;
+  return removeEffectiveTimes(body).replace(ALTITUDES_PATTERN, '').replace(/[ .]/g, '');
+}
+
 /** An international copy may add the location, and omit the keyword, altitudes and schedule. */
 function isCopyOf(copy: Notam, original: Notam): boolean {
   const fieldNames = ['locationId', 'startsAt', 'endsAt', 'schedule'] as const;
   if (fieldNames.some((name) => copy[name] !== original[name])) return false;
-  const prefix = `${copy.locationId} `;
-  const body = copy.text.startsWith(prefix) ? copy.text.slice(prefix.length) : copy.text;
-  return original.text.includes(removeEffectiveTimes(body));
+  return getSubject(original).includes(getSubject(copy));
 }
 
 /**

@@ -1,6 +1,13 @@
-import { hasNotamStarted, type Notam, type NotamCategory } from '@drone-pilot/domain/notams/notam';
+import {
+  formatNotamName,
+  hasNotamStarted,
+  type Notam,
+  type NotamCategory,
+} from '@drone-pilot/domain/notams/notam';
+import { findNotamActiveTime } from '@drone-pilot/domain/notams/notam-activity';
 import { describeNotamLocation } from '@drone-pilot/domain/notams/notam-location';
 import type { Position } from '@drone-pilot/domain/values/position';
+import { formatSiteTime } from '@drone-pilot/domain/values/site-time';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { useRecyclingState } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -27,17 +34,28 @@ interface NotamRowProps {
   /** The distance is measured from here. */
   position: Position;
   currentTime: Date;
+  isInitiallyExpanded: boolean;
 }
 
-function describeStatus(notam: Notam, currentTime: Date): string {
+function describeStatus(notam: Notam, position: Position, currentTime: Date): string {
+  if (notam.isUnreadable) return 'Raw text, times unknown';
   if (!hasNotamStarted(notam, currentTime)) return 'Upcoming';
-  return notam.schedule === null ? 'In force' : 'On a schedule';
+  if (notam.schedule === null) return 'In force';
+  const activeTime = findNotamActiveTime(notam, currentTime, position);
+  return activeTime && activeTime > currentTime
+    ? `On a schedule, next from ${formatSiteTime(activeTime, position, currentTime)}`
+    : 'On a schedule';
 }
 
 /** Shows the start of the notice, and its full text after a tap. */
-export function NotamRow({ notam, position, currentTime }: NotamRowProps): ReactNode {
+export function NotamRow({
+  notam,
+  position,
+  currentTime,
+  isInitiallyExpanded,
+}: NotamRowProps): ReactNode {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useRecyclingState(false, [notam.id]);
+  const [isExpanded, setIsExpanded] = useRecyclingState(isInitiallyExpanded, [notam.id]);
   return (
     <Touchable
       aria-expanded={isExpanded}
@@ -45,19 +63,26 @@ export function NotamRow({ notam, position, currentTime }: NotamRowProps): React
       style={styles.row}
     >
       <View style={layoutStyles.row}>
-        <Badge {...CATEGORY_BADGES[notam.category]} />
+        {notam.isUnreadable ? (
+          <Badge label="Unreadable" tone="unknown" />
+        ) : (
+          <Badge {...CATEGORY_BADGES[notam.category]} />
+        )}
         <Text variant="code" color="textMuted" style={layoutStyles.fill}>
-          {notam.locationId} {notam.number}
+          {formatNotamName(notam)}
         </Text>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="controlBorder" />
       </View>
       <Text variant="strong">
-        {joinDetails([describeStatus(notam, currentTime), describeNotamLocation(notam, position)])}
+        {joinDetails([
+          describeStatus(notam, position, currentTime),
+          describeNotamLocation(notam, position),
+        ])}
       </Text>
       <Text variant="code" numberOfLines={isExpanded ? undefined : 3}>
         {isExpanded ? notam.fullText : notam.text}
       </Text>
-      <NotamTimes notam={notam} />
+      {!notam.isUnreadable && <NotamTimes notam={notam} position={position} />}
     </Touchable>
   );
 }

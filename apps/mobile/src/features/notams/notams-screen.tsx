@@ -1,12 +1,14 @@
 import { getCoverageWarning } from '@drone-pilot/domain/airspace/coverage/data-coverage';
-import { hasNotamExpired } from '@drone-pilot/domain/notams/notam';
 import { MAX_NOTAM_RADIUS_NM, MIN_NOTAM_RADIUS_NM } from '@drone-pilot/domain/notams/notam-report';
+import { groupNotams, type NotamGroups } from '@drone-pilot/domain/notams/notam-selection';
 import { formatCount } from '@drone-pilot/domain/values/text';
 import { formatAge } from '@drone-pilot/domain/values/time';
 import { FlashList } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sortBy } from 'remeda';
 import { EmptyState } from '../../ui/status/empty-state';
 import { LoadingIndicator } from '../../ui/status/query-content';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
@@ -19,6 +21,7 @@ import { useRefreshControl } from '../../ui/layout/use-refresh-control';
 import { PlaceSearch } from '../search/place-search';
 import { NotamReportStatus } from './notam-report-status';
 import { NotamRow } from './notam-row';
+import { UnlocatedHeading } from './unlocated-heading';
 import { useNotams } from './use-notams';
 import { useSearchCenter } from './use-search-center';
 
@@ -27,14 +30,21 @@ const RADIUS_OPTIONS = [MIN_NOTAM_RADIUS_NM, 10, 20, MAX_NOTAM_RADIUS_NM].map((v
   label: `${value} NM`,
 }));
 
+const NO_NOTAMS: NotamGroups = { nearbyNotams: [], unlocatedNotams: [] };
+
+/** The notice that the link's `notamId` names comes first, with its full text. */
 export function NotamsScreen(): ReactNode {
+  const { notamId } = useLocalSearchParams();
   const { center, isLoading, selectPlace } = useSearchCenter();
   const [radiusNm, setRadiusNm] = useState(MIN_NOTAM_RADIUS_NM);
   const state = useNotams(center?.position ?? null, radiusNm);
   const refreshControl = useRefreshControl(state.refetch);
   const currentTime = useCurrentTime();
   const { report, isStale } = state;
-  const notams = report?.notams.filter((notam) => !hasNotamExpired(notam, currentTime)) ?? [];
+  const { nearbyNotams, unlocatedNotams } =
+    report && center
+      ? groupNotams(report.notams, { center: center.position, radiusNm }, currentTime)
+      : NO_NOTAMS;
   const coverageWarning = center ? getCoverageWarning(center.position) : null;
 
   const header = (
@@ -50,19 +60,21 @@ export function NotamsScreen(): ReactNode {
       )}
       {center && (
         <Text role="heading" aria-level={2} variant="strong">
-          {report?.radiusNm ?? radiusNm} NM around {center.name}
+          {radiusNm} NM around {center.name}
         </Text>
       )}
       {coverageWarning !== null && <UnknownNotice message={coverageWarning} />}
-      {center && <NotamReportStatus state={state} />}
+      {center && <NotamReportStatus state={state} currentTime={currentTime} />}
       {report && (
         // The provider's terms forbid describing the redistributed notices as FAA data.
         <Text variant="caption" color="textMuted">
-          {formatCount(notams.length, 'NOTAM')}{' '}
+          {formatCount(nearbyNotams.length, 'NOTAM')}{' '}
           {isStale
             ? 'in the saved result'
             : `found, checked ${formatAge(report.fetchedAt, currentTime)}`}
           . This is not an official briefing.
+          {unlocatedNotams.length > 0 &&
+            ` Listed last: ${unlocatedNotams.length} without a location.`}
         </Text>
       )}
     </View>
@@ -74,10 +86,22 @@ export function NotamsScreen(): ReactNode {
     >
       <View style={[layoutStyles.fill, layoutStyles.column]}>
         <FlashList
-          data={notams}
+          data={[...sortBy(nearbyNotams, ({ id }) => id !== notamId), ...unlocatedNotams]}
           keyExtractor={(notam) => notam.id}
           renderItem={({ item }) =>
-            center && <NotamRow notam={item} position={center.position} currentTime={currentTime} />
+            center && (
+              <>
+                {item === unlocatedNotams[0] && (
+                  <UnlocatedHeading notamCount={unlocatedNotams.length} />
+                )}
+                <NotamRow
+                  notam={item}
+                  position={center.position}
+                  currentTime={currentTime}
+                  isInitiallyExpanded={item.id === notamId}
+                />
+              </>
+            )
           }
           ListHeaderComponent={header}
           refreshControl={refreshControl}

@@ -22,8 +22,7 @@ export function useNotams(position: Position | null, radiusNm = MIN_NOTAM_RADIUS
     position,
     parameters: { radiusNm },
     responseSchema: notamReportSchema,
-    // The server may wait for a request slot, then for a token, then for the provider's reply.
-    timeoutMs: 30 * SECOND_MS,
+    timeoutMs: 15 * SECOND_MS,
     maxCachedReportCount: 12,
     isReusable: (report, distanceNm) => distanceNm + radiusNm <= report.radiusNm + NOTAM_MARGIN_NM,
   });
