@@ -42,7 +42,7 @@ function parseNumbers({ sampleCells }: TableColumn): number[] {
 function isSplitDuration(hoursColumn: TableColumn, minutesColumn: TableColumn): boolean {
   const isPair =
     hoursColumn.index + 1 === minutesColumn.index &&
-    removeUnit(hoursColumn.name) === removeUnit(minutesColumn.name) &&
+    ['', removeUnit(hoursColumn.name)].includes(removeUnit(minutesColumn.name)) &&
     parseHeaderUnits(hoursColumn.name).numberUnit === 'hours' &&
     parseHeaderUnits(minutesColumn.name).numberUnit === 'minutes';
   const hours = parseNumbers(hoursColumn);
@@ -60,11 +60,14 @@ function holdsSimulatorTime({ name, sampleCells }: TableColumn): boolean {
 export function canHoldField(
   column: TableColumn,
   field: ImportField,
+  allColumns: TableColumn[],
   totalColumn?: TableColumn,
 ): boolean {
   if (field === 'wholeHours') return !!totalColumn && isSplitDuration(column, totalColumn);
   if (field === 'simulatorMinutes') return holdsSimulatorTime(column);
-  if (field === 'totalMinutes') return !isMonotonicTotal(column);
+  if (field === 'totalMinutes') {
+    return !isMonotonicTotal(column) && !allColumns.some((other) => isSplitDuration(column, other));
+  }
   if (field === 'isSimulator' && /type/i.test(column.name)) {
     return column.sampleCells.some(parseSimulatorWord);
   }

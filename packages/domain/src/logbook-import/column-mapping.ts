@@ -32,7 +32,7 @@ export function detectColumnMapping(columns: TableColumn[], format: ImportFormat
   }
 
   for (const field of keys(format.headersByField)) {
-    mapField(field, (column) => canHoldField(column, field, totalColumn));
+    mapField(field, (column) => canHoldField(column, field, columns, totalColumn));
   }
   for (const field of FALLBACK_FIELDS) mapField(field, () => true);
   const unmappedColumns = candidates.map(({ column }) => column);

@@ -79,8 +79,6 @@ export function PreviewStep({ file, onImported, onCancel }: PreviewStepProps): R
       <QueryContent query={query}>
         {(preview) => (
           <>
-            <SummarySection preview={preview} />
-            <PicTimeNotice entries={entriesToImport} />
             <RowSelectionSection
               title="Which are drones?"
               searchLabel="Find an aircraft"
@@ -95,6 +93,8 @@ export function PreviewStep({ file, onImported, onCancel }: PreviewStepProps): R
               selectedLabels={choices.selectedPilotNames}
               onChange={(selectedPilotNames) => updateChoices({ selectedPilotNames })}
             />
+            <SummarySection preview={preview} />
+            <PicTimeNotice entries={entriesToImport} />
             <QuestionsSection preview={preview} choices={choices} onChange={updateChoices} />
             <LikelyDuplicatesSection
               entries={preview.likelyDuplicates}

@@ -127,6 +127,15 @@ it.each([
   expect(entries[0].totalMinutes).toBe(expectedMinutes);
 });
 
+it.each(['Flight Hours,Minutes', 'Duration (hrs),Min', 'Duration (h),Duration (min)'])(
+  'adds the two columns %j',
+  async (headers) => {
+    const { entries } = await parseCsvLines([`Date,${headers}`, '3/7/26,1,15']);
+
+    expect(entries[0].totalMinutes).toBe(75);
+  },
+);
+
 it('ignores the Hours beside Minutes if the pilot answers so', async () => {
   const { entries } = await parseCsvLines(['Date,Hours,Minutes', '3/7/26,2,25'], {
     answers: { wholeHours: 'ignored' },
@@ -138,6 +147,7 @@ it('ignores the Hours beside Minutes if the pilot answers so', async () => {
 it.each([
   ['Flight Time (min),Hours,Rate', '25,2,150'],
   ['Hours,Flight Time (min)', '2,25'],
+  ['Total Time (min),Hours', '25,2'],
 ])('does not add the billed hours of %j', async (headers, cells) => {
   const { entries } = await parseCsvLines([`Date,${headers}`, `3/7/26,${cells}`]);
 

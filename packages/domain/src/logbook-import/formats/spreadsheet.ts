@@ -1,6 +1,8 @@
 import type { ImportFormat } from './import-format';
 
-const UNIT_WORDS = ['minutes', 'mins', 'min', 'seconds', 'secs', 'sec', 'hours', 'hrs', 'hr'];
+const MINUTE_AND_SECOND_WORDS = ['minutes', 'mins', 'min', 'seconds', 'secs', 'sec'];
+const HOUR_WORDS = ['hours', 'hrs', 'hr'];
+const UNIT_WORDS = [...MINUTE_AND_SECOND_WORDS, ...HOUR_WORDS];
 const UNIT_SUFFIXES = [
   ...UNIT_WORDS,
   ...['in minutes', 'in seconds', 'in hours', 'decimal hours', 'm', 's', 'h'],
@@ -15,13 +17,19 @@ function listDurationHeaders(names: string[]): string[] {
   return names.flatMap((name) => [...appendUnits(name), name]);
 }
 
-/** The headers that start with "Total" come last, because such a column may be a running total. */
+const TOTAL_NAMES = [
+  ...['Total Flight Duration', 'Total Duration', 'Total Flight Time'],
+  ...['Total Time', 'Total Flight', 'Total'],
+];
+
+/** A "Total" column may be a running total, and "Hours" may be billed hours, so these come last. */
 const FLIGHT_TIME_HEADERS = [
   ...listDurationHeaders(['Duration', 'Flight Duration', 'Flight Time', 'Flt Time', 'Air Time']),
   ...appendUnits('Time'),
-  ...UNIT_WORDS.flatMap((unit) => [`Flight ${unit}`, `Air ${unit}`, unit]),
-  ...listDurationHeaders(['Total Flight Duration', 'Total Duration', 'Total Flight Time']),
-  ...listDurationHeaders(['Total Time', 'Total Flight', 'Total']),
+  ...MINUTE_AND_SECOND_WORDS.flatMap((unit) => [`Flight ${unit}`, `Air ${unit}`, unit]),
+  ...MINUTE_AND_SECOND_WORDS.flatMap((unit) => TOTAL_NAMES.map((name) => `${name} ${unit}`)),
+  ...HOUR_WORDS.flatMap((unit) => [`Flight ${unit}`, `Air ${unit}`, unit]),
+  ...listDurationHeaders(TOTAL_NAMES),
 ];
 
 const FLIGHT_TYPE_HEADERS = ['Flight Type', 'Type of Flight', 'Mission Type', 'Type'];

@@ -29,8 +29,11 @@ export async function findSimulatorTimeQuestion(
   const simulatorFormat = getDurationFormat(source.table, 'simulatorMinutes', units);
   const { values, sample } = await sampleColumn(source, 'simulatorMinutes', (cell, cells) => {
     const simulatorMinutes = parseDurationCell(cell, simulatorFormat);
+    if (!simulatorMinutes) return null;
+    // The start and end times of a row with simulator time are usually those of the session.
+    if (source.table.columnMapping.totalMinutes === undefined && cells.endTime) return 'included';
     const flightMinutes = parseDurationCell(cells.totalMinutes ?? '0', flightFormat);
-    if (!simulatorMinutes || !flightMinutes) return null;
+    if (!flightMinutes) return null;
     return flightMinutes === simulatorMinutes ? 'included' : 'separate';
   });
   return sample ? { sample, suggestedAnswer: only(unique(values)) ?? null } : null;

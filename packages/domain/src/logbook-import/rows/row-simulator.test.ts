@@ -67,3 +67,9 @@ it('applies the answer only to the rows with an unknown word', async () => {
 
   expect(entries).toMatchObject([{ isSimulator: false }, { isSimulator: true }]);
 });
+
+it('asks about a simulator time beside start and end times', async () => {
+  const { questions } = await parseRows('Start,End,Sim Time (min)', ['9:00,10:00,20']);
+
+  expect(questions.simulatorTime.suggestedAnswer).toBe('included');
+});

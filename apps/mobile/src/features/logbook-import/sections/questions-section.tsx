@@ -26,7 +26,7 @@ const ANSWER_OPTIONS: { [Name in keyof ImportAnswers]: Option<ImportAnswers[Name
     { value: 'ignored', label: 'Something else' },
   ],
   simulatorTime: [
-    { value: 'separate', label: 'Besides the flight time' },
+    { value: 'separate', label: 'A separate session' },
     { value: 'included', label: 'Part of the flight time' },
   ],
   unknownFlightKind: [
