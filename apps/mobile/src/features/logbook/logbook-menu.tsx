@@ -37,7 +37,11 @@ export function LogbookMenu({ filter, onClose }: LogbookMenuProps): ReactNode {
         }
         onPress={print.isPending ? undefined : () => print.mutate(filter, { onSuccess: onClose })}
       />
-      <ListRow icon={FileUp} title="Import from CSV" onPress={() => openScreen('/import')} />
+      <ListRow
+        icon={FileUp}
+        title="Import from CSV or Excel"
+        onPress={() => openScreen('/import')}
+      />
       <ListRow
         icon={Trash}
         title="Recently deleted"
