@@ -1,5 +1,5 @@
 // Generates the station, airport, city and ZIP code lists in apps/server/data.
-// After changing a version here, update apps/server/data/gazetteer-sources.md.
+// After changing a version here, update apps/server/data/gazetteer-sources.md and AIRFIELD_DATA_DATE.
 import { writeFileSync } from 'node:fs';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Position } from '@drone-pilot/domain/values/position';
@@ -39,6 +39,11 @@ const ZIP_CODE_FILE = {
 /** GeoNames lists each territory as a country. */
 const ZIP_CODE_PATTERN = /'(\d{5})': \{ latitude: ([-\d.]+), longitude: ([-\d.]+) \}/g;
 
+const AIRFIELD_TYPES: Partial<Record<string, Airport['type']>> = {
+  HELIPORT: 'heliport',
+  SEAPLANE_BASE: 'seaplaneBase',
+};
+
 const facilitySchema = z.object({
   faaId: z.string(),
   icao: z.string().optional(),
@@ -46,6 +51,7 @@ const facilitySchema = z.object({
   city: z.string(),
   state: z.string().optional(),
   country: z.string(),
+  facilityType: z.string(),
   useType: z.string(),
   lat: z.number(),
   lon: z.number(),
@@ -79,6 +85,7 @@ function convertToAirport(facility: Facility): Airport {
     name: convertToTitleCase(facility.name),
     city: convertToTitleCase(facility.city),
     state: facility.state ?? facility.country,
+    type: AIRFIELD_TYPES[facility.facilityType] ?? 'airport',
     isPublic: facility.useType === 'PUBLIC',
     totalRunwayLengthFt: facility.runways.reduce((sum, runway) => sum + runway.lengthFt, 0),
     position: createPosition(facility.lat, facility.lon),

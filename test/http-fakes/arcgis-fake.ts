@@ -21,7 +21,7 @@ export async function startArcGisFake(
   const queuedResponses: FakeResponse[] = [];
   const httpFake = await startHttpFake(({ url: { pathname, searchParams } }) => {
     const [, serviceName = '', operation] =
-      /^\/(\w+)\/FeatureServer\/0(\/query)?$/.exec(pathname) ?? [];
+      /^\/(\w+)\/FeatureServer\/\d(\/query)?$/.exec(pathname) ?? [];
     const features = featuresByService[serviceName];
     if (!features) return { body: { error: { code: 400, message: 'Invalid URL', details: [] } } };
     if (!operation) {

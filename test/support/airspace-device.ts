@@ -1,11 +1,29 @@
 import type { AirspaceLayer } from '@drone-pilot/domain/airspace/airspace-layer';
 import type { ChunkAddress, ManifestEntry } from '@drone-pilot/domain/airspace/airspace-protocol';
-import { LAYER_BY_KIND, type AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
+import type { AirspaceKind, AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
 import { downloadChangedLayers } from '@drone-pilot/local-store/airspace/airspace-download';
 import { openAirspaceStore } from '@drone-pilot/local-store/airspace/airspace-store';
 import { chunk, groupBy, mapValues } from 'remeda';
 import { openSqlJsConnection } from './sql-js-connection';
 import { TEST_TIMESTAMP } from './test-clock';
+
+const LAYER_BY_KIND: Partial<Record<AirspaceKind, AirspaceLayer>> = {
+  tfr: 'tfr',
+  prohibited: 'special-use',
+  restricted: 'special-use',
+  security: 'security-restrictions',
+  partTimeSecurity: 'security-restrictions-part-time',
+  classB: 'class-airspace',
+  classC: 'class-airspace',
+  classD: 'class-airspace',
+  classE2: 'class-airspace',
+  grid: 'facility-map',
+  stadium: 'stadiums',
+  venue: 'stadium-events',
+  park: 'national-parks',
+  airfield: 'airports',
+  fria: 'fria',
+};
 
 interface ServedLayer extends Partial<ManifestEntry> {
   /** An Error in place of a chunk makes its request fail. */

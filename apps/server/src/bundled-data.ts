@@ -1,6 +1,7 @@
 // This module stays directly in src, so that ../data also resolves from the bundle in dist.
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
+import type { Airfield } from '@drone-pilot/domain/airspace/airfield';
 import type { Position } from '@drone-pilot/domain/values/position';
 import type { Station } from '@drone-pilot/domain/weather/weather-report';
 
@@ -10,6 +11,7 @@ export interface Airport {
   name: string;
   city: string;
   state: string;
+  type: Airfield['type'];
   isPublic: boolean;
   totalRunwayLengthFt: number;
   position: Position;

@@ -37,10 +37,19 @@ function generateSampleTfrs(date: string): Tfr[] {
       [{ lat: 37.8716, lon: -122.2727 }],
     ),
     buildSampleTfr('9/0003', 'Sample nationwide notice', { startsAt: null, endsAt: null }, []),
+    {
+      ...buildSampleTfr(
+        '9/0004',
+        'Sample notice for a harbor',
+        { startsAt: null, endsAt: addDays(30) },
+        [],
+      ),
+      places: [{ name: 'Sample harbor', position: { lat: 38.1, lon: -122.27 }, radiusNm: 3 }],
+    },
   ];
 }
 
-/** Serves an active TFR, an upcoming one and one without geometry. Their dates follow `clock`. */
+/** Serves an active TFR, an upcoming one and two without geometry. Their dates follow `clock`. */
 export function createFakeTfrSource(clock: Clock): TfrSource {
   const getCurrentDate = (): string => getUtcDate(clock.getCurrentTime());
   return {

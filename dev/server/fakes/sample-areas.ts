@@ -1,9 +1,11 @@
+import type { Airfield } from '@drone-pilot/domain/airspace/airfield';
 import { buildFeature } from '@drone-pilot/domain/geometry/geojson-features';
 import {
   buildCircle,
   buildRectangle,
   computeBoundsAround,
 } from '@drone-pilot/domain/geometry/geometry';
+import { DAY_MS } from '@drone-pilot/domain/values/time';
 import type { ChartedLayer } from '@drone-pilot/server/features/airspace/airspace-source';
 import type { Feature, Polygon } from 'geojson';
 import type { SampleAirport } from './sample-grid';
@@ -34,8 +36,41 @@ export function generateClassFeature(airport: SampleAirport): Feature {
   });
 }
 
+const SAMPLE_VENUES = [
+  { name: 'Sample ballpark', coordinates: [-121.8, 37.25], eventDayOffset: 0 },
+  { name: 'Sample speedway', coordinates: [-122.45, 38.16], eventDayOffset: 5 },
+];
+
+/** Each event lasts one UTC day, so that the first is in progress at any time on `date`. */
+export function generateEventFeatures(date: string): Feature[] {
+  return SAMPLE_VENUES.map(({ name, coordinates, eventDayOffset }) => {
+    const startMs = Date.parse(date) + eventDayOffset * DAY_MS;
+    return buildFeature(
+      { type: 'Point', coordinates },
+      { VENUE: name, EVENT_NAME: 'Sample event', GAME_DATE: startMs, END_DATE: startMs + DAY_MS },
+    );
+  });
+}
+
+export const SAMPLE_AIRFIELDS: Airfield[] = [
+  {
+    kind: 'airfield',
+    name: 'Sample coastal',
+    type: 'airport',
+    isPublic: true,
+    position: { lat: 37.5134, lon: -122.5012 },
+  },
+  {
+    kind: 'airfield',
+    name: 'Sample hospital',
+    type: 'heliport',
+    isPublic: false,
+    position: { lat: 37.7557, lon: -122.4048 },
+  },
+];
+
 export const SAMPLE_AREAS: Record<
-  Exclude<ChartedLayer, 'facility-map' | 'class-airspace'>,
+  Exclude<ChartedLayer, 'facility-map' | 'class-airspace' | 'stadium-events' | 'airports'>,
   Feature[]
 > = {
   'special-use': [
@@ -73,6 +108,12 @@ export const SAMPLE_AREAS: Record<
   ],
   stadiums: [
     buildFeature({ type: 'Point', coordinates: [-121.9694, 37.4033] }, { NAME: 'Sample stadium' }),
+    ...SAMPLE_VENUES.map(({ name, coordinates }) =>
+      buildFeature({ type: 'Point', coordinates }, { NAME: name }),
+    ),
+  ],
+  'national-parks': [
+    buildFeature(buildSquare(38.05, -122.85, 3), { UNIT_NAME: 'Sample seashore' }),
   ],
   fria: [
     buildFeature(buildSquare(37.4, -122.3, 0.25), {

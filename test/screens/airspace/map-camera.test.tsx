@@ -15,7 +15,7 @@ function waitForCameraCenter(center: unknown[]) {
 async function searchForSfo() {
   await fillField('Search places', 'KSFO');
   await pressButton(/\(KSFO\)/);
-  await screen.findByRole('heading', { name: 'Class B' });
+  await screen.findByRole('heading', { name: /^Class B/ });
 }
 
 it('centers on the device when location is already granted', async () => {

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createSignedInDevice } from '../test-account';
-import { pressButton } from '../user-actions';
+import { pressButton, pressControl } from '../user-actions';
 import { createDeviceWithAirspace, launchMap, pressMap, SAMPLE_POSITIONS } from './map-actions';
 
 describe('the point sheet, offline with saved airspace', () => {
@@ -11,20 +11,18 @@ describe('the point sheet, offline with saved airspace', () => {
     await launchMap(device);
   });
 
-  it('lists the airspace class before the grid ceiling', async () => {
-    pressMap(SAMPLE_POSITIONS.sfo);
-
-    const titles = await screen.findAllByRole('heading', { name: /^(Class|Grid)/ });
-    expect(titles.map((title) => title.props.children)).toEqual(['Class B', 'Grid ceiling 0 ft']);
-  });
-
   it.each([
+    ['sfo', 'Class B, grid ceiling 0 ft'],
+    ['park', 'No takeoff on park land: Sample seashore'],
+    ['stadiumEvent', /^Don't fly here: event at Sample ballpark/],
+    ['nearHeliport', 'Check first: Sample hospital heliport 0.2 NM north'],
+    ['washington', "Don't fly here: Washington Flight Restricted Zone"],
     ['activeTfr', 'Active TFR 9/0001'],
     ['upcomingTfr', 'Upcoming TFR 9/0002'],
     ['overheadArea', /^Overhead: it starts at 1,500 ft AGL/],
     ['mslFloorArea', /^It starts at 2,000 ft MSL/],
     ['fria', /needs no Remote ID equipment/],
-    ['expiredFria', 'Nothing found at this point'],
+    ['expiredFria', /^No restriction found/],
     ['noAirspace', /^This isn't a clearance/],
   ] as const)('describes %s as %s', async (positionName, expectedText) => {
     pressMap(SAMPLE_POSITIONS[positionName]);
@@ -42,28 +40,28 @@ describe('the point sheet, offline with saved airspace', () => {
       pressMap(position);
 
       await screen.findByText(expectedText);
-      expect(screen.queryByText('Nothing found at this point')).toBeNull();
+      expect(screen.queryByText(/^No restriction found/)).toBeNull();
     },
   );
 
   it('shows an empty result in a US border city', async () => {
     pressMap({ lat: 31.7587, lon: -106.4869 });
 
-    expect(await screen.findByText('Nothing found at this point')).toBeOnTheScreen();
+    expect(await screen.findByText(/^No restriction found/)).toBeOnTheScreen();
   });
 
-  it('gives the data date of a match', async () => {
+  it('gives the age of the data', async () => {
     pressMap(SAMPLE_POSITIONS.fria);
 
-    expect(await screen.findByText(/Part 89.*Data from \w{3} \d+, \d{4}/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Part 89.*data (just now|.* ago)/)).toBeOnTheScreen();
   });
 
-  it('expands the published text of a TFR', async () => {
+  it('opens the published text of a TFR', async () => {
     pressMap(SAMPLE_POSITIONS.activeTfr);
 
-    await pressButton('Full text of TFR 9/0001');
+    await pressControl('link', 'Read TFR 9/0001');
 
-    expect(screen.getByText(/FDC 9\/0001 TEMPORARY FLIGHT RESTRICTIONS/)).toBeOnTheScreen();
+    expect(await screen.findByText(/FDC 9\/0001 TEMPORARY FLIGHT RESTRICTIONS/)).toBeOnTheScreen();
   });
 
   it('links to the TFRs without geometry', async () => {
@@ -98,6 +96,6 @@ it('reports missing data instead of an empty result before the first download', 
   pressMap(SAMPLE_POSITIONS.sfo);
 
   const sheet = within(screen.getByLabelText('Selected point'));
-  await sheet.findByText(/^No airspace data loaded/);
-  expect(sheet.queryByText('Nothing found at this point')).toBeNull();
+  await sheet.findByText("Can't tell: airspace data is missing");
+  expect(sheet.queryByText(/^No restriction found/)).toBeNull();
 });

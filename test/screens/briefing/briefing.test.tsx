@@ -20,7 +20,7 @@ it('opens the briefing for the current position from Home', async () => {
 
   await pressButton(/Lowest altitude limit/);
 
-  expect(await screen.findByText('Grid ceiling 0 ft')).toBeOnTheScreen();
+  expect(await screen.findByText('Class B, grid ceiling 0 ft')).toBeOnTheScreen();
 });
 
 it('links controlled airspace to the LAANC providers', async () => {
@@ -33,12 +33,12 @@ it('links controlled airspace to the LAANC providers', async () => {
 
 it('shows downloaded airspace offline after a restart', async () => {
   launchApp(device, SFO_BRIEFING_PATH);
-  await screen.findByText('Grid ceiling 0 ft');
+  await screen.findByText('Class B, grid ceiling 0 ft');
   device.setOnline(false);
 
   relaunchApp(device, SFO_BRIEFING_PATH);
 
-  expect(await screen.findByText('Class B')).toBeOnTheScreen();
+  expect(await screen.findByText('Class B, grid ceiling 0 ft')).toBeOnTheScreen();
 });
 
 it('marks the altitude limit as uncertain without any data', async () => {
@@ -66,5 +66,15 @@ it('warns on Home about a lapsed registration', async () => {
 
   expect(
     await screen.findByText('The registration of Work quad lapsed after Jan 31, 2026.'),
+  ).toBeOnTheScreen();
+});
+
+it.each(['/', SFO_BRIEFING_PATH])('shows the site status on %s', async (path) => {
+  device.location.permission = 'granted';
+
+  launchApp(device, path);
+
+  expect(
+    await screen.findByText('Authorization needed. No instant LAANC approval.'),
   ).toBeOnTheScreen();
 });

@@ -102,7 +102,7 @@ it('stores the site and its briefing on completion', async () => {
   const device = await createDeviceWithRun(buildAnsweredRun());
   device.location.permission = 'granted';
   launchApp(device, device.runPath);
-  await screen.findByText('Class B');
+  await screen.findByText('Class B, grid ceiling 0 ft');
   await fillField('LAANC or waiver reference', 'REF123');
 
   await pressButton('Complete');
@@ -159,7 +159,7 @@ it('leaves every item unanswered when the briefing appears', async () => {
   device.location.permission = 'granted';
   launchApp(device, device.runPath);
 
-  await screen.findByText('Class B');
+  await screen.findByText('Class B, grid ceiling 0 ft');
 
   expect(screen.getByText('0 of 33')).toBeOnTheScreen();
 });

@@ -135,3 +135,14 @@ export function buildBriefingInput(overrides = {}): BriefingInput {
     ...overrides,
   };
 }
+
+export function buildSiteInput(matches, overrides = {}): BriefingInput {
+  return buildBriefingInput({ airspace: buildAirspace(matches), ...overrides });
+}
+
+export function buildWindow(startOffsetMinutes: number, endOffsetMinutes: number) {
+  return {
+    startTime: new Date(getOffsetTimestamp(startOffsetMinutes)),
+    endTime: new Date(getOffsetTimestamp(endOffsetMinutes)),
+  };
+}

@@ -5,11 +5,11 @@ import { fileURLToPath } from 'node:url';
 import { formatCount } from '@drone-pilot/domain/values/text';
 import { reportProgress } from '../features/airspace/feature-progress';
 import { writeGeoJsonFile } from '../features/airspace/geojson-file';
-import { ARCGIS_BASE_URL, createArcGisSource } from '../providers/arcgis';
+import { createArcGisSource } from '../providers/arcgis';
 
 const SNAPSHOT_PATH = fileURLToPath(new URL('../../data/facility-map.geojson.gz', import.meta.url));
 
-const source = createArcGisSource({ baseUrl: process.env.ARCGIS_BASE_URL ?? ARCGIS_BASE_URL });
+const source = createArcGisSource({ baseUrl: process.env.ARCGIS_BASE_URL });
 const features = reportProgress(source.readFeatures('facility-map'), (cellCount) =>
   console.log(`Downloaded ${formatCount(cellCount, 'cell')}`),
 );

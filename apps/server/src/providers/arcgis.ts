@@ -1,30 +1,57 @@
 import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
-import type { AirspaceSource, ChartedLayer } from '../features/airspace/airspace-source';
+import type { AirspaceSource, ArcGisLayer } from '../features/airspace/airspace-source';
 import { fetchFromArcGis, type WaitForDelay } from './arcgis-request';
 
-export const ARCGIS_BASE_URL = 'https://services6.arcgis.com/ssFJjBXIUyZDrSYZ/arcgis/rest/services';
+interface Service {
+  baseUrl: string;
+  name: string;
+  layerIndex: number;
+}
 
-const SERVICE_NAMES: Record<ChartedLayer, string[]> = {
+function listFaaServices(...names: string[]): Service[] {
+  const baseUrl = 'https://services6.arcgis.com/ssFJjBXIUyZDrSYZ/arcgis/rest/services';
+  return names.map((name) => ({ baseUrl, name, layerIndex: 0 }));
+}
+
+const SERVICES: Record<ArcGisLayer, Service[]> = {
   // The services with a suffix, such as _V5, are frozen copies with outdated ceilings.
-  'facility-map': ['FAA_UAS_FacilityMap_Data'],
-  'class-airspace': ['Class_Airspace'],
+  'facility-map': listFaaServices('FAA_UAS_FacilityMap_Data'),
+  'class-airspace': listFaaServices('Class_Airspace'),
   // A prohibited area may be in both services. A lookup reports identical areas once.
-  'special-use': ['Special_Use_Airspace', 'Prohibited_Areas'],
-  'security-restrictions': ['DoD_Mar_13'],
-  'security-restrictions-part-time': ['Part_Time_National_Security_UAS_Flight_Restrictions'],
-  stadiums: ['Stadiums'],
-  fria: ['FAA_Recognized_Identification_Areas'],
+  'special-use': listFaaServices('Special_Use_Airspace', 'Prohibited_Areas'),
+  'security-restrictions': listFaaServices('DoD_Mar_13'),
+  'security-restrictions-part-time': listFaaServices(
+    'Part_Time_National_Security_UAS_Flight_Restrictions',
+  ),
+  stadiums: listFaaServices('Stadiums'),
+  'stadium-events': [
+    {
+      baseUrl: 'https://services1.arcgis.com/n4Ot9Qz0t5espY4s/arcgis/rest/services',
+      name: 'SEAMS_Production_View',
+      layerIndex: 0,
+    },
+  ],
+  'national-parks': [
+    {
+      baseUrl: 'https://services1.arcgis.com/fBc8EJBxQRMcHlei/arcgis/rest/services',
+      name: 'NPS_Land_Resources_Division_Boundary_and_Tract_Data_Service',
+      layerIndex: 2,
+    },
+  ],
+  fria: listFaaServices('FAA_Recognized_Identification_Areas'),
 };
 
 /** A charted arc has thousands of vertices. A large page of them times out, and takes much memory. */
-const MAX_PAGE_SIZES: Record<ChartedLayer, number> = {
+const MAX_PAGE_SIZES: Record<ArcGisLayer, number> = {
   'facility-map': 2000,
   'class-airspace': 20,
   'special-use': 20,
   'security-restrictions': 100,
   'security-restrictions-part-time': 100,
   stadiums: 1000,
+  'stadium-events': 1000,
+  'national-parks': 5,
   fria: 1000,
 };
 
@@ -41,23 +68,27 @@ const pageSchema = truncationSchema.extend({
 });
 
 interface ArcGisOptions {
-  baseUrl: string;
+  /** Replaces the address of every service's publisher. */
+  baseUrl?: string;
   waitForDelay?: WaitForDelay;
 }
 
 export function createArcGisSource({
   baseUrl,
   waitForDelay = setTimeout,
-}: ArcGisOptions): AirspaceSource {
-  function listServiceUrls(layer: ChartedLayer): string[] {
-    return SERVICE_NAMES[layer].map((serviceName) => `${baseUrl}/${serviceName}/FeatureServer/0`);
+}: ArcGisOptions = {}): AirspaceSource<ArcGisLayer> {
+  function listServiceUrls(layer: ArcGisLayer): string[] {
+    return SERVICES[layer].map(
+      (service) =>
+        `${baseUrl ?? service.baseUrl}/${service.name}/FeatureServer/${service.layerIndex}`,
+    );
   }
 
   async function fetchMetadata(serviceUrl: string): Promise<z.infer<typeof metadataSchema>> {
     return metadataSchema.parse(await fetchFromArcGis(serviceUrl, { f: 'json' }, waitForDelay));
   }
 
-  async function* readService(serviceUrl: string, layer: ChartedLayer): AsyncGenerator<unknown> {
+  async function* readService(serviceUrl: string, layer: ArcGisLayer): AsyncGenerator<unknown> {
     const { maxRecordCount, objectIdField } = await fetchMetadata(serviceUrl);
     const query = {
       f: 'geojson',

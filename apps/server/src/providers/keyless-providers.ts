@@ -1,5 +1,6 @@
+import { addBundledAirfields } from '../features/airspace/bundled-airfields';
 import type { ServerDependencies } from '../server-dependencies';
-import { ARCGIS_BASE_URL, createArcGisSource } from './arcgis';
+import { createArcGisSource } from './arcgis';
 import { AWC_URL, createAwcWeatherSource } from './awc';
 import { createFaaTfrSource, TFR_BASE_URL } from './tfr';
 
@@ -10,7 +11,7 @@ export function createKeylessProviders(): Pick<
 > {
   return {
     weatherSource: createAwcWeatherSource(AWC_URL),
-    airspaceSource: createArcGisSource({ baseUrl: ARCGIS_BASE_URL }),
+    airspaceSource: addBundledAirfields(createArcGisSource()),
     tfrSource: createFaaTfrSource({ baseUrl: TFR_BASE_URL }),
   };
 }

@@ -1,8 +1,11 @@
 import { SURFACE, type Altitude } from '@drone-pilot/domain/airspace/altitude';
 import { tfrSchema, type Tfr, type TfrArea } from '@drone-pilot/domain/airspace/tfr';
-import { isDeepEqual } from 'remeda';
+import { buildPolygon, computeCenter } from '@drone-pilot/domain/geometry/geometry';
+import { decodeHTMLStrict } from 'entities';
 import { compactPolygon } from '../features/airspace/normalization/source-geometry';
 import { parseChartedAltitude } from '../features/airspace/normalization/source-values';
+import { parseTextAreas } from './tfr-text/text-areas';
+import { listTextPlaces } from './tfr-text/text-places';
 import { parseXmlNotice, type XmlAreaGroup, type XmlNotice } from './tfr-xml';
 import { convertSchedules } from './tfr-xml-schedule';
 
@@ -22,19 +25,39 @@ function convertAreaGroup(
   return abdMergedArea.flatMap(({ Avx: vertices }) => {
     const [firstVertex] = vertices;
     if (!firstVertex) return [];
-    const closedVertices = isDeepEqual(vertices.at(-1), firstVertex)
-      ? vertices
-      : [...vertices, firstVertex];
-    const ring = closedVertices.map(({ geoLong, geoLat }) => [geoLong, geoLat]);
+    const polygon = buildPolygon(
+      vertices.map(({ geoLat, geoLong }) => ({ lat: geoLat, lon: geoLong })),
+    );
     return {
       floor:
         convertAltitude(area.valDistVerLower, area.uomDistVerLower, area.codeDistVerLower) ??
         SURFACE,
       ceiling: convertAltitude(area.valDistVerUpper, area.uomDistVerUpper, area.codeDistVerUpper),
       schedules: convertSchedules(notice, area, firstVertex.geoLong),
-      geometry: compactPolygon({ type: 'Polygon', coordinates: [ring] }),
+      geometry: compactPolygon(polygon),
     };
   });
+}
+
+/** For a notice without an outline. Each area in its text gets every schedule of the notice. */
+function locateByText(notice: XmlNotice, text: string): Pick<Tfr, 'areas' | 'places'> {
+  const { areas, unusedCoordinates } = parseTextAreas(text);
+  const noticeSchedule = {
+    startsAt: notice.dateEffective,
+    endsAt: notice.dateExpire,
+    dailyWindow: null,
+  };
+  const scheduledAreas = areas.map((area) => {
+    const schedules = notice.TfrNot.TFRAreaGroup.flatMap((group) =>
+      convertSchedules(notice, group.aseTFRArea, computeCenter(area.geometry).lon),
+    );
+    return { ...area, schedules: schedules.length > 0 ? schedules : [noticeSchedule] };
+  });
+  const isFullyOutlined = areas.length > 0 && unusedCoordinates.length === 0;
+  const places = isFullyOutlined
+    ? []
+    : listTextPlaces(text, unusedCoordinates, notice.AffLocGroup[0]);
+  return { areas: scheduledAreas, ...(places.length > 0 && { places }) };
 }
 
 /** `codeType` is a section of 14 CFR, such as "91.141", a section of 49 USC, or "SPECIAL". */
@@ -52,15 +75,16 @@ export function parseTfrDetail(xml: string): Tfr {
   const areas = areasByGroup.flat();
   const isPartlyOutlined =
     areas.length > 0 && areasByGroup.some((groupAreas) => groupAreas.length === 0);
+  // The FAA escapes the text twice.
+  const text = decodeHTMLStrict(notice.txtDescrUSNS ?? notice.txtDescrTraditional ?? '');
   return tfrSchema.parse({
     id: `${dateIndexYear.slice(-1)}/${noSeqNo.padStart(4, '0')}`,
     title: [location?.txtNameCity, location?.txtNameUSState].filter(Boolean).join(', '),
     regulation: formatRegulation(notice.TfrNot.codeType ?? ''),
-    // The FAA escapes quotation marks twice.
-    text: (notice.txtDescrUSNS ?? notice.txtDescrTraditional ?? '').replaceAll('&quot;', '"'),
+    text,
     startsAt: notice.dateEffective,
     endsAt: notice.dateExpire,
-    areas,
+    ...(areas.length > 0 ? { areas } : locateByText(notice, text)),
     isParsed: !isPartlyOutlined,
   } satisfies Tfr);
 }

@@ -10,6 +10,9 @@ export const TFR_BASE_URL = 'https://tfr.faa.gov';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 
+/** Part of each revision. Increase it when `parseTfrDetail` reads more, so stored TFRs are parsed again. */
+const PARSER_VERSION = 2;
+
 const listSchema = z.array(
   z.object({
     notam_id: z.string(),
@@ -30,7 +33,7 @@ export function createFaaTfrSource({ baseUrl }: { baseUrl: string }): TfrSource 
       return listSchema.parse(response._data).map((entry) => ({
         id: entry.notam_id,
         title: joinDetails([entry.type, entry.description]),
-        revision: entry.mod_abs_time,
+        revision: entry.mod_abs_time && `${entry.mod_abs_time}/${PARSER_VERSION}`,
       }));
     },
     async fetchTfrDetail(id) {

@@ -1,23 +1,26 @@
 import { z } from 'zod';
 import { timestampSchema } from '../values/time';
-import { verticalLimitsSchema } from './altitude';
+import { SURFACE, verticalLimitsSchema } from './altitude';
 import { polygonSchema } from '../geometry/geometry';
 
 export const CONTROLLED_KINDS = ['classB', 'classC', 'classD', 'classE2'] as const;
 
 /** Most restrictive first. */
 export const AREA_KINDS = [
+  'flightRestrictedZone',
   'prohibited',
   'security',
   'restricted',
   'partTimeSecurity',
+  'park',
   ...CONTROLLED_KINDS,
+  'specialFlightRules',
   'stadium',
   'fria',
 ] as const;
 export type AreaKind = (typeof AREA_KINDS)[number];
 
-/** One polygon of any layer but the grid and TFRs. Each part of a MultiPolygon is its own area. */
+/** One polygon of a charted layer. Each part of a MultiPolygon is its own area. */
 export const airspaceAreaSchema = verticalLimitsSchema.extend({
   kind: z.enum(AREA_KINDS),
   name: z.string(),
@@ -31,10 +34,31 @@ export const airspaceAreaSchema = verticalLimitsSchema.extend({
 });
 export type AirspaceArea = z.infer<typeof airspaceAreaSchema>;
 
+/** From the surface up, at all times. */
+export const AREA_DEFAULTS = {
+  floor: SURFACE,
+  ceiling: null,
+  timesOfUse: null,
+  agency: null,
+  startsAt: null,
+  endsAt: null,
+};
+
+export interface TimeWindow {
+  startTime: Date;
+  endTime: Date;
+}
+
 export type Period = Pick<AirspaceArea, 'startsAt' | 'endsAt'>;
 
 /** Both ends are inclusive, and a null end is unbounded. */
-export function isWithinPeriod({ startsAt, endsAt }: Period, time: Date): boolean {
-  const timeMs = time.getTime();
-  return (!startsAt || Date.parse(startsAt) <= timeMs) && (!endsAt || timeMs <= Date.parse(endsAt));
+export function overlapsWindow(
+  { startsAt, endsAt }: Period,
+  { startTime, endTime }: TimeWindow,
+): boolean {
+  return (!startsAt || new Date(startsAt) <= endTime) && (!endsAt || startTime <= new Date(endsAt));
+}
+
+export function isWithinPeriod(period: Period, time: Date): boolean {
+  return overlapsWindow(period, { startTime: time, endTime: time });
 }

@@ -11,6 +11,9 @@ export const AIRSPACE_LAYERS = [
   'class-airspace',
   'facility-map',
   'stadiums',
+  'stadium-events',
+  'national-parks',
+  'airports',
   'fria',
 ] as const;
 export type AirspaceLayer = (typeof AIRSPACE_LAYERS)[number];
@@ -23,6 +26,9 @@ export const LAYER_LABELS: Record<AirspaceLayer, string> = {
   'class-airspace': 'Controlled airspace',
   'facility-map': 'LAANC grid',
   stadiums: 'Stadiums',
+  'stadium-events': 'Stadium events',
+  'national-parks': 'National park land',
+  airports: 'Airports and heliports',
   fria: 'FRIAs',
 };
 
@@ -38,7 +44,10 @@ export type LayerStatus = z.infer<typeof layerStatusSchema>;
 /** The status is null for a layer that is not loaded. */
 export type LayerStatuses = Record<AirspaceLayer, LayerStatus | null>;
 
-const MAX_TFR_AGE_MS = HOUR_MS;
+const MAX_FEED_AGES_MS: Partial<Record<AirspaceLayer, number>> = {
+  tfr: HOUR_MS,
+  'stadium-events': DAY_MS,
+};
 /** Half of the FAA's 56-day chart cycle. */
 const MAX_CHARTED_LAYER_AGE_MS = 28 * DAY_MS;
 
@@ -47,6 +56,6 @@ export function isLayerStale(
   status: LayerStatus,
   currentTime: Date,
 ): boolean {
-  const maxAgeMs = layer === 'tfr' ? MAX_TFR_AGE_MS : MAX_CHARTED_LAYER_AGE_MS;
+  const maxAgeMs = MAX_FEED_AGES_MS[layer] ?? MAX_CHARTED_LAYER_AGE_MS;
   return getAgeMs(status.checkedAt, currentTime) > maxAgeMs;
 }

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Position } from '../values/position';
+import { getMaxElevationFt } from './highest-terrain';
 
 /** 14 CFR 107.51(b). */
 export const MAX_DRONE_ALTITUDE_FT = 400;
@@ -18,13 +20,15 @@ export type VerticalLimits = z.infer<typeof verticalLimitsSchema>;
 
 /**
  * `low` is above the surface and at most 400 ft AGL, and `overhead` is higher. The height of an
- * `msl` floor above the ground is unknown, because the app has no terrain data.
+ * `msl` floor above the ground is unknown, because the terrain of the region can reach it.
  */
 export type FloorClass = 'surface' | 'low' | 'overhead' | 'msl';
 
-export function classifyFloor({ valueFt, reference }: Altitude): FloorClass {
+export function classifyFloor({ valueFt, reference }: Altitude, position: Position): FloorClass {
   if (valueFt <= 0) return 'surface';
-  if (reference === 'MSL') return 'msl';
+  if (reference === 'MSL') {
+    return valueFt - getMaxElevationFt(position) >= MAX_DRONE_ALTITUDE_FT ? 'overhead' : 'msl';
+  }
   return valueFt > MAX_DRONE_ALTITUDE_FT ? 'overhead' : 'low';
 }
 

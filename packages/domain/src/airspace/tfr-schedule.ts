@@ -1,6 +1,8 @@
 import { range } from 'remeda';
 import { z } from 'zod';
-import { DAY_MS, formatLocalTimestamp, MINUTE_MS, timestampSchema } from '../values/time';
+import type { Position } from '../values/position';
+import { formatSiteTimestamp } from '../values/site-time';
+import { DAY_MS, formatZonedTimestamp, MINUTE_MS, timestampSchema } from '../values/time';
 import type { Period } from './airspace-area';
 
 const dailyWindowSchema = z.object({
@@ -52,6 +54,30 @@ export function findNextActiveTime(schedules: TfrSchedule[], time: Date): Date |
   return nextMs === Infinity ? null : new Date(nextMs);
 }
 
+/** Returns the end of the period or daily window of `schedule` that contains `timeMs`. */
+function findEndMs({ endsAt, dailyWindow }: TfrSchedule, timeMs: number): number {
+  const periodEndMs = endsAt ? Date.parse(endsAt) : Infinity;
+  if (!dailyWindow) return periodEndMs;
+  const remainingMs = (dailyWindow.endMinute * MINUTE_MS - (timeMs % DAY_MS) + DAY_MS) % DAY_MS;
+  return Math.min(periodEndMs, timeMs + remainingMs);
+}
+
+/**
+ * Returns when the schedules that are in force at `time` end. Returns null if one is permanent, or
+ * if another schedule continues without a gap.
+ */
+export function findActiveEndTime(schedules: TfrSchedule[], time: Date): Date | null {
+  const timeMs = time.getTime();
+  const endMs = Math.max(
+    ...schedules
+      .filter((schedule) => findNextActiveMs(schedule, timeMs) === timeMs)
+      .map((schedule) => findEndMs(schedule, timeMs)),
+  );
+  if (!Number.isFinite(endMs)) return null;
+  const isContinued = getScheduleStatus(schedules, new Date(endMs + MINUTE_MS)) === 'active';
+  return isContinued ? null : new Date(endMs);
+}
+
 /** A TFR between two of its windows is `upcoming`. */
 export type TfrStatus = 'active' | 'upcoming' | 'expired';
 
@@ -61,19 +87,22 @@ export function getScheduleStatus(schedules: TfrSchedule[], time: Date): TfrStat
   return nextActiveTime > time ? 'upcoming' : 'active';
 }
 
-/** Formats the period in the device's time zone. */
-export function formatPeriod({ startsAt, endsAt }: Period): string {
-  const start = startsAt ? `From ${formatLocalTimestamp(startsAt)}` : 'In force';
-  return endsAt ? `${start} until ${formatLocalTimestamp(endsAt)}` : `${start}, permanent`;
+/** Formats the period in the time zone of `position`, or without one in that of the device. */
+export function formatPeriod({ startsAt, endsAt }: Period, position?: Position): string {
+  const formatTimestamp = (timestamp: string): string =>
+    position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
+  const start = startsAt ? `From ${formatTimestamp(startsAt)}` : 'In force';
+  return endsAt ? `${start} until ${formatTimestamp(endsAt)}` : `${start}, permanent`;
 }
 
 function formatMinuteOfDay(minute: number): string {
   return new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
 }
 
-export function formatTfrSchedule(schedule: TfrSchedule): string {
-  if (!schedule.dailyWindow) return formatPeriod(schedule);
+export function formatTfrSchedule(schedule: TfrSchedule, position: Position): string {
+  const period = formatPeriod(schedule, position);
+  if (!schedule.dailyWindow) return period;
   const { startMinute, endMinute, dayNames } = schedule.dailyWindow;
   const hours = `${formatMinuteOfDay(startMinute)} to ${formatMinuteOfDay(endMinute)} UTC`;
-  return `${dayNames.join(', ') || 'Daily'} ${hours}. ${formatPeriod(schedule)}`;
+  return `${dayNames.join(', ') || 'Daily'} ${hours}. ${period}`;
 }

@@ -1,7 +1,10 @@
+import { sortBy } from 'remeda';
 import { z } from 'zod';
+import { computeDistanceNm, positionSchema, type Position } from '../values/position';
+import { formatCount } from '../values/text';
 import { timestampSchema } from '../values/time';
 import { verticalLimitsSchema } from './altitude';
-import { polygonSchema } from '../geometry/geometry';
+import { computeCenter, polygonSchema } from '../geometry/geometry';
 import {
   getScheduleStatus,
   tfrScheduleSchema,
@@ -14,6 +17,14 @@ const tfrAreaSchema = verticalLimitsSchema.extend({
   geometry: polygonSchema,
 });
 export type TfrArea = z.infer<typeof tfrAreaSchema>;
+
+/** A place that a notice names without an outline. The notice may apply within `radiusNm` of it. */
+const tfrPlaceSchema = z.object({
+  name: z.string(),
+  position: positionSchema,
+  radiusNm: z.number(),
+});
+export type TfrPlace = z.infer<typeof tfrPlaceSchema>;
 
 export const tfrSchema = z.object({
   /** The NOTAM number, such as "6/4313". */
@@ -28,6 +39,8 @@ export const tfrSchema = z.object({
   endsAt: timestampSchema.nullable(),
   /** The areas that have an outline. */
   areas: z.array(tfrAreaSchema),
+  /** Absent if `areas` is complete, or if the notice is nationwide. */
+  places: z.array(tfrPlaceSchema).optional(),
   /** False if the current detail could not be read in full: `areas` and the times may be incomplete. */
   isParsed: z.boolean(),
 });
@@ -47,8 +60,50 @@ export function isTfrActive(tfr: Tfr, timestamp: Date): boolean {
   return getTfrStatus(tfr, timestamp) === 'active';
 }
 
+/** Returns the areas of `tfr`, or none if they only outline a speed limit for crewed aircraft. */
+export function listRestrictedAreas({ areas, text }: Tfr): TfrArea[] {
+  const isSpeedLimit =
+    /SPEED\s+RESTRICTION|AIRSPEED\s+OF/.test(text) &&
+    !/PROHIBITED|(FLIGHT|FLT)\s+RESTRICTION|UNMANNED|\bUAS\b/.test(text);
+  return isSpeedLimit ? [] : areas;
+}
+
+/** Returns whether `tfr` states the standing rules of the areas in `WASHINGTON_AREAS`. */
+export function isWashingtonProcedure({ text, endsAt }: Tfr): boolean {
+  return endsAt === null && text.includes('93.335');
+}
+
 /** Returns whether `tfr` may still apply somewhere that the map cannot draw. */
 export function isTextOnlyTfr(tfr: Tfr, currentTime: Date): boolean {
   if (!tfr.isParsed) return true;
-  return tfr.areas.length === 0 && getTfrStatus(tfr, currentTime) !== 'expired';
+  const isOutlined = listRestrictedAreas(tfr).length > 0 && !tfr.places;
+  return !isOutlined && getTfrStatus(tfr, currentTime) !== 'expired';
+}
+
+/** Returns null if every one of `tfrs` was read in full. */
+export function describeUnreadableTfrs(tfrs: Tfr[]): string | null {
+  const unreadableCount = tfrs.filter((tfr) => !tfr.isParsed).length;
+  if (unreadableCount === 0) return null;
+  return `${formatCount(unreadableCount, 'TFR')} couldn't be read and may apply here. Verify at tfr.faa.gov.`;
+}
+
+/** A nationwide notice ranks after the notices of the region, and before those of other regions. */
+const NATIONWIDE_RANK_DISTANCE_NM = 100;
+
+function computeTfrDistanceNm({ places = [], areas }: Tfr, position: Position): number {
+  const centers = [
+    ...places.map((place) => place.position),
+    ...areas.map((area) => computeCenter(area.geometry)),
+  ];
+  if (centers.length === 0) return NATIONWIDE_RANK_DISTANCE_NM;
+  return Math.min(...centers.map((center) => computeDistanceNm(position, center)));
+}
+
+/** Returns the unreadable TFRs, and then the others nearest first. */
+export function sortTfrsByDistance(tfrs: Tfr[], position: Position): Tfr[] {
+  return sortBy(
+    tfrs,
+    (tfr) => tfr.isParsed,
+    (tfr) => computeTfrDistanceNm(tfr, position),
+  );
 }

@@ -3,7 +3,7 @@ import {
   describeAltitudeLimit,
   describeFindingBasis,
   describeManualSite,
-  FINDING_LEVEL_LABELS,
+  getFindingLabel,
   UNCHECKED_TOPICS_TEXT,
   type Briefing,
 } from './briefing';
@@ -35,7 +35,7 @@ export function renderBriefing(briefing: Briefing | null): Html {
   const rows = briefing.findings.map(
     (finding) =>
       html`<tr>
-        <th class="${finding.level}">${FINDING_LEVEL_LABELS[finding.level]}</th>
+        <th class="${finding.level}">${getFindingLabel(finding)}</th>
         <td><b>${finding.title}.</b> ${finding.detail}</td>
         <td class="regulation">${describeFindingBasis(finding, briefing)}</td>
       </tr>`,

@@ -13,7 +13,7 @@ export const FINDING_LEVELS = [
 ] as const;
 export type FindingLevel = (typeof FINDING_LEVELS)[number];
 
-export const FINDING_LEVEL_LABELS: Record<FindingLevel, string> = {
+const FINDING_LEVEL_LABELS: Record<FindingLevel, string> = {
   restricted: 'Restricted',
   actionNeeded: 'Action needed',
   caution: 'Caution',
@@ -33,7 +33,7 @@ export const AIRSPACE_STATUSES = [
 export type AirspaceStatus = (typeof AIRSPACE_STATUSES)[number];
 
 export const UNCHECKED_TOPICS_TEXT =
-  'Not checked: local and park rules, people, obstacles, and airspace outside the US. This briefing is not an authorization.';
+  'Not checked: state, local and other land rules, people, obstacles, and airspace outside the US. This briefing is not an authorization.';
 
 const findingTextSchema = createTextSchema(5000);
 
@@ -49,6 +49,9 @@ const findingSchema = z.object({
   /** Feet AGL, if the finding limits the altitude at the site. */
   altitudeLimitFt: z.number().optional(),
   link: z.enum(['laancProviders', 'tfrList', 'notams']).optional(),
+  /** The TFR whose text the finding links to. It takes precedence over `link`. */
+  tfrId: findingTextSchema.optional(),
+  externalLink: z.object({ label: findingTextSchema, url: findingTextSchema }).optional(),
   /** The site's headline if this finding ranks first. By default, that is built from `title`. */
   headline: findingTextSchema.optional(),
   /** With level `nothingFound`: something is there, such as a FRIA, but it restricts nothing. */
@@ -61,6 +64,10 @@ export type Finding = z.infer<typeof findingSchema>;
 /** Returns whether `finding` only records that a check had no result. */
 export function isEmptyFinding({ level, isInformational }: Finding): boolean {
   return level === 'nothingFound' && !isInformational;
+}
+
+export function getFindingLabel({ level, isInformational }: Finding): string {
+  return isInformational ? 'Information' : FINDING_LEVEL_LABELS[level];
 }
 
 const siteStatusSchema = z.object({
@@ -106,7 +113,7 @@ export function describeManualSite({ manualSiteName }: Briefing): string | null 
 /** Formats the regulation of `finding` and the age that its data had when `briefing` was made. */
 export function describeFindingBasis(
   { regulation, dataTimestamp }: Finding,
-  briefing: Briefing,
+  briefing: Pick<Briefing, 'createdAt'>,
 ): string {
   const age = dataTimestamp && formatAge(dataTimestamp, new Date(briefing.createdAt));
   return joinDetails([regulation, age && `data ${age}`]);

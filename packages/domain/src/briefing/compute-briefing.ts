@@ -1,14 +1,6 @@
-import { firstBy, sortBy } from 'remeda';
-import { MAX_DRONE_ALTITUDE_FT } from '../airspace/altitude';
-import {
-  checkControlledAirspace,
-  checkSecurityRestrictions,
-  checkSpecialUseAreas,
-  checkStadiums,
-  checkTfrs,
-  hasMslFloor,
-} from './airspace-rules';
-import { FINDING_LEVELS, type Briefing, type Finding } from './briefing';
+import { sortBy } from 'remeda';
+import { computeAltitudeLimit } from './altitude-limit';
+import { FINDING_LEVELS, type Briefing } from './briefing';
 import type { BriefingInput, BriefingRule } from './briefing-input';
 import { checkDaylight } from './daylight-rule';
 import { checkRegistration, checkTraining } from './document-rules';
@@ -22,19 +14,12 @@ import {
   checkWind,
 } from './metar-rules';
 import { checkNotams } from './notam-rule';
+import { assessSite } from './site/assess-site';
 
-/** The rules whose findings can lower the altitude limit. */
-const ALTITUDE_RULES: BriefingRule[] = [
-  checkTfrs,
-  checkSpecialUseAreas,
-  checkSecurityRestrictions,
-  checkControlledAirspace,
+/** The rules beside those of `assessSite`. */
+const RULES: BriefingRule[] = [
   checkVisibility,
   checkCloudClearance,
-];
-
-const OTHER_RULES: BriefingRule[] = [
-  checkStadiums,
   checkNotams,
   checkWind,
   checkWeatherHazards,
@@ -46,21 +31,6 @@ const OTHER_RULES: BriefingRule[] = [
   checkRegistration,
 ];
 
-function computeAltitudeLimit(
-  findings: Finding[],
-  input: BriefingInput,
-): Briefing['altitudeLimit'] {
-  const generalLimit = { limitFt: MAX_DRONE_ALTITUDE_FT, reason: 'General limit for drones' };
-  const limits = findings.map(({ altitudeLimitFt, title }) => ({
-    limitFt: altitudeLimitFt ?? Infinity,
-    reason: title,
-  }));
-  const lowestLimit = firstBy([...limits, generalLimit], (limit) => limit.limitFt) ?? generalLimit;
-  const hasUnknownInput =
-    findings.some((finding) => finding.level === 'unknown') || hasMslFloor(input);
-  return { ...lowestLimit, isUncertain: hasUnknownInput && lowestLimit.limitFt > 0 };
-}
-
 function hasSampleData({ weather, notams, airspace }: BriefingInput): boolean {
   return [weather, notams, ...Object.values(airspace?.layers ?? {})].some(
     (data) => data?.source === 'sample',
@@ -68,14 +38,16 @@ function hasSampleData({ weather, notams, airspace }: BriefingInput): boolean {
 }
 
 export function computeBriefing(input: BriefingInput): Briefing {
-  const altitudeFindings = ALTITUDE_RULES.flatMap((checkRule) => checkRule(input));
-  const findings = [...altitudeFindings, ...OTHER_RULES.flatMap((checkRule) => checkRule(input))];
+  const site = assessSite(input);
+  const findings = [...site.findings, ...RULES.flatMap((checkRule) => checkRule(input))];
+  const hasUnknownInput =
+    site.altitudeLimit.isUncertain ||
+    findings.some(({ topic, level }) => topic === 'visibility' && level === 'unknown');
   return {
-    createdAt: input.currentTime.toISOString(),
-    position: input.position,
+    ...site,
     manualSiteName: input.manualSiteName,
     findings: sortBy(findings, (finding) => FINDING_LEVELS.indexOf(finding.level)),
-    altitudeLimit: computeAltitudeLimit(altitudeFindings, input),
+    altitudeLimit: computeAltitudeLimit(findings, hasUnknownInput),
     hasSampleData: hasSampleData(input),
   };
 }

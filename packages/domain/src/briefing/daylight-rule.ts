@@ -1,58 +1,80 @@
-import { format } from 'date-fns/format';
-import { getTimes, type SunTimes } from 'suncalc';
+import { getPosition, getTimes } from 'suncalc';
 import type { Position } from '../values/position';
-import { MINUTE_MS } from '../values/time';
+import { formatSiteTime } from '../values/site-time';
+import { DAY_MS, MINUTE_MS } from '../values/time';
 import type { Finding } from './briefing';
-import { LOOKAHEAD_MS, type Assessment, type BriefingInput } from './briefing-input';
+import {
+  getFlightWindow,
+  getLookaheadWindow,
+  type Assessment,
+  type SiteInput,
+} from './briefing-input';
+
+// suncalc's altitude includes 0.48° of refraction. The geometric angles are -0.833° and -6°.
+const SUNSET_ALTITUDE_DEGREES = -0.35;
+const DUSK_ALTITUDE_DEGREES = -5.52;
+/** suncalc's sunset time and the altitude above can disagree by this much in the Arctic. */
+const SUNSET_TOLERANCE_MS = 5 * MINUTE_MS;
 
 const FIXED_TWILIGHT_MS = 30 * MINUTE_MS;
 /** No other US state or territory reaches this latitude. */
 const ALASKA_MIN_LATITUDE = 51;
 const LIGHTING_TEXT = 'anti-collision lighting visible for 3 SM';
 
-function isBetween(time: Date, start: Date | null, end: Date | null, marginMs = 0): boolean {
-  if (!start || !end) return false;
-  return time.getTime() >= start.getTime() - marginMs && time.getTime() < end.getTime() + marginMs;
+function computeSunAltitudeDegrees(timeMs: number, { lat, lon }: Position): number {
+  return getPosition(new Date(timeMs), lat, lon).altitude;
+}
+
+/** Uses the sun's altitude, because an Arctic day can have a sunset without a sunrise. */
+export function isSunUp(timeMs: number, position: Position): boolean {
+  return computeSunAltitudeDegrees(timeMs, position) > SUNSET_ALTITUDE_DEGREES;
 }
 
 /** 14 CFR 107.29(c): a fixed 30 minutes, except in Alaska, where the sun's angle defines it. */
-function isCivilTwilight(time: Date, { lat }: Position, sunTimes: SunTimes): boolean {
-  return lat >= ALASKA_MIN_LATITUDE
-    ? isBetween(time, sunTimes.dawn, sunTimes.dusk)
-    : isBetween(time, sunTimes.sunrise, sunTimes.sunset, FIXED_TWILIGHT_MS);
+function isCivilTwilight(timeMs: number, position: Position): boolean {
+  return position.lat >= ALASKA_MIN_LATITUDE
+    ? computeSunAltitudeDegrees(timeMs, position) > DUSK_ALTITUDE_DEGREES
+    : isSunUp(timeMs - FIXED_TWILIGHT_MS, position) ||
+        isSunUp(timeMs + FIXED_TWILIGHT_MS, position);
 }
 
-function assessDaylight(position: Position, currentTime: Date): Assessment {
-  const sunTimes = getTimes(currentTime, position.lat, position.lon);
-  const { sunrise, sunset, dusk, alwaysUp } = sunTimes;
-  if (alwaysUp) return { level: 'nothingFound', detail: "The sun doesn't set today." };
+/** Returns undefined if the sun does not set within a day of `timeMs`. */
+export function findNextSunset(timeMs: number, { lat, lon }: Position): Date | undefined {
+  return [timeMs - DAY_MS, timeMs, timeMs + DAY_MS]
+    .flatMap((dayMs) => getTimes(new Date(dayMs), lat, lon).sunset ?? [])
+    .find((sunset) => {
+      const remainingMs = sunset.getTime() - timeMs;
+      return remainingMs > -SUNSET_TOLERANCE_MS && remainingMs < DAY_MS;
+    });
+}
 
-  if (sunset && isBetween(currentTime, sunrise, sunset)) {
-    // The time is in the device's zone, which a site on the map need not share.
-    const detail = `Sunset is at ${format(sunset, 'h:mm a O')}.`;
-    return sunset.getTime() - currentTime.getTime() <= LOOKAHEAD_MS
-      ? { level: 'caution', detail: `${detail} After that you need ${LIGHTING_TEXT}.` }
-      : { level: 'nothingFound', detail };
+function assessDaylight(input: SiteInput): Assessment {
+  const { position } = input;
+  const { startTime, endTime } = getFlightWindow(input);
+  const startMs = startTime.getTime();
+  if (!isSunUp(startMs, position)) {
+    const period = isCivilTwilight(startMs, position) ? 'Civil twilight' : 'Night';
+    return { level: 'actionNeeded', detail: `${period}. You need ${LIGHTING_TEXT}.` };
   }
 
-  // If the sun sets but never reaches the angle of dusk, twilight lasts all night.
-  const isTwilight =
-    (sunset !== null && dusk === null) || isCivilTwilight(currentTime, position, sunTimes);
+  const sunset = findNextSunset(startMs, position);
+  if (!sunset) return { level: 'nothingFound', detail: "The sun doesn't set today." };
+  const detail = `Sunset is at ${formatSiteTime(sunset, position)}.`;
+  if (sunset > getLookaheadWindow(input).endTime) return { level: 'nothingFound', detail };
   return {
-    level: 'actionNeeded',
-    detail: `${isTwilight ? 'Civil twilight' : 'Night'}. You need ${LIGHTING_TEXT}.`,
+    level: sunset < endTime ? 'actionNeeded' : 'caution',
+    detail: `${detail} After that you need ${LIGHTING_TEXT}.`,
   };
 }
 
-export function checkDaylight({ position, currentTime }: BriefingInput): Finding[] {
-  const assessment = assessDaylight(position, currentTime);
+export function checkDaylight(input: SiteInput): Finding[] {
   return [
     {
       topic: 'daylight',
       title: 'Daylight',
       regulation: '14 CFR 107.29',
       dataTimestamp: null,
-      ...assessment,
+      ...assessDaylight(input),
     },
   ];
 }

@@ -33,7 +33,8 @@ function parseDegrees(digits: string, hasSeconds: boolean): number {
   return Math.floor(value / 10_000) + (Math.floor(value / 100) % 100) / 60 + (value % 100) / 3600;
 }
 
-function parseCoordinate(text: string): Position {
+/** Converts one coordinate, such as "385134N0770211W". */
+export function parseNoticeCoordinate(text: string): Position {
   const [latDigits = '', lonDigits = ''] = text.match(/[\d.]+/g) ?? [];
   const hasSeconds = latDigits.length > 4;
   return {
@@ -45,7 +46,7 @@ function parseCoordinate(text: string): Position {
 /** Returns every valid coordinate in the text of a NOTAM or TFR, in order. */
 export function listNoticeCoordinates(text: string): Position[] {
   return (text.match(COORDINATE_PATTERN) ?? [])
-    .map(parseCoordinate)
+    .map(parseNoticeCoordinate)
     .filter((position) => positionSchema.safeParse(position).success);
 }
 

@@ -5,6 +5,8 @@ import {
 } from '@drone-pilot/domain/airspace/matches/airspace-match';
 import { computeBoundsAround } from '@drone-pilot/domain/geometry/geometry';
 import { isTextOnlyTfr, type Tfr } from '@drone-pilot/domain/airspace/tfr';
+import { WASHINGTON_AREAS } from '@drone-pilot/domain/airspace/washington-areas';
+import { BRIEFING_RADIUS_NM, type SiteAirspace } from '@drone-pilot/domain/briefing/briefing-input';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { and, eq } from 'drizzle-orm';
 import { fromKeys, sortBy } from 'remeda';
@@ -42,7 +44,7 @@ export function lookUpAirspace(
       .select({ content: records.content })
       .from(records)
       .where(and(buildIntersectionCondition(bounds), IS_CURRENT_RECORD));
-    const candidates = rows.map((row) => row.content);
+    const candidates = [...WASHINGTON_AREAS, ...rows.map((row) => row.content)];
     return {
       matches: findMatches(candidates, position, radiusNm),
       layers: await selectLayerStatuses(executor),
@@ -50,11 +52,7 @@ export function lookUpAirspace(
   });
 }
 
-/** Returns the unparsed TFRs, and then the unexpired ones without geometry. */
-export async function listTextOnlyTfrs(
-  { database }: AirspaceStore,
-  currentTime: Date,
-): Promise<Tfr[]> {
+async function listTfrs({ database }: AirspaceStore): Promise<Tfr[]> {
   const rows = await database.runQuery((executor) =>
     executor
       .select({ content: records.content })
@@ -62,9 +60,30 @@ export async function listTextOnlyTfrs(
       .where(and(eq(records.kind, 'tfr'), IS_CURRENT_RECORD))
       .orderBy(records.id),
   );
-  const tfrs = rows.flatMap(({ content }) => (content.kind === 'tfr' ? [content.tfr] : []));
+  return rows.flatMap(({ content }) => (content.kind === 'tfr' ? [content.tfr] : []));
+}
+
+export async function findTfr(store: AirspaceStore, tfrId: string): Promise<Tfr | null> {
+  return (await listTfrs(store)).find((tfr) => tfr.id === tfrId) ?? null;
+}
+
+/** Returns the unparsed TFRs, and then the unexpired ones that the map cannot draw in full. */
+export async function listTextOnlyTfrs(store: AirspaceStore, currentTime: Date): Promise<Tfr[]> {
+  const tfrs = await listTfrs(store);
   return sortBy(
     tfrs.filter((tfr) => isTextOnlyTfr(tfr, currentTime)),
     (tfr) => tfr.isParsed,
   );
+}
+
+/** Returns everything that `assessSite` needs for `position`, at `currentTime` or later. */
+export async function lookUpSite(
+  store: AirspaceStore,
+  position: Position,
+  currentTime: Date,
+): Promise<SiteAirspace> {
+  return {
+    ...(await lookUpAirspace(store, position, BRIEFING_RADIUS_NM)),
+    textOnlyTfrs: await listTextOnlyTfrs(store, currentTime),
+  };
 }

@@ -1,5 +1,7 @@
 import type { AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
 import {
+  AIRFIELD_CIRCLE_MIN_ZOOM,
+  AIRFIELD_MIN_ZOOM,
   computeMinPolygonSpanDegrees,
   convertPointsToDegrees,
   GRID_MIN_ZOOM,
@@ -11,7 +13,8 @@ import {
   generateRecordFeatures,
   isDrawn,
 } from '@drone-pilot/domain/airspace/viewport/viewport-features';
-import { and, not, sql, type SQL } from 'drizzle-orm';
+import { listWashingtonAreas } from '@drone-pilot/domain/airspace/washington-areas';
+import { and, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { records } from './airspace-schema';
 import type { AirspaceStore } from './airspace-store';
@@ -26,11 +29,18 @@ interface MarkerRow extends MarkerProperties {
   coordinatesJson: string;
 }
 
-/** Selects the records that need more than a marker at `zoom`. A TFR's status is in its content. */
+function buildVisibilityCondition({ bounds, zoom }: Viewport): SQL | undefined {
+  const zoomCondition = zoom < AIRFIELD_MIN_ZOOM ? ne(records.kind, 'airfield') : undefined;
+  return and(buildIntersectionCondition(bounds), IS_CURRENT_RECORD, zoomCondition);
+}
+
+/** Selects the records that need more than a marker at `zoom`, or whose status is in their content. */
 function buildContentCondition(zoom: number): SQL {
   const { kind, west, south, east, north } = records;
   return sql`case ${kind}
     when 'tfr' then 1
+    when 'venue' then 1
+    when 'airfield' then ${zoom} >= ${AIRFIELD_CIRCLE_MIN_ZOOM}
     when 'grid' then ${zoom} >= ${GRID_MIN_ZOOM}
     else max(${east} - ${west}, ${north} - ${south}) >= ${computeMinPolygonSpanDegrees(zoom)} end`;
 }
@@ -46,9 +56,10 @@ function buildPeriodCondition(time: Date): SQL {
 /** Returns one row for each kind and status. A marker merges only with those of its own row. */
 function selectMarkerRows(
   executor: QueryExecutor,
-  { bounds, zoom }: Viewport,
+  viewport: Viewport,
   currentTime: Date,
 ): Promise<MarkerRow[]> {
+  const { zoom } = viewport;
   const lon = sql`(${records.west} + ${records.east}) / 2`;
   const lat = sql`(${records.south} + ${records.north}) / 2`;
   const clusterDegrees = convertPointsToDegrees(CLUSTER_SIZE_POINTS, zoom);
@@ -60,9 +71,7 @@ function selectMarkerRows(
       lat: sql`round(avg(${lat}), 5)`.as('lat'),
     })
     .from(records)
-    .where(
-      and(buildIntersectionCondition(bounds), IS_CURRENT_RECORD, not(buildContentCondition(zoom))),
-    )
+    .where(and(buildVisibilityCondition(viewport), not(buildContentCondition(zoom))))
     .groupBy(({ kind, isActive }) => [
       sql`round(${lon} / ${clusterDegrees})`,
       sql`round(${lat} / ${clusterDegrees})`,
@@ -83,12 +92,12 @@ function selectMarkerRows(
 /** Returns the content as text, because Drizzle would parse all rows in one synchronous step. */
 function selectContentRows(
   executor: QueryExecutor,
-  { bounds, zoom }: Viewport,
+  viewport: Viewport,
 ): Promise<{ recordJson: string }[]> {
   return executor
     .select({ recordJson: sql<string>`${records.content}` })
     .from(records)
-    .where(and(buildIntersectionCondition(bounds), IS_CURRENT_RECORD, buildContentCondition(zoom)));
+    .where(and(buildVisibilityCondition(viewport), buildContentCondition(viewport.zoom)));
 }
 
 /**
@@ -110,6 +119,9 @@ export async function getViewportFeatures(
     for (const { coordinatesJson, ...properties } of markerRows.filter(isDrawn)) {
       const coordinates = JSON.parse(coordinatesJson) as number[][];
       yield { role: 'marker', geometry: { type: 'MultiPoint', coordinates }, properties };
+    }
+    for (const area of listWashingtonAreas(viewport.bounds)) {
+      yield* generateRecordFeatures(area, viewport, currentTime);
     }
     for (const { recordJson } of contentRows) {
       const record = JSON.parse(recordJson) as AirspaceRecord;

@@ -1,13 +1,14 @@
 import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
-import type { AirspaceLookup } from '@drone-pilot/domain/airspace/matches/airspace-match';
 import type { Tfr } from '@drone-pilot/domain/airspace/tfr';
 import type { Viewport } from '@drone-pilot/domain/airspace/viewport/viewport';
+import type { SiteAirspace } from '@drone-pilot/domain/briefing/briefing-input';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import {
+  findTfr,
   getLayerStatuses,
   listTextOnlyTfrs,
-  lookUpAirspace,
+  lookUpSite,
 } from '@drone-pilot/local-store/airspace/airspace-queries';
 import type { AirspaceStore } from '@drone-pilot/local-store/airspace/airspace-store';
 import {
@@ -52,18 +53,19 @@ export function useLayerStatuses(): UseQueryResult<LayerStatuses> {
 }
 
 /** Reads the device's data only. The query stays pending while `position` is null. */
-export function useAirspaceLookup(
-  position: Position | null,
-  radiusNm = 0,
-): UseQueryResult<AirspaceLookup> {
+export function useSiteAirspace(position: Position | null): UseQueryResult<SiteAirspace> {
   return useAirspaceQuery(
-    ['lookup', position, radiusNm],
-    position && ((store) => lookUpAirspace(store, position, radiusNm)),
+    ['site', position],
+    position && ((store, currentTime) => lookUpSite(store, position, currentTime)),
   );
 }
 
 export function useTextOnlyTfrs(): UseQueryResult<Tfr[]> {
   return useAirspaceQuery(['text-only-tfrs'], listTextOnlyTfrs, TIME_DEPENDENT_OPTIONS);
+}
+
+export function useTfr(tfrId: string): UseQueryResult<Tfr | null> {
+  return useAirspaceQuery(['tfr', tfrId], (store) => findTfr(store, tfrId));
 }
 
 /** Keeps the previous viewport's features until those of `viewport` are ready. */

@@ -5,6 +5,8 @@ export const LAYER_GROUPS = [
   'restrictions',
   'controlled',
   'stadiums',
+  'parks',
+  'airports',
   'fria',
 ] as const;
 export type LayerGroup = (typeof LAYER_GROUPS)[number];
@@ -15,5 +17,7 @@ export const LAYER_GROUP_LABELS: Record<LayerGroup, string> = {
   restrictions: 'Restricted airspace',
   controlled: 'Controlled airspace',
   stadiums: 'Stadiums',
+  parks: 'National park land',
+  airports: 'Airports and heliports',
   fria: 'FRIAs',
 };

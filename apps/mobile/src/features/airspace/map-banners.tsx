@@ -1,5 +1,6 @@
 import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer';
 import { getCoverageWarning } from '@drone-pilot/domain/airspace/coverage/data-coverage';
+import { describeUnreadableTfrs } from '@drone-pilot/domain/airspace/tfr';
 import type { Position } from '@drone-pilot/domain/values/position';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { Text } from '../../ui/text';
 import { UnknownNotice } from '../../ui/status/unknown-notice';
 import { AirspaceDataNotices } from './airspace-data-notices';
 import { useAirspaceDownload } from './airspace-provider';
-import { useLayerStatuses } from './airspace-queries';
+import { useLayerStatuses, useTextOnlyTfrs } from './airspace-queries';
 import { describeSavedData } from './layer-status-text';
 
 const READ_FAILURE_MESSAGE =
@@ -50,6 +51,11 @@ function CoverageBanner({ mapCenter }: { mapCenter: Position }): ReactNode {
   return coverageWarning !== null && <UnknownNotice message={`Map center: ${coverageWarning}`} />;
 }
 
+function UnreadableTfrBanner(): ReactNode {
+  const message = describeUnreadableTfrs(useTextOnlyTfrs().data ?? []);
+  return message !== null && <UnknownNotice message={message} />;
+}
+
 export interface MapBannersProps {
   /** Undefined until the map reports its first viewport. */
   mapCenter: Position | undefined;
@@ -70,6 +76,7 @@ export function MapBanners({
       {(isError || hasViewportError) && <UnknownNotice message={READ_FAILURE_MESSAGE} />}
       {statuses && <DownloadBanner statuses={statuses} />}
       {mapCenter && !isPointSheetOpen && <CoverageBanner mapCenter={mapCenter} />}
+      {!isPointSheetOpen && <UnreadableTfrBanner />}
       {statuses && !isPointSheetOpen && <AirspaceDataNotices statuses={statuses} />}
     </>
   );

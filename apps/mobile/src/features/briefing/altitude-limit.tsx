@@ -3,6 +3,7 @@ import {
   describeManualSite,
   type Briefing,
 } from '@drone-pilot/domain/briefing/briefing';
+import { getSiteStatus } from '@drone-pilot/domain/briefing/site-status';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/status/badge';
@@ -11,7 +12,9 @@ import { layoutStyles } from '../../ui/theme';
 
 export function AltitudeLimit({ briefing }: { briefing: Briefing }): ReactNode {
   const { limitFt, isUncertain } = briefing.altitudeLimit;
-  const needsAuthorization = briefing.findings.some((finding) => finding.link === 'laancProviders');
+  const { airspaceStatus } = getSiteStatus(briefing);
+  const needsAuthorization =
+    airspaceStatus === 'authorizationRequired' || airspaceStatus === 'restricted';
   const manualSiteNote = describeManualSite(briefing);
   return (
     <View accessible>
@@ -23,7 +26,7 @@ export function AltitudeLimit({ briefing }: { briefing: Briefing }): ReactNode {
           {limitFt} ft AGL
         </Text>
         {isUncertain && <Badge tone="unknown" label="May be lower" />}
-        {needsAuthorization && limitFt > 0 && <Badge tone="danger" label="If authorized" />}
+        {needsAuthorization && limitFt > 0 && <Badge tone="warning" label="If authorized" />}
       </View>
       <Text variant="caption" color="textMuted">
         {describeAltitudeLimit(briefing.altitudeLimit)}

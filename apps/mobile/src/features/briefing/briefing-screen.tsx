@@ -3,6 +3,8 @@ import { formatPosition } from '@drone-pilot/domain/values/position';
 import { positionQuerySchema } from '@drone-pilot/domain/weather/area-report';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FindingRows } from '../../components/briefing/finding-rows';
+import { SiteStatusBanner } from '../../components/briefing/site-status-banner';
 import { ChoiceField } from '../../forms/choice-field';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { useRecord } from '../../session/local-queries';
@@ -11,7 +13,6 @@ import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { AltitudeLimit } from './altitude-limit';
-import { FindingRows } from './finding-rows';
 import { useBriefing } from './use-briefing';
 import { useBriefingDrone } from './use-briefing-drone';
 import { useBriefingRefresh } from './use-briefing-refresh';
@@ -32,6 +33,7 @@ export function BriefingScreen(): ReactNode {
     <Screen title="Site briefing" onRefresh={refreshBriefing}>
       {briefing.hasSampleData && <SampleDataNotice />}
       <Section title="Site" detail={formatPosition(briefing.position)} isPadded>
+        <SiteStatusBanner briefing={briefing} />
         <AltitudeLimit briefing={briefing} />
         {!params.runId && selectedDrone && drones.length > 1 && (
           <ChoiceField

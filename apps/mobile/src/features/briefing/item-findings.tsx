@@ -1,10 +1,10 @@
-import type { Briefing, Finding } from '@drone-pilot/domain/briefing/briefing';
+import { isEmptyFinding, type Briefing, type Finding } from '@drone-pilot/domain/briefing/briefing';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { partition } from 'remeda';
+import { FindingRows } from '../../components/briefing/finding-rows';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
-import { FindingRows } from './finding-rows';
 
 /** The key of the checklist item that each topic informs. */
 const ITEM_KEYS: Record<Finding['topic'], string> = {
@@ -27,10 +27,7 @@ export const ItemFindings = memo(function ItemFindings({
   const findings = briefing.findings.filter((finding) => ITEM_KEYS[finding.topic] === itemKey);
   if (findings.length === 0) return null;
 
-  const [emptyFindings, notableFindings] = partition(
-    findings,
-    ({ level }) => level === 'nothingFound',
-  );
+  const [emptyFindings, notableFindings] = partition(findings, isEmptyFinding);
   return (
     <View style={styles.panel}>
       <FindingRows briefing={briefing} findings={notableFindings} hasLinks />

@@ -1,11 +1,10 @@
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
-import { BRIEFING_RADIUS_NM } from '@drone-pilot/domain/briefing/briefing-input';
 import { computeBriefing } from '@drone-pilot/domain/briefing/compute-briefing';
 import type { DroneFields } from '@drone-pilot/domain/fleet/drone';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { useMemo } from 'react';
 import { useCurrentTime } from '../../ui/use-current-time';
-import { useAirspaceLookup, useTextOnlyTfrs } from '../airspace/airspace-queries';
+import { useSiteAirspace } from '../airspace/airspace-queries';
 import { useNotams } from '../notams/use-notams';
 import { useProfile } from '../profile/profile-context';
 import { useWeather } from '../weather/use-weather';
@@ -20,8 +19,7 @@ export function useBriefing(
   const pilot = useProfile();
   const { report: weather, hasRefreshFailed: isWeatherFallback } = useWeather(position);
   const { report: notams, hasRefreshFailed: isNotamFallback } = useNotams(position);
-  const lookup = useAirspaceLookup(position, BRIEFING_RADIUS_NM).data;
-  const textOnlyTfrs = useTextOnlyTfrs().data;
+  const airspace = useSiteAirspace(position).data ?? null;
 
   return useMemo(
     () =>
@@ -34,7 +32,7 @@ export function useBriefing(
         drone,
         weather: weather && { ...weather, isFallback: isWeatherFallback },
         notams: notams && { ...notams, isFallback: isNotamFallback },
-        airspace: lookup && textOnlyTfrs ? { ...lookup, textOnlyTfrs } : null,
+        airspace,
       }),
     [
       position,
@@ -46,8 +44,7 @@ export function useBriefing(
       isWeatherFallback,
       notams,
       isNotamFallback,
-      lookup,
-      textOnlyTfrs,
+      airspace,
     ],
   );
 }

@@ -14,9 +14,11 @@ export const DATA_CREDITS_BY_SECTION: Record<string, DataCredit[]> = {
     },
     {
       title: 'Airspace and airports',
-      credit: 'Facility maps, FRIAs, airspace and airport records published by the FAA.',
+      credit:
+        'Facility maps, FRIAs, airspace, stadium events and airport records published by the FAA.',
       url: 'https://www.faa.gov/uas',
     },
+    { title: 'Park boundaries', credit: 'National Park Service.', url: 'https://www.nps.gov' },
     { title: 'TFRs', credit: "The FAA's public TFR list.", url: 'https://tfr.faa.gov' },
     {
       title: 'NOTAMs',

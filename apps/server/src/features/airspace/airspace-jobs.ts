@@ -14,6 +14,7 @@ type JobDependencies = Pick<
 // Separate queues, so that a national download of about 25 minutes does not delay the TFRs.
 // `retryDelay` is in seconds.
 const TFR_QUEUE = { name: 'tfr-refresh', retryLimit: 0, expireInMinutes: 30 };
+const EVENT_QUEUE = { ...TFR_QUEUE, name: 'stadium-event-refresh' };
 const CHARTED_QUEUE = {
   name: 'airspace-refresh',
   retryLimit: 12,
@@ -32,7 +33,7 @@ async function refreshChartedLayers(
   await loadSnapshotIfNeeded(database, settings.facilityMapSnapshotPath).catch((cause: unknown) =>
     errors.push(new Error('could not load the facility map snapshot', { cause })),
   );
-  for (const layer of CHARTED_LAYERS) {
+  for (const layer of CHARTED_LAYERS.filter((name) => name !== 'stadium-events')) {
     if (signal.aborted) return;
     await refreshChartedLayer(dependencies, layer, logger, signal).catch((cause: unknown) =>
       errors.push(new Error(`could not refresh layer ${layer}`, { cause })),
@@ -42,7 +43,15 @@ async function refreshChartedLayers(
     throw new AggregateError(errors, errors.map((error) => error.message).join('; '));
 }
 
-/** Refreshes every layer now, and then TFRs every 10 minutes and the other layers daily. */
+function refreshStadiumEvents(
+  dependencies: JobDependencies,
+  logger: FastifyBaseLogger,
+  signal: AbortSignal,
+): Promise<void> {
+  return refreshChartedLayer(dependencies, 'stadium-events', logger, signal);
+}
+
+/** Refreshes every layer now, then TFRs every 10 minutes, events hourly and the others daily. */
 export async function startAirspaceJobs(
   dependencies: JobDependencies,
   logger: FastifyBaseLogger,
@@ -54,6 +63,7 @@ export async function startAirspaceJobs(
 
   const jobs = [
     { queue: TFR_QUEUE, cron: '*/10 * * * *', refreshData: refreshTfrs },
+    { queue: EVENT_QUEUE, cron: '35 * * * *', refreshData: refreshStadiumEvents },
     { queue: CHARTED_QUEUE, cron: '20 10 * * *', refreshData: refreshChartedLayers },
   ];
   for (const { queue, cron, refreshData } of jobs) {

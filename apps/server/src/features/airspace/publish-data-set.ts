@@ -31,7 +31,8 @@ function serializeChunks(records: AirspaceRecord[]): string[] {
 }
 
 function computeMinFeatureCount(current: DataSet | undefined, checkedAt: string): number {
-  if (current?.source !== 'live') return 1;
+  // The event feed shrinks to almost nothing at the end of a season.
+  if (current?.source !== 'live' || current.layer === 'stadium-events') return 1;
   if (current.layer !== 'tfr') return Math.ceil(current.featureCount * MIN_CHARTED_COUNT_RATIO);
   // Most TFRs last only days, so an old count would reject every correct list from then on.
   const isComparable = getAgeMs(current.checkedAt, new Date(checkedAt)) < DAY_MS;

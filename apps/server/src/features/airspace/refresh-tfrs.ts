@@ -27,7 +27,7 @@ async function listStoredTfrs({ database, tfrSource }: TfrDependencies): Promise
 }
 
 /** Keeps the areas and text of an earlier revision, so that a known restriction stays on the map. */
-function buildUnparsedTfr({ id, title }: TfrListEntry, previousTfr: Tfr | undefined): Tfr {
+export function buildUnparsedTfr({ id, title }: Pick<Tfr, 'id' | 'title'>, previousTfr?: Tfr): Tfr {
   const emptyDetail = { regulation: null, text: '', startsAt: null, endsAt: null, areas: [] };
   return { id, ...emptyDetail, ...previousTfr, title, isParsed: false };
 }

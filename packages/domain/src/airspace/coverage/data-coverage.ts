@@ -25,7 +25,7 @@ export function getDataCoverage(position: Position): DataCoverage {
   return isInside ? 'inside' : 'outside';
 }
 
-/** Six rules of a briefing ask about the same position. */
+/** A briefing asks about the same position each time that it is recomputed. */
 const coverageCache = new WeakMap<Position, DataCoverage>();
 
 /** Returns why an empty result at `position` is unknown, or null if the data covers it. */

@@ -1,4 +1,4 @@
-import { sumBy } from 'remeda';
+import { isDeepEqual, sumBy } from 'remeda';
 import type { Position } from '../../values/position';
 import { computeBoundsAround } from '../../geometry/geometry';
 import { computeLineDistanceNm } from '../../geometry/line-distance';
@@ -18,6 +18,18 @@ function decodeVertices(offsets: string): Vertex[] {
     vertices.push([lonUnits / boundary.unitsPerDegree, latUnits / boundary.unitsPerDegree]);
   }
   return vertices;
+}
+
+/** Joins the sections into the closed rings of the boundary. */
+export function listBoundaryRings(): Vertex[][] {
+  const rings: Vertex[][] = [];
+  for (const section of boundary.sections) {
+    const vertices = decodeVertices(section.offsets);
+    const lastRing = rings.at(-1);
+    if (lastRing && !isDeepEqual(lastRing[0], lastRing.at(-1))) lastRing.push(...vertices.slice(1));
+    else rings.push(vertices);
+  }
+  return rings;
 }
 
 /** Counts the edges of the line through `vertices` that cross due east of the position. */

@@ -1,11 +1,13 @@
 import { omit, sortBy, uniqueBy } from 'remeda';
-import type { Position } from '../../values/position';
+import { computeDistanceNm, type Position } from '../../values/position';
+import { getCautionRadiusNm, type Airfield } from '../airfield';
 import type { AirspaceArea, AreaKind } from '../airspace-area';
 import type { LayerStatuses } from '../airspace-layer';
 import type { AirspaceRecord } from '../airspace-record';
 import { findDistanceWithinNm } from '../../geometry/geometry';
 import { findGridCell, type GridCell } from '../grid';
-import type { Tfr, TfrArea } from '../tfr';
+import { listRestrictedAreas, type Tfr, type TfrArea } from '../tfr';
+import { findVenueStadium, type Venue } from '../venue';
 
 export interface GridMatch {
   kind: 'grid';
@@ -27,11 +29,25 @@ export interface TfrMatch {
   area: Omit<TfrArea, 'geometry'>;
 }
 
+export interface VenueMatch {
+  kind: 'venue';
+  distanceNm: number;
+  area: Omit<Venue, 'geometry' | 'kind'>;
+}
+
+/** `distanceNm` is the distance to the airfield's caution circle. */
+export interface AirfieldMatch {
+  kind: 'airfield';
+  distanceNm: number;
+  centerDistanceNm: number;
+  airfield: Airfield;
+}
+
 /** `distanceNm` is 0 if the position is inside. */
-export type AirspaceMatch = GridMatch | AreaMatch | TfrMatch;
+export type AirspaceMatch = GridMatch | AreaMatch | TfrMatch | VenueMatch | AirfieldMatch;
 
 export interface AirspaceLookup {
-  /** Independent of time, so it includes expired TFRs and FRIAs. See `rankMatches`. */
+  /** Independent of time, so it includes expired TFRs and FRIAs. See `assessSite`. */
   matches: AirspaceMatch[];
   /** The absence of a match says nothing about a layer that is not loaded, or is stale. */
   layers: LayerStatuses;
@@ -46,16 +62,34 @@ function matchRecord(
     const cell = findGridCell(record, position);
     return cell ? [{ kind: 'grid', distanceNm: 0, cell }] : [];
   }
+  if (record.kind === 'airfield') {
+    const centerDistanceNm = computeDistanceNm(position, record.position);
+    const distanceNm = Math.max(0, centerDistanceNm - getCautionRadiusNm(record));
+    if (distanceNm > radiusNm) return [];
+    return [{ kind: 'airfield', distanceNm, centerDistanceNm, airfield: record }];
+  }
   if (record.kind === 'tfr') {
-    const { areas, ...tfr } = record.tfr;
-    return areas.flatMap(({ geometry, ...area }): TfrMatch[] => {
+    const tfr = omit(record.tfr, ['areas']);
+    return listRestrictedAreas(record.tfr).flatMap(({ geometry, ...area }): TfrMatch[] => {
       const distanceNm = findDistanceWithinNm(position, geometry, radiusNm);
       return distanceNm === null ? [] : [{ kind: 'tfr', distanceNm, tfr, area }];
     });
   }
-  const { kind, geometry, ...area } = record;
-  const distanceNm = findDistanceWithinNm(position, geometry, radiusNm);
-  return distanceNm === null ? [] : [{ kind, distanceNm, area }];
+  const distanceNm = findDistanceWithinNm(position, record.geometry, radiusNm);
+  if (distanceNm === null) return [];
+  const area = omit(record, ['kind', 'geometry']);
+  return record.kind === 'venue'
+    ? [{ kind: 'venue', distanceNm, area: { ...area, events: record.events } }]
+    : [{ kind: record.kind, distanceNm, area }];
+}
+
+/** Removes each stadium that is also among `records` as a venue, which has its events. */
+function removeListedStadiums(records: AirspaceRecord[]): AirspaceRecord[] {
+  const stadiums = records.filter((record): record is AirspaceArea => record.kind === 'stadium');
+  const listedStadiums = records
+    .filter((record) => record.kind === 'venue')
+    .map((venue) => findVenueStadium(venue, stadiums));
+  return records.filter((record) => !listedStadiums.some((stadium) => stadium === record));
 }
 
 /**
@@ -67,7 +101,9 @@ export function findMatches(
   position: Position,
   radiusNm: number,
 ): AirspaceMatch[] {
-  const matches = records.flatMap((record) => matchRecord(record, position, radiusNm));
+  const matches = removeListedStadiums(records).flatMap((record) =>
+    matchRecord(record, position, radiusNm),
+  );
   const nearestFirst = sortBy(matches, (match) => match.distanceNm);
   return uniqueBy(nearestFirst, (match) => JSON.stringify(omit(match, ['distanceNm'])));
 }

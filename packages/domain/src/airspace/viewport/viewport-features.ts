@@ -1,14 +1,16 @@
 import type { Polygon } from 'geojson';
+import { getCautionRadiusNm, type Airfield } from '../airfield';
 import { isWithinPeriod } from '../airspace-area';
 import type { AirspaceRecord } from '../airspace-record';
-import { classifyFloor, type Altitude } from '../altitude';
+import { classifyFloor, SURFACE, type Altitude } from '../altitude';
 import { buildCenterPoint } from '../../geometry/geojson-features';
-import { computeBounds } from '../../geometry/geometry';
+import { buildCircle, computeBounds, computeCenter } from '../../geometry/geometry';
 import { generateGridFeatures } from './grid-features';
 import { computeMeanWidthDegrees } from '../../geometry/ring-width';
 import { simplifyPolygon } from '../../geometry/simplify-polygon';
-import type { TfrArea } from '../tfr';
+import { listRestrictedAreas, type TfrArea } from '../tfr';
 import { getScheduleStatus } from '../tfr-schedule';
+import type { Venue } from '../venue';
 import {
   computeMinPolygonSpanDegrees,
   convertPointsToDegrees,
@@ -36,20 +38,48 @@ function buildAreaFeatures(
   const line = { type: 'LineString', coordinates: outerRing } as const;
   const shapes =
     computeMeanWidthDegrees(outerRing) < toleranceDegrees ? [polygon, line] : [polygon];
-  const properties = { ...markerProperties, floorClass: classifyFloor(floor) };
+  const properties = {
+    ...markerProperties,
+    floorClass: classifyFloor(floor, computeCenter(polygon)),
+  };
   return shapes.map((shape) => ({ role: 'area', geometry: shape, properties }));
 }
 
 /** An area that is too small to see becomes a marker. */
-function buildTfrFeatures(area: TfrArea, zoom: number, currentTime: Date): ViewportFeature[] {
-  const status = getScheduleStatus(area.schedules, currentTime);
-  if (status === 'expired') return [];
-  const properties = { kind: 'tfr', isActive: status === 'active' } as const;
+function buildAreaOrMarker(
+  area: TfrArea | Venue,
+  properties: MarkerProperties,
+  zoom: number,
+): ViewportFeature[] {
   const bounds = computeBounds([area.geometry]);
   const spanDegrees = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
   return spanDegrees >= computeMinPolygonSpanDegrees(zoom)
     ? buildAreaFeatures(area, properties, zoom)
     : [{ role: 'marker', geometry: buildCenterPoint(bounds), properties }];
+}
+
+function buildTfrFeatures(area: TfrArea, zoom: number, currentTime: Date): ViewportFeature[] {
+  const status = getScheduleStatus(area.schedules, currentTime);
+  if (status === 'expired') return [];
+  return buildAreaOrMarker(area, { kind: 'tfr', isActive: status === 'active' }, zoom);
+}
+
+/** A venue is drawn only during an event. At other times its stadium's ring is on the map. */
+function buildVenueFeatures(venue: Venue, zoom: number, currentTime: Date): ViewportFeature[] {
+  const isActive = venue.events.some(
+    (event) => event.isTimeAnnounced && isWithinPeriod(event, currentTime),
+  );
+  return isActive ? buildAreaOrMarker(venue, { kind: 'venue', isActive }, zoom) : [];
+}
+
+function buildAirfieldFeatures(airfield: Airfield, zoom: number): ViewportFeature[] {
+  const { lat, lon } = airfield.position;
+  const properties = { kind: 'airfield', isActive: true } as const;
+  const geometry = buildCircle(airfield.position, getCautionRadiusNm(airfield));
+  return [
+    { role: 'marker', geometry: { type: 'Point', coordinates: [lon, lat] }, properties },
+    ...buildAreaFeatures({ geometry, floor: SURFACE }, properties, zoom),
+  ];
 }
 
 /** Yields the map features of a record whose content was read. */
@@ -61,7 +91,13 @@ export function* generateRecordFeatures(
   if (record.kind === 'grid') {
     yield* generateGridFeatures(record, viewport);
   } else if (record.kind === 'tfr') {
-    for (const area of record.tfr.areas) yield* buildTfrFeatures(area, viewport.zoom, currentTime);
+    for (const area of listRestrictedAreas(record.tfr)) {
+      yield* buildTfrFeatures(area, viewport.zoom, currentTime);
+    }
+  } else if (record.kind === 'venue') {
+    yield* buildVenueFeatures(record, viewport.zoom, currentTime);
+  } else if (record.kind === 'airfield') {
+    yield* buildAirfieldFeatures(record, viewport.zoom);
   } else {
     const properties = { kind: record.kind, isActive: isWithinPeriod(record, currentTime) };
     if (isDrawn(properties)) yield* buildAreaFeatures(record, properties, viewport.zoom);

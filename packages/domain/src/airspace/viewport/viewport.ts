@@ -10,6 +10,10 @@ export interface Viewport {
 
 /** Below this zoom, a cell is under 3 points wide, and a facility's grid is one marker. */
 export const GRID_MIN_ZOOM = 8;
+/** Below this zoom, the 19,000 airfields would cover the map, so they are not drawn. */
+export const AIRFIELD_MIN_ZOOM = 9;
+/** From this zoom, an airfield has its caution circle. */
+export const AIRFIELD_CIRCLE_MIN_ZOOM = 11;
 /** From this zoom, each cell is its own polygon. Below it, each run is. */
 export const GRID_CELL_MIN_ZOOM = 11;
 /** From this zoom, each cell has a label point. */

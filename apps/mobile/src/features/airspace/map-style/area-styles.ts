@@ -21,6 +21,13 @@ const STYLES = {
     color: 'gridMarker',
     fillOpacity: 1,
   },
+  airfield: {
+    label: 'Expect low aircraft (zoom in to see)',
+    group: 'airports',
+    color: 'airfield',
+    fillOpacity: 0,
+    isDashed: true,
+  },
   classE2: {
     label: 'Class E surface',
     group: 'controlled',
@@ -43,6 +50,14 @@ const STYLES = {
     color: 'stadium',
     fillOpacity: 0.12,
     isDashed: true,
+  },
+  park: { label: 'No takeoff or landing', group: 'parks', color: 'park', fillOpacity: 0.25 },
+  venue: { label: 'Closed for an event now', group: 'stadiums', color: 'tfr', fillOpacity: 0.3 },
+  specialFlightRules: {
+    label: 'Washington outer ring: conditions apply',
+    group: 'restrictions',
+    color: 'restriction',
+    fillOpacity: 0,
   },
   conditionalRestriction: {
     label: 'Part-time, overhead or with an MSL floor',
@@ -72,6 +87,7 @@ export function getAreaStyleId({
   switch (kind) {
     case 'tfr':
       return isActive ? 'activeTfr' : 'upcomingTfr';
+    case 'flightRestrictedZone':
     case 'prohibited':
     case 'restricted':
     case 'security':

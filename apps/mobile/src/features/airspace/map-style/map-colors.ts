@@ -28,6 +28,8 @@ const LIGHT_MAP_COLORS = {
   fria: '#12843A',
   restriction: '#C25E00',
   stadium: '#9A7B00',
+  park: '#6B4423',
+  airfield: '#37474F',
   /** Sectional charts draw Class B and D in blue, and Class C and E in magenta. */
   chartBlue: '#0B3D91',
   chartMagenta: '#8E1763',
@@ -69,6 +71,8 @@ const DARK_MAP_COLORS: MapColors = {
   fria: '#4ADE70',
   restriction: '#FF9F3D',
   stadium: '#EFD24A',
+  park: '#C9A27E',
+  airfield: '#C3D0D5',
   chartBlue: '#A8C8FF',
   chartMagenta: '#FF9AD9',
   marker: '#FFFFFF',

@@ -1,63 +1,41 @@
-import type { AirspaceLookup } from '@drone-pilot/domain/airspace/matches/airspace-match';
-import { getCoverageWarning } from '@drone-pilot/domain/airspace/coverage/data-coverage';
-import { describeMatch } from '@drone-pilot/domain/airspace/matches/match-description';
-import { rankMatches } from '@drone-pilot/domain/airspace/matches/match-level';
+import { isEmptyFinding } from '@drone-pilot/domain/briefing/briefing';
+import type { SiteAirspace } from '@drone-pilot/domain/briefing/briefing-input';
+import { assessSite } from '@drone-pilot/domain/briefing/site/assess-site';
 import type { Position } from '@drone-pilot/domain/values/position';
-import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
-import { unique } from 'remeda';
+import { FindingRows } from '../../../components/briefing/finding-rows';
+import { SiteStatusBanner } from '../../../components/briefing/site-status-banner';
+import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
 import { Text } from '../../../ui/text';
-import { UnknownNotice } from '../../../ui/status/unknown-notice';
 import { useCurrentTime } from '../../../ui/use-current-time';
-import { AirspaceDataNotices } from '../airspace-data-notices';
-import { hasSampleLayer, listMissingLayers, listStaleWarnings } from '../layer-status-text';
-import { MatchRow } from './match-row';
+import { useProfile } from '../../profile/profile-context';
+import { hasSampleLayer } from '../layer-status-text';
 import { SheetRow } from '../sheet-row';
 
-/** Lists every match, including those of hidden layers. */
+/** The site status and its findings, including those of hidden layers. */
 export function LookupResults({
   position,
-  lookup,
+  airspace,
 }: {
   position: Position;
-  lookup: AirspaceLookup;
+  airspace: SiteAirspace;
 }): ReactNode {
   const currentTime = useCurrentTime();
-  const { layers: statuses } = lookup;
-  const matches = rankMatches(lookup.matches, currentTime);
-  const titles = matches.map((match) => describeMatch(match, currentTime).title);
-  const hasAllLayers = listMissingLayers(statuses).length === 0;
-  const coverageWarning = getCoverageWarning(position);
-  const isComplete = hasAllLayers && coverageWarning === null;
-  const hasNotices =
-    !isComplete || hasSampleLayer(statuses) || listStaleWarnings(statuses, currentTime).length > 0;
+  const pilot = useProfile();
+  const assessment = assessSite({ position, currentTime, pilot, airspace });
+  const findings = assessment.findings.filter((finding) => !isEmptyFinding(finding));
   return (
     <>
-      {matches.length > 1 && (
-        <SheetRow>
-          <Text variant="strong">{joinDetails(unique(titles))}</Text>
-        </SheetRow>
-      )}
-      {hasNotices && (
-        <SheetRow>
-          {coverageWarning !== null && <UnknownNotice message={coverageWarning} />}
-          <AirspaceDataNotices statuses={statuses} />
-        </SheetRow>
-      )}
-      {matches.map((match, index) => (
-        <MatchRow key={index} match={match} statuses={statuses} currentTime={currentTime} />
-      ))}
-      {matches.length === 0 && isComplete && (
-        <SheetRow>
-          <Text role="heading" aria-level={3} variant="strong">
-            Nothing found at this point
+      <SheetRow>
+        <SiteStatusBanner briefing={assessment} />
+        {assessment.siteStatus.airspaceStatus === 'nothingFound' && (
+          <Text variant="caption">
+            This isn't a clearance. NOTAMs, nationwide notices and local rules can still apply.
           </Text>
-          <Text>
-            This isn't a clearance. NOTAMs, TFRs without an outline, park rules and local laws can
-            still apply.
-          </Text>
-        </SheetRow>
-      )}
+        )}
+        {hasSampleLayer(airspace.layers) && <SampleDataNotice />}
+      </SheetRow>
+      <FindingRows briefing={assessment} findings={findings} hasLinks />
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/controls/button';
 import { QueryContent } from '../../../ui/status/query-content';
-import { useAirspaceLookup } from '../airspace-queries';
+import { useSiteAirspace } from '../airspace-queries';
 import { TfrListLink } from '../tfr-list/tfr-list-link';
 import { LookupResults } from './lookup-results';
 import { MapSheet } from './map-sheet';
@@ -22,7 +22,7 @@ export function PointSheet({
   onClose: () => void;
 }): ReactNode {
   const { position, name } = point;
-  const lookupQuery = useAirspaceLookup(position);
+  const lookupQuery = useSiteAirspace(position);
   const coordinates = formatPosition(position);
   const params = { lat: position.lat.toFixed(6), lon: position.lon.toFixed(6) };
   return (
@@ -47,9 +47,9 @@ export function PointSheet({
       }
     >
       <QueryContent query={lookupQuery}>
-        {(lookup) => <LookupResults position={position} lookup={lookup} />}
+        {(airspace) => <LookupResults position={position} airspace={airspace} />}
       </QueryContent>
-      <TfrListLink />
+      <TfrListLink position={position} />
     </MapSheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { Position } from '@drone-pilot/domain/values/position';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
@@ -6,7 +7,8 @@ import { useTextOnlyTfrs } from '../airspace-queries';
 
 export const TFR_LIST_TITLE = 'TFRs not on the map';
 
-export function TfrListLink(): ReactNode {
+/** With `position`, the list starts with the notices nearest to it. */
+export function TfrListLink({ position }: { position?: Position }): ReactNode {
   const tfrCount = useTextOnlyTfrs().data?.length ?? 0;
   return (
     <ListRow
@@ -15,7 +17,7 @@ export function TfrListLink(): ReactNode {
       subtitle={
         tfrCount > 0 ? `${tfrCount} without an outline could apply to your flight` : undefined
       }
-      onPress={() => router.push('/tfrs')}
+      onPress={() => router.push({ pathname: '/tfrs', params: position })}
     />
   );
 }

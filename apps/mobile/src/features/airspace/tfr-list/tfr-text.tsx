@@ -8,27 +8,26 @@ import { Text } from '../../../ui/text';
 import { layoutStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/controls/touchable';
 
+const PREVIEW_LINE_COUNT = 5;
+
 interface TfrTextProps {
   tfr: Pick<Tfr, 'id' | 'text'>;
-  /** The number of lines shown while the text is collapsed. */
-  previewLineCount?: number;
+  isInitiallyExpanded: boolean;
 }
 
-/** The notice as published, collapsed at first. */
-export function TfrText({ tfr, previewLineCount = 0 }: TfrTextProps): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
+/** The notice as published. */
+export function TfrText({ tfr, isInitiallyExpanded }: TfrTextProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (tfr.text === '') return null;
   return (
     <>
-      {(isExpanded || previewLineCount > 0) && (
-        <Text
-          selectable={isExpanded}
-          variant="code"
-          numberOfLines={isExpanded ? undefined : previewLineCount}
-        >
-          {tfr.text}
-        </Text>
-      )}
+      <Text
+        selectable={isExpanded}
+        variant="code"
+        numberOfLines={isExpanded ? undefined : PREVIEW_LINE_COUNT}
+      >
+        {tfr.text}
+      </Text>
       <Touchable
         aria-label={`Full text of TFR ${tfr.id}`}
         aria-expanded={isExpanded}

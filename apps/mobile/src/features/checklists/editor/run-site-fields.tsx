@@ -8,6 +8,7 @@ import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
 import { SectionBlock } from '../../../ui/layout/section-block';
 import { Text } from '../../../ui/text';
 import { UnknownNotice } from '../../../ui/status/unknown-notice';
+import { SiteStatusBanner } from '../../../components/briefing/site-status-banner';
 import { AltitudeLimit } from '../../briefing/altitude-limit';
 import { openBriefing } from '../../briefing/briefing-route';
 import type { RunActions, SiteTexts } from './use-run-actions';
@@ -36,6 +37,7 @@ export function RunSiteFields({ run, runSite, actions }: RunSiteFieldsProps): Re
     <SectionBlock>
       {briefing ? (
         <>
+          <SiteStatusBanner briefing={briefing} />
           <AltitudeLimit briefing={briefing} />
           {briefing.hasSampleData && <SampleDataNotice />}
           <Text variant="caption" color="textMuted">

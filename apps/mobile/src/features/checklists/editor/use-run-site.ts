@@ -1,4 +1,3 @@
-import { BRIEFING_RADIUS_NM } from '@drone-pilot/domain/briefing/briefing-input';
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transitions';
 import type { Position } from '@drone-pilot/domain/values/position';
@@ -7,7 +6,7 @@ import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot'
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useRecord } from '../../../session/local-queries';
 import { useUserSession } from '../../../session/user-session';
-import { useAirspaceLookup } from '../../airspace/airspace-queries';
+import { useSiteAirspace } from '../../airspace/airspace-queries';
 import { useBriefing } from '../../briefing/use-briefing';
 import { useCurrentSite } from '../../location/use-current-site';
 import { fetchNearestPlaceName } from '../../search/nearest-place';
@@ -29,7 +28,7 @@ export function useRunSite(run: ChecklistRun): RunSite {
   const briefing = useBriefing(position, drone, site?.name ?? undefined);
   const weatherPosition = weatherSite?.position ?? null;
   const weather = useWeather(weatherPosition);
-  const airspaceLookup = useAirspaceLookup(position, BRIEFING_RADIUS_NM);
+  const airspaceLookup = useSiteAirspace(position);
 
   const devicePosition = site?.origin === 'device' ? roundPosition(site.position) : null;
   const { data: nearestPlaceName } = useQuery({

@@ -27,7 +27,8 @@ const KIND_BY_TYPE_CODE = new Map<string | null, AreaKind>([
   ['P', 'prohibited'],
   ['R', 'restricted'],
 ]);
-const STADIUM_CEILING = { valueFt: 3000, reference: 'AGL' } as const;
+/** The Park Service lists these unit types, but does not administer their land. */
+const UNADMINISTERED_TYPE_PATTERN = /Heritage (Area|Corridor)|State Owned/i;
 
 const chartedFieldsSchema = z.object({
   NAME: optionalTextSchema,
@@ -102,13 +103,12 @@ export function createSecurityPropertiesSchema(kind: AreaKind): z.ZodType<AreaPr
     }));
 }
 
-export const stadiumPropertiesSchema = z
-  .object({ NAME: z.string().nullable() })
-  .transform(({ NAME }): AreaProperties => ({
-    kind: 'stadium',
-    name: NAME ?? '',
-    ceiling: STADIUM_CEILING,
-  }));
+export const parkPropertiesSchema = z
+  .object({ UNIT_NAME: z.string().nullable(), UNIT_TYPE: optionalTextSchema })
+  .transform(({ UNIT_NAME, UNIT_TYPE }): AreaProperties => {
+    if (UNADMINISTERED_TYPE_PATTERN.test(UNIT_TYPE ?? '')) return null;
+    return { kind: 'park', name: UNIT_NAME?.trim() || 'National park land' };
+  });
 
 export const friaPropertiesSchema = z
   .object({

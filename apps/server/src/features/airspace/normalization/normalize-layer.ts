@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { ChartedLayer, SourceFeatures } from '../airspace-source';
 import { createAreaCollector } from './area-records';
 import { createGridCollector } from './grid-records';
-import type { CollectedRecords } from './record-collector';
+import type { CollectedRecords, RecordCollector } from './record-collector';
+import { createVenueCollector } from './venue-records';
 
 /** One defective row must not block every update of its layer. More than this is a changed format. */
 const MAX_INVALID_RATIO = 0.01;
@@ -15,13 +16,18 @@ export interface NormalizedLayer extends CollectedRecords {
   effectiveDate: string | null;
 }
 
+function createCollector(layer: ChartedLayer): RecordCollector {
+  if (layer === 'facility-map') return createGridCollector();
+  return layer === 'stadium-events' ? createVenueCollector() : createAreaCollector(layer);
+}
+
 /** Converts FAA features to records. Rejects if more than 1% of the relevant ones are invalid. */
 export async function normalizeLayer(
   layer: ChartedLayer,
   features: SourceFeatures,
   signal?: AbortSignal,
 ): Promise<NormalizedLayer> {
-  const collector = layer === 'facility-map' ? createGridCollector() : createAreaCollector(layer);
+  const collector = createCollector(layer);
   let invalidFeatureCount = 0;
   let firstError: z.ZodError | undefined;
   for await (const feature of features) {

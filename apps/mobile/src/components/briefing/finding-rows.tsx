@@ -3,34 +3,16 @@ import {
   type Briefing,
   type Finding,
 } from '@drone-pilot/domain/briefing/briefing';
-import type { Position } from '@drone-pilot/domain/values/position';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/controls/touchable';
+import { getFindingLink } from './finding-link';
 import { LevelBadge } from './level-badge';
 
-const LAANC_PROVIDERS_URL = 'https://www.faa.gov/uas/getting_started/laanc';
-
-const LINKS: Record<
-  NonNullable<Finding['link']>,
-  { label: string; openLink: (position: Position) => void }
-> = {
-  laancProviders: {
-    label: 'LAANC providers (FAA)',
-    openLink: () => void Linking.openURL(LAANC_PROVIDERS_URL),
-  },
-  tfrList: { label: 'TFRs without an outline', openLink: () => router.push('/tfrs') },
-  notams: {
-    label: 'Read the NOTAMs',
-    openLink: (position) => router.push({ pathname: '/notams', params: position }),
-  },
-};
-
 interface FindingRowsProps {
-  briefing: Briefing;
+  briefing: Pick<Briefing, 'createdAt' | 'position'>;
   findings: Finding[];
   /** A stored briefing has no links, since they would open today's data. */
   hasLinks: boolean;
@@ -38,20 +20,18 @@ interface FindingRowsProps {
 
 export function FindingRows({ briefing, findings, hasLinks }: FindingRowsProps): ReactNode {
   const styles = useStyles();
+  const links = hasLinks ? findings.map(getFindingLink) : [];
   return findings.map((finding, index) => {
     // Consecutive findings with the same link show it once, after the last of them.
-    const link =
-      hasLinks && finding.link && finding.link !== findings[index + 1]?.link
-        ? LINKS[finding.link]
-        : null;
+    const link = links[index]?.label !== links[index + 1]?.label && links[index];
     return (
       <View key={index} style={styles.row}>
         <View accessible style={styles.texts}>
           <View style={[layoutStyles.wrappingRow, styles.header]}>
-            <Text variant="strong" style={styles.title}>
+            <Text role="heading" aria-level={3} variant="strong" style={styles.title}>
               {finding.title}
             </Text>
-            <LevelBadge level={finding.level} />
+            <LevelBadge finding={finding} />
           </View>
           <Text variant="caption">{finding.detail}</Text>
           <Text variant="code" color="textMuted">

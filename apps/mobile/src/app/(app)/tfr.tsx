@@ -1,0 +1,1 @@
+export { TfrScreen as default } from '../../features/airspace/tfr-list/tfr-screen';
