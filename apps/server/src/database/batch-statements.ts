@@ -22,7 +22,7 @@ function buildInsertStatement(table: PgTable, rows: Row[]): SQL {
   const definitions = columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`);
   return sql`
     insert into ${table} (${sql.raw(columnNames.join())})
-    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(definitions.join())})`;
+    select * from json_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(definitions.join())})`;
 }
 
 export async function insertRows(
