@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { AirspaceProvider } from '../features/airspace/airspace-provider';
 import { CompanySessionEffects } from '../features/company/company-session-effects';
@@ -34,21 +34,8 @@ const PAGE_OPTIONS = {
   }),
 };
 
-function SignedInNavigator(): ReactNode {
-  return (
-    <Stack
-      screenOptions={({ route }) => ({
-        title: '',
-        ...(route.name.startsWith('(modals)/') ? MODAL_OPTIONS : PAGE_OPTIONS),
-      })}
-    >
-      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-    </Stack>
-  );
-}
-
 /** Shows Profile setup in place of every signed-in screen until the account has a profile. */
-function ProfileGate(): ReactNode {
+function ProfileGate({ children }: PropsWithChildren): ReactNode {
   const profileQuery = useRecord('profile', PROFILE_ID);
   return (
     <>
@@ -58,7 +45,7 @@ function ProfileGate(): ReactNode {
           profile ? (
             <ProfileContext value={profile}>
               <AirspaceProvider>
-                <SignedInNavigator />
+                {children}
                 <CompanySessionEffects />
               </AirspaceProvider>
             </ProfileContext>
@@ -71,13 +58,31 @@ function ProfileGate(): ReactNode {
   );
 }
 
+/**
+ * The gate is inside the navigator. Without a mounted navigator the router writes the path of an
+ * arbitrary child route to a browser's URL, and a reload opens that route.
+ */
+function SignedInNavigator(): ReactNode {
+  return (
+    <Stack
+      layout={({ children }) => <ProfileGate>{children}</ProfileGate>}
+      screenOptions={({ route }) => ({
+        title: '',
+        ...(route.name.startsWith('(modals)/') ? MODAL_OPTIONS : PAGE_OPTIONS),
+      })}
+    >
+      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+    </Stack>
+  );
+}
+
 export function SignedInLayout(): ReactNode {
   const { session } = useSessionState();
   if (!session) return null;
   return (
     <UserSessionContext key={session.account.userId} value={session}>
       <QueryClientProvider client={session.queryClient}>
-        <ProfileGate />
+        <SignedInNavigator />
       </QueryClientProvider>
     </UserSessionContext>
   );
