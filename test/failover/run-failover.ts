@@ -1,89 +1,104 @@
-// 200 devices sync through two server processes on loopback. One process is killed and PostgreSQL
-// is restarted during the run. A device never pushes an acknowledged write again, so if the server
-// lost one, the other device of that user would lack it at the end.
+// Runs server processes against a temporary PostgreSQL cluster, and injects failures into both.
 import assert from 'node:assert/strict';
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
-import { listLogPage } from '@drone-pilot/local-store/repositories/log-repository';
-import { countUnsyncedChanges } from '@drone-pilot/local-store/sync/pending-changes';
-import { synchronizeStore } from '@drone-pilot/local-store/sync/sync-engine';
-import { sample, times } from 'remeda';
+import { after, describe, it } from 'node:test';
+import { SYNC_PROTOCOL_VERSION } from '@drone-pilot/domain/sync/sync-protocol';
+import { QUERY_TIMEOUT_MS } from '@drone-pilot/server/database/database';
+import { DRAIN_TIMEOUT_MS } from '@drone-pilot/server/http/connection-draining';
+import { times } from 'remeda';
+import { buildChange, buildLog } from '../support/builders/record-builders';
+import { holdLock } from '../support/database-lock';
+import { startDatabaseProxy } from '../support/database-proxy';
 import { signInHttpUser } from '../support/http-user';
-import { buildLog } from '../support/builders/record-builders';
-import { startServerProcess } from '../support/server-process';
 import { addRecords, openTestStore } from '../support/test-store';
+import { waitUntil } from '../support/wait-until';
+import { assertDevicesConverge } from './device-convergence';
+import { startServer, syncDevice } from './failover-actions';
 import { startTemporaryCluster } from './temporary-cluster';
 
-const USER_COUNT = 100;
-const ROUND_COUNT = 20;
-const TOTAL_WRITE_COUNT = 2 * USER_COUNT * ROUND_COUNT;
-const RETRY_DELAY_MS = 500;
-const KILLED_SERVER_INDEX = 0;
-const SURVIVING_SERVER_INDEX = 1;
+const HEALTH_PROBE_TIMEOUT_MS = 8000;
+/** Their concurrent requests use every connection of the server's pool. */
+const DEVICE_COUNT = 30;
+
+async function createDeviceWithPendingEntry(server) {
+  const store = await openTestStore();
+  await addRecords(store, 'log', [buildLog()]);
+  return { store, user: await signInHttpUser(server.url) };
+}
+
+/** Returns null if the server refuses the connection or does not answer. */
+function getHealthStatus(server) {
+  return fetch(`${server.url}/health`, {
+    signal: AbortSignal.timeout(HEALTH_PROBE_TIMEOUT_MS),
+  }).then(
+    (response) => response.status,
+    () => null,
+  );
+}
+
+function waitForHealthStatus(server, expectedStatus: number | null) {
+  return waitUntil(
+    `the status of /health is ${expectedStatus}`,
+    async () => (await getHealthStatus(server)) === expectedStatus,
+    2 * QUERY_TIMEOUT_MS,
+  );
+}
 
 const cluster = await startTemporaryCluster();
-const servers = [];
-let writeCount = 0;
-let failedSyncCount = 0;
 
-async function createDevicePair() {
-  const user = await signInHttpUser(servers[SURVIVING_SERVER_INDEX].url);
-  const expectedIds: string[] = [];
-  return Promise.all(times(2, async () => ({ user, expectedIds, store: await openTestStore() })));
-}
+describe('the server', () => {
+  after(cluster.removeCluster);
 
-function syncDevice({ user, store }, server) {
-  return synchronizeStore({
-    store,
-    userId: user.userId,
-    transport: user.createTransport(server.url),
+  it('loses no write when a process is killed and PostgreSQL restarts', (testContext) =>
+    assertDevicesConverge(testContext, cluster));
+
+  it('keeps running when PostgreSQL stops during a job', async (testContext) => {
+    // This process only migrates the database.
+    await startServer(testContext, cluster);
+    const lock = await holdLock(cluster.databaseUrl, 'lock table queued_mails');
+    const server = await startServer(testContext, cluster, { RUN_JOBS: 'true' });
+    await lock.waitForBlockedQueries(1);
+
+    await cluster.restartCluster();
+
+    await waitForHealthStatus(server, 200);
+    assert.equal(await server.stopProcess(), 0);
   });
-}
 
-async function runDevice(device) {
-  for (let round = 0; round < ROUND_COUNT; round++) {
-    device.expectedIds.push(...(await addRecords(device.store, 'log', [buildLog()])));
-    const writeIndex = ++writeCount;
-    if (writeIndex === TOTAL_WRITE_COUNT / 4)
-      await servers[KILLED_SERVER_INDEX].stopProcess('SIGKILL');
-    if (writeIndex === TOTAL_WRITE_COUNT / 2) await cluster.restartCluster();
+  it('reports stalled database connections and replaces them', async (testContext) => {
+    const proxy = await startDatabaseProxy(cluster.databaseUrl);
+    testContext.after(proxy.stopProxy);
+    const server = await startServer(testContext, proxy);
+    const devices = await Promise.all(
+      times(DEVICE_COUNT, () => createDeviceWithPendingEntry(server)),
+    );
 
-    await syncDevice(device, sample(servers, 1)[0]).catch(() => {
-      failedSyncCount++;
-      return waitForTimeout(RETRY_DELAY_MS);
+    proxy.stallConnections();
+    const stalledSyncs = Promise.allSettled(devices.map((device) => syncDevice(device, server)));
+
+    assert.equal(await getHealthStatus(server), 503);
+    await Promise.all([stalledSyncs, waitForHealthStatus(server, 200)]);
+    await assert.doesNotReject(Promise.all(devices.map((device) => syncDevice(device, server))));
+  });
+
+  it('finishes a push and exits promptly on SIGTERM', async (testContext) => {
+    const server = await startServer(testContext, cluster);
+    const { userId, createTransport } = await signInHttpUser(server.url);
+    const lock = await holdLock(cluster.databaseUrl, 'select from users for update');
+    const push = createTransport().pushChanges({
+      protocolVersion: SYNC_PROTOCOL_VERSION,
+      userId,
+      epoch: null,
+      changes: [buildChange()],
     });
-  }
-}
+    await lock.waitForBlockedQueries(1);
 
-try {
-  await Promise.all(
-    times(2, async () =>
-      servers.push(
-        await startServerProcess('test/support/serve-database.ts', {
-          DATABASE_URL: cluster.databaseUrl,
-        }),
-      ),
-    ),
-  );
-  const devices = (await Promise.all(times(USER_COUNT, createDevicePair))).flat();
-  await Promise.all(devices.map(runDevice));
+    const exitCode = server.stopProcess('SIGTERM');
+    const deadline = AbortSignal.timeout(DRAIN_TIMEOUT_MS);
+    await waitForHealthStatus(server, null);
+    await lock.releaseLock();
 
-  // The first pass pushes the remaining changes, and the second pulls them.
-  await Promise.all(devices.map((device) => syncDevice(device, servers[SURVIVING_SERVER_INDEX])));
-  await Promise.all(devices.map((device) => syncDevice(device, servers[SURVIVING_SERVER_INDEX])));
-
-  for (const { store, expectedIds } of devices) {
-    const entries = await listLogPage(store, {
-      filter: {},
-      isSimulator: false,
-      limit: TOTAL_WRITE_COUNT,
-    });
-    assert.deepEqual(entries.map((entry) => entry.id).sort(), expectedIds.sort());
-    assert.equal((await countUnsyncedChanges(store)).pendingCount, 0);
-  }
-  console.log(
-    `${devices.length} devices converged on ${writeCount} writes, after ${failedSyncCount} failed syncs`,
-  );
-} finally {
-  await Promise.all(servers.map((server) => server.stopProcess()));
-  await cluster.removeCluster();
-}
+    await assert.doesNotReject(push);
+    assert.equal(await exitCode, 0);
+    assert(!deadline.aborted, `shutdown must take less than ${DRAIN_TIMEOUT_MS} ms`);
+  });
+});

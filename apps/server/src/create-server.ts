@@ -4,6 +4,7 @@ import fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerAcknowledgement } from './http/acknowledgement';
 import type { ApiServer } from './http/api-server';
+import { registerConnectionDraining } from './http/connection-draining';
 import { handleError } from './http/error-handler';
 import { LOG_SERIALIZERS } from './http/log-serializers';
 import { registerOpenApi } from './http/openapi';
@@ -31,6 +32,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   });
 
   const webOrigins = [settings.publicUrl, settings.webAppUrl].map((url) => new URL(url).origin);
+  registerConnectionDraining(server);
   registerSecurityHeaders(server, settings);
   await registerOriginPolicy(server, webOrigins);
   await server.register(cookie);

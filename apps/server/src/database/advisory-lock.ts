@@ -1,5 +1,8 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Database } from './database';
+
+const LOCK_POLL_INTERVAL_MS = 100;
 
 /** Destroys the connection afterward, which releases its advisory locks, as a crash does. */
 async function runWithLockConnection<Result>(
@@ -16,6 +19,13 @@ async function runWithLockConnection<Result>(
   }
 }
 
+async function tryAcquireLock(connection: pg.PoolClient, lockName: string): Promise<boolean> {
+  const { rowCount } = await connection.query('select where pg_try_advisory_lock(hashtext($1))', [
+    lockName,
+  ]);
+  return rowCount === 1;
+}
+
 /** Waits until no other process holds `lockName`, then runs `operation` while holding it. */
 export function runWithLock<Result>(
   database: Database,
@@ -23,7 +33,9 @@ export function runWithLock<Result>(
   operation: () => Promise<Result>,
 ): Promise<Result> {
   return runWithLockConnection(database, async (connection) => {
-    await connection.query('select pg_advisory_lock(hashtext($1))', [lockName]);
+    // A blocking request for the lock would exceed the query timeout during a long migration.
+    while (!(await tryAcquireLock(connection, lockName)))
+      await waitForTimeout(LOCK_POLL_INTERVAL_MS);
     return operation();
   });
 }
@@ -35,9 +47,6 @@ export function runUnlessLocked(
   operation: () => Promise<void>,
 ): Promise<void> {
   return runWithLockConnection(database, async (connection) => {
-    const { rowCount } = await connection.query('select where pg_try_advisory_lock(hashtext($1))', [
-      lockName,
-    ]);
-    if (rowCount === 1) await operation();
+    if (await tryAcquireLock(connection, lockName)) await operation();
   });
 }

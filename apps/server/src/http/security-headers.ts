@@ -46,6 +46,8 @@ export function registerSecurityHeaders(server: ApiServer, settings: ServerSetti
     },
   });
   server.addHook('onSend', (request, reply, _payload, done) => {
+    // Expo's fetch keeps other responses on disk, also after sign-out. Static files set their own.
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     const isJson = String(reply.getHeader('content-type')).startsWith('application/json');
     for (const setHeaders of isJson ? JSON_MIDDLEWARES : [pageMiddleware]) {
       setHeaders(request.raw, reply.raw, () => undefined);
