@@ -58,6 +58,7 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
             ios: isDate ? 'inline' : 'spinner',
             default: 'default',
           } as const)}
+          is24Hour={false}
           accentColor={colors.accent}
           onDismiss={() => setIsPickerOpen(false)}
           onValueChange={(_event, time) => {
