@@ -94,3 +94,9 @@ it('shows the source error and the age of a stale mirror', async () => {
   await screen.findByText(UNAVAILABLE_MESSAGE);
   expect(screen.getByText(/Dec 31, 2025, 4:00 PM PST \(\d+ days ago\)/)).toBeOnTheScreen();
 });
+
+it("opens the full text of a briefing's notice", async () => {
+  launchApp(await createSignedInDevice(), '/briefing?lat=37.6189&lon=-122.375');
+  await pressControl('link', 'Read NOTAM SFO 01/003');
+  expect(await screen.findByText(/^!SFO 01\/003 SFO OBST CRANE/)).toBeOnTheScreen();
+});

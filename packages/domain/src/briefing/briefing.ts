@@ -51,6 +51,8 @@ const findingSchema = z.object({
   link: z.enum(['laancProviders', 'tfrList', 'notams']).optional(),
   /** The TFR whose text the finding links to. It takes precedence over `link`. */
   tfrId: findingTextSchema.optional(),
+  /** The NOTAM that the finding links to. */
+  notam: z.object({ id: findingTextSchema, name: findingTextSchema }).optional(),
   externalLink: z.object({ label: findingTextSchema, url: findingTextSchema }).optional(),
   /** The site's headline if this finding ranks first. By default, that is built from `title`. */
   headline: findingTextSchema.optional(),

@@ -1,10 +1,19 @@
 import {
+  buildAirspace,
   buildBriefingInput,
   buildNotamReport,
   getOffsetTimestamp,
 } from '@drone-pilot/test/support/builders/briefing-builders';
 import { expect, it } from 'vitest';
+import { renderBriefing } from './briefing-html';
+import { computeBriefing } from './compute-briefing';
 import { checkNotams } from './notam-rule';
+
+const UNAVAILABLE_MESSAGE = 'NOTAMs unavailable – verify through official channels before flight';
+
+function listFindings(notams, overrides = {}) {
+  return checkNotams(buildBriefingInput({ notams: buildNotamReport(notams), ...overrides }));
+}
 
 it.each([
   [{ category: 'obstacle' }, 'caution'],
@@ -12,13 +21,73 @@ it.each([
   [{ startsAt: getOffsetTimestamp(120) }, 'caution'],
   [{ startsAt: getOffsetTimestamp(121) }, 'nothingFound'],
   [{ endsAt: getOffsetTimestamp(0) }, 'nothingFound'],
+  [{ category: 'other', isUnreadable: true }, 'caution'],
+  [{ schedule: 'DLY 1600-0500' }, 'caution'],
+  [{ schedule: 'DLY 0200-0500' }, 'nothingFound'],
+  [{ area: { center: { lat: 37.87, lon: -122.42 }, radiusNm: 0 } }, 'nothingFound'],
 ])('rates the NOTAM %j as %s', (notam, level) => {
-  expect(checkNotams(buildBriefingInput({ notams: buildNotamReport([notam]) }))).toMatchObject([
-    { level },
+  expect(listFindings([notam])).toMatchObject([{ level }]);
+});
+
+it('names a notice, says what to do and links to it', () => {
+  expect(listFindings([{ schedule: 'DLY 1900-2300' }])).toMatchObject([
+    {
+      title: 'Drone activity: NOTAM TST 01/001',
+      detail: 'At this site from 11:00 AM PST. Watch for other drones.',
+      notam: { id: 'NMS_ID_1' },
+    },
   ]);
 });
 
-it('rates an empty report that could not be refreshed as unknown', () => {
-  const notams = { ...buildNotamReport(), isFallback: true };
-  expect(checkNotams(buildBriefingInput({ notams }))).toMatchObject([{ level: 'unknown' }]);
+it.each([
+  ['TUE 1600-2300', 'nothingFound'],
+  ['WED 1600-2300', 'caution'],
+])('rates the schedule %s as %s for a flight on Wednesday', (schedule, level) => {
+  const window = {
+    startTime: new Date('2027-01-06T18:00Z'),
+    endTime: new Date('2027-01-06T19:00Z'),
+  };
+  expect(listFindings([{ schedule }], { window })).toMatchObject([{ level }]);
+});
+
+it('folds the notices after the third into one finding', () => {
+  const notams = [1, 2, 3, 4, 5].map((index) => ({
+    number: `01/00${index}`,
+    text: `UAS ${index}`,
+  }));
+  expect(listFindings(notams).slice(3)).toMatchObject([
+    { title: '2 more NOTAMs within 5 NM', detail: 'Also read TST 01/004, TST 01/005.' },
+  ]);
+});
+
+it('counts a notice without a location separately', () => {
+  expect(listFindings([{ area: null }])).toMatchObject([
+    { level: 'nothingFound', title: 'NOTAMs' },
+    { isInformational: true, title: '1 NOTAM without a location' },
+  ]);
+});
+
+it('leaves a listed TFR to the TFR rule', () => {
+  const airspace = { ...buildAirspace(), textOnlyTfrs: [{ id: '7/0001', isParsed: true }] };
+  expect(listFindings([{ category: 'tfr', number: '7/0001' }], { airspace })).toMatchObject([
+    { level: 'nothingFound' },
+  ]);
+});
+
+it.each([
+  ['missing', null],
+  ['failed and empty', { ...buildNotamReport(), isFallback: true }],
+  ['failed with a notice', { ...buildNotamReport([{}]), isFallback: true }],
+  ['stale with a notice', { ...buildNotamReport([{}]), fetchedAt: getOffsetTimestamp(-61) }],
+])('adds the unknown finding if the report is %s', (_description, notams) => {
+  expect(checkNotams(buildBriefingInput({ notams })).at(-1)).toMatchObject({
+    level: 'unknown',
+    detail: expect.stringContaining(UNAVAILABLE_MESSAGE),
+  });
+});
+
+it('prints an outage beside a saved notice', () => {
+  const notams = { ...buildNotamReport([{}]), isFallback: true };
+  const briefing = computeBriefing(buildBriefingInput({ notams }));
+  expect(renderBriefing(briefing).markup).toContain(UNAVAILABLE_MESSAGE);
 });

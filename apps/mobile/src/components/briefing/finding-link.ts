@@ -26,11 +26,18 @@ const LINKS: Record<NonNullable<Finding['link']>, FindingLink> = {
 };
 
 /** Returns the most specific link of a finding, or null if it has none. */
-export function getFindingLink({ tfrId, externalLink, link }: Finding): FindingLink | null {
+export function getFindingLink({ tfrId, notam, externalLink, link }: Finding): FindingLink | null {
   if (tfrId) {
     return {
       label: `Read TFR ${tfrId}`,
       openLink: () => router.push({ pathname: '/tfr', params: { tfrId } }),
+    };
+  }
+  if (notam) {
+    return {
+      label: `Read NOTAM ${notam.name}`,
+      openLink: (position) =>
+        router.push({ pathname: '/notams', params: { ...position, notamId: notam.id } }),
     };
   }
   if (externalLink) {
