@@ -93,9 +93,12 @@ module.exports = function createAppConfig({ projectRoot }) {
       })),
     },
     web: { output: 'single', favicon: getAssetPath('icon.png') },
+    extra: { googleIosClientId: GOOGLE_IOS_CLIENT_ID },
     plugins: [
       'expo-router',
       '@maplibre/maplibre-react-native',
+      // A build from Xcode 27 does not launch on iOS 27 without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         { image: getAssetPath('logo.png'), imageWidth: 120, backgroundColor: BAND_COLOR },

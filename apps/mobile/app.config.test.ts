@@ -15,10 +15,11 @@ function introspectConfig(variables = {}) {
       ...variables,
     },
   });
-  return JSON.parse(configJson)._internal.modResults;
+  return JSON.parse(configJson);
 }
 
-const { ios, android } = introspectConfig();
+const config = introspectConfig();
+const { ios, android } = config._internal.modResults;
 
 it('fails an iOS build that lacks GOOGLE_IOS_CLIENT_ID', () => {
   expect(() => introspectConfig({ EAS_BUILD_PLATFORM: 'ios', GOOGLE_IOS_CLIENT_ID: '' })).toThrow(
@@ -61,4 +62,14 @@ it('associates the host of the server for invite links', () => {
   expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
     'applinks:app.example.com',
   ]);
+});
+
+it('adopts the scene life cycle, which iOS 27 requires', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: expect.any(String) }],
+  });
+});
+
+it('embeds the iOS client ID from which the URL scheme is derived', () => {
+  expect(config.extra.googleIosClientId).toBe('123.apps.googleusercontent.com');
 });

@@ -11,12 +11,15 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
   },
   GoogleSigninButton: { ...jest.requireActual('react-native').Pressable, Size: {}, Color: {} },
 }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { googleIosClientId: 'build-ios-client' } },
+}));
 
-const CLIENT_IDS = { webClientId: 'web-client', iosClientId: 'ios-client' };
+const SERVER_CLIENT_IDS = { webClientId: 'server-web-client', iosClientId: 'server-ios-client' };
 
 async function pressSignIn(googleResponse) {
   GoogleSignin.signIn.mockResolvedValue(googleResponse);
-  const GoogleSignInButton = createGoogleSignInButton(async () => CLIENT_IDS);
+  const GoogleSignInButton = createGoogleSignInButton(async () => SERVER_CLIENT_IDS);
   const calls = [];
   render(
     <GoogleSignInButton
@@ -47,7 +50,10 @@ it.each([
   expect(await pressSignIn(googleResponse)).toEqual(expectedCalls);
 });
 
-it('configures the SDK with the client IDs of the server', async () => {
+it('configures the SDK with the web client ID of the server and the iOS client ID of the build', async () => {
   await pressSignIn({ type: 'cancelled', data: null });
-  expect(GoogleSignin.configure).toHaveBeenCalledWith(CLIENT_IDS);
+  expect(GoogleSignin.configure).toHaveBeenCalledWith({
+    webClientId: 'server-web-client',
+    iosClientId: 'build-ios-client',
+  });
 });

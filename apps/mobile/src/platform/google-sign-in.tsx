@@ -1,11 +1,14 @@
 import type { GoogleClientIds } from '@drone-pilot/domain/api/google-client-ids';
 import { GoogleSignin, GoogleSigninButton } from '@react-native-google-signin/google-signin';
+import Constants from 'expo-constants';
 import type { ComponentType } from 'react';
 import type { GoogleSignInButtonProps } from '../app-services';
 
 /** Returns null if the pilot cancels. */
-async function requestIdToken(clientIds: GoogleClientIds): Promise<string | null> {
-  GoogleSignin.configure(clientIds);
+async function requestIdToken({ webClientId }: GoogleClientIds): Promise<string | null> {
+  // The iOS SDK crashes if iosClientId does not match the URL scheme of this build.
+  const iosClientId = Constants.expoConfig?.extra?.googleIosClientId as string | undefined;
+  GoogleSignin.configure({ webClientId, iosClientId });
   await GoogleSignin.hasPlayServices();
   // Without this, Android reuses the last account and its cached token instead of asking.
   await GoogleSignin.signOut();
