@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** Starts an SMTP server without TLS on loopback. It stops when the test ends. */
+/** Starts an SMTP server on loopback, by default without TLS. It stops when the test ends. */
 export async function startTestSmtpServer(
   options: ConstructorParameters<typeof SMTPServer>[0] = {},
 ) {
@@ -20,6 +20,8 @@ export async function startTestSmtpServer(
     },
     ...options,
   });
+  // A client that rejects the certificate resets its connection.
+  smtpServer.on('error', () => {});
   await new Promise<void>((resolve) => smtpServer.listen(0, '127.0.0.1', resolve));
   onTestFinished(() => new Promise<void>((resolve) => smtpServer.close(() => resolve())));
   const host = `127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`;
