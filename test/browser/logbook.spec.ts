@@ -14,6 +14,22 @@ test('a timed flight survives a reload and is logged without typing', async ({ p
   await expect(page.getByRole('button', { name: /^No location.*1 flight/ })).toBeVisible();
 });
 
+test('a double tap on Finish and log does not press Save', async ({ page }) => {
+  await registerPilot(page);
+  await pressButton(page, 'Take off');
+  await pressButton(page, 'Open timer');
+  await pressButton(page, 'Land');
+  await page.getByRole('button', { name: 'Finish and log', disabled: false }).hover();
+
+  for (const intervalMs of [200, 1000]) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.waitForTimeout(intervalMs);
+  }
+
+  await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
+});
+
 test('a search narrows the logbook', async ({ page }) => {
   await signInAs(page, 'Sample pilot');
   await openTab(page, 'Logbook');

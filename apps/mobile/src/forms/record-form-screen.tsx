@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { confirmAction } from '../platform/dialogs';
 import { Button } from '../ui/controls/button';
+import { DoubleTapGuard } from '../ui/controls/double-tap-guard';
 import { Notice } from '../ui/status/notice';
 import { Screen } from '../ui/layout/screen';
 import { Text } from '../ui/text';
@@ -41,18 +42,24 @@ export function RecordFormScreen<Values>({
     </>
   );
   return (
-    <Screen title={title} footer={footer}>
-      {form.draftStatus === 'restored' && (
-        <Notice
-          tone="accent"
-          message="Your unsaved changes were restored."
-          action={{ label: 'Discard', onPress: () => void confirmDiscard() }}
-        />
-      )}
-      {form.draftStatus === 'writeFailed' && (
-        <Notice tone="danger" message="Couldn't keep a draft. Save before you leave this screen." />
-      )}
-      {children}
-    </Screen>
+    <>
+      <Screen title={title} footer={footer}>
+        {form.draftStatus === 'restored' && (
+          <Notice
+            tone="accent"
+            message="Your unsaved changes were restored."
+            action={{ label: 'Discard', onPress: () => void confirmDiscard() }}
+          />
+        )}
+        {form.draftStatus === 'writeFailed' && (
+          <Notice
+            tone="danger"
+            message="Couldn't keep a draft. Save before you leave this screen."
+          />
+        )}
+        {children}
+      </Screen>
+      <DoubleTapGuard />
+    </>
   );
 }

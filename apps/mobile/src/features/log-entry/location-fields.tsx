@@ -1,6 +1,7 @@
 import type { FlightLogFormValues } from '@drone-pilot/domain/logbook/flight-log-form';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '../../forms/text-field';
+import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
 import { Notice } from '../../ui/status/notice';
 import { PositionField, type NamedPosition } from '../location/position-field';
 import type { LogSectionProps } from './log-section-props';
@@ -93,6 +94,7 @@ export function LocationFields({ form, copiedValues }: LocationFieldsProps): Rea
         onLocate={fillLocation}
         onRemove={() => form.updateValues(NO_POSITION)}
       />
+      <DoubleTapGuard key={removedText} />
     </>
   );
 }
