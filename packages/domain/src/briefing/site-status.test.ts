@@ -1,4 +1,11 @@
+import {
+  buildBriefingInput,
+  buildGridMatch,
+  buildSiteInput,
+} from '@drone-pilot/test/support/builders/briefing-builders';
 import { expect, it } from 'vitest';
+import { renderBriefing } from './briefing-html';
+import { computeBriefing } from './compute-briefing';
 import { computeSiteStatus, describeUnknownFindings, getSiteStatus } from './site-status';
 
 const FINDINGS = {
@@ -38,4 +45,14 @@ it('names only the unknown findings about airspace', () => {
     { topic: 'documents', level: 'unknown', title: 'Training' },
   ];
   expect(describeUnknownFindings({ findings })).toBe('Unknown: TFRs');
+});
+
+it.each(['weather', 'notams', 'drone'])('does not depend on %s', (inputName) => {
+  const briefing = computeBriefing(buildBriefingInput({ [inputName]: null }));
+  expect(getSiteStatus(briefing).airspaceStatus).toBe('nothingFound');
+});
+
+it('prints the headline', () => {
+  const briefing = computeBriefing(buildSiteInput([buildGridMatch(200)]));
+  expect(renderBriefing(briefing).markup).toContain('Authorization needed. LAANC up to 200 ft.');
 });
