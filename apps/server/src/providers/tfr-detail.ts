@@ -1,5 +1,10 @@
 import { SURFACE, type Altitude } from '@drone-pilot/domain/airspace/altitude';
-import { tfrSchema, type Tfr, type TfrArea } from '@drone-pilot/domain/airspace/tfr';
+import {
+  isWashingtonProcedure,
+  tfrSchema,
+  type Tfr,
+  type TfrArea,
+} from '@drone-pilot/domain/airspace/tfr';
 import { buildPolygon, computeCenter } from '@drone-pilot/domain/geometry/geometry';
 import { decodeHTMLStrict } from 'entities';
 import { compactPolygon } from '../features/airspace/normalization/source-geometry';
@@ -41,6 +46,10 @@ function convertAreaGroup(
 
 /** For a notice without an outline. Each area in its text gets every schedule of the notice. */
 function locateByText(notice: XmlNotice, text: string): Pick<Tfr, 'areas' | 'places'> {
+  // These notices describe Washington's rings, which are built in, and do not close the outer one.
+  if (isWashingtonProcedure({ text, endsAt: notice.dateExpire })) {
+    return { areas: [], places: listTextPlaces(text, [], notice.AffLocGroup[0]) };
+  }
   const { areas, unusedCoordinates } = parseTextAreas(text);
   const noticeSchedule = {
     startsAt: notice.dateEffective,

@@ -69,7 +69,7 @@ export function listRestrictedAreas({ areas, text }: Tfr): TfrArea[] {
 }
 
 /** Returns whether `tfr` states the standing rules of the areas in `WASHINGTON_AREAS`. */
-export function isWashingtonProcedure({ text, endsAt }: Tfr): boolean {
+export function isWashingtonProcedure({ text, endsAt }: Pick<Tfr, 'text' | 'endsAt'>): boolean {
   return endsAt === null && text.includes('93.335');
 }
 

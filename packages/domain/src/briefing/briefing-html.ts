@@ -7,7 +7,12 @@ import {
   UNCHECKED_TOPICS_TEXT,
   type Briefing,
 } from './briefing';
-import { AIRSPACE_STATUS_TONES, describeUnknownFindings, getSiteStatus } from './site-status';
+import {
+  AIRSPACE_STATUS_TONES,
+  describeUnknownFindings,
+  describeWeatherMinimums,
+  getSiteStatus,
+} from './site-status';
 
 /** The colors of the app's light theme. */
 const TONE_STYLES = {
@@ -17,13 +22,19 @@ const TONE_STYLES = {
   accent: 'color: #0a5566; background: #d9eaee; border: 1pt solid',
 };
 
+function renderBanner(toneStyle: string, headline: string, detail: string | null): Html {
+  return html`<p style="padding: 3pt 6pt; ${toneStyle}"><b>${headline}</b><br />${detail}</p>`;
+}
+
 /** The printed form of the app's `SiteStatusBanner`. */
 export function renderSiteStatus(briefing: Briefing): Html {
   const { airspaceStatus, headline } = getSiteStatus(briefing);
   const toneStyle = TONE_STYLES[AIRSPACE_STATUS_TONES[airspaceStatus]];
-  return html`<p style="padding: 3pt 6pt; ${toneStyle}">
-    <b>${headline}</b><br />${describeUnknownFindings(briefing)}
-  </p>`;
+  const weatherText = describeWeatherMinimums(briefing);
+  return html`
+    ${renderBanner(toneStyle, headline, describeUnknownFindings(briefing))}
+    ${weatherText !== null && renderBanner(TONE_STYLES.danger, weatherText, null)}
+  `;
 }
 
 /** Renders the briefing section of a run's document. Ages are as of the time of the briefing. */

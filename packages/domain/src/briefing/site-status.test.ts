@@ -2,11 +2,17 @@ import {
   buildBriefingInput,
   buildGridMatch,
   buildSiteInput,
+  buildWeather,
 } from '@drone-pilot/test/support/builders/briefing-builders';
 import { expect, it } from 'vitest';
 import { renderBriefing } from './briefing-html';
 import { computeBriefing } from './compute-briefing';
-import { computeSiteStatus, describeUnknownFindings, getSiteStatus } from './site-status';
+import {
+  computeSiteStatus,
+  describeUnknownFindings,
+  describeWeatherMinimums,
+  getSiteStatus,
+} from './site-status';
 
 const FINDINGS = {
   restricted: { level: 'restricted' },
@@ -55,4 +61,9 @@ it.each(['weather', 'notams', 'drone'])('does not depend on %s', (inputName) => 
 it('prints the headline', () => {
   const briefing = computeBriefing(buildSiteInput([buildGridMatch(200)]));
   expect(renderBriefing(briefing).markup).toContain('Authorization needed. LAANC up to 200 ft.');
+});
+
+it('reports weather below the minimums as a line of its own', () => {
+  const briefing = computeBriefing(buildBriefingInput({ weather: buildWeather({ visib: 1 }) }));
+  expect(describeWeatherMinimums(briefing)).toBe('Below Part 107 weather minimums: visibility');
 });

@@ -62,3 +62,11 @@ export function describeUnknownFindings({ findings }: SiteFindings): string | nu
     .map(({ title }) => title);
   return titles.length > 0 ? `Unknown: ${unique(titles).join(', ')}` : null;
 }
+
+/** Returns null unless the weather is below the minimums that bind the pilot. */
+export function describeWeatherMinimums({ findings }: SiteFindings): string | null {
+  const titles = findings
+    .filter(({ topic, level }) => topic === 'visibility' && level === 'restricted')
+    .map(({ title }) => title.toLowerCase());
+  return titles.length > 0 ? `Below Part 107 weather minimums: ${titles.join(', ')}` : null;
+}

@@ -32,7 +32,25 @@ function buildAreaAt(lat: number, lon: number) {
   return buildArea({ geometry: buildSquare({ lat, lon }) });
 }
 
+const AIRFIELD = {
+  kind: 'airfield',
+  name: 'Test',
+  type: 'airport',
+  isPublic: true,
+  position: TEST_SITE,
+};
+
+function buildVenue(startsAt: string) {
+  const events = [{ name: 'Game', startsAt, endsAt: FUTURE, isTimeAnnounced: true }];
+  return { ...buildArea(), kind: 'venue', events };
+}
+
 it.each([
+  ['an airfield', 8, {}, AIRFIELD],
+  ['an airfield', 9, { marker: 1 }, AIRFIELD],
+  ['an airfield', 11, { marker: 1, area: 1 }, AIRFIELD],
+  ['a venue during an event', 11, { area: 1 }, buildVenue(PAST)],
+  ['a venue before an event', 11, {}, buildVenue(FUTURE)],
   ['a grid', 7, { marker: 1 }, buildGridRecord()],
   ['a grid', 8, { cell: 1 }, buildGridRecord()],
   ['a grid', 12, { cell: 3 }, buildGridRecord()],
@@ -136,4 +154,12 @@ describe.each([
     const record = buildArea({ kind: 'partTimeSecurity', startsAt, endsAt });
     expect(await getFeatures([record], zoom)).toMatchObject([{ role, properties: { isActive } }]);
   });
+});
+
+it("draws Washington's areas without any layer", async () => {
+  const features = await getFeatures([], 9, computeBoundsAround({ lat: 38.9, lon: -77 }, 5));
+  expect(features.map(({ properties }) => properties.kind)).toEqual([
+    'flightRestrictedZone',
+    'specialFlightRules',
+  ]);
 });

@@ -1,7 +1,8 @@
-import type { AirspaceStatus } from '@drone-pilot/domain/briefing/briefing';
+import type { AirspaceStatus, SiteStatus } from '@drone-pilot/domain/briefing/briefing';
 import {
   AIRSPACE_STATUS_TONES,
   describeUnknownFindings,
+  describeWeatherMinimums,
   getSiteStatus,
   type SiteFindings,
 } from '@drone-pilot/domain/briefing/site-status';
@@ -26,12 +27,13 @@ const STATUS_ICONS: Record<AirspaceStatus, IconComponent> = {
   nothingFound: Info,
 };
 
-/** The headline of a site, with every unknown airspace finding named under it. */
-export function SiteStatusBanner({ briefing }: { briefing: SiteFindings }): ReactNode {
+function Banner({
+  airspaceStatus,
+  headline,
+  detail,
+}: SiteStatus & { detail: string | null }): ReactNode {
   const colors = useColors();
-  const { airspaceStatus, headline } = getSiteStatus(briefing);
   const tone = AIRSPACE_STATUS_TONES[airspaceStatus];
-  const unknownText = describeUnknownFindings(briefing);
   return (
     <View
       accessible
@@ -47,13 +49,27 @@ export function SiteStatusBanner({ briefing }: { briefing: SiteFindings }): Reac
         <Text variant="strong" color={tone}>
           {headline}
         </Text>
-        {unknownText !== null && <Text variant="caption">{unknownText}</Text>}
+        {detail !== null && <Text variant="caption">{detail}</Text>}
       </View>
     </View>
   );
 }
 
+/** The headline of a site with its unknown findings, and as prominently any weather that forbids flight. */
+export function SiteStatusBanner({ briefing }: { briefing: SiteFindings }): ReactNode {
+  const weatherText = describeWeatherMinimums(briefing);
+  return (
+    <View style={styles.banners}>
+      <Banner {...getSiteStatus(briefing)} detail={describeUnknownFindings(briefing)} />
+      {weatherText !== null && (
+        <Banner airspaceStatus="restricted" headline={weatherText} detail={null} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  banners: { gap: SPACING.sm },
   banner: { padding: SPACING.md, borderWidth: 1.5, borderRadius: RADIUS.md },
   unknown: { borderStyle: 'dashed' },
 });

@@ -70,3 +70,8 @@ it('decodes entities that are escaped twice', () => {
     "'NTL DEFENSE AIRSPACE'",
   );
 });
+
+it("does not outline the standing rules of Washington's outer ring", () => {
+  const text = 'PURSUANT TO 14 CFR 93.335, WITHIN 30NM OF 385134N0770211W';
+  expect(parseWithoutOutline(text).areas).toEqual([]);
+});
