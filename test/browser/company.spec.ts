@@ -1,6 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { purchaseCompanyPlan, logTaggedFlight, registerFromInvite } from './company-actions';
-import { pressButton, registerPilot } from './page-actions';
+import {
+  fillField,
+  generateAccountName,
+  pressButton,
+  registerPilot,
+  signInAs,
+} from './page-actions';
 
 test("an invited pilot's tagged flight appears in the company log", async ({ page, browser }) => {
   await registerPilot(page);
@@ -16,4 +22,19 @@ test("an invited pilot's tagged flight appears in the company log", async ({ pag
   await pressButton(page, 'Company log');
 
   await expect(page.getByRole('button', { name: /^North quarry/ })).toBeVisible();
+});
+
+test("a long pilot name stays inside the company log's filter", async ({ page }) => {
+  const displayName = 'Wolfeschlegelsteinhausen'.repeat(4);
+  await signInAs(page, generateAccountName());
+  await fillField(page, 'Display name', displayName);
+  await pressButton(page, 'Save');
+  await purchaseCompanyPlan(page);
+  await pressButton(page, 'Company log');
+  await pressButton(page, 'Hours per pilot');
+
+  await page.getByRole('radio', { name: displayName }).click();
+
+  const label = page.getByRole('button', { name: displayName }).getByText(displayName);
+  await expect(label).toBeInViewport({ ratio: 1 });
 });

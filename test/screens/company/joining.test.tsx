@@ -105,6 +105,16 @@ describe('a pilot with a tagged flight that the company cannot see', () => {
     expect(alertSpy.mock.lastCall[1]).toContain('\n\nMar 1, 2026 · Quarry\n\n');
   });
 
+  it('is told that the flights are unknown if the sync fails', async () => {
+    const alertSpy = answerAlertsWith('Send request');
+    pilot.stubResponse('/sync/pull', { code: 'internal_error', message: '' }, 500);
+
+    await requestFromInvite();
+
+    await screen.findByText('Waiting for approval');
+    expect(alertSpy.mock.lastCall[1]).toContain("couldn't sync");
+  });
+
   it('sends no request after Cancel', async () => {
     const alertSpy = answerAlertsWith('Cancel');
 

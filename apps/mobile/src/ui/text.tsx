@@ -28,5 +28,7 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   const colors = useColors();
-  return <NativeText {...props} style={[textStyles[variant], { color: colors[color] }, style]} />;
+  // Without `minWidth`, a browser makes the text in a row as wide as its longest word.
+  const baseStyle = { color: colors[color], minWidth: 0 };
+  return <NativeText {...props} style={[textStyles[variant], baseStyle, style]} />;
 }

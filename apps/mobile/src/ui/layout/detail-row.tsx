@@ -37,5 +37,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.rule,
   },
   label: { minWidth: 92 },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0 },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 }));

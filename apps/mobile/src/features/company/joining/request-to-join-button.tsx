@@ -4,10 +4,14 @@ import { listTaggedFlights } from '@drone-pilot/local-store/repositories/tagged-
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { confirmAction } from '../../../platform/dialogs';
+import { attemptSync } from '../../../session/attempt-sync';
 import { useUserSession } from '../../../session/user-session';
 import { OnlineButton } from '../company-action-button';
 import { useCompanyStatus } from '../company-status';
 import { useCompanyAction } from '../use-company-action';
+
+const UNSYNCED_MESSAGE =
+  "Once you're approved, the company sees every flight that has its tag. Your logbook couldn't sync, so they can't be listed now.";
 
 interface RequestToJoinButtonProps extends Omit<ComponentProps<typeof OnlineButton>, 'onPress'> {
   company: Company;
@@ -27,19 +31,19 @@ export function RequestToJoinButton({
   );
 
   async function confirmRevealedFlights(): Promise<boolean> {
+    // This downloads the tags from other devices, and uploads a new pilot's name for the owner.
+    const isSynced = await attemptSync(syncScheduler);
     const flights = await listTaggedFlights(store, company.id, formerCompany?.leaveDate);
-    if (flights.length === 0) return true;
+    if (isSynced && flights.length === 0) return true;
     return confirmAction({
       title: `Share tagged flights with ${company.name}?`,
-      message: describeRevealedFlights(flights),
+      message: isSynced ? describeRevealedFlights(flights) : UNSYNCED_MESSAGE,
       confirmLabel: 'Send request',
       isDestructive: false,
     });
   }
 
   const action = useCompanyAction("Couldn't send the request", async (sendCommand) => {
-    // This uploads a new pilot's name for the owner, and downloads the tags from other devices.
-    await syncScheduler.requestSync();
     const isConfirmed = await confirmRevealedFlights();
     if (isConfirmed) await sendCommand('PUT', `${resourcePath}/join-request`);
     return isConfirmed;

@@ -85,6 +85,6 @@ export function CompanyLogFilters({
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexGrow: 1 },
+  toggle: { flexGrow: 1, maxWidth: '100%' },
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
 });

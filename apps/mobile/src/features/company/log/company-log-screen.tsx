@@ -35,7 +35,7 @@ function PilotLogRow({ pilotId, pilotName, entry }: CompanyLogRow): ReactNode {
   const params = { pilotId, entryId: entry.id };
   return (
     <LogRow entry={entry} onPress={() => router.push({ pathname: '/company/entry', params })}>
-      <Text variant="label" color="accent">
+      <Text variant="label" color="accent" numberOfLines={1}>
         {pilotName}
       </Text>
     </LogRow>
