@@ -42,7 +42,7 @@ export function useValidatedForm<Values extends object, Fields>({
 
   const form = useForm({
     defaultValues,
-    onSubmitMeta: {} as Partial<Values>,
+    onSubmitMeta: {},
     async onSubmit({ value, meta: overrides }) {
       const result = parseValues({ ...value, ...overrides });
       if (result.isValid) return onSubmit(result.fields, overrides);

@@ -64,7 +64,9 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
       unsubscribe();
       setProgress(null);
     }
-    return { hasAllLayers: !Object.values(await getLayerStatuses(store)).includes(null) };
+    // `store` is outdated if a read found it corrupt during the download.
+    const statuses = await getLayerStatuses(await getAirspaceStore(sqlite));
+    return { hasAllLayers: !Object.values(statuses).includes(null) };
   }
 
   const { errorUpdatedAt, dataUpdatedAt, refetch } = useQuery({
