@@ -90,11 +90,16 @@ export function describeUnreadableTfrs(tfrs: Tfr[]): string | null {
 /** A nationwide notice ranks after the notices of the region, and before those of other regions. */
 const NATIONWIDE_RANK_DISTANCE_NM = 100;
 
-function computeTfrDistanceNm({ places = [], areas }: Tfr, position: Position): number {
-  const centers = [
+/** Returns the centers of the places and areas of a TFR. A nationwide notice has none. */
+export function listTfrCenters({ places = [], areas }: Tfr): Position[] {
+  return [
     ...places.map((place) => place.position),
     ...areas.map((area) => computeCenter(area.geometry)),
   ];
+}
+
+function computeTfrDistanceNm(tfr: Tfr, position: Position): number {
+  const centers = listTfrCenters(tfr);
   if (centers.length === 0) return NATIONWIDE_RANK_DISTANCE_NM;
   return Math.min(...centers.map((center) => computeDistanceNm(position, center)));
 }

@@ -25,7 +25,7 @@ const STYLES = {
     label: 'Expect low aircraft (zoom in to see)',
     group: 'airports',
     color: 'airfield',
-    fillOpacity: 0,
+    fillOpacity: 0.03,
     isDashed: true,
   },
   classE2: {

@@ -1,4 +1,4 @@
-import { isTfrActive, type Tfr } from '@drone-pilot/domain/airspace/tfr';
+import { isTfrActive, listTfrCenters, type Tfr } from '@drone-pilot/domain/airspace/tfr';
 import { formatPeriod } from '@drone-pilot/domain/airspace/tfr-schedule';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { ReactNode } from 'react';
@@ -33,7 +33,7 @@ export function TfrRow({
       <Text>{tfr.title}</Text>
       <Text variant="caption" color="textMuted">
         {tfr.isParsed
-          ? joinDetails([formatPeriod(tfr), tfr.regulation])
+          ? joinDetails([formatPeriod(tfr, listTfrCenters(tfr)[0]), tfr.regulation])
           : "This notice couldn't be read in full. Look it up at tfr.faa.gov."}
       </Text>
       <TfrText tfr={tfr} isInitiallyExpanded={isInitiallyExpanded} />
