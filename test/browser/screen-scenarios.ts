@@ -52,7 +52,7 @@ const OFFLINE_TEXT_BY_PATH: Record<string, string> = {
   '/': OFFLINE_TEXT,
   '/recently-deleted': OFFLINE_TEXT,
   '/station-search': OFFLINE_TEXT,
-  [`/briefing?${POSITION_QUERY}`]: 'Stale. Last known:',
+  [`/briefing?${POSITION_QUERY}`]: 'Last known:',
   [`/notams?${POSITION_QUERY}`]: 'This is a saved result',
   '/company': OFFLINE_TEXT,
   '/create-company': OFFLINE_TEXT,

@@ -1,4 +1,4 @@
-import type { AirspaceArea } from '@drone-pilot/domain/airspace/airspace-area';
+import { AREA_DEFAULTS, type AirspaceArea } from '@drone-pilot/domain/airspace/airspace-area';
 import { SURFACE } from '@drone-pilot/domain/airspace/altitude';
 import { buildRectangle, computeBoundsAround } from '@drone-pilot/domain/geometry/geometry';
 import { getGridCellIndex, type GridRecord } from '@drone-pilot/domain/airspace/grid';
@@ -16,12 +16,7 @@ export function buildArea(overrides: Partial<AirspaceArea> = {}): AirspaceArea {
   return {
     kind: 'prohibited',
     name: 'P-1',
-    floor: SURFACE,
-    ceiling: null,
-    timesOfUse: null,
-    agency: null,
-    startsAt: null,
-    endsAt: null,
+    ...AREA_DEFAULTS,
     geometry: buildSquare(),
     ...overrides,
   };

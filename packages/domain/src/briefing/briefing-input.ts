@@ -59,9 +59,3 @@ export type BriefingRule = (input: BriefingInput) => Finding[];
 
 /** The part of a finding that depends on the data. */
 export type Assessment = Pick<Finding, 'level' | 'detail' | 'altitudeLimitFt'>;
-
-/** Stale data turns "nothing found" into unknown. Any other level is kept. */
-export function applyStaleness(assessment: Assessment, isStale: boolean): Assessment {
-  if (!isStale || assessment.level !== 'nothingFound') return assessment;
-  return { level: 'unknown', detail: `Stale. Last known: ${assessment.detail}` };
-}

@@ -4,12 +4,8 @@ import { findLowestBaseFt } from '../weather/flight-category';
 import { isMetarStale, type Metar } from '../weather/metar';
 import { findTafPeriods, isTafStale, type Taf } from '../weather/taf';
 import type { Finding } from './briefing';
-import {
-  applyStaleness,
-  LOOKAHEAD_MS,
-  type Assessment,
-  type BriefingInput,
-} from './briefing-input';
+import { LOOKAHEAD_MS, type Assessment, type BriefingInput } from './briefing-input';
+import { applyDataGap } from './data-gap';
 import {
   getPeakWindKt,
   listWeatherHazards,
@@ -89,11 +85,9 @@ export function checkForecast(input: BriefingInput): Finding[] {
 
   const { taf } = input.weather.forecast;
   const isStale = input.weather.isFallback || isTafStale(taf, input.currentTime);
-  return [
-    {
-      ...labels,
-      ...applyStaleness(assessForecast(taf, input), isStale),
-      dataTimestamp: taf.issuedAt,
-    },
-  ];
+  const header = { ...labels, dataTimestamp: taf.issuedAt };
+  return applyDataGap(
+    [{ ...header, ...assessForecast(taf, input) }],
+    isStale ? { ...header, detail: 'Stale. There may be a newer forecast.' } : null,
+  );
 }

@@ -5,7 +5,8 @@ import { findLowestBaseFt } from '../weather/flight-category';
 import { isMetarStale, type Metar } from '../weather/metar';
 import type { Station } from '../weather/weather-report';
 import type { Finding } from './briefing';
-import { applyStaleness, type Assessment, type BriefingInput } from './briefing-input';
+import type { Assessment, BriefingInput } from './briefing-input';
+import { applyDataGap } from './data-gap';
 import {
   getPeakWindKt,
   listWeatherHazards,
@@ -27,13 +28,11 @@ function checkMetar(
   }
   const { metar, station } = weather.observation;
   const isStale = weather.isFallback || isMetarStale(metar, currentTime);
-  return [
-    {
-      ...labels,
-      ...applyStaleness(assessMetar(metar, station), isStale),
-      dataTimestamp: metar.observedAt,
-    },
-  ];
+  const header = { ...labels, dataTimestamp: metar.observedAt };
+  return applyDataGap(
+    [{ ...header, ...assessMetar(metar, station) }],
+    isStale ? { ...header, detail: 'Stale. Conditions may have changed.' } : null,
+  );
 }
 
 export function checkVisibility(input: BriefingInput): Finding[] {
