@@ -7,50 +7,6 @@ import { createSignedInDevice } from '../test-account';
 import { answerAlertsWith, fillField, pressButton, pressControl, saveForm } from '../user-actions';
 import { createDeviceWithRun } from './run-device';
 
-it('selects the aircraft type of the picked fleet drone', async () => {
-  const drones = [buildDrone(), buildDrone({ nickname: 'Tiltrotor', type: 'vtol' })];
-  launchApp(
-    await createSignedInDevice(({ store }) => addRecords(store, 'drone', drones)),
-    '/checklist',
-  );
-
-  await pressControl('radio', /^Tiltrotor/);
-
-  expect(screen.getByRole('radio', { name: /^VTOL hybrid/ })).toBeChecked();
-});
-
-it.each([
-  ['Multirotor', true],
-  ['Not in my fleet', false],
-])(
-  'after pressing %j, the fleet multirotor is selected: %s',
-  async (optionName, isDroneSelected) => {
-    const device = await createSignedInDevice(({ store }) =>
-      addRecords(store, 'drone', [buildDrone()]),
-    );
-    launchApp(device, '/checklist');
-    await screen.findByText('Work quad');
-
-    await pressControl('radio', new RegExp(`^${optionName}`));
-
-    expect(
-      screen.getByRole('radio', { name: /^Work quad/, checked: isDroneSelected }),
-    ).toBeOnTheScreen();
-  },
-);
-
-it('hides a retired drone from the picker', async () => {
-  const drones = [buildDrone(), buildDrone({ nickname: 'Old quad', retired: true })];
-  launchApp(
-    await createSignedInDevice(({ store }) => addRecords(store, 'drone', drones)),
-    '/checklist',
-  );
-
-  await screen.findByText('Work quad');
-
-  expect(screen.queryByText('Old quad')).not.toBeOnTheScreen();
-});
-
 it('disables Complete while an item is unanswered', async () => {
   const device = await createDeviceWithRun(buildAnsweredRun({ fatigue: { result: null } }));
 

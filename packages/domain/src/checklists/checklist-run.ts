@@ -3,7 +3,7 @@ import { briefingSchema } from '../briefing/briefing';
 import { droneTypeSchema } from '../fleet/drone';
 import type { SyncedRecord } from '../records/record-stamp';
 import { idSchema } from '../values/id';
-import { latitudeSchema, longitudeSchema } from '../values/position';
+import { latitudeSchema, longitudeSchema, positionSchema } from '../values/position';
 import { createTextSchema, shortTextSchema } from '../values/text';
 import { timestampSchema } from '../values/time';
 import { checklistTemplateSchema, itemKeySchema } from './checklist-template';
@@ -67,6 +67,10 @@ const runShapeSchema = z.object({
   briefing: briefingSchema.nullable(),
   /** The No-go run that this run rechecks. */
   previousRunId: idSchema.nullable(),
+  /** The rounded position at which the answers and the METAR were recorded. */
+  areaPosition: positionSchema.nullable().default(null),
+  /** When the run was last continued after a long pause or at another site. */
+  resumedAt: timestampSchema.nullable().default(null),
 });
 
 export type ChecklistRunFields = z.infer<typeof runShapeSchema>;

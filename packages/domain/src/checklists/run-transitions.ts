@@ -31,11 +31,29 @@ export const INITIAL_RUN_STATE = {
   lat: null,
   lon: null,
   briefing: null,
+  resumedAt: null,
   completedAt: null,
   outcome: 'inProgress',
 } satisfies Partial<ChecklistRunFields>;
 
 const EMPTY_ANSWER: ChecklistAnswer = { result: null, note: '', answeredAt: null };
+
+/** Returns the fields that a run copies from `profile` and, if there is one, from `drone`. */
+export function getPilotAndAircraftFields(
+  profile: ProfileFields,
+  drone: Drone | null,
+): Pick<ChecklistRunFields, 'pilotName' | 'certificateNumber'> & Partial<ChecklistRunFields> {
+  return {
+    pilotName: profile.displayName,
+    certificateNumber: profile.certificateNumber ?? '',
+    ...(drone && {
+      droneId: drone.id,
+      droneNickname: drone.nickname,
+      droneModel: drone.model,
+      registration: drone.registration,
+    }),
+  };
+}
 
 export function createRun({
   template,
@@ -45,18 +63,18 @@ export function createRun({
 }: NewRunOptions): ChecklistRunFields {
   return {
     templateId: template.id,
-    pilotName: profile.displayName,
-    certificateNumber: profile.certificateNumber ?? '',
-    droneId: drone?.id ?? null,
-    droneNickname: drone?.nickname ?? '',
-    droneModel: drone?.model ?? '',
+    droneId: null,
+    droneNickname: '',
+    droneModel: '',
     droneType: template.aircraftType,
-    registration: drone?.registration ?? '',
+    registration: '',
+    ...getPilotAndAircraftFields(profile, drone),
     startedAt: currentTime.toISOString(),
     sections: template.sections,
     siteName: '',
     authorizationReference: '',
     previousRunId: null,
+    areaPosition: null,
     ...INITIAL_RUN_STATE,
   };
 }

@@ -1,7 +1,9 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
-import { desc, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
 import { pick } from 'remeda';
 import type { LocalStore } from '../local-store';
+import { drones } from '../schema/drones';
+import { logs } from '../schema/logs';
 import { runs } from '../schema/runs';
 
 const SUMMARY_FIELD_NAMES = [
@@ -35,4 +37,18 @@ export function listCompletedRuns(
       .limit(limit)
       .offset(offset),
   );
+}
+
+/** Returns the drone in service with the newest real flight, or null if none has flown. */
+export async function findLastFlownDroneId(store: LocalStore): Promise<string | null> {
+  const [drone] = await store.database.runQuery((executor) =>
+    executor
+      .select({ id: drones.id })
+      .from(logs)
+      .innerJoin(drones, eq(drones.id, logs.droneId))
+      .where(and(eq(logs.isSimulator, false), eq(drones.retired, false)))
+      .orderBy(desc(logs.date), desc(logs.startTime), desc(logs.createdAt))
+      .limit(1),
+  );
+  return drone?.id ?? null;
 }

@@ -1,5 +1,6 @@
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPES } from '@drone-pilot/domain/logbook/flight-log';
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createUnsyncedIndex, recordColumns } from './sync-columns';
 
@@ -42,5 +43,8 @@ export const logs = sqliteTable(
       table.id,
     ),
     index('logs_drone').on(table.droneId, table.isSimulator, table.date),
+    index('logs_run')
+      .on(table.checklistRunId)
+      .where(sql`checklist_run_id is not null`),
   ],
 );

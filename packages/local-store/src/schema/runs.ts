@@ -33,9 +33,12 @@ export const runs = sqliteTable(
     briefing: text({ mode: 'json' }).$type<ChecklistRunFields['briefing']>(),
     sections: text({ mode: 'json' }).$type<ChecklistRunFields['sections']>().notNull(),
     answers: text({ mode: 'json' }).$type<ChecklistRunFields['answers']>().notNull(),
+    areaPosition: text({ mode: 'json' }).$type<ChecklistRunFields['areaPosition']>(),
+    resumedAt: text(),
   },
   (table) => [
     createUnsyncedIndex('runs', table.syncStatus),
     index('runs_page').on(table.completedAt, table.id),
+    index('runs_previous').on(table.previousRunId),
   ],
 );

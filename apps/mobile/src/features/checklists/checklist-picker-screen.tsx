@@ -1,30 +1,29 @@
 import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
 import { addCustomItems } from '@drone-pilot/domain/checklists/custom-item';
 import { listItems } from '@drone-pilot/domain/checklists/run-progress';
-import { createRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { DRONE_TYPE_LABELS, DRONE_TYPES, type DroneType } from '@drone-pilot/domain/fleet/drone';
 import { formatCount } from '@drone-pilot/domain/values/text';
-import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
-import { listCustomItems } from '@drone-pilot/local-store/repositories/custom-item-repository';
+import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import { router } from 'expo-router';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useLocalMutation } from '../../session/local-queries';
-import { Button } from '../../ui/controls/button';
+import { useLocalQuery } from '../../session/local-queries';
 import { ListRow } from '../../ui/layout/list-row';
 import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
+import { SectionBlock } from '../../ui/layout/section-block';
 import { Text } from '../../ui/text';
 import { useCustomItems } from '../custom-items/use-custom-items';
 import { DRONE_TYPE_ICONS } from '../fleet/drone-type-display';
 import { useActiveDrones } from '../fleet/use-drones';
-import { useProfile } from '../profile/profile-context';
 import { useRunsInProgress } from './run-queries';
 import { RunRow } from '../../components/checklist/run-row';
+import { StartRunButton } from '../../components/checklist/start-run-button';
+import { AircraftFields, type AircraftTexts } from './editor/aircraft-fields';
 
 /** A fleet drone, or an aircraft type without a drone. */
 interface AircraftSelection {
@@ -33,15 +32,25 @@ interface AircraftSelection {
 }
 
 export function ChecklistPickerScreen(): ReactNode {
-  const profile = useProfile();
   const dronesQuery = useActiveDrones();
+  const lastFlownQuery = useLocalQuery(
+    ['log', 'drone'],
+    ['last-flown-drone'],
+    findLastFlownDroneId,
+  );
   const runsInProgress = useRunsInProgress().data ?? [];
   const customItems = useCustomItems().data ?? [];
   const [selection, setSelection] = useState<AircraftSelection | null>(null);
+  const [typedAircraft, setTypedAircraft] = useState<AircraftTexts>({
+    droneModel: '',
+    registration: '',
+  });
 
   const drones = dronesQuery.data ?? [];
-  const onlyDrone = drones.length === 1 ? drones[0] : undefined;
-  const selectedDrone = selection ? drones.find(({ id }) => id === selection.droneId) : onlyDrone;
+  const defaultDrone = drones.find(({ id }) => id === lastFlownQuery.data) ?? drones[0];
+  const selectedDrone = selection
+    ? drones.find(({ id }) => id === selection.droneId)
+    : defaultDrone;
   const selectedType = selectedDrone?.type ?? selection?.droneType ?? 'multirotor';
 
   function selectType(droneType: DroneType): void {
@@ -49,27 +58,18 @@ export function ChecklistPickerScreen(): ReactNode {
     if (droneType !== selectedDrone?.type) setSelection({ droneType });
   }
 
-  const runStart = useLocalMutation("Couldn't start the checklist", async (store) => {
-    const id = store.generateId();
-    const run = createRun({
-      template: addCustomItems(getBuiltInTemplate(selectedType), await listCustomItems(store)),
-      profile,
-      drone: selectedDrone ?? null,
-      currentTime: store.clock.getCurrentTime(),
-    });
-    await saveRecord(store, 'run', id, run);
-    router.push(`/runs/${id}`);
-  });
-
   return (
     <Screen
       title="Checklist"
       footer={
-        <Button
+        <StartRunButton
           label={`Start ${DRONE_TYPE_LABELS[selectedType]} checklist`}
-          isDisabled={dronesQuery.isPending}
-          isBusy={runStart.isPending}
-          onPress={runStart.mutate}
+          request={
+            selectedDrone
+              ? { aircraft: selectedDrone }
+              : { aircraft: selectedType, prefill: typedAircraft }
+          }
+          isDisabled={dronesQuery.isPending || lastFlownQuery.isPending}
         />
       }
     >
@@ -113,6 +113,14 @@ export function ChecklistPickerScreen(): ReactNode {
             subtitle="Its details go on the record and into your log."
             onPress={() => router.push('/drone')}
           />
+        )}
+        {dronesQuery.isSuccess && !selectedDrone && (
+          <SectionBlock>
+            <AircraftFields
+              texts={typedAircraft}
+              onChange={(update) => setTypedAircraft({ ...typedAircraft, ...update })}
+            />
+          </SectionBlock>
         )}
       </Section>
       <Section title="Aircraft type">

@@ -57,6 +57,8 @@ export const runs = pgTable(
     authorizationReference: text().notNull().default(''),
     briefing: jsonb().$type<ChecklistRunFields['briefing']>(),
     previousRunId: uuid(),
+    areaPosition: jsonb().$type<ChecklistRunFields['areaPosition']>(),
+    resumedAt: isoTimestamp(),
   },
   (table) => [
     ...createSyncConstraints('runs', table),

@@ -1,0 +1,49 @@
+import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
+import type { ChecklistRunFields } from '@drone-pilot/domain/checklists/checklist-run';
+import { addCustomItems } from '@drone-pilot/domain/checklists/custom-item';
+import { applyRecreationalWording } from '@drone-pilot/domain/checklists/recreational-items';
+import { createRun } from '@drone-pilot/domain/checklists/run-transitions';
+import type { Drone, DroneType } from '@drone-pilot/domain/fleet/drone';
+import { PROFILE_ID, type Profile } from '@drone-pilot/domain/profile/profile';
+import type { LocalStore } from '../local-store';
+import { findRecord, saveRecord } from '../records/record-repository';
+import { listCustomItems } from './custom-item-repository';
+
+/** The fields of a run that the pilot types. */
+export type RunTexts = Pick<
+  ChecklistRunFields,
+  'siteName' | 'authorizationReference' | 'droneModel' | 'registration'
+>;
+
+export interface RunRequest {
+  /** A fleet drone, or the type of an aircraft outside the fleet. */
+  aircraft: Drone | DroneType;
+  prefill?: Partial<RunTexts>;
+}
+
+async function getProfile(store: LocalStore): Promise<Profile> {
+  const profile = await findRecord(store, 'profile', PROFILE_ID);
+  if (!profile) throw new Error(`profile ${PROFILE_ID} does not exist`);
+  return profile;
+}
+
+/** Stores a new run with the pilot's wording and own items, and returns its ID. */
+export async function startRun(
+  store: LocalStore,
+  { aircraft, prefill }: RunRequest,
+): Promise<string> {
+  const [drone, droneType] =
+    typeof aircraft === 'string' ? [null, aircraft] : [aircraft, aircraft.type];
+  const profile = await getProfile(store);
+  const builtInTemplate = getBuiltInTemplate(droneType);
+  const template = addCustomItems(
+    profile.pilotCategory === 'recreational'
+      ? applyRecreationalWording(builtInTemplate)
+      : builtInTemplate,
+    await listCustomItems(store),
+  );
+  const run = createRun({ template, profile, drone, currentTime: store.clock.getCurrentTime() });
+  const id = store.generateId();
+  await saveRecord(store, 'run', id, { ...run, ...prefill });
+  return id;
+}
