@@ -12,6 +12,8 @@ const ESM_PACKAGE_PREFIXES = [
   'ofetch',
   'destr',
   'ufo',
+  'polylabel',
+  'tinyqueue',
   'p-limit',
   'yocto-queue',
 ];
