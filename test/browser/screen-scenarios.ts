@@ -74,6 +74,12 @@ async function inspectSampleAccountScreens(page: Page, inspectScreen: InspectScr
   await inspectScreen(page, 'Map point');
   await inspectOffline(page, inspectScreen, 'Map point', 'Offline.');
 
+  await page.goto('/station-search');
+  await fillField(page, 'Station or place', '621 Magnolia Ave');
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Use this point');
+  await inspectScreen(page, '/site-picker');
+
   for (const [path, loadedText] of Object.entries(LOADED_TEXT_BY_PATH)) {
     await page.goto(path);
     await waitForText(page, loadedText);

@@ -49,7 +49,7 @@ export async function registerFeatures(
     registerAirspaceRoutes(sessionScope, dependencies);
     registerCompanyRoutes(sessionScope, dependencies);
     registerNotamRoutes(sessionScope, dependencies);
-    registerSearchRoutes(sessionScope, stationDirectory);
+    registerSearchRoutes(sessionScope, dependencies, stationDirectory);
     registerSupportRoutes(sessionScope, dependencies);
     registerWeatherRoutes(sessionScope, dependencies, stationDirectory);
     done();

@@ -5,6 +5,7 @@ import type { Database } from './database/database';
 import type { GoogleTokenVerifier } from './features/auth/google-token-verifier';
 import type { JobQueue } from './database/job-queue';
 import type { Mailer } from './features/mail/mailer';
+import type { Geocoder } from './features/search/geocoder';
 import type { WeatherSource } from './features/weather/weather-source';
 import type { NotamSource } from './features/notams/notam-source';
 import type { AirspaceSource } from './features/airspace/airspace-source';
@@ -49,6 +50,7 @@ export interface ServerDependencies {
   jobQueue: JobQueue;
   googleTokenVerifier: GoogleTokenVerifier;
   mailer: Mailer;
+  geocoder: Geocoder;
   weatherSource: WeatherSource;
   /** Null without NOTAM credentials. */
   notamSource: NotamSource | null;

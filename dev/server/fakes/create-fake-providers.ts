@@ -1,5 +1,6 @@
 import type { Clock } from '@drone-pilot/domain/values/time';
 import type { Providers } from '@drone-pilot/server/server-dependencies';
+import { createFakeGeocoder } from './fake-geocoder';
 import { createFakeGoogleTokenVerifier } from './fake-google';
 import { createFakeMailer } from './fake-mailer';
 import { createFakeWeatherSource } from './fake-weather-source';
@@ -12,6 +13,7 @@ export function createFakeProviders(clock: Clock): Providers {
   return {
     googleTokenVerifier: createFakeGoogleTokenVerifier(),
     mailer: createFakeMailer(),
+    geocoder: createFakeGeocoder(),
     weatherSource: createFakeWeatherSource(clock),
     notamSource: createFakeNotamSource(clock),
     airspaceSource: createFakeAirspaceSource(clock),

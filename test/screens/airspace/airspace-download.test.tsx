@@ -117,15 +117,6 @@ describe('the map with saved airspace', () => {
     ).toBeOnTheScreen();
   });
 
-  it('disables search offline', async () => {
-    const device = await createDeviceWithAirspace();
-    device.setOnline(false);
-
-    await launchMap(device);
-
-    expect(screen.getByLabelText('Search places')).toBeDisabled();
-  });
-
   it("warns when the server's last TFR read is older than 1 hour", async () => {
     const device = await createDeviceWithAirspace();
     const manifest = await device.apiClient.sendRequest(AIRSPACE_MANIFEST_PATH, {

@@ -9,6 +9,7 @@ import { AirspaceProvider } from '../features/airspace/airspace-provider';
 import { CompanySessionEffects } from '../features/company/company-session-effects';
 import { ProfileContext } from '../features/profile/profile-context';
 import { ProfileSetupScreen } from '../features/profile/profile-setup-screen';
+import { SitePickerProvider } from '../features/search/site-picker-provider';
 import { useRecord } from '../session/local-queries';
 import { useSessionState } from '../session/session-provider';
 import { UserSessionContext } from '../session/user-session';
@@ -45,7 +46,7 @@ function ProfileGate({ children }: PropsWithChildren): ReactNode {
           profile ? (
             <ProfileContext value={profile}>
               <AirspaceProvider>
-                {children}
+                <SitePickerProvider>{children}</SitePickerProvider>
                 <CompanySessionEffects />
               </AirspaceProvider>
             </ProfileContext>

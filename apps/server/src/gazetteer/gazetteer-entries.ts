@@ -1,4 +1,5 @@
-import type { Place } from '@drone-pilot/domain/search/place';
+import type { LandmarkType, Place } from '@drone-pilot/domain/search/place';
+import type { Position } from '@drone-pilot/domain/values/position';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { Station } from '@drone-pilot/domain/weather/weather-report';
 import type { Airport, City } from '../bundled-data';
@@ -6,6 +7,15 @@ import { normalizeSearchText } from './search-text';
 
 /** A private airport ranks as if it were this much smaller. */
 const PRIVATE_AIRPORT_DIVISOR = 100;
+
+/** A landmark ranks like a town of this population. */
+const LANDMARK_WEIGHT = 20_000;
+
+/** The source's name can lack the `keywords` that a pilot adds to it, as in "Yosemite". */
+const LANDMARK_TEXTS: Record<LandmarkType, { label: string; keywords: string }> = {
+  park: { label: 'National Park Service land', keywords: 'national park' },
+  stadium: { label: 'Stadium', keywords: 'stadium' },
+};
 
 export interface GazetteerEntry {
   place: Place;
@@ -75,5 +85,21 @@ export function createStationEntry({
     keywords: ` ${normalizeSearchText(`${name} weather station ${id}`)}`,
     identifiers: [id],
     weight: 0,
+  };
+}
+
+export function createLandmarkEntry(
+  { type, name, position }: { type: LandmarkType; name: string; position: Position },
+  nearestCity: Place | null,
+): GazetteerEntry {
+  const { label, keywords } = LANDMARK_TEXTS[type];
+  const detail = nearestCity ? `${label} near ${nearestCity.name}` : label;
+  return {
+    place: { kind: 'coordinates', landmarkType: type, name, detail, position },
+    state: nearestCity?.name.split(', ').at(-1) ?? '',
+    name: normalizeSearchText(name),
+    keywords: ` ${normalizeSearchText(`${name} ${keywords}`)}`,
+    identifiers: [],
+    weight: LANDMARK_WEIGHT,
   };
 }

@@ -6,7 +6,7 @@ import { loadGazetteer } from './gazetteer';
 it('finds every bundled station by its ID', () => {
   const { searchPlaces } = loadGazetteer();
   const missingStations = readBundledList('stations').filter(
-    ({ id, position }) => !isDeepEqual(searchPlaces(id, new Map())[0]?.position, position),
+    ({ id, position }) => !isDeepEqual(searchPlaces(id, [])[0]?.position, position),
   );
   expect(missingStations).toEqual([]);
 });

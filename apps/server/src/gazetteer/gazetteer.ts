@@ -1,18 +1,17 @@
 import { createCoordinatesPlace, parseCoordinates } from '@drone-pilot/domain/search/coordinates';
 import { findNearbyItems } from '@drone-pilot/domain/search/nearby';
-import type { Place } from '@drone-pilot/domain/search/place';
+import { MAX_SEARCH_RESULT_COUNT, type Place } from '@drone-pilot/domain/search/place';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { readBundledList } from '../bundled-data';
 import { createAirportEntry, createCityEntry } from './gazetteer-entries';
 import { buildNameIndex, searchNameIndexes, type NameIndex } from './name-index';
 
-const MAX_RESULT_COUNT = 6;
 const MAX_CITY_DISTANCE_NM = 30;
 const ZIP_CODE_PATTERN = /(?:^|\s)(\d{5})(?:-\d{4})?$/;
 
 export interface Gazetteer {
-  /** Searches the bundled places and `stationNameIndex`. Returns the best match first. */
-  searchPlaces: (text: string, stationNameIndex: NameIndex) => Place[];
+  /** Searches the bundled places and `otherIndexes`. Returns the best match first. */
+  searchPlaces: (text: string, otherIndexes: NameIndex[]) => Place[];
   findNearestCity: (position: Position) => Place | null;
 }
 
@@ -37,14 +36,14 @@ export function loadGazetteer(): Gazetteer {
 
   return {
     findNearestCity,
-    searchPlaces(untrimmedText, stationNameIndex) {
+    searchPlaces(untrimmedText, otherIndexes) {
       const text = untrimmedText.trim();
       const position = parseCoordinates(text);
       if (position) return [createCoordinatesPlace(position)];
       const [, zipCode] = ZIP_CODE_PATTERN.exec(text) ?? [];
       if (zipCode) return searchZipCodes(zipCode);
-      return searchNameIndexes([nameIndex, stationNameIndex], text)
-        .slice(0, MAX_RESULT_COUNT)
+      return searchNameIndexes([nameIndex, ...otherIndexes], text)
+        .slice(0, MAX_SEARCH_RESULT_COUNT)
         .map(({ place }) => place);
     },
   };

@@ -32,16 +32,17 @@ export function normalizeSearchText(text: string): string {
   return words?.map((word) => WORDS_BY_ABBREVIATION.get(word) ?? word).join(' ') ?? '';
 }
 
+const STATE_SUFFIXES = Object.entries(STATE_NAMES).flatMap(([state, stateName]) =>
+  [state, stateName].map((spelling) => ({ state, suffix: ` ${normalizeSearchText(spelling)}` })),
+);
+
 /** Returns each reading of `text`: "port washington" is a name, and also "port" in Washington. */
 export function parseSearchTerms(text: string): SearchTerm[] {
   const name = normalizeSearchText(text);
   if (name === '') return [];
 
-  const termsWithState = Object.entries(STATE_NAMES).flatMap(([state, stateName]) =>
-    [state, stateName]
-      .map((spelling) => ` ${normalizeSearchText(spelling)}`)
-      .filter((suffix) => name.endsWith(suffix))
-      .map((suffix) => ({ name: name.slice(0, -suffix.length), state })),
+  const termsWithState = STATE_SUFFIXES.filter(({ suffix }) => name.endsWith(suffix)).map(
+    ({ state, suffix }) => ({ name: name.slice(0, -suffix.length), state }),
   );
   return [{ name, state: null }, ...termsWithState];
 }

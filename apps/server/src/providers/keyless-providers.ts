@@ -2,14 +2,16 @@ import { addBundledAirfields } from '../features/airspace/bundled-airfields';
 import type { ServerDependencies } from '../server-dependencies';
 import { createArcGisSource } from './arcgis';
 import { AWC_URL, createAwcWeatherSource } from './awc';
+import { CENSUS_GEOCODER_URL, createCensusGeocoder } from './census';
 import { createFaaTfrSource, TFR_BASE_URL } from './tfr';
 
 /** The real services that need no credentials. */
 export function createKeylessProviders(): Pick<
   ServerDependencies,
-  'weatherSource' | 'airspaceSource' | 'tfrSource'
+  'geocoder' | 'weatherSource' | 'airspaceSource' | 'tfrSource'
 > {
   return {
+    geocoder: createCensusGeocoder(CENSUS_GEOCODER_URL),
     weatherSource: createAwcWeatherSource(AWC_URL),
     airspaceSource: addBundledAirfields(createArcGisSource()),
     tfrSource: createFaaTfrSource({ baseUrl: TFR_BASE_URL }),

@@ -1,21 +1,27 @@
-import { formatPosition, positionSchema, type Position } from '../values/position';
+import { formatPosition, type Position } from '../values/position';
+import { parseCoordinatePair } from './coordinate-pair';
+import { containsLink, parseMapLink } from './map-link';
 import type { Place } from './place';
-
-const COORDINATES_PATTERN =
-  /^([-+]?\d+(?:\.\d+)?)°?(?: ?([NS]))?[,\s]+([-+]?\d+(?:\.\d+)?)°?(?: ?([EW]))?$/;
 
 export function createCoordinatesPlace(position: Position): Place {
   return { kind: 'coordinates', name: formatPosition(position), detail: 'Coordinates', position };
 }
 
-/** Parses decimal degrees, as "37.62, -122.38" or "37.62° N 122.38° W". Otherwise returns null. */
+/** As `parseCoordinates`, with the result as a search result. */
+export function parseCoordinatesPlace(text: string): Place | null {
+  if (!containsLink(text)) {
+    const position = parseCoordinatePair(text);
+    return position && createCoordinatesPlace(position);
+  }
+  const link = parseMapLink(text);
+  if (!link) return null;
+  const place = createCoordinatesPlace(link.position);
+  return link.isCamera
+    ? { ...place, kind: 'mapCenter', detail: 'Center of the linked map' }
+    : place;
+}
+
+/** Parses decimal degrees, degrees with minutes or seconds, or a map link. Otherwise returns null. */
 export function parseCoordinates(text: string): Position | null {
-  const match = COORDINATES_PATTERN.exec(text.trim().toUpperCase().replaceAll('−', '-'));
-  if (!match) return null;
-  const [, lat, latHemisphere, lon, lonHemisphere] = match;
-  const position = {
-    lat: latHemisphere === 'S' ? -Math.abs(Number(lat)) : Number(lat),
-    lon: lonHemisphere === 'W' ? -Math.abs(Number(lon)) : Number(lon),
-  };
-  return positionSchema.safeParse(position).data ?? null;
+  return parseCoordinatesPlace(text)?.position ?? null;
 }

@@ -29,7 +29,7 @@ interface MarkerRow extends MarkerProperties {
   coordinatesJson: string;
 }
 
-function buildVisibilityCondition({ bounds, zoom }: Viewport): SQL | undefined {
+export function buildVisibilityCondition({ bounds, zoom }: Viewport): SQL | undefined {
   const zoomCondition = zoom < AIRFIELD_MIN_ZOOM ? ne(records.kind, 'airfield') : undefined;
   return and(buildIntersectionCondition(bounds), IS_CURRENT_RECORD, zoomCondition);
 }

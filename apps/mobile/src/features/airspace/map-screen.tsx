@@ -1,71 +1,53 @@
-import type { Viewport } from '@drone-pilot/domain/airspace/viewport/viewport';
+import { createPin, needsPinConfirmation, type Pin } from '@drone-pilot/domain/search/pin';
+import type { Place } from '@drone-pilot/domain/search/place';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { useState, type ReactNode } from 'react';
-import { QueryContent } from '../../ui/status/query-content';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
+import { QueryContent } from '../../ui/status/query-content';
 import { useLastSearchedPlace } from '../search/use-last-searched-place';
-import { AirspaceMap } from './airspace-map';
-import { useLoadedViewport } from './airspace-queries';
-import { MapControls } from './map-controls';
-import { MapTopBar } from './map-top-bar';
-import type { MapViewport } from './map-view-props';
-import { computeQueryViewport } from './query-viewport';
-import { LayersSheet } from './sheets/layers-sheet';
-import { PointSheet } from './sheets/point-sheet';
-import { useLayerVisibility } from './use-layer-visibility';
+import { InteractiveMap } from './interactive-map';
+import { PinPanel } from './pin/pin-panel';
+import { useTapSnapping } from './pin/use-tap-snapping';
+import type { SelectedPoint } from './sheets/point-sheet';
 import { useMapNavigation } from './use-map-navigation';
 
 function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position }): ReactNode {
   const navigation = useMapNavigation(lastSearchedPosition);
-  const { selectedPoint } = navigation;
-  const visibility = useLayerVisibility();
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const [queryViewport, setQueryViewport] = useState<Viewport | null>(null);
-  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
-  const featuresQuery = useLoadedViewport(queryViewport);
+  const snapTap = useTapSnapping();
+  const [pin, setPin] = useState<Pin | null>(null);
 
-  function handleViewportChange(visibleViewport: MapViewport): void {
-    setViewport(visibleViewport);
-    setQueryViewport((currentViewport) => computeQueryViewport(visibleViewport, currentViewport));
+  function selectPoint(point: SelectedPoint): void {
+    setPin(null);
+    navigation.selectPoint(point);
   }
 
-  function closeSheets(): void {
-    navigation.clearSelection();
-    setIsLayersSheetOpen(false);
+  function zoomToPoint(point: SelectedPoint): void {
+    setPin(null);
+    navigation.zoomToPoint(point);
   }
 
-  function renderSheetOrControls(): ReactNode {
-    if (selectedPoint) return <PointSheet point={selectedPoint} onClose={closeSheets} />;
-    if (isLayersSheetOpen) return <LayersSheet visibility={visibility} onClose={closeSheets} />;
-    return (
-      <MapControls
-        isLoading={featuresQuery.isPending || featuresQuery.isPlaceholderData}
-        onOpenLayers={() => setIsLayersSheetOpen(true)}
-        onLocate={(position) => navigation.zoomToPoint({ position, name: 'Your location' })}
-      />
-    );
+  function selectPlace(place: Place): void {
+    if (!needsPinConfirmation(place)) return zoomToPoint(place);
+    setPin(createPin(place));
+    navigation.showPlace(place);
+  }
+
+  function handlePress(tapPosition: Position, zoom: number): void {
+    if (pin?.position) setPin({ ...pin, position: tapPosition });
+    else
+      snapTap(tapPosition, zoom, (position) => selectPoint({ position, name: 'Selected point' }));
   }
 
   return (
     <>
-      <AirspaceMap
-        initialCamera={viewport ?? navigation.defaultCamera}
-        cameraTarget={navigation.cameraTarget}
-        loadedViewport={featuresQuery.data}
-        hiddenGroups={visibility.hiddenGroups}
-        devicePosition={navigation.devicePosition}
-        selectedPosition={selectedPoint?.position ?? null}
-        onViewportChange={handleViewportChange}
-        onPress={(position) => navigation.selectPoint({ position, name: 'Selected point' })}
+      <InteractiveMap
+        navigation={navigation}
+        pinPosition={pin?.position ?? null}
+        onPress={handlePress}
+        onSelectPlace={selectPlace}
+        onLocate={(position) => zoomToPoint({ position, name: 'Your location' })}
       />
-      <MapTopBar
-        visibility={visibility}
-        mapCenter={viewport?.center}
-        hasViewportError={featuresQuery.isError}
-        isPointSheetOpen={selectedPoint !== null}
-        onSelectPlace={navigation.zoomToPoint}
-      />
-      {renderSheetOrControls()}
+      {pin && <PinPanel pin={pin} onConfirm={selectPoint} onClose={() => setPin(null)} />}
     </>
   );
 }

@@ -1,23 +1,39 @@
-import type { Place } from '@drone-pilot/domain/search/place';
+import { isAreaPlace, type Place } from '@drone-pilot/domain/search/place';
+import { joinDetails } from '@drone-pilot/domain/values/text';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Hash from 'lucide-react-native/icons/hash';
+import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
-import type { ReactNode } from 'react';
+import Trees from 'lucide-react-native/icons/trees';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 
-const PLACE_ICONS = { airport: Plane, city: MapPin, zipCode: Hash, coordinates: Crosshair };
+const PLACE_ICONS = {
+  airport: Plane,
+  city: MapPin,
+  zipCode: Hash,
+  coordinates: Crosshair,
+  mapCenter: Crosshair,
+  address: House,
+  park: Trees,
+  stadium: Trophy,
+};
 
-interface PlaceResultsProps {
+interface PlaceResultsProps extends PropsWithChildren {
   places: Place[];
+  hint: string | undefined;
   onSelect: (place: Place) => void;
 }
 
-export function PlaceResults({ places, onSelect }: PlaceResultsProps): ReactNode {
+/** `children` are rows that follow the places. Without any content, it renders nothing. */
+export function PlaceResults({ places, hint, onSelect, children }: PlaceResultsProps): ReactNode {
   const styles = useStyles();
+  if (places.length === 0 && !hint && !children) return null;
   return (
     <ScrollView
       nestedScrollEnabled
@@ -28,17 +44,18 @@ export function PlaceResults({ places, onSelect }: PlaceResultsProps): ReactNode
       {places.map((place, index) => (
         <ListRow
           key={index}
-          icon={PLACE_ICONS[place.kind]}
+          icon={PLACE_ICONS[place.landmarkType ?? place.kind]}
           title={place.name}
-          subtitle={place.detail}
+          subtitle={joinDetails([isAreaPlace(place) && 'Area', place.detail])}
           onPress={() => onSelect(place)}
         />
       ))}
-      <Text variant="caption" color="textMuted" style={styles.footnote}>
-        {places.length > 0
-          ? 'Place names from GeoNames (CC BY 4.0)'
-          : 'No match. Try an airport ID, a town, a ZIP code or coordinates like 37.62, -122.38.'}
-      </Text>
+      {children}
+      {hint !== undefined && (
+        <Text variant="caption" color="textMuted" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
     </ScrollView>
   );
 }
@@ -51,5 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.surface,
   },
-  footnote: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  hint: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 }));

@@ -1,69 +1,129 @@
-import { MAX_SEARCH_TEXT_LENGTH, type Place } from '@drone-pilot/domain/search/place';
+import { hasErrorCode } from '@drone-pilot/domain/api/api-error';
+import type { Place } from '@drone-pilot/domain/search/place';
+import { MAX_SEARCH_INPUT_LENGTH, parseSearchQuery } from '@drone-pilot/domain/search/search-query';
+import History from 'lucide-react-native/icons/history';
+import Search from 'lucide-react-native/icons/search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { describeError } from '../../api/describe-error';
-import { getRecoveryAction } from '../../api/error-recovery';
+import { IconButton } from '../../ui/controls/button';
+import { ListRow } from '../../ui/layout/list-row';
 import { Notice } from '../../ui/status/notice';
 import { SPACING } from '../../ui/theme';
-import { useLastSearchedPlace } from './use-last-searched-place';
 import { PlaceResults } from './place-results';
+import { getSearchHint, OFFLINE_HINT } from './search-hint';
 import { SearchInput } from './search-input';
+import { useLastSearchedPlace } from './use-last-searched-place';
 import { usePlaceSearch } from './use-place-search';
-
-const OFFLINE_MESSAGE = 'Search needs a connection';
+import { useRecentSites, useRecentSiteSaver } from './use-recent-sites';
 
 interface PlaceSearchProps {
   /** The field's name for screen readers. */
   label: string;
+  /** Focuses the field and lists the recent sites. */
   autoFocus?: boolean;
+  /** The place can be an area or an estimate: see `needsPinConfirmation`. */
   onSelect: (place: Place) => void;
 }
 
+function describeSearchError(error: Error): string {
+  return hasErrorCode(error, 'source_unavailable')
+    ? "Address search isn't answering. Search for the town and find the spot on the map."
+    : describeError(error);
+}
+
 /** A search field with its results below it. The return key selects the first result. */
-export function PlaceSearch({ label, autoFocus, onSelect }: PlaceSearchProps): ReactNode {
+export function PlaceSearch({ label, autoFocus = false, onSelect }: PlaceSearchProps): ReactNode {
   const isOnline = useIsOnline();
   const [, saveLastSearchedPlace] = useLastSearchedPlace();
-  const [typedText, setTypedText] = useState('');
-  // Offline, the placeholder gives the reason. The typed text returns with the connection.
-  const text = isOnline ? typedText : '';
-  const { places, isSearching, error, retrySearch, submitSearch } = usePlaceSearch(text.trim());
+  const recentSites = useRecentSites();
+  const saveRecentSite = useRecentSiteSaver();
+  const [text, setText] = useState('');
+  const [isRecentListOpen, setIsRecentListOpen] = useState(autoFocus);
+
+  const query = parseSearchQuery(text);
+  const needsServer = query.kind === 'name' || query.kind === 'address';
+  const serverQuery = needsServer && isOnline ? query : null;
+  const search = usePlaceSearch(serverQuery);
+
+  function listDevicePlaces(): Place[] {
+    if (query.kind === 'coordinates') return [query.place];
+    if (query.kind === 'empty') return isRecentListOpen ? recentSites : [];
+    // The server's results would replace these rows under the pilot's finger.
+    if (search.isSearching) return [];
+    return recentSites.filter(({ name }) => name.toLowerCase().includes(text.trim().toLowerCase()));
+  }
+
+  function changeText(nextText: string): void {
+    search.cancelSubmission();
+    setText(nextText);
+  }
 
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
-    setTypedText('');
+    changeText('');
+    setIsRecentListOpen(false);
     saveLastSearchedPlace(place);
+    saveRecentSite(place);
     onSelect(place);
   }
 
-  function selectFirstResult([place]: Place[]): void {
-    if (place) selectPlace(place);
+  function selectFirstResult([place, ...otherPlaces]: Place[]): void {
+    // The pilot must see that an address has several matches, or none.
+    const isOnlyAddress = place?.kind === 'address' && otherPlaces.length === 0;
+    if (place && (serverQuery?.kind !== 'address' || isOnlyAddress)) selectPlace(place);
+  }
+
+  function submitText(): void {
+    if (serverQuery) search.submitSearch(selectFirstResult);
+    else if (query.kind === 'coordinates') selectPlace(query.place);
   }
 
   return (
     <View style={styles.container}>
       <SearchInput
         aria-label={label}
-        aria-disabled={!isOnline}
-        editable={isOnline}
         autoFocus={autoFocus}
         icon={isOnline ? undefined : WifiOff}
-        isSearching={isSearching}
-        placeholder={isOnline ? 'Airport ID, town or ZIP' : OFFLINE_MESSAGE}
-        maxLength={MAX_SEARCH_TEXT_LENGTH}
+        isSearching={search.isSearching}
+        placeholder={isOnline ? 'Address, place or airport' : 'Coordinates or map link'}
+        maxLength={MAX_SEARCH_INPUT_LENGTH}
         value={text}
-        onChangeText={setTypedText}
-        onSubmitEditing={() => submitSearch(selectFirstResult)}
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+        emptyFieldButton={
+          recentSites.length > 0 && (
+            <IconButton
+              icon={History}
+              label={isRecentListOpen ? 'Hide recent sites' : 'Recent sites'}
+              onPress={() => setIsRecentListOpen(!isRecentListOpen)}
+            />
+          )
+        }
       />
-      {error && (
+      {search.error && (
         <Notice
           tone="warning"
-          message={describeError(error)}
-          action={getRecoveryAction(error, retrySearch)}
+          message={describeSearchError(search.error)}
+          action={{ label: 'Try again', onPress: search.submitSearch }}
         />
       )}
-      {places && <PlaceResults places={places} onSelect={selectPlace} />}
+      <PlaceResults
+        places={search.places ?? listDevicePlaces()}
+        hint={needsServer && !isOnline ? OFFLINE_HINT : getSearchHint(query, search.places)}
+        onSelect={selectPlace}
+      >
+        {serverQuery?.kind === 'address' && !search.places && !search.error && (
+          <ListRow
+            icon={Search}
+            title={search.isSearching ? 'Finding this address…' : 'Find this address'}
+            subtitle="Looked up by the US Census Bureau"
+            onPress={search.isSearching ? undefined : submitText}
+          />
+        )}
+      </PlaceResults>
     </View>
   );
 }

@@ -12,17 +12,25 @@ interface SearchInputProps extends Omit<TextInputProps, 'style'> {
   onChangeText: (text: string) => void;
   icon?: IconComponent;
   isSearching?: boolean;
+  /** An IconButton that takes the clear button's position while there is no text. */
+  emptyFieldButton?: ReactNode;
 }
 
 /** A text input with a leading icon and a clear button. */
 export function SearchInput({
   icon = Search,
   isSearching = false,
+  emptyFieldButton,
   ...inputProps
 }: SearchInputProps): ReactNode {
   const inputStyles = useInputStyles();
   const colors = useColors();
-  const hasText = inputProps.value !== '';
+  const button =
+    inputProps.value === '' ? (
+      emptyFieldButton
+    ) : (
+      <IconButton icon={X} label="Clear search" onPress={() => inputProps.onChangeText('')} />
+    );
   return (
     <View style={styles.field}>
       <TextInput
@@ -31,7 +39,12 @@ export function SearchInput({
         autoCorrect={false}
         returnKeyType="search"
         {...inputProps}
-        style={[inputStyles.box, inputStyles.text, styles.input, hasText && styles.filledInput]}
+        style={[
+          inputStyles.box,
+          inputStyles.text,
+          styles.input,
+          Boolean(button) && styles.inputWithButton,
+        ]}
       />
       <View style={styles.leadingIcon}>
         {isSearching ? (
@@ -40,11 +53,7 @@ export function SearchInput({
           <Icon icon={icon} color="textMuted" />
         )}
       </View>
-      {hasText && (
-        <View style={styles.clearButton}>
-          <IconButton icon={X} label="Clear search" onPress={() => inputProps.onChangeText('')} />
-        </View>
-      )}
+      <View style={styles.button}>{button}</View>
     </View>
   );
 }
@@ -52,7 +61,7 @@ export function SearchInput({
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: { paddingLeft: SPACING.xxl },
-  filledInput: { paddingRight: MIN_TOUCH_SIZE },
+  inputWithButton: { paddingRight: MIN_TOUCH_SIZE },
   leadingIcon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
-  clearButton: { position: 'absolute', right: 0 },
+  button: { position: 'absolute', right: 0 },
 });

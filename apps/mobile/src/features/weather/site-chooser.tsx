@@ -2,6 +2,7 @@ import { describeAreaPlace, isAreaPlace } from '@drone-pilot/domain/search/place
 import { formatAge } from '@drone-pilot/domain/values/time';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -17,8 +18,25 @@ import { useCurrentTime } from '../../ui/use-current-time';
 import { LOCATION_MESSAGES } from '../location/location-messages';
 import { useCurrentSite } from '../location/use-current-site';
 import type { DeviceLocation } from '../location/use-device-location';
-import type { ManualSite } from '../location/use-manual-site';
+import { useManualSite, type ManualSite } from '../location/use-manual-site';
+import { useSitePicker } from '../search/site-picker-provider';
 import { StationSearchField } from './station-search-field';
+
+function ExactPointRequest({ area }: { area: ManualSite }): ReactNode {
+  const [, saveManualSite] = useManualSite();
+  const openSitePicker = useSitePicker();
+  return (
+    <SectionBlock>
+      <UnknownNotice message={describeAreaPlace(area)} />
+      <Button
+        variant="secondary"
+        icon={MapPinned}
+        label="Pick the exact point"
+        onPress={() => openSitePicker({ initialPlace: area, onPick: saveManualSite })}
+      />
+    </SectionBlock>
+  );
+}
 
 interface ManualSiteRowProps extends PropsWithChildren {
   site: ManualSite;
@@ -52,11 +70,7 @@ function ManualSiteRow({ site, isFallback, children }: ManualSiteRowProps): Reac
           />
         </SectionBlock>
       )}
-      {isAreaPlace(site) && (
-        <SectionBlock>
-          <UnknownNotice message={describeAreaPlace(site)} />
-        </SectionBlock>
-      )}
+      {isAreaPlace(site) && <ExactPointRequest area={site} />}
     </>
   );
 }

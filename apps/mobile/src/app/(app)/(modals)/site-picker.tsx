@@ -1,0 +1,1 @@
+export { SitePickerScreen as default } from '../../../features/airspace/pin/site-picker-screen';
