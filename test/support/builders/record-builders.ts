@@ -23,6 +23,7 @@ export function buildProfile(overrides: Partial<ProfileFields> = {}): ProfileFie
     certificateNumber: '4000001',
     pilotCategory: 'part107',
     trainingDate: null,
+    windUnit: null,
     ...overrides,
   };
 }
@@ -37,6 +38,9 @@ export function buildDrone(overrides: Partial<DroneFields> = {}): DroneFields {
     weightGrams: 895,
     retired: false,
     maxWindKt: null,
+    maxWindMph: null,
+    priorMinutes: 0,
+    priorFlightCount: 0,
     registrationExpiryDate: null,
     ...overrides,
   };

@@ -28,3 +28,18 @@ it.each([
     fieldName,
   ]);
 });
+
+it.each([
+  ['', 0],
+  ['42', 2520],
+  ['42.5', 2550],
+  ['42,5', 2550],
+  ['42:30', 2550],
+  ['42 h', 2520],
+  ['1,200', 72_000],
+])('reads prior hours of %j as %i minutes', (text, expectedMinutes) => {
+  expect(parseDroneForm({ ...VALID_VALUES, priorMinutes: text })).toHaveProperty(
+    'fields.priorMinutes',
+    expectedMinutes,
+  );
+});

@@ -1,7 +1,24 @@
-/** The real flights of the entries that name one fleet drone. */
-export interface DroneStatistics {
-  droneId: string;
+import type { DroneFields } from './drone';
+
+export interface FlightUsage {
   totalMinutes: number;
   flightCount: number;
+}
+
+export const ZERO_USAGE: FlightUsage = { totalMinutes: 0, flightCount: 0 };
+
+/** The real flights of the entries that name one fleet drone. */
+export interface DroneStatistics extends FlightUsage {
+  droneId: string;
   lastFlightDate: string;
+}
+
+export type PriorUsageFields = Pick<DroneFields, 'priorMinutes' | 'priorFlightCount'>;
+
+/** Returns the usage since the aircraft was new: `loggedUsage` and what preceded the logbook. */
+export function addPriorUsage(drone: PriorUsageFields, loggedUsage = ZERO_USAGE): FlightUsage {
+  return {
+    totalMinutes: drone.priorMinutes + loggedUsage.totalMinutes,
+    flightCount: drone.priorFlightCount + loggedUsage.flightCount,
+  };
 }

@@ -5,7 +5,13 @@ import { profileFieldsSchema, type ProfileFields } from './profile';
 export type ProfileFormValues = ProfileFields & { certificateNumber: string };
 
 export function createProfileForm(displayName: string): ProfileFormValues {
-  return { displayName, certificateNumber: '', pilotCategory: 'part107', trainingDate: null };
+  return {
+    displayName,
+    certificateNumber: '',
+    pilotCategory: 'part107',
+    trainingDate: null,
+    windUnit: null,
+  };
 }
 
 export function convertProfileToForm(profile: ProfileFields): ProfileFormValues {

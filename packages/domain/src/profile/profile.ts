@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { SyncedRecord } from '../records/record-stamp';
 import { shortTextSchema } from '../values/text';
 import { calendarDateSchema } from '../values/time';
+import { WIND_UNITS, type WindUnit } from '../values/wind-speed';
 
 /** An account has one profile, so every device writes it under the same record ID. */
 export const PROFILE_ID = '00000000-0000-0000-0000-000000000000';
@@ -20,7 +21,13 @@ export const profileFieldsSchema = z.object({
   pilotCategory: z.enum(PILOT_CATEGORIES, 'Choose a pilot category.'),
   /** Date of the last knowledge test or recurrent training (14 CFR 107.65). */
   trainingDate: calendarDateSchema.nullable().default(null),
+  /** Null until the pilot chooses one. Read it with `getWindUnit`. */
+  windUnit: z.enum(WIND_UNITS).nullable().default(null),
 });
 
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 export type Profile = SyncedRecord<ProfileFields>;
+
+export function getWindUnit(profile: Pick<ProfileFields, 'pilotCategory' | 'windUnit'>): WindUnit {
+  return profile.windUnit ?? (profile.pilotCategory === 'recreational' ? 'mph' : 'kt');
+}

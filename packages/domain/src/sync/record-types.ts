@@ -4,6 +4,9 @@ import { checklistRunFieldsSchema } from '../checklists/checklist-run';
 import { customItemFieldsSchema } from '../checklists/custom-item';
 import { droneFieldsSchema } from '../fleet/drone';
 import { flightLogFieldsSchema } from '../logbook/flight-log';
+import { defectFieldsSchema } from '../maintenance/defect';
+import { maintenanceTaskFieldsSchema } from '../maintenance/maintenance-task';
+import { serviceEntryFieldsSchema } from '../maintenance/service-entry';
 import { PROFILE_ID, profileFieldsSchema } from '../profile/profile';
 import { DAY_MS, FUTURE_DATE_MESSAGE, getUtcDate } from '../values/time';
 
@@ -40,6 +43,17 @@ const DECLARATIONS = {
   profile: declareRecordType({ fieldsSchema: profileFieldsSchema, singletonId: PROFILE_ID }),
   drone: declareRecordType({ fieldsSchema: droneFieldsSchema }),
   customItem: declareRecordType({ fieldsSchema: customItemFieldsSchema }),
+  maintenanceTask: declareRecordType({ fieldsSchema: maintenanceTaskFieldsSchema }),
+  defect: declareRecordType({
+    fieldsSchema: defectFieldsSchema,
+    keepsEarlierVersions: true,
+    findRejectionReason: rejectFutureDate,
+  }),
+  serviceEntry: declareRecordType({
+    fieldsSchema: serviceEntryFieldsSchema,
+    keepsEarlierVersions: true,
+    findRejectionReason: rejectFutureDate,
+  }),
   run: declareRecordType({
     fieldsSchema: checklistRunFieldsSchema,
     isImmutable: (run) => Boolean(run.completedAt),

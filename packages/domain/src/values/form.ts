@@ -26,3 +26,8 @@ export function parseFormFields<Fields>(
 export function parseWholeNumber(text: string): number {
   return /^(\d+|\d{1,3}(,\d{3})+)$/.test(text.trim()) ? Number(text.replaceAll(',', '')) : NaN;
 }
+
+/** Like `parseWholeNumber`, and returns null for blank `text`. */
+export function parseOptionalWholeNumber(text: string): number | null {
+  return text.trim() ? parseWholeNumber(text) : null;
+}

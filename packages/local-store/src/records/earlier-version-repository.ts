@@ -3,10 +3,11 @@ import type { WriteStamp } from '@drone-pilot/domain/records/record-stamp';
 import { readKnownFields } from '@drone-pilot/domain/sync/known-fields';
 import {
   FIELD_SCHEMAS,
+  getDeclaration,
   type FieldsByRecordType,
   type RecordType,
 } from '@drone-pilot/domain/sync/record-types';
-import { and, desc, eq, gt, max, not, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, max, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { LocalStore } from '../local-store';
 import { earlierVersions, tombstones } from '../schema/sync';
@@ -17,13 +18,19 @@ export interface LocalEarlierVersion<Type extends RecordType> extends WriteStamp
   fields: FieldsByRecordType[Type];
 }
 
-export interface DeletedEntry<Type extends RecordType> {
+interface DeletedEntryOfType<Type extends RecordType> {
+  recordType: Type;
   id: string;
   /** The start of the retention period. */
   lastSupersededAt: string;
   /** The newest version. Saving it under `id` restores the entry. */
   fields: FieldsByRecordType[Type];
 }
+
+/** A union that `recordType` discriminates. */
+export type DeletedEntry<Type extends RecordType> = {
+  [Key in Type]: DeletedEntryOfType<Key>;
+}[Type];
 
 interface DeletedEntryQuery {
   limit: number;
@@ -53,11 +60,13 @@ export async function listEarlierVersions<Type extends RecordType>(
 /** Lists one page of the deleted entries that are restorable, most recently deleted first. */
 export async function listDeletedEntries<Type extends RecordType>(
   store: LocalStore,
-  recordType: Type,
+  recordTypes: Type | readonly Type[],
   { limit, offset = 0, isUndoneImport = false }: DeletedEntryQuery,
 ): Promise<DeletedEntry<Type>[]> {
   const cutoff = computeRetentionCutoff(store.clock.getCurrentTime());
   const causeCondition = isUndoneImport ? UNDONE_IMPORT_CONDITION : not(UNDONE_IMPORT_CONDITION);
+  const { recordType } = tombstones;
+  const typeCondition = inArray(recordType, [recordTypes].flat());
   const lastSupersededAt = max(earlierVersions.supersededAt).mapWith(String);
   const rows = await store.database.runQuery((executor) => {
     const candidates = alias(earlierVersions, 'candidates');
@@ -69,16 +78,18 @@ export async function listDeletedEntries<Type extends RecordType>(
       .limit(1);
     const fields = sql`${newestFields}`.mapWith(earlierVersions.fields);
     return executor
-      .select({ id: tombstones.id, lastSupersededAt, fields })
+      .select({ recordType, id: tombstones.id, lastSupersededAt, fields })
       .from(earlierVersions)
       .innerJoin(tombstones, TOMBSTONE_JOIN_CONDITION)
-      .where(and(eq(tombstones.recordType, recordType), causeCondition))
+      .where(and(typeCondition, causeCondition))
       .groupBy(earlierVersions.entryId)
       .having(gt(lastSupersededAt, cutoff))
       .orderBy(desc(tombstones.updatedAt), tombstones.id)
       .limit(limit)
       .offset(offset);
   });
-  const schema = FIELD_SCHEMAS[recordType];
-  return rows.map((row) => ({ ...row, fields: readKnownFields(schema, row.fields) }));
+  return rows.map((row) => ({
+    ...row,
+    fields: readKnownFields(getDeclaration(row.recordType).fieldsSchema, row.fields),
+  })) as DeletedEntry<Type>[];
 }

@@ -3,6 +3,7 @@ import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/re
 import { customItems } from '../schema/custom-items';
 import { drones } from '../schema/drones';
 import { logs } from '../schema/logs';
+import { defects, maintenanceTasks, serviceEntries } from '../schema/maintenance';
 import { profiles } from '../schema/profiles';
 import { runs } from '../schema/runs';
 import { tombstones } from '../schema/sync';
@@ -18,6 +19,9 @@ export const RECORD_TABLES = {
   profile: profiles,
   drone: drones,
   customItem: customItems,
+  maintenanceTask: maintenanceTasks,
+  defect: defects,
+  serviceEntry: serviceEntries,
   run: runs,
   log: logs,
 } satisfies { [Type in RecordType]: { $inferSelect: LocalRecord<Type> } };

@@ -12,5 +12,8 @@ export const drones = sqliteTable('drones', {
   weightGrams: integer().notNull(),
   retired: integer({ mode: 'boolean' }).notNull(),
   maxWindKt: integer(),
+  maxWindMph: integer(),
+  priorMinutes: integer().notNull().default(0),
+  priorFlightCount: integer().notNull().default(0),
   registrationExpiryDate: text(),
 });

@@ -1,4 +1,5 @@
 import { PILOT_CATEGORIES } from '@drone-pilot/domain/profile/profile';
+import { WIND_UNITS } from '@drone-pilot/domain/values/wind-speed';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { recordColumns } from './sync-columns';
 
@@ -8,4 +9,5 @@ export const profiles = sqliteTable('profiles', {
   certificateNumber: text(),
   pilotCategory: text({ enum: PILOT_CATEGORIES }).notNull(),
   trainingDate: text(),
+  windUnit: text({ enum: WIND_UNITS }),
 });

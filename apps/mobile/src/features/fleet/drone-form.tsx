@@ -1,7 +1,9 @@
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import {
   convertDroneToForm,
+  createWindLimitValues,
   EMPTY_DRONE_FORM,
+  getWindLimitText,
   parseDroneForm,
 } from '@drone-pilot/domain/fleet/drone-form';
 import { router } from 'expo-router';
@@ -17,6 +19,7 @@ import { IdentifierField, TextField } from '../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Button } from '../../ui/controls/button';
 import { Section } from '../../ui/layout/section';
+import { useWindUnit } from '../profile/use-wind-unit';
 import { DRONE_TYPE_OPTIONS } from './drone-type-display';
 
 const DELETE_CONFIRMATION = {
@@ -26,6 +29,7 @@ const DELETE_CONFIRMATION = {
 };
 
 export function DroneForm({ drone, draft }: { drone: Drone | null; draft: FormDraft }): ReactNode {
+  const windUnit = useWindUnit();
   const form = useRecordForm({
     recordType: 'drone',
     recordId: drone?.id,
@@ -62,11 +66,13 @@ export function DroneForm({ drone, draft }: { drone: Drone | null; draft: FormDr
             {...form.getFieldProps('weightGrams')}
           />
           <TextField
-            label="Wind limit (kt)"
+            label={`Wind limit (${windUnit})`}
             hint="Optional"
             inputMode="numeric"
             returnKeyType="next"
             {...form.getFieldProps('maxWindKt')}
+            value={getWindLimitText(form.values, windUnit)}
+            onChange={(text) => form.updateValues(createWindLimitValues(text, windUnit))}
           />
         </FieldRow>
       </Section>

@@ -4,6 +4,7 @@ import {
   type FlightLogFormValues,
   type PicFieldName,
 } from '@drone-pilot/domain/logbook/flight-log-form';
+import { describeLogDifferences } from '@drone-pilot/domain/logbook/log-differences';
 import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-repository';
@@ -12,12 +13,12 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
+import { EarlierVersionsSection } from '../../forms/earlier-versions-section';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/status/notice';
 import { CompanyTagSection } from './company-tag-section';
-import { EarlierVersionsSection } from './earlier-versions-section';
 import { AircraftSection } from './aircraft-section';
 import { FlightSection } from './flight-section';
 import { LinkedRunSection } from './linked-run-section';
@@ -79,7 +80,15 @@ export function LogEntryForm({
       <OptionalDetailsSection form={form} />
       <CompanyTagSection form={form} />
       <LinkedRunSection runId={form.values.checklistRunId} />
-      {entry && <EarlierVersionsSection entryId={entry.id} form={form} />}
+      {entry && (
+        <EarlierVersionsSection
+          recordType="log"
+          entryId={entry.id}
+          form={form}
+          convertFields={convertFlightLogToForm}
+          describeDifferences={describeLogDifferences}
+        />
+      )}
       {entry && (
         <>
           <Button

@@ -1,4 +1,5 @@
 import {
+  getWindUnit,
   PILOT_CATEGORIES,
   PILOT_CATEGORY_LABELS,
   PROFILE_ID,
@@ -9,6 +10,7 @@ import {
   type ProfileFormValues,
 } from '@drone-pilot/domain/profile/profile-form';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
+import { WIND_UNIT_LABELS, WIND_UNITS } from '@drone-pilot/domain/values/wind-speed';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { ChoiceField } from '../../forms/choice-field';
@@ -22,6 +24,7 @@ import { Section } from '../../ui/layout/section';
 export const PROFILE_DRAFT_KEY = 'profile';
 
 const CATEGORY_OPTIONS = createOptions(PILOT_CATEGORIES, PILOT_CATEGORY_LABELS);
+const WIND_UNIT_OPTIONS = createOptions(WIND_UNITS, WIND_UNIT_LABELS);
 
 interface ProfileFormProps extends PropsWithChildren {
   title: string;
@@ -71,6 +74,12 @@ export function ProfileForm({ title, children, ...formOptions }: ProfileFormProp
             {...form.getFieldProps('trainingDate')}
           />
         )}
+        <ChoiceField
+          label="Wind speed"
+          options={WIND_UNIT_OPTIONS}
+          {...form.getFieldProps('windUnit')}
+          value={getWindUnit(form.values)}
+        />
       </Section>
       {children}
     </RecordFormScreen>

@@ -1,9 +1,7 @@
 import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
-import {
-  listDeletedEntries,
-  type DeletedEntry,
-} from '@drone-pilot/local-store/records/earlier-version-repository';
+import { listDeletedEntries } from '@drone-pilot/local-store/records/earlier-version-repository';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +15,11 @@ import { PagedList } from '../../ui/layout/paged-list';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { openLogEntry } from '../log-entry/log-entry-route';
+import {
+  getDeletedEntryDisplay,
+  RESTORABLE_TYPES,
+  type RestorableEntry,
+} from './deleted-entry-display';
 import { DeletedEntryRow } from './deleted-entry-row';
 
 const TAB_OPTIONS = [
@@ -28,8 +30,10 @@ const TAB_OPTIONS = [
 export function RecentlyDeletedScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
   const [isUndoneImport, setIsUndoneImport] = useState(false);
-  const entriesQuery = useLocalPages(['log'], ['deleted-entries', isUndoneImport], (store, range) =>
-    listDeletedEntries(store, 'log', { ...range, isUndoneImport }),
+  const entriesQuery = useLocalPages(
+    [...RESTORABLE_TYPES],
+    ['deleted-entries', isUndoneImport],
+    (store, range) => listDeletedEntries(store, RESTORABLE_TYPES, { ...range, isUndoneImport }),
   );
   const { data: hasUndoneImports } = useLocalQuery(
     ['log'],
@@ -41,7 +45,7 @@ export function RecentlyDeletedScreen(): ReactNode {
   );
   const restoration = useLocalMutation(
     "Couldn't restore the entry",
-    (store, entry: DeletedEntry<'log'>) => saveRecord(store, 'log', entry.id, entry.fields),
+    (store, entry: RestorableEntry) => saveRecord(store, entry.recordType, entry.id, entry.fields),
   );
 
   const header = (
@@ -56,11 +60,12 @@ export function RecentlyDeletedScreen(): ReactNode {
   const tabs = (hasUndoneImports || isUndoneImport) && (
     <SegmentedTabs options={TAB_OPTIONS} value={isUndoneImport} onChange={setIsUndoneImport} />
   );
-  const footer = restoration.isSuccess && (
+  const restoredEntry = restoration.isSuccess && getDeletedEntryDisplay(restoration.variables);
+  const footer = restoredEntry && (
     <Notice
       tone="success"
-      message="The entry is back in your logbook."
-      action={{ label: 'Open', onPress: () => openLogEntry({ id: restoration.variables.id }) }}
+      message={restoredEntry.restoredMessage}
+      action={{ label: 'Open', onPress: () => router.push(restoredEntry.href) }}
     />
   );
   return (

@@ -29,6 +29,15 @@ function getRecordLink(record: RejectedRecord): { title: string; href: Href } {
       };
     case 'drone':
       return { title: record.nickname, href: { pathname: '/drone', params } };
+    case 'maintenanceTask':
+      return { title: record.name, href: { pathname: '/maintenance-task', params } };
+    case 'defect':
+      return { title: record.description, href: { pathname: '/defect', params } };
+    case 'serviceEntry':
+      return {
+        title: `Service of ${record.droneNickname}`,
+        href: { pathname: '/service-entry', params },
+      };
     case 'run':
       return { title: getRunTitle(record), href: { pathname: '/runs/[id]', params } };
     case 'customItem':

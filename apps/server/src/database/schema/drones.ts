@@ -15,6 +15,9 @@ export const drones = pgTable(
     weightGrams: integer().notNull(),
     retired: boolean().notNull(),
     maxWindKt: integer(),
+    maxWindMph: integer(),
+    priorMinutes: integer().notNull().default(0),
+    priorFlightCount: integer().notNull().default(0),
     registrationExpiryDate: date(),
   },
   (table) => [

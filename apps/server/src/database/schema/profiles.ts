@@ -1,4 +1,5 @@
 import { PILOT_CATEGORIES } from '@drone-pilot/domain/profile/profile';
+import { WIND_UNITS } from '@drone-pilot/domain/values/wind-speed';
 import { date, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { createSyncConstraints, recordColumns } from './sync-columns';
 
@@ -12,6 +13,7 @@ export const profiles = pgTable(
     certificateNumber: text(),
     pilotCategory: pilotCategoryEnum().notNull(),
     trainingDate: date(),
+    windUnit: text({ enum: WIND_UNITS }),
   },
   (table) => [
     ...createSyncConstraints('profiles', table),

@@ -3,6 +3,7 @@ import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/re
 import { customItems, runs } from '../../database/schema/checklists';
 import { drones } from '../../database/schema/drones';
 import { logs } from '../../database/schema/logs';
+import { defects, maintenanceTasks, serviceEntries } from '../../database/schema/maintenance';
 import { profiles } from '../../database/schema/profiles';
 
 /** `satisfies` fails to compile if a table lacks a column for a field of its record type. */
@@ -10,6 +11,9 @@ export const RECORD_TABLES = {
   profile: profiles,
   drone: drones,
   customItem: customItems,
+  maintenanceTask: maintenanceTasks,
+  defect: defects,
+  serviceEntry: serviceEntries,
   run: runs,
   log: logs,
 } satisfies { [Type in RecordType]: { $inferSelect: SyncedRecord<FieldsByRecordType[Type]> } };

@@ -1,19 +1,18 @@
-import { convertFlightLogToForm } from '@drone-pilot/domain/logbook/flight-log-form';
-import { describeLogDifferences } from '@drone-pilot/domain/logbook/log-differences';
+import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
 import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
 import {
   listEarlierVersions,
   type LocalEarlierVersion,
 } from '@drone-pilot/local-store/records/earlier-version-repository';
 import { useState, type ReactNode } from 'react';
-import { confirmAction } from '../../platform/dialogs';
-import { useLocalQuery, useRecord } from '../../session/local-queries';
-import { Button } from '../../ui/controls/button';
-import { ListRow } from '../../ui/layout/list-row';
-import { Notice } from '../../ui/status/notice';
-import { Section } from '../../ui/layout/section';
-import { Text } from '../../ui/text';
-import type { LogSectionProps } from './log-section-props';
+import { confirmAction } from '../platform/dialogs';
+import { useLocalQuery, useRecord } from '../session/local-queries';
+import { Button } from '../ui/controls/button';
+import { ListRow } from '../ui/layout/list-row';
+import { Notice } from '../ui/status/notice';
+import { Section } from '../ui/layout/section';
+import { Text } from '../ui/text';
+import type { ValidatedForm } from './use-validated-form';
 
 const PAGE_SIZE = 3;
 
@@ -24,20 +23,38 @@ const RESTORE_CONFIRMATION = {
   confirmLabel: 'Restore',
 };
 
+interface EarlierVersionsSectionProps<Type extends RecordType, Values> {
+  /** A type that is declared with `keepsEarlierVersions`. */
+  recordType: Type;
+  entryId: string;
+  form: ValidatedForm<Values>;
+  convertFields: (fields: FieldsByRecordType[Type]) => Values;
+  /** Returns one line for each field of `version` that differs from `entry`. */
+  describeDifferences: (
+    version: FieldsByRecordType[Type],
+    entry: FieldsByRecordType[Type],
+  ) => string[];
+}
+
 /** Lists the versions that differ from the saved entry. Restoring one saves it through `form`. */
-export function EarlierVersionsSection({
+export function EarlierVersionsSection<Type extends RecordType, Values>({
+  recordType,
   entryId,
   form,
-}: LogSectionProps & { entryId: string }): ReactNode {
+  convertFields,
+  describeDifferences,
+}: EarlierVersionsSectionProps<Type, Values>): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const entry = useRecord('log', entryId).data;
-  const versionsQuery = useLocalQuery(['log'], ['earlier-versions', entryId], (store) =>
-    listEarlierVersions(store, 'log', entryId),
+  const entry = useRecord(recordType, entryId).data;
+  const versionsQuery = useLocalQuery(
+    [recordType],
+    ['earlier-versions', recordType, entryId],
+    (store) => listEarlierVersions(store, recordType, entryId),
   );
 
-  async function restoreVersion({ fields }: LocalEarlierVersion<'log'>): Promise<void> {
+  async function restoreVersion({ fields }: LocalEarlierVersion<Type>): Promise<void> {
     if (!(await confirmAction(RESTORE_CONFIRMATION))) return;
-    const values = convertFlightLogToForm(fields);
+    const values = convertFields(fields);
     form.updateValues(values);
     // As overrides, the values also replace what sync has changed since the form opened.
     form.submitWithOverrides(values);
@@ -49,7 +66,7 @@ export function EarlierVersionsSection({
   }
   if (!entry || !versionsQuery.data) return null;
   const versions = versionsQuery.data
-    .map((version) => ({ ...version, differences: describeLogDifferences(version.fields, entry) }))
+    .map((version) => ({ ...version, differences: describeDifferences(version.fields, entry) }))
     .filter((version) => version.differences.length > 0);
   if (versions.length === 0) return null;
 
