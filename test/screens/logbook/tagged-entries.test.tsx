@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createCompany } from '../company/company-accounts';
 import { launchApp } from '../launch-app';
 import { fillField, pressButton, pressControl, saveForm } from '../user-actions';
@@ -54,7 +55,9 @@ it('shows a copied tag beside Save', async () => {
 
   await pressButton(/^Log again/);
 
-  expect(await screen.findByLabelText(`Tag to ${company.name}`)).toBeChecked();
+  const tagSwitch = await screen.findByLabelText(`Tag to ${company.name}`);
+  // toBeChecked does not recognize Android's native switch.
+  expect(tagSwitch).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', true);
 });
 
 it('removes the tag with the switch beside Save', async () => {
