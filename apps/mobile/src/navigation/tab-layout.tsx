@@ -28,6 +28,7 @@ export function TabLayout(): ReactNode {
       screenOptions={{
         ...HEADER_OPTIONS,
         headerTitleAlign: 'left',
+        headerTitleContainerStyle: { flexShrink: 1 },
         tabBarActiveTintColor: colors.accent,
         tabBarActiveBackgroundColor: colors.accentSoft,
         tabBarInactiveTintColor: colors.textMuted,

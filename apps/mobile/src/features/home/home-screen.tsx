@@ -6,16 +6,14 @@ import { Button } from '../../ui/controls/button';
 import { Screen } from '../../ui/layout/screen';
 import { BriefingCard } from '../briefing/briefing-card';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
-import { CompanyNotices } from '../company/company-notices';
 import { FlightTimerCard } from '../flight-timer/flight-timer-card';
 import { useLogbookTotals } from '../logbook/logbook-queries';
 import { TotalsBar } from '../../components/logbook/totals-bar';
 import { useProfile } from '../profile/profile-context';
-import { SyncBanner } from '../sync/sync-banner';
+import { FirstDownloadProgress } from '../sync/sync-banner';
 import { WeatherCard } from '../weather/weather-card';
-import { ExpiryWarnings } from './expiry-warnings';
+import { AttentionSection } from './attention-section';
 import { RecentFlightsSection } from './recent-flights-section';
-import { UnfinishedWorkSection } from './unfinished-work-section';
 
 export function HomeScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
@@ -35,12 +33,10 @@ export function HomeScreen(): ReactNode {
         />
       }
     >
-      <SyncBanner />
-      <ExpiryWarnings />
-      <FlightTimerCard />
-      <CompanyNotices />
-      <UnfinishedWorkSection />
       <BriefingCard />
+      <AttentionSection />
+      <FirstDownloadProgress />
+      <FlightTimerCard />
       <WeatherCard />
       <RecentFlightsSection />
     </Screen>

@@ -10,8 +10,8 @@ import { useLocalQuery } from '../../session/local-queries';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
-import { ExpiredSignInNotice } from './expired-sign-in-notice';
 import { RejectedRecordNotices } from './rejected-record-notices';
+import { SyncProblemNotice } from './sync-problem-notice';
 import { useIsFirstDownloadIncomplete } from './use-first-download';
 import { isSyncFailing, useLastSyncTime, useSyncState } from './use-sync-state';
 
@@ -47,7 +47,7 @@ export function SyncStatusLine(): ReactNode {
           Last synced {lastSyncTime}
         </Text>
       )}
-      {isSignInExpired && <ExpiredSignInNotice />}
+      {isSignInExpired && <SyncProblemNotice />}
       {rejectedCount > 0 && <RejectedRecordNotices rejectedCount={rejectedCount} />}
     </View>
   );

@@ -22,6 +22,17 @@ export interface Action {
   onPress: () => void;
 }
 
+/** The text button at the end of a row. */
+export function ActionLink({ action, tone }: { action: Action; tone: Tone }): ReactNode {
+  return (
+    <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+      <Text variant="label" color={tone} style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface NoticeProps {
   tone: Tone;
   message: string;
@@ -39,13 +50,7 @@ export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: Notic
       <Text role={tone === 'danger' ? 'alert' : undefined} variant="caption" style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <ActionLink action={action} tone={tone} />}
     </View>
   );
 }
