@@ -5,7 +5,7 @@ import serverPackage from '../apps/server/package.json';
 import { exportApp } from './export-app';
 
 const OUTPUT_DIRECTORY = 'apps/server/dist';
-const WEB_EXPORT_DIRECTORY = 'apps/mobile/dist';
+const WEB_EXPORT_DIRECTORY = 'apps/mobile/dist/web';
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
@@ -30,8 +30,11 @@ await build({
 cpSync('apps/server/src/database/migrations', `${OUTPUT_DIRECTORY}/migrations`, {
   recursive: true,
 });
+cpSync('docs/privacy.md', `${OUTPUT_DIRECTORY}/privacy.md`);
 
-// Metro's cache would keep the EXPO_PUBLIC_ values of an earlier build.
-exportApp(WEB_EXPORT_DIRECTORY, ['--platform', 'web', '--clear']);
-cpSync(WEB_EXPORT_DIRECTORY, `${OUTPUT_DIRECTORY}/web`, { recursive: true });
+exportApp(WEB_EXPORT_DIRECTORY, ['web']);
+cpSync(WEB_EXPORT_DIRECTORY, `${OUTPUT_DIRECTORY}/web`, {
+  recursive: true,
+  filter: (path) => !path.endsWith('.map'),
+});
 console.log(`Built ${OUTPUT_DIRECTORY}`);

@@ -5,5 +5,9 @@ module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   // expo-sqlite loads SQLite as a WebAssembly asset on the web.
   config.resolver.assetExts.push('wasm');
+  // Babel inlines the EXPO_PUBLIC_ variables, and Metro's own cache key omits them.
+  config.cacheVersion += Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .join();
   return config;
 };
