@@ -49,13 +49,14 @@ export function createQueryClient(store: LocalStore): QueryClient {
 }
 
 /**
- * Empties the cache of a closed account. A screen that updates before it unmounts recreates its
- * queries, and their `gcTime` timers would keep the cache in memory, so those are removed too.
+ * Empties the cache of a closed account. A late render or `setQueryData` recreates a query, whose
+ * `gcTime` timer would keep the cache in memory, so those timers are canceled too.
  */
 export function closeQueryClient(queryClient: QueryClient): void {
   const queryCache = queryClient.getQueryCache();
   queryClient.clear();
   queryCache.subscribe((event) => {
+    if (event.type === 'added') event.query.destroy();
     if (event.type === 'observerRemoved') queryCache.remove(event.query);
   });
 }
