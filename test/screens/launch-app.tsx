@@ -4,11 +4,14 @@ import { render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import type { TestDevice } from './test-device';
 
-/** Renders the whole app at `path`, with real timers and the real route files. */
-export function launchApp(device: TestDevice, path = '/') {
+/**
+ * Renders the whole app at `path`, with real timers and the real route files.
+ * If `path` is null, the router asks the native modules for the launch URL.
+ */
+export function launchApp(device: TestDevice, path: string | null = '/') {
   render(
     <AppServicesContext value={device.services}>
-      <AppRouter context={getMockContext('apps/mobile/src/app')} location={path} />
+      <AppRouter context={getMockContext('apps/mobile/src/app')} location={path ?? undefined} />
     </AppServicesContext>,
   );
 }
