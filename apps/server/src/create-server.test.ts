@@ -102,6 +102,25 @@ describe('limits', () => {
 
     expect((await server.inject(request)).statusCode).toBe(429);
   });
+
+  describe('after an address has reached the request limit with unknown tokens', () => {
+    function requestWithToken(sessionToken: string) {
+      const headers = { authorization: `Bearer ${sessionToken}` };
+      return server.inject({ url: '/templates', remoteAddress: '127.0.0.3', headers });
+    }
+
+    beforeEach(async () => {
+      await Promise.all(times(REQUEST_LIMIT, () => requestWithToken(randomUUID())));
+    });
+
+    it('answers 429 to another unknown token', async () => {
+      expect((await requestWithToken(randomUUID())).statusCode).toBe(429);
+    });
+
+    it('still serves a signed-in user at that address', async () => {
+      expect((await requestWithToken(user.sessionToken)).statusCode).toBe(200);
+    });
+  });
 });
 
 it.each([
@@ -116,14 +135,31 @@ it.each([
   });
 });
 
+it.each([
+  ['a GET response', 'GET', '/companies/status'],
+  ['a POST response', 'POST', '/auth/sign-out'],
+  ['an error', 'POST', '/sync/pull'],
+])('forbids caching of %s', async (_title, method, url) => {
+  expect((await user.sendRequest(method, url)).headers['cache-control']).toBe('no-store');
+});
+
 it('sends the content security policy with a page', async () => {
   const { headers } = await server.inject(PAGE_URL);
   expect(headers['content-security-policy']).toContain("default-src 'self'");
 });
 
 describe('logs', () => {
+  function sendFailingRequest() {
+    return user.sendRequest('POST', '/support/messages', {
+      subject: 'Import',
+      body: 'private text',
+    });
+  }
+
   beforeAll(async () => {
-    await database.$client.query(`alter table logs add check (notes not like 'private%')`);
+    await database.$client.query(
+      `alter table support_messages add check (body not like 'private%')`,
+    );
   });
 
   it('omit the session token', async () => {
@@ -136,13 +172,13 @@ describe('logs', () => {
     expect(logText).not.toContain('-122.38');
   });
 
-  it('omit the note of a failed query', async () => {
-    await user.pushChanges([buildChange({ fields: buildLog({ notes: 'private note' }) })]);
-    expect(logText).not.toContain('private note');
+  it('omit the row values of a failed query', async () => {
+    await sendFailingRequest();
+    expect(logText).not.toContain('private text');
   });
 
   it('include the SQLSTATE of a failed query', async () => {
-    await user.pushChanges([buildChange({ fields: buildLog({ notes: 'private note' }) })]);
+    await sendFailingRequest();
     expect(logText).toContain('"code":"23514"');
   });
 });

@@ -15,6 +15,7 @@ import { registerTemplateRoutes } from './features/templates/template-routes';
 import { createStationDirectory } from './features/weather/station-directory';
 import { registerWeatherRoutes } from './features/weather/weather-routes';
 import type { ApiServer } from './http/api-server';
+import { limitConcurrentWrites } from './http/concurrency-limit';
 import { documentSessionRequirement } from './http/openapi';
 import { createRateLimiter } from './http/rate-limiter';
 import type { ServerDependencies } from './server-dependencies';
@@ -23,7 +24,7 @@ export async function registerFeatures(
   server: ApiServer,
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const { consumeQuota } = createRateLimiter(dependencies.database, {
+  const rateLimiter = createRateLimiter(dependencies.database, {
     name: 'request rate',
     maxCount: dependencies.settings.requestLimitPerMinute,
     windowMs: MINUTE_MS,
@@ -32,7 +33,7 @@ export async function registerFeatures(
   registerHealthRoutes(server, dependencies);
 
   await server.register((publicScope: ApiServer, _options, done) => {
-    publicScope.addHook('onRequest', (request) => consumeQuota(request.ip));
+    publicScope.addHook('onRequest', (request) => rateLimiter.consumeQuota(request.ip));
     registerAuthRoutes(publicScope, dependencies);
     registerClientConfigRoutes(publicScope, dependencies);
     registerPlanRoutes(publicScope, dependencies);
@@ -40,9 +41,9 @@ export async function registerFeatures(
   });
 
   await server.register((sessionScope: ApiServer, _options, done) => {
-    requireSession(sessionScope, dependencies);
+    requireSession(sessionScope, dependencies, rateLimiter);
     documentSessionRequirement(sessionScope);
-    sessionScope.addHook('onRequest', (request) => consumeQuota(request.session.userId));
+    limitConcurrentWrites(sessionScope, (request) => request.session.userId);
     registerSyncRoutes(sessionScope, dependencies);
     registerTemplateRoutes(sessionScope, dependencies);
     registerAccountRoutes(sessionScope, dependencies);
