@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import { createServer } from '@drone-pilot/server/create-server';
 import { connectDatabase } from '@drone-pilot/server/database/database';
 import { openJobQueue } from '@drone-pilot/server/database/job-queue';
@@ -38,6 +39,7 @@ export async function createDevServer(
     publicUrl,
     webAppUrl: publicUrl,
     webDirectory: null,
+    privacyPolicyFilePath: fileURLToPath(new URL('../../docs/privacy.md', import.meta.url)),
     logLevel: 'warn',
     // Simulations and load tests exceed any limit that suits a pilot.
     requestLimitPerMinute: 10_000_000,

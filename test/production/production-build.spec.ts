@@ -93,6 +93,15 @@ test('refuses a credential that Google did not sign', async ({ page }) => {
   await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
 });
 
+test('opens the privacy policy from Sign-in', async ({ page, context }) => {
+  const [policyPage] = await Promise.all([
+    context.waitForEvent('page'),
+    page.getByRole('link', { name: 'Privacy policy' }).click(),
+  ]);
+
+  await expect(policyPage.getByRole('heading', { name: 'Privacy policy' })).toBeVisible();
+});
+
 test('keeps an entry in SQLite across a page load', async ({ page }) => {
   await registerPilot(page);
   await pressButton(page, /^Log your first flight/);

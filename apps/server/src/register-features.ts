@@ -8,6 +8,7 @@ import { registerCompanyRoutes } from './features/company/company-routes';
 import { registerPlanRoutes } from './features/company/plan/plan-routes';
 import { registerHealthRoutes } from './features/health/health-routes';
 import { registerNotamRoutes } from './features/notams/notam-routes';
+import { registerPrivacyRoutes } from './features/privacy/privacy-routes';
 import { registerSearchRoutes } from './features/search/search-routes';
 import { registerSupportRoutes } from './features/support/support-routes';
 import { registerSyncRoutes } from './features/sync/sync-routes';
@@ -37,6 +38,7 @@ export async function registerFeatures(
     registerAuthRoutes(publicScope, dependencies);
     registerClientConfigRoutes(publicScope, dependencies);
     registerPlanRoutes(publicScope, dependencies);
+    registerPrivacyRoutes(publicScope, dependencies);
     done();
   });
 

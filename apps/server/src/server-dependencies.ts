@@ -18,6 +18,8 @@ export interface ServerSettings {
   webAppUrl: string;
   /** The directory of the web export, or null to serve the API only. */
   webDirectory: string | null;
+  /** docs/privacy.md, or the copy of it in a build. */
+  privacyPolicyFilePath: string;
   logLevel: LogLevel;
   /** Receives the JSON log lines. The default is standard output. */
   logStream?: { write: (line: string) => void };

@@ -17,7 +17,8 @@ function createSettings(environment: Environment): ServerSettings {
   return {
     publicUrl: environment.PUBLIC_URL,
     webAppUrl: environment.PUBLIC_URL,
-    // Both paths are relative to the bundle in dist/.
+    // The paths are relative to the bundle in dist/.
+    privacyPolicyFilePath: fileURLToPath(new URL('privacy.md', import.meta.url)),
     webDirectory: fileURLToPath(new URL('web', import.meta.url)),
     facilityMapSnapshotPath: fileURLToPath(
       new URL('../data/facility-map.geojson.gz', import.meta.url),

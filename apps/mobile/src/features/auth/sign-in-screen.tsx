@@ -5,7 +5,10 @@ import type { ReactNode } from 'react';
 import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
+import { useAppServices } from '../../app-services';
+import { openPrivacyPolicy } from '../../platform/links';
 import { useSessionState } from '../../session/session-provider';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/status/notice';
 import { OfflineNotice } from '../../ui/status/offline-notice';
@@ -23,6 +26,7 @@ export function SignInScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const state = useSessionState();
+  const { apiUrl } = useAppServices();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={[layoutStyles.column, styles.cover]}>
@@ -48,9 +52,16 @@ export function SignInScreen(): ReactNode {
           )}
           <OfflineNotice message="Signing in needs a signal. After that, the app works without one." />
           <SignInControl />
-          <Text variant="caption" color="textMuted" style={styles.privacyNote}>
-            No password, no ads, no tracking.
-          </Text>
+          <View style={styles.privacyNote}>
+            <Text variant="caption" color="textMuted">
+              No password, no ads, no tracking.
+            </Text>
+            <Touchable role="link" onPress={() => openPrivacyPolicy(apiUrl)}>
+              <Text variant="caption" color="accent" style={styles.linkText}>
+                Privacy policy
+              </Text>
+            </Touchable>
+          </View>
         </View>
       </View>
     </View>
@@ -70,6 +81,18 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.bandRule,
   },
   footer: { backgroundColor: colors.surface },
-  footerContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
-  privacyNote: { textAlign: 'center' },
+  footerContent: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
+  privacyNote: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+  linkText: { textDecorationLine: 'underline' },
 }));

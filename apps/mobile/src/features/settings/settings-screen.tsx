@@ -3,9 +3,12 @@ import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import { router } from 'expo-router';
 import Database from 'lucide-react-native/icons/database';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
+import { useAppServices } from '../../app-services';
+import { openPrivacyPolicy } from '../../platform/links';
 import { DetailRow } from '../../ui/layout/detail-row';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
@@ -17,6 +20,7 @@ import { useLastSyncTime } from '../sync/use-sync-state';
 export function SettingsScreen(): ReactNode {
   const { displayName, pilotCategory, certificateNumber, trainingDate } = useProfile();
   const lastSyncTime = useLastSyncTime();
+  const { apiUrl } = useAppServices();
   return (
     <Screen title="Settings">
       <Section title="Profile">
@@ -38,6 +42,12 @@ export function SettingsScreen(): ReactNode {
           title="Data credits"
           subtitle="Sources of weather, airspace and maps"
           onPress={() => router.push('/data-credits')}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title="Privacy policy"
+          subtitle="What is stored, and who can see it"
+          onPress={() => openPrivacyPolicy(apiUrl)}
         />
       </Section>
       <Section title="Account">
