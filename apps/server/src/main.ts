@@ -1,12 +1,14 @@
+import { createProductionServer } from './create-production-server';
 import { parseEnvironment } from './environment';
-import { startProductionServer } from './start-production-server';
 
 try {
-  const stopServer = await startProductionServer(parseEnvironment(process.env));
+  const environment = parseEnvironment(process.env);
+  const server = await createProductionServer(environment);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     // The explicit exit ends a download that outlasts the shutdown timeout of the job queue.
-    process.once(signal, () => void stopServer().finally(() => process.exit()));
+    process.once(signal, () => void server.close().finally(() => process.exit()));
   }
+  await server.listen({ host: environment.HOST, port: environment.PORT });
 } catch (error) {
   console.error(error instanceof Error && error.message ? error.message : error);
   process.exit(1);

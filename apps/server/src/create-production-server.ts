@@ -4,6 +4,7 @@ import { connectDatabase } from './database/database';
 import { openJobQueue } from './database/job-queue';
 import { migrateDatabase } from './database/migrate-database';
 import type { Environment } from './environment';
+import type { ApiServer } from './http/api-server';
 import { createGoogleTokenVerifier, GOOGLE_JWKS_URL } from './providers/google';
 import { createKeylessProviders } from './providers/keyless-providers';
 import { createNmsNotamSource, NMS_URL } from './providers/nms';
@@ -58,10 +59,8 @@ function createProviders({ notam, ...environment }: Environment): Providers {
   };
 }
 
-/** Migrates the database, starts the jobs and listens. Returns the graceful shutdown function. */
-export async function startProductionServer(
-  environment: Environment,
-): Promise<() => Promise<void>> {
+/** Migrates the database and starts the jobs. The returned server is not yet listening. */
+export async function createProductionServer(environment: Environment): Promise<ApiServer> {
   const database = connectDatabase(environment.DATABASE_URL);
   await migrateDatabase(database);
   const jobQueue = await openJobQueue(database);
@@ -75,6 +74,5 @@ export async function startProductionServer(
   };
   const server = await createServer(dependencies);
   if (environment.RUN_JOBS) await startJobs(dependencies, server.log);
-  await server.listen({ host: environment.HOST, port: environment.PORT });
-  return () => server.close();
+  return server;
 }
