@@ -24,12 +24,13 @@ export function buildNameIndex(entries: GazetteerEntry[]): NameIndex {
 }
 
 /** Returns the entries in which every word of the term starts a keyword. */
-function findTermMatches(index: NameIndex, { name, state }: SearchTerm): GazetteerEntry[] {
+function findTermMatches(index: NameIndex, { name, state, isPark }: SearchTerm): GazetteerEntry[] {
   const words = name.split(' ');
   const longestWord = firstBy(words, [(word) => word.length, 'desc']) ?? '';
   return (index.get(getIndexKey(longestWord)) ?? []).filter(
     (entry) =>
       (state === null || entry.state === state) &&
+      (!isPark || entry.place.landmarkType === 'park') &&
       words.every((word) => entry.keywords.includes(` ${word}`)),
   );
 }

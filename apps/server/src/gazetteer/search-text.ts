@@ -19,6 +19,8 @@ export interface SearchTerm {
   name: string;
   /** A postal code, or null for any state. */
   state: string | null;
+  /** The term matches only parks. */
+  isPark?: boolean;
 }
 
 /** Converts "St. Mary's" to "saint marys", "Cañon" to "canon" and "D.C." to "dc". */
@@ -44,5 +46,8 @@ export function parseSearchTerms(text: string): SearchTerm[] {
   const termsWithState = STATE_SUFFIXES.filter(({ suffix }) => name.endsWith(suffix)).map(
     ({ state, suffix }) => ({ name: name.slice(0, -suffix.length), state }),
   );
-  return [{ name, state: null }, ...termsWithState];
+  // The source's name of a park can lack its designation, such as "National Seashore".
+  const [, parkName] = /^(.+?) national\b/.exec(name) ?? [];
+  const parkTerms = parkName ? [{ name: parkName, state: null, isPark: true }] : [];
+  return [{ name, state: null }, ...termsWithState, ...parkTerms];
 }

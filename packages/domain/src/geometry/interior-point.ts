@@ -5,18 +5,16 @@ import type { Position } from '../values/position';
 import type { Bounds } from './geometry';
 import { computeMeanWidthDegrees } from './ring-width';
 
-/** Returns a point well inside `polygon`, whatever its shape, or null if it has no area. */
-export function findInteriorPoint({ coordinates }: Polygon): Position | null {
-  const precisionDegrees = computeMeanWidthDegrees(coordinates[0] ?? []) / 4;
-  if (!(precisionDegrees > 0)) return null;
-  const [lon, lat] = polylabel(coordinates as [number, number][][], precisionDegrees);
-  return { lat, lon };
-}
-
-/** As `findInteriorPoint`, for the part of `polygon` within `bounds`. */
+/** Returns a point well inside the part of `polygon` within `bounds`, or null if it has no area. */
 export function findInteriorPointWithin(
   polygon: Polygon,
   { west, south, east, north }: Bounds,
 ): Position | null {
-  return findInteriorPoint(bboxClip(polygon, [west, south, east, north]).geometry as Polygon);
+  const { geometry } = bboxClip(polygon, [west, south, east, north]);
+  const rings = geometry.coordinates as [number, number][][];
+  const precisionDegrees = computeMeanWidthDegrees(rings[0] ?? []) / 4;
+  if (!precisionDegrees) return null;
+
+  const [lon, lat] = polylabel(rings, precisionDegrees);
+  return { lat, lon };
 }

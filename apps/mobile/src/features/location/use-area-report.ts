@@ -32,7 +32,7 @@ interface AreaReportOptions<Report> {
 export interface AreaReportState<Report> {
   /** The latest report that applies to the position, possibly from the cache. */
   report: Report | null;
-  /** There is no report yet, and a request is in progress. */
+  /** There is no report yet, and a request is in progress or waits for the screen's focus. */
   isLoading: boolean;
   /** The device is offline, the last request failed, or the server could not reach its provider. */
   hasRefreshFailed: boolean;
@@ -72,7 +72,7 @@ export function useAreaReport<Report extends AreaReport>({
   const { apiClient, queryClient } = useUserSession();
   const isOnline = useIsOnline();
   const query = { ...(position && roundPosition(position)), ...parameters };
-  const { data, isError, errorUpdateCount, isLoading, refetch } = useQuery({
+  const { data, isError, errorUpdateCount, isPending, refetch } = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [path, query],
     enabled: position !== null,
@@ -104,7 +104,7 @@ export function useAreaReport<Report extends AreaReport>({
   const report = preferredReport ?? findReusableReport();
   return {
     report,
-    isLoading: isLoading && report === null,
+    isLoading: position !== null && isPending && report === null,
     hasRefreshFailed: hasRequestFailed || report?.isFallback === true,
     refetch: async () => position && refetch(),
   };

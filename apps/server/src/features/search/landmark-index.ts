@@ -1,7 +1,6 @@
 import type { AirspaceLayer } from '@drone-pilot/domain/airspace/airspace-layer';
 import type { AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
-import { computeBounds } from '@drone-pilot/domain/geometry/geometry';
-import { findInteriorPoint } from '@drone-pilot/domain/geometry/interior-point';
+import { computeBounds, computeCenter } from '@drone-pilot/domain/geometry/geometry';
 import type { LandmarkType, Place } from '@drone-pilot/domain/search/place';
 import type { Position } from '@drone-pilot/domain/values/position';
 import type { Polygon } from 'geojson';
@@ -30,7 +29,9 @@ function computeBoundsArea({ geometry }: NamedArea): number {
 function listLandmarks(records: AirspaceRecord[], type: LandmarkType): NamedArea[] {
   const areas = records.filter((record) => 'geometry' in record).filter(({ name }) => name !== '');
   if (type === 'stadium') return areas;
-  return uniqueBy(sortBy(areas, [computeBoundsArea, 'desc']), ({ name }) => name);
+
+  const parts = areas.map((area) => ({ ...area, boundsArea: computeBoundsArea(area) }));
+  return uniqueBy(sortBy(parts, [({ boundsArea }) => boundsArea, 'desc']), ({ name }) => name);
 }
 
 /** The returned function indexes the names of a layer once for each published version of it. */
@@ -42,11 +43,9 @@ export function createLandmarkIndexLoader(
 
   async function buildIndex(type: LandmarkType): Promise<NameIndex> {
     const records = await listRecords(database, LANDMARK_LAYERS[type]);
-    const entries = listLandmarks(records, type).flatMap(({ name, geometry }) => {
-      const position = findInteriorPoint(geometry);
-      return position
-        ? createLandmarkEntry({ type, name, position }, findNearestCity(position))
-        : [];
+    const entries = listLandmarks(records, type).map(({ name, geometry }) => {
+      const position = computeCenter(geometry);
+      return createLandmarkEntry({ type, name, position }, findNearestCity(position));
     });
     return buildNameIndex(entries);
   }

@@ -34,7 +34,7 @@ async function searchPlaces(text: string) {
   return response.json().places;
 }
 
-it.each(['yosemite', 'Yosemite National Park', 'yosemite, ca'])(
+it.each(['yosemite', 'Yosemite National Park', 'yosemite national monument', 'yosemite, ca'])(
   'finds a park by "%s", with a kind that installed apps accept',
   async (text) => {
     await publishLayer('national-parks', [buildPark('Yosemite')]);
