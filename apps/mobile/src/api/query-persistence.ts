@@ -1,3 +1,4 @@
+import { forecastReportSchema } from '@drone-pilot/domain/forecast/site-forecast';
 import { notamReportSchema } from '@drone-pilot/domain/notams/notam-report';
 import { DAY_MS } from '@drone-pilot/domain/values/time';
 import { weatherReportSchema } from '@drone-pilot/domain/weather/weather-report';
@@ -20,6 +21,7 @@ const RETENTION_MS = 7 * DAY_MS;
 
 /** The response schema of each persisted query, by the first element of its key. */
 const PERSISTED_SCHEMAS: Record<string, z.ZodType> = {
+  '/forecast/hourly': forecastReportSchema,
   '/notams/search': notamReportSchema,
   '/weather/report': weatherReportSchema,
 };

@@ -2,6 +2,7 @@ import type { TimeWindow } from '../airspace/airspace-area';
 import type { AirspaceLookup } from '../airspace/matches/airspace-match';
 import type { Tfr } from '../airspace/tfr';
 import type { DroneFields } from '../fleet/drone';
+import type { ForecastReport } from '../forecast/site-forecast';
 import type { NotamReport } from '../notams/notam-report';
 import type { ProfileFields } from '../profile/profile';
 import type { Position } from '../values/position';
@@ -14,6 +15,9 @@ export const BRIEFING_RADIUS_NM = 1;
 
 /** TFRs, NOTAMs, the forecast and sunset count this far ahead. */
 export const LOOKAHEAD_MS = 2 * HOUR_MS;
+
+/** A station reports every hour, so a METAR describes no later time than this. */
+const METAR_HORIZON_MS = HOUR_MS;
 
 /** The lookup must cover BRIEFING_RADIUS_NM. */
 export interface SiteAirspace extends AirspaceLookup {
@@ -32,6 +36,8 @@ export interface BriefingInput {
   drone: DroneFields | null;
   /** `isFallback` must also be set if the device could not refresh the report. */
   weather: WeatherReport | null;
+  /** The hourly forecast. It is read only if `needsSiteForecast` is true. */
+  siteForecast?: ForecastReport | null;
   notams: NotamReport | null;
   airspace: SiteAirspace | null;
 }
@@ -44,9 +50,28 @@ export interface SiteInput extends Pick<
   pilot: Pick<ProfileFields, 'pilotCategory'>;
 }
 
-/** A restriction that is in force at any time in this window applies to the flight. */
-export function getFlightWindow({ window, currentTime }: SiteInput): TimeWindow {
-  return window ?? { startTime: currentTime, endTime: currentTime };
+type FlightTime = Pick<BriefingInput, 'currentTime' | 'window'>;
+
+/**
+ * A restriction that is in force at any time in this window applies to the flight. Of a window that
+ * is in progress, only the remainder counts.
+ */
+export function getFlightWindow({ window, currentTime }: FlightTime): TimeWindow {
+  if (!window) return { startTime: currentTime, endTime: currentTime };
+  const isInProgress = window.startTime <= currentTime && currentTime <= window.endTime;
+  return isInProgress ? { ...window, startTime: currentTime } : window;
+}
+
+/** Returns whether the current METAR describes the start of the flight. */
+export function isMetarApplicable(input: FlightTime): boolean {
+  const leadTimeMs = getFlightWindow(input).startTime.getTime() - input.currentTime.getTime();
+  return leadTimeMs >= 0 && leadTimeMs <= METAR_HORIZON_MS;
+}
+
+/** Returns whether the flight lasts beyond the time that the current METAR describes. */
+export function needsSiteForecast(input: FlightTime): boolean {
+  const remainingMs = getFlightWindow(input).endTime.getTime() - input.currentTime.getTime();
+  return !isMetarApplicable(input) || remainingMs > METAR_HORIZON_MS;
 }
 
 /** Extends the flight window by LOOKAHEAD_MS. A restriction in the extension is a caution. */

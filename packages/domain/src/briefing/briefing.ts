@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { positionSchema } from '../values/position';
 import { createTextSchema, joinDetails } from '../values/text';
 import { formatAge, timestampSchema } from '../values/time';
+import { storedWindowSchema } from './flight-window';
 
 /** Most severe first. */
 export const FINDING_LEVELS = [
@@ -87,6 +88,8 @@ export const briefingSchema = z.object({
   position: positionSchema,
   /** Set if `position` is that of a station or place that the pilot chose, not of the device. */
   manualSiteName: findingTextSchema.optional(),
+  /** The time that was briefed. Without it, that is `createdAt`. */
+  window: storedWindowSchema.optional(),
   /** Read it with `getSiteStatus`. */
   siteStatus: siteStatusSchema.optional(),
   /** Most severe first. */

@@ -1,10 +1,16 @@
 import { sortBy } from 'remeda';
 import { computeAltitudeLimit } from './altitude-limit';
 import { FINDING_LEVELS, type Briefing } from './briefing';
-import type { BriefingInput, BriefingRule } from './briefing-input';
+import {
+  isMetarApplicable,
+  needsSiteForecast,
+  type BriefingInput,
+  type BriefingRule,
+} from './briefing-input';
 import { checkDaylight } from './daylight-rule';
 import { checkRegistration, checkTraining } from './document-rules';
 import { checkForecast } from './forecast-rule';
+import { checkSiteForecast } from './hourly/site-forecast-rule';
 import {
   checkCloudClearance,
   checkFreezing,
@@ -16,30 +22,37 @@ import {
 import { checkNotams } from './notam-rule';
 import { assessSite } from './site/assess-site';
 
-/** The rules beside those of `assessSite`. */
-const RULES: BriefingRule[] = [
+const METAR_RULES: BriefingRule[] = [
   checkVisibility,
   checkCloudClearance,
-  checkNotams,
   checkWind,
   checkWeatherHazards,
   checkFreezing,
-  checkForecast,
   checkStationDistance,
-  checkDaylight,
-  checkTraining,
-  checkRegistration,
 ];
 
-function hasSampleData({ weather, notams, airspace }: BriefingInput): boolean {
-  return [weather, notams, ...Object.values(airspace?.layers ?? {})].some(
+/** Returns the rules beside those of `assessSite`. */
+function listRules(input: BriefingInput): BriefingRule[] {
+  return [
+    checkNotams,
+    ...(isMetarApplicable(input) ? METAR_RULES : []),
+    ...(needsSiteForecast(input) ? [checkSiteForecast] : []),
+    checkForecast,
+    checkDaylight,
+    checkTraining,
+    checkRegistration,
+  ];
+}
+
+function hasSampleData({ weather, siteForecast, notams, airspace }: BriefingInput): boolean {
+  return [weather, siteForecast, notams, ...Object.values(airspace?.layers ?? {})].some(
     (data) => data?.source === 'sample',
   );
 }
 
 export function computeBriefing(input: BriefingInput): Briefing {
   const site = assessSite(input);
-  const findings = [...site.findings, ...RULES.flatMap((checkRule) => checkRule(input))];
+  const findings = [...site.findings, ...listRules(input).flatMap((checkRule) => checkRule(input))];
   const hasUnknownInput =
     site.altitudeLimit.isUncertain ||
     findings.some(({ topic, level }) => topic === 'visibility' && level === 'unknown');

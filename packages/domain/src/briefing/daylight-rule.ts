@@ -58,7 +58,7 @@ function assessDaylight(input: SiteInput): Assessment {
   }
 
   const sunset = findNextSunset(startMs, position);
-  if (!sunset) return { level: 'nothingFound', detail: "The sun doesn't set today." };
+  if (!sunset) return { level: 'nothingFound', detail: "The sun doesn't set within a day." };
   const detail = `Sunset is at ${formatSiteTime(sunset, position)}.`;
   if (sunset > getLookaheadWindow(input).endTime) return { level: 'nothingFound', detail };
   return {

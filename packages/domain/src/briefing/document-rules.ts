@@ -1,4 +1,5 @@
 import type { DroneFields } from '../fleet/drone';
+import { getSiteDate } from '../values/site-time';
 import { DAY_MS, formatCalendarDate, getLocalDate } from '../values/time';
 import type { Finding } from './briefing';
 import type { Assessment, BriefingInput } from './briefing-input';
@@ -10,12 +11,30 @@ const MAX_EXEMPT_WEIGHT_GRAMS = 249;
 
 type Pilot = BriefingInput['pilot'];
 
-function assessExpiry(subject: string, expiryDate: string, currentTime: Date): Assessment {
-  const remainingDayCount =
-    (Date.parse(expiryDate) - Date.parse(getLocalDate(currentTime))) / DAY_MS;
+interface ReferenceDates {
+  currentDate: string;
+  /** The last date on which the document must be valid. */
+  flightDate: string;
+}
+
+function getReferenceDates({ currentTime, window, position }: BriefingInput): ReferenceDates {
+  const currentDate = getLocalDate(currentTime);
+  if (!window) return { currentDate, flightDate: currentDate };
+  // A window that ends at midnight does not reach into the next day.
+  const lastTime = new Date(Math.max(window.startTime.getTime(), window.endTime.getTime() - 1));
+  return { currentDate, flightDate: getSiteDate(lastTime, position) };
+}
+
+function assessExpiry(subject: string, expiryDate: string, dates: ReferenceDates): Assessment {
+  const remainingDayCount = (Date.parse(expiryDate) - Date.parse(dates.flightDate)) / DAY_MS;
   const dateText = formatCalendarDate(expiryDate);
-  if (remainingDayCount < 0)
-    return { level: 'actionNeeded', detail: `${subject} lapsed after ${dateText}.` };
+  if (remainingDayCount < 0) {
+    const detail =
+      expiryDate < dates.currentDate
+        ? `${subject} lapsed after ${dateText}.`
+        : `${subject} lapses after ${dateText}, before this flight.`;
+    return { level: 'actionNeeded', detail };
+  }
   if (remainingDayCount <= WARNING_DAY_COUNT)
     return { level: 'caution', detail: `${subject} lapses after ${dateText}.` };
   return { level: 'nothingFound', detail: `${subject} is current through ${dateText}.` };
@@ -24,29 +43,21 @@ function assessExpiry(subject: string, expiryDate: string, currentTime: Date): A
 /** Returns null if the pilot has no training date, or needs none. */
 function assessTrainingExpiry(
   { pilotCategory, trainingDate }: Pilot,
-  currentTime: Date,
+  dates: ReferenceDates,
 ): Assessment | null {
   if (pilotCategory !== 'part107' || trainingDate === null) return null;
-  return assessExpiry(
-    'Your Part 107 training',
-    computeTrainingExpiryDate(trainingDate),
-    currentTime,
-  );
+  return assessExpiry('Your Part 107 training', computeTrainingExpiryDate(trainingDate), dates);
 }
 
 /** Returns null if the drone has no expiry date. */
-function assessRegistrationExpiry(drone: DroneFields, currentTime: Date): Assessment | null {
+function assessRegistrationExpiry(drone: DroneFields, dates: ReferenceDates): Assessment | null {
   if (drone.registrationExpiryDate === null) return null;
-  return assessExpiry(
-    `The registration of ${drone.nickname}`,
-    drone.registrationExpiryDate,
-    currentTime,
-  );
+  return assessExpiry(`The registration of ${drone.nickname}`, drone.registrationExpiryDate, dates);
 }
 
-export function checkTraining({ pilot, currentTime }: BriefingInput): Finding[] {
-  if (pilot.pilotCategory !== 'part107') return [];
-  const assessment = assessTrainingExpiry(pilot, currentTime) ?? {
+export function checkTraining(input: BriefingInput): Finding[] {
+  if (input.pilot.pilotCategory !== 'part107') return [];
+  const assessment = assessTrainingExpiry(input.pilot, getReferenceDates(input)) ?? {
     level: 'unknown',
     detail: 'Your profile has no date for your last test or training.',
   };
@@ -61,7 +72,8 @@ export function checkTraining({ pilot, currentTime }: BriefingInput): Finding[] 
   ];
 }
 
-function assessRegistration({ pilot, drone, currentTime }: BriefingInput): Assessment {
+function assessRegistration(input: BriefingInput): Assessment {
+  const { pilot, drone } = input;
   if (!drone) return { level: 'unknown', detail: 'No fleet drone chosen.' };
   if (pilot.pilotCategory === 'recreational' && drone.weightGrams <= MAX_EXEMPT_WEIGHT_GRAMS) {
     return {
@@ -76,7 +88,7 @@ function assessRegistration({ pilot, drone, currentTime }: BriefingInput): Asses
     };
   }
   return (
-    assessRegistrationExpiry(drone, currentTime) ?? {
+    assessRegistrationExpiry(drone, getReferenceDates(input)) ?? {
       level: 'unknown',
       detail: `${drone.nickname} has no expiry date in Fleet.`,
     }
@@ -101,9 +113,11 @@ export function listExpiryWarnings(
   drones: DroneFields[],
   currentTime: Date,
 ): Assessment[] {
+  const currentDate = getLocalDate(currentTime);
+  const dates = { currentDate, flightDate: currentDate };
   const assessments = [
-    assessTrainingExpiry(pilot, currentTime),
-    ...drones.map((drone) => assessRegistrationExpiry(drone, currentTime)),
+    assessTrainingExpiry(pilot, dates),
+    ...drones.map((drone) => assessRegistrationExpiry(drone, dates)),
   ];
   return assessments
     .filter((assessment) => assessment !== null)

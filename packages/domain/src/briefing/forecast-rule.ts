@@ -2,9 +2,15 @@ import { difference, isTruthy, unique } from 'remeda';
 import { FLIGHT_CATEGORIES, type Conditions } from '../weather/conditions';
 import { findLowestBaseFt } from '../weather/flight-category';
 import { isMetarStale, type Metar } from '../weather/metar';
-import { findTafPeriods, isTafStale, type Taf } from '../weather/taf';
+import { findTafPeriods, isTafStale, type Taf, type TafPeriod } from '../weather/taf';
 import type { Finding } from './briefing';
-import { LOOKAHEAD_MS, type Assessment, type BriefingInput } from './briefing-input';
+import {
+  getFlightWindow,
+  isMetarApplicable,
+  LOOKAHEAD_MS,
+  type Assessment,
+  type BriefingInput,
+} from './briefing-input';
 import { applyDataGap } from './data-gap';
 import {
   getPeakWindKt,
@@ -12,6 +18,18 @@ import {
   LOW_CLOUD_THRESHOLD_FT,
   MIN_VISIBILITY_SM,
 } from './weather-hazards';
+
+const LOOKAHEAD_TEXTS = {
+  changePrefix: 'Within 2 hours',
+  emptyDetail: 'No worsening forecast in the next 2 hours.',
+  gapDetail: "The forecast doesn't cover the next 2 hours.",
+};
+
+const WINDOW_TEXTS = {
+  changePrefix: 'During this flight',
+  emptyDetail: 'No worsening forecast during this flight.',
+  gapDetail: "The airport's forecast doesn't cover all of this flight.",
+};
 
 /** Describes the conditions that matter to a flight, in words that are equal for equal conditions. */
 function listConcerns(conditions: Conditions, maxWindKt: number): string[] {
@@ -37,16 +55,24 @@ function describeLowerCloud(periods: Conditions[], metar: Metar | undefined): st
 }
 
 /** A stale METAR is no baseline: its conditions would hide the same ones in the forecast. */
-function findBaselineMetar({ weather, currentTime }: BriefingInput): Metar | undefined {
-  const metar = weather?.observation?.metar;
-  return metar && !isMetarStale(metar, currentTime) ? metar : undefined;
+function findBaselineMetar(input: BriefingInput): Metar | undefined {
+  const metar = input.weather?.observation?.metar;
+  const isBaseline = metar && isMetarApplicable(input) && !isMetarStale(metar, input.currentTime);
+  return isBaseline ? metar : undefined;
 }
 
-function assessForecast(taf: Taf, input: BriefingInput): Assessment {
-  const { drone, currentTime } = input;
+/** Without a window, the flight is taken to last LOOKAHEAD_MS. */
+function findFlightPeriods(taf: Taf, input: BriefingInput): TafPeriod[] {
+  const { startTime, endTime } = getFlightWindow(input);
+  const durationMs = input.window ? endTime.getTime() - startTime.getTime() : LOOKAHEAD_MS;
+  return findTafPeriods(taf, startTime, durationMs);
+}
+
+function assessForecast(periods: TafPeriod[], input: BriefingInput): Assessment {
+  const { drone, window } = input;
+  const texts = window ? WINDOW_TEXTS : LOOKAHEAD_TEXTS;
   const metar = findBaselineMetar(input);
   const maxWindKt = drone?.maxWindKt ?? Infinity;
-  const periods = findTafPeriods(taf, currentTime, LOOKAHEAD_MS);
 
   const worseCategories = periods
     .filter((period) => getCategoryIndex(period) > getCategoryIndex(metar))
@@ -61,7 +87,7 @@ function assessForecast(taf: Taf, input: BriefingInput): Assessment {
     ...newConcerns,
   ].filter(isTruthy);
   if (changes.length > 0)
-    return { level: 'caution', detail: `Within 2 hours: ${changes.join(', ')}.` };
+    return { level: 'caution', detail: `${texts.changePrefix}: ${changes.join(', ')}.` };
 
   const currentWindKt = (metar && getPeakWindKt(metar)) ?? 0;
   const forecastWindKt = Math.max(...periods.map((period) => getPeakWindKt(period) ?? 0));
@@ -72,22 +98,28 @@ function assessForecast(taf: Taf, input: BriefingInput): Assessment {
     };
   }
 
-  const isCovered = periods.length > 0 && periods.every((period) => period.category !== null);
+  const isCovered =
+    periods.some(({ endsAt }) => new Date(endsAt) >= getFlightWindow(input).endTime) &&
+    periods.every((period) => period.category !== null);
   return isCovered
-    ? { level: 'nothingFound', detail: 'No worsening forecast in the next 2 hours.' }
-    : { level: 'unknown', detail: "The forecast doesn't cover the next 2 hours." };
+    ? { level: 'nothingFound', detail: texts.emptyDetail }
+    : { level: 'unknown', detail: texts.gapDetail };
 }
 
+/** Rates the nearest airport's TAF. For a later flight, it only supplements the site forecast. */
 export function checkForecast(input: BriefingInput): Finding[] {
-  const labels = { topic: 'weather', title: 'Forecast', regulation: '14 CFR 107.49(a)' } as const;
-  if (!input.weather?.forecast)
-    return [{ ...labels, level: 'unknown', detail: 'No forecast.', dataTimestamp: null }];
+  const taf = input.weather?.forecast?.taf;
+  const periods = taf ? findFlightPeriods(taf, input) : [];
+  if (periods.length === 0 && !isMetarApplicable(input)) return [];
 
-  const { taf } = input.weather.forecast;
-  const isStale = input.weather.isFallback || isTafStale(taf, input.currentTime);
+  const title = input.window ? 'Airport forecast' : 'Forecast';
+  const labels = { topic: 'weather', title, regulation: '14 CFR 107.49(a)' } as const;
+  if (!taf) return [{ ...labels, level: 'unknown', detail: 'No forecast.', dataTimestamp: null }];
+
+  const isStale = input.weather?.isFallback === true || isTafStale(taf, input.currentTime);
   const header = { ...labels, dataTimestamp: taf.issuedAt };
   return applyDataGap(
-    [{ ...header, ...assessForecast(taf, input) }],
+    [{ ...header, ...assessForecast(periods, input) }],
     isStale ? { ...header, detail: 'Stale. There may be a newer forecast.' } : null,
   );
 }

@@ -13,6 +13,7 @@ import {
   LOW_CLOUD_THRESHOLD_FT,
   MIN_VISIBILITY_SM,
 } from './weather-hazards';
+import { assessWeatherLimit } from './weather-minimums';
 
 const MAX_REPRESENTATIVE_DISTANCE_NM = 10;
 const GENERAL_WEATHER = { topic: 'weather', regulation: '14 CFR 107.49(a)' } as const;
@@ -47,9 +48,7 @@ export function checkVisibility(input: BriefingInput): Finding[] {
       return { level: 'nothingFound', detail: `${visibilitySm} SM.` };
 
     const detail = `${visibilitySm} SM at the station. Part 107 needs 3 SM from where you stand.`;
-    // The weather minimums of Part 107 do not bind recreational flyers (49 USC 44809).
-    if (input.pilot.pilotCategory !== 'part107') return { level: 'caution', detail };
-    return { level: 'restricted', detail, altitudeLimitFt: 0 };
+    return assessWeatherLimit(0, detail, input.pilot);
   });
 }
 
@@ -70,8 +69,7 @@ export function checkCloudClearance(input: BriefingInput): Finding[] {
 
     const baseFt = findLowestBaseFt(metar.cloudLayers ?? []);
     const detail = `Cloud at ${baseFt} ft above the station. Staying 500 ft below it leaves about ${limitFt} ft.`;
-    if (input.pilot.pilotCategory !== 'part107') return { level: 'caution', detail };
-    return { level: limitFt === 0 ? 'restricted' : 'caution', detail, altitudeLimitFt: limitFt };
+    return assessWeatherLimit(limitFt, detail, input.pilot);
   });
 }
 

@@ -1,18 +1,18 @@
 import { computeDistanceNm, type Position } from '@drone-pilot/domain/values/position';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { roundPosition, type AreaReport } from '@drone-pilot/domain/weather/area-report';
-import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQuery, type FetchQueryOptions, type QueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { firstBy, sortBy } from 'remeda';
 import type { z } from 'zod';
 import { useIsOnline } from '../../api/connectivity';
 import { PERSISTED_QUERY_OPTIONS } from '../../api/query-persistence';
-import { useUserSession } from '../../session/user-session';
+import { useUserSession, type UserSession } from '../../session/user-session';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
 
-interface AreaReportOptions<Report> {
+export interface AreaReportOptions<Report> {
   path: string;
   /** Null disables the request. */
   position: Position | null;
@@ -58,32 +58,38 @@ function evictOldestReports(queryClient: QueryClient, path: string, maxCount: nu
   for (const query of newestFirst.slice(maxCount)) queryCache.remove(query);
 }
 
-/** Requests and persists the report for the rounded `position`, while the screen has the focus. */
-export function useAreaReport<Report extends AreaReport>({
-  path,
-  position,
-  parameters,
-  maxCachedReportCount,
-  isReusable,
-  selectFallback,
-  isEmpty,
-  ...requestOptions
-}: AreaReportOptions<Report>): AreaReportState<Report> {
-  const { apiClient, queryClient } = useUserSession();
-  const isOnline = useIsOnline();
-  const query = { ...(position && roundPosition(position)), ...parameters };
-  const { data, isError, errorUpdateCount, isPending, refetch } = useQuery({
+/** Returns the query that requests and persists the report for the rounded `position`. */
+export function buildAreaReportQuery<Report extends AreaReport>(
+  { apiClient, queryClient }: UserSession,
+  options: AreaReportOptions<Report>,
+): FetchQueryOptions<Report> {
+  const { path, position, responseSchema, timeoutMs, isEmpty, selectFallback } = options;
+  const query = { ...(position && roundPosition(position)), ...options.parameters };
+  return {
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [path, query],
-    enabled: position !== null,
-    subscribed: useIsFocused(),
     async queryFn(): Promise<Report> {
-      const response = await apiClient.sendRequest(path, { query, ...requestOptions });
+      const response = await apiClient.sendRequest(path, { query, responseSchema, timeoutMs });
       const fallback = isEmpty?.(response) && selectFallback?.(getCachedReports(queryClient, path));
-      evictOldestReports(queryClient, path, maxCachedReportCount);
+      evictOldestReports(queryClient, path, options.maxCachedReportCount);
       return fallback ? { ...fallback, isFallback: true } : response;
     },
     staleTime: MINUTE_MS,
+  };
+}
+
+/** Keeps the report of `buildAreaReportQuery` current while the screen has the focus. */
+export function useAreaReport<Report extends AreaReport>(
+  options: AreaReportOptions<Report>,
+): AreaReportState<Report> {
+  const { path, position, isReusable, selectFallback } = options;
+  const session = useUserSession();
+  const { queryClient } = session;
+  const isOnline = useIsOnline();
+  const { data, isError, errorUpdateCount, isPending, refetch } = useQuery({
+    ...buildAreaReportQuery(session, options),
+    enabled: position !== null,
+    subscribed: useIsFocused(),
     refetchInterval: ({ state }) =>
       state.error || state.data?.isFallback ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS,
   });

@@ -8,16 +8,22 @@ import {
 import type { Position } from '@drone-pilot/domain/values/position';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { useCurrentTime } from '../../ui/use-current-time';
-import { useAreaReport, type AreaReportState } from '../location/use-area-report';
+import {
+  useAreaReport,
+  type AreaReportOptions,
+  type AreaReportState,
+} from '../location/use-area-report';
 
 export interface NotamState extends AreaReportState<NotamReport> {
   /** The report could not be refreshed, or is older than 1 hour. */
   isStale: boolean;
 }
 
-export function useNotams(position: Position | null, radiusNm = MIN_NOTAM_RADIUS_NM): NotamState {
-  const currentTime = useCurrentTime();
-  const state = useAreaReport({
+export function getNotamOptions(
+  position: Position | null,
+  radiusNm = MIN_NOTAM_RADIUS_NM,
+): AreaReportOptions<NotamReport> {
+  return {
     path: '/notams/search',
     position,
     parameters: { radiusNm },
@@ -25,7 +31,12 @@ export function useNotams(position: Position | null, radiusNm = MIN_NOTAM_RADIUS
     timeoutMs: 15 * SECOND_MS,
     maxCachedReportCount: 12,
     isReusable: (report, distanceNm) => distanceNm + radiusNm <= report.radiusNm + NOTAM_MARGIN_NM,
-  });
+  };
+}
+
+export function useNotams(position: Position | null, radiusNm?: number): NotamState {
+  const currentTime = useCurrentTime();
+  const state = useAreaReport(getNotamOptions(position, radiusNm));
   const isExpired = state.report !== null && isNotamReportStale(state.report, currentTime);
   return { ...state, isStale: state.hasRefreshFailed || isExpired };
 }

@@ -11,7 +11,11 @@ import {
 } from '@drone-pilot/domain/weather/weather-report';
 import { useMemo } from 'react';
 import { useCurrentTime } from '../../ui/use-current-time';
-import { useAreaReport, type AreaReportState } from '../location/use-area-report';
+import {
+  useAreaReport,
+  type AreaReportOptions,
+  type AreaReportState,
+} from '../location/use-area-report';
 
 export const WEATHER_PATH = '/weather/report';
 
@@ -23,9 +27,11 @@ export interface WeatherState extends AreaReportState<WeatherReport> {
   isStale: boolean;
 }
 
-export function useWeather(position: Position | null): WeatherState {
-  const currentTime = useCurrentTime();
-  const { report: areaReport, ...state } = useAreaReport({
+export function getWeatherOptions(
+  position: Position | null,
+  currentTime: Date,
+): AreaReportOptions<WeatherReport> {
+  return {
     path: WEATHER_PATH,
     position,
     responseSchema: weatherReportSchema,
@@ -34,7 +40,12 @@ export function useWeather(position: Position | null): WeatherState {
     isReusable: (_report, distanceNm) => distanceNm <= MAX_REUSE_DISTANCE_NM,
     isEmpty: ({ observation }) => observation === null,
     selectFallback: (reports) => position && selectSavedReport(reports, position, currentTime),
-  });
+  };
+}
+
+export function useWeather(position: Position | null): WeatherState {
+  const currentTime = useCurrentTime();
+  const { report: areaReport, ...state } = useAreaReport(getWeatherOptions(position, currentTime));
   const report = useMemo(
     () => areaReport && position && selectNearestStations(areaReport, position),
     [areaReport, position],

@@ -5,10 +5,12 @@ import { getCoverageWarning } from '../../airspace/coverage/data-coverage';
 import { computeAltitudeLimit } from '../altitude-limit';
 import { FINDING_LEVELS, isEmptyFinding, type Briefing, type Finding } from '../briefing';
 import type { SiteInput } from '../briefing-input';
+import { serializeWindow } from '../flight-window';
 import { computeSiteStatus } from '../site-status';
 import { AIRFIELD_CHECK } from './airfield-check';
 import { SECURITY_CHECK, SPECIAL_USE_CHECK } from './area-checks';
 import { CONTROLLED_AIRSPACE_CHECK } from './controlled-airspace-check';
+import { FLIGHT_TIME_CHECK } from './flight-time-check';
 import { FRIA_CHECK } from './fria-check';
 import { PARK_CHECK } from './park-check';
 import { listMatches, runSiteCheck } from './site-check';
@@ -18,6 +20,7 @@ import { WASHINGTON_CHECK } from './washington-check';
 
 /** Of two findings with the same level and limit, that of the earlier check gives the headline. */
 const SITE_CHECKS = [
+  FLIGHT_TIME_CHECK,
   WASHINGTON_CHECK,
   SECURITY_CHECK,
   SPECIAL_USE_CHECK,
@@ -29,9 +32,8 @@ const SITE_CHECKS = [
   FRIA_CHECK,
 ];
 
-export type SiteAssessment = Required<
-  Pick<Briefing, 'createdAt' | 'position' | 'siteStatus' | 'findings' | 'altitudeLimit'>
->;
+export type SiteAssessment = Pick<Briefing, 'window'> &
+  Required<Pick<Briefing, 'createdAt' | 'position' | 'siteStatus' | 'findings' | 'altitudeLimit'>>;
 
 /** Where the data does not cover the site, a check without a result means nothing. */
 function applyCoverage(findings: Finding[], { position }: SiteInput): Finding[] {
@@ -75,6 +77,7 @@ export function assessSite(input: SiteInput): SiteAssessment {
   return {
     createdAt: input.currentTime.toISOString(),
     position: input.position,
+    window: input.window && serializeWindow(input.window),
     siteStatus: computeSiteStatus(findings),
     findings,
     altitudeLimit: computeAltitudeLimit(findings, hasUnknownInput),
