@@ -5,7 +5,7 @@ import type { ApiServer } from './api-server';
 
 export const MAX_RUNNING_REQUEST_COUNT = 3;
 /** Includes the running requests. */
-export const MAX_QUEUED_REQUEST_COUNT = 50;
+export const MAX_QUEUED_REQUEST_COUNT = 100;
 
 /**
  * Queues the handlers of `scope` for each subject, except those of GET routes. The transactions of
