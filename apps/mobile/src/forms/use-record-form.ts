@@ -42,6 +42,11 @@ interface RecordFormOptions<Type extends RecordType, Values> {
   initialValues: Values;
   convertFields: (fields: FieldsByRecordType[Type]) => Values;
   parseValues: (values: Values) => FormResult<FieldsByRecordType[Type]>;
+  /** Lists further records that the save of a new record creates in the same transaction. */
+  listAdditionalRecords?: (
+    fields: FieldsByRecordType[Type],
+    values: Values,
+  ) => FieldsByRecordType[Type][];
   /** Awaited before each save, which is stamped with the result. The default is the current time. */
   getEditTime?: () => Promise<Date>;
   /** Called after the record is saved or deleted. */
@@ -78,6 +83,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
   initialValues,
   convertFields,
   parseValues,
+  listAdditionalRecords,
   getEditTime,
   onCommit,
 }: RecordFormOptions<Type, Values>): RecordForm<Values> {
@@ -116,8 +122,12 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
       });
       await deleteDraft(store, draft.key);
     } else if (isNewRecord || !isEmptyish(changes)) {
+      const additionalEdits = (listAdditionalRecords?.(fields, form.values) ?? []).map(
+        (additionalFields) => ({ id: store.generateId(), fields: additionalFields }),
+      );
+      const edits = [{ id, fields }, ...additionalEdits];
       // An edit also recreates a record that another device deleted while the form was open.
-      await commitDraft(editStore, draft.key, recordType, { id, fields }, sourceDraftKey);
+      await commitDraft(editStore, draft.key, recordType, edits, sourceDraftKey);
     }
     onCommit?.();
   }

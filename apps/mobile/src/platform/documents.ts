@@ -1,22 +1,31 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 import type { DocumentService } from '../app-services';
 
 /** iOS ignores the margins of a CSS page rule. */
 const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 /** The cache entries that hold a pilot's data: exports, and the directories of two Expo modules. */
-const TEMPORARY_ENTRY_PATTERN = /\.(csv|pdf)$|^(DocumentPicker|Print)$/;
+const TEMPORARY_ENTRY_PATTERN = /\.(csv|json|pdf)$|^(DocumentPicker|Print)$/;
+
+async function shareText(fileName: string, text: string, options: SharingOptions): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, options);
+}
 
 export const documents: DocumentService = {
-  async shareCsv(fileName, csvText) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(csvText);
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
-  },
+  shareCsv: (fileName, csvText) =>
+    shareText(fileName, csvText, {
+      mimeType: 'text/csv',
+      UTI: 'public.comma-separated-values-text',
+    }),
+
+  shareJson: (fileName, jsonText) =>
+    shareText(fileName, jsonText, { mimeType: 'application/json', UTI: 'public.json' }),
 
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });

@@ -8,15 +8,19 @@ function removePrintFrame(): void {
   document.getElementById(PRINT_FRAME_ID)?.remove();
 }
 
+function downloadText(fileName: string, text: string, mimeType: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
+  return Promise.resolve();
+}
+
 export const documents: DocumentService = {
-  shareCsv(fileName, csvText) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([csvText], { type: 'text/csv' }));
-    link.download = fileName;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
-    return Promise.resolve();
-  },
+  shareCsv: (fileName, csvText) => downloadText(fileName, csvText, 'text/csv'),
+
+  shareJson: (fileName, jsonText) => downloadText(fileName, jsonText, 'application/json'),
 
   sharePdf(fileName, html) {
     removePrintFrame();

@@ -62,5 +62,6 @@ export function createFlightTimer(
     lastLandingAt: null,
     flownMs: 0,
     swapCheckAnswers: {},
+    batteries: [],
   };
 }

@@ -1,4 +1,6 @@
+import { creditFlight, type BatteryReference } from '../batteries/battery-use';
 import type { FlightLogFormValues } from '../logbook/flight-log-form';
+import { getFormBatteryUses } from '../logbook/form-batteries';
 import { formatDuration, parseDurationMinutes } from '../values/duration';
 import { parseWholeNumber } from '../values/form';
 import { getAgeMs, getLocalDate, HOUR_MS, MINUTE_MS, SECOND_MS } from '../values/time';
@@ -22,6 +24,8 @@ export interface FlightTimer {
   flownMs: number;
   /** The battery swap check since the last landing. */
   swapCheckAnswers: SwapCheckAnswers;
+  /** The batteries of the current flight or, on the ground, of the next one. */
+  batteries: BatteryReference[];
 }
 
 /** A pause shorter than this continues the same day's flying, even across midnight. */
@@ -89,20 +93,24 @@ export function recordLanding(timer: FlightTimer, currentTime: Date): FlightTime
   const addedMinutes = roundToMinutes(flownMs) - previousMinutes;
 
   const { flightCount, totalMinutes } = getTimedTotals(timer);
+  const totals = { flightCount: flightCount + 1, totalMinutes: totalMinutes + addedMinutes };
   return {
     ...timer,
     entry: {
       ...timer.entry,
-      flightCount: String(flightCount + 1),
-      totalMinutes: String(totalMinutes + addedMinutes),
+      flightCount: String(totals.flightCount),
+      totalMinutes: String(totals.totalMinutes),
       picMinutes: addPicMinutes(timer.entry.picMinutes, addedMinutes),
       remotePicMinutes: addPicMinutes(timer.entry.remotePicMinutes, addedMinutes),
+      batteryUses: creditFlight(getFormBatteryUses(timer.entry), timer.batteries, addedMinutes),
+      batteryTotals: totals,
     },
     takeoffAt: null,
     lastLandingAt: currentTime.toISOString(),
     lastTakeoffAt: timer.takeoffAt,
     flownMs,
     swapCheckAnswers: {},
+    batteries: [],
   };
 }
 

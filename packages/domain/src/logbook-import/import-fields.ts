@@ -1,3 +1,5 @@
+import type { BatteryCellName } from '../batteries/battery-cells';
+
 /** The fields that the pilot can assign to a column, in display order. */
 export const IMPORT_FIELD_LABELS = {
   date: 'Date',
@@ -34,7 +36,8 @@ export const IMPORT_FIELD_LABELS = {
 export type AssignableField = keyof typeof IMPORT_FIELD_LABELS;
 
 /** Only the app's own export has these. */
-type RecordField = 'id' | 'droneId' | 'checklistRunId' | 'companyId' | 'createdAt';
+type RecordField =
+  'id' | 'droneId' | 'checklistRunId' | 'companyId' | 'createdAt' | BatteryCellName;
 
 export type ImportField = AssignableField | RecordField;
 

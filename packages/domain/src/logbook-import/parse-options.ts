@@ -1,3 +1,4 @@
+import type { Battery } from '../batteries/battery';
 import type { FlightLogFields } from '../logbook/flight-log';
 import type { BatchOptions } from '../scheduling/batches';
 import type { ColumnMapping } from './import-fields';
@@ -40,6 +41,7 @@ export interface ParseOptions extends ImportChoices, BatchOptions {
   /** Today in the device's time zone, YYYY-MM-DD. A later flight date is an error. */
   currentDate: string;
   fleet?: FleetDrone[];
+  batteries?: Battery[];
 }
 
 /** The same flight has the same `id` in every import. */

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { formatBatteryCell } from '../batteries/battery-cells';
 import { DRONE_TYPE_LABELS } from '../fleet/drone';
 import { OPERATION_TYPE_LABELS, type FlightLog } from './flight-log';
 import type { SharedFlightLog } from './shared-flight-log';
@@ -52,7 +53,19 @@ export const SHARED_CSV_COLUMNS: CsvColumn<SharedFlightLog>[] = [
 ];
 
 /** The column of a private field belongs here, after the shared ones. */
-export const LOGBOOK_CSV_COLUMNS: CsvColumn<FlightLog>[] = [...SHARED_CSV_COLUMNS];
+export const LOGBOOK_CSV_COLUMNS: CsvColumn<FlightLog>[] = [
+  ...SHARED_CSV_COLUMNS,
+  { header: 'Batteries', getValue: (entry) => formatBatteryCell(entry.batteryUses, 'name') },
+  {
+    header: 'Battery Flights',
+    getValue: (entry) => formatBatteryCell(entry.batteryUses, 'flightCount'),
+  },
+  {
+    header: 'Battery Minutes',
+    getValue: (entry) => formatBatteryCell(entry.batteryUses, 'minutes'),
+  },
+  { header: 'Battery IDs', getValue: (entry) => formatBatteryCell(entry.batteryUses, 'batteryId') },
+];
 
 /** Formats the start of a CSV file: the byte order mark and the header line. */
 export function formatCsvHeader<Row>(columns: CsvColumn<Row>[]): string {

@@ -7,6 +7,7 @@ import {
 } from '../values/form';
 import { FUTURE_DATE_MESSAGE } from '../values/time';
 import { flightLogFieldsSchema, type FlightLogFields } from './flight-log';
+import { getFormBatteryUses, type FormBatteries } from './form-batteries';
 
 export const PIC_FIELD_NAMES = ['picMinutes', 'remotePicMinutes'] as const;
 export type PicFieldName = (typeof PIC_FIELD_NAMES)[number];
@@ -16,7 +17,8 @@ type NumericFieldName = (typeof DURATION_FIELD_NAMES)[number] | 'flightCount' | 
 
 /** The fields of an entry, with the numeric ones as the pilot typed them. */
 export type FlightLogFormValues = Omit<FlightLogFields, NumericFieldName> &
-  Record<NumericFieldName, string>;
+  Record<NumericFieldName, string> &
+  FormBatteries;
 
 export function convertFlightLogToForm(entry: FlightLogFields): FlightLogFormValues {
   return {
@@ -26,6 +28,7 @@ export function convertFlightLogToForm(entry: FlightLogFields): FlightLogFormVal
     remotePicMinutes: String(entry.remotePicMinutes || ''),
     flightCount: String(entry.flightCount),
     crewSize: String(entry.crewSize),
+    batteryTotals: { flightCount: entry.flightCount, totalMinutes: entry.totalMinutes },
   };
 }
 
@@ -54,6 +57,7 @@ export function parseFlightLogForm(
     remotePicMinutes: parseDurationField(values.remotePicMinutes),
     flightCount: parseWholeNumber(values.flightCount),
     crewSize: parseWholeNumber(values.crewSize),
+    batteryUses: values.isSimulator ? [] : getFormBatteryUses(values),
   };
   return parseFormFields(flightLogFieldsSchema, input, formErrors);
 }

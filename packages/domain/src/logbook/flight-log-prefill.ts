@@ -38,6 +38,7 @@ export function createFlightLogForm(
     isNight: false,
     jobReference: '',
     authorizationReference: '',
+    batteryUses: [],
   };
 }
 
@@ -72,6 +73,8 @@ const UNREPEATED_FIELD_NAMES = [
   'authorizationReference',
   'startTime',
   'isNight',
+  'batteryUses',
+  'batteryTotals',
 ] as const;
 
 /**

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { batteryUsesSchema } from '../batteries/battery-use';
 import { droneTypeSchema } from '../fleet/drone';
 import type { SyncedRecord } from '../records/record-stamp';
 import { idSchema } from '../values/id';
@@ -57,6 +58,7 @@ export const flightLogFieldsSchema = z
     isNight: z.boolean().default(false),
     jobReference: shortTextSchema.default(''),
     authorizationReference: shortTextSchema.default(''),
+    batteryUses: batteryUsesSchema.default([]),
   })
   .refine((entry) => entry.picMinutes <= entry.totalMinutes, {
     path: ['picMinutes'],

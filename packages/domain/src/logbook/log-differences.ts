@@ -1,4 +1,5 @@
-import { entries } from 'remeda';
+import { entries, isDeepEqual } from 'remeda';
+import { describeBatteryUses } from '../batteries/battery-use';
 import { DRONE_TYPE_LABELS } from '../fleet/drone';
 import { OPERATION_TYPE_LABELS, type FlightLogFields } from './flight-log';
 import { formatDuration } from '../values/duration';
@@ -32,6 +33,7 @@ function describeFields(
     droneModel: `Drone model: ${version.droneModel || 'none'}`,
     droneType: `Drone type: ${DRONE_TYPE_LABELS[version.droneType]}`,
     registration: `Registration: ${version.registration || 'none'}`,
+    batteryUses: `Batteries: ${describeBatteryUses(version.batteryUses) || 'none'}`,
     operationType: `Operation type: ${OPERATION_TYPE_LABELS[version.operationType]}`,
     certificateNumber: `Certificate number: ${version.certificateNumber || 'none'}`,
     crewSize: `Crew size: ${version.crewSize}`,
@@ -46,6 +48,6 @@ function describeFields(
 /** Returns a line such as "Crew size: 2" for each field of `version` that differs from `entry`. */
 export function describeLogDifferences(version: FlightLogFields, entry: FlightLogFields): string[] {
   return entries(describeFields(version, entry))
-    .filter(([fieldName]) => version[fieldName] !== entry[fieldName])
+    .filter(([fieldName]) => !isDeepEqual(version[fieldName], entry[fieldName]))
     .map(([, description]) => description);
 }

@@ -1,8 +1,10 @@
 import { keys, mapValues } from 'remeda';
 import { z } from 'zod';
+import { batteryFieldsSchema } from '../batteries/battery';
 import { checklistRunFieldsSchema } from '../checklists/checklist-run';
 import { customItemFieldsSchema } from '../checklists/custom-item';
 import { droneFieldsSchema } from '../fleet/drone';
+import { incidentFieldsSchema } from '../incidents/incident';
 import { flightLogFieldsSchema } from '../logbook/flight-log';
 import { defectFieldsSchema } from '../maintenance/defect';
 import { maintenanceTaskFieldsSchema } from '../maintenance/maintenance-task';
@@ -51,6 +53,12 @@ const DECLARATIONS = {
   }),
   serviceEntry: declareRecordType({
     fieldsSchema: serviceEntryFieldsSchema,
+    keepsEarlierVersions: true,
+    findRejectionReason: rejectFutureDate,
+  }),
+  battery: declareRecordType({ fieldsSchema: batteryFieldsSchema }),
+  incident: declareRecordType({
+    fieldsSchema: incidentFieldsSchema,
     keepsEarlierVersions: true,
     findRejectionReason: rejectFutureDate,
   }),

@@ -1,7 +1,9 @@
 import type { SyncedRecord } from '@drone-pilot/domain/records/record-stamp';
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
+import { batteries } from '../schema/batteries';
 import { customItems } from '../schema/custom-items';
 import { drones } from '../schema/drones';
+import { incidents } from '../schema/incidents';
 import { logs } from '../schema/logs';
 import { defects, maintenanceTasks, serviceEntries } from '../schema/maintenance';
 import { profiles } from '../schema/profiles';
@@ -22,6 +24,8 @@ export const RECORD_TABLES = {
   maintenanceTask: maintenanceTasks,
   defect: defects,
   serviceEntry: serviceEntries,
+  battery: batteries,
+  incident: incidents,
   run: runs,
   log: logs,
 } satisfies { [Type in RecordType]: { $inferSelect: LocalRecord<Type> } };

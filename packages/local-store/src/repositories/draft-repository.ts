@@ -52,18 +52,18 @@ export async function deleteDraft(store: LocalStore, key: string): Promise<void>
 }
 
 /**
- * Writes `edit` and deletes the draft `key` atomically, so that a crash cannot leave both.
+ * Writes `edits` and deletes the draft `key` atomically, so that a crash cannot leave both.
  * `sourceKey` names a second draft that the record replaces.
  */
 export async function commitDraft<Type extends RecordType>(
   store: LocalStore,
   key: string,
   recordType: Type,
-  edit: RecordEdit<Type>,
+  edits: RecordEdit<Type> | RecordEdit<Type>[],
   sourceKey?: string,
 ): Promise<void> {
   await runEditTransaction(store, recordType, async ({ executor, writeEdits }) => {
-    await writeEdits([edit]);
+    await writeEdits([edits].flat());
     await writeDraft(executor, key, null);
     if (sourceKey) await writeDraft(executor, sourceKey, null);
   });

@@ -1,10 +1,11 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import { canLinkRun } from '@drone-pilot/domain/flight-timer/create-flight-timer';
 import type { FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer';
+import { mergeDeep } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { findRecord } from '../records/record-repository';
 import type { QueryExecutor } from '../sqlite/local-database';
-import { findDraft, readDraft, writeDraft } from './draft-repository';
+import { readDraft, writeDraft } from './draft-repository';
 import { listCompletedRuns } from './run-repository';
 
 /** The timer is a draft, so that sign-out counts it as unsynced work. */
@@ -13,9 +14,15 @@ export const TIMER_DRAFT_KEY = 'flight-timer';
 /** The draft of the form that edits the timer's entry. */
 export const TIMER_FORM_DRAFT_KEY = 'flight-timer-form';
 
+/** A timer that an app version without batteries stored gets none. */
+async function readStoredTimer(executor: QueryExecutor): Promise<FlightTimer | null> {
+  const timer = (await readDraft(executor, TIMER_DRAFT_KEY)) as FlightTimer | null;
+  return timer && mergeDeep({ batteries: [], entry: { batteryUses: [] } }, timer);
+}
+
 /** Reads the timer with the pilot's unsaved edits applied to its entry. */
 async function readFlightTimer(executor: QueryExecutor): Promise<FlightTimer | null> {
-  const timer = (await readDraft(executor, TIMER_DRAFT_KEY)) as FlightTimer | null;
+  const timer = await readStoredTimer(executor);
   const editedValues = (await readDraft(executor, TIMER_FORM_DRAFT_KEY)) as object | null;
   return timer && { ...timer, entry: { ...timer.entry, ...editedValues } };
 }
@@ -29,7 +36,7 @@ export function findFlightTimer(store: LocalStore): Promise<FlightTimer | null> 
  * Returns null during a flight, since saving then would drop that flight.
  */
 export async function findTimedEntry(store: LocalStore): Promise<FlightTimer['entry'] | null> {
-  const timer = (await findDraft(store, TIMER_DRAFT_KEY)) as FlightTimer | null;
+  const timer = await store.database.runQuery(readStoredTimer);
   return timer?.takeoffAt === null ? timer.entry : null;
 }
 

@@ -1,3 +1,4 @@
+import type { BatteryUse } from '@drone-pilot/domain/batteries/battery-use';
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPES } from '@drone-pilot/domain/logbook/flight-log';
 import { sql } from 'drizzle-orm';
@@ -32,6 +33,7 @@ export const logs = sqliteTable(
     jobReference: text().notNull(),
     authorizationReference: text().notNull(),
     notes: text().notNull(),
+    batteryUses: text({ mode: 'json' }).$type<BatteryUse[]>().notNull().default([]),
   },
   (table) => [
     createUnsyncedIndex('logs', table.syncStatus),

@@ -8,6 +8,7 @@ import { QueryContent } from '../../ui/status/query-content';
 import { Section } from '../../ui/layout/section';
 import { openFlightTimer } from './flight-timer-route';
 import { SwapCheckNotice } from './swap-check-section';
+import { TimerBatteries } from './timer-batteries';
 import { TimerButtons } from './timer-buttons';
 import { TimerDisplay } from './timer-display';
 import { useFlightTimer } from './use-flight-timer';
@@ -33,6 +34,7 @@ function ActiveTimerCard({ timer }: { timer: FlightTimer }): ReactNode {
       <TimerDisplay timer={timer} />
       {!isAirborne && <SwapCheckNotice answers={timer.swapCheckAnswers} />}
       <TimerButtons timer={timer} variant="primary" />
+      <TimerBatteries timer={timer} />
       <Button
         variant="plain"
         icon={isAirborne ? Timer : BatteryCharging}

@@ -1,7 +1,8 @@
+import type { BatteryReference } from '@drone-pilot/domain/batteries/battery-use';
 import { cancelTakeoff } from '@drone-pilot/domain/flight-timer/flight-timer';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { confirmAction } from '../../platform/dialogs';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/status/notice';
@@ -10,6 +11,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { LinkedRunSection } from '../log-entry/linked-run-section';
 import { SwapCheckNotice, SwapCheckSection } from './swap-check-section';
+import { FirstFlightBatteries, TimerBatteries } from './timer-batteries';
 import { TimerButtons } from './timer-buttons';
 import { TimerDisplay } from './timer-display';
 import { useFlightTimer, useTimerTransition } from './use-flight-timer';
@@ -48,11 +50,19 @@ function DiscardButton({ isAirborne }: { isAirborne: boolean }): ReactNode {
 export function FlightTimerScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId?: string }>();
   const query = useFlightTimer();
+  const [firstBatteries, setFirstBatteries] = useState<BatteryReference[]>([]);
   return (
     <Screen
       title="Flight timer"
       footer={
-        query.isSuccess && <TimerButtons timer={query.data} variant="primary" runId={runId} />
+        query.isSuccess && (
+          <TimerButtons
+            timer={query.data}
+            variant="primary"
+            runId={runId}
+            firstBatteries={firstBatteries}
+          />
+        )
       }
     >
       <QueryContent query={query}>
@@ -66,6 +76,15 @@ export function FlightTimerScreen(): ReactNode {
             )}
             <Section isPadded>
               <TimerDisplay timer={timer} />
+              {timer ? (
+                <TimerBatteries timer={timer} />
+              ) : (
+                <FirstFlightBatteries
+                  runId={runId}
+                  value={firstBatteries}
+                  onChange={setFirstBatteries}
+                />
+              )}
             </Section>
             {timer?.takeoffAt === null && (
               <>

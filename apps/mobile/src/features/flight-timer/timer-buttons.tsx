@@ -1,3 +1,4 @@
+import type { BatteryReference } from '@drone-pilot/domain/batteries/battery-use';
 import {
   canTakeOff,
   recordLanding,
@@ -20,10 +21,17 @@ interface TimerButtonsProps {
   /** The variant of Take off and Land. */
   variant: 'primary' | 'secondary';
   runId?: string;
+  /** The batteries of the takeoff that creates the timer. */
+  firstBatteries?: BatteryReference[];
 }
 
 /** Land during a flight. Otherwise Take off, and the way to the logbook once a flight is timed. */
-export function TimerButtons({ timer, variant, runId }: TimerButtonsProps): ReactNode {
+export function TimerButtons({
+  timer,
+  variant,
+  runId,
+  firstBatteries = [],
+}: TimerButtonsProps): ReactNode {
   const currentTime = useCurrentTime();
   const takeoff = useTakeoff(runId);
   const applyTransition = useTimerTransition();
@@ -34,7 +42,7 @@ export function TimerButtons({ timer, variant, runId }: TimerButtonsProps): Reac
     // The pilot is watching the aircraft, not the screen.
     playHaptic('selection');
     if (isAirborne) applyTransition(recordLanding);
-    else takeoff.mutate();
+    else takeoff.mutate(firstBatteries);
   }
 
   return (

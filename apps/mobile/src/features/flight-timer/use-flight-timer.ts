@@ -1,5 +1,7 @@
+import type { BatteryReference } from '@drone-pilot/domain/batteries/battery-use';
 import { createFlightTimer } from '@drone-pilot/domain/flight-timer/create-flight-timer';
 import { recordTakeoff, type FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer';
+import type { LocalStore } from '@drone-pilot/local-store/local-store';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
 import {
   findFlightTimer,
@@ -44,19 +46,30 @@ export function useTimerTransition(): (transition: TimerTransition) => void {
   }).mutate;
 }
 
-/** Records a takeoff. The first one creates the timer, linked to `runId` or the day's last run. */
-export function useTakeoff(runId?: string): UseMutationResult<void, Error, void> {
+/** Returns the function that builds a new timer, linked to `runId` or the day's last run. */
+function useTimerFactory(runId?: string): (store: LocalStore) => Promise<FlightTimer> {
   const profile = useProfile();
   const activeCompanyId = useActiveCompany()?.id ?? null;
-  return useLocalMutation(ERROR_TITLE, async (store) => {
+  return async (store) => {
     const currentTime = store.clock.getCurrentTime();
     const run = await findLinkableRun(store, runId);
     const lastEntry = await findLastRealFlight(store);
     const drones = await listDrones(store);
-    const newTimer = createFlightTimer(
-      { profile, run, lastEntry, drones, activeCompanyId },
-      currentTime,
-    );
+    return createFlightTimer({ profile, run, lastEntry, drones, activeCompanyId }, currentTime);
+  };
+}
+
+/** The timer that the first takeoff would create. */
+export function useNewTimer(runId?: string): UseQueryResult<FlightTimer> {
+  return useLocalQuery(['run', 'log', 'drone'], ['new-timer', runId], useTimerFactory(runId));
+}
+
+/** Records a takeoff. The first one creates the timer, with the batteries that are passed in. */
+export function useTakeoff(runId?: string): UseMutationResult<void, Error, BatteryReference[]> {
+  const createTimer = useTimerFactory(runId);
+  return useLocalMutation(ERROR_TITLE, async (store, batteries: BatteryReference[]) => {
+    const currentTime = store.clock.getCurrentTime();
+    const newTimer = { ...(await createTimer(store)), batteries };
     await updateFlightTimer(store, (timer) => recordTakeoff(timer ?? newTimer, currentTime));
   });
 }

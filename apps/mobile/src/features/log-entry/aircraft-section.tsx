@@ -9,6 +9,7 @@ import { IdentifierField, TextField } from '../../forms/text-field';
 import { Section } from '../../ui/layout/section';
 import { DRONE_TYPE_OPTIONS } from '../fleet/drone-type-display';
 import { useDrones } from '../fleet/use-drones';
+import { BatteryFields } from './battery-fields';
 import type { LogSectionProps } from './log-section-props';
 
 export function AircraftSection({ form }: LogSectionProps): ReactNode {
@@ -59,6 +60,7 @@ export function AircraftSection({ form }: LogSectionProps): ReactNode {
         {...form.getFieldProps('registration')}
         onChange={(registration) => changeAircraft({ registration })}
       />
+      <BatteryFields form={form} />
     </Section>
   );
 }

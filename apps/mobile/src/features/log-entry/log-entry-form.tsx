@@ -18,6 +18,7 @@ import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/status/notice';
+import { EntryIncidentsSection } from '../incidents/entry-incidents-section';
 import { CompanyTagSection } from './company-tag-section';
 import { AircraftSection } from './aircraft-section';
 import { FlightSection } from './flight-section';
@@ -80,6 +81,7 @@ export function LogEntryForm({
       <OptionalDetailsSection form={form} />
       <CompanyTagSection form={form} />
       <LinkedRunSection runId={form.values.checklistRunId} />
+      {entry && !entry.isSimulator && <EntryIncidentsSection logId={entry.id} />}
       {entry && (
         <EarlierVersionsSection
           recordType="log"

@@ -2,6 +2,7 @@ import type { ImportSheet } from '@drone-pilot/domain/logbook-import/files/xlsx-
 import { parseLogbookCsv } from '@drone-pilot/domain/logbook-import/parse-logbook-csv';
 import type { ImportChoices, ParseResult } from '@drone-pilot/domain/logbook-import/parse-options';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
+import { listBatteries } from '@drone-pilot/local-store/batteries/battery-repository';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
 import {
   classifyEntries,
@@ -34,13 +35,14 @@ export function useImportPreview(
   const { store } = useUserSession();
   const [progress, onProgress] = useProgress();
   const query = useQuery({
-    ...getLocalQueryOptions(['drone'], ['import-preview', file.id, choices]),
+    ...getLocalQueryOptions(['drone', 'battery'], ['import-preview', file.id, choices]),
     async queryFn({ signal }): Promise<ImportPreview> {
       const fleet = await listDrones(store);
+      const batteries = await listBatteries(store);
       onProgress(0);
       const currentDate = getLocalDate(store.clock.getCurrentTime());
       const yieldControl = createTimeSlicer(signal);
-      const options = { ...choices, currentDate, fleet, onProgress, yieldControl };
+      const options = { ...choices, currentDate, fleet, batteries, onProgress, yieldControl };
       const result = await parseLogbookCsv(file.csvText, options);
       const { newEntries, likelyDuplicates } = await classifyEntries(
         store,

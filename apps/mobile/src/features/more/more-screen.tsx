@@ -1,8 +1,10 @@
 import type { CompanyStatus } from '@drone-pilot/domain/company/company-protocol';
 import { router } from 'expo-router';
+import Battery from 'lucide-react-native/icons/battery';
 import Drone from 'lucide-react-native/icons/drone';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
+import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/layout/list-row';
@@ -27,6 +29,18 @@ export function MoreScreen(): ReactNode {
   const companyStatus = useCompanyStatus().data;
   const destinations = [
     { path: '/fleet', icon: Drone, title: 'Fleet', subtitle: 'The drones you own or operate' },
+    {
+      path: '/batteries',
+      icon: Battery,
+      title: 'Batteries',
+      subtitle: 'Flights and time on each one',
+    },
+    {
+      path: '/incidents',
+      icon: Siren,
+      title: 'Incidents',
+      subtitle: 'Private records and FAA report dates',
+    },
     {
       path: '/notams',
       icon: Megaphone,

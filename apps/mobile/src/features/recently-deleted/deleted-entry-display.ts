@@ -4,7 +4,7 @@ import type { DeletedEntry } from '@drone-pilot/local-store/records/earlier-vers
 import type { Href } from 'expo-router';
 
 /** The record types that keep earlier versions. */
-export const RESTORABLE_TYPES = ['log', 'serviceEntry', 'defect'] as const;
+export const RESTORABLE_TYPES = ['log', 'serviceEntry', 'defect', 'incident'] as const;
 export type RestorableEntry = DeletedEntry<(typeof RESTORABLE_TYPES)[number]>;
 
 interface DeletedEntryDisplay {
@@ -30,6 +30,13 @@ export function getDeletedEntryDisplay(entry: RestorableEntry): DeletedEntryDisp
         subtitle: entry.fields.work,
         restoredMessage: "The service entry is back in the aircraft's history.",
         href: { pathname: '/service-entry', params },
+      };
+    case 'incident':
+      return {
+        title: joinDetails(['Incident', entry.fields.locationName, dateText]),
+        subtitle: entry.fields.description,
+        restoredMessage: 'The incident is back in your records.',
+        href: { pathname: '/incident', params },
       };
     case 'defect':
       return {

@@ -11,6 +11,7 @@ import { Text } from '../../ui/text';
 import { useCsvExport } from '../logbook/use-csv-export';
 import { SyncBanner } from '../sync/sync-banner';
 import { DeleteAccountControl } from './delete-account-control';
+import { ExportDataButton } from './export-data-button';
 
 export function DeleteAccountScreen(): ReactNode {
   const { account } = useUserSession();
@@ -35,12 +36,14 @@ export function DeleteAccountScreen(): ReactNode {
           isBusy={csvExport.isPending}
           onPress={() => csvExport.mutate({})}
         />
+        <ExportDataButton />
       </Section>
       <Section title="2. Confirm" isPadded>
         <Text>
-          This permanently deletes the flights, checklist records, drones, profile and company
-          membership of <Text variant="strong">{account.email}</Text>. Your other devices erase
-          their copy when they next connect.
+          This permanently deletes the flights, checklist records, drones, batteries, maintenance
+          records, incidents, profile and company membership of{' '}
+          <Text variant="strong">{account.email}</Text>. Your other devices erase their copy when
+          they next connect.
         </Text>
         <IdentifierField
           label="Type DELETE to confirm"

@@ -38,6 +38,13 @@ function getRecordLink(record: RejectedRecord): { title: string; href: Href } {
         title: `Service of ${record.droneNickname}`,
         href: { pathname: '/service-entry', params },
       };
+    case 'battery':
+      return { title: record.name, href: { pathname: '/battery', params } };
+    case 'incident':
+      return {
+        title: `Incident of ${formatCalendarDate(record.date)}`,
+        href: { pathname: '/edit-incident', params },
+      };
     case 'run':
       return { title: getRunTitle(record), href: { pathname: '/runs/[id]', params } };
     case 'customItem':

@@ -1,3 +1,4 @@
+import type { BatteryUse } from '@drone-pilot/domain/batteries/battery-use';
 import { OPERATION_TYPES } from '@drone-pilot/domain/logbook/flight-log';
 import { sql } from 'drizzle-orm';
 import {
@@ -7,6 +8,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -46,6 +48,7 @@ export const logs = pgTable(
     isNight: boolean().notNull(),
     jobReference: text().notNull(),
     authorizationReference: text().notNull(),
+    batteryUses: jsonb().$type<BatteryUse[]>().notNull().default([]),
   },
   (table) => [
     ...createSyncConstraints('logs', table),

@@ -1,7 +1,9 @@
 import type { SyncedRecord } from '@drone-pilot/domain/records/record-stamp';
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
+import { batteries } from '../../database/schema/batteries';
 import { customItems, runs } from '../../database/schema/checklists';
 import { drones } from '../../database/schema/drones';
+import { incidents } from '../../database/schema/incidents';
 import { logs } from '../../database/schema/logs';
 import { defects, maintenanceTasks, serviceEntries } from '../../database/schema/maintenance';
 import { profiles } from '../../database/schema/profiles';
@@ -14,6 +16,8 @@ export const RECORD_TABLES = {
   maintenanceTask: maintenanceTasks,
   defect: defects,
   serviceEntry: serviceEntries,
+  battery: batteries,
+  incident: incidents,
   run: runs,
   log: logs,
 } satisfies { [Type in RecordType]: { $inferSelect: SyncedRecord<FieldsByRecordType[Type]> } };

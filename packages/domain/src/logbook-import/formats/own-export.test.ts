@@ -1,10 +1,12 @@
 import { parseCsvLines } from '@drone-pilot/test/support/csv-parsing';
 import { buildDrone, buildLog } from '@drone-pilot/test/support/builders/record-builders';
+import { buildBattery, buildBatteryUse } from '@drone-pilot/test/support/builders/battery-builders';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { DRONE_TYPES } from '../../fleet/drone';
 import { formatCsvHeader, formatCsvRows, LOGBOOK_CSV_COLUMNS } from '../../logbook/csv-export';
 import { flightLogFieldsSchema, OPERATION_TYPES } from '../../logbook/flight-log';
+import { shortTextSchema } from '../../values/text';
 
 const ENTRY_ID = '11111111-1111-4111-8111-111111111111';
 const DRONE_ID = '22222222-2222-4222-8222-222222222222';
@@ -31,6 +33,13 @@ function createCoordinateArbitrary(limit) {
   const degrees = fc.double({ min: -limit, max: limit, noNaN: true });
   return fc.option(degrees.filter((value) => !Object.is(value, -0)));
 }
+
+const batteryUseArbitrary = fc.record({
+  batteryId: fc.uuid(),
+  name: textArbitrary.filter((text) => shortTextSchema.parse(text) !== ''),
+  flightCount: fc.integer({ min: 1, max: 999 }),
+  minutes: fc.nat(1440),
+});
 
 const entryArbitrary = fc
   .integer({ min: 1, max: 1440 })
@@ -61,6 +70,7 @@ const entryArbitrary = fc
       companyId: fc.option(fc.uuid()),
       checklistRunId: fc.option(fc.uuid()),
       createdAt: timestampArbitrary,
+      batteryUses: fc.array(batteryUseArbitrary, { maxLength: 4 }),
     }),
   )
   .map((entry) => ({ ...flightLogFieldsSchema.parse(entry), id: entry.id }));
@@ -151,4 +161,22 @@ it('assigns a new ID to a row that repeats an exported ID', async () => {
   const entries = await roundTripEntries([entry, entry]);
 
   expect(entries.map(({ id }) => id)).toEqual([ENTRY_ID, expect.not.stringContaining(ENTRY_ID)]);
+});
+
+it('links a battery of another account to the one with its name', async () => {
+  const batteries = [{ ...buildBattery({ name: 'PACK 1' }), id: OTHER_ID }];
+
+  const [entry] = await roundTripEntries([buildLog({ batteryUses: [buildBatteryUse(1)] })], {
+    batteries,
+  });
+
+  expect(entry.batteryUses).toMatchObject([{ batteryId: OTHER_ID }]);
+});
+
+it('keeps unreadable battery cells in the notes', async () => {
+  const batteryUses = [{ ...buildBatteryUse(1), batteryId: '' }];
+
+  const [entry] = await roundTripEntries([buildLog({ batteryUses })]);
+
+  expect(entry.notes).toBe('Batteries: Pack 1\nBattery Flights: 1\nBattery Minutes: 30');
 });

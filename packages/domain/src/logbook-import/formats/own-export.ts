@@ -18,6 +18,10 @@ export const OWN_EXPORT_FORMAT: ImportFormat = {
     checklistRunId: ['Checklist Run ID'],
     companyId: ['Company ID'],
     createdAt: ['Created At'],
+    batteryNames: ['Batteries'],
+    batteryFlightCounts: ['Battery Flights'],
+    batteryMinutes: ['Battery Minutes'],
+    batteryIds: ['Battery IDs'],
   },
   decodeCell: unescapeFormula,
 };

@@ -3,6 +3,7 @@ import type { FlightLogFields } from '../../logbook/flight-log';
 import { FIELD_SCHEMAS } from '../../sync/record-types';
 import { FUTURE_DATE_MESSAGE } from '../../values/time';
 import { processInBatches, type BatchOptions } from '../../scheduling/batches';
+import type { ImportField } from '../import-fields';
 import { quoteCell, type ImportProblem } from '../import-problem';
 import type { ImportedEntry, ParseOptions, ParseResult } from '../parse-options';
 import type { ImportAnswers } from '../questions/import-question';
@@ -32,7 +33,7 @@ function validateFields(
 
   const result = FIELD_SCHEMAS.log.safeParse(fields);
   for (const { path, message } of result.error?.issues ?? []) {
-    reader.reportProblem(path[0] as keyof FlightLogFields, message);
+    reader.reportProblem(path[0] as ImportField, message);
   }
   return result.data ?? null;
 }

@@ -32,7 +32,7 @@ export function createFieldSources(
   }
 
   const hasPicColumn = mapping.picMinutes !== undefined || mapping.remotePicMinutes !== undefined;
-  const { fleet = [], keepsCompanyTags = false } = options;
+  const { fleet = [], batteries = [], keepsCompanyTags = false } = options;
   const unifyModelSpelling = createSpellingUnifier();
   // The fleet's spelling of a model takes precedence over the file's.
   for (const drone of fleet) unifyModelSpelling(drone.model);
@@ -48,6 +48,7 @@ export function createFieldSources(
       hasTotalColumn: mapping.totalMinutes !== undefined,
       creditedField: hasPicColumn ? null : getDefault('picField'),
     },
+    batteries,
     matchDrone: createFleetMatcher(fleet),
     getDefault,
     appliedDefaultNames,

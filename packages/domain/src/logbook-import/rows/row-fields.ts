@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { entries } from 'remeda';
+import type { Battery } from '../../batteries/battery';
 import {
   flightLogFieldsSchema,
   type FlightLogFields,
@@ -17,6 +18,7 @@ import type { ImportDefaults } from '../parse-options';
 import { getColumnName, type SourceTable } from '../source-table';
 import type { FleetMatcher } from './fleet-matcher';
 import { readAircraft } from './row-aircraft';
+import { readBatteryUses } from './row-batteries';
 import type { EntryTimes } from './row-durations';
 import type { RowReader } from './row-reader';
 
@@ -28,6 +30,7 @@ export interface FieldSources {
   keepsCompanyTags: boolean;
   unifyModelSpelling: (model: string) => string;
   matchDrone: FleetMatcher;
+  batteries: Battery[];
   getDefault: <Name extends keyof ImportDefaults>(name: Name) => ImportDefaults[Name];
 }
 
@@ -72,7 +75,7 @@ export function readFields(
   takeoff: Takeoff,
   times: EntryTimes,
   entryIndex: number,
-  { table, keepsCompanyTags, unifyModelSpelling, matchDrone, getDefault }: FieldSources,
+  { table, keepsCompanyTags, unifyModelSpelling, matchDrone, batteries, getDefault }: FieldSources,
 ): FlightLogFields {
   const { cells, readOptionalValue } = reader;
   const { totalMinutes, picMinutes, remotePicMinutes, isSimulator } = times;
@@ -105,6 +108,7 @@ export function readFields(
     companyId: keepsCompanyTags ? parseIdCell(cells.companyId) : null,
     checklistRunId: parseIdCell(cells.checklistRunId),
     createdAt: getCreatedAt(cells, takeoff, entryIndex),
+    batteryUses: readBatteryUses(reader, batteries),
     // Last, because the reads above collect the unreadable cells.
     notes: joinNotes(reader, table),
   };

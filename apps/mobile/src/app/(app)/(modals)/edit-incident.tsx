@@ -1,0 +1,1 @@
+export { EditIncidentScreen as default } from '../../../features/incidents/edit-incident-screen';

@@ -1,0 +1,1 @@
+export { BatteriesScreen as default } from '../../features/batteries/batteries-screen';

@@ -1,0 +1,1 @@
+export { IncidentsScreen as default } from '../../features/incidents/incidents-screen';

@@ -1,0 +1,138 @@
+import type { Battery } from '@drone-pilot/domain/batteries/battery';
+import {
+  convertBatteryToForm,
+  EMPTY_BATTERY_FORM,
+  listBatteryNames,
+  parseBatteryForm,
+} from '@drone-pilot/domain/batteries/battery-form';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { MultiChoiceField } from '../../forms/multi-choice-field';
+import { FieldRow } from '../../forms/field-frame';
+import { RecordFormScreen } from '../../forms/record-form-screen';
+import { IdentifierField, TextField } from '../../forms/text-field';
+import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
+import { Button } from '../../ui/controls/button';
+import { Section } from '../../ui/layout/section';
+import { Text } from '../../ui/text';
+import { useDrones } from '../fleet/use-drones';
+
+const DELETE_CONFIRMATION = {
+  title: 'Delete this battery?',
+  message: 'Its flights stay in your logbook with its name.',
+  confirmLabel: 'Delete',
+};
+
+interface BatteryFormProps {
+  /** Null to add batteries. */
+  battery: Battery | null;
+  batteries: Battery[];
+  /** The drone that new batteries fit. */
+  droneId: string | undefined;
+  draft: FormDraft;
+}
+
+export function BatteryForm({ battery, batteries, droneId, draft }: BatteryFormProps): ReactNode {
+  // Read once, so that a repeated save does not number the batteries again.
+  const [existingNames] = useState(batteries.map(({ name }) => name));
+  const form = useRecordForm({
+    recordType: 'battery',
+    recordId: battery?.id,
+    draft,
+    initialValues: battery
+      ? convertBatteryToForm(battery)
+      : { ...EMPTY_BATTERY_FORM, droneIds: droneId ? [droneId] : [] },
+    convertFields: convertBatteryToForm,
+    parseValues: (values) => parseBatteryForm(values, existingNames),
+    listAdditionalRecords: (fields, values) =>
+      listBatteryNames(values, existingNames)
+        .slice(1)
+        .map((name) => ({ ...fields, name })),
+    onCommit: router.back,
+  });
+  const names = listBatteryNames(form.values, existingNames);
+  const droneOptions = (useDrones().data ?? [])
+    .filter(({ id, retired }) => !retired || battery?.droneIds.includes(id))
+    .map(({ id, nickname }) => ({ value: id, label: nickname }));
+
+  return (
+    <RecordFormScreen title={battery ? 'Edit battery' : 'New batteries'} form={form}>
+      <Section title="Battery" isPadded>
+        <FieldRow>
+          <TextField
+            label="Name"
+            hint="As on its label"
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="next"
+            {...form.getFieldProps('name')}
+          />
+          {!battery && (
+            <TextField
+              label="How many"
+              inputMode="numeric"
+              returnKeyType="next"
+              selectTextOnFocus
+              {...form.getFieldProps('quantity')}
+            />
+          )}
+        </FieldRow>
+        {names.length > 1 ? (
+          <Text variant="caption" color="textMuted">
+            Adds {names[0]} to {names.at(-1)}. Open each one afterward for its serial number.
+          </Text>
+        ) : (
+          <IdentifierField
+            label="Serial number"
+            hint="Optional"
+            returnKeyType="next"
+            {...form.getFieldProps('serial')}
+          />
+        )}
+        {droneOptions.length > 0 && (
+          <MultiChoiceField
+            label="Fits"
+            hint="With none chosen, it's offered for every drone."
+            options={droneOptions}
+            {...form.getFieldProps('droneIds')}
+          />
+        )}
+      </Section>
+      <Section title="Wear" detail="Optional" isPadded>
+        <TextField
+          label="Starting cycle count"
+          hint="What the battery reports before its first flight in this logbook"
+          inputMode="numeric"
+          returnKeyType="next"
+          {...form.getFieldProps('startingCycleCount')}
+        />
+        <TextField
+          label="Your limit"
+          hint="Warns when the starting count plus logged flights reaches it"
+          inputMode="numeric"
+          returnKeyType="done"
+          {...form.getFieldProps('usageLimit')}
+        />
+      </Section>
+      {battery && (
+        <>
+          <Button
+            variant="secondary"
+            icon={battery.retired ? ArchiveRestore : Archive}
+            label={battery.retired ? 'Restore to service' : 'Retire battery'}
+            onPress={() => form.submitWithOverrides({ retired: !battery.retired })}
+          />
+          <Button
+            variant="destructive"
+            icon={Trash}
+            label="Delete battery"
+            onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+          />
+        </>
+      )}
+    </RecordFormScreen>
+  );
+}

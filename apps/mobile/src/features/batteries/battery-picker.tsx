@@ -1,0 +1,61 @@
+import { listFittingBatteries, type Battery } from '@drone-pilot/domain/batteries/battery';
+import { getLimitWarning } from '@drone-pilot/domain/batteries/battery-statistics';
+import {
+  getBatteryReference,
+  type BatteryReference,
+} from '@drone-pilot/domain/batteries/battery-use';
+import { useState, type ReactNode } from 'react';
+import { uniqueBy } from 'remeda';
+import type { FieldProps } from '../../forms/field-frame';
+import { MultiChoiceField } from '../../forms/multi-choice-field';
+import { Notice } from '../../ui/status/notice';
+import { useBatteriesWithStatistics } from './use-batteries';
+
+function LimitNotices({ batteryIds }: { batteryIds: string[] }): ReactNode {
+  return useBatteriesWithStatistics().data?.map((battery) => {
+    const warning = batteryIds.includes(battery.id) && getLimitWarning(battery);
+    return (
+      warning && <Notice key={battery.id} tone="warning" message={`${battery.name}. ${warning}`} />
+    );
+  });
+}
+
+interface BatteryPickerProps extends FieldProps<BatteryReference[]> {
+  /** Every battery of the pilot. */
+  batteries: Battery[];
+  droneId: string | null;
+}
+
+/**
+ * Offers the batteries that fit `droneId`, and any other that is already chosen, even a deleted one.
+ * It renders nothing if there is none.
+ */
+export function BatteryPicker({
+  batteries,
+  droneId,
+  value,
+  onChange,
+  ...fieldProps
+}: BatteryPickerProps): ReactNode {
+  const [initialValue] = useState(value);
+  const fittingBatteries = listFittingBatteries(batteries, droneId).map(getBatteryReference);
+  const choices = uniqueBy(
+    [...fittingBatteries, ...initialValue, ...value],
+    ({ batteryId }) => batteryId,
+  );
+  if (choices.length === 0) return null;
+
+  const selectedIds = value.map(({ batteryId }) => batteryId);
+  const hasLimit = batteries.some(({ id, usageLimit }) => usageLimit && selectedIds.includes(id));
+  return (
+    <>
+      <MultiChoiceField
+        {...fieldProps}
+        options={choices.map(({ batteryId, name }) => ({ value: batteryId, label: name }))}
+        value={selectedIds}
+        onChange={(ids) => onChange(choices.filter(({ batteryId }) => ids.includes(batteryId)))}
+      />
+      {hasLimit && <LimitNotices batteryIds={selectedIds} />}
+    </>
+  );
+}

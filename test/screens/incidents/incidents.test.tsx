@@ -1,0 +1,92 @@
+import { listIncidents } from '@drone-pilot/local-store/incidents/incident-repository';
+import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { buildIncident } from '../../support/builders/incident-builders';
+import { launchApp, relaunchApp } from '../launch-app';
+import { launchWithEntries, listSavedEntries } from '../logbook/logbook-fixtures';
+import { createSignedInDevice } from '../test-account';
+import { answerAlertsWith, fillField, pressButton, pressControl, saveForm } from '../user-actions';
+
+const INCIDENT_ID = '11111111-1111-4111-8111-111111111111';
+const INCIDENT_PATH = `/incident?id=${INCIDENT_ID}`;
+const REPORTABLE_INCIDENT = buildIncident({ propertyDamageUsd: 900 });
+
+async function launchWithIncident(path) {
+  const device = await createSignedInDevice(({ store }) =>
+    saveRecord(store, 'incident', INCIDENT_ID, REPORTABLE_INCIDENT),
+  );
+  launchApp(device, path);
+  return device;
+}
+
+it('records an incident with the details of its entry', async () => {
+  const device = await launchWithEntries([{}]);
+  await pressButton(/Test field/);
+  await pressButton('Record an incident');
+  await fillField('What happened', 'Hit a fence');
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: /Hit a fence/ });
+  const [entry] = await listSavedEntries(device);
+  expect(await listIncidents(device.store)).toMatchObject([
+    { logId: entry.id, date: entry.date, locationName: 'Test field', droneModel: 'Mavic 3' },
+  ]);
+});
+
+it('says that a report may be required until the damage is answered', async () => {
+  await launchWithEntries([], '/incidents');
+
+  await pressButton('Record an incident');
+
+  expect(await screen.findByText(/^FAA report may be required by/)).toBeOnTheScreen();
+});
+
+it('says that a report is required as the cost is typed', async () => {
+  await launchWithEntries([], '/edit-incident');
+  await pressControl('radio', 'I know the cost');
+
+  await fillField('Cost ($)', '501');
+
+  expect(await screen.findByText(/^FAA report required by/)).toBeOnTheScreen();
+});
+
+it('links to the FAA', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await launchWithIncident(INCIDENT_PATH);
+
+  await pressButton('Report at FAADroneZone');
+
+  expect(openUrl).toHaveBeenCalledWith('https://faadronezone-access.faa.gov');
+});
+
+it('restores an earlier version', async () => {
+  answerAlertsWith('Restore');
+  const device = await launchWithIncident(INCIDENT_PATH);
+  await pressButton('Edit incident');
+  await fillField('Cost ($)', '90');
+  await saveForm();
+  await pressButton('Edit incident');
+
+  await pressButton(/^Restore the version/);
+
+  await waitFor(async () =>
+    expect(await listIncidents(device.store)).toMatchObject([REPORTABLE_INCIDENT]),
+  );
+});
+
+it('restores a deleted incident', async () => {
+  answerAlertsWith('Delete');
+  const device = await launchWithIncident('/incidents');
+  await pressButton(/Clipped a gutter/);
+  await pressButton('Delete incident');
+  await screen.findByText('No incidents recorded');
+  relaunchApp(device, '/recently-deleted');
+
+  await pressButton(/^Restore Incident/);
+
+  await waitFor(async () =>
+    expect(await listIncidents(device.store)).toMatchObject([REPORTABLE_INCIDENT]),
+  );
+});
