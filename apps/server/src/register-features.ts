@@ -6,6 +6,7 @@ import { requireSession } from './features/auth/require-session';
 import { registerClientConfigRoutes } from './features/client-config/client-config-routes';
 import { registerCompanyRoutes } from './features/company/company-routes';
 import { registerPlanRoutes } from './features/company/plan/plan-routes';
+import { registerForecastRoutes } from './features/forecast/forecast-routes';
 import { registerHealthRoutes } from './features/health/health-routes';
 import { registerNotamRoutes } from './features/notams/notam-routes';
 import { registerPrivacyRoutes } from './features/privacy/privacy-routes';
@@ -51,6 +52,7 @@ export async function registerFeatures(
     registerAccountRoutes(sessionScope, dependencies);
     registerAirspaceRoutes(sessionScope, dependencies);
     registerCompanyRoutes(sessionScope, dependencies);
+    registerForecastRoutes(sessionScope, dependencies);
     registerNotamRoutes(sessionScope, dependencies);
     registerSearchRoutes(sessionScope, dependencies, stationDirectory);
     registerSupportRoutes(sessionScope, dependencies);

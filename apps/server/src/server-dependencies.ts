@@ -6,6 +6,7 @@ import type { GoogleTokenVerifier } from './features/auth/google-token-verifier'
 import type { JobQueue } from './database/job-queue';
 import type { Mailer } from './features/mail/mailer';
 import type { Geocoder } from './features/search/geocoder';
+import type { ForecastSource } from './features/forecast/forecast-source';
 import type { WeatherSource } from './features/weather/weather-source';
 import type { NotamSource } from './features/notams/notam-source';
 import type { AirspaceSource } from './features/airspace/airspace-source';
@@ -54,6 +55,7 @@ export interface ServerDependencies {
   mailer: Mailer;
   geocoder: Geocoder;
   weatherSource: WeatherSource;
+  forecastSource: ForecastSource;
   /** Null without NOTAM credentials. */
   notamSource: NotamSource | null;
   airspaceSource: AirspaceSource;

@@ -1,5 +1,6 @@
 import type { Clock } from '@drone-pilot/domain/values/time';
 import type { Providers } from '@drone-pilot/server/server-dependencies';
+import { createFakeForecastSource } from './fake-forecast-source';
 import { createFakeGeocoder } from './fake-geocoder';
 import { createFakeGoogleTokenVerifier } from './fake-google';
 import { createFakeMailer } from './fake-mailer';
@@ -15,6 +16,7 @@ export function createFakeProviders(clock: Clock): Providers {
     mailer: createFakeMailer(),
     geocoder: createFakeGeocoder(),
     weatherSource: createFakeWeatherSource(clock),
+    forecastSource: createFakeForecastSource(clock),
     notamSource: createFakeNotamSource(clock),
     airspaceSource: createFakeAirspaceSource(clock),
     tfrSource: createFakeTfrSource(clock),

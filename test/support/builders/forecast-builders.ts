@@ -36,3 +36,23 @@ export function buildForecastReport(hourOverrides = {}, issuedAt = TEST_TIMESTAM
     forecast: buildSiteForecast(hourOverrides, issuedAt),
   };
 }
+
+/** Returns a grid element that has `value` for `duration` from TEST_TIMESTAMP. */
+export function buildNwsElement(unit, value, duration = 'PT1H') {
+  const values = [{ validTime: `2027-01-05T18:00:00+00:00/${duration}`, value }];
+  return { uom: unit && `wmoUnit:${unit}`, values };
+}
+
+/** Returns the National Weather Service's grid data. */
+export function buildNwsGridpoint(properties = {}) {
+  return {
+    type: 'Feature',
+    properties: {
+      updateTime: '2027-01-05T16:29:19+00:00',
+      windSpeed: buildNwsElement('km_h-1', 18.52),
+      ceilingHeight: { values: [] },
+      visibility: { values: [] },
+      ...properties,
+    },
+  };
+}

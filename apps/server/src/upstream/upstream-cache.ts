@@ -19,6 +19,8 @@ const RETENTION_MS = DAY_MS;
 
 interface UpstreamRequest<Value> {
   key: string;
+  /** Replaces `key` in the log, if that contains a position. */
+  loggedKey?: string;
   maxAgeMs: number;
   /** The result must be JSON-serializable. `previous` is the last successful result. */
   fetchValue: (previous: Omit<CachedValue<Value>, 'isFallback'> | null) => Promise<Value>;
@@ -57,7 +59,7 @@ export function createUpstreamCache(
 
   async function refreshRow<Value>(
     leasedRow: UpstreamResponse,
-    { key, maxAgeMs, fetchValue }: UpstreamRequest<Value>,
+    { key, loggedKey = key, maxAgeMs, fetchValue }: UpstreamRequest<Value>,
   ): Promise<UpstreamResponse> {
     const row: UpstreamResponse = { ...leasedRow, status: 'succeeded' };
     const { value, fetchedAt } = leasedRow;
@@ -66,7 +68,7 @@ export function createUpstreamCache(
       row.refreshAt = getTimeAfter(maxAgeMs).toISOString();
       row.fetchedAt = clock.getCurrentTime().toISOString();
     } catch (error) {
-      logger.warn({ err: error, key }, 'upstream request failed');
+      logger.warn({ err: error, key: loggedKey }, 'upstream request failed');
       row.status = 'failed';
       row.refreshAt = getTimeAfter(RETRY_DELAY_MS).toISOString();
     }
