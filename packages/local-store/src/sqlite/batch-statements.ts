@@ -37,5 +37,3 @@ export async function replaceRows(
     await executor.executeStatement(`${insertClause} values ${valuesList}`, parameters);
   }
 }
-
-export { inArray as buildKeyCondition } from 'drizzle-orm';
