@@ -1,6 +1,6 @@
-// The server log is the only record of a deletion or a transfer that outlives a database restore.
+// The server log is the only record of a deletion, a leave or a transfer that outlives a restore.
 import { idSchema } from '@drone-pilot/domain/values/id';
-import { timestampSchema, type Clock } from '@drone-pilot/domain/values/time';
+import { calendarDateSchema, timestampSchema, type Clock } from '@drone-pilot/domain/values/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 
@@ -13,6 +13,14 @@ const restoreEventSchema = z.discriminatedUnion('type', [
     companyId: idSchema,
     userIdHash: userIdHashSchema,
   }),
+  z.object({
+    type: z.literal('membershipEnded'),
+    companyId: idSchema,
+    userIdHash: userIdHashSchema,
+    leaveDate: calendarDateSchema,
+    leftAt: timestampSchema,
+    wasRemoved: z.stringbool(),
+  }),
 ]);
 export type RestoreEvent = z.infer<typeof restoreEventSchema>;
 
@@ -22,14 +30,15 @@ export type LoggedRestoreEvent = z.infer<typeof loggedEventSchema>;
 /** The message has no quotes, so it is the same inside any log collector's own format. */
 const MESSAGE_PATTERN = /restore-event((?: \w+=[\w.:-]+)+)/;
 
-/** Call it after the transaction has committed. */
+/** Logs `event` at any LOG_LEVEL. Call it after the transaction has committed. */
 export function logRestoreEvent(
   logger: FastifyBaseLogger,
   event: RestoreEvent,
   clock: Clock,
 ): void {
   const properties = Object.entries({ ...event, timestamp: clock.getCurrentTime().toISOString() });
-  logger.warn(`restore-event ${properties.map((property) => property.join('=')).join(' ')}`);
+  const message = `restore-event ${properties.map((property) => property.join('=')).join(' ')}`;
+  logger.child({}, { level: 'warn' }).warn(message);
 }
 
 /** Returns null for any other log line, and throws for an incomplete event. */

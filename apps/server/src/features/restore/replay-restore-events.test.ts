@@ -6,10 +6,16 @@ import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import { createTestClock } from '@drone-pilot/test/support/test-clock';
-import { createTestCompany, getCompanyStatus } from '@drone-pilot/test/support/test-company';
+import {
+  createTestCompany,
+  getCompanyStatus,
+  LEAVE_DATE,
+} from '@drone-pilot/test/support/test-company';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
+import { fastify } from 'fastify';
 import { afterAll, beforeEach, expect, it } from 'vitest';
+import { logRestoreEvent, parseRestoreEvent } from '../../restore-events';
 import { filterDeletedUserIds } from '../auth/deleted-account-repository';
 import { readRestoreEvents } from './read-restore-events';
 import { replayRestoreEvents } from './replay-restore-events';
@@ -135,6 +141,53 @@ it('keeps a company whose owner transferred it and deleted their account', async
   await restoreAndReplay();
 
   expect((await getCompanyStatus(member)).activeCompany).toMatchObject({ isOwner: true });
+});
+
+it('keeps a company whose new owner was approved after the backup', async () => {
+  const nextOwner = await signInTestUser(testServer);
+  restoreBackup = await backUpTables();
+  await company.addMember(nextOwner);
+  await transferOwnership(company.owner, nextOwner);
+  await deleteAccount(company.owner);
+
+  await restoreAndReplay();
+
+  expect((await getCompanyStatus(nextOwner)).activeCompany).toMatchObject({ isOwner: true });
+});
+
+it.each([
+  ['leaveCompany', false],
+  ['removeMember', true],
+])('repeats %s without a report from a device', async (action, wasRemoved) => {
+  clock.advanceTime(SECOND_MS);
+  await company[action](member);
+
+  await restoreAndReplay();
+
+  expect((await getCompanyStatus(member)).formerCompanies).toMatchObject([
+    { id: company.id, leaveDate: LEAVE_DATE, wasRemoved },
+  ]);
+});
+
+it('keeps the membership of a pilot who rejoined before the backup', async () => {
+  clock.advanceTime(SECOND_MS);
+  await company.leaveCompany(member);
+  clock.advanceTime(SECOND_MS);
+  await company.addMember(member);
+  restoreBackup = await backUpTables();
+
+  await restoreAndReplay();
+
+  expect((await getCompanyStatus(member)).activeCompany).toMatchObject({ id: company.id });
+});
+
+it('logs an event at the log level error', () => {
+  const { log } = fastify({ logger: { level: 'error', stream: testServer.settings.logStream } });
+  const event = { type: 'companyDeleted', companyId: company.id };
+
+  logRestoreEvent(log, event, clock);
+
+  expect(logLines.map(parseRestoreEvent)).toMatchObject([event]);
 });
 
 it('applies the last transfer of log lines in reverse order', async () => {

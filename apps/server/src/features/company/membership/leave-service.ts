@@ -57,40 +57,58 @@ async function endMembership(
   return 'ended';
 }
 
+/** Returns the leave, or null if the membership had already ended. */
 export function leaveCompany(
   { database, clock }: CompanyDependencies,
   key: MembershipKey,
   leaveDate: string,
-): Promise<void> {
+): Promise<Leave | null> {
   const leave = { leaveDate, leftAt: clock.getCurrentTime().toISOString(), wasRemoved: false };
   return database.transaction(async (transaction) => {
-    if ((await endMembership(transaction, key, leave)) === 'neverActive') {
+    const result = await endMembership(transaction, key, leave);
+    if (result === 'neverActive') {
       throw new ApiError(403, 'no_membership', 'the session user is not a member');
     }
+    return result === 'ended' ? leave : null;
   });
 }
 
+/** Returns the leave, or null if the membership had already ended. */
 export async function removeMember(
   { database, clock, jobQueue }: CompanyDependencies,
   request: CompanyRequest<MembershipKey>,
   leaveDate: string,
-): Promise<void> {
+): Promise<Leave | null> {
   const { pilotId } = request.params;
   const time = clock.getCurrentTime();
   const leave = { leaveDate, leftAt: time.toISOString(), wasRemoved: true };
-  await runAsOwner(database, request, async (transaction, company) => {
+  const savedLeave = await runAsOwner(database, request, async (transaction, company) => {
     const result = await endMembership(transaction, request.params, leave);
     if (result === 'neverActive') throw createNotAMemberError(pilotId);
-    if (result === 'ended')
-      await notifyPilot(transaction, pilotId, { type: 'removed', company, time });
+    if (result === 'alreadyEnded') return null;
+    await notifyPilot(transaction, pilotId, { type: 'removed', company, time });
+    return leave;
   });
   await requestMailDelivery(jobQueue);
+  return savedLeave;
 }
 
-/**
- * Repeats each leave that the pilot's device knows of and that a restored backup lacks. A membership
- * that was requested after the leave is a newer one, and stays.
- */
+/** Applies a leave that a restored backup lacks. A membership that was requested after it stays. */
+export async function repeatLeave(
+  transaction: QueryExecutor,
+  key: MembershipKey,
+  leave: Leave,
+): Promise<void> {
+  await lockUser(transaction, key.pilotId);
+  const companies = await listPilotCompanies(transaction, key.pilotId);
+  const company = companies.find(({ id }) => id === key.companyId);
+  if (!company || company.isOwner || leave.leftAt <= company.requestedAt) return;
+
+  if (company.status === 'pending') await cancelRequests(transaction, key);
+  if (company.status === 'active') await endMembership(transaction, key, leave);
+}
+
+/** Repeats each leave that the pilot's device knows of. */
 export function restoreLeaves(
   { database, clock }: CompanyDependencies,
   pilotId: string,
@@ -98,18 +116,11 @@ export function restoreLeaves(
 ): Promise<void> {
   const timestamp = clock.getCurrentTime().toISOString();
   return database.transaction(async (transaction) => {
-    await lockUser(transaction, pilotId);
-    for (const { id, status, requestedAt, isOwner } of await listPilotCompanies(
-      transaction,
-      pilotId,
-    )) {
-      const leave = formerCompanies.find((company) => company.id === id);
+    for (const { id: companyId } of await listPilotCompanies(transaction, pilotId)) {
+      const leave = formerCompanies.find(({ id }) => id === companyId);
       const leftAt = leave?.leftAt;
-      if (!leftAt || leftAt <= requestedAt || leftAt > timestamp || isOwner) continue;
-
-      const key = { companyId: id, pilotId };
-      if (status === 'pending') await cancelRequests(transaction, key);
-      if (status === 'active') await endMembership(transaction, key, { ...leave, leftAt });
+      if (!leftAt || leftAt > timestamp) continue;
+      await repeatLeave(transaction, { companyId, pilotId }, { ...leave, leftAt });
     }
   });
 }

@@ -3,12 +3,14 @@ import {
   leaveRequestSchema,
   transferRequestSchema,
 } from '@drone-pilot/domain/company/company-protocol';
+import type { FastifyBaseLogger } from 'fastify';
 import type { ApiServer } from '../../../http/api-server';
 import { logRestoreEvent } from '../../../restore-events';
 import { hashToken } from '../../auth/session-repository';
 import type { CompanyDependencies } from '../company-access';
 import { companyParamsSchema, pilotParamsSchema } from '../route-params';
 import { leaveCompany, removeMember, restoreLeaves } from './leave-service';
+import type { Leave, MembershipKey } from './membership-repository';
 import { deleteNotice } from './notice-repository';
 import { deleteCompany, transferOwnership } from './ownership-service';
 
@@ -18,17 +20,32 @@ export function registerMembershipRoutes(
 ): void {
   const { clock } = dependencies;
 
+  function logLeave(
+    log: FastifyBaseLogger,
+    { companyId, pilotId }: MembershipKey,
+    leave: Leave,
+  ): void {
+    const userIdHash = hashToken(pilotId);
+    logRestoreEvent(log, { type: 'membershipEnded', companyId, userIdHash, ...leave }, clock);
+  }
+
   server.post(
     '/companies/:companyId/leave',
     { schema: { params: companyParamsSchema, body: leaveRequestSchema } },
-    ({ session, params, body }) =>
-      leaveCompany(dependencies, { ...params, pilotId: session.userId }, body.leaveDate),
+    async ({ session, params, body, log }) => {
+      const key = { ...params, pilotId: session.userId };
+      const leave = await leaveCompany(dependencies, key, body.leaveDate);
+      if (leave) logLeave(log, key, leave);
+    },
   );
 
   server.post(
     '/companies/:companyId/pilots/:pilotId/remove',
     { schema: { params: pilotParamsSchema, body: leaveRequestSchema } },
-    (request) => removeMember(dependencies, request, request.body.leaveDate),
+    async (request) => {
+      const leave = await removeMember(dependencies, request, request.body.leaveDate);
+      if (leave) logLeave(request.log, request.params, leave);
+    },
   );
 
   server.post(
