@@ -1,5 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { buildDrone, buildLog } from '../../support/builders/record-builders';
+import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
+import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { buildDrone, buildLog, buildProfile } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp } from '../launch-app';
 import { listSavedEntries } from '../logbook/logbook-fixtures';
@@ -16,6 +19,41 @@ async function launchFleet(droneOverrides = {}, entryOverridesList = []) {
   launchApp(device, '/fleet');
   return device;
 }
+
+async function openDroneForm() {
+  await pressButton(/^Work quad/);
+  await pressButton('Edit drone');
+}
+
+async function returnToFleet() {
+  await screen.findByRole('button', { name: 'Log service' });
+  act(router.back);
+}
+
+it('fills in the figures of a suggested model', async () => {
+  await launchFleet();
+  await pressButton('Add drone');
+  await fillField('Model', 'mavic 3 e');
+
+  await pressControl('radio', 'DJI Mavic 3 Enterprise');
+
+  expect(screen.getByLabelText('Weight (g)')).toHaveDisplayValue('915');
+  expect(screen.getByLabelText('Wind limit (kt)')).toHaveDisplayValue('23');
+});
+
+it("shows a recreational pilot's wind limit in mph, as typed", async () => {
+  const device = await createSignedInDevice(async ({ store }) => {
+    await saveRecord(store, 'profile', PROFILE_ID, buildProfile({ pilotCategory: 'recreational' }));
+    await addRecords(store, 'drone', [buildDrone()]);
+  });
+  launchApp(device, '/fleet');
+  await openDroneForm();
+  await fillField('Wind limit (mph)', '27');
+
+  await saveForm();
+
+  expect(await screen.findByText('27 mph')).toBeOnTheScreen();
+});
 
 it('adds a drone', async () => {
   await launchFleet();
@@ -34,7 +72,7 @@ it('adds a drone', async () => {
 
 it('rejects a drone without a nickname', async () => {
   await launchFleet();
-  await pressButton(/^Work quad/);
+  await openDroneForm();
   await fillField('Nickname', ' ');
 
   await pressButton('Save');
@@ -44,11 +82,12 @@ it('rejects a drone without a nickname', async () => {
 
 it('edits a drone', async () => {
   await launchFleet();
-  await pressButton(/^Work quad/);
+  await openDroneForm();
   await fillField('Nickname', 'Spare quad');
 
   await saveForm();
 
+  await returnToFleet();
   expect(await screen.findByText('Spare quad')).toBeOnTheScreen();
   expect(screen.queryByText('Work quad')).not.toBeOnTheScreen();
 });
@@ -58,16 +97,17 @@ it.each([
   ['Restore to service', 'In service', true],
 ])('"%s" moves the drone to the section %s', async (buttonLabel, expectedSection, retired) => {
   await launchFleet({ retired });
-  await pressButton(/^Work quad/);
+  await openDroneForm();
 
   await pressButton(buttonLabel);
 
+  await returnToFleet();
   expect(await screen.findByRole('heading', { name: expectedSection })).toBeOnTheScreen();
 });
 
 it('only saves after Retire failed on a field', async () => {
   await launchFleet();
-  await pressButton(/^Work quad/);
+  await openDroneForm();
   await fillField('Nickname', '');
   await pressButton('Retire drone');
   await screen.findByRole('alert');
@@ -75,6 +115,7 @@ it('only saves after Retire failed on a field', async () => {
 
   await saveForm();
 
+  await returnToFleet();
   await screen.findByText('Spare quad');
   expect(screen.getByRole('heading', { name: 'In service' })).toBeOnTheScreen();
 });
@@ -110,7 +151,7 @@ it('keeps the aircraft details on the entries of a deleted drone', async () => {
   answerAlertsWith('Delete');
   const aircraftDetails = { droneModel: 'Mavic 3', registration: 'FA3TEST001' };
   const device = await launchFleet({}, [aircraftDetails]);
-  await pressButton(/^Work quad/);
+  await openDroneForm();
 
   await pressButton('Delete drone');
 

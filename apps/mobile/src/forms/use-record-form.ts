@@ -49,8 +49,10 @@ interface RecordFormOptions<Type extends RecordType, Values> {
   ) => FieldsByRecordType[Type][];
   /** Awaited before each save, which is stamped with the result. The default is the current time. */
   getEditTime?: () => Promise<Date>;
-  /** Called after the record is saved or deleted. */
+  /** Called after the record is saved. */
   onCommit?: () => void;
+  /** Called after the record is deleted. The default is `onCommit`. */
+  onDelete?: () => void;
 }
 
 export interface RecordForm<Values> extends ValidatedForm<Values> {
@@ -86,6 +88,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
   listAdditionalRecords,
   getEditTime,
   onCommit,
+  onDelete = onCommit,
 }: RecordFormOptions<Type, Values>): RecordForm<Values> {
   type Fields = FieldsByRecordType[Type];
   const { store } = useUserSession();
@@ -134,7 +137,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
 
   const deletion = useLocalMutation("Couldn't delete", async () => {
     await commitDraft(store, draft.key, recordType, { id, fields: null });
-    onCommit?.();
+    onDelete?.();
   });
   const draftWrite = useMutation({
     mutationFn: (values: object | null) =>

@@ -21,9 +21,20 @@ export interface AircraftStatus {
   alerts: AircraftAlert[];
 }
 
-export function listOpenDefects(defects: Defect[], serviceEntries: ServiceEntry[]): Defect[] {
+function listOpenDefects(defects: Defect[], serviceEntries: ServiceEntry[]): Defect[] {
   const clearedIds = new Set(serviceEntries.flatMap((entry) => entry.defectIds));
   return defects.filter((defect) => !clearedIds.has(defect.id));
+}
+
+/** Lists the open defects and those that `entry` already clears. `entry` is null if it is new. */
+export function listClearableDefects(
+  { defects, serviceEntries }: MaintenanceRecords,
+  entry: ServiceEntry | null,
+): Defect[] {
+  const openDefects = listOpenDefects(defects, serviceEntries);
+  return defects.filter(
+    (defect) => openDefects.includes(defect) || entry?.defectIds.includes(defect.id),
+  );
 }
 
 export function createDefectAlert(defect: Defect): AircraftAlert {

@@ -5,6 +5,7 @@ import { firstBy } from 'remeda';
 import type { FlightUsage } from '../fleet/drone-statistics';
 import { formatHours } from '../values/duration';
 import { formatCount } from '../values/text';
+import { formatCalendarDate } from '../values/time';
 import type { MaintenanceTask } from './maintenance-task';
 import type { ServiceEntryFields } from './service-entry';
 
@@ -111,4 +112,8 @@ export function computeTaskStatus(
   );
   if (!assessment) throw new Error(`task ${task.id} has no interval`);
   return { task, lastDoneDate, ...assessment };
+}
+
+export function describeLastDone({ lastDoneDate }: TaskStatus): string {
+  return lastDoneDate ? `Last done ${formatCalendarDate(lastDoneDate)}` : 'Never done';
 }

@@ -18,7 +18,7 @@ import { Section } from '../../ui/layout/section';
 import { SectionBlock } from '../../ui/layout/section-block';
 import { Text } from '../../ui/text';
 import { useCustomItems } from '../custom-items/use-custom-items';
-import { DRONE_TYPE_ICONS } from '../fleet/drone-type-display';
+import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
 import { useActiveDrones } from '../fleet/use-drones';
 import { useRunsInProgress } from './run-queries';
 import { RunRow } from '../../components/checklist/run-row';

@@ -17,7 +17,7 @@ import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Button } from '../../ui/controls/button';
 import { createOptions } from '../../ui/controls/options';
 import { Section } from '../../ui/layout/section';
-import { DRONE_TYPE_OPTIONS } from '../fleet/drone-type-display';
+import { DRONE_TYPE_OPTIONS } from '../../components/fleet/drone-type-display';
 
 const SECTION_OPTIONS = createOptions(SECTION_KEYS, SECTION_TITLES);
 

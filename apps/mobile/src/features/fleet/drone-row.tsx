@@ -1,42 +1,54 @@
+import type { AircraftAlert } from '@drone-pilot/domain/fleet/aircraft-alert';
 import { DRONE_TYPE_LABELS, type Drone } from '@drone-pilot/domain/fleet/drone';
+import { addPriorUsage } from '@drone-pilot/domain/fleet/drone-statistics';
 import { formatHours } from '@drone-pilot/domain/values/duration';
 import { formatCount, joinDetails } from '@drone-pilot/domain/values/text';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import { listDroneStatistics } from '@drone-pilot/local-store/repositories/log-statistics';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
+import { AlertLines } from '../../components/maintenance/aircraft-alerts';
 import { useLocalQuery } from '../../session/local-queries';
 import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
-import { DRONE_TYPE_ICONS } from './drone-type-display';
+import { openAircraft } from './aircraft-route';
 
 /** All rows share one query. Nothing is shown until it has data, since unknown is not zero. */
-function DroneUsage({ droneId }: { droneId: string }): ReactNode {
+function DroneUsage({ drone }: { drone: Drone }): ReactNode {
   const fleetStatistics = useLocalQuery(['log'], ['drone-statistics'], listDroneStatistics).data;
   if (!fleetStatistics) return null;
-  const statistics = fleetStatistics.find((row) => row.droneId === droneId);
-  if (!statistics) return <Text variant="code">No flights logged</Text>;
+  const statistics = fleetStatistics.find((row) => row.droneId === drone.id);
+  const { totalMinutes, flightCount } = addPriorUsage(drone, statistics);
+  if (totalMinutes + flightCount === 0) return <Text variant="code">No flights logged</Text>;
   return (
     <>
       <Text variant="code">
-        {formatHours(statistics.totalMinutes)} h · {formatCount(statistics.flightCount, 'flight')}
+        {formatHours(totalMinutes)} h · {formatCount(flightCount, 'flight')}
       </Text>
-      <Text variant="caption" color="textMuted">
-        Last flight {formatCalendarDate(statistics.lastFlightDate)}
-      </Text>
+      {statistics && (
+        <Text variant="caption" color="textMuted">
+          Last flight {formatCalendarDate(statistics.lastFlightDate)}
+        </Text>
+      )}
     </>
   );
 }
 
-export function DroneRow({ drone }: { drone: Drone }): ReactNode {
+interface DroneRowProps {
+  drone: Drone;
+  alerts: AircraftAlert[] | undefined;
+}
+
+export function DroneRow({ drone, alerts }: DroneRowProps): ReactNode {
   return (
     <ListRow
       icon={DRONE_TYPE_ICONS[drone.type]}
       title={drone.nickname}
       subtitle={joinDetails([drone.model, DRONE_TYPE_LABELS[drone.type], drone.registration])}
-      onPress={() => router.push({ pathname: '/drone', params: { id: drone.id } })}
+      onPress={() => openAircraft(drone.id)}
     >
-      <DroneUsage droneId={drone.id} />
+      <DroneUsage drone={drone} />
+      <AlertLines alerts={alerts} />
     </ListRow>
   );
 }

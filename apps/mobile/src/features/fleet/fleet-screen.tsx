@@ -2,22 +2,29 @@ import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
 import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/status/empty-state';
 import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
+import { useFleetAlerts } from '../maintenance/maintenance-queries';
+import { DeletedAircraftSection } from './deleted-aircraft-section';
 import { DroneRow } from './drone-row';
-import { DRONE_TYPE_ICONS } from './drone-type-display';
 import { useDrones } from './use-drones';
 
 function DroneSection({ title, drones }: { title: string; drones: Drone[] }): ReactNode {
+  const alertsByDroneId = useFleetAlerts();
   if (drones.length === 0) return null;
   return (
     <Section title={title} detail={String(drones.length)}>
       {drones.map((drone) => (
-        <DroneRow key={drone.id} drone={drone} />
+        <DroneRow
+          key={drone.id}
+          drone={drone}
+          alerts={drone.retired ? [] : alertsByDroneId[drone.id]}
+        />
       ))}
     </Section>
   );
@@ -46,6 +53,7 @@ export function FleetScreen(): ReactNode {
           </>
         )}
       </QueryContent>
+      <DeletedAircraftSection />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
 import { IdentifierField, TextField } from '../../forms/text-field';
 import { Section } from '../../ui/layout/section';
-import { DRONE_TYPE_OPTIONS } from '../fleet/drone-type-display';
+import { DRONE_TYPE_OPTIONS } from '../../components/fleet/drone-type-display';
 import { useDrones } from '../fleet/use-drones';
 import { BatteryFields } from './battery-fields';
 import type { LogSectionProps } from './log-section-props';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { ChoiceField } from '../../../forms/choice-field';
 import type { Option } from '../../../ui/controls/options';
 import { Section } from '../../../ui/layout/section';
-import { DRONE_TYPE_OPTIONS } from '../../fleet/drone-type-display';
+import { DRONE_TYPE_OPTIONS } from '../../../components/fleet/drone-type-display';
 import { OPERATION_TYPE_OPTIONS } from '../../log-entry/operation-section';
 import type { PreviewSectionProps } from './preview-section-props';
 

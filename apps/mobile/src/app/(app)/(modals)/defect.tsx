@@ -1,0 +1,1 @@
+export { DefectScreen as default } from '../../../features/maintenance/defect-screen';

@@ -1,0 +1,1 @@
+export { ServiceEntryScreen as default } from '../../../features/maintenance/service-entry-screen';

@@ -1,0 +1,1 @@
+export { AircraftScreen as default } from '../../features/fleet/aircraft-screen';

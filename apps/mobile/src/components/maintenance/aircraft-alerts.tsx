@@ -1,0 +1,50 @@
+import {
+  ALERT_LEVEL_LABELS,
+  describeAlert,
+  type AircraftAlert,
+  type AlertLevel,
+} from '@drone-pilot/domain/fleet/aircraft-alert';
+import Ban from 'lucide-react-native/icons/ban';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { Badge } from '../../ui/status/badge';
+import { Notice } from '../../ui/status/notice';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+
+const ALERT_TONES: Record<AlertLevel, Tone> = {
+  grounded: 'danger',
+  overdue: 'danger',
+  due: 'warning',
+  defect: 'warning',
+  dueSoon: 'warning',
+};
+
+interface AlertListProps {
+  alerts: AircraftAlert[] | undefined;
+}
+
+export function AlertBadge({ level }: { level: AlertLevel }): ReactNode {
+  return <Badge label={ALERT_LEVEL_LABELS[level]} tone={ALERT_TONES[level]} />;
+}
+
+/** One line for each alert, for a ListRow or a checklist item. */
+export function AlertLines({ alerts }: AlertListProps): ReactNode {
+  return alerts?.map((alert, index) => (
+    <Text key={index} variant="label" color={ALERT_TONES[alert.level]}>
+      {describeAlert(alert)}
+    </Text>
+  ));
+}
+
+/** One notice for each alert, for a screen on which the aircraft is chosen. */
+export function AlertNotices({ alerts }: AlertListProps): ReactNode {
+  return alerts?.map((alert, index) => (
+    <Notice
+      key={index}
+      tone={ALERT_TONES[alert.level]}
+      icon={alert.level === 'grounded' ? Ban : Wrench}
+      message={describeAlert(alert)}
+    />
+  ));
+}

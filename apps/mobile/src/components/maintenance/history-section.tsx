@@ -1,0 +1,68 @@
+import {
+  HISTORY_KIND_LABELS,
+  type HistoryEvent,
+  type HistoryKind,
+} from '@drone-pilot/domain/maintenance/aircraft-history';
+import { joinDetails } from '@drone-pilot/domain/values/text';
+import { formatCalendarDate } from '@drone-pilot/domain/values/time';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../ui/controls/button';
+import type { IconComponent } from '../../ui/icon';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
+import { EmptyState } from '../../ui/status/empty-state';
+import { Text } from '../../ui/text';
+
+const PAGE_SIZE = 20;
+
+const KIND_ICONS: Record<HistoryKind, IconComponent> = {
+  service: Wrench,
+  defect: TriangleAlert,
+  failedCheck: ClipboardX,
+};
+
+interface HistorySectionProps {
+  history: HistoryEvent[];
+  /** Without it the rows are read-only. */
+  onOpenEvent?: (event: HistoryEvent) => void;
+}
+
+export function HistorySection({ history, onOpenEvent }: HistorySectionProps): ReactNode {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  return (
+    <Section title="History" detail={String(history.length)}>
+      {history.length === 0 && (
+        <EmptyState
+          icon={Wrench}
+          title="Nothing recorded yet"
+          message="Service, defects and failed checklist items appear here."
+        />
+      )}
+      {history.slice(0, visibleCount).map((event, index) => (
+        <ListRow
+          key={index}
+          icon={KIND_ICONS[event.kind]}
+          title={joinDetails([HISTORY_KIND_LABELS[event.kind], formatCalendarDate(event.date)])}
+          onPress={onOpenEvent && (() => onOpenEvent(event))}
+        >
+          <Text>{event.title}</Text>
+          {event.details.length > 0 && (
+            <Text variant="caption" color="textMuted">
+              {event.details.join('\n')}
+            </Text>
+          )}
+        </ListRow>
+      ))}
+      {history.length > visibleCount && (
+        <Button
+          variant="plain"
+          label="Show older history"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import {
+  aircraftReferenceSchema,
+  getAircraftReference,
+  type AircraftReference,
+} from '@drone-pilot/domain/fleet/aircraft-reference';
+import type { FailedCheck } from '@drone-pilot/domain/maintenance/aircraft-history';
+import type { AircraftRecords } from '@drone-pilot/domain/maintenance/aircraft-report';
+import { listFailedAircraftItems } from '@drone-pilot/domain/maintenance/checklist-items';
+import { getSiteDate } from '@drone-pilot/domain/values/site-time';
+import { getLocalDate } from '@drone-pilot/domain/values/time';
+import { and, eq, notInArray } from 'drizzle-orm';
+import { sortBy, uniqueBy } from 'remeda';
+import type { LocalStore } from '../local-store';
+import { drones } from '../schema/drones';
+import { defects, serviceEntries } from '../schema/maintenance';
+import { runs } from '../schema/runs';
+import type { QueryExecutor } from '../sqlite/local-database';
+import {
+  readHistoryRecords,
+  readLoggedUsage,
+  readMaintenanceRecords,
+} from './maintenance-repository';
+
+function getRunDate({
+  startedAt,
+  lat,
+  lon,
+}: Pick<ChecklistRun, 'startedAt' | 'lat' | 'lon'>): string {
+  return lat === null || lon === null
+    ? getLocalDate(new Date(startedAt))
+    : getSiteDate(startedAt, { lat, lon });
+}
+
+async function readFailedChecks(executor: QueryExecutor, droneId: string): Promise<FailedCheck[]> {
+  const { id, startedAt, lat, lon, sections, answers } = runs;
+  const noGoRuns = await executor
+    .select({ id, startedAt, lat, lon, sections, answers })
+    .from(runs)
+    .where(and(eq(runs.droneId, droneId), eq(runs.outcome, 'noGo')));
+  return noGoRuns.flatMap((run) =>
+    listFailedAircraftItems(run).map((item) => ({
+      runId: run.id,
+      date: getRunDate(run),
+      startedAt: run.startedAt,
+      item,
+    })),
+  );
+}
+
+async function readDeletedAircraft(executor: QueryExecutor): Promise<AircraftReference[]> {
+  const fleetIds = executor.select({ id: drones.id }).from(drones);
+  const records: (AircraftReference & { createdAt: string })[] = [];
+  for (const table of [defects, serviceEntries]) {
+    records.push(
+      ...(await executor.select().from(table).where(notInArray(table.droneId, fleetIds))),
+    );
+  }
+  const newestRecords = uniqueBy(
+    sortBy(records, [(record) => record.createdAt, 'desc']),
+    (record) => record.droneId,
+  );
+  return newestRecords.map((record) => aircraftReferenceSchema.parse(record));
+}
+
+/** Lists the deleted drones that have a defect or a service entry, as the newest one names them. */
+export function listDeletedAircraft(store: LocalStore): Promise<AircraftReference[]> {
+  return store.database.runQuery(readDeletedAircraft);
+}
+
+/** Returns null if neither a drone nor the history of a deleted one has `droneId`. */
+export function findAircraftRecords(
+  store: LocalStore,
+  droneId: string,
+): Promise<AircraftRecords | null> {
+  return store.database.runQuery(async (executor) => {
+    const [drone = null] = await executor.select().from(drones).where(eq(drones.id, droneId));
+    const reference = drone
+      ? getAircraftReference(drone)
+      : (await readDeletedAircraft(executor)).find((aircraft) => aircraft.droneId === droneId);
+    if (!reference) return null;
+    const maintenanceRecords = drone
+      ? await readMaintenanceRecords(executor, drone)
+      : await readHistoryRecords(executor, droneId);
+    return {
+      reference,
+      drone,
+      ...maintenanceRecords,
+      ...(await readLoggedUsage(executor, droneId, null)),
+      failedChecks: await readFailedChecks(executor, droneId),
+    };
+  });
+}

@@ -1,0 +1,88 @@
+import type { Drone } from '@drone-pilot/domain/fleet/drone';
+import { addPriorUsage, type FlightUsage } from '@drone-pilot/domain/fleet/drone-statistics';
+import type { MaintenanceRecords } from '@drone-pilot/domain/maintenance/aircraft-status';
+import { findIntervalStart, type IntervalStart } from '@drone-pilot/domain/maintenance/task-status';
+import { and, eq, gt, gte, inArray, max, or, sum } from 'drizzle-orm';
+import type { LocalStore } from '../local-store';
+import { drones } from '../schema/drones';
+import { logs } from '../schema/logs';
+import { defects, maintenanceTasks, serviceEntries } from '../schema/maintenance';
+import type { QueryExecutor } from '../sqlite/local-database';
+
+/** Sums the real flights of the drone after `start`, or all of them if `start` is null. */
+export async function readLoggedUsage(
+  executor: QueryExecutor,
+  droneId: string,
+  start: IntervalStart | null,
+): Promise<{ loggedUsage: FlightUsage; lastFlightDate: string | null }> {
+  const isAfterStart = start
+    ? and(
+        gte(logs.date, start.date),
+        or(gt(logs.date, start.date), gt(logs.createdAt, start.createdAt)),
+      )
+    : undefined;
+  const [row] = await executor
+    .select({
+      totalMinutes: sum(logs.totalMinutes).mapWith(Number),
+      flightCount: sum(logs.flightCount).mapWith(Number),
+      lastFlightDate: max(logs.date),
+    })
+    .from(logs)
+    .where(and(eq(logs.droneId, droneId), eq(logs.isSimulator, false), isAfterStart));
+  return {
+    loggedUsage: { totalMinutes: row?.totalMinutes ?? 0, flightCount: row?.flightCount ?? 0 },
+    lastFlightDate: row?.lastFlightDate ?? null,
+  };
+}
+
+/** Reads the records that outlive the drone. The result has no tasks. */
+export async function readHistoryRecords(
+  executor: QueryExecutor,
+  droneId: string,
+): Promise<MaintenanceRecords> {
+  return {
+    tasks: [],
+    defects: await executor.select().from(defects).where(eq(defects.droneId, droneId)),
+    serviceEntries: await executor
+      .select()
+      .from(serviceEntries)
+      .where(eq(serviceEntries.droneId, droneId)),
+  };
+}
+
+export async function readMaintenanceRecords(
+  executor: QueryExecutor,
+  drone: Drone,
+): Promise<MaintenanceRecords> {
+  const records = await readHistoryRecords(executor, drone.id);
+  const tasks = await executor
+    .select()
+    .from(maintenanceTasks)
+    .where(eq(maintenanceTasks.droneId, drone.id));
+  for (const task of tasks) {
+    const start = findIntervalStart(task, records.serviceEntries);
+    const { loggedUsage } = await readLoggedUsage(executor, drone.id, start);
+    records.tasks.push({ ...task, usage: start ? loggedUsage : addPriorUsage(drone, loggedUsage) });
+  }
+  return records;
+}
+
+/** Returns the records of each drone that has a task or a defect, by drone ID. */
+export function getFleetMaintenance(
+  store: LocalStore,
+): Promise<Record<string, MaintenanceRecords>> {
+  return store.database.runQuery(async (executor) => {
+    const conditions = [maintenanceTasks, defects].map((table) =>
+      inArray(drones.id, executor.select({ droneId: table.droneId }).from(table)),
+    );
+    const maintainedDrones = await executor
+      .select()
+      .from(drones)
+      .where(or(...conditions));
+    const recordsByDroneId: Record<string, MaintenanceRecords> = {};
+    for (const drone of maintainedDrones) {
+      recordsByDroneId[drone.id] = await readMaintenanceRecords(executor, drone);
+    }
+    return recordsByDroneId;
+  });
+}
