@@ -44,6 +44,9 @@ export async function inspectOfflineScreens(page: Page, inspectScreen: InspectSc
   await pressButton(page, 'Log this flight');
   await fillField(page, 'Total flight time', '1:30');
   await pressButton(page, 'Save');
+  await waitForText(page, 'In your logbook');
+  await pressButton(page, 'Go back');
+  await openTab(page, 'Logbook');
   await inspectAfterText('Logbook', 'waiting to sync');
 
   await openTab(page, 'Map');

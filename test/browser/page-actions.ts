@@ -32,11 +32,23 @@ export async function grantLocation(page: Page) {
   await page.context().setGeolocation({ latitude: 37.6189, longitude: -122.375 });
 }
 
-/** Passes every item of the open checklist run and completes it. */
+/** Passes the current step of the run on screen. Returns false if only Complete is left. */
+export async function passStep(page: Page) {
+  const stepControl = page.getByRole('radio', { name: /^(Pass: |Severity 2, likelihood 2)/ });
+  const completeButton = page.getByRole('button', {
+    name: 'Complete',
+    exact: true,
+    disabled: false,
+  });
+  await stepControl.or(completeButton).first().waitFor();
+  if (!(await stepControl.isVisible())) return false;
+  await stepControl.click();
+  return true;
+}
+
+/** Passes every open step of the run on screen and completes it. */
 export async function completeRun(page: Page) {
-  await page.getByRole('radio', { name: /^Severity 2, likelihood 2/ }).click();
-  for (const passButton of await page.getByRole('radio', { name: /^Pass: / }).all())
-    await passButton.click();
+  while (await passStep(page));
   await pressButton(page, 'Complete');
 }
 

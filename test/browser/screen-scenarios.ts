@@ -103,9 +103,15 @@ async function inspectFirstFlightScreens(page: Page, inspectScreen: InspectScree
   await pressButton(page, 'Start checklist');
   await page.getByRole('radio', { name: /^Multirotor/ }).click();
   await pressButton(page, 'Start Multirotor checklist');
-  await page.getByRole('radio', { name: /^Severity 2, likelihood 2/ }).click();
   await page.getByRole('radio', { name: /^Fail: Airframe/ }).click();
   await inspectScreen(page, 'Checklist run');
+  await pressButton(page, /^Say what's wrong/);
+  await inspectScreen(page, 'Checklist note');
+  await pressButton(page, /^Rate the worst hazard/);
+  await inspectScreen(page, 'Risk matrix');
+  await pressButton(page, /Details/);
+  await inspectScreen(page, 'Checklist details');
+  await pressButton(page, 'Continue checklist');
   await completeRun(page);
   await waitForText(page, 'Log this flight');
   await inspectScreen(page, 'Checklist record');
@@ -116,7 +122,7 @@ async function inspectFirstFlightScreens(page: Page, inspectScreen: InspectScree
   await inspectScreen(page, 'Log entry with errors');
   await pressButton(page, /^Multirotor checklist/);
   await page.waitForURL(/\/linked-run/);
-  await waitForText(page, 'No item failed.');
+  await waitForText(page, '1 item failed.');
   await inspectScreen(page, '/linked-run');
 }
 

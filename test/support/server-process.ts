@@ -8,9 +8,10 @@ const LOOPBACK_URL_PATTERN = /http:\/\/127\.0\.0\.1:\d+/;
 export async function startServerProcess(
   scriptPath: string,
   variables: Record<string, string> = {},
+  scriptArguments: string[] = [],
 ) {
   const loaderOptions = scriptPath.endsWith('.ts') ? ['--import', 'tsx'] : [];
-  const child = spawn(process.execPath, [...loaderOptions, scriptPath], {
+  const child = spawn(process.execPath, [...loaderOptions, scriptPath, ...scriptArguments], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: { ...process.env, ...variables },
   });

@@ -8,10 +8,11 @@ import type { SqliteConnection } from './sqlite/sqlite-connection';
 
 export type StoreTopic = RecordType | 'draft' | 'preference';
 
-/** Emitted after a commit. `origin` tells a user's write from one of the sync engine. */
+/** Emitted after a commit. */
 export interface StoreEvent {
   topic: StoreTopic;
-  origin: 'user' | 'sync';
+  /** Only a 'user' write triggers a sync. An 'autosave' of work in progress waits for the next. */
+  origin: 'user' | 'autosave' | 'sync';
 }
 
 /** One user's data on one device. Every repository function takes it as its first parameter. */

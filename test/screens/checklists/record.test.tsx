@@ -1,11 +1,13 @@
 import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { listRecentLogs } from '@drone-pilot/local-store/repositories/log-repository';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { buildAnsweredRun } from '../../support/builders/record-builders';
+import { addRecords } from '../../support/test-store';
 import { launchApp } from '../launch-app';
+import { completeRun as completeRunOnScreen } from '../run-actions';
 import { fillField, pressButton, saveForm } from '../user-actions';
-import { createDeviceWithRun } from './run-device';
+import { buildCurrentRun, createDeviceWithRun } from './run-device';
 
 const completionTime = new Date();
 const noGoRun = completeRun(
@@ -79,4 +81,70 @@ it('does not offer to log a run that is opened from its log entry', async () => 
 
   await screen.findByRole('heading', { name: 'No-go' });
   expect(screen.queryByRole('button', { name: 'Log this flight' })).not.toBeOnTheScreen();
+});
+
+it('names an unresolved restriction in the result of a Go', async () => {
+  const [runId] = await addRecords(device.store, 'run', [buildCurrentRun()]);
+  device.location.permission = 'granted';
+  launchApp(device, `/runs/${runId}`);
+  await screen.findByText(/^Authorization needed/);
+
+  await completeRunOnScreen();
+
+  expect(
+    within(screen.getByLabelText('Result')).getByText(/^Authorization needed/),
+  ).toBeOnTheScreen();
+});
+
+it('finds a past run by its site', async () => {
+  await addRecords(device.store, 'run', [{ ...noGoRun, siteName: 'Pier 70' }]);
+  launchApp(device, '/runs');
+  await screen.findByText(/^Pier 70/);
+
+  await fillField('Search checklists', 'pier');
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /^Multirotor checklist/ })).toHaveTextContent(
+      /Pier 70/,
+    ),
+  );
+});
+
+describe('after its flight is logged', () => {
+  beforeEach(async () => {
+    launchApp(device, device.runPath);
+    await pressButton('Log this flight');
+    await fillField('Location', 'North field');
+    await fillField('Total flight time', '20');
+    await saveForm();
+  });
+
+  it('lists the entry instead of offering to log it again', async () => {
+    await screen.findByRole('button', { name: /^North field/ });
+    expect(screen.queryByLabelText('Log this flight')).not.toBeOnTheScreen();
+  });
+
+  it('shares the record with one tap', async () => {
+    await pressButton('Share');
+    await waitFor(() => expect(device.services.documents.sharePdf).toHaveBeenCalled());
+  });
+});
+
+describe('a recheck', () => {
+  beforeEach(async () => {
+    launchApp(device, device.runPath);
+    await pressButton('Recheck');
+  });
+
+  it('says that its first item failed before', async () => {
+    expect(await screen.findByText('This failed before.')).toBeOnTheScreen();
+  });
+
+  it('links to the No-go record, which links back', async () => {
+    await completeRunOnScreen();
+
+    await pressButton(/^Multirotor checklist/);
+
+    expect(await screen.findByRole('heading', { name: 'Rechecked in' })).toBeOnTheScreen();
+  });
 });

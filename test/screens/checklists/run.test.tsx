@@ -1,14 +1,22 @@
+import { DAY_MS } from '@drone-pilot/domain/values/time';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
-import { screen, waitFor } from '@testing-library/react-native';
-import { buildAnsweredRun, buildDrone, buildRun } from '../../support/builders/record-builders';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildDrone, buildRun } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
-import { answerAlertsWith, fillField, pressButton, pressControl, saveForm } from '../user-actions';
-import { createDeviceWithRun } from './run-device';
+import {
+  answerAlertsWith,
+  fillField,
+  pressButton,
+  pressControl,
+  returnToForeground,
+  saveForm,
+} from '../user-actions';
+import { buildCurrentRun, createDeviceWithRun } from './run-device';
 
 it('disables Complete while an item is unanswered', async () => {
-  const device = await createDeviceWithRun(buildAnsweredRun({ fatigue: { result: null } }));
+  const device = await createDeviceWithRun(buildCurrentRun({ fatigue: { result: null } }));
 
   launchApp(device, device.runPath);
 
@@ -16,12 +24,82 @@ it('disables Complete while an item is unanswered', async () => {
 });
 
 it('asks for a mitigation at a risk score of 15', async () => {
-  const device = await createDeviceWithRun(buildAnsweredRun());
+  const device = await createDeviceWithRun(buildCurrentRun());
   launchApp(device, device.runPath);
-
+  await pressButton(/^Rate the worst hazard/);
   await pressControl('radio', /^Severity 5, likelihood 3/);
 
-  expect(await screen.findByRole('button', { name: 'Add mitigation' })).toBeOnTheScreen();
+  await pressControl('radio', /^Pass: The remaining risk/);
+
+  expect(screen.getByLabelText('Mitigation')).toBeOnTheScreen();
+});
+
+it('answers one item on a double tap', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  launchApp(device, device.runPath);
+  const passButton = await screen.findByLabelText(/^Pass: /);
+
+  fireEvent.press(passButton);
+  fireEvent.press(passButton);
+
+  expect(screen.getByText('1 of 33')).toBeOnTheScreen();
+});
+
+it('reads nothing for the hidden tabs after an answer', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  const [connection] = device.databases.values();
+  const statementSpy = jest.spyOn(connection, 'executeStatement');
+  launchApp(device, '/checklist');
+  await pressButton(/^Multirotor checklist/);
+  await screen.findByText('0 of 33');
+  statementSpy.mockClear();
+
+  await act(async () => fireEvent.press(screen.getByLabelText(/^Pass: /)));
+  await waitFor(() => expect(statementSpy).toHaveBeenCalledWith('commit', []));
+
+  expect(statementSpy.mock.calls.join()).not.toContain('"completed_at" is null');
+});
+
+it('changes the answer of an answered item', async () => {
+  const device = await createDeviceWithRun(buildCurrentRun());
+  launchApp(device, device.runPath);
+  await pressButton(/^Propellers/);
+
+  await pressControl('radio', /^Fail: Propellers/);
+
+  expect(screen.getByText('1 failed')).toBeOnTheScreen();
+});
+
+it('skips the crew-only items after "Flying solo"', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  launchApp(device, device.runPath);
+  await pressButton(/^Remote PIC named/);
+
+  await pressButton('Flying solo');
+
+  expect(screen.getByLabelText(/^Pass: Emergency and contingency/)).toBeOnTheScreen();
+});
+
+it('saves a note at once when the app goes to the background', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  launchApp(device, device.runPath);
+  await pressButton(/^Note: Airframe/);
+  await fillField('Note', 'Scuffed leg');
+
+  await act(async () => returnToForeground());
+
+  expect((await findRecord(device.store, 'run', device.runId)).answers.airframe.note).toBe(
+    'Scuffed leg',
+  );
+});
+
+it('asks the battery items again after 3 days', async () => {
+  const device = await createDeviceWithRun(buildCurrentRun());
+  device.clock.advanceTime(3 * DAY_MS);
+
+  launchApp(device, device.runPath);
+
+  expect(await screen.findByLabelText(/^Pass: Batteries latched/)).toBeOnTheScreen();
 });
 
 it('resumes a run after the app is killed', async () => {
@@ -33,7 +111,7 @@ it('resumes a run after the app is killed', async () => {
   relaunchApp(device);
   await pressButton(/^Multirotor checklist/);
 
-  expect(await screen.findByLabelText(/^Pass: Airframe/)).toBeChecked();
+  expect(await screen.findByRole('button', { name: /^Airframe/ })).toHaveTextContent(/Pass$/);
 });
 
 it('reverts an answer that could not be saved', async () => {
@@ -55,11 +133,12 @@ it('reverts an answer that could not be saved', async () => {
 });
 
 it('stores the site and its briefing on completion', async () => {
-  const device = await createDeviceWithRun(buildAnsweredRun());
+  const device = await createDeviceWithRun(buildCurrentRun());
   device.location.permission = 'granted';
   launchApp(device, device.runPath);
-  await screen.findByText('Class B, grid ceiling 0 ft');
+  await pressButton(/Authorization needed/);
   await fillField('LAANC or waiver reference', 'REF123');
+  await pressButton('Continue checklist');
 
   await pressButton('Complete');
 
@@ -73,7 +152,7 @@ it('stores the site and its briefing on completion', async () => {
 });
 
 it('stores the METAR at completion', async () => {
-  const device = await createDeviceWithRun(buildAnsweredRun());
+  const device = await createDeviceWithRun(buildCurrentRun());
   device.location.permission = 'granted';
   launchApp(device, device.runPath);
   await screen.findByText('This METAR is attached to the checklist.');
@@ -85,7 +164,7 @@ it('stores the METAR at completion', async () => {
 });
 
 it('disables Complete while the position is being read', async () => {
-  const device = await createDeviceWithRun(buildAnsweredRun());
+  const device = await createDeviceWithRun(buildCurrentRun());
   device.location.permission = 'granted';
   device.location.signal = 'searching';
 
@@ -103,6 +182,7 @@ it("opens the full briefing for the run's drone", async () => {
   ]);
   const [runId] = await addRecords(device.store, 'run', [buildRun({ droneId })]);
   launchApp(device, `/runs/${runId}`);
+  await pressButton(/Details/);
 
   await pressButton('Full briefing');
 
@@ -115,7 +195,7 @@ it('leaves every item unanswered when the briefing appears', async () => {
   device.location.permission = 'granted';
   launchApp(device, device.runPath);
 
-  await screen.findByText('Class B, grid ceiling 0 ft');
+  await screen.findByText(/^Authorization needed/);
 
   expect(screen.getByText('0 of 33')).toBeOnTheScreen();
 });
@@ -130,5 +210,5 @@ it("asks a pilot's own item in a new run", async () => {
   relaunchApp(device, '/checklist');
   await pressButton('Start Multirotor checklist');
 
-  expect(await screen.findByLabelText('Pass: Memory card inserted')).toBeOnTheScreen();
+  expect(await screen.findByText('Memory card inserted')).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ it('resumes an interrupted checklist', async () => {
 
   await pressButton(/^Multirotor checklist/);
 
-  expect(await screen.findByLabelText(/^Pass: Propellers/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Pass: Airframe/)).toBeOnTheScreen();
 });
 
 describe('Log again', () => {

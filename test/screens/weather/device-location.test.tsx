@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildAnsweredRun } from '../../support/builders/record-builders';
-import { createDeviceWithRun } from '../checklists/run-device';
+import { buildCurrentRun, createDeviceWithRun } from '../checklists/run-device';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import type { TestDevice } from '../test-device';
@@ -82,7 +81,7 @@ it('hides the old site after 3 hours until there is a new fix', async () => {
 });
 
 it('disables Complete after 3 hours until there is a new fix', async () => {
-  const device = await createDeviceWithRun(buildAnsweredRun());
+  const device = await createDeviceWithRun(buildCurrentRun());
   device.location.permission = 'granted';
   launchApp(device, device.runPath);
   await waitFor(() => expect(screen.getByLabelText('Complete')).toBeEnabled());

@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildRun } from '../../support/builders/record-builders';
 import { createDeviceWithRun } from '../checklists/run-device';
 import { launchApp } from '../launch-app';
-import { fillField } from '../user-actions';
+import { pressControl } from '../user-actions';
 
 async function createLocatedRun(run = buildRun()) {
   const device = await createDeviceWithRun(run);
@@ -30,7 +30,7 @@ it('stores the METAR with an edit, with the label of its sample source', async (
   const { openRun, readSnapshot } = await createLocatedRun();
   openRun();
   await screen.findByText('This METAR is attached to the checklist.');
-  await fillField('Site name', 'Pier');
+  await pressControl('radio', /^Pass: /);
   await waitFor(async () =>
     expect(await readSnapshot()).toMatch(/^METAR KSFO .*\nSample data – not for flight$/),
   );
@@ -41,7 +41,7 @@ it('records that the attached METAR is stale', async () => {
   device.clock.advanceTime(2 * HOUR_MS);
   openRun();
   await screen.findByText(/^The attached METAR is stale/);
-  await fillField('Site name', 'Pier');
+  await pressControl('radio', /^Pass: /);
   await waitFor(async () => expect(await readSnapshot()).toMatch(/\nStale: observed .* UTC/));
 });
 

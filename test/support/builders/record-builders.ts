@@ -78,10 +78,11 @@ export function buildRun(overrides: Partial<ChecklistRunFields> = {}): Checklist
 /** An in-progress run with a low risk rating and a pass for each item that `answers` omits. */
 export function buildAnsweredRun(
   answers: Record<string, Partial<ChecklistAnswer>> = {},
+  timestamp = TEST_TIMESTAMP,
 ): ChecklistRunFields {
-  let run = setRiskRating(buildRun(), { severity: 2, likelihood: 2 });
+  let run = setRiskRating(buildRun({ startedAt: timestamp }), { severity: 2, likelihood: 2 });
   for (const { key } of listItems(run)) {
-    run = updateAnswer(run, key, { result: 'pass', answeredAt: TEST_TIMESTAMP, ...answers[key] });
+    run = updateAnswer(run, key, { result: 'pass', answeredAt: timestamp, ...answers[key] });
   }
   return run;
 }

@@ -17,6 +17,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useUserSession } from './user-session';
 
 export const PAGE_SIZE = 50;
@@ -36,6 +37,17 @@ export function getLocalQueryOptions(topics: StoreTopic[], key: unknown[]): Loca
   return { queryKey: ['local', ...key], meta: { topics }, staleTime: Infinity, gcTime: 0 };
 }
 
+/**
+ * A hidden screen keeps its data and reads nothing. It catches up when it regains the focus.
+ * `subscribed: false` would instead drop the query, and the screen would return empty.
+ */
+export function useLocalQueryOptions(
+  topics: StoreTopic[],
+  key: unknown[],
+): LocalQueryOptions & { enabled: boolean } {
+  return { ...getLocalQueryOptions(topics, key), enabled: useIsFocused() };
+}
+
 /** Reads from the local store. With `keepsPreviousData`, a new `key` shows no loading state. */
 export function useLocalQuery<Data>(
   topics: StoreTopic[],
@@ -45,7 +57,7 @@ export function useLocalQuery<Data>(
 ): UseQueryResult<Data> {
   const { store } = useUserSession();
   return useQuery({
-    ...getLocalQueryOptions(topics, key),
+    ...useLocalQueryOptions(topics, key),
     queryFn: () => readData(store),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -59,20 +71,14 @@ export function useLocalPages<Row>(
 ): UseInfiniteQueryResult<Row[]> {
   const { store } = useUserSession();
   return useInfiniteQuery({
-    ...getLocalQueryOptions(topics, key),
+    ...useLocalQueryOptions(topics, key),
     queryFn: ({ pageParam }) => readPage(store, { limit: PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       page.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined,
     select: (data) => data.pages.flat(),
+    placeholderData: keepPreviousData,
   });
-}
-
-export function getRecordQueryKey(
-  recordType: RecordType,
-  id: string | null | undefined,
-): unknown[] {
-  return ['local', 'record', recordType, id];
 }
 
 /** The data is null if `id` is absent or the record does not exist. */
@@ -82,8 +88,7 @@ export function useRecord<Type extends RecordType>(
 ): UseQueryResult<LocalRecord<Type> | null> {
   const { store } = useUserSession();
   return useQuery({
-    ...getLocalQueryOptions([recordType], []),
-    queryKey: getRecordQueryKey(recordType, id),
+    ...useLocalQueryOptions([recordType], ['record', recordType, id]),
     queryFn: async () => (id ? findRecord(store, recordType, id) : null),
   });
 }

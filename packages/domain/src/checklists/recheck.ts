@@ -1,23 +1,18 @@
 import { pick } from 'remeda';
-import { getAgeMs, HOUR_MS } from '../values/time';
+import { getAgeMs } from '../values/time';
 import type { ChecklistAnswer, ChecklistRun, ChecklistRunFields } from './checklist-run';
-import type { SectionKey } from './checklist-template';
 import { listItems } from './run-progress';
+import { AGING_SECTION_KEYS, MAX_ANSWER_AGE_MS } from './run-resumption';
 import { INITIAL_RUN_STATE } from './run-transitions';
-
-const RECHECK_WINDOW_MS = 2 * HOUR_MS;
-
-/** The sections whose answers can change while a fault is being fixed. */
-const REPEATED_SECTION_KEYS: SectionKey[] = ['battery', 'environment', 'risk', 'imsafe'];
 
 export function isRecheckOffered(run: ChecklistRunFields, currentTime: Date): boolean {
   if (run.outcome !== 'noGo' || run.completedAt === null) return false;
-  return getAgeMs(run.completedAt, currentTime) <= RECHECK_WINDOW_MS;
+  return getAgeMs(run.completedAt, currentTime) <= MAX_ANSWER_AGE_MS;
 }
 
-/** Creates a run that asks the failed items of `previousRun` and the repeated sections again. */
+/** Creates a run that asks the failed items of `previousRun` and the aging sections again. */
 export function createRecheckRun(previousRun: ChecklistRun, currentTime: Date): ChecklistRunFields {
-  const sections = previousRun.sections.filter(({ key }) => !REPEATED_SECTION_KEYS.includes(key));
+  const sections = previousRun.sections.filter(({ key }) => !AGING_SECTION_KEYS.includes(key));
   const carriedItemKeys = listItems({ sections })
     .map((item) => item.key)
     .filter((itemKey) => previousRun.answers[itemKey]?.result !== 'fail');
@@ -30,11 +25,12 @@ export function createRecheckRun(previousRun: ChecklistRun, currentTime: Date): 
   };
 }
 
-/** Returns the original time of `answer` if `run` carried it over from an earlier run, else null. */
+/** Returns the original time of `answer` if it predates the recheck or resumption, else null. */
 export function getCarriedOverTimestamp(
   run: ChecklistRunFields,
   answer: ChecklistAnswer | undefined,
 ): string | null {
   const answeredAt = answer?.answeredAt;
-  return run.previousRunId && answeredAt && answeredAt < run.startedAt ? answeredAt : null;
+  const continuedAt = run.resumedAt ?? (run.previousRunId ? run.startedAt : null);
+  return continuedAt && answeredAt && answeredAt < continuedAt ? answeredAt : null;
 }

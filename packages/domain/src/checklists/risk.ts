@@ -15,7 +15,7 @@ export interface RiskRating {
 
 export type RiskLevel = 'low' | 'medium' | 'high';
 
-const RISK_LEVEL_LABELS: Record<RiskLevel, string> = {
+export const RISK_LEVEL_LABELS: Record<RiskLevel, string> = {
   low: 'Low risk',
   medium: 'Medium risk',
   high: 'High risk',

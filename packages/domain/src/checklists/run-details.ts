@@ -1,9 +1,19 @@
 import { DRONE_TYPE_LABELS } from '../fleet/drone';
 import { formatPosition } from '../values/position';
+import { formatSiteTimestamp } from '../values/site-time';
 import { joinDetails } from '../values/text';
 import { formatZonedTimestamp } from '../values/time';
 import type { ChecklistRunFields } from './checklist-run';
 import { describeRiskRating } from './risk';
+
+/** Formats `timestamp` in the labeled zone of the run's site, or of the device if it has no site. */
+export function formatRunTimestamp(
+  run: Pick<ChecklistRunFields, 'briefing' | 'areaPosition'>,
+  timestamp: string,
+): string {
+  const position = run.briefing?.position ?? run.areaPosition;
+  return position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
+}
 
 /** Lists the header fields of a completed run, for its screen and its shared document alike. */
 export function listRunDetails(run: ChecklistRunFields): { label: string; value: string }[] {
@@ -18,8 +28,8 @@ export function listRunDetails(run: ChecklistRunFields): { label: string; value:
     },
     { label: 'Site', value: joinDetails([run.siteName, coordinates]) || 'Not recorded' },
     { label: 'Authorization', value: run.authorizationReference },
-    { label: 'Started', value: formatZonedTimestamp(run.startedAt) },
-    { label: 'Completed', value: run.completedAt ? formatZonedTimestamp(run.completedAt) : '' },
+    { label: 'Started', value: formatRunTimestamp(run, run.startedAt) },
+    { label: 'Completed', value: run.completedAt ? formatRunTimestamp(run, run.completedAt) : '' },
     {
       label: 'Risk',
       value: severity && likelihood ? describeRiskRating({ severity, likelihood }) : '',

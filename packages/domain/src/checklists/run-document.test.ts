@@ -44,3 +44,38 @@ it('says that a briefing is for a manually chosen site', () => {
     'For Oakland, chosen by name.',
   );
 });
+
+it('names an unresolved restriction before the first item', () => {
+  const siteStatus = { airspaceStatus: 'restricted', headline: 'TFR until 6 PM' };
+  const briefing = { ...computeBriefing(buildBriefingInput()), siteStatus };
+  const document = renderRunDocument({ ...run, briefing }, { includesImsafeAnswers: false });
+  expect(document.split('<table>')[0]).toContain('TFR until 6 PM');
+});
+
+it('calls the IMSAFE check partial if an item is N/A', () => {
+  const partialRun = completeRun(
+    buildAnsweredRun({ alcohol: { result: 'na' } }),
+    new Date(TEST_TIMESTAMP),
+  );
+  const document = renderRunDocument(partialRun, { includesImsafeAnswers: false });
+  expect(document.split('<h2>IMSAFE')[1]).toMatch(/Partial.*1 of 6 items marked N/s);
+});
+
+it("prints times in the site's zone", () => {
+  const honoluluRun = { ...run, areaPosition: { lat: 21.31, lon: -157.86 } };
+  expect(renderRunDocument(honoluluRun, { includesImsafeAnswers: false })).toContain(
+    'Jan 5, 2027, 8:00 AM HST',
+  );
+});
+
+it.each([
+  ['Loose mount', true],
+  ['Antihistamine', false],
+])('in a recheck, prints the earlier failure %j by default: %s', (note, isPrinted) => {
+  const previousRun = buildAnsweredRun({
+    payload: { result: 'fail', note: 'Loose mount' },
+    medication: { result: 'fail', note: 'Antihistamine' },
+  });
+  const document = renderRunDocument(run, { includesImsafeAnswers: false, previousRun });
+  expect(document.includes(note)).toBe(isPrinted);
+});

@@ -30,15 +30,18 @@ export function isMitigationNoteRequired(run: ChecklistRunFields): boolean {
   return isHighRisk && run.answers[RISK_ACCEPTANCE_ITEM_KEY]?.result !== 'fail';
 }
 
+export function isMitigationMissing(run: ChecklistRunFields): boolean {
+  const acceptance = run.answers[RISK_ACCEPTANCE_ITEM_KEY];
+  const isMitigated = acceptance?.result === 'pass' && acceptance.note.trim() !== '';
+  return isMitigationNoteRequired(run) && !isMitigated;
+}
+
 /** Returns the first input that `run` lacks for completion, or null if it can be completed. */
 export function findCompletionBlocker(run: ChecklistRunFields): CompletionBlocker | null {
   const [unansweredItem] = listUnansweredItems(run);
   if (unansweredItem) return { reason: 'unansweredItem', itemKey: unansweredItem.key };
   if (run.riskScore === null) return { reason: 'missingRiskRating' };
-
-  const acceptance = run.answers[RISK_ACCEPTANCE_ITEM_KEY];
-  const isMitigated = acceptance?.result === 'pass' && acceptance.note.trim() !== '';
-  if (isMitigationNoteRequired(run) && !isMitigated) {
+  if (isMitigationMissing(run)) {
     return { reason: 'missingMitigationNote', itemKey: RISK_ACCEPTANCE_ITEM_KEY };
   }
   return null;
@@ -49,14 +52,15 @@ export function computeRunOutcome(run: ChecklistRunFields): 'go' | 'noGo' {
   return listFailedItems(run).length > 0 ? 'noGo' : 'go';
 }
 
-/** Returns 'fail' if any item of `section` failed, else 'pass' if any passed, else 'na'. */
+/** 'partial' means that some items of `section` passed and the others were marked N/A. */
 export function computeSectionResult(
   run: ChecklistRunFields,
   section: ChecklistSection,
-): AnswerResult {
+): AnswerResult | 'partial' {
   const results = section.items.map((item) => run.answers[item.key]?.result);
   if (results.includes('fail')) return 'fail';
-  return results.includes('pass') ? 'pass' : 'na';
+  if (!results.includes('pass')) return 'na';
+  return results.includes('na') ? 'partial' : 'pass';
 }
 
 export function isOutcomeConsistent(run: ChecklistRunFields): boolean {

@@ -13,7 +13,7 @@ describe('attachSite', () => {
   it.each([
     [null, 'METAR KSFO', 'METAR KSFO'],
     ['METAR KOAK', 'METAR KSFO', 'METAR KSFO'],
-    ['METAR KOAK', null, 'METAR KOAK'],
+    ['METAR KOAK', null, 'METAR KOAK\nAttached earlier and may be stale'],
   ])('with %s stored and %s on screen, records %s', (storedMetar, metarSnapshot, expectedMetar) => {
     const run = buildRun({ metarSnapshot: storedMetar });
     expect(attachSite(run, { ...EMPTY_SITE, metarSnapshot }).metarSnapshot).toBe(expectedMetar);

@@ -1,6 +1,7 @@
 import type { Briefing } from '../briefing/briefing';
 import type { Drone } from '../fleet/drone';
 import type { ProfileFields } from '../profile/profile';
+import type { Position } from '../values/position';
 import type { ChecklistAnswer, ChecklistRunFields } from './checklist-run';
 import type { ChecklistTemplate } from './checklist-template';
 import { computeRiskScore, type RiskRating } from './risk';
@@ -16,6 +17,8 @@ interface NewRunOptions {
 /** The site data on screen when a run is completed. */
 export interface SiteSnapshot {
   briefing: Briefing | null;
+  /** The rounded position of the weather, which can be known without a briefing. */
+  areaPosition: Position | null;
   metarSnapshot: string | null;
   /** Recorded as the site name unless the pilot types one. */
   defaultSiteName: string;
@@ -35,6 +38,8 @@ export const INITIAL_RUN_STATE = {
   completedAt: null,
   outcome: 'inProgress',
 } satisfies Partial<ChecklistRunFields>;
+
+export const EARLIER_METAR_LABEL = 'Attached earlier and may be stale';
 
 const EMPTY_ANSWER: ChecklistAnswer = { result: null, note: '', answeredAt: null };
 
@@ -97,16 +102,17 @@ export function setRiskRating(run: ChecklistRunFields, rating: RiskRating): Chec
   };
 }
 
-/** Keeps a typed site name, and the earlier METAR if `site` has none. */
+/** Keeps a typed site name, and the earlier METAR, with a label, if `site` has none. */
 export function attachSite(run: ChecklistRunFields, site: SiteSnapshot): ChecklistRunFields {
   const { briefing } = site;
   // A manually chosen station can be miles from the takeoff point.
   const position = briefing?.manualSiteName ? null : briefing?.position;
+  const earlierMetar = run.metarSnapshot && `${run.metarSnapshot}\n${EARLIER_METAR_LABEL}`;
   return {
     ...run,
     ...position,
     briefing,
-    metarSnapshot: site.metarSnapshot ?? run.metarSnapshot,
+    metarSnapshot: site.metarSnapshot ?? earlierMetar,
     siteName: run.siteName || site.defaultSiteName,
   };
 }

@@ -1,7 +1,7 @@
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
 import { eq } from 'drizzle-orm';
 import { chunk } from 'remeda';
-import type { LocalStore } from '../local-store';
+import type { LocalStore, StoreEvent } from '../local-store';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { storeEdits } from './edit-storage';
 import { RECORD_TABLES, type LocalRecord, type RecordTable } from './record-tables';
@@ -26,6 +26,7 @@ export async function runEditTransaction<Type extends RecordType, Result>(
   store: LocalStore,
   recordType: Type,
   operation: (transaction: EditTransaction<Type>) => Promise<Result>,
+  origin: StoreEvent['origin'] = 'user',
 ): Promise<Result> {
   async function writeEdits(executor: QueryExecutor, edits: RecordEdit<Type>[]): Promise<void> {
     for (const batch of chunk(edits, EDIT_BATCH_SIZE)) {
@@ -36,7 +37,7 @@ export async function runEditTransaction<Type extends RecordType, Result>(
   const result = await store.database.runTransaction((executor) =>
     operation({ executor, writeEdits: (edits) => writeEdits(executor, edits) }),
   );
-  store.events.emit({ topic: recordType, origin: 'user' });
+  store.events.emit({ topic: recordType, origin });
   return result;
 }
 
@@ -74,12 +75,18 @@ export function updateRecord<Type extends RecordType>(
   recordType: Type,
   id: string,
   updateFields: (fields: FieldsByRecordType[Type]) => FieldsByRecordType[Type],
+  origin?: StoreEvent['origin'],
 ): Promise<void> {
-  return runEditTransaction(store, recordType, async ({ executor, writeEdits }) => {
-    const record = await readRecord(executor, recordType, id);
-    if (!record) throw new Error(`${recordType} ${id} does not exist`);
-    await writeEdits([{ id, fields: updateFields(record) }]);
-  });
+  return runEditTransaction(
+    store,
+    recordType,
+    async ({ executor, writeEdits }) => {
+      const record = await readRecord(executor, recordType, id);
+      if (!record) throw new Error(`${recordType} ${id} does not exist`);
+      await writeEdits([{ id, fields: updateFields(record) }]);
+    },
+    origin,
+  );
 }
 
 export function deleteRecord(store: LocalStore, recordType: RecordType, id: string): Promise<void> {

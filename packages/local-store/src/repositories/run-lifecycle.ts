@@ -2,11 +2,18 @@ import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-temp
 import type { ChecklistRunFields } from '@drone-pilot/domain/checklists/checklist-run';
 import { addCustomItems } from '@drone-pilot/domain/checklists/custom-item';
 import { applyRecreationalWording } from '@drone-pilot/domain/checklists/recreational-items';
-import { createRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { resumeRun } from '@drone-pilot/domain/checklists/run-resumption';
+import {
+  attachSite,
+  completeRun,
+  createRun,
+  getPilotAndAircraftFields,
+  type SiteSnapshot,
+} from '@drone-pilot/domain/checklists/run-transitions';
 import type { Drone, DroneType } from '@drone-pilot/domain/fleet/drone';
 import { PROFILE_ID, type Profile } from '@drone-pilot/domain/profile/profile';
 import type { LocalStore } from '../local-store';
-import { findRecord, saveRecord } from '../records/record-repository';
+import { findRecord, saveRecord, updateRecord } from '../records/record-repository';
 import { listCustomItems } from './custom-item-repository';
 
 /** The fields of a run that the pilot types. */
@@ -46,4 +53,22 @@ export async function startRun(
   const id = store.generateId();
   await saveRecord(store, 'run', id, { ...run, ...prefill });
   return id;
+}
+
+/** Completes the run `id` at `site`, with the pilot and the fleet drone as they are now. */
+export async function saveRunCompletion(
+  store: LocalStore,
+  id: string,
+  site: SiteSnapshot,
+): Promise<void> {
+  const currentTime = store.clock.getCurrentTime();
+  const droneId = (await findRecord(store, 'run', id))?.droneId;
+  const drone = droneId ? await findRecord(store, 'drone', droneId) : null;
+  const copiedFields = getPilotAndAircraftFields(await getProfile(store), drone);
+  await updateRecord(store, 'run', id, (run) => {
+    // A second tap, or another device, may have completed it.
+    if (run.completedAt !== null) return run;
+    const currentRun = { ...resumeRun(run, site, currentTime), ...copiedFields };
+    return completeRun(attachSite(currentRun, site), currentTime);
+  });
 }

@@ -1,10 +1,12 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
-import { and, desc, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import { pick } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { drones } from '../schema/drones';
 import { logs } from '../schema/logs';
 import { runs } from '../schema/runs';
+import type { LocalFlightLog } from './log-repository';
+import { buildSubstringCondition } from './text-match';
 
 const SUMMARY_FIELD_NAMES = [
   'id',
@@ -13,9 +15,22 @@ const SUMMARY_FIELD_NAMES = [
   'startedAt',
   'completedAt',
   'outcome',
+  'siteName',
+  'areaPosition',
+  'briefing',
+  'metarSnapshot',
 ] as const;
 
 export type RunSummary = Pick<ChecklistRun, (typeof SUMMARY_FIELD_NAMES)[number]>;
+
+const SUMMARY_COLUMNS = pick(getTableColumns(runs), SUMMARY_FIELD_NAMES);
+const SEARCHED_COLUMNS = [
+  runs.siteName,
+  runs.droneNickname,
+  runs.droneModel,
+  runs.registration,
+  runs.authorizationReference,
+];
 
 export function listRunsInProgress(store: LocalStore): Promise<ChecklistRun[]> {
   return store.database.runQuery((executor) =>
@@ -23,19 +38,47 @@ export function listRunsInProgress(store: LocalStore): Promise<ChecklistRun[]> {
   );
 }
 
+/** Tests that each word of `searchText` is in one of the searched columns. */
+function buildSearchCondition(searchText: string): SQL | undefined {
+  const words = searchText.match(/\S+/g) ?? [];
+  return and(
+    ...words.map((word) =>
+      or(...SEARCHED_COLUMNS.map((column) => buildSubstringCondition(column, word))),
+    ),
+  );
+}
+
 /** Lists one page of completed runs, newest first. */
 export function listCompletedRuns(
   store: LocalStore,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset, searchText = '' }: { limit: number; offset: number; searchText?: string },
 ): Promise<RunSummary[]> {
   return store.database.runQuery((executor) =>
     executor
-      .select(pick(getTableColumns(runs), SUMMARY_FIELD_NAMES))
+      .select(SUMMARY_COLUMNS)
       .from(runs)
-      .where(isNotNull(runs.completedAt))
+      .where(and(isNotNull(runs.completedAt), buildSearchCondition(searchText)))
       .orderBy(desc(runs.completedAt), desc(runs.id))
       .limit(limit)
       .offset(offset),
+  );
+}
+
+/** Lists the runs that recheck the run `runId`, oldest first. */
+export function listRechecks(store: LocalStore, runId: string): Promise<RunSummary[]> {
+  return store.database.runQuery((executor) =>
+    executor
+      .select(SUMMARY_COLUMNS)
+      .from(runs)
+      .where(eq(runs.previousRunId, runId))
+      .orderBy(runs.startedAt),
+  );
+}
+
+/** Lists the log entries that link to the run `runId`, oldest first. */
+export function listRunEntries(store: LocalStore, runId: string): Promise<LocalFlightLog[]> {
+  return store.database.runQuery((executor) =>
+    executor.select().from(logs).where(eq(logs.checklistRunId, runId)).orderBy(logs.createdAt),
   );
 }
 

@@ -14,6 +14,8 @@ interface AnswerButtonProps {
   result: AnswerResult;
   itemText: string;
   isSelected: boolean;
+  /** The button is the main action of its screen. */
+  isPrimary?: boolean;
   onPress: () => void;
   style: ViewStyle;
 }
@@ -22,6 +24,7 @@ export function AnswerButton({
   result,
   itemText,
   isSelected,
+  isPrimary = false,
   onPress,
   style,
 }: AnswerButtonProps): ReactNode {
@@ -37,11 +40,16 @@ export function AnswerButton({
       style={[
         styles.button,
         style,
+        isPrimary && styles.primary,
         isSelected && { backgroundColor: toneColor, borderColor: toneColor },
       ]}
     >
       {isSelected && <Icon icon={icon} color="onFill" size={16} />}
-      <Text variant="strong" color={isSelected ? 'onFill' : 'text'} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="strong"
+        color={isSelected || isPrimary ? 'onFill' : 'text'}
+        maxFontSizeMultiplier={1.4}
+      >
         {ANSWER_RESULT_LABELS[result]}
       </Text>
     </Touchable>
@@ -57,4 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlBorder,
     borderRadius: RADIUS.md,
   },
+  primary: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -1,11 +1,14 @@
 import { RUN_OUTCOME_LABELS, type RunOutcome } from '@drone-pilot/domain/checklists/checklist-run';
+import { formatRunTimestamp } from '@drone-pilot/domain/checklists/run-details';
+import { listUnresolvedConditions } from '@drone-pilot/domain/checklists/run-result';
 import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
-import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
+import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { RunSummary } from '@drone-pilot/local-store/repositories/run-repository';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/status/badge';
 import { ListRow } from '../../ui/layout/list-row';
+import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 
 export const OUTCOME_TONES: Record<RunOutcome, Tone> = {
@@ -18,19 +21,32 @@ export function getRunTitle(run: RunSummary): string {
   return `${run.droneNickname || DRONE_TYPE_LABELS[run.droneType]} checklist`;
 }
 
+/** On iOS a pushed screen opens behind a modal, so a row in a modal uses the modal route. */
+export type RunPathname = '/runs/[id]' | '/linked-run';
+
 interface RunRowProps {
   run: RunSummary;
-  /** On iOS a pushed screen opens behind a modal, so a row in a modal uses the modal route. */
-  pathname?: '/runs/[id]' | '/linked-run';
+  pathname?: RunPathname;
 }
 
 export function RunRow({ run, pathname = '/runs/[id]' }: RunRowProps): ReactNode {
+  const [condition] = listUnresolvedConditions(run);
+  const tone = condition && run.outcome === 'go' ? 'neutral' : OUTCOME_TONES[run.outcome];
   return (
     <ListRow
       title={getRunTitle(run)}
-      subtitle={formatLocalTimestamp(run.completedAt ?? run.startedAt)}
-      trailing={<Badge label={RUN_OUTCOME_LABELS[run.outcome]} tone={OUTCOME_TONES[run.outcome]} />}
+      subtitle={joinDetails([
+        run.siteName,
+        formatRunTimestamp(run, run.completedAt ?? run.startedAt),
+      ])}
+      trailing={<Badge label={RUN_OUTCOME_LABELS[run.outcome]} tone={tone} />}
       onPress={() => router.push({ pathname, params: { id: run.id } })}
-    />
+    >
+      {condition && (
+        <Text variant="caption" color={condition.tone}>
+          {condition.text}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -1,38 +1,26 @@
-import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
-import { useRecord } from '../../session/local-queries';
 import { QueryContent } from '../../ui/status/query-content';
-import { RecordFooter } from './record/record-footer';
 import { RunEditor } from './editor/run-editor';
 import { RunRecord } from './record/run-record';
-
-function RunLoader({ children }: { children: (run: ChecklistRun) => ReactNode }): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <QueryContent query={useRecord('run', id)}>
-      {(run) => (run ? children(run) : <NotFoundScreen />)}
-    </QueryContent>
-  );
-}
+import { useRunSnapshot } from './run-queries';
 
 /** The run `id`: editable while it is in progress, and read-only once it is completed. */
-export function RunScreen(): ReactNode {
+export function RunScreen({ isLinked = false }: { isLinked?: boolean }): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <RunLoader>
-      {(run) =>
-        run.outcome === 'inProgress' ? (
-          <RunEditor key={run.id} run={run} />
-        ) : (
-          <RunRecord run={run} footer={<RecordFooter run={run} />} />
-        )
-      }
-    </RunLoader>
+    <QueryContent query={useRunSnapshot(id)}>
+      {(run) => {
+        if (!run) return <NotFoundScreen />;
+        if (run.outcome === 'inProgress') return <RunEditor key={run.id} initialRun={run} />;
+        return <RunRecord key={run.id} run={run} isLinked={isLinked} />;
+      }}
+    </QueryContent>
   );
 }
 
 /** The run `id` as opened from its log entry, without the offer to log it again. */
 export function LinkedRunScreen(): ReactNode {
-  return <RunLoader>{(run) => <RunRecord run={run} />}</RunLoader>;
+  return <RunScreen isLinked />;
 }

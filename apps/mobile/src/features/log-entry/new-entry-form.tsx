@@ -66,7 +66,7 @@ export function NewEntryForm({ params, draft }: NewEntryFormProps): ReactNode {
             draft={{ ...draft, storedValues }}
             initialValues={initialValues}
             defaultPicFieldName={run ? getPreferredPicFieldName(lastEntry) : undefined}
-            onCommit={run ? () => router.dismissTo('/logbook') : router.back}
+            onCommit={run ? () => router.dismissTo(`/runs/${run.id}`) : router.back}
           />
         );
       }}

@@ -11,6 +11,12 @@ import { useLocalQuery } from '../../session/local-queries';
 import { QueryContent } from '../../ui/status/query-content';
 import { LogEntryForm } from './log-entry-form';
 
+/** Returns to Home, and opens the record of the run `runId` over it, ready to be shared. */
+function closeTimer(runId: string | null): void {
+  router.dismissTo('/');
+  if (runId) router.push(`/runs/${runId}`);
+}
+
 /** The entry of the flight timer. Saving ends the timer, and closing the form leaves it as it is. */
 export function TimedEntryForm(): ReactNode {
   const draftQuery = useFormDraft(TIMER_FORM_DRAFT_KEY);
@@ -26,7 +32,7 @@ export function TimedEntryForm(): ReactNode {
                 draft={draft}
                 sourceDraftKey={TIMER_DRAFT_KEY}
                 initialValues={timedEntry}
-                onCommit={() => router.dismissTo('/')}
+                onCommit={() => closeTimer(timedEntry.checklistRunId)}
               />
             )}
           </QueryContent>

@@ -14,7 +14,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getLocalQueryOptions, PAGE_SIZE, useLocalQuery } from '../../session/local-queries';
+import { useLocalQueryOptions, PAGE_SIZE, useLocalQuery } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 
 /** The tables that a filter reads. A search matches the nicknames of drones. */
@@ -26,7 +26,7 @@ export function useLogPages(
 ): UseInfiniteQueryResult<LocalFlightLog[]> {
   const { store } = useUserSession();
   return useInfiniteQuery({
-    ...getLocalQueryOptions(FILTER_TOPICS, ['log-pages', filter, isSimulator]),
+    ...useLocalQueryOptions(FILTER_TOPICS, ['log-pages', filter, isSimulator]),
     queryFn: ({ pageParam }) =>
       listLogPage(store, { filter, isSimulator, limit: PAGE_SIZE, cursor: pageParam }),
     initialPageParam: null as LogPageCursor | null,

@@ -1,12 +1,19 @@
 import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
 import { LAST_SYNC_PREFERENCE, type SyncState } from '@drone-pilot/local-store/sync/sync-scheduler';
+import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { usePreference } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 
+function skipSubscription(): () => void {
+  return () => {};
+}
+
+/** A hidden screen does not render again for a change of the state. */
 export function useSyncState(): SyncState {
   const { syncScheduler } = useUserSession();
-  return useSyncExternalStore(syncScheduler.subscribe, syncScheduler.getState);
+  const subscribe = useIsFocused() ? syncScheduler.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, syncScheduler.getState);
 }
 
 /** Stays true during a retry, so that a notice does not flicker. */

@@ -1,99 +1,68 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
-import { RISK_ACCEPTANCE_ITEM_KEY } from '@drone-pilot/domain/checklists/risk';
-import {
-  countAnswers,
-  isMitigationNoteRequired,
-} from '@drone-pilot/domain/checklists/run-progress';
 import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { IconButton } from '../../../ui/controls/button';
-import { Screen } from '../../../ui/layout/screen';
-import { Section } from '../../../ui/layout/section';
-import { layoutStyles } from '../../../ui/theme';
-import { RunWeather } from './run-weather';
-import { ChecklistItemRow } from './checklist-item-row';
-import { RiskMatrix } from './risk-matrix';
-import { RunFooter } from './run-footer';
 import { getRunTitle } from '../../../components/checklist/run-row';
-import { RunSiteFields } from './run-site-fields';
-import { useRunActions } from './use-run-actions';
-import { useRunSite } from './use-run-site';
-import { useScrollTargets } from './use-scroll-targets';
+import { confirmAction } from '../../../platform/dialogs';
+import { useLocalMutation } from '../../../session/local-queries';
+import { IconButton } from '../../../ui/controls/button';
+import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
+import { ScreenFrame } from '../../../ui/layout/screen-frame';
+import { RunDetailsForm } from './run-details-form';
+import { RunFooter } from './run-footer';
+import { RunSummaryBar } from './run-summary-bar';
+import { RunProvider, useRunController, useRunState } from './state/run-context';
+import { StepList } from './steps/step-list';
 
-const RISK_MATRIX_TARGET = 'risk-matrix';
+const DISCARD_CONFIRMATION = {
+  title: 'Discard this checklist?',
+  message: 'Its answers and notes will be removed.',
+  confirmLabel: 'Discard',
+};
 
-export function RunEditor({ run }: { run: ChecklistRun }): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const runSite = useRunSite(run);
-  const actions = useRunActions(run.id, runSite.metarSnapshot);
-  const { scrollRef, contentRef, createTargetRef, scrollToTarget } = useScrollTargets();
+function RunEditorContent({ title }: { title: string }): ReactNode {
+  const { discardRun } = useRunController();
+  const isEditingDetails = useRunState(({ mode }) => mode === 'editingDetails');
+  const discard = useLocalMutation("Couldn't discard the checklist", async () => {
+    if (!(await confirmAction(DISCARD_CONFIRMATION))) return;
+    await discardRun();
+    router.back();
+  });
 
+  if (isEditingDetails) return <RunDetailsForm title={title} />;
   return (
-    <Screen
-      title={getRunTitle(run)}
-      scrollRef={scrollRef}
+    <ScreenFrame
+      title={title}
       headerActions={
         <IconButton
           icon={Trash}
           label="Discard checklist"
           color="onBand"
-          onPress={actions.confirmDiscard}
+          onPress={discard.mutate}
         />
       }
-      footer={
-        <RunFooter
-          run={run}
-          runSite={runSite}
-          onShowBlocker={(blocker) =>
-            scrollToTarget('itemKey' in blocker ? blocker.itemKey : RISK_MATRIX_TARGET)
-          }
-        />
-      }
+      topBar={<RunSummaryBar />}
+      footer={<RunFooter />}
     >
-      <View ref={contentRef} collapsable={false} style={layoutStyles.stack}>
-        {run.sections.map((section) => {
-          const { answerCount, itemCount } = countAnswers({ ...run, sections: [section] });
-          return (
-            <Section key={section.key} title={section.title} detail={`${answerCount}/${itemCount}`}>
-              {section.key === 'environment' && (
-                <>
-                  <RunWeather
-                    run={run}
-                    position={runSite.position}
-                    weather={runSite.weather}
-                    snapshot={runSite.metarSnapshot}
-                  />
-                  <RunSiteFields run={run} runSite={runSite} actions={actions} />
-                </>
-              )}
-              {section.key === 'risk' && (
-                <View ref={createTargetRef(RISK_MATRIX_TARGET)} collapsable={false}>
-                  <RiskMatrix
-                    severity={run.riskSeverity}
-                    likelihood={run.riskLikelihood}
-                    onChange={actions.saveRiskRating}
-                  />
-                </View>
-              )}
-              {section.items.map((item) => (
-                <View key={item.key} ref={createTargetRef(item.key)} collapsable={false}>
-                  <ChecklistItemRow
-                    item={item}
-                    answer={run.answers[item.key]}
-                    briefing={runSite.briefing}
-                    isMitigationRequired={
-                      item.key === RISK_ACCEPTANCE_ITEM_KEY && isMitigationNoteRequired(run)
-                    }
-                    actions={actions}
-                  />
-                </View>
-              ))}
-            </Section>
-          );
-        })}
-      </View>
-    </Screen>
+      <StepList />
+    </ScreenFrame>
+  );
+}
+
+/** The controls of the next step appear under the thumb that answered the last one. */
+function StepChangeGuard(): ReactNode {
+  return (
+    <DoubleTapGuard key={useRunState(({ mode, currentStepKey }) => `${mode}:${currentStepKey}`)} />
+  );
+}
+
+export function RunEditor({ initialRun }: { initialRun: ChecklistRun }): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <RunProvider initialRun={initialRun}>
+      <RunEditorContent title={getRunTitle(initialRun)} />
+      <StepChangeGuard />
+    </RunProvider>
   );
 }

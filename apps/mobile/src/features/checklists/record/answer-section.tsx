@@ -4,7 +4,7 @@ import {
 } from '@drone-pilot/domain/checklists/checklist-run';
 import type { ChecklistItem } from '@drone-pilot/domain/checklists/checklist-template';
 import { getCarriedOverTimestamp } from '@drone-pilot/domain/checklists/recheck';
-import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
+import { formatRunTimestamp } from '@drone-pilot/domain/checklists/run-details';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../ui/status/badge';
@@ -13,15 +13,17 @@ import { Text } from '../../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../../ui/theme';
 import { ANSWER_DISPLAY } from '../../../components/checklist/answer-display';
 
-/** The recorded answers to `items`. It renders nothing without items. */
+/** The recorded answers to `items`, then `children`. It renders nothing without items. */
 export function AnswerSection({
   title,
   items,
   run,
+  children,
 }: {
   title: string;
   items: ChecklistItem[];
   run: ChecklistRun;
+  children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   if (items.length === 0) return null;
@@ -36,7 +38,7 @@ export function AnswerSection({
               <Text>{item.text}</Text>
               {carriedOverAt !== null && (
                 <Text variant="caption" color="textMuted">
-                  Carried over from {formatLocalTimestamp(carriedOverAt)}
+                  Carried over from {formatRunTimestamp(run, carriedOverAt)}
                 </Text>
               )}
               {answer?.note ? (
@@ -54,6 +56,7 @@ export function AnswerSection({
           </View>
         );
       })}
+      {children}
     </Section>
   );
 }

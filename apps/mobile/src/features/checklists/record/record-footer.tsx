@@ -2,29 +2,54 @@ import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run'
 import { createRecheckRun, isRecheckOffered } from '@drone-pilot/domain/checklists/recheck';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useLocalMutation } from '../../../session/local-queries';
 import { Button } from '../../../ui/controls/button';
 import { useCurrentTime } from '../../../ui/use-current-time';
 import { StartTimerButton } from '../../flight-timer/start-timer-button';
 import { openLogEntry } from '../../log-entry/log-entry-route';
+import type { RecordSharing } from './share-record-section';
 
-export function RecordFooter({ run }: { run: ChecklistRun }): ReactNode {
+interface RecordFooterProps {
+  run: ChecklistRun;
+  isLogged: boolean;
+  isRechecked: boolean;
+  sharing: RecordSharing;
+}
+
+export function RecordFooter({
+  run,
+  isLogged,
+  isRechecked,
+  sharing,
+}: RecordFooterProps): ReactNode {
   const currentTime = useCurrentTime();
   const recheck = useLocalMutation("Couldn't start the recheck", async (store) => {
     const id = store.generateId();
     await saveRecord(store, 'run', id, createRecheckRun(run, store.clock.getCurrentTime()));
     router.replace(`/runs/${id}`);
   });
+  const variant = run.outcome === 'go' ? 'primary' : 'secondary';
   return (
     <>
       <StartTimerButton run={run} />
-      <Button
-        label="Log this flight"
-        variant={run.outcome === 'go' ? 'primary' : 'secondary'}
-        onPress={() => openLogEntry({ runId: run.id })}
-      />
-      {isRecheckOffered(run, currentTime) && (
+      {isLogged ? (
+        <Button
+          label="Share"
+          icon={Share}
+          variant={variant}
+          isBusy={sharing.isSharing}
+          onPress={sharing.shareRecord}
+        />
+      ) : (
+        <Button
+          label="Log this flight"
+          variant={variant}
+          onPress={() => openLogEntry({ runId: run.id })}
+        />
+      )}
+      {!isRechecked && isRecheckOffered(run, currentTime) && (
         <Button label="Recheck" isBusy={recheck.isPending} onPress={recheck.mutate} />
       )}
     </>

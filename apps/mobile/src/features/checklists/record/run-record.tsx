@@ -1,72 +1,85 @@
-import {
-  RUN_OUTCOME_LABELS,
-  type ChecklistRun,
-} from '@drone-pilot/domain/checklists/checklist-run';
+import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import { listRunDetails } from '@drone-pilot/domain/checklists/run-details';
 import { listFailedItems } from '@drone-pilot/domain/checklists/run-progress';
-import { formatCount } from '@drone-pilot/domain/values/text';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import OctagonX from 'lucide-react-native/icons/octagon-x';
+import { listRechecks, listRunEntries } from '@drone-pilot/local-store/repositories/run-repository';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { getRunTitle, RunRow } from '../../../components/checklist/run-row';
+import { useLocalQuery } from '../../../session/local-queries';
+import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
 import { DetailRow } from '../../../ui/layout/detail-row';
-import { Icon } from '../../../ui/icon';
-import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
 import { Screen } from '../../../ui/layout/screen';
 import { Section } from '../../../ui/layout/section';
-import { Text } from '../../../ui/text';
-import { createThemedStyles, layoutStyles, RADIUS, SPACING, useColors } from '../../../ui/theme';
+import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
 import { AnswerSection } from './answer-section';
+import { EarlierFailuresSection } from './earlier-failures-section';
+import { LoggedFlightsSection } from './logged-flights-section';
 import { RecordBriefingSection } from './record-briefing-section';
-import { getRunTitle, OUTCOME_TONES } from '../../../components/checklist/run-row';
-import { ShareRecordSection } from './share-record-section';
+import { RecordFooter } from './record-footer';
+import { ResultBanner } from './result-banner';
+import { ShareRecordSection, useRecordSharing } from './share-record-section';
 
-function OutcomeBanner({ run }: { run: ChecklistRun }): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
-  const failureCount = listFailedItems(run).length;
-  return (
-    <View style={[styles.banner, { backgroundColor: colors[OUTCOME_TONES[run.outcome]] }]}>
-      <Icon icon={run.outcome === 'go' ? CircleCheck : OctagonX} color="onFill" size={44} />
-      <View style={layoutStyles.fill}>
-        <Text role="heading" aria-level={2} variant="display" color="onFill">
-          {RUN_OUTCOME_LABELS[run.outcome]}
-        </Text>
-        <Text color="onFill">
-          {failureCount === 0 ? 'No item failed.' : `${formatCount(failureCount, 'item')} failed.`}
-        </Text>
-      </View>
-    </View>
-  );
+interface RunRecordProps {
+  run: ChecklistRun;
+  /** The record is a modal over the form of its log entry, so it opens no other entry. */
+  isLinked: boolean;
 }
 
 /** A completed run, read-only. */
-export function RunRecord({ run, footer }: { run: ChecklistRun; footer?: ReactNode }): ReactNode {
+export function RunRecord({ run, isLinked }: RunRecordProps): ReactNode {
+  const sharing = useRecordSharing(run);
+  const relationsQuery = useLocalQuery(
+    ['run', 'log'],
+    ['run-relations', run.id],
+    async (store) => ({
+      entries: await listRunEntries(store, run.id),
+      rechecks: await listRechecks(store, run.id),
+    }),
+  );
+  const { entries = [], rechecks = [] } = relationsQuery.data ?? {};
+  const hasFooter = !isLinked && !relationsQuery.isPending;
+  const runPathname = isLinked ? '/linked-run' : '/runs/[id]';
   return (
-    <Screen title={getRunTitle(run)} footer={footer}>
-      <OutcomeBanner run={run} />
-      {run.briefing?.hasSampleData && <SampleDataNotice />}
-      <AnswerSection title="Failed items" items={listFailedItems(run)} run={run} />
-      <Section title="Record">
-        {listRunDetails(run).map((detail) => (
-          <DetailRow key={detail.label} {...detail} />
+    <>
+      <Screen
+        title={getRunTitle(run)}
+        footer={
+          hasFooter && (
+            <RecordFooter
+              run={run}
+              isLogged={entries.length > 0}
+              isRechecked={rechecks.length > 0}
+              sharing={sharing}
+            />
+          )
+        }
+      >
+        <ResultBanner run={run} />
+        {run.briefing?.hasSampleData && <SampleDataNotice />}
+        <AnswerSection title="Failed items" items={listFailedItems(run)} run={run} />
+        {rechecks.length > 0 && (
+          <Section title="Rechecked in">
+            {rechecks.map((recheck) => (
+              <RunRow key={recheck.id} run={recheck} pathname={runPathname} />
+            ))}
+          </Section>
+        )}
+        {!isLinked && entries.length > 0 && (
+          <LoggedFlightsSection runId={run.id} entries={entries} />
+        )}
+        <EarlierFailuresSection previousRunId={run.previousRunId} linkPathname={runPathname} />
+        <Section title="Record">
+          {listRunDetails(run).map((detail) => (
+            <DetailRow key={detail.label} {...detail} />
+          ))}
+        </Section>
+        <ShareRecordSection sharing={sharing} />
+        {run.sections.map((section) => (
+          <AnswerSection key={section.key} title={section.title} items={section.items} run={run} />
         ))}
-      </Section>
-      <ShareRecordSection run={run} />
-      {run.sections.map((section) => (
-        <AnswerSection key={section.key} title={section.title} items={section.items} run={run} />
-      ))}
-      {run.briefing && <RecordBriefingSection briefing={run.briefing} />}
-    </Screen>
+        {run.briefing && <RecordBriefingSection briefing={run.briefing} />}
+      </Screen>
+      {/* The footer appears where Complete was. */}
+      {hasFooter && <DoubleTapGuard />}
+    </>
   );
 }
-
-const useStyles = createThemedStyles(() => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.md,
-  },
-}));

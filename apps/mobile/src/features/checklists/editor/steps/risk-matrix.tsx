@@ -1,19 +1,22 @@
 import {
   computeRiskScore,
-  describeRiskRating,
   getRiskLevel,
   type RiskLevel,
   type RiskRating,
 } from '@drone-pilot/domain/checklists/risk';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../ui/text';
-import { createThemedStyles, RADIUS, SPACING, useColors, type Tone } from '../../../ui/theme';
-import { Touchable } from '../../../ui/controls/touchable';
+import { Text } from '../../../../ui/text';
+import { createThemedStyles, RADIUS, SPACING, useColors, type Tone } from '../../../../ui/theme';
+import { Touchable } from '../../../../ui/controls/touchable';
 
 const LIKELIHOODS = [1, 2, 3, 4, 5];
 const SEVERITIES = [5, 4, 3, 2, 1];
-const RISK_TONES: Record<RiskLevel, Tone> = { low: 'success', medium: 'warning', high: 'danger' };
+export const RISK_TONES: Record<RiskLevel, Tone> = {
+  low: 'success',
+  medium: 'warning',
+  high: 'danger',
+};
 
 interface RiskCellProps {
   rating: RiskRating;
@@ -51,15 +54,10 @@ interface RiskMatrixProps {
   onChange: (rating: RiskRating) => void;
 }
 
-export const RiskMatrix = memo(function RiskMatrix({
-  severity,
-  likelihood,
-  onChange,
-}: RiskMatrixProps): ReactNode {
+export function RiskMatrix({ severity, likelihood, onChange }: RiskMatrixProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <Text>Rate the worst hazard of this flight.</Text>
       <Text variant="label" color="textMuted">
         Severity: 1 negligible to 5 catastrophic
       </Text>
@@ -91,20 +89,12 @@ export const RiskMatrix = memo(function RiskMatrix({
       <Text variant="label" color="textMuted" style={styles.axisLabel}>
         Likelihood: 1 rare to 5 frequent
       </Text>
-      <Text variant="strong">
-        {severity && likelihood ? describeRiskRating({ severity, likelihood }) : 'Not rated yet'}
-      </Text>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
-  container: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.rule,
-  },
+  container: { gap: SPACING.xs },
   grid: { gap: 2 },
   gridRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   rowLabel: { width: 18 },

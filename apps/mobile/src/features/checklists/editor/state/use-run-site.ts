@@ -1,30 +1,28 @@
-import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transitions';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
 import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useRecord } from '../../../session/local-queries';
-import { useUserSession } from '../../../session/user-session';
-import { useSiteAirspace } from '../../airspace/airspace-queries';
-import { useBriefing } from '../../briefing/use-briefing';
-import { useCurrentSite } from '../../location/use-current-site';
-import { fetchNearestPlaceName } from '../../search/nearest-place';
-import { useWeather, type WeatherState } from '../../weather/use-weather';
+import { useRecord } from '../../../../session/local-queries';
+import { useUserSession } from '../../../../session/user-session';
+import { useSiteAirspace } from '../../../airspace/airspace-queries';
+import { useBriefing } from '../../../briefing/use-briefing';
+import { useCurrentSite } from '../../../location/use-current-site';
+import { fetchNearestPlaceName } from '../../../search/nearest-place';
+import { useWeather } from '../../../weather/use-weather';
 
 export interface RunSite extends SiteSnapshot {
-  /** The position of `weather`, which can be approximate. */
-  position: Position | null;
-  weather: WeatherState;
+  /** It can be approximate. */
+  weatherPosition: Position | null;
   /** The device is reading its position or its stored airspace. It never covers a network request. */
   isLoading: boolean;
 }
 
-export function useRunSite(run: ChecklistRun): RunSite {
+export function useRunSite(droneId: string | null): RunSite {
   const { apiClient } = useUserSession();
   const { site, weatherSite, isLoading: isLocating } = useCurrentSite();
   const position = site?.position ?? null;
-  const drone = useRecord('drone', run.droneId).data ?? null;
+  const drone = useRecord('drone', droneId).data ?? null;
   const briefing = useBriefing(position, drone, site?.name ?? undefined);
   const weatherPosition = weatherSite?.position ?? null;
   const weather = useWeather(weatherPosition);
@@ -37,8 +35,8 @@ export function useRunSite(run: ChecklistRun): RunSite {
     gcTime: 0,
   });
   return {
-    position: weatherPosition,
-    weather,
+    weatherPosition,
+    areaPosition: weatherPosition && roundPosition(weatherPosition),
     briefing,
     metarSnapshot: weather.report && createMetarSnapshot(weather.report, weather.isStale),
     defaultSiteName: weatherSite?.name ?? nearestPlaceName ?? '',

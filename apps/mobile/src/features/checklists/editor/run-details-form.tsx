@@ -1,0 +1,108 @@
+import { UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
+import { joinDetails, MAX_SHORT_TEXT_LENGTH } from '@drone-pilot/domain/values/text';
+import type { RunTexts } from '@drone-pilot/local-store/repositories/run-lifecycle';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { SiteStatusBanner } from '../../../components/briefing/site-status-banner';
+import { IdentifierField, TextField } from '../../../forms/text-field';
+import { useRecord } from '../../../session/local-queries';
+import { Button } from '../../../ui/controls/button';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Screen } from '../../../ui/layout/screen';
+import { Section } from '../../../ui/layout/section';
+import { SectionBlock } from '../../../ui/layout/section-block';
+import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
+import { UnknownNotice } from '../../../ui/status/unknown-notice';
+import { Text } from '../../../ui/text';
+import { AltitudeLimit } from '../../briefing/altitude-limit';
+import { openBriefing } from '../../briefing/briefing-route';
+import { SiteChooser } from '../../weather/site-chooser';
+import { AircraftFields } from './aircraft-fields';
+import { useRunController, useRunState } from './state/run-context';
+
+function BriefingSection(): ReactNode {
+  const { runId } = useRunController();
+  const { briefing, isLoading } = useRunState(({ site }) => site);
+  if (!briefing) {
+    return (
+      <UnknownNotice
+        message={isLoading ? 'Finding your position…' : "No briefing: the site isn't known."}
+      />
+    );
+  }
+  return (
+    <Section title="Status" isPadded>
+      <SiteStatusBanner briefing={briefing} />
+      <AltitudeLimit briefing={briefing} />
+      {briefing.hasSampleData && <SampleDataNotice />}
+      <Text variant="caption" color="textMuted">
+        {UNCHECKED_TOPICS_TEXT}
+      </Text>
+      <Button
+        variant="secondary"
+        label="Full briefing"
+        onPress={() => openBriefing(briefing, runId)}
+      />
+    </Section>
+  );
+}
+
+/** The site, authorization and aircraft of the open run, in place of its steps. */
+export function RunDetailsForm({ title }: { title: string }): ReactNode {
+  const controller = useRunController();
+  const defaultSiteName = useRunState(({ site }) => site.defaultSiteName);
+  const droneId = useRunState(({ run }) => run.droneId);
+  const drone = useRecord('drone', droneId).data;
+  // The stored texts are trimmed, so the fields show the typed ones.
+  const [texts, setTexts] = useState<RunTexts>(controller.getState().run);
+
+  function updateTexts(update: Partial<RunTexts>): void {
+    setTexts({ ...texts, ...update });
+    controller.setTexts(update);
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label="Continue checklist" onPress={() => controller.setMode('answering')} />}
+    >
+      <Section title="Site">
+        <SiteChooser />
+        <SectionBlock>
+          <TextField
+            label="Site name"
+            placeholder={defaultSiteName}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
+            autoCapitalize="words"
+            returnKeyType="next"
+            value={texts.siteName}
+            onChange={(siteName) => updateTexts({ siteName })}
+          />
+          <IdentifierField
+            label="LAANC or waiver reference"
+            hint="Optional. Shown on the record."
+            maxLength={MAX_SHORT_TEXT_LENGTH}
+            returnKeyType="done"
+            value={texts.authorizationReference}
+            onChange={(authorizationReference) => updateTexts({ authorizationReference })}
+          />
+        </SectionBlock>
+      </Section>
+      <Section title="Aircraft">
+        {drone && (
+          <ListRow
+            title={drone.nickname}
+            subtitle={joinDetails([drone.model, drone.registration || 'No registration'])}
+            onPress={() => router.push({ pathname: '/drone', params: { id: drone.id } })}
+          />
+        )}
+        {drone === null && (
+          <SectionBlock>
+            <AircraftFields texts={texts} onChange={updateTexts} />
+          </SectionBlock>
+        )}
+      </Section>
+      <BriefingSection />
+    </Screen>
+  );
+}

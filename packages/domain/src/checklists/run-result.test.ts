@@ -1,0 +1,39 @@
+import { expect, it } from 'vitest';
+import { listUnresolvedConditions } from './run-result';
+
+function listTones(fields) {
+  const run = {
+    outcome: 'go',
+    metarSnapshot: 'METAR KSFO',
+    briefing: buildBriefing('nothingFound'),
+  };
+  return listUnresolvedConditions({ ...run, ...fields }).map(({ tone }) => tone);
+}
+
+function buildBriefing(airspaceStatus, findings = []) {
+  return { siteStatus: { airspaceStatus, headline: 'Headline' }, findings };
+}
+
+it.each([
+  ['restricted', ['danger']],
+  ['authorizationRequired', ['warning']],
+  ['unknown', ['neutral']],
+  ['authorized', []],
+  ['caution', []],
+  ['nothingFound', []],
+])('with the status %s, lists the tones %j', (airspaceStatus, expectedTones) => {
+  expect(listTones({ briefing: buildBriefing(airspaceStatus) })).toEqual(expectedTones);
+});
+
+it.each([
+  ['airspace', 'unknown', ['neutral']],
+  ['visibility', 'restricted', ['danger']],
+  ['documents', 'unknown', []],
+])('with a %s finding that is %s, lists the tones %j', (topic, level, expectedTones) => {
+  const briefing = buildBriefing('nothingFound', [{ topic, level, title: 'Title' }]);
+  expect(listTones({ briefing })).toEqual(expectedTones);
+});
+
+it.each(['briefing', 'metarSnapshot'])('lists a missing %s as unknown', (fieldName) => {
+  expect(listTones({ [fieldName]: null })).toEqual(['neutral']);
+});
