@@ -7,6 +7,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { AirspaceProvider } from '../features/airspace/airspace-provider';
 import { CompanySessionEffects } from '../features/company/company-session-effects';
+import { JobReportRefresh } from '../features/jobs/job-report-refresh';
 import { ProfileContext } from '../features/profile/profile-context';
 import { ProfileSetupScreen } from '../features/profile/profile-setup-screen';
 import { SitePickerProvider } from '../features/search/site-picker-provider';
@@ -48,6 +49,7 @@ function ProfileGate({ children }: PropsWithChildren): ReactNode {
               <AirspaceProvider>
                 <SitePickerProvider>{children}</SitePickerProvider>
                 <CompanySessionEffects />
+                <JobReportRefresh />
               </AirspaceProvider>
             </ProfileContext>
           ) : (

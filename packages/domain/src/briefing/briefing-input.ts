@@ -8,6 +8,7 @@ import type { ProfileFields } from '../profile/profile';
 import type { Position } from '../values/position';
 import { HOUR_MS } from '../values/time';
 import type { WeatherReport } from '../weather/weather-report';
+import type { Authorization } from './authorization';
 import type { Finding } from './briefing';
 
 /** A TFR counts within this distance of the site. */
@@ -32,6 +33,7 @@ export interface BriefingInput {
   currentTime: Date;
   /** The planned flight, for which schedules are judged. By default, the flight is now. */
   window?: TimeWindow;
+  authorization?: Authorization | null;
   pilot: Pick<ProfileFields, 'pilotCategory' | 'trainingDate'>;
   drone: DroneFields | null;
   /** `isFallback` must also be set if the device could not refresh the report. */
@@ -45,7 +47,7 @@ export interface BriefingInput {
 /** The inputs that are on the device, and that the site status depends on. */
 export interface SiteInput extends Pick<
   BriefingInput,
-  'position' | 'currentTime' | 'window' | 'airspace'
+  'position' | 'currentTime' | 'window' | 'authorization' | 'airspace'
 > {
   pilot: Pick<ProfileFields, 'pilotCategory'>;
 }

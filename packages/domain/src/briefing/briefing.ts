@@ -69,7 +69,8 @@ export function isEmptyFinding({ level, isInformational }: Finding): boolean {
   return level === 'nothingFound' && !isInformational;
 }
 
-export function getFindingLabel({ level, isInformational }: Finding): string {
+export function getFindingLabel({ level, isInformational, isAuthorized }: Finding): string {
+  if (isAuthorized) return 'Authorized';
   return isInformational ? 'Information' : FINDING_LEVEL_LABELS[level];
 }
 

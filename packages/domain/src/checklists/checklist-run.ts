@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { authorizationSchema } from '../briefing/authorization';
 import { briefingSchema } from '../briefing/briefing';
 import { droneTypeSchema } from '../fleet/drone';
+import { jobSnapshotSchema } from '../jobs/job';
 import type { SyncedRecord } from '../records/record-stamp';
 import { idSchema } from '../values/id';
 import { latitudeSchema, longitudeSchema, positionSchema } from '../values/position';
@@ -71,6 +73,11 @@ const runShapeSchema = z.object({
   areaPosition: positionSchema.nullable().default(null),
   /** When the run was last continued after a long pause or at another site. */
   resumedAt: timestampSchema.nullable().default(null),
+  /** The job from which the run was started, and its details at that time. */
+  jobId: idSchema.nullable().default(null),
+  job: jobSnapshotSchema.nullable().default(null),
+  /** It can be for another site or time. The briefing says whether it applied. */
+  authorization: authorizationSchema.nullable().default(null),
 });
 
 export type ChecklistRunFields = z.infer<typeof runShapeSchema>;

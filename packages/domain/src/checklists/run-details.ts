@@ -1,4 +1,6 @@
+import { describeAuthorization, isAuthorizationApplied } from '../briefing/authorization';
 import { DRONE_TYPE_LABELS } from '../fleet/drone';
+import { describeDistanceFromJob } from '../jobs/job';
 import { formatPosition } from '../values/position';
 import { formatSiteTimestamp } from '../values/site-time';
 import { joinDetails } from '../values/text';
@@ -15,6 +17,20 @@ export function formatRunTimestamp(
   return position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
 }
 
+function describeJob({ job, briefing, siteName }: ChecklistRunFields): string {
+  if (!job) return '';
+  const distanceText = briefing && describeDistanceFromJob(job, briefing.position);
+  const names = distanceText ? [`Checked ${distanceText}`] : [job.name, job.address];
+  return joinDetails([job.clientReference, ...names.filter((name) => name !== siteName)]);
+}
+
+function describeRunAuthorization(run: ChecklistRunFields): string {
+  const { authorizationReference: reference } = run;
+  if (!run.authorization) return reference && `${reference}. Entered by the pilot.`;
+  const text = describeAuthorization(run.authorization);
+  return isAuthorizationApplied(run.briefing) ? text : `Not applied to this site and time: ${text}`;
+}
+
 /** Lists the header fields of a completed run, for its screen and its shared document alike. */
 export function listRunDetails(run: ChecklistRunFields): { label: string; value: string }[] {
   const { riskSeverity: severity, riskLikelihood: likelihood, lat, lon } = run;
@@ -27,7 +43,8 @@ export function listRunDetails(run: ChecklistRunFields): { label: string; value:
       value: joinDetails([run.droneModel, DRONE_TYPE_LABELS[run.droneType], run.registration]),
     },
     { label: 'Site', value: joinDetails([run.siteName, coordinates]) || 'Not recorded' },
-    { label: 'Authorization', value: run.authorizationReference },
+    { label: 'Planned as', value: describeJob(run) },
+    { label: 'Authorization', value: describeRunAuthorization(run) },
     { label: 'Started', value: formatRunTimestamp(run, run.startedAt) },
     { label: 'Completed', value: run.completedAt ? formatRunTimestamp(run, run.completedAt) : '' },
     {

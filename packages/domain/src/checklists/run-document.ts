@@ -8,7 +8,7 @@ import { formatRunTimestamp, listRunDetails } from './run-details';
 import { computeSectionResult, listFailedItems } from './run-progress';
 import { listUnresolvedConditions } from './run-result';
 
-const RECORD_CSS = `
+export const RECORD_CSS = `
   header { display: flex; align-items: center; justify-content: space-between; margin-bottom: 6pt; }
   .outcome { padding: 3pt 14pt; border-radius: 3pt; color: #fff; font-size: 16pt; font-weight: bold; }
   .outcome.go { background: #17692f; }
@@ -37,7 +37,7 @@ export interface RunDocumentOptions {
 
 const RESULT_LABELS = { ...ANSWER_RESULT_LABELS, partial: 'Partial' };
 
-function renderResult(result: keyof typeof RESULT_LABELS | null | undefined): Html {
+export function renderResult(result: keyof typeof RESULT_LABELS | null | undefined): Html {
   return html`<th class="${result}">${result && RESULT_LABELS[result]}</th>`;
 }
 
@@ -92,7 +92,7 @@ function renderEarlierFailures(previousRun: ChecklistRun, options: RunDocumentOp
   return renderItemTable(`Failed before, in record ${previousRun.id}`, rows);
 }
 
-function renderHeader(run: ChecklistRun, title: string): Html {
+export function renderHeader(run: ChecklistRun, title: string): Html {
   const conditions = listUnresolvedConditions(run);
   const tone = conditions[0]?.tone;
   return html`<header>
@@ -101,28 +101,39 @@ function renderHeader(run: ChecklistRun, title: string): Html {
         ${RUN_OUTCOME_LABELS[run.outcome]}
       </div>
     </header>
-    ${tone && html`<p class="unresolved ${tone}">Unresolved at completion${conditions.map(({ text }) => html`<br />${text}`)}</p>`}`;
+    ${tone && html`<p class="unresolved ${tone}">Unresolved at completion${conditions.map(({ text }) => html`<br />${text}`)}</p>`}
+    ${run.briefing?.hasSampleData && html`<p class="sample">${SAMPLE_DATA_LABEL}</p>`}`;
 }
 
-/** Returns the HTML document of a completed run, for a client or an insurer. */
-export function renderRunDocument(run: ChecklistRun, options: RunDocumentOptions): string {
-  const title = run.previousRunId ? 'Pre-flight record (recheck)' : 'Pre-flight record';
-  const body = html`
-    ${renderHeader(run, title)}
-    ${run.briefing?.hasSampleData && html`<p class="sample">${SAMPLE_DATA_LABEL}</p>`}
-    <table>
-      ${listRunDetails(run).map(
-        ({ label, value }) =>
-          html`<tr>
-            <th>${label}</th>
-            <td class="value">${value}</td>
-          </tr>`,
-      )}
-    </table>
+export function renderDetailTable(details: { label: string; value: string }[]): Html {
+  return html`<table>
+    ${details.map(
+      ({ label, value }) =>
+        html`<tr>
+          <th>${label}</th>
+          <td class="value">${value}</td>
+        </tr>`,
+    )}
+  </table>`;
+}
+
+function getRecordTitle(run: ChecklistRun): string {
+  return run.previousRunId ? 'Pre-flight record (recheck)' : 'Pre-flight record';
+}
+
+/** Renders every detail, answer and finding of a completed run. It needs RECORD_CSS. */
+export function renderRunRecord(run: ChecklistRun, options: RunDocumentOptions): Html {
+  return html`
+    ${renderHeader(run, getRecordTitle(run))} ${renderDetailTable(listRunDetails(run))}
     ${options.previousRun && renderEarlierFailures(options.previousRun, options)}
     ${run.sections.map((section) => renderItemTable(section.title, renderRows(run, section, options)))}
     ${renderBriefing(run.briefing)}
     <p class="muted">Drone Pilot Checklist · Record ${run.id}</p>
   `;
-  return renderPrintDocument({ title, body, css: RECORD_CSS });
+}
+
+/** Returns the HTML document of a completed run, for a client or an insurer. */
+export function renderRunDocument(run: ChecklistRun, options: RunDocumentOptions): string {
+  const body = renderRunRecord(run, options);
+  return renderPrintDocument({ title: getRecordTitle(run), body, css: RECORD_CSS });
 }

@@ -1,3 +1,4 @@
+import { isAuthorizationApplied } from '../briefing/authorization';
 import type { Briefing } from '../briefing/briefing';
 import type { Drone } from '../fleet/drone';
 import type { ProfileFields } from '../profile/profile';
@@ -78,6 +79,9 @@ export function createRun({
     sections: template.sections,
     siteName: '',
     authorizationReference: '',
+    authorization: null,
+    jobId: null,
+    job: null,
     previousRunId: null,
     areaPosition: null,
     ...INITIAL_RUN_STATE,
@@ -102,6 +106,12 @@ export function setRiskRating(run: ChecklistRunFields, rating: RiskRating): Chec
   };
 }
 
+/** The reference of an authorization for another site or time must not reach the log entry. */
+function selectAuthorizationReference(run: ChecklistRunFields, briefing: Briefing | null): string {
+  if (!run.authorization) return run.authorizationReference;
+  return isAuthorizationApplied(briefing) ? run.authorization.reference : '';
+}
+
 /** Keeps a typed site name, and the earlier METAR, with a label, if `site` has none. */
 export function attachSite(run: ChecklistRunFields, site: SiteSnapshot): ChecklistRunFields {
   const { briefing } = site;
@@ -114,6 +124,7 @@ export function attachSite(run: ChecklistRunFields, site: SiteSnapshot): Checkli
     briefing,
     metarSnapshot: site.metarSnapshot ?? earlierMetar,
     siteName: run.siteName || site.defaultSiteName,
+    authorizationReference: selectAuthorizationReference(run, briefing),
   };
 }
 

@@ -49,6 +49,7 @@ export function getRunPrefill(run: ChecklistRun): Partial<FlightLogFormValues> {
     locationName: run.siteName,
     lat: run.lat,
     lon: run.lon,
+    jobReference: run.job?.clientReference ?? '',
     authorizationReference: run.authorizationReference,
     droneId: run.droneId,
     droneModel: run.droneModel,

@@ -5,6 +5,7 @@ import { checklistRunFieldsSchema } from '../checklists/checklist-run';
 import { customItemFieldsSchema } from '../checklists/custom-item';
 import { droneFieldsSchema } from '../fleet/drone';
 import { incidentFieldsSchema } from '../incidents/incident';
+import { jobFieldsSchema } from '../jobs/job';
 import { flightLogFieldsSchema } from '../logbook/flight-log';
 import { defectFieldsSchema } from '../maintenance/defect';
 import { maintenanceTaskFieldsSchema } from '../maintenance/maintenance-task';
@@ -62,6 +63,7 @@ const DECLARATIONS = {
     keepsEarlierVersions: true,
     findRejectionReason: rejectFutureDate,
   }),
+  job: declareRecordType({ fieldsSchema: jobFieldsSchema }),
   run: declareRecordType({
     fieldsSchema: checklistRunFieldsSchema,
     isImmutable: (run) => Boolean(run.completedAt),

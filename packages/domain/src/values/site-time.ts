@@ -1,5 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { enUS } from 'date-fns/locale/en-US';
 import type { Position } from './position';
 
@@ -17,6 +18,13 @@ export function formatInSiteZone(
     if (!(error instanceof RangeError)) throw error;
     return formatInTimeZone(time, 'UTC', pattern, options);
   }
+}
+
+/** Returns the instant at which the clocks at the position show `localTime`, YYYY-MM-DDTHH:mm. */
+export function parseSiteTime(localTime: string, { lat, lon }: Position): Date {
+  const time = fromZonedTime(localTime, lookUpTimeZone(lat, lon));
+  // An unknown zone gives an invalid date. `formatInSiteZone` labels such a site's times as UTC.
+  return Number.isNaN(time.getTime()) ? fromZonedTime(localTime, 'UTC') : time;
 }
 
 /** Returns the calendar date of `time` at `position`, as YYYY-MM-DD. */

@@ -4,6 +4,7 @@ import { batteries } from '../schema/batteries';
 import { customItems } from '../schema/custom-items';
 import { drones } from '../schema/drones';
 import { incidents } from '../schema/incidents';
+import { jobs } from '../schema/jobs';
 import { logs } from '../schema/logs';
 import { defects, maintenanceTasks, serviceEntries } from '../schema/maintenance';
 import { profiles } from '../schema/profiles';
@@ -26,6 +27,7 @@ export const RECORD_TABLES = {
   serviceEntry: serviceEntries,
   battery: batteries,
   incident: incidents,
+  job: jobs,
   run: runs,
   log: logs,
 } satisfies { [Type in RecordType]: { $inferSelect: LocalRecord<Type> } };

@@ -11,6 +11,7 @@ import {
   type SiteSnapshot,
 } from '@drone-pilot/domain/checklists/run-transitions';
 import type { Drone, DroneType } from '@drone-pilot/domain/fleet/drone';
+import { jobSnapshotSchema, type Job } from '@drone-pilot/domain/jobs/job';
 import { PROFILE_ID, type Profile } from '@drone-pilot/domain/profile/profile';
 import type { LocalStore } from '../local-store';
 import { findRecord, saveRecord, updateRecord } from '../records/record-repository';
@@ -26,6 +27,7 @@ export interface RunRequest {
   /** A fleet drone, or the type of an aircraft outside the fleet. */
   aircraft: Drone | DroneType;
   prefill?: Partial<RunTexts>;
+  job?: Job;
 }
 
 async function getProfile(store: LocalStore): Promise<Profile> {
@@ -37,7 +39,7 @@ async function getProfile(store: LocalStore): Promise<Profile> {
 /** Stores a new run with the pilot's wording and own items, and returns its ID. */
 export async function startRun(
   store: LocalStore,
-  { aircraft, prefill }: RunRequest,
+  { aircraft, prefill, job }: RunRequest,
 ): Promise<string> {
   const [drone, droneType] =
     typeof aircraft === 'string' ? [null, aircraft] : [aircraft, aircraft.type];
@@ -50,8 +52,13 @@ export async function startRun(
     await listCustomItems(store),
   );
   const run = createRun({ template, profile, drone, currentTime: store.clock.getCurrentTime() });
+  const jobFields = job && {
+    jobId: job.id,
+    job: jobSnapshotSchema.parse(job),
+    authorization: job.authorization,
+  };
   const id = store.generateId();
-  await saveRecord(store, 'run', id, { ...run, ...prefill });
+  await saveRecord(store, 'run', id, { ...run, ...prefill, ...jobFields });
   return id;
 }
 

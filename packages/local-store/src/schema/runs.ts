@@ -35,10 +35,14 @@ export const runs = sqliteTable(
     answers: text({ mode: 'json' }).$type<ChecklistRunFields['answers']>().notNull(),
     areaPosition: text({ mode: 'json' }).$type<ChecklistRunFields['areaPosition']>(),
     resumedAt: text(),
+    jobId: text(),
+    job: text({ mode: 'json' }).$type<ChecklistRunFields['job']>(),
+    authorization: text({ mode: 'json' }).$type<ChecklistRunFields['authorization']>(),
   },
   (table) => [
     createUnsyncedIndex('runs', table.syncStatus),
     index('runs_page').on(table.completedAt, table.id),
     index('runs_previous').on(table.previousRunId),
+    index('runs_job').on(table.jobId),
   ],
 );

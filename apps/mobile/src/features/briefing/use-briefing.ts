@@ -1,3 +1,4 @@
+import type { Authorization } from '@drone-pilot/domain/briefing/authorization';
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
 import { computeBriefing } from '@drone-pilot/domain/briefing/compute-briefing';
 import { parseWindow, type StoredWindow } from '@drone-pilot/domain/briefing/flight-window';
@@ -20,6 +21,7 @@ export function useBriefing(
   drone: DroneFields | null,
   manualSiteName?: string,
   window?: StoredWindow | null,
+  authorization?: Authorization | null,
 ): Briefing | null {
   const currentTime = useCurrentTime();
   const pilot = useProfile();
@@ -38,6 +40,7 @@ export function useBriefing(
         manualSiteName,
         currentTime,
         window: startsAt && endsAt ? parseWindow({ startsAt, endsAt }) : undefined,
+        authorization,
         pilot,
         drone,
         weather: weather && { ...weather, isFallback: isWeatherFallback },
@@ -51,6 +54,7 @@ export function useBriefing(
       currentTime,
       startsAt,
       endsAt,
+      authorization,
       pilot,
       drone,
       weather,

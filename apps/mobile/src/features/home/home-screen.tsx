@@ -7,6 +7,7 @@ import { Screen } from '../../ui/layout/screen';
 import { BriefingCard } from '../briefing/briefing-card';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
 import { FlightTimerCard } from '../flight-timer/flight-timer-card';
+import { NextJobsSection } from '../jobs/next-jobs-section';
 import { useLogbookTotals } from '../logbook/logbook-queries';
 import { TotalsBar } from '../../components/logbook/totals-bar';
 import { useProfile } from '../profile/profile-context';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
       }
     >
       <BriefingCard />
+      <NextJobsSection />
       <AttentionSection />
       <FirstDownloadProgress />
       <FlightTimerCard />

@@ -1,16 +1,19 @@
 import type { CompanyStatus } from '@drone-pilot/domain/company/company-protocol';
 import { router } from 'expo-router';
 import Battery from 'lucide-react-native/icons/battery';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Drone from 'lucide-react-native/icons/drone';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { capitalize } from 'remeda';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { useCompanyStatus } from '../company/company-status';
+import { useJobNoun } from '../job-actions/use-job-noun';
 
 function describeCompanyStatus({
   activeCompany,
@@ -27,7 +30,14 @@ function describeCompanyStatus({
 
 export function MoreScreen(): ReactNode {
   const companyStatus = useCompanyStatus().data;
+  const jobNoun = useJobNoun();
   const destinations = [
+    {
+      path: '/jobs',
+      icon: CalendarDays,
+      title: `${capitalize(jobNoun)}s`,
+      subtitle: 'Sites and times, ready for no signal',
+    },
     { path: '/fleet', icon: Drone, title: 'Fleet', subtitle: 'The drones you own or operate' },
     {
       path: '/batteries',

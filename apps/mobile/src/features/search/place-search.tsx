@@ -6,6 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { uniqueBy } from 'remeda';
 import { useIsOnline } from '../../api/connectivity';
 import { describeError } from '../../api/describe-error';
 import { IconButton } from '../../ui/controls/button';
@@ -15,6 +16,7 @@ import { SPACING } from '../../ui/theme';
 import { PlaceResults } from './place-results';
 import { getSearchHint, OFFLINE_HINT } from './search-hint';
 import { SearchInput } from './search-input';
+import { useJobPlaces } from './use-job-places';
 import { useLastSearchedPlace } from './use-last-searched-place';
 import { usePlaceSearch } from './use-place-search';
 import { useRecentSites, useRecentSiteSaver } from './use-recent-sites';
@@ -47,13 +49,22 @@ export function PlaceSearch({ label, autoFocus = false, onSelect }: PlaceSearchP
   const needsServer = query.kind === 'name' || query.kind === 'address';
   const serverQuery = needsServer && isOnline ? query : null;
   const search = usePlaceSearch(serverQuery);
+  const jobPlaces = useJobPlaces(needsServer || query.kind === 'partialCoordinates' ? text : '');
 
   function listDevicePlaces(): Place[] {
     if (query.kind === 'coordinates') return [query.place];
     if (query.kind === 'empty') return isRecentListOpen ? recentSites : [];
     // The server's results would replace these rows under the pilot's finger.
     if (search.isSearching) return [];
-    return recentSites.filter(({ name }) => name.toLowerCase().includes(text.trim().toLowerCase()));
+    const searchText = text.trim().toLowerCase();
+    const matchingSites = recentSites.filter(({ name }) => name.toLowerCase().includes(searchText));
+    return uniqueBy([...jobPlaces, ...matchingSites], ({ name, detail }) => `${name} ${detail}`);
+  }
+
+  function getHint(): string | undefined {
+    if (needsServer && !isOnline) return OFFLINE_HINT;
+    const hasOnlyJobs = jobPlaces.length > 0 && !search.places?.length;
+    return hasOnlyJobs ? undefined : getSearchHint(query, search.places);
   }
 
   function changeText(nextText: string): void {
@@ -111,8 +122,8 @@ export function PlaceSearch({ label, autoFocus = false, onSelect }: PlaceSearchP
         />
       )}
       <PlaceResults
-        places={search.places ?? listDevicePlaces()}
-        hint={needsServer && !isOnline ? OFFLINE_HINT : getSearchHint(query, search.places)}
+        places={search.places ? [...search.places, ...jobPlaces] : listDevicePlaces()}
+        hint={getHint()}
         onSelect={selectPlace}
       >
         {serverQuery?.kind === 'address' && !search.places && !search.error && (

@@ -1,3 +1,4 @@
+import { getJobTitle } from '@drone-pilot/domain/jobs/job';
 import { formatCount, joinDetails } from '@drone-pilot/domain/values/text';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import { RECORD_TYPES } from '@drone-pilot/domain/sync/record-types';
@@ -45,6 +46,8 @@ function getRecordLink(record: RejectedRecord): { title: string; href: Href } {
         title: `Incident of ${formatCalendarDate(record.date)}`,
         href: { pathname: '/edit-incident', params },
       };
+    case 'job':
+      return { title: getJobTitle(record), href: { pathname: '/job', params } };
     case 'run':
       return { title: getRunTitle(record), href: { pathname: '/runs/[id]', params } };
     case 'customItem':

@@ -59,6 +59,9 @@ export const runs = pgTable(
     previousRunId: uuid(),
     areaPosition: jsonb().$type<ChecklistRunFields['areaPosition']>(),
     resumedAt: isoTimestamp(),
+    jobId: uuid(),
+    job: jsonb().$type<ChecklistRunFields['job']>(),
+    authorization: jsonb().$type<ChecklistRunFields['authorization']>(),
   },
   (table) => [
     ...createSyncConstraints('runs', table),

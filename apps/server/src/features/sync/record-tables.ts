@@ -4,6 +4,7 @@ import { batteries } from '../../database/schema/batteries';
 import { customItems, runs } from '../../database/schema/checklists';
 import { drones } from '../../database/schema/drones';
 import { incidents } from '../../database/schema/incidents';
+import { jobs } from '../../database/schema/jobs';
 import { logs } from '../../database/schema/logs';
 import { defects, maintenanceTasks, serviceEntries } from '../../database/schema/maintenance';
 import { profiles } from '../../database/schema/profiles';
@@ -18,6 +19,7 @@ export const RECORD_TABLES = {
   serviceEntry: serviceEntries,
   battery: batteries,
   incident: incidents,
+  job: jobs,
   run: runs,
   log: logs,
 } satisfies { [Type in RecordType]: { $inferSelect: SyncedRecord<FieldsByRecordType[Type]> } };

@@ -4,6 +4,7 @@ import type { GridCell } from '../../airspace/grid';
 import { joinDetails } from '../../values/text';
 import { formatCalendarDate } from '../../values/time';
 import type { SiteInput } from '../briefing-input';
+import { applyAuthorization } from './authorization-rule';
 import { listMatches, type SiteCheck, type SiteResult } from './site-check';
 
 const CLASS_LABELS = {
@@ -69,10 +70,10 @@ function describeRequest({ ceilingFt, hasLaanc }: GridCell, { pilot }: SiteInput
 }
 
 /** One authorization covers the grid cell and every class at the site, so they are one result. */
-function listControlledResults(input: SiteInput): SiteResult[] {
+function findRequirement(input: SiteInput): SiteResult | null {
   const classMatches = listMatches(input, CONTROLLED_KINDS);
   const cell = listMatches(input, ['grid'])[0]?.cell;
-  if (classMatches.length === 0 && !cell) return [];
+  if (classMatches.length === 0 && !cell) return null;
 
   const kind = CONTROLLED_KINDS.find((name) => classMatches.some((match) => match.kind === name));
   const request = cell ? describeRequest(cell, input) : describeRequestWithoutCell(input);
@@ -83,15 +84,18 @@ function listControlledResults(input: SiteInput): SiteResult[] {
     cell?.airportName,
     cell?.effectiveDate && `Grid effective ${formatCalendarDate(cell.effectiveDate)}`,
   ]);
-  return [
-    {
-      ...request,
-      level: 'actionNeeded',
-      title: kind ? `${CLASS_LABELS[kind]}, ${request.title}` : capitalize(request.title),
-      detail: `${request.detail} ${joinDetails(facts)}`,
-      altitudeLimitFt: cell?.ceilingFt ?? 0,
-    },
-  ];
+  return {
+    ...request,
+    level: 'actionNeeded',
+    title: kind ? `${CLASS_LABELS[kind]}, ${request.title}` : capitalize(request.title),
+    detail: `${request.detail} ${joinDetails(facts)}`,
+    altitudeLimitFt: cell?.ceilingFt ?? 0,
+  };
+}
+
+function listControlledResults(input: SiteInput): SiteResult[] {
+  const result = applyAuthorization(findRequirement(input), input);
+  return result ? [result] : [];
 }
 
 export const CONTROLLED_AIRSPACE_CHECK: SiteCheck = {

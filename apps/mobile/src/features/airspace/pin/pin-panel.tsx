@@ -1,3 +1,4 @@
+import { getSiteName } from '@drone-pilot/domain/jobs/job';
 import { createPinnedPlace, type Pin } from '@drone-pilot/domain/search/pin';
 import { describeAreaPlace, type Place } from '@drone-pilot/domain/search/place';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
@@ -7,12 +8,14 @@ import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../../ui/controls/button';
 import { Text } from '../../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../../ui/theme';
+import { SaveJobButton } from '../../job-actions/save-job-button';
 import { useRecentSiteSaver } from '../../search/use-recent-sites';
 
 interface PinPanelProps {
   pin: Pin;
   onConfirm: (site: Place) => void;
   onClose?: () => void;
+  canSaveJob?: boolean;
 }
 
 function getInstruction({ position, searchResult }: Pin): string {
@@ -27,7 +30,7 @@ function getInstruction({ position, searchResult }: Pin): string {
 }
 
 /** Below the map, asks the pilot to place, move or confirm `pin`. */
-export function PinPanel({ pin, onConfirm, onClose }: PinPanelProps): ReactNode {
+export function PinPanel({ pin, onConfirm, onClose, canSaveJob }: PinPanelProps): ReactNode {
   const styles = useStyles();
   const saveRecentSite = useRecentSiteSaver();
   const site = pin.position && createPinnedPlace(pin.position, pin.searchResult);
@@ -47,6 +50,9 @@ export function PinPanel({ pin, onConfirm, onClose }: PinPanelProps): ReactNode 
           </View>
           {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
         </ScrollView>
+        {site && canSaveJob && (
+          <SaveJobButton fields={{ position: site.position, address: getSiteName(site) }} />
+        )}
         {site && (
           <Button icon={MapPinCheck} label="Use this point" onPress={() => confirmSite(site)} />
         )}

@@ -4,7 +4,7 @@ import type { RunTexts } from '@drone-pilot/local-store/repositories/run-lifecyc
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { SiteStatusBanner } from '../../../components/briefing/site-status-banner';
-import { IdentifierField, TextField } from '../../../forms/text-field';
+import { TextField } from '../../../forms/text-field';
 import { useRecord } from '../../../session/local-queries';
 import { Button } from '../../../ui/controls/button';
 import { ListRow } from '../../../ui/layout/list-row';
@@ -18,6 +18,7 @@ import { AltitudeLimit } from '../../briefing/altitude-limit';
 import { openBriefing } from '../../briefing/briefing-route';
 import { SiteChooser } from '../../weather/site-chooser';
 import { AircraftFields } from './aircraft-fields';
+import { RunAuthorizationSection } from './run-authorization-section';
 import { useRunController, useRunState } from './state/run-context';
 
 function BriefingSection(): ReactNode {
@@ -74,20 +75,16 @@ export function RunDetailsForm({ title }: { title: string }): ReactNode {
             placeholder={defaultSiteName}
             maxLength={MAX_SHORT_TEXT_LENGTH}
             autoCapitalize="words"
-            returnKeyType="next"
+            returnKeyType="done"
             value={texts.siteName}
             onChange={(siteName) => updateTexts({ siteName })}
           />
-          <IdentifierField
-            label="LAANC or waiver reference"
-            hint="Optional. Shown on the record."
-            maxLength={MAX_SHORT_TEXT_LENGTH}
-            returnKeyType="done"
-            value={texts.authorizationReference}
-            onChange={(authorizationReference) => updateTexts({ authorizationReference })}
-          />
         </SectionBlock>
       </Section>
+      <RunAuthorizationSection
+        reference={texts.authorizationReference}
+        onReferenceChange={(authorizationReference) => updateTexts({ authorizationReference })}
+      />
       <Section title="Aircraft">
         {drone && (
           <ListRow

@@ -1,4 +1,5 @@
 import { SAMPLE_DATA_LABEL } from '@drone-pilot/domain/api/data-source';
+import { isAuthorizationApplied } from '@drone-pilot/domain/briefing/authorization';
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
 import {
   AIRSPACE_STATUS_TONES,
@@ -6,6 +7,7 @@ import {
   describeWeatherMinimums,
   getSiteStatus,
 } from '@drone-pilot/domain/briefing/site-status';
+import { describeDistanceFromJob } from '@drone-pilot/domain/jobs/job';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -51,6 +53,22 @@ function StatusStrip({ tone, headline, detail }: StatusStripProps): ReactNode {
 }
 
 /** The unknown findings come last, since the bar cuts a long list. The details have all of it. */
+/** Says if the run is away from its job, or outside the site or time of its authorization. */
+function MismatchStrip(): ReactNode {
+  const distanceText = useRunState(
+    ({ run, site }) =>
+      run.job && site.briefing && describeDistanceFromJob(run.job, site.briefing.position),
+  );
+  const isAuthorizationUnused = useRunState(
+    ({ run, site }) => run.authorization && site.briefing && !isAuthorizationApplied(site.briefing),
+  );
+  const sentences = [
+    distanceText && `You're ${distanceText}. This briefing is for where you stand.`,
+    isAuthorizationUnused && "Your authorization doesn't cover this site and time.",
+  ].filter(Boolean);
+  return sentences.length > 0 && <StatusStrip tone="warning" headline={sentences.join(' ')} />;
+}
+
 function describeCaveats(briefing: Briefing): string {
   return joinDetails([
     briefing.hasSampleData && SAMPLE_DATA_LABEL,
@@ -119,6 +137,7 @@ export function RunSummaryBar(): ReactNode {
           Details
         </Text>
       </View>
+      <MismatchStrip />
       <SiteStatusStrips />
     </Touchable>
   );

@@ -36,11 +36,11 @@ export function RecordFooter({
       <StartTimerButton run={run} />
       {isLogged ? (
         <Button
-          label="Share"
+          label={run.job ? 'Share report' : 'Share'}
           icon={Share}
           variant={variant}
           isBusy={sharing.isSharing}
-          onPress={sharing.shareRecord}
+          onPress={run.job ? sharing.shareReport : sharing.shareRecord}
         />
       ) : (
         <Button

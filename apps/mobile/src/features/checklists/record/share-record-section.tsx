@@ -1,7 +1,13 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
-import { renderRunDocument } from '@drone-pilot/domain/checklists/run-document';
+import {
+  renderRunDocument,
+  type RunDocumentOptions,
+} from '@drone-pilot/domain/checklists/run-document';
+import { renderClientReport } from '@drone-pilot/domain/client-report/client-report';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
+import type { LocalStore } from '@drone-pilot/local-store/local-store';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
+import { listRunEntries } from '@drone-pilot/local-store/repositories/run-repository';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useAppServices } from '../../../app-services';
@@ -9,37 +15,71 @@ import { SwitchField } from '../../../forms/switch-field';
 import { useLocalMutation } from '../../../session/local-queries';
 import { Button } from '../../../ui/controls/button';
 import { Section } from '../../../ui/layout/section';
+import { loadDiagram } from './load-diagram';
 
 export interface RecordSharing {
   includesImsafeAnswers: boolean;
   setIncludesImsafeAnswers: (includesImsafeAnswers: boolean) => void;
+  /** Whether the full record follows the client report. */
+  appendsRecord: boolean;
+  setAppendsRecord: (appendsRecord: boolean) => void;
   isSharing: boolean;
   shareRecord: () => void;
+  shareReport: () => void;
 }
 
 export function useRecordSharing(run: ChecklistRun): RecordSharing {
-  const { documents } = useAppServices();
+  const services = useAppServices();
   const [includesImsafeAnswers, setIncludesImsafeAnswers] = useState(false);
-  const sharing = useLocalMutation("Couldn't share the record", async (store) => {
+  const [appendsRecord, setAppendsRecord] = useState(false);
+  const date = getLocalDate(new Date(run.startedAt));
+
+  async function loadRecordOptions(store: LocalStore): Promise<RunDocumentOptions> {
     const previousRun = run.previousRunId
       ? await findRecord(store, 'run', run.previousRunId)
       : null;
-    await documents.sharePdf(
-      `preflight-${getLocalDate(new Date(run.startedAt))}.pdf`,
-      renderRunDocument(run, { includesImsafeAnswers, previousRun }),
-    );
+    return { includesImsafeAnswers, previousRun };
+  }
+
+  const recordSharing = useLocalMutation("Couldn't share the record", async (store) => {
+    const document = renderRunDocument(run, await loadRecordOptions(store));
+    await services.documents.sharePdf(`preflight-${date}.pdf`, document);
+  });
+  const reportSharing = useLocalMutation("Couldn't share the report", async (store) => {
+    const document = renderClientReport({
+      run,
+      entries: await listRunEntries(store, run.id),
+      diagram: run.briefing && (await loadDiagram(services, run.briefing)),
+      recordOptions: appendsRecord ? await loadRecordOptions(store) : null,
+    });
+    await services.documents.sharePdf(`flight-report-${date}.pdf`, document);
   });
   return {
     includesImsafeAnswers,
     setIncludesImsafeAnswers,
-    isSharing: sharing.isPending,
-    shareRecord: sharing.mutate,
+    appendsRecord,
+    setAppendsRecord,
+    isSharing: recordSharing.isPending || reportSharing.isPending,
+    shareRecord: recordSharing.mutate,
+    shareReport: reportSharing.mutate,
   };
 }
 
 export function ShareRecordSection({ sharing }: { sharing: RecordSharing }): ReactNode {
   return (
     <Section isPadded>
+      <Button
+        variant="secondary"
+        icon={Share}
+        label="Share one-page report"
+        isBusy={sharing.isSharing}
+        onPress={sharing.shareReport}
+      />
+      <SwitchField
+        label="Add the full record to the report"
+        value={sharing.appendsRecord}
+        onChange={sharing.setAppendsRecord}
+      />
       <Button
         variant="secondary"
         icon={Share}

@@ -35,7 +35,11 @@ export function RunProvider({
     ),
   );
 
-  const site = useRunSite(initialRun.droneId);
+  const authorization = useSyncExternalStore(
+    controller.subscribe,
+    () => controller.getState().run.authorization,
+  );
+  const site = useRunSite({ ...initialRun, authorization });
   useLayoutEffect(() => controller.setSite(site), [controller, site]);
 
   useEffect(

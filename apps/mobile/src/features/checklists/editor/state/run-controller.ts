@@ -1,3 +1,4 @@
+import type { Authorization } from '@drone-pilot/domain/briefing/authorization';
 import type {
   AnswerResult,
   ChecklistRun,
@@ -55,6 +56,7 @@ export interface RunController extends Pick<RunAutosave, 'flushUpdates' | 'reloa
   markSoloFlight: () => void;
   setNote: (itemKey: string, note: string) => void;
   setTexts: (texts: Partial<RunTexts>) => void;
+  setAuthorization: (authorization: Authorization | null) => void;
   completeRun: () => Promise<void>;
   discardRun: () => Promise<void>;
 }
@@ -138,6 +140,7 @@ export function createRunController(
     markSoloFlight: () => answerStep(markSoloFlight),
     setNote: (itemKey, note) => addEdit('text', (run) => updateAnswer(run, itemKey, { note })),
     setTexts: (texts) => addEdit('text', (run) => ({ ...run, ...texts })),
+    setAuthorization: (authorization) => addEdit('text', (run) => ({ ...run, authorization })),
     async completeRun() {
       if (await autosave.flushUpdates()) await saveRunCompletion(store, initialRun.id, site);
     },

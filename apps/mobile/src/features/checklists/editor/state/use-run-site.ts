@@ -1,3 +1,5 @@
+import { isSameSite } from '@drone-pilot/domain/briefing/authorization';
+import type { ChecklistRunFields } from '@drone-pilot/domain/checklists/checklist-run';
 import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transitions';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
@@ -7,6 +9,7 @@ import { useRecord } from '../../../../session/local-queries';
 import { useUserSession } from '../../../../session/user-session';
 import { useSiteAirspace } from '../../../airspace/airspace-queries';
 import { useBriefing } from '../../../briefing/use-briefing';
+import { selectJobSite } from '../../../location/select-job-site';
 import { useCurrentSite } from '../../../location/use-current-site';
 import { fetchNearestPlaceName } from '../../../search/nearest-place';
 import { useWeather } from '../../../weather/use-weather';
@@ -18,12 +21,22 @@ export interface RunSite extends SiteSnapshot {
   isLoading: boolean;
 }
 
-export function useRunSite(droneId: string | null): RunSite {
+export function useRunSite({
+  droneId,
+  job,
+  authorization,
+  startedAt,
+}: ChecklistRunFields): RunSite {
   const { apiClient } = useUserSession();
-  const { site, weatherSite, isLoading: isLocating } = useCurrentSite();
+  const currentSite = useCurrentSite();
+  const {
+    site,
+    weatherSite,
+    isLoading: isLocating,
+  } = job ? selectJobSite(currentSite, job, startedAt) : currentSite;
   const position = site?.position ?? null;
   const drone = useRecord('drone', droneId).data ?? null;
-  const briefing = useBriefing(position, drone, site?.name ?? undefined);
+  const briefing = useBriefing(position, drone, site?.name ?? undefined, null, authorization);
   const weatherPosition = weatherSite?.position ?? null;
   const weather = useWeather(weatherPosition);
   const airspaceLookup = useSiteAirspace(position);
@@ -34,12 +47,14 @@ export function useRunSite(droneId: string | null): RunSite {
     queryFn: devicePosition ? () => fetchNearestPlaceName(apiClient, devicePosition) : skipToken,
     gcTime: 0,
   });
+  const jobSiteName =
+    job && position && isSameSite(job.position, position) && (job.name || job.address);
   return {
     weatherPosition,
     areaPosition: weatherPosition && roundPosition(weatherPosition),
     briefing,
     metarSnapshot: weather.report && createMetarSnapshot(weather.report, weather.isStale),
-    defaultSiteName: weatherSite?.name ?? nearestPlaceName ?? '',
+    defaultSiteName: jobSiteName || (weatherSite?.name ?? nearestPlaceName ?? ''),
     isLoading: isLocating || airspaceLookup.isLoading,
   };
 }

@@ -1,0 +1,1 @@
+export { JobFormScreen as default } from '../../../features/jobs/form/job-form-screen';

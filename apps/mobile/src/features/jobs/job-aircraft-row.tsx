@@ -1,0 +1,49 @@
+import type { DroneType } from '@drone-pilot/domain/fleet/drone';
+import type { Job } from '@drone-pilot/domain/jobs/job';
+import type { ReactNode } from 'react';
+import { DRONE_TYPE_OPTIONS } from '../../components/fleet/drone-type-display';
+import { ChoiceField } from '../../forms/choice-field';
+import { DetailRow } from '../../ui/layout/detail-row';
+import { SectionBlock } from '../../ui/layout/section-block';
+import { useBriefingDrone } from '../briefing/use-briefing-drone';
+
+interface JobAircraftRowProps {
+  job: Job;
+  /** Selects the checklist of a pilot with an empty fleet. */
+  droneType: DroneType;
+  onDroneTypeChange: (droneType: DroneType) => void;
+}
+
+/** Shows the aircraft that the checklist will use, as a choice unless the job has one in service. */
+export function JobAircraftRow({
+  job,
+  droneType,
+  onDroneTypeChange,
+}: JobAircraftRowProps): ReactNode {
+  const { drones, selectedDrone, selectDrone } = useBriefingDrone(job.droneId ?? undefined);
+  if (selectedDrone?.id === job.droneId)
+    return <DetailRow label="Drone" value={selectedDrone.nickname} />;
+
+  const hint = job.droneId ? 'The planned drone is no longer in service.' : undefined;
+  return (
+    <SectionBlock>
+      {selectedDrone ? (
+        <ChoiceField
+          label="Drone"
+          hint={hint}
+          options={drones.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+          value={selectedDrone.id}
+          onChange={selectDrone}
+        />
+      ) : (
+        <ChoiceField
+          label="Aircraft type"
+          hint={hint}
+          options={DRONE_TYPE_OPTIONS}
+          value={droneType}
+          onChange={onDroneTypeChange}
+        />
+      )}
+    </SectionBlock>
+  );
+}

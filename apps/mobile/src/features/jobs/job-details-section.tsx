@@ -1,0 +1,51 @@
+import { describeAuthorization } from '@drone-pilot/domain/briefing/authorization';
+import { formatSiteWindow } from '@drone-pilot/domain/briefing/flight-window';
+import type { Job } from '@drone-pilot/domain/jobs/job';
+import { formatPosition } from '@drone-pilot/domain/values/position';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { openDirections } from '../../platform/links';
+import { DetailRow } from '../../ui/layout/detail-row';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
+import { openJobForm } from '../job-actions/job-routes';
+
+interface JobDetailsSectionProps extends PropsWithChildren {
+  job: Job;
+  needsAuthorization: boolean;
+}
+
+/** `children` are the aircraft's rows. */
+export function JobDetailsSection({
+  job,
+  needsAuthorization,
+  children,
+}: JobDetailsSectionProps): ReactNode {
+  const { id, position, window, authorization } = job;
+  return (
+    <Section title="Plan" detail={formatPosition(position)}>
+      {(!window || needsAuthorization) && (
+        <ListRow
+          icon={Pencil}
+          title={window ? 'Enter your authorization' : 'Set the time'}
+          onPress={() => openJobForm({ id })}
+        />
+      )}
+      <ListRow
+        icon={Navigation}
+        title="Directions"
+        subtitle={job.address}
+        onPress={() => openDirections(position)}
+      />
+      <DetailRow label="Time" value={window && formatSiteWindow(window, position)} />
+      {children}
+      <DetailRow
+        label="Authorization"
+        value={authorization && describeAuthorization(authorization)}
+      />
+      <DetailRow label="Client" value={job.clientReference} />
+      <DetailRow label="Notes" value={job.notes} />
+    </Section>
+  );
+}

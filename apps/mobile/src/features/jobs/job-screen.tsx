@@ -1,0 +1,133 @@
+import { isEmptyFinding, UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
+import type { DroneType } from '@drone-pilot/domain/fleet/drone';
+import { getJobTitle, type Job } from '@drone-pilot/domain/jobs/job';
+import { listJobRuns } from '@drone-pilot/local-store/jobs/job-repository';
+import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { FindingRows } from '../../components/briefing/finding-rows';
+import { RunRow } from '../../components/checklist/run-row';
+import { StartRunButton } from '../../components/checklist/start-run-button';
+import { confirmAction } from '../../platform/dialogs';
+import { useLocalMutation, useLocalQuery, useRecord } from '../../session/local-queries';
+import { Button, IconButton } from '../../ui/controls/button';
+import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
+import { NotFoundScreen } from '../../ui/layout/not-found-screen';
+import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
+import { Notice } from '../../ui/status/notice';
+import { LoadingIndicator, QueryContent } from '../../ui/status/query-content';
+import { useBriefingDrone } from '../briefing/use-briefing-drone';
+import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
+import { openJobForm } from '../job-actions/job-routes';
+import { useJobNoun } from '../job-actions/use-job-noun';
+import { JobAircraftRow } from './job-aircraft-row';
+import { JobDetailsSection } from './job-details-section';
+import { JobStatusSection } from './job-status-section';
+import { useJobBriefing } from './use-job-briefing';
+
+const MAX_LISTED_RUN_COUNT = 5;
+
+function DeleteJobButton({ jobId }: { jobId: string }): ReactNode {
+  const noun = useJobNoun();
+  const deletion = useLocalMutation("Couldn't delete", async (store) => {
+    const isConfirmed = await confirmAction({
+      title: `Delete this ${noun}?`,
+      message: 'Its checklists and log entries are kept.',
+      confirmLabel: 'Delete',
+    });
+    if (!isConfirmed) return;
+    await deleteRecord(store, 'job', jobId);
+    router.back();
+  });
+  return (
+    <Button variant="destructive" icon={Trash} label={`Delete ${noun}`} onPress={deletion.mutate} />
+  );
+}
+
+function JobContent({ job }: { job: Job }): ReactNode {
+  const { id } = job;
+  const noun = useJobNoun();
+  const briefing = useJobBriefing(job);
+  const refreshBriefing = useBriefingRefresh();
+  const { selectedDrone } = useBriefingDrone(job.droneId ?? undefined);
+  const [droneType, setDroneType] = useState<DroneType>('multirotor');
+  const { data: runs = [] } = useLocalQuery(['run'], ['job-runs', id], (store) =>
+    listJobRuns(store, id, MAX_LISTED_RUN_COUNT),
+  );
+  if (!briefing) return <LoadingIndicator />;
+
+  const openRun = runs.find(({ outcome }) => outcome === 'inProgress');
+  const findings = briefing.findings.filter((finding) => !isEmptyFinding(finding));
+  return (
+    <>
+      <Screen
+        title={getJobTitle(job)}
+        onRefresh={refreshBriefing}
+        headerActions={
+          <IconButton
+            icon={Pencil}
+            label={`Edit ${noun}`}
+            color="onBand"
+            onPress={() => openJobForm({ id })}
+          />
+        }
+        footer={
+          openRun ? (
+            <Button
+              label="Continue checklist"
+              onPress={() => router.navigate(`/runs/${openRun.id}`)}
+            />
+          ) : (
+            <StartRunButton
+              label="Start checklist"
+              request={{ aircraft: selectedDrone ?? droneType, job }}
+            />
+          )
+        }
+      >
+        <JobStatusSection job={job} briefing={briefing} />
+        <JobDetailsSection
+          job={job}
+          needsAuthorization={briefing.siteStatus?.airspaceStatus === 'authorizationRequired'}
+        >
+          <JobAircraftRow job={job} droneType={droneType} onDroneTypeChange={setDroneType} />
+        </JobDetailsSection>
+        {runs.length > 0 && (
+          <Section title="Checklists and reports">
+            {runs.map((run) => (
+              <RunRow key={run.id} run={run} />
+            ))}
+          </Section>
+        )}
+        {findings.length > 0 && (
+          <Section title="Findings">
+            <FindingRows briefing={briefing} findings={findings} hasLinks />
+          </Section>
+        )}
+        <Notice tone="neutral" message={UNCHECKED_TOPICS_TEXT} />
+        <Button
+          variant="secondary"
+          icon={Repeat}
+          label="Repeat on another day"
+          onPress={() => openJobForm({ repeatedId: id })}
+        />
+        <DeleteJobButton jobId={id} />
+      </Screen>
+      {/* The footer appears where Save was. */}
+      <DoubleTapGuard />
+    </>
+  );
+}
+
+export function JobScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryContent query={useRecord('job', id)}>
+      {(job) => (job ? <JobContent job={job} /> : <NotFoundScreen />)}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,151 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { sortBy, sumBy, unique } from 'remeda';
+import {
+  describeAltitudeLimit,
+  describeManualSite,
+  UNCHECKED_TOPICS_TEXT,
+  type Briefing,
+} from '../briefing/briefing';
+import { renderSiteStatus } from '../briefing/briefing-html';
+import type { ChecklistRun } from '../checklists/checklist-run';
+import { listRunDetails } from '../checklists/run-details';
+import {
+  RECORD_CSS,
+  renderDetailTable,
+  renderHeader,
+  renderResult,
+  renderRunRecord,
+  type RunDocumentOptions,
+} from '../checklists/run-document';
+import { computeSectionResult } from '../checklists/run-progress';
+import { getChronologicalKey, type FlightLogFields } from '../logbook/flight-log';
+import { html, renderPrintDocument, type Html } from '../printing/html';
+import { formatCount, joinDetails } from '../values/text';
+import { formatCalendarDate } from '../values/time';
+import { DIAGRAM_CSS, renderAirspaceDiagram, type DiagramData } from './airspace-diagram';
+
+/** These limits keep the report on one page. */
+const MAX_ENTRY_ROW_COUNT = 6;
+const MAX_NAMED_FINDING_COUNT = 6;
+
+const REPORT_CSS = `${RECORD_CSS}${DIAGRAM_CSS}
+  .report { font-size: 9pt; }
+  .report h2 { margin-top: 10pt; }
+  .report th { width: 72pt; }
+  .columns { display: flex; }
+  .columns > :first-child { flex: 1; margin-right: 14pt; }
+  .columns > .side { width: 200pt; }
+  .report .side th { width: 40pt; }
+  .appendix { page-break-before: always; }`;
+
+export interface ClientReport {
+  run: ChecklistRun;
+  /** The log entries that link to `run`. */
+  entries: FlightLogFields[];
+  /** Null if the run has no site. */
+  diagram: DiagramData | null;
+  /** If set, the full record follows the report. */
+  recordOptions: RunDocumentOptions | null;
+}
+
+function renderStatus(briefing: Briefing): Html {
+  const titles = unique(
+    briefing.findings
+      .filter(
+        ({ topic, level }) =>
+          topic === 'airspace' && level !== 'nothingFound' && level !== 'unknown',
+      )
+      .map(({ title }) => title),
+  );
+  const omittedCount = titles.length - MAX_NAMED_FINDING_COUNT;
+  const titlesText = joinDetails([
+    ...titles.slice(0, MAX_NAMED_FINDING_COUNT),
+    omittedCount > 0 && `${omittedCount} more`,
+  ]);
+  return html`<h2>Site status before the flight</h2>
+    ${renderSiteStatus(briefing)}
+    <p>
+      <b>Max height: ${briefing.altitudeLimit.limitFt} ft above the ground.</b>
+      ${describeAltitudeLimit(briefing.altitudeLimit)} <b>${describeManualSite(briefing)}</b>
+    </p>
+    ${titlesText && html`<p><b>Noted:</b> ${titlesText}</p>`}`;
+}
+
+function renderWeather({ findings }: Briefing): Html {
+  const details = findings
+    .filter(({ topic }) => topic === 'weather' || topic === 'visibility')
+    .slice(0, MAX_NAMED_FINDING_COUNT)
+    .map(({ title, detail }) => ({ label: title, value: detail }));
+  return html`<h2>Weather</h2>
+    ${renderDetailTable(details)}`;
+}
+
+function describeFlights(entries: FlightLogFields[]): string {
+  const flightCount = sumBy(entries, (entry) => entry.flightCount);
+  return `${formatCount(flightCount, 'flight')}, ${sumBy(entries, (entry) => entry.totalMinutes)} min`;
+}
+
+function formatTakeoff({ date, startTime }: FlightLogFields): string {
+  const time = startTime && format(parseISO(`${date}T${startTime}`), 'h:mm a');
+  return joinDetails([formatCalendarDate(date), time && `first takeoff ${time}`]);
+}
+
+function renderFlights(entries: FlightLogFields[]): Html {
+  const flownEntries = sortBy(
+    entries.filter(({ isSimulator }) => !isSimulator),
+    getChronologicalKey,
+  );
+  if (flownEntries.length === 0) return html`<p>No flight is logged for this checklist.</p>`;
+
+  const renderRow = (label: string, rowEntries: FlightLogFields[]): Html =>
+    html`<tr>
+      <td>${label}</td>
+      <td class="nowrap">${describeFlights(rowEntries)}</td>
+    </tr>`;
+  return html`<table>
+    ${flownEntries.slice(0, MAX_ENTRY_ROW_COUNT).map((entry) => renderRow(formatTakeoff(entry), [entry]))}
+    ${flownEntries.length > 1 && renderRow(`Total of ${flownEntries.length} log entries`, flownEntries)}
+  </table>`;
+}
+
+function renderSectionResults(run: ChecklistRun): Html {
+  return html`<table>
+    ${run.sections.map(
+      (section) =>
+        html`<tr>
+          ${renderResult(computeSectionResult(run, section))}
+          <td>${section.title}</td>
+          <td class="regulation">${formatCount(section.items.length, 'check')}</td>
+        </tr>`,
+    )}
+  </table>`;
+}
+
+/** Returns the one-page HTML report of a completed run. It has no note and no individual answer. */
+export function renderClientReport({ run, entries, diagram, recordOptions }: ClientReport): string {
+  const title = 'Flight report';
+  const { briefing } = run;
+  const body = html`<div class="report">
+      ${renderHeader(run, title)}
+      <div class="columns">
+        <div>${renderDetailTable(listRunDetails(run))} ${briefing && renderStatus(briefing)}</div>
+        ${diagram && renderAirspaceDiagram(diagram)}
+      </div>
+      ${briefing && renderWeather(briefing)}
+      <div class="columns">
+        <div>
+          <h2>Flights</h2>
+          ${renderFlights(entries)}
+        </div>
+        <div class="side">
+          <h2>Pre-flight checklist</h2>
+          ${renderSectionResults(run)}
+        </div>
+      </div>
+      <p class="muted">${UNCHECKED_TOPICS_TEXT}</p>
+      <p class="muted">Drone Pilot Checklist · Record ${run.id}</p>
+    </div>
+    ${recordOptions && html`<div class="appendix">${renderRunRecord(run, recordOptions)}</div>`}`;
+  return renderPrintDocument({ title, body, css: REPORT_CSS });
+}
