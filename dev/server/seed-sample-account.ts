@@ -7,6 +7,11 @@ import { signInWithGoogle } from '@drone-pilot/server/features/auth/sign-in-serv
 import { pushChanges } from '@drone-pilot/server/features/sync/push-service';
 import type { ServerDependencies } from '@drone-pilot/server/server-dependencies';
 import { createFakeIdToken, SAMPLE_ACCOUNT_NAME } from './fakes/fake-google';
+import {
+  createSampleBatteries,
+  createSampleIncident,
+  createSampleUses,
+} from './sample-batteries-and-incident';
 
 const CERTIFICATE_NUMBER = '0000000';
 
@@ -57,11 +62,14 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
   for (const { drone, sites, intervalDays } of SAMPLE_FLEET) {
     const droneId = randomUUID();
     changes.push(createChange('drone', droneId, { ...drone, serial: null, retired: false }));
+    const batteries = createSampleBatteries(droneId, drone.model);
+    changes.push(...batteries.map(({ id, ...fields }) => createChange('battery', id, fields)));
 
     for (let index = 0; index < FLIGHTS_PER_DRONE; index++) {
       const flightTime = new Date(currentTime.getTime() - (1 + index * intervalDays) * DAY_MS);
       const totalMinutes = 18 + (((index + intervalDays) * 17) % 70);
       const isSimulator = index % 9 === 8;
+      const flightCount = Math.ceil(totalMinutes / 30);
       changes.push(
         createChange('log', randomUUID(), {
           date: getLocalDate(flightTime),
@@ -74,7 +82,10 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
           totalMinutes,
           picMinutes: 0,
           remotePicMinutes: totalMinutes,
-          flightCount: Math.ceil(totalMinutes / 30),
+          flightCount,
+          batteryUses: isSimulator
+            ? []
+            : createSampleUses(batteries, { flightCount, totalMinutes }),
           operationType: isSimulator ? 'training' : 'part107',
           registration: drone.registration,
           certificateNumber: CERTIFICATE_NUMBER,
@@ -88,6 +99,9 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
       );
     }
   }
+  const lastFlight = changes.find(({ recordType }) => recordType === 'log');
+  if (lastFlight)
+    changes.push(createChange('incident', randomUUID(), createSampleIncident(lastFlight)));
   return changes;
 }
 

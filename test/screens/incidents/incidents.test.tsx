@@ -52,6 +52,19 @@ it('says that a report is required as the cost is typed', async () => {
   expect(await screen.findByText(/^FAA report required by/)).toBeOnTheScreen();
 });
 
+it('keeps a report on Home until it is marked as filed', async () => {
+  answerAlertsWith("I've filed it");
+  await launchWithIncident('/');
+  await pressButton(/FAA report overdue: it was due Mar 17, 2026/);
+
+  await pressButton('Mark as filed');
+
+  await screen.findByText(/^FAA report filed/);
+  await pressButton('Close');
+  await screen.findByRole('button', { name: 'Start checklist' });
+  await waitFor(() => expect(screen.queryByText(/FAA report/)).toBeNull());
+});
+
 it('links to the FAA', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await launchWithIncident(INCIDENT_PATH);

@@ -14,6 +14,7 @@ import { useCurrentTime } from '../../ui/use-current-time';
 import { useRunsInProgress } from '../checklists/run-queries';
 import { useCompanyNoticeItems } from '../company/company-notices';
 import { useActiveDrones } from '../fleet/use-drones';
+import { useIncidentDraftItems, useReportItems } from '../incidents/use-incident-items';
 import { LOG_DRAFT_KEY_PREFIX, openLogEntry, parseLogDraftKey } from '../log-entry/log-entry-route';
 import { useProfile } from '../profile/profile-context';
 import { useSyncProblem } from '../sync/use-sync-problem';
@@ -68,10 +69,12 @@ function useLogDraftItems(): AttentionItem[] {
 /** Lists everything that waits for the pilot, by tone and then in the order of the sources. */
 export function useAttentionItems(): AttentionItem[] {
   const items = [
+    ...useReportItems(),
     ...useSyncItems(),
     ...useExpiryItems(),
     ...useUnfinishedRunItems(),
     ...useLogDraftItems(),
+    ...useIncidentDraftItems(),
     ...useCompanyNoticeItems(),
   ];
   return sortBy(items, ({ tone }) => TONES_BY_URGENCY.indexOf(tone));
