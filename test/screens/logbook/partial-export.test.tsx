@@ -43,19 +43,23 @@ it('asks before it prints the logbook', async () => {
   await waitFor(() => expect(alertSpy.mock.lastCall?.[0]).toBe('Flights may be missing'));
 });
 
-it('exports a flight that another device logged while the screen was open', async () => {
+it.each([
+  ['Export logbook as CSV', '/delete-account', 'shareCsv'],
+  ['Export all my data', '/delete-account', 'shareJson'],
+  [/^Export all my data/, '/settings', 'shareJson'],
+])('%s on %s includes a flight that another device just logged', async (name, path, methodName) => {
   const device = await createDeviceWithFlight();
-  launchApp(device, '/delete-account');
-  await screen.findByRole('button', { name: 'Export logbook as CSV' });
+  launchApp(device, path);
+  await screen.findByRole('button', { name });
   await runSignedIn(createTestDevice(), device.accountName, async ({ store, syncScheduler }) => {
     await addFlight(store, 'Other device');
     await syncScheduler.requestSync();
   });
 
-  await pressButton('Export logbook as CSV');
+  await pressButton(name);
 
-  const { shareCsv } = device.services.documents;
-  await waitFor(() => expect(shareCsv.mock.lastCall?.[1]).toContain('Other device'));
+  const shareFile = device.services.documents[methodName];
+  await waitFor(() => expect(shareFile.mock.lastCall?.[1]).toContain('Other device'));
 });
 
 it('says so if the sync before an export fails', async () => {

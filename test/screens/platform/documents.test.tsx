@@ -42,6 +42,7 @@ beforeEach(() => {
 
 describe.each([
   ['shareCsv', 'logbook.csv', 'text/csv'],
+  ['shareJson', 'data.json', 'application/json'],
   ['sharePdf', 'logbook.pdf', 'application/pdf'],
 ])('%s', (methodName, name, mimeType) => {
   it('opens the share sheet with the named file', async () => {
@@ -76,6 +77,7 @@ describe('deleteTemporaryFiles', () => {
   it('deletes exported and imported files', async () => {
     await documents.shareCsv('logbook.csv', 'a');
     await documents.sharePdf('logbook.pdf', 'b');
+    await documents.shareJson('data.json', '{}');
     await pickFileWithText('c');
 
     documents.deleteTemporaryFiles();

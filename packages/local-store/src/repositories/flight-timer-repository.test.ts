@@ -3,7 +3,8 @@ import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { buildAnsweredRun } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { expect, it } from 'vitest';
-import { findLinkableRun } from './flight-timer-repository';
+import { saveDraft } from './draft-repository';
+import { findFlightTimer, findLinkableRun, TIMER_DRAFT_KEY } from './flight-timer-repository';
 
 async function addCompletedRun(store, answers = {}) {
   store.clock.advanceTime(MINUTE_MS);
@@ -34,4 +35,14 @@ it('does not link a Go run that a No-go followed', async () => {
   await addCompletedRun(store, { weather: { result: 'fail' } });
 
   expect(await findLinkableRun(store)).toBeNull();
+});
+
+it('reads a timer that an app version without batteries stored', async () => {
+  const store = await openTestStore();
+  await saveDraft(store, TIMER_DRAFT_KEY, { entry: { flightCount: '1' } });
+
+  expect(await findFlightTimer(store)).toEqual({
+    batteries: [],
+    entry: { flightCount: '1', batteryUses: [] },
+  });
 });

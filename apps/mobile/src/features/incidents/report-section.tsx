@@ -9,8 +9,8 @@ import { updateRecord } from '@drone-pilot/local-store/records/record-repository
 import Check from 'lucide-react-native/icons/check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { confirmAction } from '../../platform/dialogs';
+import { openWebPage } from '../../platform/links';
 import { useLocalMutation } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
 import { Section } from '../../ui/layout/section';
@@ -51,7 +51,7 @@ export function ReportSection({ incident }: { incident: Incident }): ReactNode {
             variant="secondary"
             icon={ExternalLink}
             label="Report at FAADroneZone"
-            onPress={() => void Linking.openURL(FAA_REPORT_URL)}
+            onPress={() => openWebPage(FAA_REPORT_URL)}
           />
           <Button
             variant="secondary"

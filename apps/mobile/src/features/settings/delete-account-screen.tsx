@@ -1,4 +1,5 @@
 import { isDeletionConfirmed } from '@drone-pilot/domain/account/account-deletion';
+import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { IdentifierField } from '../../forms/text-field';
@@ -11,10 +12,11 @@ import { Text } from '../../ui/text';
 import { useCsvExport } from '../logbook/use-csv-export';
 import { SyncBanner } from '../sync/sync-banner';
 import { DeleteAccountControl } from './delete-account-control';
-import { ExportDataButton } from './export-data-button';
+import { useDataExport } from './use-data-export';
 
 export function DeleteAccountScreen(): ReactNode {
   const { account } = useUserSession();
+  const dataExport = useDataExport();
   const csvExport = useCsvExport();
   const [typedText, setTypedText] = useState('');
   return (
@@ -36,7 +38,13 @@ export function DeleteAccountScreen(): ReactNode {
           isBusy={csvExport.isPending}
           onPress={() => csvExport.mutate({})}
         />
-        <ExportDataButton />
+        <Button
+          variant="secondary"
+          icon={Download}
+          label="Export all my data"
+          isBusy={dataExport.isPending}
+          onPress={dataExport.mutate}
+        />
       </Section>
       <Section title="2. Confirm" isPadded>
         <Text>

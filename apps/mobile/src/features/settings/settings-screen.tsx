@@ -2,6 +2,7 @@ import { PILOT_CATEGORY_LABELS } from '@drone-pilot/domain/profile/profile';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import { router } from 'expo-router';
 import Database from 'lucide-react-native/icons/database';
+import Download from 'lucide-react-native/icons/download';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserPen from 'lucide-react-native/icons/user-pen';
@@ -16,11 +17,13 @@ import { Section } from '../../ui/layout/section';
 import { SignOutRow } from '../auth/sign-out-row';
 import { useProfile } from '../profile/profile-context';
 import { useLastSyncTime } from '../sync/use-sync-state';
+import { useDataExport } from './use-data-export';
 
 export function SettingsScreen(): ReactNode {
   const { displayName, pilotCategory, certificateNumber, trainingDate } = useProfile();
   const lastSyncTime = useLastSyncTime();
   const { apiUrl } = useAppServices();
+  const dataExport = useDataExport();
   return (
     <Screen title="Settings">
       <Section title="Profile">
@@ -52,6 +55,12 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title="Account">
         <DetailRow label="Last synced" value={lastSyncTime} />
+        <ListRow
+          icon={Download}
+          title="Export all my data"
+          subtitle={dataExport.isPending ? 'Preparing the file…' : 'Every record in one JSON file'}
+          onPress={dataExport.isPending ? undefined : dataExport.mutate}
+        />
         <SignOutRow />
         <ListRow
           icon={UserX}

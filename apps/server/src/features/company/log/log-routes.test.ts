@@ -1,3 +1,4 @@
+import { buildBatteryUse } from '@drone-pilot/test/support/builders/battery-builders';
 import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import {
@@ -145,6 +146,14 @@ it('sends only the allowlisted fields of an entry', async () => {
   const { entry } = await company.readAsOwner(entrySubpath);
 
   expect(Object.keys(entry).sort()).toEqual(expectedNames);
+});
+
+it('lists an entry without its batteries', async () => {
+  await company.addEntry(member, { batteryUses: [buildBatteryUse(1)] });
+
+  const { rows } = await company.readAsOwner('/log');
+
+  expect(rows[0].entry).not.toHaveProperty('batteryUses');
 });
 
 describe.each(['pastDue', 'cancelled'])('with a plan that is %s since 2027-01-03', (planStatus) => {
