@@ -1,7 +1,7 @@
-import { entries, isDeepEqual } from 'remeda';
 import { describeBatteryUses } from '../batteries/battery-use';
 import { DRONE_TYPE_LABELS } from '../fleet/drone';
 import { OPERATION_TYPE_LABELS, type FlightLogFields } from './flight-log';
+import { selectDifferences } from '../records/field-differences';
 import { formatDuration } from '../values/duration';
 import { formatCalendarDate } from '../values/time';
 
@@ -47,7 +47,5 @@ function describeFields(
 
 /** Returns a line such as "Crew size: 2" for each field of `version` that differs from `entry`. */
 export function describeLogDifferences(version: FlightLogFields, entry: FlightLogFields): string[] {
-  return entries(describeFields(version, entry))
-    .filter(([fieldName]) => !isDeepEqual(version[fieldName], entry[fieldName]))
-    .map(([, description]) => description);
+  return selectDifferences(version, entry, describeFields(version, entry));
 }

@@ -23,6 +23,12 @@ export function ModelSuggestions({ values, windUnit, onSelect }: ModelSuggestion
   const selectedModel = models.find((model) =>
     isDeepEqual(values, { ...values, ...convertModelToForm(model, windUnit) }),
   );
+
+  function selectModel(selectedName: string | undefined): void {
+    const model = models.find(({ name }) => name === selectedName);
+    if (model) onSelect(convertModelToForm(model, windUnit));
+  }
+
   return (
     <ChoiceField
       label="Common models"
@@ -31,9 +37,9 @@ export function ModelSuggestions({ values, windUnit, onSelect }: ModelSuggestion
           ? "These are the maker's figures. Change them to match your battery and payload."
           : 'Type to find yours. It fills in the type, weight and wind limit.'
       }
-      options={models.map((model) => ({ value: model, label: model.name }))}
-      value={selectedModel}
-      onChange={(model) => model && onSelect(convertModelToForm(model, windUnit))}
+      options={models.map(({ name }) => ({ value: name, label: name }))}
+      value={selectedModel?.name}
+      onChange={selectModel}
     />
   );
 }

@@ -10,28 +10,27 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../ui/status/badge';
 import { Notice } from '../../ui/status/notice';
 import { Text } from '../../ui/text';
-import type { Tone } from '../../ui/theme';
 
-const ALERT_TONES: Record<AlertLevel, Tone> = {
-  grounded: 'danger',
-  overdue: 'danger',
-  due: 'warning',
-  defect: 'warning',
-  dueSoon: 'warning',
-};
+export const ALERT_DISPLAY = {
+  grounded: { tone: 'danger', icon: Ban },
+  overdue: { tone: 'danger', icon: Wrench },
+  due: { tone: 'warning', icon: Wrench },
+  defect: { tone: 'warning', icon: Wrench },
+  dueSoon: { tone: 'warning', icon: Wrench },
+} as const;
 
 interface AlertListProps {
   alerts: AircraftAlert[] | undefined;
 }
 
 export function AlertBadge({ level }: { level: AlertLevel }): ReactNode {
-  return <Badge label={ALERT_LEVEL_LABELS[level]} tone={ALERT_TONES[level]} />;
+  return <Badge label={ALERT_LEVEL_LABELS[level]} tone={ALERT_DISPLAY[level].tone} />;
 }
 
 /** One line for each alert, for a ListRow or a checklist item. */
 export function AlertLines({ alerts }: AlertListProps): ReactNode {
   return alerts?.map((alert, index) => (
-    <Text key={index} variant="label" color={ALERT_TONES[alert.level]}>
+    <Text key={index} variant="label" color={ALERT_DISPLAY[alert.level].tone}>
       {describeAlert(alert)}
     </Text>
   ));
@@ -40,11 +39,6 @@ export function AlertLines({ alerts }: AlertListProps): ReactNode {
 /** One notice for each alert, for a screen on which the aircraft is chosen. */
 export function AlertNotices({ alerts }: AlertListProps): ReactNode {
   return alerts?.map((alert, index) => (
-    <Notice
-      key={index}
-      tone={ALERT_TONES[alert.level]}
-      icon={alert.level === 'grounded' ? Ban : Wrench}
-      message={describeAlert(alert)}
-    />
+    <Notice key={index} {...ALERT_DISPLAY[alert.level]} message={describeAlert(alert)} />
   ));
 }

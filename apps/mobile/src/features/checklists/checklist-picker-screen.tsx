@@ -20,9 +20,11 @@ import { Text } from '../../ui/text';
 import { useCustomItems } from '../custom-items/use-custom-items';
 import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
 import { useActiveDrones } from '../fleet/use-drones';
+import { useFleetAlerts } from '../maintenance/maintenance-queries';
 import { useRunsInProgress } from './run-queries';
 import { RunRow } from '../../components/checklist/run-row';
 import { StartRunButton } from '../../components/checklist/start-run-button';
+import { AlertLines } from '../../components/maintenance/aircraft-alerts';
 import { AircraftFields, type AircraftTexts } from './editor/aircraft-fields';
 
 /** A fleet drone, or an aircraft type without a drone. */
@@ -38,6 +40,7 @@ export function ChecklistPickerScreen(): ReactNode {
     ['last-flown-drone'],
     findLastFlownDroneId,
   );
+  const alertsByDroneId = useFleetAlerts();
   const runsInProgress = useRunsInProgress().data ?? [];
   const customItems = useCustomItems().data ?? [];
   const [selection, setSelection] = useState<AircraftSelection | null>(null);
@@ -94,7 +97,9 @@ export function ChecklistPickerScreen(): ReactNode {
                 subtitle={drone.model}
                 isSelected={drone === selectedDrone}
                 onPress={() => setSelection({ droneId: drone.id })}
-              />
+              >
+                <AlertLines alerts={alertsByDroneId[drone.id]} />
+              </ListRow>
             ))
           }
         </QueryContent>

@@ -10,11 +10,12 @@ import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { LinkedRunSection } from '../log-entry/linked-run-section';
+import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
 import { SwapCheckNotice, SwapCheckSection } from './swap-check-section';
 import { FirstFlightBatteries, TimerBatteries } from './timer-batteries';
 import { TimerButtons } from './timer-buttons';
 import { TimerDisplay } from './timer-display';
-import { useFlightTimer, useTimerTransition } from './use-flight-timer';
+import { useFlightTimer, useNewTimer, useTimerTransition } from './use-flight-timer';
 
 const DISCARD_CURRENT_FLIGHT = {
   label: 'Discard this flight',
@@ -50,6 +51,7 @@ function DiscardButton({ isAirborne }: { isAirborne: boolean }): ReactNode {
 export function FlightTimerScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId?: string }>();
   const query = useFlightTimer();
+  const newTimer = useNewTimer(runId).data;
   const [firstBatteries, setFirstBatteries] = useState<BatteryReference[]>([]);
   return (
     <Screen
@@ -74,6 +76,7 @@ export function FlightTimerScreen(): ReactNode {
                 message="This timer isn't linked to the checklist you came from. Finish and log it first, then start a new one."
               />
             )}
+            <DroneAlertNotices droneId={(timer ?? newTimer)?.entry.droneId} />
             <Section isPadded>
               <TimerDisplay timer={timer} />
               {timer ? (

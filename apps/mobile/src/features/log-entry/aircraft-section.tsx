@@ -9,6 +9,7 @@ import { IdentifierField, TextField } from '../../forms/text-field';
 import { Section } from '../../ui/layout/section';
 import { DRONE_TYPE_OPTIONS } from '../../components/fleet/drone-type-display';
 import { useDrones } from '../fleet/use-drones';
+import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
 import { BatteryFields } from './battery-fields';
 import type { LogSectionProps } from './log-section-props';
 
@@ -40,6 +41,7 @@ export function AircraftSection({ form }: LogSectionProps): ReactNode {
           onChange={selectDrone}
         />
       )}
+      <DroneAlertNotices droneId={droneId} />
       <TextField
         label="Drone model"
         autoCapitalize="words"

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { buildDefect, buildTask } from '../../support/builders/maintenance-builders';
+import { buildLog } from '../../support/builders/record-builders';
+import { launchApp } from '../launch-app';
+import { pressControl } from '../user-actions';
+import { createAircraftDevice } from './aircraft-fixtures';
+
+const RECORDS = {
+  defect: buildDefect(),
+  maintenanceTask: buildTask(),
+  log: buildLog({ totalMinutes: 690 }),
+};
+
+it.each(['/fleet', '/checklist', '/flight-timer'])(
+  'shows the alerts of the drone at %s',
+  async (path) => {
+    launchApp(await createAircraftDevice(RECORDS), path);
+
+    expect(await screen.findByText(/Grounded: Cracked arm/)).toBeOnTheScreen();
+    expect(screen.getByText('Overdue: Replace propellers (1.5 h over)')).toBeOnTheScreen();
+  },
+);
+
+it('says that the drone chosen for an entry is grounded', async () => {
+  launchApp(await createAircraftDevice(RECORDS), '/log-entry');
+
+  await pressControl('radio', 'Work quad');
+
+  expect(await screen.findByText('Grounded: Cracked arm')).toBeOnTheScreen();
+});
