@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { listBatteries } from '@drone-pilot/local-store/batteries/battery-repository';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildBattery,
   buildBatteryUse,
@@ -138,4 +138,13 @@ it('credits each timed flight to its battery', async () => {
     buildBatteryUse(1, 1, 12),
     buildBatteryUse(2, 1, 18),
   ]);
+});
+
+it("puts a drone's batteries in the PDF of its page", async () => {
+  const { services } = await launchWithBatteries(`/aircraft?id=${DRONE_ID}`);
+  await screen.findByRole('button', { name: /Pack 3/ });
+
+  await pressButton('Share as PDF');
+
+  await waitFor(() => expect(services.documents.sharePdf.mock.lastCall?.[1]).toContain('Pack 3'));
 });

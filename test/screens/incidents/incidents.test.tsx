@@ -3,19 +3,22 @@ import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildIncident } from '../../support/builders/incident-builders';
+import { buildDrone } from '../../support/builders/record-builders';
 import { launchApp, relaunchApp } from '../launch-app';
 import { launchWithEntries, listSavedEntries } from '../logbook/logbook-fixtures';
 import { createSignedInDevice } from '../test-account';
 import { answerAlertsWith, fillField, pressButton, pressControl, saveForm } from '../user-actions';
 
 const INCIDENT_ID = '11111111-1111-4111-8111-111111111111';
+const DRONE_ID = '22222222-2222-4222-8222-222222222222';
 const INCIDENT_PATH = `/incident?id=${INCIDENT_ID}`;
-const REPORTABLE_INCIDENT = buildIncident({ propertyDamageUsd: 900 });
+const REPORTABLE_INCIDENT = buildIncident({ droneId: DRONE_ID, propertyDamageUsd: 900 });
 
 async function launchWithIncident(path) {
-  const device = await createSignedInDevice(({ store }) =>
-    saveRecord(store, 'incident', INCIDENT_ID, REPORTABLE_INCIDENT),
-  );
+  const device = await createSignedInDevice(async ({ store }) => {
+    await saveRecord(store, 'drone', DRONE_ID, buildDrone());
+    await saveRecord(store, 'incident', INCIDENT_ID, REPORTABLE_INCIDENT);
+  });
   launchApp(device, path);
   return device;
 }
@@ -63,6 +66,20 @@ it('keeps a report on Home until it is marked as filed', async () => {
   await pressButton('Close');
   await screen.findByRole('button', { name: 'Start checklist' });
   await waitFor(() => expect(screen.queryByText(/FAA report/)).toBeNull());
+});
+
+it("shares an incident that is opened from its aircraft's history", async () => {
+  const { services } = await launchWithIncident(`/aircraft?id=${DRONE_ID}`);
+  await pressButton(/Clipped a gutter/);
+
+  await pressButton('Share incident as PDF');
+
+  await waitFor(() =>
+    expect(services.documents.sharePdf).toHaveBeenCalledWith(
+      'incident-2026-03-07.pdf',
+      expect.stringContaining('$900'),
+    ),
+  );
 });
 
 it('links to the FAA', async () => {

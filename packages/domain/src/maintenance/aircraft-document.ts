@@ -1,3 +1,5 @@
+import type { BatteryWithStatistics } from '../batteries/battery-statistics';
+import { renderBatteryTable } from '../batteries/battery-table';
 import { ALERT_LEVEL_LABELS, describeAlert } from '../fleet/aircraft-alert';
 import { html, renderPrintDocument, type Html } from '../printing/html';
 import { formatHours } from '../values/duration';
@@ -73,7 +75,11 @@ export function renderAircraftHistory(history: HistoryEvent[]): Html {
 }
 
 /** Returns the HTML document of an aircraft, for an insurer or an inspector. */
-export function renderAircraftDocument(report: AircraftReport, windUnit: WindUnit): string {
+export function renderAircraftDocument(
+  report: AircraftReport,
+  windUnit: WindUnit,
+  batteries: BatteryWithStatistics[] = [],
+): string {
   const { reference, openDefects, taskStatuses, history } = report;
   const title = `Aircraft record: ${reference.droneNickname}`;
   const defectTexts = openDefects.map(createDefectAlert).map(describeAlert);
@@ -82,7 +88,7 @@ export function renderAircraftDocument(report: AircraftReport, windUnit: WindUni
     <p class="muted">As of ${formatCalendarDate(report.currentDate)}. ${describeRemoval(report)}</p>
     ${defectTexts.map((text) => html`<p class="defect">${text}</p>`)}
     ${renderDetails(report, windUnit)} ${taskStatuses.length > 0 && renderTasks(taskStatuses)}
-    ${renderAircraftHistory(history)}
+    ${batteries.length > 0 && renderBatteryTable(batteries)} ${renderAircraftHistory(history)}
     <p class="muted">Drone Pilot Checklist</p>
   `;
   return renderPrintDocument({ title, body, css: AIRCRAFT_CSS });

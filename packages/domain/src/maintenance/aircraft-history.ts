@@ -10,13 +10,14 @@ export const HISTORY_KIND_LABELS = {
   service: 'Service',
   defect: 'Defect',
   failedCheck: 'Failed check',
+  incident: 'Incident',
 };
 export type HistoryKind = keyof typeof HISTORY_KIND_LABELS;
 
 /** One row of an aircraft's history, for its screen and its document alike. */
 export interface HistoryEvent {
   kind: HistoryKind;
-  /** The service entry, the defect or the run. A run can have several events. */
+  /** The service entry, the defect, the incident or the run. A run can have several events. */
   recordId: string;
   date: string;
   /** Orders the events of one date. */
@@ -77,11 +78,13 @@ function createFailedCheckEvent({ runId, date, startedAt, item }: FailedCheck): 
 export function listHistoryEvents(
   records: MaintenanceRecords,
   failedChecks: FailedCheck[],
+  incidentEvents: HistoryEvent[] = [],
 ): HistoryEvent[] {
   const events = [
     ...records.serviceEntries.map((entry) => createServiceEvent(entry, records)),
     ...records.defects.map((defect) => createDefectEvent(defect, records)),
     ...failedChecks.map(createFailedCheckEvent),
+    ...incidentEvents,
   ];
   return sortBy(events, [({ date, createdAt }) => `${date} ${createdAt}`, 'desc']);
 }

@@ -22,6 +22,8 @@ export interface AircraftRecords extends MaintenanceRecords {
   loggedUsage: FlightUsage;
   lastFlightDate: string | null;
   failedChecks: FailedCheck[];
+  /** Incidents are private, so only the pilot's own device supplies them. */
+  incidentEvents?: HistoryEvent[];
 }
 
 /** The content of the aircraft page and of its document on `currentDate`. */
@@ -42,7 +44,7 @@ export function buildAircraftReport(records: AircraftRecords, currentDate: strin
     lastFlightDate,
     currentDate,
     totalUsage: drone ? addPriorUsage(drone, loggedUsage) : loggedUsage,
-    history: listHistoryEvents(records, records.failedChecks),
+    history: listHistoryEvents(records, records.failedChecks, records.incidentEvents),
   };
 }
 

@@ -1,6 +1,10 @@
 import type { Incident } from '@drone-pilot/domain/incidents/incident';
+import type { IncidentRelations } from '@drone-pilot/domain/incidents/incident-document';
+import { listHistoryEvents } from '@drone-pilot/domain/maintenance/aircraft-history';
 import { desc } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
+import { findRecord } from '../records/record-repository';
+import { findAircraftRecords } from '../repositories/aircraft-repository';
 import { incidents } from '../schema/incidents';
 
 /** Lists every incident, newest first. */
@@ -11,4 +15,20 @@ export function listIncidents(store: LocalStore): Promise<Incident[]> {
       .from(incidents)
       .orderBy(desc(incidents.date), desc(incidents.time), desc(incidents.createdAt)),
   );
+}
+
+export async function getIncidentRelations(
+  store: LocalStore,
+  { logId, droneId }: Incident,
+): Promise<IncidentRelations> {
+  const entry = logId ? await findRecord(store, 'log', logId) : null;
+  const run = entry?.checklistRunId ? await findRecord(store, 'run', entry.checklistRunId) : null;
+  const aircraft = droneId ? await findAircraftRecords(store, droneId) : null;
+  return {
+    entry,
+    run,
+    previousRun: run?.previousRunId ? await findRecord(store, 'run', run.previousRunId) : null,
+    aircraftHistory:
+      aircraft && listHistoryEvents(aircraft, aircraft.failedChecks, aircraft.incidentEvents),
+  };
 }

@@ -4,15 +4,17 @@ import {
   getAircraftReference,
   type AircraftReference,
 } from '@drone-pilot/domain/fleet/aircraft-reference';
+import { createIncidentEvent } from '@drone-pilot/domain/incidents/incident-history';
 import type { FailedCheck } from '@drone-pilot/domain/maintenance/aircraft-history';
 import type { AircraftRecords } from '@drone-pilot/domain/maintenance/aircraft-report';
 import { listFailedAircraftItems } from '@drone-pilot/domain/maintenance/checklist-items';
 import { getSiteDate } from '@drone-pilot/domain/values/site-time';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, isNotNull, notInArray } from 'drizzle-orm';
 import { sortBy, uniqueBy } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { drones } from '../schema/drones';
+import { incidents } from '../schema/incidents';
 import { defects, serviceEntries } from '../schema/maintenance';
 import { runs } from '../schema/runs';
 import type { QueryExecutor } from '../sqlite/local-database';
@@ -56,14 +58,22 @@ async function readDeletedAircraft(executor: QueryExecutor): Promise<AircraftRef
       ...(await executor.select().from(table).where(notInArray(table.droneId, fleetIds))),
     );
   }
+  // An incident has no nickname, so it names only a drone that no other record names.
+  const orphanedIncidents = await executor
+    .select()
+    .from(incidents)
+    .where(and(isNotNull(incidents.droneId), notInArray(incidents.droneId, fleetIds)));
   const newestRecords = uniqueBy(
-    sortBy(records, [(record) => record.createdAt, 'desc']),
+    [
+      ...sortBy(records, [(record) => record.createdAt, 'desc']),
+      ...orphanedIncidents.map((incident) => ({ ...incident, droneNickname: incident.droneModel })),
+    ],
     (record) => record.droneId,
   );
   return newestRecords.map((record) => aircraftReferenceSchema.parse(record));
 }
 
-/** Lists the deleted drones that have a defect or a service entry, as the newest one names them. */
+/** Lists the deleted drones that have a defect, a service entry or an incident. */
 export function listDeletedAircraft(store: LocalStore): Promise<AircraftReference[]> {
   return store.database.runQuery(readDeletedAircraft);
 }
@@ -82,12 +92,17 @@ export function findAircraftRecords(
     const maintenanceRecords = drone
       ? await readMaintenanceRecords(executor, drone)
       : await readHistoryRecords(executor, droneId);
+    const droneIncidents = await executor
+      .select()
+      .from(incidents)
+      .where(eq(incidents.droneId, droneId));
     return {
       reference,
       drone,
       ...maintenanceRecords,
       ...(await readLoggedUsage(executor, droneId, null)),
       failedChecks: await readFailedChecks(executor, droneId),
+      incidentEvents: droneIncidents.map(createIncidentEvent),
     };
   });
 }

@@ -1,1 +1,1 @@
-export { BatteriesScreen as default } from '../../features/batteries/batteries-screen';
+export { BatteriesScreen as default } from '../../features/fleet/batteries/batteries-screen';

@@ -6,6 +6,7 @@ import {
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
@@ -22,6 +23,7 @@ const KIND_ICONS: Record<HistoryKind, IconComponent> = {
   service: Wrench,
   defect: TriangleAlert,
   failedCheck: ClipboardX,
+  incident: Siren,
 };
 
 interface HistorySectionProps {

@@ -1,3 +1,4 @@
+import { listFittingBatteries } from '@drone-pilot/domain/batteries/battery';
 import { renderAircraftDocument } from '@drone-pilot/domain/maintenance/aircraft-document';
 import type { HistoryEvent, HistoryKind } from '@drone-pilot/domain/maintenance/aircraft-history';
 import {
@@ -5,6 +6,7 @@ import {
   describeRemoval,
   type AircraftRecords,
 } from '@drone-pilot/domain/maintenance/aircraft-report';
+import { listBatteriesWithStatistics } from '@drone-pilot/local-store/batteries/battery-repository';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -25,6 +27,7 @@ import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { Screen } from '../../ui/layout/screen';
 import { Notice } from '../../ui/status/notice';
 import { QueryContent } from '../../ui/status/query-content';
+import { DroneBatteriesSection } from './batteries/drone-batteries-section';
 import { useAircraftRecords, useCurrentDate } from '../maintenance/maintenance-queries';
 import { RecentlyDeletedLink } from '../maintenance/recently-deleted-link';
 import { useWindUnit } from '../profile/use-wind-unit';
@@ -33,6 +36,7 @@ const EVENT_PATHNAMES: Record<HistoryKind, string> = {
   service: '/service-entry',
   defect: '/defect',
   failedCheck: '/runs/[id]',
+  incident: '/incident',
 };
 
 function openEvent({ kind, recordId }: HistoryEvent): void {
@@ -56,12 +60,15 @@ function AircraftPage({ records }: { records: AircraftRecords }): ReactNode {
   const { droneId, droneNickname } = report.reference;
   const isInFleet = report.drone !== null;
   const removalText = describeRemoval(report);
-  const sharing = useLocalMutation("Couldn't share the record", () =>
-    documents.sharePdf(
+  const sharing = useLocalMutation("Couldn't share the record", async (store) => {
+    const batteries = isInFleet
+      ? listFittingBatteries(await listBatteriesWithStatistics(store), droneId)
+      : [];
+    await documents.sharePdf(
       `aircraft-${report.currentDate}.pdf`,
-      renderAircraftDocument(report, windUnit),
-    ),
-  );
+      renderAircraftDocument(report, windUnit, batteries),
+    );
+  });
 
   const headerActions = (
     <>
@@ -103,6 +110,7 @@ function AircraftPage({ records }: { records: AircraftRecords }): ReactNode {
           status={report}
           actions={isInFleet ? createMaintenanceActions(droneId) : undefined}
         />
+        {isInFleet && <DroneBatteriesSection droneId={droneId} />}
         <AircraftDetailsSection report={report} windUnit={windUnit} />
         <HistorySection history={report.history} onOpenEvent={openEvent} />
         <RecentlyDeletedLink />

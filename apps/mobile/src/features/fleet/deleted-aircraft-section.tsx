@@ -8,7 +8,7 @@ import { openAircraft } from './aircraft-route';
 
 export function DeletedAircraftSection(): ReactNode {
   const references = useLocalQuery(
-    ['drone', 'defect', 'serviceEntry'],
+    ['drone', 'defect', 'serviceEntry', 'incident'],
     ['deleted-aircraft'],
     listDeletedAircraft,
   ).data;

@@ -9,8 +9,8 @@ import { findLastBatteryEntry } from '@drone-pilot/local-store/batteries/battery
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
-import { BatteryPicker } from '../batteries/battery-picker';
-import { useBatteries } from '../batteries/use-batteries';
+import { BatteryPicker } from '../fleet/batteries/battery-picker';
+import { useBatteries } from '../fleet/batteries/use-batteries';
 import { useNewTimer, useTimerTransition } from './use-flight-timer';
 
 interface BatteryChoiceProps {

@@ -9,6 +9,7 @@ import type { ValidatedForm } from '../../forms/use-validated-form';
 import { Section } from '../../ui/layout/section';
 import { useDrones } from '../fleet/use-drones';
 import { PositionField } from '../location/position-field';
+import { EntryField } from './entry-field';
 
 /** What happened, when, where and to which aircraft. */
 export function EventSections({ form }: { form: ValidatedForm<IncidentFormValues> }): ReactNode {
@@ -44,7 +45,8 @@ export function EventSections({ form }: { form: ValidatedForm<IncidentFormValues
           onRemove={() => form.updateValues({ lat: null, lon: null })}
         />
       </Section>
-      <Section title="Aircraft" isPadded>
+      <Section title="Flight" isPadded>
+        <EntryField form={form} />
         {drones.length > 0 && (
           <ChoiceField
             label="Fleet drone"

@@ -1,19 +1,27 @@
 import type { Incident } from '@drone-pilot/domain/incidents/incident';
 import { listIncidentDetails } from '@drone-pilot/domain/incidents/incident-details';
+import { renderIncidentDocument } from '@drone-pilot/domain/incidents/incident-document';
 import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
+import { getLocalDate } from '@drone-pilot/domain/values/time';
+import { getIncidentRelations } from '@drone-pilot/local-store/incidents/incident-repository';
 import { commitDraft } from '@drone-pilot/local-store/repositories/draft-repository';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useAppServices } from '../../app-services';
 import { confirmAction } from '../../platform/dialogs';
 import { useLocalMutation, useRecord } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
+import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
 import { DetailRow } from '../../ui/layout/detail-row';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { QueryContent } from '../../ui/status/query-content';
+import { Text } from '../../ui/text';
+import { useProfile } from '../profile/profile-context';
 import { getIncidentDraftKey, openIncidentForm } from './incident-route';
 import { ReportSection } from './report-section';
 
@@ -22,6 +30,35 @@ const DELETE_CONFIRMATION = {
   message: `You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`,
   confirmLabel: 'Delete',
 };
+
+function ShareSection({ incident }: { incident: Incident }): ReactNode {
+  const { documents } = useAppServices();
+  const profile = useProfile();
+  const sharing = useLocalMutation("Couldn't share the record", async (store) => {
+    const relations = await getIncidentRelations(store, incident);
+    const currentDate = getLocalDate(store.clock.getCurrentTime());
+    await documents.sharePdf(
+      `incident-${incident.date}.pdf`,
+      renderIncidentDocument({ ...relations, incident, profile, currentDate }),
+    );
+  });
+  return (
+    <Section isPadded>
+      <Button
+        variant="secondary"
+        icon={Share}
+        label="Share incident as PDF"
+        isBusy={sharing.isPending}
+        onPress={sharing.mutate}
+      />
+      <Text variant="caption" color="textMuted">
+        {
+          "With its log entry, checklist record and the aircraft's history. IMSAFE answers are left out."
+        }
+      </Text>
+    </Section>
+  );
+}
 
 function IncidentRecord({ incident }: { incident: Incident }): ReactNode {
   const { id } = incident;
@@ -43,6 +80,7 @@ function IncidentRecord({ incident }: { incident: Incident }): ReactNode {
           <DetailRow key={detail.label} {...detail} />
         ))}
       </Section>
+      <ShareSection incident={incident} />
       <Button
         variant="destructive"
         icon={Trash}
@@ -57,8 +95,12 @@ function IncidentRecord({ incident }: { incident: Incident }): ReactNode {
 export function IncidentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   return (
-    <QueryContent query={useRecord('incident', id)}>
-      {(incident) => (incident ? <IncidentRecord incident={incident} /> : <NotFoundScreen />)}
-    </QueryContent>
+    <>
+      {' '}
+      <QueryContent query={useRecord('incident', id)}>
+        {(incident) => (incident ? <IncidentRecord incident={incident} /> : <NotFoundScreen />)}
+      </QueryContent>
+      <DoubleTapGuard />
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { EmptyState } from '../../ui/status/empty-state';
 import { QueryContent } from '../../ui/status/query-content';
+import { RecentlyDeletedLink } from '../maintenance/recently-deleted-link';
 import { openIncidentForm } from './incident-route';
 import { IncidentRows } from './incident-rows';
 import { useIncidents } from './use-incidents';
@@ -34,6 +35,7 @@ export function IncidentsScreen(): ReactNode {
           )
         }
       </QueryContent>
+      <RecentlyDeletedLink />
     </Screen>
   );
 }

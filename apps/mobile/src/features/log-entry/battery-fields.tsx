@@ -13,8 +13,8 @@ import { View } from 'react-native';
 import { IconButton } from '../../ui/controls/button';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
-import { BatteryPicker } from '../batteries/battery-picker';
-import { useBatteries } from '../batteries/use-batteries';
+import { BatteryPicker } from '../fleet/batteries/battery-picker';
+import { useBatteries } from '../fleet/batteries/use-batteries';
 import type { LogSectionProps } from './log-section-props';
 
 /** The batteries of the entry and, if it has several flights, how many of them each one flew. */

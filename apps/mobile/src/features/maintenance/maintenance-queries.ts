@@ -24,7 +24,7 @@ export function useCurrentDate(): string {
 }
 
 export function useAircraftRecords(droneId: string): UseQueryResult<AircraftRecords | null> {
-  return useLocalQuery([...MAINTENANCE_TOPICS, 'run'], ['aircraft', droneId], (store) =>
+  return useLocalQuery([...MAINTENANCE_TOPICS, 'run', 'incident'], ['aircraft', droneId], (store) =>
     findAircraftRecords(store, droneId),
   );
 }

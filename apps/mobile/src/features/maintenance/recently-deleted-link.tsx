@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
 
-const HISTORY_TYPES = ['serviceEntry', 'defect'] as const;
+const HISTORY_TYPES = ['serviceEntry', 'defect', 'incident'] as const;
 
-/** Shown while a deleted service entry or defect is restorable. */
+/** Shown while a deleted service entry, defect or incident is restorable. */
 export function RecentlyDeletedLink(): ReactNode {
   const entries = useLocalQuery([...HISTORY_TYPES], ['deleted-history'], (store) =>
     listDeletedEntries(store, HISTORY_TYPES, { limit: 1 }),

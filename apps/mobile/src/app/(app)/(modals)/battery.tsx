@@ -1,1 +1,1 @@
-export { BatteryScreen as default } from '../../../features/batteries/battery-screen';
+export { BatteryScreen as default } from '../../../features/fleet/batteries/battery-screen';

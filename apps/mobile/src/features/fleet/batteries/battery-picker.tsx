@@ -6,9 +6,9 @@ import {
 } from '@drone-pilot/domain/batteries/battery-use';
 import { useState, type ReactNode } from 'react';
 import { uniqueBy } from 'remeda';
-import type { FieldProps } from '../../forms/field-frame';
-import { MultiChoiceField } from '../../forms/multi-choice-field';
-import { Notice } from '../../ui/status/notice';
+import type { FieldProps } from '../../../forms/field-frame';
+import { MultiChoiceField } from '../../../forms/multi-choice-field';
+import { Notice } from '../../../ui/status/notice';
 import { useBatteriesWithStatistics } from './use-batteries';
 
 function LimitNotices({ batteryIds }: { batteryIds: string[] }): ReactNode {

@@ -5,7 +5,7 @@ import {
   listBatteriesWithStatistics,
 } from '@drone-pilot/local-store/batteries/battery-repository';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useLocalQuery } from '../../session/local-queries';
+import { useLocalQuery } from '../../../session/local-queries';
 
 /** Every battery, including retired ones. */
 export function useBatteries(): UseQueryResult<Battery[]> {

@@ -10,15 +10,15 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { MultiChoiceField } from '../../forms/multi-choice-field';
-import { FieldRow } from '../../forms/field-frame';
-import { RecordFormScreen } from '../../forms/record-form-screen';
-import { IdentifierField, TextField } from '../../forms/text-field';
-import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
-import { Button } from '../../ui/controls/button';
-import { Section } from '../../ui/layout/section';
-import { Text } from '../../ui/text';
-import { useDrones } from '../fleet/use-drones';
+import { MultiChoiceField } from '../../../forms/multi-choice-field';
+import { FieldRow } from '../../../forms/field-frame';
+import { RecordFormScreen } from '../../../forms/record-form-screen';
+import { IdentifierField, TextField } from '../../../forms/text-field';
+import { useRecordForm, type FormDraft } from '../../../forms/use-record-form';
+import { Button } from '../../../ui/controls/button';
+import { Section } from '../../../ui/layout/section';
+import { Text } from '../../../ui/text';
+import { useDrones } from '../use-drones';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this battery?',

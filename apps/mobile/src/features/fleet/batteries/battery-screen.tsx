@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RecordFormLoader } from '../../forms/record-form-loader';
-import { QueryContent } from '../../ui/status/query-content';
+import { RecordFormLoader } from '../../../forms/record-form-loader';
+import { QueryContent } from '../../../ui/status/query-content';
 import { BatteryForm } from './battery-form';
 import type { BatteryParams } from './battery-route';
 import { useBatteries } from './use-batteries';

@@ -8,8 +8,8 @@ import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import BatteryIcon from 'lucide-react-native/icons/battery';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import type { ReactNode } from 'react';
-import { ListRow } from '../../ui/layout/list-row';
-import { Text } from '../../ui/text';
+import { ListRow } from '../../../ui/layout/list-row';
+import { Text } from '../../../ui/text';
 import { openBattery } from './battery-route';
 
 interface BatteryRowProps {
