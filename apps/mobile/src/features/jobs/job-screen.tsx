@@ -7,7 +7,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FindingRows } from '../../components/briefing/finding-rows';
 import { RunRow } from '../../components/checklist/run-row';
 import { StartRunButton } from '../../components/checklist/start-run-button';
@@ -24,6 +24,7 @@ import { useBriefingDrone } from '../briefing/use-briefing-drone';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
 import { openJobForm } from '../job-actions/job-routes';
 import { useJobNoun } from '../job-actions/use-job-noun';
+import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
 import { JobAircraftRow } from './job-aircraft-row';
 import { JobDetailsSection } from './job-details-section';
 import { JobStatusSection } from './job-status-section';
@@ -58,6 +59,18 @@ function JobContent({ job }: { job: Job }): ReactNode {
   const { data: runs = [] } = useLocalQuery(['run'], ['job-runs', id], (store) =>
     listJobRuns(store, id, MAX_LISTED_RUN_COUNT),
   );
+  // Setting the header renders this component again, so a new element each time would loop.
+  const editButton = useMemo(
+    () => (
+      <IconButton
+        icon={Pencil}
+        label={`Edit ${noun}`}
+        color="onBand"
+        onPress={() => openJobForm({ id })}
+      />
+    ),
+    [id, noun],
+  );
   if (!briefing) return <LoadingIndicator />;
 
   const openRun = runs.find(({ outcome }) => outcome === 'inProgress');
@@ -67,14 +80,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
       <Screen
         title={getJobTitle(job)}
         onRefresh={refreshBriefing}
-        headerActions={
-          <IconButton
-            icon={Pencil}
-            label={`Edit ${noun}`}
-            color="onBand"
-            onPress={() => openJobForm({ id })}
-          />
-        }
+        headerActions={editButton}
         footer={
           openRun ? (
             <Button
@@ -89,6 +95,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
           )
         }
       >
+        <DroneAlertNotices droneId={selectedDrone?.id ?? null} />
         <JobStatusSection job={job} briefing={briefing} />
         <JobDetailsSection
           job={job}
