@@ -144,6 +144,49 @@ describe('a new field', () => {
     expect(await findEntry(phone)).toMatchObject({ notes: 'edited', jobReference: 'J-7' });
   });
 
+  /** Leaves the server with an earlier version that the older app wrote. */
+  async function syncTwoOlderEdits(tablet) {
+    for (const notes of ['first', 'second']) {
+      await editEntry(tablet, { notes });
+      await syncAsOlderApp(tablet);
+    }
+  }
+
+  // Version 1 sends this push after a restore.
+  it('survives the push of a pulled earlier version without inheritedFields', async ({
+    user,
+    phone,
+    tablet,
+  }) => {
+    await syncNewField(phone, tablet);
+    await updateRecord(phone.store, 'log', RECORD_ID, (entry) => ({
+      ...entry,
+      jobReference: 'J-8',
+    }));
+    await syncTwoOlderEdits(tablet);
+    await phone.runSync();
+    const { updatedAt, changeId, fields } = (await user.pullChanges())
+      .json()
+      .logVersions.find((version) => version.fields.notes === 'first');
+
+    await user.pushChanges([buildChange({ id: RECORD_ID, updatedAt, changeId, fields })]);
+
+    expect(await pullFields(user)).toMatchObject({ notes: 'second', jobReference: 'J-8' });
+  });
+
+  it('has its inherited value in an earlier version of the older app', async ({
+    phone,
+    tablet,
+  }) => {
+    await syncNewField(phone, tablet);
+    await syncTwoOlderEdits(tablet);
+
+    await phone.runSync();
+
+    const [newestVersion] = await listEarlierVersions(phone.store, 'log', RECORD_ID);
+    expect(newestVersion.fields).toMatchObject({ notes: 'first', jobReference: 'J-7' });
+  });
+
   it('survives a deletion that the older app undoes', async ({ user, phone, tablet }) => {
     await syncNewField(phone, tablet);
     await deleteRecord(tablet.store, 'log', RECORD_ID);

@@ -13,6 +13,7 @@ function omitNewField(change) {
     ...change,
     fields: change.fields && omit(change.fields, [NEW_FIELD_NAME]),
     inheritedFields: undefined,
+    inheritedValues: undefined,
   };
 }
 

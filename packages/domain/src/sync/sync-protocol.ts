@@ -1,3 +1,4 @@
+import { omit, pick } from 'remeda';
 import { z } from 'zod';
 import { timestampSchema } from '../values/time';
 import type { ConflictState } from '../records/record-stamp';
@@ -85,11 +86,20 @@ const earlierVersionSchema = z.object({
 });
 export type EarlierVersion = z.infer<typeof earlierVersionSchema>;
 
+/**
+ * The values of `inheritedFields` are sent outside `fields`. An app that stores only `fields`
+ * pushes them again after a restore, and would otherwise claim to have set those values.
+ */
+const pulledVersionSchema = earlierVersionSchema.extend({
+  inheritedValues: recordFieldsSchema.optional(),
+});
+export type PulledVersion = z.infer<typeof pulledVersionSchema>;
+
 export const pullResponseSchema = z.object({
   epoch: idSchema,
   changes: z.array(z.compile(syncChangeSchema)),
   /** The earlier versions of every record type. The released protocol fixes this name. */
-  logVersions: z.array(earlierVersionSchema),
+  logVersions: z.array(pulledVersionSchema),
   /** The cursor of the next request. More pages follow while it is below `currentVersion`. */
   cursor: z.int(),
   currentVersion: z.int(),
@@ -120,4 +130,18 @@ export function convertEarlierVersionToChange(version: EarlierVersion): SyncChan
   const { recordType, entryId, updatedAt, changeId, fields } = version;
   const inheritedFields = version.inheritedFields ?? undefined;
   return { recordType, id: entryId, updatedAt, changeId, fields, inheritedFields };
+}
+
+export function separateInheritedValues(version: EarlierVersion): PulledVersion {
+  const { fields, inheritedFields } = version;
+  if (!inheritedFields) return version;
+  const names = Object.keys(inheritedFields);
+  return { ...version, fields: omit(fields, names), inheritedValues: pick(fields, names) };
+}
+
+export function mergeInheritedValues({
+  inheritedValues,
+  ...version
+}: PulledVersion): EarlierVersion {
+  return { ...version, fields: { ...version.fields, ...inheritedValues } };
 }

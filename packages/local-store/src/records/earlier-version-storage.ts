@@ -3,7 +3,8 @@ import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import {
   convertEarlierVersionToChange,
   convertToEarlierVersions,
-  type EarlierVersion,
+  mergeInheritedValues,
+  type PulledVersion,
   type SyncChange,
 } from '@drone-pilot/domain/sync/sync-protocol';
 import { and, eq, inArray, lte, max } from 'drizzle-orm';
@@ -36,9 +37,9 @@ export function keepEarlierVersions(
 
 export function writePulledEarlierVersions(
   executor: QueryExecutor,
-  versions: EarlierVersion[],
+  versions: PulledVersion[],
 ): Promise<void> {
-  const rows = versions.map((version) => ({ ...version, isPending: false }));
+  const rows = versions.map((version) => ({ ...mergeInheritedValues(version), isPending: false }));
   return replaceRows(executor, earlierVersions, rows);
 }
 

@@ -1,6 +1,7 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import {
   EPOCH_MISMATCH_CODE,
+  separateInheritedValues,
   type PullRequest,
   type PullResponse,
 } from '@drone-pilot/domain/sync/sync-protocol';
@@ -37,7 +38,7 @@ export async function pullChanges(database: Database, request: PullRequest): Pro
       ...page,
       cursor: lastVersion,
       changes: await readChangesByVersion(snapshot, range),
-      logVersions: await readEarlierVersions(snapshot, range),
+      logVersions: (await readEarlierVersions(snapshot, range)).map(separateInheritedValues),
     }),
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
