@@ -1,8 +1,9 @@
 import type { FieldsByRecordType, RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { FormResult } from '@drone-pilot/domain/values/form';
-import { findRecord, updateRecord } from '@drone-pilot/local-store/records/record-repository';
+import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import {
   commitDraft,
+  commitDraftUpdate,
   deleteDraft,
   findDraft,
   saveDraft,
@@ -118,12 +119,11 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
     const record = await findRecord(store, recordType, id);
     if (record) {
       if (!mergeChanges(record).isValid) return showInvalidMerge(record);
-      await updateRecord(editStore, recordType, id, (storedFields) => {
+      await commitDraftUpdate(editStore, draft.key, recordType, id, (storedFields) => {
         const result = mergeChanges(storedFields);
         if (!result.isValid) throw new Error(`${recordType} ${id} changed during the save`);
         return result.fields;
       });
-      await deleteDraft(store, draft.key);
     } else if (isNewRecord || !isEmptyish(changes)) {
       const additionalEdits = (listAdditionalRecords?.(fields, form.values) ?? []).map(
         (additionalFields) => ({ id: store.generateId(), fields: additionalFields }),

@@ -6,8 +6,14 @@ import {
   buildRun,
 } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
+import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
-import { commitDraft, findDraft, saveDraft } from '../repositories/draft-repository';
+import {
+  commitDraft,
+  commitDraftUpdate,
+  findDraft,
+  saveDraft,
+} from '../repositories/draft-repository';
 import { deleteRecord, findRecord, updateRecord } from './record-repository';
 
 let store;
@@ -85,4 +91,16 @@ it('keeps the draft when its commit fails', async () => {
   }).catch(() => undefined);
 
   expect(await findDraft(store, 'entry')).toEqual({ notes: 'typed' });
+});
+
+it('rolls back an update when the deletion of its draft fails', async () => {
+  const [id] = await addRecords(store, 'log', [buildLog({ notes: 'saved' })]);
+  await store.database.runQuery((executor) => executor.run(sql`drop table drafts`));
+
+  await commitDraftUpdate(store, 'entry', 'log', id, (entry) => ({
+    ...entry,
+    notes: 'typed',
+  })).catch(() => undefined);
+
+  expect(await findRecord(store, 'log', id)).toMatchObject({ notes: 'saved' });
 });

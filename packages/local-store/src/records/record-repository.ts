@@ -69,22 +69,33 @@ export function saveRecord<Type extends RecordType>(
   return runEditTransaction(store, recordType, ({ writeEdits }) => writeEdits([{ id, fields }]));
 }
 
+export type FieldsUpdater<Type extends RecordType> = (
+  fields: FieldsByRecordType[Type],
+) => FieldsByRecordType[Type];
+
+export async function writeUpdate<Type extends RecordType>(
+  { executor, writeEdits }: EditTransaction<Type>,
+  recordType: Type,
+  id: string,
+  updateFields: FieldsUpdater<Type>,
+): Promise<void> {
+  const record = await readRecord(executor, recordType, id);
+  if (!record) throw new Error(`${recordType} ${id} does not exist`);
+  await writeEdits([{ id, fields: updateFields(record) }]);
+}
+
 /** Applies `updateFields` to the stored record atomically, so that concurrent updates compose. */
 export function updateRecord<Type extends RecordType>(
   store: LocalStore,
   recordType: Type,
   id: string,
-  updateFields: (fields: FieldsByRecordType[Type]) => FieldsByRecordType[Type],
+  updateFields: FieldsUpdater<Type>,
   origin?: StoreEvent['origin'],
 ): Promise<void> {
   return runEditTransaction(
     store,
     recordType,
-    async ({ executor, writeEdits }) => {
-      const record = await readRecord(executor, recordType, id);
-      if (!record) throw new Error(`${recordType} ${id} does not exist`);
-      await writeEdits([{ id, fields: updateFields(record) }]);
-    },
+    (transaction) => writeUpdate(transaction, recordType, id, updateFields),
     origin,
   );
 }

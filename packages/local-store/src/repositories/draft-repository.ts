@@ -1,7 +1,12 @@
 import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import { eq, like } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
-import { runEditTransaction, type RecordEdit } from '../records/record-repository';
+import {
+  runEditTransaction,
+  writeUpdate,
+  type FieldsUpdater,
+  type RecordEdit,
+} from '../records/record-repository';
 import { drafts } from '../schema/key-value-tables';
 import type { QueryExecutor } from '../sqlite/local-database';
 
@@ -66,6 +71,21 @@ export async function commitDraft<Type extends RecordType>(
     await writeEdits([edits].flat());
     await writeDraft(executor, key, null);
     if (sourceKey) await writeDraft(executor, sourceKey, null);
+  });
+  store.events.emit({ topic: 'draft', origin: 'user' });
+}
+
+/** Like `commitDraft`, for a draft that holds changes to the stored record `id`. */
+export async function commitDraftUpdate<Type extends RecordType>(
+  store: LocalStore,
+  key: string,
+  recordType: Type,
+  id: string,
+  updateFields: FieldsUpdater<Type>,
+): Promise<void> {
+  await runEditTransaction(store, recordType, async (transaction) => {
+    await writeUpdate(transaction, recordType, id, updateFields);
+    await writeDraft(transaction.executor, key, null);
   });
   store.events.emit({ topic: 'draft', origin: 'user' });
 }
