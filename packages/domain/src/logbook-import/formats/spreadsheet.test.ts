@@ -161,6 +161,8 @@ it.each([
   ['Flights', '0', { flightCount: 1 }],
   ['Night', 'Partly', { isNight: false }],
   ['Latitude', '377749', { lat: null }],
+  ['Location', 'x'.repeat(201), { locationName: '' }],
+  ['Registration', 'x'.repeat(201), { registration: '' }],
 ])('keeps the unreadable %s %j in the notes', async (header, cell, expectedFields) => {
   const result = await parseCsvLines([
     `Date,Aircraft,Minutes,Notes,${header}`,

@@ -19,18 +19,19 @@ export function getAircraftLabel(cells: CellsByField): string {
 
 /** The cells of the row take precedence. A matching fleet drone fills in the rest. */
 export function readAircraft(
-  { cells, readOptionalValue }: RowReader,
+  { cells, readOptionalValue, readShortText }: RowReader,
   matchDrone: FleetMatcher,
   unifyModelSpelling: (model: string) => string,
 ): RowAircraft {
-  const model = cells.droneModel ?? cells.droneName ?? '';
+  const model = readShortText('droneModel') ?? readShortText('droneName') ?? '';
+  const registration = readShortText('registration');
   const drone = matchDrone(cells);
   // An exported Drone ID without a match is kept, because its drone may not have synced yet.
   const droneId = drone?.id ?? parseIdCell(cells.droneId);
   const droneType = readOptionalValue('droneType', parseDroneTypeCell) ?? drone?.type ?? null;
   // An exported entry, which has an ID, keeps its text.
   if (cells.id !== undefined) {
-    return { droneId, droneType, droneModel: model, registration: cells.registration ?? '' };
+    return { droneId, droneType, droneModel: model, registration: registration ?? '' };
   }
   const usesFleetModel =
     drone !== null &&
@@ -42,6 +43,6 @@ export function readAircraft(
     droneId,
     droneType,
     droneModel: usesFleetModel ? drone.model : unifyModelSpelling(model),
-    registration: cells.registration ?? drone?.registration ?? '',
+    registration: registration ?? drone?.registration ?? '',
   };
 }

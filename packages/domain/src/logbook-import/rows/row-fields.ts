@@ -77,7 +77,7 @@ export function readFields(
   entryIndex: number,
   { table, keepsCompanyTags, unifyModelSpelling, matchDrone, batteries, getDefault }: FieldSources,
 ): FlightLogFields {
-  const { cells, readOptionalValue } = reader;
+  const { cells, readOptionalValue, readShortText } = reader;
   const { totalMinutes, picMinutes, remotePicMinutes, isSimulator } = times;
   const { droneId, droneModel, droneType, registration } = readAircraft(
     reader,
@@ -87,7 +87,7 @@ export function readFields(
   return {
     date: takeoff.date,
     startTime: takeoff.minuteOfDay === null ? null : formatMinuteOfDay(takeoff.minuteOfDay),
-    locationName: cells.locationName ?? '',
+    locationName: readShortText('locationName') ?? '',
     lat: takeoff.lat,
     lon: takeoff.lon,
     droneId,
@@ -99,12 +99,12 @@ export function readFields(
     remotePicMinutes,
     flightCount: readOptionalValue('flightCount', parseFlightCount) ?? 1,
     operationType: readOperationType(reader) ?? getDefault('operationType'),
-    certificateNumber: cells.certificateNumber ?? getDefault('certificateNumber'),
+    certificateNumber: readShortText('certificateNumber') ?? getDefault('certificateNumber'),
     crewSize: readOptionalValue('crewSize', parseCrewSize) ?? 1,
     isSimulator,
     isNight: readOptionalValue('isNight', parseNightCell) ?? false,
-    jobReference: cells.jobReference ?? '',
-    authorizationReference: cells.authorizationReference ?? '',
+    jobReference: readShortText('jobReference') ?? '',
+    authorizationReference: readShortText('authorizationReference') ?? '',
     companyId: keepsCompanyTags ? parseIdCell(cells.companyId) : null,
     checklistRunId: parseIdCell(cells.checklistRunId),
     createdAt: getCreatedAt(cells, takeoff, entryIndex),

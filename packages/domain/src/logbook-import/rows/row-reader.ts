@@ -1,3 +1,4 @@
+import { MAX_SHORT_TEXT_LENGTH } from '../../values/text';
 import { isPlaceholderCell } from '../cells/placeholder-cell';
 import type { CellsByField, ImportField } from '../import-fields';
 import { quoteCell, type ImportProblem } from '../import-problem';
@@ -34,6 +35,8 @@ export interface RowReader {
   ) => Value | null;
   /** Like `readValue`, but an unreadable cell is added to `unreadableCells` and is no problem. */
   readOptionalValue: <Value>(field: ImportField, parseCell: CellParser<Value>) => Value | null;
+  /** Like `readOptionalValue`, for a name or a reference. It is unreadable if it is too long. */
+  readShortText: (field: ImportField) => string | null;
 }
 
 export function createRowReader(
@@ -67,11 +70,19 @@ export function createRowReader(
     return value;
   }
 
+  function readShortText(field: ImportField): string | null {
+    const cell = cells[field] ?? null;
+    if (cell === null || cell.length <= MAX_SHORT_TEXT_LENGTH) return cell;
+    unreadableCells[field] = cell;
+    return null;
+  }
+
   return {
     cells,
     problems,
     unreadableCells,
     reportProblem,
+    readShortText,
     readValue: (field, parseCell, expectedValue) =>
       parseField(field, parseCell, (cell) =>
         reportProblem(field, `${quoteCell(cell)} isn't ${expectedValue}.`),
