@@ -1,6 +1,7 @@
 import { deleteRecord, updateRecord } from '@drone-pilot/local-store/records/record-repository';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { relaunchApp } from '../launch-app';
 import { answerAlertsWith, fillField, pressButton, saveForm } from '../user-actions';
 import { pickDate } from './date-picker-actions';
@@ -70,6 +71,17 @@ it('cautions about an implausible time', async () => {
   await fillField('Total flight time', '18:42');
 
   expect(screen.getByText(/^That's 18.7 hours/)).toBeOnTheScreen();
+});
+
+it('shortens the caution to one line while the keyboard is visible', async () => {
+  await openNewEntry();
+
+  await jest.mocked(useKeyboardState).withImplementation(
+    (selectState) => selectState({ isVisible: true }),
+    () => fillField('Total flight time', '18:42'),
+  );
+
+  expect(screen.getByText(/^That's 18.7 hours/)).toHaveProp('numberOfLines', 1);
 });
 
 it('reads an implausible time as minutes and seconds on request', async () => {

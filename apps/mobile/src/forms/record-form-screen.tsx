@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { confirmAction } from '../platform/dialogs';
 import { Button } from '../ui/controls/button';
 import { DoubleTapGuard } from '../ui/controls/double-tap-guard';
@@ -21,6 +22,8 @@ export function RecordFormScreen<Values>({
   summary,
   children,
 }: RecordFormScreenProps<Values>): ReactNode {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Discard unsaved changes?',
@@ -34,7 +37,7 @@ export function RecordFormScreen<Values>({
     <>
       {summary}
       {form.firstError !== undefined && (
-        <Text variant="label" color="danger">
+        <Text variant="label" color="danger" numberOfLines={isKeyboardVisible ? 1 : undefined}>
           Not saved. {form.firstError}
         </Text>
       )}

@@ -4,7 +4,17 @@ import { Text } from '../ui/text';
 import { layoutStyles, MIN_TOUCH_SIZE, useColors } from '../ui/theme';
 import type { FieldProps } from './field-frame';
 
-export function SwitchField({ label, hint, value, onChange }: FieldProps<boolean>): ReactNode {
+interface SwitchFieldProps extends FieldProps<boolean> {
+  maxLabelLineCount?: number;
+}
+
+export function SwitchField({
+  label,
+  maxLabelLineCount,
+  hint,
+  value,
+  onChange,
+}: SwitchFieldProps): ReactNode {
   const colors = useColors();
   return (
     <View style={layoutStyles.row}>
@@ -15,7 +25,9 @@ export function SwitchField({ label, hint, value, onChange }: FieldProps<boolean
         onPress={() => onChange(!value)}
         style={{ flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}
       >
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong" numberOfLines={maxLabelLineCount}>
+          {label}
+        </Text>
         {hint !== undefined && (
           <Text variant="caption" color="textMuted">
             {hint}

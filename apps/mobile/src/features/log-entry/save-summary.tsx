@@ -3,6 +3,7 @@ import { findImplausibleTime } from '@drone-pilot/domain/logbook/implausible-tim
 import { formatHours } from '@drone-pilot/domain/values/duration';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { useState, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SwitchField } from '../../forms/switch-field';
 import { Notice } from '../../ui/status/notice';
 import { Text } from '../../ui/text';
@@ -16,11 +17,23 @@ const PREFILLED_DETAILS = [
   { fieldName: 'notes', label: 'Notes' },
 ] as const;
 
-function TimeCaution({ form }: LogSectionProps): ReactNode {
+interface SummaryLineProps extends LogSectionProps {
+  /** Limits the content to one line of text. */
+  isCompact: boolean;
+}
+
+function TimeCaution({ form, isCompact }: SummaryLineProps): ReactNode {
   const implausibleTime = findImplausibleTime(form.values);
   if (!implausibleTime) return null;
   const { totalMinutes, correction } = implausibleTime;
   const hoursText = `That's ${formatHours(totalMinutes)} hours.`;
+  if (isCompact) {
+    return (
+      <Text variant="label" color="warning" numberOfLines={1}>
+        {hoursText} Check the time.
+      </Text>
+    );
+  }
   return correction ? (
     <Notice
       tone="warning"
@@ -36,7 +49,7 @@ function TimeCaution({ form }: LogSectionProps): ReactNode {
 }
 
 /** Names the references and notes that the form opened with, until the pilot changes them. */
-function PrefilledDetails({ form }: LogSectionProps): ReactNode {
+function PrefilledDetails({ form, isCompact }: SummaryLineProps): ReactNode {
   const [initialValues] = useState(form.values);
   const text = joinDetails(
     PREFILLED_DETAILS.map(({ fieldName, label }) => {
@@ -46,14 +59,14 @@ function PrefilledDetails({ form }: LogSectionProps): ReactNode {
   );
   if (text === '') return null;
   return (
-    <Text variant="caption" color="textMuted" numberOfLines={2}>
+    <Text variant="caption" color="textMuted" numberOfLines={isCompact ? 1 : 2}>
       {text}
     </Text>
   );
 }
 
 /** Switches the entry's own tag, or else that of the active company. */
-function CompanyTagSwitch({ form }: LogSectionProps): ReactNode {
+function CompanyTagSwitch({ form, isCompact }: SummaryLineProps): ReactNode {
   const getCompanyName = useCompanyNames();
   const activeCompany = useActiveCompany();
   const [initialCompanyId] = useState(form.values.companyId);
@@ -62,6 +75,7 @@ function CompanyTagSwitch({ form }: LogSectionProps): ReactNode {
   return (
     <SwitchField
       label={`Tag to ${getCompanyName(companyId)}`}
+      maxLabelLineCount={isCompact ? 1 : 2}
       value={form.values.companyId !== null}
       onChange={(isTagged) => form.updateValues({ companyId: isTagged ? companyId : null })}
     />
@@ -73,11 +87,13 @@ export function SaveSummary({
   form,
   isNewEntry,
 }: LogSectionProps & { isNewEntry: boolean }): ReactNode {
+  // On a small phone, the full summary and the keyboard together would cover the focused field.
+  const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <>
-      <TimeCaution form={form} />
-      {isNewEntry && <PrefilledDetails form={form} />}
-      <CompanyTagSwitch form={form} />
+      <TimeCaution form={form} isCompact={isCompact} />
+      {isNewEntry && <PrefilledDetails form={form} isCompact={isCompact} />}
+      <CompanyTagSwitch form={form} isCompact={isCompact} />
     </>
   );
 }
