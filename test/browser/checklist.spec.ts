@@ -38,3 +38,11 @@ test('a note survives leaving the run while typing', async ({ page }) => {
 
   await expect(page.getByText('Left rear leg loose')).toBeVisible();
 });
+
+test('Back returns from the details to the items', async ({ page }) => {
+  await pressButton(page, /Details/);
+
+  await pressButton(page, 'Go back');
+
+  await expect(page.getByRole('radio', { name: /^Pass: Airframe/ })).toBeVisible();
+});

@@ -4,6 +4,7 @@ import {
   createDatabaseIfMissing,
   dropDatabase,
 } from '@drone-pilot/dev-server/database-administration';
+import { renderRunDocument } from '@drone-pilot/domain/checklists/run-document';
 import { parseLogbookCsv } from '@drone-pilot/domain/logbook-import/parse-logbook-csv';
 import { FIELD_SCHEMAS } from '@drone-pilot/domain/sync/record-types';
 import { lookUpAirspace } from '@drone-pilot/local-store/airspace/airspace-queries';
@@ -76,6 +77,11 @@ describe.each([
   it.each(Object.entries(EXPECTED_RECORDS))('keeps its %s', async (recordType, expectedRecord) => {
     const record = await findRecord(await openStore(), recordType, RECORD_IDS[recordType]);
     expect(FIELD_SCHEMAS[recordType].parse(record)).toMatchObject(expectedRecord);
+  });
+
+  it("prints its run, in the site's time zone", async () => {
+    const run = await findRecord(await openStore(), 'run', RECORD_IDS.run);
+    expect(renderRunDocument(run, { includesImsafeAnswers: false })).toContain('10:00 AM PST');
   });
 
   it('keeps its earlier versions', async () => {

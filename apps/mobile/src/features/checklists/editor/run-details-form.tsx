@@ -2,6 +2,7 @@ import { UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
 import { joinDetails, MAX_SHORT_TEXT_LENGTH } from '@drone-pilot/domain/values/text';
 import type { RunTexts } from '@drone-pilot/local-store/repositories/run-lifecycle';
 import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { SiteStatusBanner } from '../../../components/briefing/site-status-banner';
 import { TextField } from '../../../forms/text-field';
@@ -56,6 +57,9 @@ export function RunDetailsForm({ title }: { title: string }): ReactNode {
   const drone = useRecord('drone', droneId).data;
   // The stored texts are trimmed, so the fields show the typed ones.
   const [texts, setTexts] = useState<RunTexts>(controller.getState().run);
+  const showSteps = (): void => controller.setMode('answering');
+  // The form reads as a screen of its own, so Back returns to the steps.
+  usePreventRemove(true, showSteps);
 
   function updateTexts(update: Partial<RunTexts>): void {
     setTexts({ ...texts, ...update });
@@ -63,10 +67,7 @@ export function RunDetailsForm({ title }: { title: string }): ReactNode {
   }
 
   return (
-    <Screen
-      title={title}
-      footer={<Button label="Continue checklist" onPress={() => controller.setMode('answering')} />}
-    >
+    <Screen title={title} footer={<Button label="Continue checklist" onPress={showSteps} />}>
       <Section title="Site">
         <SiteChooser />
         <SectionBlock>
