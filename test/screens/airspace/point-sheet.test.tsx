@@ -53,7 +53,17 @@ describe('the point sheet, offline with saved airspace', () => {
   it('gives the age of the data', async () => {
     pressMap(SAMPLE_POSITIONS.fria);
 
+    await pressButton('Rules and data age');
+
     expect(await screen.findByText(/Part 89.*data (just now|.* ago)/)).toBeOnTheScreen();
+  });
+
+  it('moves the offline banner from the map into the sheet', async () => {
+    pressMap(SAMPLE_POSITIONS.activeTfr);
+
+    const sheet = within(await screen.findByLabelText('Selected point'));
+    await sheet.findByText(/^Offline/);
+    expect(screen.getAllByText(/^Offline/)).toHaveLength(1);
   });
 
   it('opens the published text of a TFR', async () => {
@@ -98,4 +108,12 @@ it('reports missing data instead of an empty result before the first download', 
   const sheet = within(screen.getByLabelText('Selected point'));
   await sheet.findByText("Can't tell: airspace data is missing");
   expect(sheet.queryByText(/^No restriction found/)).toBeNull();
+});
+
+it('names a tapped point after the nearest town', async () => {
+  await launchMap(await createSignedInDevice());
+
+  pressMap(SAMPLE_POSITIONS.upcomingTfr);
+
+  expect(await screen.findByRole('heading', { name: 'Near Berkeley, CA' })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { FONTS, useColors, type ColorName } from './theme';
 
 const textStyles = StyleSheet.create({
   display: { fontFamily: FONTS.semibold, fontSize: 32, lineHeight: 38 },
+  headline: { fontFamily: FONTS.semibold, fontSize: 24, lineHeight: 29 },
   title: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 26 },
   strong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },

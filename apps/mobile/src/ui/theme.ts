@@ -24,6 +24,11 @@ const LIGHT_COLORS = {
   dangerSoft: '#FBE7E5',
   neutral: '#46585F',
   neutralSoft: '#EEF2F3',
+  /** The solid fills of a site status that stops a flight, and the text on them. */
+  dangerFill: '#B3211A',
+  onDangerFill: '#FFFFFF',
+  warningFill: '#FFC43D',
+  onWarningFill: '#1F1500',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -51,6 +56,10 @@ const DARK_COLORS: Colors = {
   dangerSoft: '#431A17',
   neutral: '#B4C3C8',
   neutralSoft: '#1F2E34',
+  dangerFill: '#C22A21',
+  onDangerFill: '#FFFFFF',
+  warningFill: '#F2B632',
+  onWarningFill: '#1F1500',
 };
 
 export const COLOR_SCHEMES = { light: LIGHT_COLORS, dark: DARK_COLORS };

@@ -16,9 +16,16 @@ interface FindingRowsProps {
   findings: Finding[];
   /** A stored briefing has no links, since they would open today's data. */
   hasLinks: boolean;
+  /** False where FindingSources has them. An unknown finding always gives the age of its data. */
+  hasCitations?: boolean;
 }
 
-export function FindingRows({ briefing, findings, hasLinks }: FindingRowsProps): ReactNode {
+export function FindingRows({
+  briefing,
+  findings,
+  hasLinks,
+  hasCitations = true,
+}: FindingRowsProps): ReactNode {
   const styles = useStyles();
   const links = hasLinks ? findings.map(getFindingLink) : [];
   return findings.map((finding, index) => {
@@ -34,9 +41,11 @@ export function FindingRows({ briefing, findings, hasLinks }: FindingRowsProps):
             <LevelBadge finding={finding} />
           </View>
           <Text variant="caption">{finding.detail}</Text>
-          <Text variant="code" color="textMuted">
-            {describeFindingBasis(finding, briefing)}
-          </Text>
+          {(hasCitations || (finding.level === 'unknown' && finding.dataTimestamp !== null)) && (
+            <Text variant="code" color="textMuted">
+              {describeFindingBasis(finding, briefing)}
+            </Text>
+          )}
         </View>
         {link && (
           <Touchable

@@ -16,7 +16,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { layoutStyles, RADIUS, SPACING, useColors } from '../../ui/theme';
+import { layoutStyles, RADIUS, SPACING, useColors, type ColorName } from '../../ui/theme';
 
 const STATUS_ICONS: Record<AirspaceStatus, IconComponent> = {
   restricted: OctagonAlert,
@@ -27,6 +27,15 @@ const STATUS_ICONS: Record<AirspaceStatus, IconComponent> = {
   nothingFound: Info,
 };
 
+/** A status that stops a flight has a solid fill, which stays legible in sunlight. */
+const SOLID_COLORS: Partial<Record<AirspaceStatus, { fill: ColorName; content: ColorName }>> = {
+  restricted: { fill: 'dangerFill', content: 'onDangerFill' },
+  authorizationRequired: { fill: 'warningFill', content: 'onWarningFill' },
+};
+
+/** Captures the first clause of a headline, such as "Don't fly here:", and the remainder. */
+const HEADLINE_PATTERN = /^(.+?[:.]) (.+)$/;
+
 function Banner({
   airspaceStatus,
   headline,
@@ -34,22 +43,39 @@ function Banner({
 }: SiteStatus & { detail: string | null }): ReactNode {
   const colors = useColors();
   const tone = AIRSPACE_STATUS_TONES[airspaceStatus];
+  const solidColors = SOLID_COLORS[airspaceStatus];
+  const textColor = solidColors?.content;
+  const [, firstClause = headline, remainder] = HEADLINE_PATTERN.exec(headline) ?? [];
   return (
     <View
       accessible
       style={[
-        layoutStyles.row,
         styles.banner,
-        { backgroundColor: colors[`${tone}Soft`], borderColor: colors[tone] },
+        {
+          backgroundColor: colors[solidColors?.fill ?? `${tone}Soft`],
+          borderColor: colors[solidColors?.fill ?? tone],
+        },
         airspaceStatus === 'unknown' && styles.unknown,
       ]}
     >
-      <Icon icon={STATUS_ICONS[airspaceStatus]} color={tone} size={24} />
+      <Icon icon={STATUS_ICONS[airspaceStatus]} color={textColor ?? tone} size={28} />
       <View style={layoutStyles.fill}>
-        <Text variant="strong" color={tone}>
-          {headline}
+        <Text variant="headline" color={textColor} maxFontSizeMultiplier={1.4}>
+          {firstClause}
+          {remainder !== undefined && (
+            <>
+              {'\n'}
+              <Text variant="strong" color={textColor} maxFontSizeMultiplier={2}>
+                {remainder}
+              </Text>
+            </>
+          )}
         </Text>
-        {detail !== null && <Text variant="caption">{detail}</Text>}
+        {detail !== null && (
+          <Text variant="caption" color={textColor}>
+            {detail}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -57,19 +83,29 @@ function Banner({
 
 /** The headline of a site with its unknown findings, and as prominently any weather that forbids flight. */
 export function SiteStatusBanner({ briefing }: { briefing: SiteFindings }): ReactNode {
+  const siteStatus = getSiteStatus(briefing);
   const weatherText = describeWeatherMinimums(briefing);
+  const weatherBanner = weatherText !== null && (
+    <Banner airspaceStatus="restricted" headline={weatherText} detail={null} />
+  );
+  const isWeatherWorse = siteStatus.airspaceStatus !== 'restricted';
   return (
     <View style={styles.banners}>
-      <Banner {...getSiteStatus(briefing)} detail={describeUnknownFindings(briefing)} />
-      {weatherText !== null && (
-        <Banner airspaceStatus="restricted" headline={weatherText} detail={null} />
-      )}
+      {isWeatherWorse && weatherBanner}
+      <Banner {...siteStatus} detail={describeUnknownFindings(briefing)} />
+      {!isWeatherWorse && weatherBanner}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: SPACING.sm },
-  banner: { padding: SPACING.md, borderWidth: 1.5, borderRadius: RADIUS.md },
+  banners: { gap: SPACING.xs },
+  banner: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: 10,
+    borderWidth: 2,
+    borderRadius: RADIUS.md,
+  },
   unknown: { borderStyle: 'dashed' },
 });

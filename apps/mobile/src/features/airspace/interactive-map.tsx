@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { layoutStyles } from '../../ui/theme';
 import { AirspaceMap } from './airspace-map';
 import { useLoadedViewport } from './airspace-queries';
+import { DataGapBanners, MapStateBanners } from './map-banners';
 import { MapControls } from './map-controls';
 import { MapTopBar } from './map-top-bar';
 import { MAX_ZOOM, type MapViewport } from './map-view-props';
@@ -33,6 +34,7 @@ export function InteractiveMap({
   onLocate,
 }: InteractiveMapProps): ReactNode {
   const { selectedPoint } = navigation;
+  const markerPosition = selectedPoint?.position ?? pinPosition;
   const visibility = useLayerVisibility();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [queryViewport, setQueryViewport] = useState<Viewport | null>(null);
@@ -49,8 +51,14 @@ export function InteractiveMap({
     setIsLayersSheetOpen(false);
   }
 
+  const stateBanners = (
+    <MapStateBanners visibility={visibility} hasViewportError={featuresQuery.isError} />
+  );
+
   function renderSheetOrControls(): ReactNode {
-    if (selectedPoint) return <PointSheet point={selectedPoint} onClose={closeSheets} />;
+    if (selectedPoint) {
+      return <PointSheet point={selectedPoint} banners={stateBanners} onClose={closeSheets} />;
+    }
     if (isLayersSheetOpen) return <LayersSheet visibility={visibility} onClose={closeSheets} />;
     return (
       <MapControls
@@ -69,17 +77,19 @@ export function InteractiveMap({
         loadedViewport={featuresQuery.data}
         hiddenGroups={visibility.hiddenGroups}
         devicePosition={navigation.devicePosition}
-        selectedPosition={selectedPoint?.position ?? pinPosition}
+        selectedPosition={markerPosition}
         onViewportChange={handleViewportChange}
         onPress={(position) => onPress(position, viewport?.zoom ?? MAX_ZOOM)}
       />
-      <MapTopBar
-        visibility={visibility}
-        mapCenter={viewport?.center}
-        hasViewportError={featuresQuery.isError}
-        isPointSheetOpen={selectedPoint !== null}
-        onSelectPlace={onSelectPlace}
-      />
+      <MapTopBar onSelectPlace={onSelectPlace}>
+        {/* Banners could cover a selected point or a pin. */}
+        {!markerPosition && (
+          <>
+            {stateBanners}
+            <DataGapBanners mapCenter={viewport?.center} />
+          </>
+        )}
+      </MapTopBar>
       {renderSheetOrControls()}
     </View>
   );

@@ -2,6 +2,7 @@ import type { LayerStatuses } from '@drone-pilot/domain/airspace/airspace-layer'
 import { getCoverageWarning } from '@drone-pilot/domain/airspace/coverage/data-coverage';
 import { describeUnreadableTfrs } from '@drone-pilot/domain/airspace/tfr';
 import type { Position } from '@drone-pilot/domain/values/position';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
@@ -13,7 +14,9 @@ import { UnknownNotice } from '../../ui/status/unknown-notice';
 import { AirspaceDataNotices } from './airspace-data-notices';
 import { useAirspaceDownload } from './airspace-provider';
 import { useLayerStatuses, useTextOnlyTfrs } from './airspace-queries';
+import { LAYER_GROUP_LABELS } from './layer-groups';
 import { describeSavedData } from './layer-status-text';
+import type { LayerVisibility } from './use-layer-visibility';
 
 const READ_FAILURE_MESSAGE =
   "Couldn't read the airspace saved on this device. Restrictions may apply that aren't shown.";
@@ -56,28 +59,45 @@ function UnreadableTfrBanner(): ReactNode {
   return message !== null && <UnknownNotice message={message} />;
 }
 
-export interface MapBannersProps {
+/** What is missing from the data. A point's findings say the same for that point. */
+export function DataGapBanners({
+  mapCenter,
+}: {
   /** Undefined until the map reports its first viewport. */
   mapCenter: Position | undefined;
-  hasViewportError: boolean;
-  /** The point sheet has the same data notices, and here they would cover the selected point. */
-  isPointSheetOpen: boolean;
+}): ReactNode {
+  const statuses = useLayerStatuses().data;
+  return (
+    <>
+      {mapCenter && <CoverageBanner mapCenter={mapCenter} />}
+      <UnreadableTfrBanner />
+      {statuses && <AirspaceDataNotices statuses={statuses} />}
+    </>
+  );
 }
 
-/** States each reason why the map may show less than the airspace in force. */
-export function MapBanners({
-  mapCenter,
+/** A failed read, the state of the download, and the hidden layers. */
+export function MapStateBanners({
+  visibility,
   hasViewportError,
-  isPointSheetOpen,
-}: MapBannersProps): ReactNode {
+}: {
+  visibility: LayerVisibility;
+  hasViewportError: boolean;
+}): ReactNode {
   const { data: statuses, isError } = useLayerStatuses();
+  const hiddenLabels = visibility.hiddenGroups.map((group) => LAYER_GROUP_LABELS[group]);
   return (
     <>
       {(isError || hasViewportError) && <UnknownNotice message={READ_FAILURE_MESSAGE} />}
       {statuses && <DownloadBanner statuses={statuses} />}
-      {mapCenter && !isPointSheetOpen && <CoverageBanner mapCenter={mapCenter} />}
-      {!isPointSheetOpen && <UnreadableTfrBanner />}
-      {statuses && !isPointSheetOpen && <AirspaceDataNotices statuses={statuses} />}
+      {hiddenLabels.length > 0 && (
+        <Notice
+          tone="neutral"
+          icon={EyeOff}
+          message={`Hidden: ${hiddenLabels.join(', ')}`}
+          action={{ label: 'Show all', onPress: visibility.showAllGroups }}
+        />
+      )}
     </>
   );
 }

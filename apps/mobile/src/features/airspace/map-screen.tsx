@@ -34,8 +34,7 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
 
   function handlePress(tapPosition: Position, zoom: number): void {
     if (pin?.position) setPin({ ...pin, position: tapPosition });
-    else
-      snapTap(tapPosition, zoom, (position) => selectPoint({ position, name: 'Selected point' }));
+    else snapTap(tapPosition, zoom, (position) => selectPoint({ position }));
   }
 
   return (
@@ -45,7 +44,7 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
         pinPosition={pin?.position ?? null}
         onPress={handlePress}
         onSelectPlace={selectPlace}
-        onLocate={(position) => zoomToPoint({ position, name: 'Your location' })}
+        onLocate={(position) => zoomToPoint({ position })}
       />
       {pin && <PinPanel pin={pin} onConfirm={selectPoint} onClose={() => setPin(null)} />}
     </>

@@ -1,42 +1,20 @@
 import type { Place } from '@drone-pilot/domain/search/place';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../ui/status/notice';
 import { layoutStyles, SPACING } from '../../ui/theme';
 import { PlaceSearch } from '../search/place-search';
-import { LAYER_GROUP_LABELS } from './layer-groups';
-import { MapBanners, type MapBannersProps } from './map-banners';
-import type { LayerVisibility } from './use-layer-visibility';
 
-interface MapTopBarProps extends MapBannersProps {
-  visibility: LayerVisibility;
-  onSelectPlace: (place: Place) => void;
-}
-
-/** The search field and the banners, over the top of the map. */
+/** The search field over the top of the map. `children` are the banners below it. */
 export function MapTopBar({
-  visibility,
   onSelectPlace,
-  ...bannerProps
-}: MapTopBarProps): ReactNode {
-  const hiddenLabels = visibility.hiddenGroups.map((group) => LAYER_GROUP_LABELS[group]);
+  children,
+}: PropsWithChildren<{ onSelectPlace: (place: Place) => void }>): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       <View style={[layoutStyles.column, styles.search]}>
         <PlaceSearch label="Search places" onSelect={onSelectPlace} />
       </View>
-      <View style={[layoutStyles.column, styles.banners]}>
-        <MapBanners {...bannerProps} />
-        {hiddenLabels.length > 0 && (
-          <Notice
-            tone="neutral"
-            icon={EyeOff}
-            message={`Hidden: ${hiddenLabels.join(', ')}`}
-            action={{ label: 'Show all', onPress: visibility.showAllGroups }}
-          />
-        )}
-      </View>
+      <View style={[layoutStyles.column, styles.banners]}>{children}</View>
     </View>
   );
 }

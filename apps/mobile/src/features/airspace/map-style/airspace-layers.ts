@@ -6,8 +6,8 @@ import {
 } from '@drone-pilot/domain/airspace/viewport/viewport';
 import { range } from 'remeda';
 import { MAX_ZOOM, type OverlayLayer } from '../map-view-props';
-import { AREA_STYLES } from './area-styles';
-import { FIRST_LINE_LAYER_ID } from './basemap-ground-layers';
+import { AREA_STYLES, type AreaStyle } from './area-styles';
+import { BUILDING_LAYER_ID, FIRST_LINE_LAYER_ID } from './basemap-ground-layers';
 import { FIRST_LABEL_LAYER_ID } from './basemap-label-layers';
 import { CEILING_IMAGE_PIXEL_RATIO } from './ceiling-images';
 import type { MapColors } from './map-colors';
@@ -48,27 +48,47 @@ export const CELL_LABEL_LAYER: OverlayLayer = {
   },
 };
 
+/** A translucent fill over a cell would mix to a color that is not in the legend. */
+function createFillLayers(styleId: string, style: AreaStyle, colors: MapColors): OverlayLayer[] {
+  const fillLayer: OverlayLayer = {
+    id: `${styleId}-fill`,
+    type: 'fill',
+    beforeId: style.coversGrid ? FIRST_LINE_LAYER_ID : BUILDING_LAYER_ID,
+    filter: ['==', ['get', 'styleId'], styleId],
+    paint: { 'fill-color': colors[style.color], 'fill-opacity': style.fillOpacity },
+  };
+  if (!style.coversGrid) return [fillLayer];
+  const paint = { 'fill-color': colors.basemap.land, 'fill-opacity': 1 };
+  return [{ ...fillLayer, id: `${styleId}-mask`, paint }, fillLayer];
+}
+
 export function createAreaLayers(colors: MapColors): OverlayLayer[] {
-  return Object.entries(AREA_STYLES).flatMap(([styleId, style]): OverlayLayer[] => [
-    {
-      id: `${styleId}-fill`,
-      type: 'fill',
-      beforeId: FIRST_LABEL_LAYER_ID,
-      filter: ['==', ['get', 'styleId'], styleId],
-      paint: { 'fill-color': colors[style.color], 'fill-opacity': style.fillOpacity },
+  const styleEntries = Object.entries(AREA_STYLES);
+  const fillLayers = styleEntries.flatMap(([styleId, style]) =>
+    createFillLayers(styleId, style, colors),
+  );
+  const casingLayer: OverlayLayer = {
+    id: 'outline-casing',
+    type: 'line',
+    beforeId: FIRST_LABEL_LAYER_ID,
+    minzoom: GRID_MIN_ZOOM,
+    paint: {
+      'line-color': colors.markerHalo,
+      'line-width': ['interpolate', ['linear'], ['zoom'], 5, 1, 12, 5],
     },
-    {
-      id: `${styleId}-outline`,
-      type: 'line',
-      beforeId: FIRST_LABEL_LAYER_ID,
-      filter: ['==', ['get', 'styleId'], styleId],
-      paint: {
-        'line-color': colors[style.color],
-        'line-width': ['interpolate', ['linear'], ['zoom'], 5, 1, 12, 2.5],
-        ...(style.isDashed && { 'line-dasharray': [3, 2] }),
-      },
+  };
+  const outlineLayers = styleEntries.map(([styleId, style]): OverlayLayer => ({
+    id: `${styleId}-outline`,
+    type: 'line',
+    beforeId: FIRST_LABEL_LAYER_ID,
+    filter: ['==', ['get', 'styleId'], styleId],
+    paint: {
+      'line-color': colors[style.color],
+      'line-width': ['interpolate', ['linear'], ['zoom'], 5, 1, 12, 3],
+      ...(style.isDashed && { 'line-dasharray': [3, 2] }),
     },
-  ]);
+  }));
+  return [...fillLayers, casingLayer, ...outlineLayers];
 }
 
 /** A marker stands for an area that is too small to see. An unfilled style gets a hollow one. */

@@ -10,11 +10,19 @@ export interface AreaStyle {
   color: Exclude<keyof MapColors, 'basemap' | 'ceilings'>;
   fillOpacity: number;
   isDashed?: boolean;
+  /** The fill replaces the color of the grid cells. Any other fill is drawn below them. */
+  coversGrid?: boolean;
 }
 
 /** In drawing order, so the most restrictive is last. The layers and the legend are built from it. */
 const STYLES = {
-  fria: { label: 'No Remote ID equipment needed', group: 'fria', color: 'fria', fillOpacity: 0.5 },
+  fria: {
+    label: 'No Remote ID equipment needed',
+    group: 'fria',
+    color: 'fria',
+    fillOpacity: 0.5,
+    coversGrid: true,
+  },
   grid: {
     label: 'Has a grid: zoom in to see it',
     group: 'grid',
@@ -51,8 +59,20 @@ const STYLES = {
     fillOpacity: 0.12,
     isDashed: true,
   },
-  park: { label: 'No takeoff or landing', group: 'parks', color: 'park', fillOpacity: 0.25 },
-  venue: { label: 'Closed for an event now', group: 'stadiums', color: 'tfr', fillOpacity: 0.3 },
+  park: {
+    label: 'No takeoff or landing',
+    group: 'parks',
+    color: 'park',
+    fillOpacity: 0.25,
+    coversGrid: true,
+  },
+  venue: {
+    label: 'Closed for an event now',
+    group: 'stadiums',
+    color: 'tfr',
+    fillOpacity: 0.3,
+    coversGrid: true,
+  },
   specialFlightRules: {
     label: 'Washington outer ring: conditions apply',
     group: 'restrictions',
@@ -71,9 +91,10 @@ const STYLES = {
     group: 'restrictions',
     color: 'restriction',
     fillOpacity: 0.4,
+    coversGrid: true,
   },
   upcomingTfr: { label: 'Upcoming', group: 'tfr', color: 'tfr', fillOpacity: 0, isDashed: true },
-  activeTfr: { label: 'Active', group: 'tfr', color: 'tfr', fillOpacity: 0.3 },
+  activeTfr: { label: 'Active', group: 'tfr', color: 'tfr', fillOpacity: 0.3, coversGrid: true },
 } satisfies Record<string, AreaStyle>;
 
 export type AreaStyleId = keyof typeof STYLES;

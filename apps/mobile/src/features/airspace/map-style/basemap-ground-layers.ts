@@ -2,6 +2,7 @@ import type { FilterSpecification, LayerSpecification } from '@maplibre/maplibre
 import type { BasemapColors } from './map-colors';
 
 export const FIRST_GROUND_LAYER_ID = 'water';
+export const BUILDING_LAYER_ID = 'building';
 export const FIRST_LINE_LAYER_ID = 'rivers';
 
 function createFillLayer(sourceLayer: string, color: string, minzoom: number): LayerSpecification {
@@ -33,6 +34,15 @@ const LINE_LAYERS: LineLayerOptions[] = [
     color: 'water',
     minzoom: 8,
     maxWidth: 6,
+  },
+  // An area that covers the grid also covers the water's fill.
+  {
+    id: 'shorelines',
+    sourceLayer: 'water',
+    classes: ['ocean', 'lake', 'river'],
+    color: 'runway',
+    minzoom: 7,
+    maxWidth: 2,
   },
   {
     id: 'taxiways',
@@ -92,7 +102,7 @@ export function createClassFilter(classes: string[]): FilterSpecification {
 export function createGroundLayers(colors: BasemapColors): LayerSpecification[] {
   return [
     createFillLayer(FIRST_GROUND_LAYER_ID, colors.water, 0),
-    createFillLayer('building', colors.building, 13),
+    createFillLayer(BUILDING_LAYER_ID, colors.building, 13),
     ...LINE_LAYERS.map(
       ({ id, sourceLayer, classes, color, minzoom, maxWidth }): LayerSpecification => ({
         id,

@@ -27,7 +27,7 @@ const LIGHT_MAP_COLORS = {
   tfr: '#D81E12',
   fria: '#12843A',
   restriction: '#C25E00',
-  stadium: '#9A7B00',
+  stadium: '#B88A00',
   park: '#6B4423',
   airfield: '#37474F',
   /** Sectional charts draw Class B and D in blue, and Class C and E in magenta. */

@@ -4,7 +4,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { describe, expect, it } from 'vitest';
 import { serializeFeatures } from '../serialize-features';
 import { createAirspaceOverlays } from './airspace-overlays';
-import { getAreaStyleId } from './area-styles';
+import { AREA_STYLES, getAreaStyleId } from './area-styles';
 import { createBasemapStyle } from './basemap-style';
 import { CEILING_IMAGES } from './ceiling-images';
 import { MAP_COLOR_SCHEMES } from './map-colors';
@@ -41,6 +41,32 @@ describe.each(['light', 'dark'] as const)('the %s style', (colorSchemeName) => {
 
     expect(basemapStyle.layers.map((layer) => layer.id)).toEqual(expect.arrayContaining(beforeIds));
   });
+
+  const drawingOrder = basemapStyle.layers.flatMap(({ id }) =>
+    overlayLayers.filter(({ beforeId }) => beforeId === id),
+  );
+
+  function listOpacitiesAboveCells(styleId: string) {
+    const lastCellIndex = drawingOrder.findLastIndex(({ id }) => id.startsWith('cell-fill'));
+    return drawingOrder
+      .slice(lastCellIndex + 1)
+      .filter(({ type, filter }) => type === 'fill' && filter.includes(styleId))
+      .map(({ paint }) => paint['fill-opacity']);
+  }
+
+  it.each(['activeTfr', 'venue', 'restriction', 'park', 'fria'])(
+    'draws %s on an opaque fill above the grid',
+    (styleId) => {
+      expect(listOpacitiesAboveCells(styleId)).toEqual([1, AREA_STYLES[styleId].fillOpacity]);
+    },
+  );
+
+  it.each(['stadium', 'conditionalRestriction', 'classB'])(
+    'draws no fill of %s above the grid',
+    (styleId) => {
+      expect(listOpacitiesAboveCells(styleId)).toEqual([]);
+    },
+  );
 
   it('needs no glyphs for its overlays', () => {
     expect(JSON.stringify(overlayLayers)).not.toContain('text-field');

@@ -4,21 +4,26 @@ import { assessSite } from '@drone-pilot/domain/briefing/site/assess-site';
 import type { Position } from '@drone-pilot/domain/values/position';
 import type { ReactNode } from 'react';
 import { FindingRows } from '../../../components/briefing/finding-rows';
+import { FindingSources } from '../../../components/briefing/finding-sources';
+import { MaxHeightFigure } from '../../../components/briefing/max-height-figure';
 import { SiteStatusBanner } from '../../../components/briefing/site-status-banner';
+import { SectionBlock } from '../../../ui/layout/section-block';
 import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
 import { useCurrentTime } from '../../../ui/use-current-time';
 import { useProfile } from '../../profile/profile-context';
 import { hasSampleLayer } from '../layer-status-text';
-import { SheetRow } from '../sheet-row';
 
 /** The site status and its findings, including those of hidden layers. */
 export function LookupResults({
   position,
   airspace,
+  banners,
 }: {
   position: Position;
   airspace: SiteAirspace;
+  banners: ReactNode;
 }): ReactNode {
   const currentTime = useCurrentTime();
   const pilot = useProfile();
@@ -26,16 +31,20 @@ export function LookupResults({
   const findings = assessment.findings.filter((finding) => !isEmptyFinding(finding));
   return (
     <>
-      <SheetRow>
+      <SectionBlock gap={SPACING.sm}>
         <SiteStatusBanner briefing={assessment} />
-        {assessment.siteStatus.airspaceStatus === 'nothingFound' && (
+        {hasSampleLayer(airspace.layers) && <SampleDataNotice />}
+        {assessment.siteStatus.airspaceStatus === 'nothingFound' ? (
           <Text variant="caption">
             This isn't a clearance. NOTAMs, nationwide notices and local rules can still apply.
           </Text>
+        ) : (
+          <MaxHeightFigure briefing={assessment} />
         )}
-        {hasSampleLayer(airspace.layers) && <SampleDataNotice />}
-      </SheetRow>
-      <FindingRows briefing={assessment} findings={findings} hasLinks />
+        {banners}
+      </SectionBlock>
+      <FindingRows briefing={assessment} findings={findings} hasLinks hasCitations={false} />
+      <FindingSources briefing={assessment} />
     </>
   );
 }

@@ -12,20 +12,29 @@ import { useAndroidBackHandler } from './use-android-back-handler';
 const SNAP_POINTS = ['52%', '100%'];
 
 interface MapSheetProps extends SheetHeaderProps {
+  /** The accessible name, which is `title` by default. */
+  label?: string;
   /** Stays at the bottom at every height of the sheet. */
   footer?: ReactNode;
   onClose: () => void;
 }
 
 /** A draggable sheet over the map. It is open while it is mounted. */
-export function MapSheet({ title, subtitle, footer, onClose, children }: MapSheetProps): ReactNode {
+export function MapSheet({
+  title,
+  label = title,
+  subtitle,
+  footer,
+  onClose,
+  children,
+}: MapSheetProps): ReactNode {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   useAndroidBackHandler(onClose);
 
   return (
-    <View role="region" aria-label={title} style={[StyleSheet.absoluteFill, styles.container]}>
+    <View role="region" aria-label={label} style={[StyleSheet.absoluteFill, styles.container]}>
       <View style={styles.sheetArea}>
         <BottomSheet
           ref={sheetRef}

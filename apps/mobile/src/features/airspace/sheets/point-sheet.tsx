@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/controls/button';
 import { QueryContent } from '../../../ui/status/query-content';
+import { useSiteName } from '../../search/use-site-name';
 import { useSiteAirspace } from '../airspace-queries';
 import { TfrListLink } from '../tfr-list/tfr-list-link';
 import { LookupResults } from './lookup-results';
@@ -11,24 +12,29 @@ import { MapSheet } from './map-sheet';
 
 export interface SelectedPoint {
   position: Position;
-  name: string;
+  /** Without it, the sheet names the nearest town. */
+  name?: string;
 }
 
-export function PointSheet({
-  point,
-  onClose,
-}: {
+const SHEET_LABEL = 'Selected point';
+
+interface PointSheetProps {
   point: SelectedPoint;
+  /** The map's banners, which the sheet shows below the site status. */
+  banners: ReactNode;
   onClose: () => void;
-}): ReactNode {
-  const { position, name } = point;
+}
+
+export function PointSheet({ point, banners, onClose }: PointSheetProps): ReactNode {
+  const { position } = point;
+  const siteName = useSiteName(position, point.name);
   const lookupQuery = useSiteAirspace(position);
-  const coordinates = formatPosition(position);
   const params = { lat: position.lat.toFixed(6), lon: position.lon.toFixed(6) };
   return (
     <MapSheet
-      title={name}
-      subtitle={coordinates === name ? undefined : coordinates}
+      label={SHEET_LABEL}
+      title={siteName ?? SHEET_LABEL}
+      subtitle={formatPosition(position)}
       onClose={onClose}
       footer={
         <>
@@ -47,7 +53,7 @@ export function PointSheet({
       }
     >
       <QueryContent query={lookupQuery}>
-        {(airspace) => <LookupResults position={position} airspace={airspace} />}
+        {(airspace) => <LookupResults position={position} airspace={airspace} banners={banners} />}
       </QueryContent>
       <TfrListLink position={position} />
     </MapSheet>
