@@ -32,7 +32,7 @@ export async function inspectOfflineScreens(page: Page, inspectScreen: InspectSc
   await page.context().setOffline(true);
   await pressButton(page, 'Save');
   await inspectAfterText('Home', 'Weather unknown.');
-  await pressButton(page, /^Lowest altitude limit/);
+  await pressButton(page, /Full briefing/);
   await inspectAfterText('Briefing', 'Findings');
   await pressButton(page, 'Go back');
 

@@ -18,7 +18,7 @@ it('opens the briefing for the current position from Home', async () => {
   device.location.permission = 'granted';
   launchApp(device);
 
-  await pressButton(/Lowest altitude limit/);
+  await pressButton(/Max height/);
 
   expect(await screen.findByText('Class B, grid ceiling 0 ft')).toBeOnTheScreen();
 });

@@ -55,7 +55,7 @@ export function renderBriefing(briefing: Briefing | null): Html {
     <h2>Site briefing</h2>
     ${renderSiteStatus(briefing)}
     <p>
-      <b>Lowest altitude limit: ${briefing.altitudeLimit.limitFt} ft AGL.</b>
+      <b>Max height: ${briefing.altitudeLimit.limitFt} ft AGL.</b>
       ${describeAltitudeLimit(briefing.altitudeLimit)}
       <b>${describeManualSite(briefing)}</b>
     </p>

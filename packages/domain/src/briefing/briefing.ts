@@ -69,9 +69,11 @@ export function isEmptyFinding({ level, isInformational }: Finding): boolean {
   return level === 'nothingFound' && !isInformational;
 }
 
-export function getFindingLabel({ level, isInformational, isAuthorized }: Finding): string {
+export function getFindingLabel({ topic, level, isInformational, isAuthorized }: Finding): string {
   if (isAuthorized) return 'Authorized';
-  return isInformational ? 'Information' : FINDING_LEVEL_LABELS[level];
+  if (isInformational) return 'Information';
+  // Fair weather and a valid document are good news. An empty airspace check is only an absence.
+  return level === 'nothingFound' && topic !== 'airspace' ? 'OK' : FINDING_LEVEL_LABELS[level];
 }
 
 const siteStatusSchema = z.object({

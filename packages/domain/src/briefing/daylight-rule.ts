@@ -31,7 +31,7 @@ export function isSunUp(timeMs: number, position: Position): boolean {
 }
 
 /** 14 CFR 107.29(c): a fixed 30 minutes, except in Alaska, where the sun's angle defines it. */
-function isCivilTwilight(timeMs: number, position: Position): boolean {
+export function isCivilTwilight(timeMs: number, position: Position): boolean {
   return position.lat >= ALASKA_MIN_LATITUDE
     ? computeSunAltitudeDegrees(timeMs, position) > DUSK_ALTITUDE_DEGREES
     : isSunUp(timeMs - FIXED_TWILIGHT_MS, position) ||

@@ -7,12 +7,13 @@ import {
 import { expect, it } from 'vitest';
 import { renderBriefing } from './briefing-html';
 import { computeBriefing } from './compute-briefing';
-import { checkNotams } from './notam-rule';
+import { checkNotams, listSiteNotamFindings } from './notam-rule';
 
 const UNAVAILABLE_MESSAGE = 'NOTAMs unavailable – verify through official channels before flight';
 
 function listFindings(notams, overrides = {}) {
-  return checkNotams(buildBriefingInput({ notams: buildNotamReport(notams), ...overrides }));
+  const input = buildBriefingInput({ notams: buildNotamReport(notams), ...overrides });
+  return [...listSiteNotamFindings(input), ...checkNotams(input)];
 }
 
 it.each([
@@ -90,4 +91,15 @@ it('prints an outage beside a saved notice', () => {
   const notams = { ...buildNotamReport([{}]), isFallback: true };
   const briefing = computeBriefing(buildBriefingInput({ notams }));
   expect(renderBriefing(briefing).markup).toContain(UNAVAILABLE_MESSAGE);
+});
+
+it.each([
+  [{ category: 'uas' }, 'Check first: drone activity NOTAM at this site'],
+  [{ category: 'airspace' }, 'Check first: airspace activity NOTAM at this site'],
+  [{ category: 'obstacle' }, 'No restriction found up to 400 ft'],
+  [{ startsAt: getOffsetTimestamp(60) }, 'No restriction found up to 400 ft'],
+])('gives a site with the NOTAM %j the headline "%s"', (notam, expectedHeadline) => {
+  const briefing = computeBriefing(buildBriefingInput({ notams: buildNotamReport([notam]) }));
+
+  expect(briefing.siteStatus.headline).toBe(expectedHeadline);
 });

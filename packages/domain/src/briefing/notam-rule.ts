@@ -1,8 +1,8 @@
-import { capitalize } from 'remeda';
+import { capitalize, sortBy } from 'remeda';
 import { getCoverageWarning } from '../airspace/coverage/data-coverage';
 import { formatNotamName, type Notam, type NotamCategory } from '../notams/notam';
 import { findNotamActiveTime } from '../notams/notam-activity';
-import { describeNotamLocation } from '../notams/notam-location';
+import { describeNotamLocation, isNotamAtSite } from '../notams/notam-location';
 import {
   isNotamReportStale,
   MIN_NOTAM_RADIUS_NM,
@@ -13,7 +13,12 @@ import { groupNotams } from '../notams/notam-selection';
 import { formatSiteTime } from '../values/site-time';
 import { formatCount } from '../values/text';
 import type { Finding } from './briefing';
-import { getLookaheadWindow, type BriefingInput } from './briefing-input';
+import {
+  getFlightWindow,
+  getLookaheadWindow,
+  type BriefingInput,
+  type SiteInput,
+} from './briefing-input';
 import { applyDataGap } from './data-gap';
 
 /** The notices beyond this count share one finding. */
@@ -36,34 +41,51 @@ const CATEGORY_WORDINGS: Record<NotamCategory, { subject: string; advice: string
   other: { subject: 'Unreadable notice', advice: 'Read its raw text before you fly.' },
 };
 
+/** A notice of these categories sets the site status while it is in force there. */
+const STATUS_CATEGORIES: NotamCategory[] = ['tfr', 'uas', 'airspace'];
+
+export type NotamInput = SiteInput & Partial<Pick<BriefingInput, 'notams'>>;
+
 type NotamResult = Pick<Finding, 'level' | 'detail'> & Partial<Finding>;
 
 /** The TFR rule rates these, so that one restriction is one finding. */
-function isKnownTfr({ number }: Notam, { airspace }: BriefingInput): boolean {
+function isKnownTfr({ number }: Notam, { airspace }: NotamInput): boolean {
   if (!airspace) return false;
   const nearbyTfrs = airspace.matches.flatMap((match) => (match.kind === 'tfr' ? match.tfr : []));
   return [...nearbyTfrs, ...airspace.textOnlyTfrs].some((tfr) => tfr.isParsed && tfr.id === number);
 }
 
-function concernsFlight(notam: Notam, input: BriefingInput): boolean {
+function concernsFlight(notam: Notam, input: NotamInput): boolean {
   if ((notam.category === 'other' && !notam.isUnreadable) || isKnownTfr(notam, input)) return false;
   const { startTime, endTime } = getLookaheadWindow(input);
   const activeTime = findNotamActiveTime(notam, startTime, input.position);
   return activeTime !== null && activeTime <= endTime;
 }
 
-function describeNotam(notam: Notam, input: BriefingInput): NotamResult {
+function isInForceAtSite(notam: Notam, input: NotamInput): boolean {
+  if (!STATUS_CATEGORIES.includes(notam.category) || !isNotamAtSite(notam, input.position)) {
+    return false;
+  }
+  const { startTime, endTime } = getFlightWindow(input);
+  const activeTime = findNotamActiveTime(notam, startTime, input.position);
+  return activeTime !== null && activeTime <= endTime;
+}
+
+function describeNotam(notam: Notam, input: NotamInput): NotamResult {
   const { position } = input;
   const { subject, advice } = CATEGORY_WORDINGS[notam.category];
   const { startTime } = getLookaheadWindow(input);
   const activeTime = findNotamActiveTime(notam, startTime, position) ?? startTime;
   const start =
     activeTime > startTime ? ` from ${formatSiteTime(activeTime, position, startTime)}` : '';
+  const location = describeNotamLocation(notam, position);
+  const headline = `Check first: ${subject.toLowerCase()} NOTAM ${location}`;
   return {
     level: 'caution',
     title: `${subject}: NOTAM ${formatNotamName(notam)}`,
-    detail: `${capitalize(describeNotamLocation(notam, position))}${start}. ${advice}`,
+    detail: `${capitalize(location)}${start}. ${advice}`,
     notam: { id: notam.id, name: formatNotamName(notam) },
+    ...(isInForceAtSite(notam, input) && { headline }),
   };
 }
 
@@ -75,7 +97,7 @@ function summarizeRemainder(notams: Notam[]): NotamResult[] {
   return [{ level: 'caution', title, detail: `Also read ${names}${suffix}.` }];
 }
 
-function listNearbyResults(notams: Notam[], input: BriefingInput): NotamResult[] {
+function listNearbyResults(notams: Notam[], input: NotamInput): NotamResult[] {
   if (notams.length > 0) {
     return [
       ...notams.slice(0, MAX_SEPARATE_FINDING_COUNT).map((notam) => describeNotam(notam, input)),
@@ -100,17 +122,28 @@ function listUnlocatedResults(notams: Notam[]): NotamResult[] {
   ];
 }
 
-function listFindings({ notams, fetchedAt }: NotamReport, input: BriefingInput): Finding[] {
+function listFindings({ notams, fetchedAt }: NotamReport, input: NotamInput): Finding[] {
   const { nearbyNotams, unlocatedNotams } = groupNotams(
     notams.filter((notam) => concernsFlight(notam, input)),
     { center: input.position, radiusNm: MIN_NOTAM_RADIUS_NM },
     getLookaheadWindow(input).startTime,
   );
-  return [...listNearbyResults(nearbyNotams, input), ...listUnlocatedResults(unlocatedNotams)].map(
+  const rankedNotams = sortBy(nearbyNotams, (notam) => !isInForceAtSite(notam, input));
+  return [...listNearbyResults(rankedNotams, input), ...listUnlocatedResults(unlocatedNotams)].map(
     (result) => ({ ...LABELS, dataTimestamp: fetchedAt, ...result }),
   );
 }
 
+export function isSiteNotamFinding({ notam, headline }: Finding): boolean {
+  return notam !== undefined && headline !== undefined;
+}
+
+/** Lists the drone and airspace notices that are in force at the site during the flight. */
+export function listSiteNotamFindings(input: NotamInput): Finding[] {
+  return input.notams ? listFindings(input.notams, input).filter(isSiteNotamFinding) : [];
+}
+
+/** Rates the notices beside those of `listSiteNotamFindings`, and the age of the report. */
 export function checkNotams(input: BriefingInput): Finding[] {
   const { notams: report, currentTime } = input;
   const isCurrent =
@@ -120,5 +153,7 @@ export function checkNotams(input: BriefingInput): Finding[] {
     detail: NOTAMS_UNAVAILABLE_MESSAGE,
     dataTimestamp: report?.fetchedAt ?? null,
   };
-  return applyDataGap(report ? listFindings(report, input) : [], isCurrent ? null : gap);
+  const findings = report ? listFindings(report, input) : [];
+  const otherFindings = findings.filter((finding) => !isSiteNotamFinding(finding));
+  return applyDataGap(otherFindings, isCurrent ? null : gap);
 }

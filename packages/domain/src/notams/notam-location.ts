@@ -102,9 +102,14 @@ export function computeNotamDistanceNm(notam: Notam, position: Position): number
   return circle && Math.max(0, computeDistanceNm(position, circle.center) - circle.radiusNm);
 }
 
+/** A notice that is located only by its airport may apply anywhere in its `filedArea`. */
+export function isNotamAtSite(notam: Notam, position: Position): boolean {
+  return (computeNotamDistanceNm(notam, position) ?? Infinity) < 0.05;
+}
+
 export function describeNotamLocation(notam: Notam, position: Position): string {
   const distanceNm = computeNotamDistanceNm(notam, position);
   if (distanceNm === null) return 'location not given';
   if (!notam.area) return `near ${notam.locationId}`;
-  return distanceNm < 0.05 ? 'at this site' : `${distanceNm.toFixed(1)} NM away`;
+  return isNotamAtSite(notam, position) ? 'at this site' : `${distanceNm.toFixed(1)} NM away`;
 }

@@ -10,7 +10,7 @@ it.each([
   [{ wdir: undefined, wspd: 12 }, '12 kt'],
   [{ wdir: 40, wspd: 12 }, '040° 12 kt'],
 ])('formats the wind %j as %s', (overrides, expectedText) => {
-  expect(formatWind(parseAwcMetar(buildAwcMetar(overrides)))).toBe(expectedText);
+  expect(formatWind(parseAwcMetar(buildAwcMetar(overrides)), 'kt')).toBe(expectedText);
 });
 
 it.each([
@@ -18,7 +18,7 @@ it.each([
   [{ wspd: 12 }, 'None'],
   [{ wgst: 25 }, '25 kt'],
 ])('formats the gusts of %j as %s', (overrides, expectedText) => {
-  expect(formatGusts(parseAwcMetar(buildAwcMetar(overrides)))).toBe(expectedText);
+  expect(formatGusts(parseAwcMetar(buildAwcMetar(overrides)), 'kt')).toBe(expectedText);
 });
 
 it.each([
@@ -27,4 +27,8 @@ it.each([
   [[{ cover: 'BKN', base: 1200 }], '1,200 ft'],
 ])('formats the ceiling of %j as %s', (clouds, expectedText) => {
   expect(formatCeiling(parseAwcMetar(buildAwcMetar({ clouds })))).toBe(expectedText);
+});
+
+it('formats the wind in mph', () => {
+  expect(formatWind({ windDirection: 40, windKt: 12, gustKt: null }, 'mph')).toBe('040° 14 mph');
 });

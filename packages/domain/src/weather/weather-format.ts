@@ -1,25 +1,22 @@
 import { round } from 'remeda';
+import { formatWindSpeed, type WindUnit } from '../values/wind-speed';
 import type { Conditions, Wind } from './conditions';
 import { isCeilingKnown } from './flight-category';
 
 const NOT_REPORTED = 'Not reported';
-const MPH_PER_KNOT = 1.15078;
 
-export function formatWind({ windDirection, windKt }: Wind): string {
+export function formatWind({ windDirection, windKt }: Wind, unit: WindUnit): string {
   if (windKt === null) return NOT_REPORTED;
-  if (windDirection === 'variable') return `Variable ${windKt} kt`;
+  const speed = formatWindSpeed(windKt, unit);
+  if (windDirection === 'variable') return `Variable ${speed}`;
   if (windKt === 0) return 'Calm';
-  if (windDirection === null) return `${windKt} kt`;
-  return `${String(windDirection).padStart(3, '0')}° ${windKt} kt`;
+  if (windDirection === null) return speed;
+  return `${String(windDirection).padStart(3, '0')}° ${speed}`;
 }
 
-export function formatGusts({ windKt, gustKt }: Wind): string {
-  if (gustKt !== null) return `${gustKt} kt`;
+export function formatGusts({ windKt, gustKt }: Wind, unit: WindUnit): string {
+  if (gustKt !== null) return formatWindSpeed(gustKt, unit);
   return windKt === null ? NOT_REPORTED : 'None';
-}
-
-export function formatSpeedMph(speedKt: number): string {
-  return `${Math.round(speedKt * MPH_PER_KNOT)} mph`;
 }
 
 export function formatVisibility({ visibilitySm }: Conditions): string {

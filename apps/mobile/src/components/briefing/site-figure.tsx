@@ -8,7 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { FONTS, layoutStyles, SPACING } from '../../ui/theme';
 
-const STATUS_ICONS = {
+export const STATUS_ICONS = {
   accent: Check,
   neutral: CircleQuestionMark,
   warning: TriangleAlert,
@@ -71,6 +71,23 @@ export function FigureNote({ text }: { text: string }): ReactNode {
     <Text variant="caption" color="textMuted">
       {text}
     </Text>
+  );
+}
+
+export function UnknownFigure({
+  label,
+  isLoading,
+}: {
+  label: string;
+  isLoading: boolean;
+}): ReactNode {
+  return (
+    <SiteFigure label={label}>
+      <Text variant="largeFigure" color="neutral">
+        –
+      </Text>
+      <FigureStatus tone="neutral" text={isLoading ? 'Loading…' : 'No report'} />
+    </SiteFigure>
   );
 }
 

@@ -34,7 +34,6 @@ export function InteractiveMap({
   onLocate,
 }: InteractiveMapProps): ReactNode {
   const { selectedPoint } = navigation;
-  const markerPosition = selectedPoint?.position ?? pinPosition;
   const visibility = useLayerVisibility();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [queryViewport, setQueryViewport] = useState<Viewport | null>(null);
@@ -77,13 +76,13 @@ export function InteractiveMap({
         loadedViewport={featuresQuery.data}
         hiddenGroups={visibility.hiddenGroups}
         devicePosition={navigation.devicePosition}
-        selectedPosition={markerPosition}
+        selectedPosition={selectedPoint?.position ?? pinPosition}
         onViewportChange={handleViewportChange}
         onPress={(position) => onPress(position, viewport?.zoom ?? MAX_ZOOM)}
       />
       <MapTopBar onSelectPlace={onSelectPlace}>
-        {/* Banners could cover a selected point or a pin. */}
-        {!markerPosition && (
+        {/* Here, banners could cover the selected point. */}
+        {!selectedPoint && (
           <>
             {stateBanners}
             <DataGapBanners mapCenter={viewport?.center} />

@@ -1,48 +1,57 @@
-import { joinDetails } from '@drone-pilot/domain/values/text';
+import { listMainReasons } from '@drone-pilot/domain/briefing/main-reasons';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { unique } from 'remeda';
 import { SiteStatusBanner } from '../../components/briefing/site-status-banner';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icon';
-import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/controls/touchable';
-import { useCurrentSite } from '../location/use-current-site';
-import { AltitudeLimit } from './altitude-limit';
+import type { Site } from '../location/use-current-site';
 import { openBriefing } from './briefing-route';
+import { FindingLine } from './finding-line';
+import { SiteFigures } from './overview/site-figures';
+import { SiteLine } from './overview/site-line';
 import { useBriefing } from './use-briefing';
 import { useBriefingDrone } from './use-briefing-drone';
 
-/** The summary on Home. Without a site it renders nothing, and the weather card asks for one. */
-export function BriefingCard(): ReactNode {
-  const { site } = useCurrentSite();
+/** The summary on Home. All of it opens the full briefing. */
+export function BriefingCard({ site }: { site: Site }): ReactNode {
   const { selectedDrone } = useBriefingDrone();
-  const briefing = useBriefing(site?.position ?? null, selectedDrone, site?.name ?? undefined);
+  const briefing = useBriefing(site.position, selectedDrone, site.name ?? undefined);
   if (!briefing) return null;
 
-  const concernTitles = briefing.findings
-    .filter(({ level }) => level !== 'nothingFound' && level !== 'unknown')
-    .map(({ title }) => title);
+  const { reasons, omittedCount } = listMainReasons(briefing);
   return (
-    <Section title="Site briefing">
-      <Touchable onPress={() => openBriefing(briefing)} style={styles.content}>
-        <SiteStatusBanner briefing={briefing} />
-        <View style={layoutStyles.row}>
-          <View style={layoutStyles.fill}>
-            <AltitudeLimit briefing={briefing} />
+    <Touchable onPress={() => openBriefing(briefing)} style={styles.card}>
+      <SiteLine position={briefing.position} hasSampleData={briefing.hasSampleData} />
+      <SiteStatusBanner briefing={briefing} />
+      <Section>
+        <SiteFigures briefing={briefing} drone={selectedDrone} />
+        <View style={styles.reasons}>
+          {reasons.map(({ topic, level, title, detail }, index) => (
+            // The title of an airspace finding names the thing itself.
+            <FindingLine
+              key={index}
+              level={level}
+              title={title}
+              detail={topic === 'airspace' ? undefined : detail}
+            />
+          ))}
+          <View style={layoutStyles.row}>
+            <Text variant="strong" color="accent" style={layoutStyles.fill}>
+              {omittedCount > 0 ? `Full briefing, with ${omittedCount} more` : 'Full briefing'}
+            </Text>
+            <Icon icon={ChevronRight} color="accent" />
           </View>
-          <Icon icon={ChevronRight} color="controlBorder" />
         </View>
-        {concernTitles.length > 0 && (
-          <Text variant="label">{joinDetails(unique(concernTitles))}</Text>
-        )}
-        {briefing.hasSampleData && <SampleDataNotice />}
-      </Touchable>
-    </Section>
+      </Section>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.sm, padding: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  reasons: { gap: 6, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+});

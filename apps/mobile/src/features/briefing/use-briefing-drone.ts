@@ -1,13 +1,14 @@
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
+import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import { z } from 'zod';
-import { usePreference } from '../../session/local-queries';
+import { useLocalQuery, usePreference } from '../../session/local-queries';
 import { useActiveDrones } from '../fleet/use-drones';
 
 const BRIEFING_DRONE_PREFERENCE = { key: 'briefing-drone-id', schema: z.string() };
 
 interface BriefingDrone {
   drones: Drone[];
-  /** The drone `preferredId`, else the remembered choice, else the first drone in service. */
+  /** The drone `preferredId`, else the remembered choice, else the last one flown, else the first. */
   selectedDrone: Drone | null;
   selectDrone: (droneId: string) => void;
 }
@@ -15,10 +16,13 @@ interface BriefingDrone {
 export function useBriefingDrone(preferredId?: string): BriefingDrone {
   const drones = useActiveDrones().data ?? [];
   const [{ data: selectedId }, selectDrone] = usePreference(BRIEFING_DRONE_PREFERENCE);
-  const selectedDrone =
-    drones.find(({ id }) => id === preferredId) ??
-    drones.find(({ id }) => id === selectedId) ??
-    drones[0] ??
-    null;
+  const lastFlownId = useLocalQuery(
+    ['log', 'drone'],
+    ['last-flown-drone'],
+    findLastFlownDroneId,
+  ).data;
+  const [selectedDrone = drones[0] ?? null] = [preferredId, selectedId, lastFlownId].flatMap(
+    (droneId) => drones.find(({ id }) => id === droneId) ?? [],
+  );
   return { drones, selectedDrone, selectDrone };
 }

@@ -8,23 +8,24 @@ import { BriefingCard } from '../briefing/briefing-card';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
 import { FlightTimerCard } from '../flight-timer/flight-timer-card';
 import { NextJobsSection } from '../jobs/next-jobs-section';
-import { useLogbookTotals } from '../logbook/logbook-queries';
-import { TotalsBar } from '../../components/logbook/totals-bar';
-import { useProfile } from '../profile/profile-context';
+import { useCurrentSite } from '../location/use-current-site';
+import { useSiteName } from '../search/use-site-name';
 import { FirstDownloadProgress } from '../sync/sync-banner';
+import { SiteChooser } from '../weather/site-chooser';
 import { WeatherCard } from '../weather/weather-card';
 import { AttentionSection } from './attention-section';
+import { NextStepsSection } from './next-steps-section';
 import { RecentFlightsSection } from './recent-flights-section';
+import { TotalsCard } from './totals-card';
 
 export function HomeScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
   const refreshBriefing = useBriefingRefresh();
-  const profile = useProfile();
-  const totals = useLogbookTotals({}).data;
+  const { site, weatherSite } = useCurrentSite();
+  const siteName = useSiteName(weatherSite?.position ?? null, weatherSite?.name);
   return (
     <Screen
-      title={profile.displayName}
-      topBar={<TotalsBar totals={totals} />}
+      title={siteName ?? (site?.origin === 'device' ? 'Your position' : 'Home')}
       onRefresh={() => Promise.all([syncScheduler.requestSync(), refreshBriefing()])}
       footer={
         <Button
@@ -34,12 +35,15 @@ export function HomeScreen(): ReactNode {
         />
       }
     >
-      <BriefingCard />
-      <NextJobsSection />
+      <SiteChooser />
+      {site && <BriefingCard site={site} />}
       <AttentionSection />
-      <FirstDownloadProgress />
+      <NextJobsSection />
+      <NextStepsSection />
       <FlightTimerCard />
       <WeatherCard />
+      <FirstDownloadProgress />
+      <TotalsCard />
       <RecentFlightsSection />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { SignOutRow } from '../auth/sign-out-row';
 import { useIsFirstDownloadIncomplete } from '../sync/use-first-download';
 import { ProfileDownloadScreen } from './profile-download-screen';
 import { PROFILE_DRAFT_KEY, ProfileForm } from './profile-form';
+import { useNextStepsOffer } from './use-next-steps-offer';
 
 /**
  * Another device may have created the profile. A sync downloads it, so that the save merges with it.
@@ -22,6 +23,7 @@ export function ProfileSetupScreen(): ReactNode {
   const session = useUserSession();
   const draftQuery = useFormDraft(PROFILE_DRAFT_KEY);
   const isDownloading = useIsFirstDownloadIncomplete();
+  const [, setIsOffered] = useNextStepsOffer();
   if (isDownloading && session.account.expectsProfile) return <ProfileDownloadScreen />;
   return (
     <QueryContent query={draftQuery}>
@@ -32,6 +34,7 @@ export function ProfileSetupScreen(): ReactNode {
           isNewRecord
           getEditTime={() => getSetupEditTime(session)}
           draft={draft}
+          onCommit={() => setIsOffered(true)}
         >
           <Section title="Wrong account?">
             <SignOutRow />

@@ -13,6 +13,7 @@ export function useNearestPlaceName(position: Position | null): string | null {
     queryFn: roundedPosition ? () => fetchNearestPlaceName(apiClient, roundedPosition) : skipToken,
     // A failed request gives null, and is repeated on reconnection.
     staleTime: ({ state }) => (state.data ? Infinity : 0),
+    gcTime: 0,
   });
   return data;
 }

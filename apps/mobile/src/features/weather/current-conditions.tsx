@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { Notice } from '../../ui/status/notice';
 import { LoadingIndicator } from '../../ui/status/query-content';
-import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { MetarSummary } from './metar-summary';
 import type { WeatherState } from './use-weather';
 
@@ -37,7 +36,7 @@ function explainStation({ weather, position, chosenPlace }: CurrentConditionsPro
     : null;
 }
 
-/** The METAR nearest to `position`, or the reason why there is none. */
+/** The METAR nearest to `position`, or the reason why there is none. The screen labels sample data. */
 export function CurrentConditions(props: CurrentConditionsProps): ReactNode {
   const { weather, position } = props;
   const { report, isLoading, isStale, hasRefreshFailed, refetch } = weather;
@@ -62,7 +61,6 @@ export function CurrentConditions(props: CurrentConditionsProps): ReactNode {
   const stationExplanation = explainStation(props);
   return (
     <>
-      {report.source === 'sample' && <SampleDataNotice />}
       {stationExplanation !== null && <Notice tone="neutral" message={stationExplanation} />}
       <MetarSummary
         {...report.observation}

@@ -5,35 +5,42 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING, useColorSchemeName } from '../../ui/theme';
 import { FLIGHT_CATEGORY_COLORS } from './flight-category-colors';
 
+const TEXT_VARIANTS = { small: 'code', medium: 'figure', large: 'largeFigure' } as const;
+
 interface FlightCategoryBadgeProps {
   category: FlightCategory | null;
-  isCompact?: boolean;
+  /** Only a large badge is an accessibility element of its own. */
+  size?: keyof typeof TEXT_VARIANTS;
 }
 
 export function FlightCategoryBadge({
   category,
-  isCompact = false,
+  size = 'large',
 }: FlightCategoryBadgeProps): ReactNode {
   const styles = useStyles();
   const categoryColors = FLIGHT_CATEGORY_COLORS[useColorSchemeName()];
+  const color = category ? categoryColors[category] : undefined;
+  // A block of solid green would read as permission to fly.
+  const isFilled = category !== null && category !== 'VFR';
   return (
     <View
-      accessible={!isCompact}
+      accessible={size === 'large'}
       role="img"
       aria-label={`Flight category ${category ?? 'unknown'}`}
       style={[
         styles.badge,
-        !isCompact && styles.largeBadge,
-        category ? { backgroundColor: categoryColors[category] } : styles.unknownBadge,
+        styles[size],
+        category ? { borderColor: color } : styles.unknownBadge,
+        isFilled && { backgroundColor: color },
       ]}
     >
       {category ? (
-        <Text variant={isCompact ? 'code' : 'largeFigure'} color="onFill">
+        <Text variant={TEXT_VARIANTS[size]} color="onFill" style={!isFilled && { color }}>
           {category}
         </Text>
       ) : (
         <Text variant="code" color="neutral">
-          {isCompact ? '?' : 'Unknown'}
+          {size === 'large' ? 'Unknown' : '?'}
         </Text>
       )}
     </View>
@@ -47,10 +54,11 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 48,
     padding: 2,
     borderWidth: 1,
-    borderColor: 'transparent',
     borderRadius: RADIUS.sm,
   },
-  largeBadge: { minHeight: 50, paddingHorizontal: SPACING.md, borderRadius: RADIUS.md },
+  small: {},
+  medium: { paddingHorizontal: SPACING.sm },
+  large: { minHeight: 50, paddingHorizontal: SPACING.md, borderRadius: RADIUS.md },
   unknownBadge: {
     borderStyle: 'dashed',
     borderColor: colors.neutral,

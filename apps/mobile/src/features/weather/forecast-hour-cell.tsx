@@ -1,7 +1,9 @@
+import type { Position } from '@drone-pilot/domain/values/position';
+import { formatInSiteZone } from '@drone-pilot/domain/values/site-time';
+import { convertWindSpeed, type WindUnit } from '@drone-pilot/domain/values/wind-speed';
 import type { Wind } from '@drone-pilot/domain/weather/conditions';
 import type { ForecastHour } from '@drone-pilot/domain/weather/forecast-hours';
 import { formatGusts, formatWind } from '@drone-pilot/domain/weather/weather-format';
-import { format } from 'date-fns/format';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,12 +11,13 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { FlightCategoryBadge } from './flight-category-badge';
 
-function WindFigure({ wind: { windDirection, windKt, gustKt } }: { wind: Wind }): ReactNode {
+function WindFigure({ wind, unit }: { wind: Wind; unit: WindUnit }): ReactNode {
+  const { windDirection, windKt, gustKt } = wind;
   return (
     <>
       <Text variant="code">
-        {windKt ?? '?'}
-        {gustKt !== null && `G${gustKt}`}
+        {windKt === null ? '?' : convertWindSpeed(windKt, unit)}
+        {gustKt !== null && `G${convertWindSpeed(gustKt, unit)}`}
       </Text>
       {windDirection === 'variable' && (
         <Text variant="code" color="textMuted">
@@ -31,13 +34,19 @@ function WindFigure({ wind: { windDirection, windKt, gustKt } }: { wind: Wind })
   );
 }
 
-export function ForecastHourCell({ hour }: { hour: ForecastHour }): ReactNode {
+interface ForecastHourCellProps {
+  hour: ForecastHour;
+  position: Position;
+  windUnit: WindUnit;
+}
+
+export function ForecastHourCell({ hour, position, windUnit }: ForecastHourCellProps): ReactNode {
   const { startsAt, category, wind, hasTemporaryPeriod } = hour;
-  const hourLabel = format(new Date(startsAt), 'h a');
+  const hourLabel = formatInSiteZone(startsAt, position, 'h a');
   const description = [
     `${hourLabel}: ${category ?? 'unknown'}`,
-    wind && `wind ${formatWind(wind)}`,
-    wind?.gustKt && `gusts ${formatGusts(wind)}`,
+    wind && `wind ${formatWind(wind, windUnit)}`,
+    wind?.gustKt && `gusts ${formatGusts(wind, windUnit)}`,
     hasTemporaryPeriod && 'at times',
   ];
   return (
@@ -51,8 +60,8 @@ export function ForecastHourCell({ hour }: { hour: ForecastHour }): ReactNode {
         {hourLabel}
         {hasTemporaryPeriod && '*'}
       </Text>
-      <FlightCategoryBadge category={category} isCompact />
-      {wind && <WindFigure wind={wind} />}
+      <FlightCategoryBadge category={category} size="small" />
+      {wind && <WindFigure wind={wind} unit={windUnit} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { computeDistanceNm, type Position } from '@drone-pilot/domain/values/position';
+import { formatInSiteZone } from '@drone-pilot/domain/values/site-time';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { formatAge } from '@drone-pilot/domain/values/time';
 import {
@@ -11,6 +12,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useCurrentTime } from '../../ui/use-current-time';
+import { useWindUnit } from '../profile/use-wind-unit';
 import { ForecastHourCell } from './forecast-hour-cell';
 
 interface ForecastStripProps {
@@ -20,6 +22,7 @@ interface ForecastStripProps {
 
 export function ForecastStrip({ forecast, position }: ForecastStripProps): ReactNode {
   const currentTime = useCurrentTime();
+  const windUnit = useWindUnit();
   if (!forecast) {
     return (
       <Text variant="caption" color="textMuted">
@@ -30,10 +33,11 @@ export function ForecastStrip({ forecast, position }: ForecastStripProps): React
 
   const { station, taf } = forecast;
   const hours = computeForecastHours(taf, currentTime);
+  const zoneName = formatInSiteZone(currentTime, position, 'zzz');
   return (
     <View style={styles.strip}>
       <Text variant="overline" color="textMuted">
-        Next {FORECAST_HOUR_COUNT} hours · wind in kt
+        Next {FORECAST_HOUR_COUNT} hours, {zoneName} · wind in {windUnit}
       </Text>
       <ScrollView
         horizontal
@@ -42,7 +46,12 @@ export function ForecastStrip({ forecast, position }: ForecastStripProps): React
         contentContainerStyle={styles.hours}
       >
         {hours.map((hour) => (
-          <ForecastHourCell key={hour.startsAt} hour={hour} />
+          <ForecastHourCell
+            key={hour.startsAt}
+            hour={hour}
+            position={position}
+            windUnit={windUnit}
+          />
         ))}
       </ScrollView>
       <Text variant="caption" color="textMuted">

@@ -3,7 +3,6 @@ import {
   formatCeiling,
   formatFahrenheit,
   formatGusts,
-  formatSpeedMph,
   formatVisibility,
   formatWind,
 } from '@drone-pilot/domain/weather/weather-format';
@@ -11,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
+import { useWindUnit } from '../profile/use-wind-unit';
 
 const MIN_FIGURE_WIDTH = 100;
 
@@ -41,20 +41,17 @@ function Figure({ label, value, conversion }: FigureProps): ReactNode {
   );
 }
 
-function convertSpeed(speedKt: number | null): string | undefined {
-  return speedKt ? formatSpeedMph(speedKt) : undefined;
-}
-
 function formatCelsius(temperatureC: number | null): string | undefined {
   return temperatureC === null ? undefined : `${Math.round(temperatureC)}°C`;
 }
 
 export function MetarFigures({ metar }: { metar: Metar }): ReactNode {
-  const { windKt, gustKt, temperatureC, dewpointC } = metar;
+  const windUnit = useWindUnit();
+  const { temperatureC, dewpointC } = metar;
   return (
     <View style={layoutStyles.wrappingRow}>
-      <Figure label="Wind" value={formatWind(metar)} conversion={convertSpeed(windKt)} />
-      <Figure label="Gusts" value={formatGusts(metar)} conversion={convertSpeed(gustKt)} />
+      <Figure label="Wind" value={formatWind(metar, windUnit)} />
+      <Figure label="Gusts" value={formatGusts(metar, windUnit)} />
       <Figure label="Visibility" value={formatVisibility(metar)} />
       <Figure label="Ceiling" value={formatCeiling(metar)} />
       <Figure

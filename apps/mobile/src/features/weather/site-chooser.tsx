@@ -9,6 +9,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useAppServices } from '../../app-services';
 import { Button } from '../../ui/controls/button';
 import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
 import { SectionBlock } from '../../ui/layout/section-block';
 import { Notice } from '../../ui/status/notice';
 import { UnknownNotice } from '../../ui/status/unknown-notice';
@@ -52,8 +53,8 @@ function ManualSiteRow({ site, isFallback, children }: ManualSiteRowProps): Reac
     <>
       <ListRow
         icon={MapPin}
-        title={site.name}
-        subtitle={`Chosen ${site.chosenAt ? formatAge(site.chosenAt, currentTime) : 'earlier'}`}
+        title={`Place chosen ${site.chosenAt ? formatAge(site.chosenAt, currentTime) : 'earlier'}`}
+        subtitle="Your takeoff point may differ"
         trailing={
           <Text variant="label" color="accent">
             {isExpanded ? 'Keep' : 'Change'}
@@ -111,20 +112,16 @@ export function SiteChooser(): ReactNode {
   if (status === 'located') return null;
   if (status === 'lastKnown') {
     const age = formatAge(fix.receivedAt, currentTime);
-    return (
-      <SectionBlock>
-        <Notice tone="neutral" message={`Weak GPS signal. Using your position from ${age}.`} />
-      </SectionBlock>
-    );
+    return <Notice tone="neutral" message={`Weak GPS signal. Using your position from ${age}.`} />;
   }
   if (status === 'locating' || isLoading) {
     return (
-      <SectionBlock>
+      <Section isPadded>
         <View style={layoutStyles.row}>
           <ActivityIndicator aria-hidden color={colors.accent} />
           <Text color="textMuted">Locating…</Text>
         </View>
-      </SectionBlock>
+      </Section>
     );
   }
 
@@ -135,10 +132,12 @@ export function SiteChooser(): ReactNode {
       <StationSearchField />
     </SectionBlock>
   );
-  if (!manualSite) return choices;
+  if (!manualSite) return <Section title="Where are you flying?">{choices}</Section>;
   return (
-    <ManualSiteRow key={manualSite.name} site={manualSite} isFallback={status === 'unavailable'}>
-      {choices}
-    </ManualSiteRow>
+    <Section>
+      <ManualSiteRow key={manualSite.name} site={manualSite} isFallback={status === 'unavailable'}>
+        {choices}
+      </ManualSiteRow>
+    </Section>
   );
 }

@@ -5,12 +5,12 @@ import { useIsOnline } from '../../api/connectivity';
 import { useUserSession } from '../../session/user-session';
 import { Section } from '../../ui/layout/section';
 import { SectionBlock } from '../../ui/layout/section-block';
+import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { Text } from '../../ui/text';
 import { getCachedReports } from '../location/use-area-report';
 import { useCurrentSite } from '../location/use-current-site';
 import { CurrentConditions } from './current-conditions';
 import { ForecastStrip } from './forecast-strip';
-import { SiteChooser } from './site-chooser';
 import { useWeather, WEATHER_PATH } from './use-weather';
 
 function useLastReportPosition(): Position | null {
@@ -19,23 +19,23 @@ function useLastReportPosition(): Position | null {
 }
 
 export function WeatherCard(): ReactNode {
-  const { weatherSite, manualSite, isLoading } = useCurrentSite();
+  const { site, weatherSite, manualSite, isLoading } = useCurrentSite();
   const isOnline = useIsOnline();
   const lastReportPosition = useLastReportPosition();
   // Offline, a pilot without a position cannot search either, so the last report is the best left.
   const position = weatherSite?.position ?? (isOnline || isLoading ? null : lastReportPosition);
   const weather = useWeather(position);
   const { report } = weather;
+  if (!position) return null;
   return (
     <Section title="Weather" detail={report?.observation?.station.id}>
-      <SiteChooser />
-      {position && (
-        <SectionBlock>
-          {!weatherSite && <Text variant="label">For the last place you checked</Text>}
-          <CurrentConditions weather={weather} position={position} chosenPlace={manualSite} />
-        </SectionBlock>
-      )}
-      {position && report && (
+      <SectionBlock>
+        {/* With a site, the briefing above has the label. */}
+        {!site && report?.source === 'sample' && <SampleDataNotice />}
+        {!weatherSite && <Text variant="label">For the last place you checked</Text>}
+        <CurrentConditions weather={weather} position={position} chosenPlace={manualSite} />
+      </SectionBlock>
+      {report && (
         <SectionBlock>
           <ForecastStrip forecast={report.forecast} position={position} />
         </SectionBlock>

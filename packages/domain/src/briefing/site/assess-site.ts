@@ -6,6 +6,7 @@ import { computeAltitudeLimit } from '../altitude-limit';
 import { FINDING_LEVELS, isEmptyFinding, type Briefing, type Finding } from '../briefing';
 import type { SiteInput } from '../briefing-input';
 import { serializeWindow } from '../flight-window';
+import { listSiteNotamFindings, type NotamInput } from '../notam-rule';
 import { computeSiteStatus } from '../site-status';
 import { AIRFIELD_CHECK } from './airfield-check';
 import { SECURITY_CHECK, SPECIAL_USE_CHECK } from './area-checks';
@@ -60,13 +61,16 @@ function hasMslFloor(input: SiteInput): boolean {
 }
 
 /**
- * Checks the airspace and land at a position and time, from the device's data alone. NOTAMs and
- * weather need the network, so they are not part of the status: it is the same on every screen.
+ * Checks the airspace and land at a position and time, from the device's data. Of `notams`, only
+ * those in force at the site count: they need the network, so their absence is no part of the status.
  */
-export function assessSite(input: SiteInput): SiteAssessment {
+export function assessSite(input: NotamInput): SiteAssessment {
   const findings = sortBy(
     applyCoverage(
-      SITE_CHECKS.flatMap((check) => runSiteCheck(check, input)),
+      [
+        ...SITE_CHECKS.flatMap((check) => runSiteCheck(check, input)),
+        ...listSiteNotamFindings(input),
+      ],
       input,
     ),
     ({ level }) => FINDING_LEVELS.indexOf(level),

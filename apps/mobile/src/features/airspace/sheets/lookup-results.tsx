@@ -12,6 +12,7 @@ import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { useCurrentTime } from '../../../ui/use-current-time';
+import { usePointNotams } from '../../notams/use-point-notams';
 import { useProfile } from '../../profile/profile-context';
 import { hasSampleLayer } from '../layer-status-text';
 
@@ -27,7 +28,8 @@ export function LookupResults({
 }): ReactNode {
   const currentTime = useCurrentTime();
   const pilot = useProfile();
-  const assessment = assessSite({ position, currentTime, pilot, airspace });
+  const notams = usePointNotams(position);
+  const assessment = assessSite({ position, currentTime, pilot, airspace, notams });
   const findings = assessment.findings.filter((finding) => !isEmptyFinding(finding));
   return (
     <>

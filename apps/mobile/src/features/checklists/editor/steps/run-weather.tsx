@@ -3,6 +3,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { SectionBlock } from '../../../../ui/layout/section-block';
 import { Notice } from '../../../../ui/status/notice';
+import { SampleDataNotice } from '../../../../ui/status/sample-data-notice';
 import { CurrentConditions } from '../../../weather/current-conditions';
 import { SiteChooser } from '../../../weather/site-chooser';
 import { useWeather } from '../../../weather/use-weather';
@@ -42,6 +43,7 @@ export function RunWeather(): ReactNode {
       <SiteChooser />
       <SectionBlock>
         <AttachmentNotice isStale={weather.isStale} />
+        {weather.report?.source === 'sample' && <SampleDataNotice />}
         {position && <CurrentConditions weather={weather} position={position} />}
       </SectionBlock>
     </>
