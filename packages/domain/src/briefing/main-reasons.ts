@@ -3,14 +3,14 @@ import { isSiteNotamFinding } from './notam-rule';
 
 const MAX_REASON_COUNT = 3;
 
-/** A summary shows the wind, the daylight and weather below the minimums in lines of their own. */
-function hasOwnLine({ topic, level, title }: Finding): boolean {
-  return (
-    topic === 'daylight' || title === 'Wind' || (topic === 'visibility' && level === 'restricted')
-  );
+/** Returns whether a summary already shows `finding` in its status or as a figure. */
+function hasOwnLine(finding: Finding): boolean {
+  const { topic, level, title } = finding;
+  const isBelowMinimums = topic === 'visibility' && level === 'restricted';
+  return isBelowMinimums || isSiteNotamFinding(finding) || topic === 'daylight' || title === 'Wind';
 }
 
-/** Selects the findings that a summary names: the worst ones, and each NOTAM in force at the site. */
+/** Selects the worst findings for a summary to name, and counts the others. */
 export function listMainReasons({ findings }: Pick<Briefing, 'findings'>): {
   reasons: Finding[];
   omittedCount: number;
@@ -18,8 +18,6 @@ export function listMainReasons({ findings }: Pick<Briefing, 'findings'>): {
   const concerns = findings
     .filter(({ level }) => level !== 'nothingFound' && level !== 'unknown')
     .filter((finding) => !hasOwnLine(finding));
-  const reasons = concerns.filter(
-    (finding, index) => index < MAX_REASON_COUNT || isSiteNotamFinding(finding),
-  );
+  const reasons = concerns.slice(0, MAX_REASON_COUNT);
   return { reasons, omittedCount: concerns.length - reasons.length };
 }

@@ -8,6 +8,7 @@ import { expect, it } from 'vitest';
 import { renderBriefing } from './briefing-html';
 import { computeBriefing } from './compute-briefing';
 import { checkNotams, listSiteNotamFindings } from './notam-rule';
+import { listSiteNotamTitles } from './site-status';
 
 const UNAVAILABLE_MESSAGE = 'NOTAMs unavailable – verify through official channels before flight';
 
@@ -102,4 +103,10 @@ it.each([
   const briefing = computeBriefing(buildBriefingInput({ notams: buildNotamReport([notam]) }));
 
   expect(briefing.siteStatus.headline).toBe(expectedHeadline);
+});
+
+it('names a NOTAM in force at the site under another headline', () => {
+  const input = buildBriefingInput({ notams: buildNotamReport([{}]), airspace: null });
+
+  expect(listSiteNotamTitles(computeBriefing(input))).toEqual(['Drone activity: NOTAM TST 01/001']);
 });

@@ -7,6 +7,7 @@ import {
   type Finding,
   type SiteStatus,
 } from './briefing';
+import { isSiteNotamFinding } from './notam-rule';
 
 /** "Nothing found" is not green, because it is not permission to fly. */
 export const AIRSPACE_STATUS_TONES = {
@@ -61,6 +62,11 @@ export function describeUnknownFindings({ findings }: SiteFindings): string | nu
     .filter(({ topic, level }) => topic === 'airspace' && level === 'unknown')
     .map(({ title }) => title);
   return titles.length > 0 ? `Unknown: ${unique(titles).join(', ')}` : null;
+}
+
+/** Names the NOTAMs in force at the site, which any other headline would hide. */
+export function listSiteNotamTitles({ findings }: SiteFindings): string[] {
+  return findings.filter(isSiteNotamFinding).map(({ title }) => title);
 }
 
 /** Returns null unless the weather is below the minimums that bind the pilot. */

@@ -17,7 +17,7 @@ export function MaxHeightFigure({
       <FigureValue quantities={[[limitFt, 'ft AGL']]} color={limitFt === 0 ? 'danger' : 'text'} />
       {isUncertain && <FigureStatus tone="neutral" text="May be lower" />}
       {needsAuthorization && limitFt > 0 && <FigureStatus tone="warning" text="If authorized" />}
-      <FigureNote text={reason} />
+      <FigureNote text={`Set by: ${reason}`} />
     </SiteFigure>
   );
 }

@@ -4,6 +4,7 @@ import {
   describeUnknownFindings,
   describeWeatherMinimums,
   getSiteStatus,
+  listSiteNotamTitles,
   type SiteFindings,
 } from '@drone-pilot/domain/briefing/site-status';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -33,14 +34,14 @@ const SOLID_COLORS: Partial<Record<AirspaceStatus, { fill: ColorName; content: C
   authorizationRequired: { fill: 'warningFill', content: 'onWarningFill' },
 };
 
-/** Captures the first clause of a headline, such as "Don't fly here:", and the remainder. */
-const HEADLINE_PATTERN = /^(.+?[:.]) (.+)$/;
+/** Captures the first clause of a headline, such as "Don't fly here:" or "No restriction found", and the remainder. */
+const HEADLINE_PATTERN = /^(.+?(?:[:.]| found)) (.+)$/;
 
 function Banner({
   airspaceStatus,
   headline,
-  detail,
-}: SiteStatus & { detail: string | null }): ReactNode {
+  details = [],
+}: SiteStatus & { details?: string[] }): ReactNode {
   const colors = useColors();
   const tone = AIRSPACE_STATUS_TONES[airspaceStatus];
   const solidColors = SOLID_COLORS[airspaceStatus];
@@ -60,39 +61,48 @@ function Banner({
     >
       <Icon icon={STATUS_ICONS[airspaceStatus]} color={textColor ?? tone} size={28} />
       <View style={layoutStyles.fill}>
-        <Text variant="headline" color={textColor} maxFontSizeMultiplier={1.4}>
-          {firstClause}
-          {remainder !== undefined && (
-            <>
-              {'\n'}
-              <Text variant="strong" color={textColor} maxFontSizeMultiplier={2}>
-                {remainder}
-              </Text>
-            </>
-          )}
+        <Text variant="strong" color={textColor}>
+          <Text variant="headline" color={textColor} maxFontSizeMultiplier={1.4}>
+            {firstClause}
+          </Text>
+          {remainder !== undefined && `\n${remainder}`}
         </Text>
-        {detail !== null && (
-          <Text variant="caption" color={textColor}>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color={textColor}>
             {detail}
           </Text>
-        )}
+        ))}
       </View>
     </View>
   );
 }
 
-/** The headline of a site with its unknown findings, and as prominently any weather that forbids flight. */
-export function SiteStatusBanner({ briefing }: { briefing: SiteFindings }): ReactNode {
+interface SiteStatusBannerProps {
+  briefing: SiteFindings;
+  /** The device is still reading its airspace, which is not the same as having none. */
+  isLoading?: boolean;
+}
+
+/** The headline of a site with its NOTAMs and unknowns, and as prominently any weather that forbids flight. */
+export function SiteStatusBanner({
+  briefing,
+  isLoading = false,
+}: SiteStatusBannerProps): ReactNode {
   const siteStatus = getSiteStatus(briefing);
+  const details = listSiteNotamTitles(briefing).concat(describeUnknownFindings(briefing) ?? []);
   const weatherText = describeWeatherMinimums(briefing);
   const weatherBanner = weatherText !== null && (
-    <Banner airspaceStatus="restricted" headline={weatherText} detail={null} />
+    <Banner airspaceStatus="restricted" headline={weatherText} />
   );
   const isWeatherWorse = siteStatus.airspaceStatus !== 'restricted';
   return (
     <View style={styles.banners}>
       {isWeatherWorse && weatherBanner}
-      <Banner {...siteStatus} detail={describeUnknownFindings(briefing)} />
+      {isLoading ? (
+        <Banner airspaceStatus="unknown" headline="One moment. Reading the airspace…" />
+      ) : (
+        <Banner {...siteStatus} details={details} />
+      )}
       {!isWeatherWorse && weatherBanner}
     </View>
   );

@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
+import { useSiteAirspace } from '../airspace/airspace-queries';
 import type { Site } from '../location/use-current-site';
 import { openBriefing } from './briefing-route';
 import { FindingLine } from './finding-line';
@@ -20,13 +21,14 @@ import { useBriefingDrone } from './use-briefing-drone';
 export function BriefingCard({ site }: { site: Site }): ReactNode {
   const { selectedDrone } = useBriefingDrone();
   const briefing = useBriefing(site.position, selectedDrone, site.name ?? undefined);
+  const { isLoading } = useSiteAirspace(site.position);
   if (!briefing) return null;
 
   const { reasons, omittedCount } = listMainReasons(briefing);
   return (
     <Touchable onPress={() => openBriefing(briefing)} style={styles.card}>
       <SiteLine position={briefing.position} hasSampleData={briefing.hasSampleData} />
-      <SiteStatusBanner briefing={briefing} />
+      <SiteStatusBanner briefing={briefing} isLoading={isLoading} />
       <Section>
         <SiteFigures briefing={briefing} drone={selectedDrone} />
         <View style={styles.reasons}>

@@ -3,6 +3,7 @@ import { computeDistanceNm, type Position } from '@drone-pilot/domain/values/pos
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
 import { useQuery } from '@tanstack/react-query';
+import { firstBy } from 'remeda';
 import { useUserSession } from '../../session/user-session';
 import { getCachedReports } from '../location/use-area-report';
 import { getNotamOptions } from './use-notams';
@@ -21,8 +22,8 @@ export function usePointNotams(position: Position): NotamReport | null {
     staleTime: MINUTE_MS,
     gcTime: 0,
   });
-  const savedReport = getCachedReports<NotamReport>(queryClient, path).findLast((report) =>
+  const savedReports = getCachedReports<NotamReport>(queryClient, path).filter((report) =>
     isReusable(report, computeDistanceNm(position, report.center)),
   );
-  return data ?? savedReport ?? null;
+  return data ?? firstBy(savedReports, [({ fetchedAt }) => fetchedAt, 'desc']) ?? null;
 }

@@ -1,6 +1,8 @@
 import { formatPosition, type Position } from '@drone-pilot/domain/values/position';
+import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useUserSession } from '../../session/user-session';
 import { fetchNearestPlaceName } from './nearest-place';
 
@@ -13,7 +15,8 @@ export function useNearestPlaceName(position: Position | null): string | null {
     queryFn: roundedPosition ? () => fetchNearestPlaceName(apiClient, roundedPosition) : skipToken,
     // A failed request gives null, and is repeated on reconnection.
     staleTime: ({ state }) => (state.data ? Infinity : 0),
-    gcTime: 0,
+    gcTime: HOUR_MS,
+    subscribed: useIsFocused(),
   });
   return data;
 }

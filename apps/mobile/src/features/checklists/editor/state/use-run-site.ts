@@ -4,14 +4,12 @@ import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transition
 import type { Position } from '@drone-pilot/domain/values/position';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
 import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useRecord } from '../../../../session/local-queries';
-import { useUserSession } from '../../../../session/user-session';
 import { useSiteAirspace } from '../../../airspace/airspace-queries';
 import { useBriefing } from '../../../briefing/use-briefing';
 import { selectJobSite } from '../../../location/select-job-site';
 import { useCurrentSite } from '../../../location/use-current-site';
-import { fetchNearestPlaceName } from '../../../search/nearest-place';
+import { useNearestPlaceName } from '../../../search/use-site-name';
 import { useWeather } from '../../../weather/use-weather';
 
 export interface RunSite extends SiteSnapshot {
@@ -27,7 +25,6 @@ export function useRunSite({
   authorization,
   startedAt,
 }: ChecklistRunFields): RunSite {
-  const { apiClient } = useUserSession();
   const currentSite = useCurrentSite();
   const {
     site,
@@ -41,12 +38,7 @@ export function useRunSite({
   const weather = useWeather(weatherPosition);
   const airspaceLookup = useSiteAirspace(position);
 
-  const devicePosition = site?.origin === 'device' ? roundPosition(site.position) : null;
-  const { data: nearestPlaceName } = useQuery({
-    queryKey: ['nearest-place-name', devicePosition],
-    queryFn: devicePosition ? () => fetchNearestPlaceName(apiClient, devicePosition) : skipToken,
-    gcTime: 0,
-  });
+  const nearestPlaceName = useNearestPlaceName(site?.origin === 'device' ? position : null);
   const jobSiteName =
     job && position && isSameSite(job.position, position) && (job.name || job.address);
   return {
