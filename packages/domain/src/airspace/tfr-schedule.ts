@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Position } from '../values/position';
 import { formatSiteTimestamp } from '../values/site-time';
 import { DAY_MS, formatZonedTimestamp, MINUTE_MS, timestampSchema } from '../values/time';
-import type { Period } from './airspace-area';
+import type { Period, TimeWindow } from './airspace-area';
 
 const dailyWindowSchema = z.object({
   /** Minutes after 00:00 UTC. The window crosses midnight unless `endMinute` is the greater. */
@@ -76,6 +76,23 @@ export function findActiveEndTime(schedules: TfrSchedule[], time: Date): Date | 
   if (!Number.isFinite(endMs)) return null;
   const isContinued = getScheduleStatus(schedules, new Date(endMs + MINUTE_MS)) === 'active';
   return isContinued ? null : new Date(endMs);
+}
+
+/** Lists the periods of `schedule` that may overlap `window`: one, or one for each daily window. */
+export function listActivePeriods(schedule: TfrSchedule, window: TimeWindow): Period[] {
+  if (!schedule.dailyWindow) return [{ startsAt: schedule.startsAt, endsAt: schedule.endsAt }];
+  const periods: Period[] = [];
+  // The search starts a day early, so that a period in progress keeps its start.
+  let startMs = findNextActiveMs(schedule, window.startTime.getTime() - DAY_MS);
+  while (startMs <= window.endTime.getTime()) {
+    const endMs = findEndMs(schedule, startMs);
+    periods.push({
+      startsAt: new Date(startMs).toISOString(),
+      endsAt: new Date(endMs).toISOString(),
+    });
+    startMs = findNextActiveMs(schedule, endMs + 1);
+  }
+  return periods;
 }
 
 /** A TFR between two of its windows is `upcoming`. */

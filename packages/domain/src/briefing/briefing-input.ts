@@ -34,7 +34,7 @@ export interface BriefingInput {
   /** The planned flight, for which schedules are judged. By default, the flight is now. */
   window?: TimeWindow;
   authorization?: Authorization | null;
-  pilot: Pick<ProfileFields, 'pilotCategory' | 'trainingDate'>;
+  pilot: Pick<ProfileFields, 'pilotCategory' | 'trainingDate' | 'windUnit'>;
   drone: DroneFields | null;
   /** `isFallback` must also be set if the device could not refresh the report. */
   weather: WeatherReport | null;

@@ -22,6 +22,10 @@ export function createWindow(startsAt: string, durationMs: number): StoredWindow
   return { startsAt, endsAt: new Date(Date.parse(startsAt) + durationMs).toISOString() };
 }
 
+export function getWindowDurationMs({ startsAt, endsAt }: StoredWindow): number {
+  return Date.parse(endsAt) - Date.parse(startsAt);
+}
+
 /** Formats a window in the time zone of `position`, as "Sat, Jan 9, 12:00 PM to 1:00 PM PST". */
 export function formatSiteWindow({ startsAt, endsAt }: StoredWindow, position: Position): string {
   const pattern = 'EEE, MMM d, h:mm a';

@@ -1,4 +1,6 @@
 import { difference, isTruthy, unique } from 'remeda';
+import { getWindUnit } from '../profile/profile';
+import { formatWindSpeed } from '../values/wind-speed';
 import { FLIGHT_CATEGORIES, type Conditions } from '../weather/conditions';
 import { findLowestBaseFt } from '../weather/flight-category';
 import { isMetarStale, type Metar } from '../weather/metar';
@@ -92,9 +94,10 @@ function assessForecast(periods: TafPeriod[], input: BriefingInput): Assessment 
   const currentWindKt = (metar && getPeakWindKt(metar)) ?? 0;
   const forecastWindKt = Math.max(...periods.map((period) => getPeakWindKt(period) ?? 0));
   if (!drone?.maxWindKt && forecastWindKt > currentWindKt) {
+    const speed = formatWindSpeed(forecastWindKt, getWindUnit(input.pilot));
     return {
       level: 'unknown',
-      detail: `Wind rises to ${forecastWindKt} kt, and your drone's limit isn't known.`,
+      detail: `Wind rises to ${speed}, and your drone's limit isn't known.`,
     };
   }
 

@@ -1,5 +1,8 @@
 import { MAX_DRONE_ALTITUDE_FT } from '../airspace/altitude';
+import { formatWindLimit } from '../fleet/wind-limit';
+import { getWindUnit } from '../profile/profile';
 import { computeDistanceNm } from '../values/position';
+import { formatWindSpeed } from '../values/wind-speed';
 import { computeCloudClearanceLimitFt } from '../weather/cloud-clearance';
 import { findLowestBaseFt } from '../weather/flight-category';
 import { isMetarStale, type Metar } from '../weather/metar';
@@ -78,14 +81,16 @@ export function checkWind(input: BriefingInput): Finding[] {
     const peakWindKt = getPeakWindKt(metar);
     if (peakWindKt === null) return { level: 'unknown', detail: 'Not reported.' };
 
-    const wind = metar.gustKt === null ? `${peakWindKt} kt` : `Gusts to ${peakWindKt} kt`;
+    const unit = getWindUnit(input.pilot);
+    const speed = formatWindSpeed(peakWindKt, unit);
+    const wind = metar.gustKt === null ? speed : `Gusts to ${speed}`;
     if (!input.drone?.maxWindKt) {
       return {
         level: 'unknown',
         detail: `${wind}. To compare it, use a fleet drone with a wind limit.`,
       };
     }
-    const limit = `${input.drone.maxWindKt} kt limit of ${input.drone.nickname}`;
+    const limit = `${formatWindLimit(input.drone, unit)} limit of ${input.drone.nickname}`;
     return peakWindKt > input.drone.maxWindKt
       ? { level: 'actionNeeded', detail: `${wind}, above the ${limit}. Wait for less wind.` }
       : { level: 'nothingFound', detail: `${wind} at the surface, within the ${limit}.` };

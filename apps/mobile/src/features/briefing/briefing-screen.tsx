@@ -1,8 +1,9 @@
 import { UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
-import { formatSiteWindow } from '@drone-pilot/domain/briefing/flight-window';
+import type { StoredWindow } from '@drone-pilot/domain/briefing/flight-window';
 import { formatPosition } from '@drone-pilot/domain/values/position';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { FindingRows } from '../../components/briefing/finding-rows';
 import { SiteStatusBanner } from '../../components/briefing/site-status-banner';
 import { ChoiceField } from '../../forms/choice-field';
@@ -12,9 +13,11 @@ import { Notice } from '../../ui/status/notice';
 import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
-import { Text } from '../../ui/text';
+import { ForecastTimeline } from '../forecast/forecast-timeline';
+import { WindowPicker } from '../forecast/window-picker';
+import { WindowWarnings } from '../forecast/window-warnings';
 import { AltitudeLimit } from './altitude-limit';
-import { useBriefingRoute } from './briefing-route';
+import { setBriefingWindow, useBriefingRoute } from './briefing-route';
 import { useBriefing } from './use-briefing';
 import { useBriefingDrone } from './use-briefing-drone';
 import { useBriefingRefresh } from './use-briefing-refresh';
@@ -28,14 +31,20 @@ export function BriefingScreen(): ReactNode {
   const drone = params.runId ? runDrone : selectedDrone;
   const briefing = useBriefing(position, drone, params.manualSiteName, window);
   const refreshBriefing = useBriefingRefresh();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const showWindow = useCallback((selectedWindow: StoredWindow) => {
+    setBriefingWindow(selectedWindow);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, []);
   if (!briefing) return <NotFoundScreen />;
 
   return (
-    <Screen title="Site briefing" onRefresh={refreshBriefing}>
+    <Screen title="Site briefing" onRefresh={refreshBriefing} scrollRef={scrollRef}>
       {briefing.hasSampleData && <SampleDataNotice />}
       <Section title="Site" detail={formatPosition(briefing.position)} isPadded>
-        {window && <Text variant="strong">{formatSiteWindow(window, briefing.position)}</Text>}
+        <WindowPicker position={briefing.position} window={window} onChange={setBriefingWindow} />
         <SiteStatusBanner briefing={briefing} />
+        <WindowWarnings briefing={briefing} />
         <AltitudeLimit briefing={briefing} />
         {!params.runId && selectedDrone && drones.length > 1 && (
           <ChoiceField
@@ -49,6 +58,14 @@ export function BriefingScreen(): ReactNode {
           />
         )}
       </Section>
+      {!params.runId && (
+        <ForecastTimeline
+          position={briefing.position}
+          drone={drone}
+          window={window}
+          onSelectWindow={showWindow}
+        />
+      )}
       <Notice tone="neutral" message={UNCHECKED_TOPICS_TEXT} />
       <Section title="Findings">
         <FindingRows briefing={briefing} findings={briefing.findings} hasLinks />

@@ -9,7 +9,7 @@ export const DATA_CREDITS_BY_SECTION: Record<string, DataCredit[]> = {
     {
       title: 'Weather',
       credit:
-        'NOAA Aviation Weather Center. The National Weather Service does not endorse this app.',
+        'NOAA Aviation Weather Center, and site forecasts of the National Weather Service, which does not endorse this app.',
       url: 'https://aviationweather.gov',
     },
     {

@@ -1,5 +1,8 @@
 import { MAX_DRONE_ALTITUDE_FT } from '../../airspace/altitude';
+import { formatWindLimit } from '../../fleet/wind-limit';
 import type { SiteForecastHour } from '../../forecast/site-forecast';
+import { getWindUnit } from '../../profile/profile';
+import { formatWindSpeed } from '../../values/wind-speed';
 import { computeLimitBelowCloudFt } from '../../weather/cloud-clearance';
 import { formatFahrenheit } from '../../weather/weather-format';
 import type { Finding } from '../briefing';
@@ -30,17 +33,19 @@ function getStrongestWindKt({ windKt, gustKt }: SiteForecastHour): number {
   return Math.max(windKt ?? 0, gustKt ?? 0);
 }
 
-function assessWind(hour: SiteForecastHour, { drone }: HourContext): Assessment {
+function assessWind(hour: SiteForecastHour, { pilot, drone }: HourContext): Assessment {
   if (hour.windKt === null && hour.gustKt === null) return NOT_FORECAST;
   const peakWindKt = getStrongestWindKt(hour);
-  const wind = `${hour.gustKt === null ? 'Wind of' : 'Gusts to'} ${peakWindKt} kt at the surface`;
+  const unit = getWindUnit(pilot);
+  const speed = formatWindSpeed(peakWindKt, unit);
+  const wind = `${hour.gustKt === null ? 'Wind of' : 'Gusts to'} ${speed} at the surface`;
   if (!drone?.maxWindKt) {
     return {
       level: 'unknown',
       detail: `${wind}. To compare it, use a fleet drone with a wind limit.`,
     };
   }
-  const limit = `${drone.maxWindKt} kt limit of ${drone.nickname}`;
+  const limit = `${formatWindLimit(drone, unit)} limit of ${drone.nickname}`;
   if (peakWindKt > drone.maxWindKt) {
     return { level: 'actionNeeded', detail: `${wind}, above the ${limit}. Pick another time.` };
   }

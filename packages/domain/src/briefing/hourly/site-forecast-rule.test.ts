@@ -55,6 +55,12 @@ it('names the strongest gust of the window', () => {
   expect(findByTitle(findings, 'wind').detail).toContain('Gusts to 30 kt');
 });
 
+it("gives the wind and the limit in the pilot's unit", () => {
+  const pilot = { pilotCategory: 'part107', windUnit: 'mph' };
+  const findings = checkTomorrow(buildForecastReport(), { pilot });
+  expect(findByTitle(findings, 'wind').detail).toMatch(/9 mph .* 23 mph limit/);
+});
+
 it('ignores the hours next to the window', () => {
   const findings = checkTomorrow(buildForecastReport({ 23: { gustKt: 30 }, 26: { gustKt: 30 } }));
   expect(findByTitle(findings, 'wind').level).toBe('nothingFound');

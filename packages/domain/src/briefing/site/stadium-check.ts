@@ -7,7 +7,7 @@ import { getFlightWindow, getLookaheadWindow, type SiteInput } from '../briefing
 import { INFORMATION, listMatches, type SiteCheck, type SiteResult } from './site-check';
 
 /** A listed end is nominal: overtime and weather delays extend a game. */
-const MAX_OVERRUN_MS = 3 * HOUR_MS;
+export const MAX_OVERRUN_MS = 3 * HOUR_MS;
 const RULE_TEXT = 'No flights within 3 NM from 1 hour before to 1 hour after a major event.';
 
 type StadiumResult = Omit<SiteResult, 'title'>;
@@ -65,13 +65,26 @@ function describeNextEvent(event: StadiumEvent, { position, currentTime }: SiteI
   return `Next listed event: ${event.name}, ${time}. ${RULE_TEXT}`;
 }
 
+function hasCurrentEventList({ airspace, currentTime }: SiteInput): boolean {
+  const feedStatus = airspace?.layers['stadium-events'];
+  return feedStatus ? !isLayerStale('stadium-events', feedStatus, currentTime) : false;
+}
+
+/** Returns the time from which a stadium at the site may have unlisted events. It can be infinite. */
+export function findEventListEndMs(input: SiteInput): number {
+  const endTimesMs = listMatches(input, ['venue', 'stadium']).map((match) => {
+    const lastEvent = match.kind === 'venue' ? match.area.events.at(-1) : undefined;
+    return lastEvent && hasCurrentEventList(input) ? Date.parse(lastEvent.startsAt) : -Infinity;
+  });
+  return Math.min(...endTimesMs);
+}
+
 function assessVenue(venueName: string, events: StadiumEvent[], input: SiteInput): StadiumResult {
   const results = events.flatMap((event) => assessEvent(event, venueName, input) ?? []);
   const eventResult = results.find(({ level }) => level === 'restricted') ?? results.at(-1);
   if (eventResult) return eventResult;
 
-  const feedStatus = input.airspace?.layers['stadium-events'];
-  if (!feedStatus || isLayerStale('stadium-events', feedStatus, input.currentTime)) {
+  if (!hasCurrentEventList(input)) {
     return assessUnknownSchedule(venueName, 'This device has no current event list');
   }
   const nextEvent = events.find(

@@ -10,7 +10,7 @@ import {
   formatTfrSchedule,
 } from '../../airspace/tfr-schedule';
 import { formatShortDistance } from '../../geometry/distance-text';
-import { computeDistanceNm } from '../../values/position';
+import { computeDistanceNm, type Position } from '../../values/position';
 import { formatSiteTime } from '../../values/site-time';
 import { joinDetails } from '../../values/text';
 import { FINDING_LEVELS } from '../briefing';
@@ -100,13 +100,17 @@ function listOutlinedResults(input: SiteInput): SiteResult[] {
   });
 }
 
-function assessTextOnlyTfr(tfr: Tfr, input: SiteInput): SiteResult[] {
+/** Returns the place near `sitePosition` that a TFR without an outline names. */
+export function findNamedPlace(tfr: Tfr, sitePosition: Position): { name: string } | undefined {
   const place = tfr.places?.find(
-    ({ position, radiusNm }) => computeDistanceNm(input.position, position) <= radiusNm,
+    ({ position, radiusNm }) => computeDistanceNm(sitePosition, position) <= radiusNm,
   );
-  if (!place || isWashingtonProcedure(tfr) || !overlapsWindow(tfr, getLookaheadWindow(input))) {
-    return [];
-  }
+  return place && !isWashingtonProcedure(tfr) ? place : undefined;
+}
+
+function assessTextOnlyTfr(tfr: Tfr, input: SiteInput): SiteResult[] {
+  const place = findNamedPlace(tfr, input.position);
+  if (!place || !overlapsWindow(tfr, getLookaheadWindow(input))) return [];
   return [
     {
       level: 'caution',
