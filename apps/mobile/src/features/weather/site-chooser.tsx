@@ -53,7 +53,7 @@ function ManualSiteRow({ site, isFallback, children }: ManualSiteRowProps): Reac
     <>
       <ListRow
         icon={MapPin}
-        title={`Place chosen ${site.chosenAt ? formatAge(site.chosenAt, currentTime) : 'earlier'}`}
+        title={`Chosen ${site.chosenAt ? formatAge(site.chosenAt, currentTime) : 'earlier'}`}
         subtitle="Your takeoff point may differ"
         trailing={
           <Text variant="label" color="accent">
