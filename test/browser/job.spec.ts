@@ -48,7 +48,7 @@ async function flyJob(page: Page) {
     }
   }
 
-  await tapWithoutScrolling(/^Roof survey/);
+  await tapWithoutScrolling('Start checklist: Roof survey');
   await waitForText(page, 'On this device');
   await tapWithoutScrolling('Start checklist');
   while (await passStep(page));

@@ -161,6 +161,7 @@ it('has the reports of a job that was never opened, offline and with their age',
 });
 
 it('opens directions to the position', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
   launchApp(device, await addJob(device));
 
   await pressButton('Directions');

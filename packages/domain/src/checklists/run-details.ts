@@ -17,11 +17,11 @@ export function formatRunTimestamp(
   return position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
 }
 
-function describeJob({ job, briefing, siteName }: ChecklistRunFields): string {
+function describePlannedSite({ job, briefing, siteName }: ChecklistRunFields): string {
   if (!job) return '';
   const distanceText = briefing && describeDistanceFromJob(job, briefing.position);
   const names = distanceText ? [`Checked ${distanceText}`] : [job.name, job.address];
-  return joinDetails([job.clientReference, ...names.filter((name) => name !== siteName)]);
+  return joinDetails(names.filter((name) => name !== siteName));
 }
 
 function describeRunAuthorization(run: ChecklistRunFields): string {
@@ -43,7 +43,8 @@ export function listRunDetails(run: ChecklistRunFields): { label: string; value:
       value: joinDetails([run.droneModel, DRONE_TYPE_LABELS[run.droneType], run.registration]),
     },
     { label: 'Site', value: joinDetails([run.siteName, coordinates]) || 'Not recorded' },
-    { label: 'Planned as', value: describeJob(run) },
+    { label: 'Planned site', value: describePlannedSite(run) },
+    { label: 'Client reference', value: run.job?.clientReference ?? '' },
     { label: 'Authorization', value: describeRunAuthorization(run) },
     { label: 'Started', value: formatRunTimestamp(run, run.startedAt) },
     { label: 'Completed', value: run.completedAt ? formatRunTimestamp(run, run.completedAt) : '' },

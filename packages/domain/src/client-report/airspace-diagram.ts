@@ -154,6 +154,7 @@ export function renderAirspaceDiagram(data: DiagramData): Html {
           />`,
       )}
       ${features.map((feature) => renderGridFeature(feature, position))}
+      <rect y="${VIEW_BOX_SIZE - 16}" width="${UNITS_PER_NM + 20}" height="16" fill="#fff" />
       <circle cx="${center}" cy="${center}" r="6" fill="#0a5566" stroke="#fff" stroke-width="2" />
       <path
         d="M10 ${VIEW_BOX_SIZE - 11}v5h${UNITS_PER_NM}v-5"

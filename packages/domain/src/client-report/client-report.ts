@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { sortBy, sumBy, unique } from 'remeda';
+import { partition, sortBy, sumBy, unique } from 'remeda';
 import {
   describeAltitudeLimit,
   describeManualSite,
@@ -29,14 +29,14 @@ import { DIAGRAM_CSS, renderAirspaceDiagram, type DiagramData } from './airspace
 const MAX_ENTRY_ROW_COUNT = 6;
 const MAX_NAMED_FINDING_COUNT = 6;
 
+/** Beside the flights, these details of the run would read as flight times. */
+const CHECKLIST_DETAIL_LABELS = ['Started', 'Completed', 'Risk'];
+
 const REPORT_CSS = `${RECORD_CSS}${DIAGRAM_CSS}
-  .report { font-size: 9pt; }
-  .report h2 { margin-top: 10pt; }
-  .report th { width: 72pt; }
-  .columns { display: flex; }
-  .columns > :first-child { flex: 1; margin-right: 14pt; }
-  .columns > .side { width: 200pt; }
-  .report .side th { width: 40pt; }
+  .report { font-size: 8.5pt; }
+  .report aside { float: right; width: 201pt; margin-left: 14pt; }
+  .report section { overflow: hidden; }
+  .report footer { clear: both; padding-top: 4pt; }
   .appendix { page-break-before: always; }`;
 
 export interface ClientReport {
@@ -88,7 +88,7 @@ function describeFlights(entries: FlightLogFields[]): string {
 
 function formatTakeoff({ date, startTime }: FlightLogFields): string {
   const time = startTime && format(parseISO(`${date}T${startTime}`), 'h:mm a');
-  return joinDetails([formatCalendarDate(date), time && `first takeoff ${time}`]);
+  return joinDetails([formatCalendarDate(date), time && `from ${time}`]);
 }
 
 function renderFlights(entries: FlightLogFields[]): Html {
@@ -126,25 +126,24 @@ function renderSectionResults(run: ChecklistRun): Html {
 export function renderClientReport({ run, entries, diagram, recordOptions }: ClientReport): string {
   const title = 'Flight report';
   const { briefing } = run;
+  const [checklistDetails, flightDetails] = partition(listRunDetails(run), ({ label }) =>
+    CHECKLIST_DETAIL_LABELS.includes(label),
+  );
   const body = html`<div class="report">
       ${renderHeader(run, title)}
-      <div class="columns">
-        <div>${renderDetailTable(listRunDetails(run))} ${briefing && renderStatus(briefing)}</div>
+      <aside>
         ${diagram && renderAirspaceDiagram(diagram)}
-      </div>
-      ${briefing && renderWeather(briefing)}
-      <div class="columns">
-        <div>
-          <h2>Flights</h2>
-          ${renderFlights(entries)}
-        </div>
-        <div class="side">
-          <h2>Pre-flight checklist</h2>
-          ${renderSectionResults(run)}
-        </div>
-      </div>
-      <p class="muted">${UNCHECKED_TOPICS_TEXT}</p>
-      <p class="muted">Drone Pilot Checklist · Record ${run.id}</p>
+        <h2>Flights</h2>
+        ${renderFlights(entries)}
+        <h2>Pre-flight checklist</h2>
+        ${renderDetailTable(checklistDetails)} ${renderSectionResults(run)}
+      </aside>
+      <section>${renderDetailTable(flightDetails)}</section>
+      <section>${briefing && renderStatus(briefing)}</section>
+      <section>${briefing && renderWeather(briefing)}</section>
+      <footer class="muted">
+        ${UNCHECKED_TOPICS_TEXT}<br />Drone Pilot Checklist · Record ${run.id}
+      </footer>
     </div>
     ${recordOptions && html`<div class="appendix">${renderRunRecord(run, recordOptions)}</div>`}`;
   return renderPrintDocument({ title, body, css: REPORT_CSS });

@@ -3,6 +3,7 @@ import { authorizationSchema, isSameSite } from '../briefing/authorization';
 import { storedWindowSchema, type StoredWindow } from '../briefing/flight-window';
 import { formatShortDistance } from '../geometry/distance-text';
 import type { ProfileFields } from '../profile/profile';
+import type { Place } from '../search/place';
 import { idSchema } from '../values/id';
 import {
   computeDistanceNm,
@@ -11,6 +12,9 @@ import {
   type Position,
 } from '../values/position';
 import { createTextSchema, MAX_NOTES_LENGTH, shortTextSchema } from '../values/text';
+import { getAgeMs, HOUR_MS } from '../values/time';
+
+const MAX_EARLY_ARRIVAL_MS = 2 * HOUR_MS;
 
 /** A planned flight. Without a window it is a saved site. */
 export const jobFieldsSchema = z.object({
@@ -59,19 +63,19 @@ export function getBriefedWindow({ window }: JobFields, currentTime: Date): Stor
   return window && window.endsAt >= currentTime.toISOString() ? window : null;
 }
 
+/** Returns whether a pilot at `position` has arrived for the upcoming `job`. */
+export function isJobDueAt(job: JobFields, position: Position, currentTime: Date): boolean {
+  if (!job.window || !isSameSite(job.position, position)) return false;
+  return getAgeMs(job.window.startsAt, currentTime) >= -MAX_EARLY_ARRIVAL_MS;
+}
+
 /** Returns text such as "3.2 NM from Roof survey", or null if `position` is at the site of `job`. */
 export function describeDistanceFromJob(job: JobSnapshot, position: Position): string | null {
   if (isSameSite(job.position, position)) return null;
   return `${formatShortDistance(computeDistanceNm(job.position, position))} from ${getJobTitle(job)}`;
 }
 
-/** Returns an empty string if `name` is absent or only repeats the coordinates. */
-export function getSiteName({
-  name,
-  position,
-}: {
-  name?: string | null;
-  position: Position;
-}): string {
-  return name && name !== formatPosition(position) ? name : '';
+/** Returns an empty string if `name` only repeats the coordinates. */
+export function getSiteName({ name, position }: Place): string {
+  return name !== formatPosition(position) ? name : '';
 }

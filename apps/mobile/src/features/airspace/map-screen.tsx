@@ -46,7 +46,9 @@ function MapContent({ lastSearchedPosition }: { lastSearchedPosition?: Position 
         onSelectPlace={selectPlace}
         onLocate={(position) => zoomToPoint({ position })}
       />
-      {pin && <PinPanel pin={pin} onConfirm={selectPoint} onClose={() => setPin(null)} />}
+      {pin && (
+        <PinPanel pin={pin} canSaveJob onConfirm={selectPoint} onClose={() => setPin(null)} />
+      )}
     </>
   );
 }

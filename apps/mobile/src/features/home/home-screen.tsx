@@ -1,8 +1,5 @@
-import { router } from 'expo-router';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useUserSession } from '../../session/user-session';
-import { Button } from '../../ui/controls/button';
 import { Screen } from '../../ui/layout/screen';
 import { BriefingCard } from '../briefing/briefing-card';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
@@ -16,6 +13,7 @@ import { WeatherCard } from '../weather/weather-card';
 import { AttentionSection } from './attention-section';
 import { NextStepsSection } from './next-steps-section';
 import { RecentFlightsSection } from './recent-flights-section';
+import { StartChecklistButton } from './start-checklist-button';
 import { TotalsCard } from './totals-card';
 
 export function HomeScreen(): ReactNode {
@@ -27,13 +25,7 @@ export function HomeScreen(): ReactNode {
     <Screen
       title={siteName ?? (site?.origin === 'device' ? 'Your position' : 'Home')}
       onRefresh={() => Promise.all([syncScheduler.requestSync(), refreshBriefing()])}
-      footer={
-        <Button
-          label="Start checklist"
-          icon={ClipboardCheck}
-          onPress={() => router.navigate('/checklist')}
-        />
-      }
+      footer={<StartChecklistButton position={site?.position ?? null} />}
     >
       <SiteChooser />
       {site && <BriefingCard site={site} />}

@@ -8,16 +8,14 @@ import { Button } from '../../ui/controls/button';
 import { openJob } from './job-routes';
 import { useJobNoun } from './use-job-noun';
 
-interface SaveJobButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'style'> {
+interface SaveJobButtonProps extends Pick<ComponentProps<typeof Button>, 'style'> {
+  /** Shortens the label to "Save". */
+  isCompact?: boolean;
   fields: Pick<JobFields, 'position'> & Partial<JobFields>;
 }
 
 /** Saves `fields` as a new job and opens it. */
-export function SaveJobButton({
-  fields,
-  variant = 'secondary',
-  style,
-}: SaveJobButtonProps): ReactNode {
+export function SaveJobButton({ fields, isCompact, style }: SaveJobButtonProps): ReactNode {
   const noun = useJobNoun();
   // The button stays on screen while the job opens, where a double tap would save a second one.
   const isFocused = useIsFocused();
@@ -28,9 +26,10 @@ export function SaveJobButton({
   });
   return (
     <Button
-      variant={variant}
+      variant="secondary"
       icon={CalendarPlus}
-      label={`Save as ${noun}`}
+      label={isCompact ? 'Save' : `Save as ${noun}`}
+      accessibilityLabel={`Save as ${noun}`}
       isDisabled={!isFocused}
       isBusy={saving.isPending}
       onPress={saving.mutate}

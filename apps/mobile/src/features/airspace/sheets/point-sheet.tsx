@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/controls/button';
 import { QueryContent } from '../../../ui/status/query-content';
+import { SaveJobButton } from '../../job-actions/save-job-button';
 import { useSiteName } from '../../search/use-site-name';
 import { useSiteAirspace } from '../airspace-queries';
 import { TfrListLink } from '../tfr-list/tfr-list-link';
@@ -38,6 +39,11 @@ export function PointSheet({ point, banners, onClose }: PointSheetProps): ReactN
       onClose={onClose}
       footer={
         <>
+          <SaveJobButton
+            isCompact
+            fields={{ position, name: siteName ?? '' }}
+            style={styles.action}
+          />
           <Button
             variant="secondary"
             label="NOTAMs here"
