@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { listBatteries } from '@drone-pilot/local-store/batteries/battery-repository';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildBattery,
   buildBatteryUse,
@@ -120,6 +120,17 @@ it("suggests the battery after that of the drone's last entry", async () => {
   await launchWithBatteries('/flight-timer', { entry: { batteryUses: [buildBatteryUse(2)] } });
 
   expect(await screen.findByRole('button', { name: /next.*Pack 3/ })).toBeOnTheScreen();
+});
+
+it('keeps a battery that is tapped right after the first takeoff', async () => {
+  await launchWithBatteries('/flight-timer');
+  const chip = await screen.findByRole('checkbox', { name: 'Pack 2' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Take off' }));
+  fireEvent.press(chip);
+
+  await screen.findByText('Battery of this flight');
+  expect(await screen.findByRole('checkbox', { name: 'Pack 2' })).toBeChecked();
 });
 
 it('credits each timed flight to its battery', async () => {

@@ -36,12 +36,14 @@ function computeCreditRatio(uses: BatteryUse[], flightCount: number): number {
   return sumBy(uses, (use) => use.flightCount) / Math.max(1, flightCount);
 }
 
-/** Gives each battery the share of the total time that its flights have of all flights. */
+/** Divides the total time by flights. It rounds running sums, so that the shares add up. */
 export function distributeMinutes(uses: BatteryUse[], totals: FlightTotals): BatteryUse[] {
-  return uses.map((use) => ({
-    ...use,
-    minutes: Math.round((totals.totalMinutes * use.flightCount) / totals.flightCount),
-  }));
+  function sumMinutes(useCount: number): number {
+    const flightCount = sumBy(uses.slice(0, useCount), (use) => use.flightCount);
+    return Math.round((totals.totalMinutes * flightCount) / totals.flightCount);
+  }
+
+  return uses.map((use, index) => ({ ...use, minutes: sumMinutes(index + 1) - sumMinutes(index) }));
 }
 
 /**

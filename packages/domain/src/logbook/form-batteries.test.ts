@@ -19,8 +19,8 @@ it('keeps timed figures while the totals are unchanged', () => {
 });
 
 it('divides a corrected total time by flights', () => {
-  expect(getFormBatteryUses({ ...TIMED_VALUES, totalMinutes: '40' })).toMatchObject([
-    { minutes: 20 },
+  expect(getFormBatteryUses({ ...TIMED_VALUES, totalMinutes: '41' })).toMatchObject([
+    { minutes: 21 },
     { minutes: 20 },
   ]);
 });

@@ -2,7 +2,7 @@ import type { BatteryReference } from '@drone-pilot/domain/batteries/battery-use
 import { cancelTakeoff } from '@drone-pilot/domain/flight-timer/flight-timer';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { confirmAction } from '../../platform/dialogs';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/status/notice';
@@ -52,7 +52,7 @@ export function FlightTimerScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId?: string }>();
   const query = useFlightTimer();
   const newTimer = useNewTimer(runId).data;
-  const [firstBatteries, setFirstBatteries] = useState<BatteryReference[]>([]);
+  const firstBatteriesRef = useRef<BatteryReference[]>(null);
   return (
     <Screen
       title="Flight timer"
@@ -62,7 +62,7 @@ export function FlightTimerScreen(): ReactNode {
             timer={query.data}
             variant="primary"
             runId={runId}
-            firstBatteries={firstBatteries}
+            getFirstBatteries={() => firstBatteriesRef.current ?? []}
           />
         )
       }
@@ -82,11 +82,7 @@ export function FlightTimerScreen(): ReactNode {
               {timer ? (
                 <TimerBatteries timer={timer} />
               ) : (
-                <FirstFlightBatteries
-                  runId={runId}
-                  value={firstBatteries}
-                  onChange={setFirstBatteries}
-                />
+                <FirstFlightBatteries runId={runId} selectionRef={firstBatteriesRef} />
               )}
             </Section>
             {timer?.takeoffAt === null && (

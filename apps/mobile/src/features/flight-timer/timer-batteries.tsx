@@ -6,24 +6,21 @@ import {
 } from '@drone-pilot/domain/batteries/battery-use';
 import { getTimedTotals, type FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer';
 import { findLastBatteryEntry } from '@drone-pilot/local-store/batteries/battery-repository';
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type RefObject } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
 import { BatteryPicker } from '../fleet/batteries/battery-picker';
 import { useBatteries } from '../fleet/batteries/use-batteries';
 import { useNewTimer, useTimerTransition } from './use-flight-timer';
 
-interface BatteryChoiceProps {
+interface FlightBatteryFieldsProps {
+  timer: FlightTimer;
   value: BatteryReference[];
   onChange: (references: BatteryReference[]) => void;
 }
 
 /** A suggestion takes a tap, so that no battery is credited with a flight by default. */
-function FlightBatteryFields({
-  timer,
-  value,
-  onChange,
-}: BatteryChoiceProps & { timer: FlightTimer }): ReactNode {
+function FlightBatteryFields({ timer, value, onChange }: FlightBatteryFieldsProps): ReactNode {
   const { droneId, batteryUses } = timer.entry;
   const batteries = useBatteries().data;
   const lastEntry = useLocalQuery(['log'], ['last-battery-entry', droneId], (store) =>
@@ -56,23 +53,40 @@ function FlightBatteryFields({
   );
 }
 
+function useBatteryTransition(): (batteries: BatteryReference[]) => void {
+  const applyTransition = useTimerTransition();
+  return (batteries) => applyTransition((timer) => ({ ...timer, batteries }));
+}
+
 /** The batteries of the current flight or, on the ground, of the next one. */
 export function TimerBatteries({ timer }: { timer: FlightTimer }): ReactNode {
-  const applyTransition = useTimerTransition();
-  return (
-    <FlightBatteryFields
-      timer={timer}
-      value={timer.batteries}
-      onChange={(batteries) => applyTransition((storedTimer) => ({ ...storedTimer, batteries }))}
-    />
-  );
+  const storeBatteries = useBatteryTransition();
+  return <FlightBatteryFields timer={timer} value={timer.batteries} onChange={storeBatteries} />;
+}
+
+interface FirstFlightBatteriesProps {
+  runId?: string;
+  /** Receives the selection, which the takeoff reads just before it stores the timer. */
+  selectionRef: RefObject<BatteryReference[] | null>;
 }
 
 /** The batteries of the first flight, before its takeoff creates the timer. */
 export function FirstFlightBatteries({
   runId,
-  ...choiceProps
-}: BatteryChoiceProps & { runId?: string }): ReactNode {
+  selectionRef,
+}: FirstFlightBatteriesProps): ReactNode {
   const timer = useNewTimer(runId).data;
-  return timer && <FlightBatteryFields timer={timer} {...choiceProps} />;
+  const storeBatteries = useBatteryTransition();
+  const [selection, setSelection] = useState<BatteryReference[]>([]);
+  useImperativeHandle(selectionRef, () => selection, [selection]);
+
+  function selectBatteries(batteries: BatteryReference[]): void {
+    setSelection(batteries);
+    // A takeoff may already have stored a timer that the screen does not show yet.
+    storeBatteries(batteries);
+  }
+
+  return (
+    timer && <FlightBatteryFields timer={timer} value={selection} onChange={selectBatteries} />
+  );
 }

@@ -21,8 +21,8 @@ interface TimerButtonsProps {
   /** The variant of Take off and Land. */
   variant: 'primary' | 'secondary';
   runId?: string;
-  /** The batteries of the takeoff that creates the timer. */
-  firstBatteries?: BatteryReference[];
+  /** Returns the batteries of the takeoff that creates the timer. */
+  getFirstBatteries?: () => BatteryReference[];
 }
 
 /** Land during a flight. Otherwise Take off, and the way to the logbook once a flight is timed. */
@@ -30,10 +30,10 @@ export function TimerButtons({
   timer,
   variant,
   runId,
-  firstBatteries = [],
+  getFirstBatteries,
 }: TimerButtonsProps): ReactNode {
   const currentTime = useCurrentTime();
-  const takeoff = useTakeoff(runId);
+  const takeoff = useTakeoff(runId, getFirstBatteries);
   const applyTransition = useTimerTransition();
   const isLockedOut = useTransitionLockout(timer);
   const isAirborne = Boolean(timer?.takeoffAt);
@@ -42,7 +42,7 @@ export function TimerButtons({
     // The pilot is watching the aircraft, not the screen.
     playHaptic('selection');
     if (isAirborne) applyTransition(recordLanding);
-    else takeoff.mutate(firstBatteries);
+    else takeoff.mutate();
   }
 
   return (

@@ -64,12 +64,15 @@ export function useNewTimer(runId?: string): UseQueryResult<FlightTimer> {
   return useLocalQuery(['run', 'log', 'drone'], ['new-timer', runId], useTimerFactory(runId));
 }
 
-/** Records a takeoff. The first one creates the timer, with the batteries that are passed in. */
-export function useTakeoff(runId?: string): UseMutationResult<void, Error, BatteryReference[]> {
+/** Records a takeoff. The first one creates the timer, with the result of `getFirstBatteries`. */
+export function useTakeoff(
+  runId?: string,
+  getFirstBatteries: () => BatteryReference[] = () => [],
+): UseMutationResult<void, Error, void> {
   const createTimer = useTimerFactory(runId);
-  return useLocalMutation(ERROR_TITLE, async (store, batteries: BatteryReference[]) => {
+  return useLocalMutation(ERROR_TITLE, async (store) => {
     const currentTime = store.clock.getCurrentTime();
-    const newTimer = { ...(await createTimer(store)), batteries };
+    const newTimer = { ...(await createTimer(store)), batteries: getFirstBatteries() };
     await updateFlightTimer(store, (timer) => recordTakeoff(timer ?? newTimer, currentTime));
   });
 }
