@@ -33,7 +33,7 @@ export async function inspectOfflineScreens(page: Page, inspectScreen: InspectSc
   await pressButton(page, 'Save');
   await inspectAfterText('Home', 'Weather unknown.');
   await pressButton(page, /Full briefing/);
-  await inspectAfterText('Briefing', 'Findings');
+  await inspectAfterText('Briefing', 'Before you fly');
   await pressButton(page, 'Go back');
 
   await pressButton(page, 'Start checklist');

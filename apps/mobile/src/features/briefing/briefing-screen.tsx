@@ -1,23 +1,16 @@
-import { UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
 import type { StoredWindow } from '@drone-pilot/domain/briefing/flight-window';
-import { formatPosition } from '@drone-pilot/domain/values/position';
 import { router } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { FindingRows } from '../../components/briefing/finding-rows';
-import { SiteStatusBanner } from '../../components/briefing/site-status-banner';
+import { StartRunButton } from '../../components/checklist/start-run-button';
 import { ChoiceField } from '../../forms/choice-field';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { useRecord } from '../../session/local-queries';
-import { Notice } from '../../ui/status/notice';
-import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { Screen } from '../../ui/layout/screen';
-import { Section } from '../../ui/layout/section';
 import { ForecastTimeline } from '../forecast/forecast-timeline';
-import { WindowPicker } from '../forecast/window-picker';
-import { WindowWarnings } from '../forecast/window-warnings';
-import { AltitudeLimit } from './altitude-limit';
 import { setBriefingWindow, useBriefingRoute } from './briefing-route';
+import { OpenFindingsSection, PassedChecksSection } from './finding-sections';
+import { SiteOverview } from './site-overview';
 import { useBriefing } from './use-briefing';
 import { useBriefingDrone } from './use-briefing-drone';
 import { useBriefingRefresh } from './use-briefing-refresh';
@@ -39,25 +32,32 @@ export function BriefingScreen(): ReactNode {
   if (!briefing) return <NotFoundScreen />;
 
   return (
-    <Screen title="Site briefing" onRefresh={refreshBriefing} scrollRef={scrollRef}>
-      {briefing.hasSampleData && <SampleDataNotice />}
-      <Section title="Site" detail={formatPosition(briefing.position)} isPadded>
-        <WindowPicker position={briefing.position} window={window} onChange={setBriefingWindow} />
-        <SiteStatusBanner briefing={briefing} />
-        <WindowWarnings briefing={briefing} />
-        <AltitudeLimit briefing={briefing} />
-        {!params.runId && selectedDrone && drones.length > 1 && (
-          <ChoiceField
-            label="Drone"
-            options={drones.map((drone) => ({ value: drone.id, label: drone.nickname }))}
-            value={selectedDrone.id}
-            onChange={(droneId) => {
-              selectDrone(droneId);
-              router.setParams({ droneId });
-            }}
+    <Screen
+      title="Site briefing"
+      onRefresh={refreshBriefing}
+      scrollRef={scrollRef}
+      footer={
+        !params.runId && (
+          <StartRunButton
+            label={`Start ${drone?.nickname ?? 'Multirotor'} checklist`}
+            request={{ aircraft: drone ?? 'multirotor' }}
           />
-        )}
-      </Section>
+        )
+      }
+    >
+      <SiteOverview briefing={briefing} drone={drone} />
+      {!params.runId && selectedDrone && drones.length > 1 && (
+        <ChoiceField
+          label="Drone"
+          options={drones.map((drone) => ({ value: drone.id, label: drone.nickname }))}
+          value={selectedDrone.id}
+          onChange={(droneId) => {
+            selectDrone(droneId);
+            router.setParams({ droneId });
+          }}
+        />
+      )}
+      <OpenFindingsSection briefing={briefing} />
       {!params.runId && (
         <ForecastTimeline
           position={briefing.position}
@@ -66,10 +66,7 @@ export function BriefingScreen(): ReactNode {
           onSelectWindow={showWindow}
         />
       )}
-      <Notice tone="neutral" message={UNCHECKED_TOPICS_TEXT} />
-      <Section title="Findings">
-        <FindingRows briefing={briefing} findings={briefing.findings} hasLinks />
-      </Section>
+      <PassedChecksSection briefing={briefing} />
     </Screen>
   );
 }

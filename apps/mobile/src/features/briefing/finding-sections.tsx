@@ -33,9 +33,14 @@ export function PassedChecksSection({ briefing }: { briefing: Briefing }): React
   return (
     <Section title="Also checked">
       <SectionBlock gap={SPACING.sm}>
-        {otherChecks.map(({ level, title, detail }) => (
-          <FindingLine key={title} level={level} title={title} detail={detail} />
-        ))}
+        {otherChecks.map(({ topic, level, title, detail }) =>
+          // The detail of a document already names it.
+          topic === 'documents' ? (
+            <FindingLine key={title} level={level} title={detail} />
+          ) : (
+            <FindingLine key={title} level={level} title={title} detail={detail} />
+          ),
+        )}
         {airspaceChecks.length > 0 && (
           <FindingLine
             level="nothingFound"
