@@ -2,11 +2,13 @@ import { chunk } from 'remeda';
 import { positionSchema, type Position } from '../values/position';
 import { normalizeText } from '../values/text';
 import { parseNmsFeature, type NmsFeature } from './nms-feature';
-import type { Circle, Notam, NotamCategory } from './notam';
+import type { Notam, NotamCategory } from './notam';
 import {
   computeEnclosingCircle,
   computeFilingMarginNm,
   findLocationInText,
+  findReferencedArea,
+  type AirportLookup,
 } from './notam-location';
 import { findScheduleInText } from './notam-schedule';
 import { classifyNotamText, unwrapParagraphs, unwrapText } from './notam-text';
@@ -23,8 +25,6 @@ const SUPERSEDED_NUMBER_PATTERN = /\bNOTAM[CR] (\S+)/;
 
 /** Keeps the ID of a record that has none within the size limit of a database index. */
 const MAX_DERIVED_ID_LENGTH = 600;
-
-export type AirportLookup = (locationId: string) => Position | undefined;
 
 /** A notice, with what the service says about its origin and its effect on other notices. */
 export interface NotamRecord {
@@ -60,15 +60,19 @@ function readFiledArea(
   feature: NmsFeature,
   category: NotamCategory,
   findAirport?: AirportLookup,
-): Circle | null {
+): Pick<Notam, 'filedArea' | 'referenceAirportId'> {
   const { location, text } = feature.notam;
   // The geometry of a center's notice is the center's own point, often 100 NM from the subject.
-  if (CENTER_ID_PATTERN.test(location) || NATIONWIDE_LOCATION_IDS.includes(location)) return null;
+  if (CENTER_ID_PATTERN.test(location) || NATIONWIDE_LOCATION_IDS.includes(location)) {
+    return findReferencedArea(unwrapText(text), findAirport);
+  }
 
   const positions = readGeometryPositions(feature);
   const airportPosition = positions.length === 0 ? findAirport?.(location) : undefined;
   const marginNm = category === 'other' ? 0 : computeFilingMarginNm(unwrapText(text), location);
-  return computeEnclosingCircle(airportPosition ? [airportPosition] : positions, marginNm);
+  return {
+    filedArea: computeEnclosingCircle(airportPosition ? [airportPosition] : positions, marginNm),
+  };
 }
 
 /** `scheduleField` can be absent, lack its hours, or read "Daily:1600-0500~DLY 1600-0500". */
@@ -125,7 +129,7 @@ export function parseNmsRecord(
       ...readEnd(feature, textVersions),
       schedule: readSchedule(fields.schedule, textVersions),
       ...findLocationInText(text),
-      filedArea: readFiledArea(feature, category, findAirport),
+      ...readFiledArea(feature, category, findAirport),
       isUnreadable: !fields.text || !fields.effectiveStart || !fields.effectiveEnd,
     },
     isCanceled:

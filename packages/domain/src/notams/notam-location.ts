@@ -11,10 +11,22 @@ const EXTENT_PATTERN = /(\d*\.?\d+) ?(?:NMR?|NAUTICAL MILES?)\b(?! [NSEW]{1,3}\b
 const BEARING_PATTERN = /(\d*\.?\d+) ?NM [NSEW]{1,3} (\w{3,4})\b/g;
 /** Matches "SLI334007.3": 7.3 NM from SLI on its radial 334. */
 const RADIAL_PATTERN = /\b([A-Z]{3})\d{3}(\d{3}(?:\.\d+)?)\b/g;
+/** Matches "RADIUS OF L08". */
+const CENTER_AIRPORT_PATTERN = /\bRADIUS OF (\w{3,4})\b/g;
 const PART_MARKER_PATTERN = /(END )?PART \d+ OF \d+ /g;
 
 /** An airspace notice is filed under an airport up to this far from its subject. */
 const FILING_MARGIN_NM = 5;
+/** A navaid is up to this far from the airport that has the same ID. */
+const NAVAID_MARGIN_NM = 5;
+
+export type AirportLookup = (locationId: string) => Position | undefined;
+
+/** A point that a notice gives by its distance from an airport or navaid. */
+interface Reference {
+  id: string;
+  offsetNm: number;
+}
 
 function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);
@@ -66,13 +78,37 @@ export function findLocationInText(text: string): Pick<Notam, 'area' | 'outlines
   };
 }
 
+function listReferences(text: string): Reference[] {
+  return [
+    ...[...text.matchAll(BEARING_PATTERN)].map(([, nm, id = '']) => ({ id, offsetNm: Number(nm) })),
+    ...[...text.matchAll(RADIAL_PATTERN)].map(([, id = '', nm]) => ({ id, offsetNm: Number(nm) })),
+    ...[...text.matchAll(CENTER_AIRPORT_PATTERN)].map(([, id = '']) => ({ id, offsetNm: 0 })),
+  ];
+}
+
 /** Returns how far from the filing airport `locationId` the airspace in `text` can extend. */
 export function computeFilingMarginNm(text: string, locationId: string): number {
-  const offsetsNm = [
-    ...[...text.matchAll(BEARING_PATTERN)].map(([, nm, id]) => (id === locationId ? nm : 0)),
-    ...[...text.matchAll(RADIAL_PATTERN)].map(([, id, nm]) => (id === locationId ? nm : 0)),
-  ];
-  return Math.max(FILING_MARGIN_NM, ...offsetsNm.map(Number)) + findMaxExtentNm(text);
+  const offsetsNm = listReferences(text)
+    .filter(({ id }) => id === locationId)
+    .map(({ offsetNm }) => offsetNm);
+  return Math.max(FILING_MARGIN_NM, ...offsetsNm) + findMaxExtentNm(text);
+}
+
+/** Locates `text` by the airports that it measures from. It has no area unless all are known. */
+export function findReferencedArea(
+  text: string,
+  findAirport?: AirportLookup,
+): Pick<Notam, 'filedArea' | 'referenceAirportId'> {
+  const references = listReferences(text);
+  const positions = references.flatMap(({ id }) => findAirport?.(id) ?? []);
+  if (references.length === 0 || positions.length < references.length) return { filedArea: null };
+
+  const maxOffsetNm = Math.max(...references.map(({ offsetNm }) => offsetNm));
+  const marginNm = NAVAID_MARGIN_NM + maxOffsetNm + findMaxExtentNm(text);
+  return {
+    filedArea: computeEnclosingCircle(positions, marginNm),
+    referenceAirportId: references[0]?.id,
+  };
 }
 
 /** Locates `notam` by `outlines` from a map layer. Without any, it returns `notam` unchanged. */
@@ -110,6 +146,6 @@ export function isNotamAtSite(notam: Notam, position: Position): boolean {
 export function describeNotamLocation(notam: Notam, position: Position): string {
   const distanceNm = computeNotamDistanceNm(notam, position);
   if (distanceNm === null) return 'location not given';
-  if (!notam.area) return `near ${notam.locationId}`;
+  if (!notam.area) return `near ${notam.referenceAirportId ?? notam.locationId}`;
   return isNotamAtSite(notam, position) ? 'at this site' : `${distanceNm.toFixed(1)} NM away`;
 }

@@ -29,8 +29,10 @@ export const notamSchema = z.object({
   area: circleSchema.nullable(),
   /** The exact shape inside `area`, where it is known. */
   outlines: z.array(polygonSchema).optional(),
-  /** The filing airport, with a margin for the subject. Null under an en route center. */
+  /** The filing airport or `referenceAirportId`, with a margin for the subject. */
   filedArea: circleSchema.nullable(),
+  /** For a notice under an en route center, the airport that `text` measures from. */
+  referenceAirportId: z.string().optional(),
   /** The record lacks a valid text or period: `fullText` is raw, and the times are not its own. */
   isUnreadable: z.boolean().optional(),
 });

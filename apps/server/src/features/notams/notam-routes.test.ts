@@ -1,6 +1,7 @@
 import { createFakeNotamSource } from '@drone-pilot/dev-server/fakes/fake-notam-source';
 import { SURFACE } from '@drone-pilot/domain/airspace/altitude';
 import { buildCircle } from '@drone-pilot/domain/geometry/geometry';
+import { describeNotamLocation } from '@drone-pilot/domain/notams/notam-location';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { createTestMirror } from '@drone-pilot/test/notam-mirror/test-mirror';
 import { buildNmsFeature } from '@drone-pilot/test/support/builders/provider-report-builders';
@@ -46,6 +47,21 @@ it('lists the unlocated notices of the region and the nation only', async () => 
   );
   const { notams } = await mirror.searchNotams();
   expect(notams.map((notam) => notam.locationId)).toEqual(['FDC', 'ZOA', 'SFO']);
+});
+
+it.each([
+  ['2NM RADIUS OF OAK230008.5', ['near OAK']],
+  ['10NM RADIUS OF HAF', ['near HAF']],
+  ['RNO239009 TO RNO203003 TO RNO187006 TO POINT OF ORIGIN', []],
+  ['RNO239009 TO SAU203003', ['location not given']],
+])("describes a center's notice for %s as %j", async (areaText, expectedLocations) => {
+  const text = `AIRSPACE UAS WI AN AREA DEFINED AS ${areaText} SFC-400FT AGL`;
+  const mirror = await loadMirror(buildNmsFeature({ location: 'ZOA', text }));
+  const { notams, center } = await mirror.searchNotams();
+  const centerNotams = notams.filter(({ locationId }) => locationId === 'ZOA');
+  expect(centerNotams.map((notam) => describeNotamLocation(notam, center))).toEqual(
+    expectedLocations,
+  );
 });
 
 const PERIOD = { startsAt: null, endsAt: null };
