@@ -11,7 +11,11 @@ const PAIR_PATTERN = new RegExp(`^${ANGLE}(?: ?([NSEW])[ ,]*|[ ,]+)${ANGLE} ?([N
 /** DDMM or DDMMSS without separators, as in a NOTAM. */
 const COMPACT_ANGLE_PATTERN = /^(\d{2,3})(\d\d)?(\d\d(?:\.\d+)?)$/;
 const DECIMAL_COMMA_PATTERN = /^([^\d.]*\d+),(\d+[^\d.]+\d+),(\d+[^\d.]*)$/;
-const IGNORED_TEXT_PATTERN = /(?:[\s°º˚'′‘’"″“”:=()[\]]|LAT(?:ITUDE)?|LON(?:GITUDE|G)?|LNG|DEG)+/g;
+/** Matches "37-46-29", the form in the FAA's publications. */
+const HYPHENATED_ANGLE_PATTERN = /\b(\d{1,3})-(\d\d)-(\d\d)(?!\d)/g;
+/** Includes the invisible direction marks that a phone copies with the text. */
+const IGNORED_TEXT_PATTERN =
+  /(?:[\s\u200E\u200F\u202A-\u202E°º˚'′‘’"″“”:=()[\]]|LAT(?:ITUDE)?|LON(?:GITUDE|G)?|LNG|DEG)+/g;
 
 /** Returns `text` in the form of PAIR_PATTERN, if it is a pair of coordinates. */
 function normalizePairText(text: string): string {
@@ -19,6 +23,7 @@ function normalizePairText(text: string): string {
     .toUpperCase()
     .replace(DECIMAL_COMMA_PATTERN, '$1.$2.$3')
     .replace(/[−–]/g, '-')
+    .replace(HYPHENATED_ANGLE_PATTERN, '$1 $2 $3')
     .replace(/[;/]/g, ',')
     .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word.charAt(0))
     .replace(IGNORED_TEXT_PATTERN, ' ')

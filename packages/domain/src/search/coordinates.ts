@@ -3,6 +3,9 @@ import { parseCoordinatePair } from './coordinate-pair';
 import { containsLink, parseMapLink } from './map-link';
 import type { Place } from './place';
 
+/** Decimal degrees inside a sentence. Other pairs of numbers there have fewer decimals. */
+const EMBEDDED_PAIR_PATTERN = /-?\b\d\d\.\d{3,}[, ]+-\d{2,3}\.\d{3,}/;
+
 export function createCoordinatesPlace(position: Position): Place {
   return { kind: 'coordinates', name: formatPosition(position), detail: 'Coordinates', position };
 }
@@ -10,7 +13,8 @@ export function createCoordinatesPlace(position: Position): Place {
 /** As `parseCoordinates`, with the result as a search result. */
 export function parseCoordinatesPlace(text: string): Place | null {
   if (!containsLink(text)) {
-    const position = parseCoordinatePair(text);
+    const [embeddedPair = ''] = EMBEDDED_PAIR_PATTERN.exec(text) ?? [];
+    const position = parseCoordinatePair(text) ?? parseCoordinatePair(embeddedPair);
     return position && createCoordinatesPlace(position);
   }
   const link = parseMapLink(text);

@@ -9,6 +9,8 @@ const PIN_PATTERNS = [
   /!3d([-\d.]+)!4d([-\d.]+)(?!.*!3d)/,
   /[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?([^&#(]+)/,
   /\/(?:place|search)\/([^/?]+)/,
+  // The destination of a route is its last stop.
+  /\/dir\/.*\/([^/]+)\/@/,
   /[?&]ll=([^&#]+)/,
   /[?&]mlat=([-\d.]+)&mlon=([-\d.]+)/,
   // "geo:0,0?q=…" has no position of its own.

@@ -19,12 +19,15 @@ it.each([
   expect(parseSearchQuery(text).kind).toBe(expectedKind);
 });
 
-it('omits a business name before an address', () => {
-  expect(parseSearchQuery('Acme Roofing, 12 Main St,\nOakland')).toEqual({
-    kind: 'address',
-    text: '12 Main St, Oakland',
-  });
-});
+it.each(['Acme Roofing,', 'Address:', 'The job is at'])(
+  'omits "%s" before an address',
+  (prefix) => {
+    expect(parseSearchQuery(`${prefix} 12 Main St,\nOakland`)).toEqual({
+      kind: 'address',
+      text: '12 Main St, Oakland',
+    });
+  },
+);
 
 it.each([
   ['https://maps.google.com/?q=37.7749,-122.4194', 'coordinates'],

@@ -6,8 +6,8 @@ import { MAX_SEARCH_TEXT_LENGTH, type Place } from './place';
 export const MAX_SEARCH_INPUT_LENGTH = 2000;
 const MIN_NAME_LENGTH = 2;
 
-/** A house number, such as 12, 12B, 40-15 or N4521, and a street, at the start or after a comma. */
-const STREET_ADDRESS_PATTERN = /(?:^|, ?)([NSEW]?\d[\w-]* .*[a-z]{2}.*)/i;
+/** A house number (12, 12B, 40-15, N4521) and a street, at the start or after ",", ":" or "at". */
+const STREET_ADDRESS_PATTERN = /(?:^|, ?|: |\bat )([NSEW]?\d[\w-]* .*[a-z]{2}.*)/i;
 const PARTIAL_COORDINATES_PATTERN = /\d\.\d|[°º]|\d[ ,]+-?\d|\d{6}/;
 
 /** Only a name or an address is sent to the server. */
