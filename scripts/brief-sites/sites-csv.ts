@@ -2,7 +2,12 @@ import { positionSchema, type Position } from '@drone-pilot/domain/values/positi
 import { parseISO } from 'date-fns/parseISO';
 import Papa from 'papaparse';
 
-const COLUMN_NAMES = ['lat', 'lon', 'time'];
+const COLUMN_PATTERNS = {
+  lat: /^lat(itude)?\b/i,
+  lon: /^(lon|long|longitude|lng)\b/i,
+  time: /^(date[ _/]?)?time(stamp)?( \(UTC\))?$/i,
+};
+const COLUMN_NAMES = Object.keys(COLUMN_PATTERNS);
 const TIME_PATTERN = /^(\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::[\d.]+)?) ?(?:Z|UTC|([+-][\d:]+))?$/i;
 
 export interface Site {
@@ -17,9 +22,16 @@ function parseTime(text: string, currentTime: Date): Date {
   return parseISO(localTime.toUpperCase() + offset);
 }
 
+function normalizeColumnName(headerCell: string): string {
+  const column = Object.entries(COLUMN_PATTERNS).find(([, pattern]) =>
+    pattern.test(headerCell.trim()),
+  );
+  return column?.[0] ?? headerCell;
+}
+
 function isHeader(line: string): boolean {
-  const words = line.toLowerCase().split(/\W+/);
-  return COLUMN_NAMES.every((name) => words.includes(name));
+  const names = line.split(/[,;\t|"]/).map(normalizeColumnName);
+  return COLUMN_NAMES.every((name) => names.includes(name));
 }
 
 /** Throws an error that names the first invalid site. Lines above the header are skipped. */
@@ -34,7 +46,7 @@ export function parseSitesCsv(csvText: string, currentTime: Date): Site[] {
     {
       header: true,
       skipEmptyLines: 'greedy',
-      transformHeader: (name) => name.trim().toLowerCase(),
+      transformHeader: normalizeColumnName,
       transform: (cell) => cell.trim(),
     },
   );
@@ -59,5 +71,5 @@ export function parseSitesCsv(csvText: string, currentTime: Date): Site[] {
 }
 
 function parseDegrees(text: string): number {
-  return text === '' ? NaN : Number(text.replace(',', '.'));
+  return text === '' ? NaN : Number(text.replace(',', '.').replace('−', '-'));
 }
