@@ -129,6 +129,16 @@ it('keeps the history of a deleted drone', async () => {
   expect(await screen.findByText('Replaced the arm')).toBeOnTheScreen();
 });
 
+it('warns that the PDF may lack flights if the sync fails', async () => {
+  const alertSpy = answerAlertsWith('Cancel');
+  const device = await launchAircraft();
+  device.setOnline(false);
+
+  await pressButton('Share as PDF');
+
+  await waitFor(() => expect(alertSpy.mock.lastCall?.[0]).toBe('Flights may be missing'));
+});
+
 it('shares the aircraft as a PDF', async () => {
   const { services } = await launchAircraft({ defect: buildDefect() });
 

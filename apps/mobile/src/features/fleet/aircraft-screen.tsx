@@ -7,6 +7,7 @@ import {
   type AircraftRecords,
 } from '@drone-pilot/domain/maintenance/aircraft-report';
 import { listBatteriesWithStatistics } from '@drone-pilot/local-store/batteries/battery-repository';
+import { findAircraftRecords } from '@drone-pilot/local-store/repositories/aircraft-repository';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -28,6 +29,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Notice } from '../../ui/status/notice';
 import { QueryContent } from '../../ui/status/query-content';
 import { DroneBatteriesSection } from './batteries/drone-batteries-section';
+import { syncBeforeExport } from '../logbook/sync-before-export';
 import { useAircraftRecords, useCurrentDate } from '../maintenance/maintenance-queries';
 import { RecentlyDeletedLink } from '../maintenance/recently-deleted-link';
 import { useWindUnit } from '../profile/use-wind-unit';
@@ -54,19 +56,25 @@ function createMaintenanceActions(droneId: string): MaintenanceActions {
 
 function AircraftPage({ records }: { records: AircraftRecords }): ReactNode {
   const { documents } = useAppServices();
-  const { syncScheduler } = useUserSession();
+  const session = useUserSession();
   const windUnit = useWindUnit();
   const report = buildAircraftReport(records, useCurrentDate());
   const { droneId, droneNickname } = report.reference;
   const isInFleet = report.drone !== null;
   const removalText = describeRemoval(report);
   const sharing = useLocalMutation("Couldn't share the record", async (store) => {
+    if (!(await syncBeforeExport(session))) return;
+    const syncedRecords = (await findAircraftRecords(store, droneId)) ?? records;
     const batteries = isInFleet
       ? listFittingBatteries(await listBatteriesWithStatistics(store), droneId)
       : [];
     await documents.sharePdf(
       `aircraft-${report.currentDate}.pdf`,
-      renderAircraftDocument(report, windUnit, batteries),
+      renderAircraftDocument(
+        buildAircraftReport(syncedRecords, report.currentDate),
+        windUnit,
+        batteries,
+      ),
     );
   });
 
@@ -103,7 +111,7 @@ function AircraftPage({ records }: { records: AircraftRecords }): ReactNode {
         headerActions={headerActions}
         topBar={<AircraftTotals report={report} />}
         footer={footer}
-        onRefresh={syncScheduler.requestSync}
+        onRefresh={session.syncScheduler.requestSync}
       >
         {removalText !== null && <Notice tone="neutral" message={removalText} />}
         <MaintenanceSection
