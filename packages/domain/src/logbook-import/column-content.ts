@@ -51,7 +51,7 @@ function isSplitDuration(hoursColumn: TableColumn, minutesColumn: TableColumn): 
 }
 
 /** A "Sim" column holds either times or flags, such as Yes or 1. */
-function holdsSimulatorTime({ name, sampleCells }: TableColumn): boolean {
+function containsSimulatorTime({ name, sampleCells }: TableColumn): boolean {
   if (/time/i.test(name) || !isEmpty(parseHeaderUnits(name))) return true;
   return sampleCells.some((cell) => /^[\d.:]/.test(cell) && parseSimulatorCell(cell) === null);
 }
@@ -64,7 +64,7 @@ export function canHoldField(
   totalColumn?: TableColumn,
 ): boolean {
   if (field === 'wholeHours') return !!totalColumn && isSplitDuration(column, totalColumn);
-  if (field === 'simulatorMinutes') return holdsSimulatorTime(column);
+  if (field === 'simulatorMinutes') return containsSimulatorTime(column);
   if (field === 'totalMinutes') {
     return !isMonotonicTotal(column) && !allColumns.some((other) => isSplitDuration(column, other));
   }
