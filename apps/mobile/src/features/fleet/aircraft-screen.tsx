@@ -29,7 +29,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Notice } from '../../ui/status/notice';
 import { QueryContent } from '../../ui/status/query-content';
 import { DroneBatteriesSection } from './batteries/drone-batteries-section';
-import { syncBeforeExport } from '../logbook/sync-before-export';
+import { syncBeforeExport } from '../../session/sync-before-export';
 import { useAircraftRecords, useCurrentDate } from '../maintenance/maintenance-queries';
 import { RecentlyDeletedLink } from '../maintenance/recently-deleted-link';
 import { useWindUnit } from '../profile/use-wind-unit';

@@ -5,7 +5,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useAppServices } from '../../app-services';
 import { useLocalMutation } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
-import { syncBeforeExport } from './sync-before-export';
+import { syncBeforeExport } from '../../session/sync-before-export';
 
 /** Shares the entries that match a filter as a CSV file. `{}` exports the whole logbook. */
 export function useCsvExport(): UseMutationResult<void, Error, LocalLogbookFilter> {

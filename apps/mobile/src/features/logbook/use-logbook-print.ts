@@ -12,7 +12,7 @@ import { showAlert } from '../../platform/dialogs';
 import { useLocalMutation } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 import { useProfile } from '../profile/profile-context';
-import { syncBeforeExport } from './sync-before-export';
+import { syncBeforeExport } from '../../session/sync-before-export';
 
 const LIMIT_MESSAGE = `One PDF holds up to ${formatCount(MAX_PRINTED_ENTRY_COUNT, 'entry', 'entries')}. Choose a date range and print it in parts.`;
 

@@ -4,7 +4,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useAppServices } from '../../app-services';
 import { useLocalMutation } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
-import { syncBeforeExport } from '../logbook/sync-before-export';
+import { syncBeforeExport } from '../../session/sync-before-export';
 
 /** Shares every record of the account as one JSON file. */
 export function useDataExport(): UseMutationResult<void, Error, void> {

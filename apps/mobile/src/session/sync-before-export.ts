@@ -1,7 +1,7 @@
 import { isFirstDownloadComplete } from '@drone-pilot/local-store/sync/sync-checkpoint';
-import { confirmAction } from '../../platform/dialogs';
-import { attemptSync } from '../../session/attempt-sync';
-import type { UserSession } from '../../session/user-session';
+import { confirmAction } from '../platform/dialogs';
+import { attemptSync } from './attempt-sync';
+import type { UserSession } from './user-session';
 
 const DOWNLOAD_INCOMPLETE_MESSAGE =
   "Your logbook hasn't finished downloading. The file will have only the flights that are on this device so far.";
