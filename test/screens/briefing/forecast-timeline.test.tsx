@@ -60,7 +60,7 @@ it('briefs the hour that the pilot taps', async () => {
   await addDrone();
   stubForecast();
   launchApp(device, BRIEFING_PATH);
-  await pressButton(new RegExp(`^${formatTestDay('EEEE, MMM d')}\\.`));
+  await pressButton(new RegExp(`^${formatTestDay('EEE d MMM')}\\.`));
 
   await pressButton(/^Brief 3 PM/);
 

@@ -80,7 +80,7 @@ export function DayRow({ date, hours, isExpanded, onPress }: DayRowProps): React
   );
   return (
     <Touchable
-      aria-label={[format(day, 'EEEE, MMM d'), ...ratingRanges.map(describeRange)].join('. ')}
+      aria-label={[format(day, 'EEE d MMM'), ...ratingRanges.map(describeRange)].join('. ')}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={[layoutStyles.row, styles.row]}
