@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getAircraftReference } from '@drone-pilot/domain/fleet/aircraft-reference';
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import type { RecordFields, RecordType } from '@drone-pilot/domain/sync/record-types';
 import { SYNC_PROTOCOL_VERSION, type SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
@@ -12,6 +13,7 @@ import {
   createSampleIncident,
   createSampleUses,
 } from './sample-batteries-and-incident';
+import { createSampleMaintenance } from './sample-maintenance';
 
 const CERTIFICATE_NUMBER = '0000000';
 
@@ -64,6 +66,12 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
     changes.push(createChange('drone', droneId, { ...drone, serial: null, retired: false }));
     const batteries = createSampleBatteries(droneId, drone.model);
     changes.push(...batteries.map(({ id, ...fields }) => createChange('battery', id, fields)));
+    if (drone.type === 'multirotor') {
+      const aircraft = getAircraftReference({ ...drone, id: droneId });
+      changes.push(
+        ...createSampleMaintenance(aircraft, currentTime).map((record) => createChange(...record)),
+      );
+    }
 
     for (let index = 0; index < FLIGHTS_PER_DRONE; index++) {
       const flightTime = new Date(currentTime.getTime() - (1 + index * intervalDays) * DAY_MS);

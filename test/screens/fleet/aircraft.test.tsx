@@ -17,8 +17,8 @@ async function launchAircraft(recordsByType = {}, droneOverrides = {}) {
   return device;
 }
 
-async function switchOn(name: string) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
+async function enableSwitch(label: string) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', true);
 }
 
 it('adds earlier hours to the logged ones', async () => {
@@ -42,7 +42,7 @@ it('adds a task that counts from new', async () => {
   await pressButton('Add task');
   await fillField('What to do', 'Replace propellers');
   await fillField('Flights', '100');
-  await switchOn('Never done on this drone');
+  await enableSwitch('Never done on this drone');
 
   await saveForm();
 
@@ -54,7 +54,7 @@ it('adds a task that counts from new', async () => {
 it('restarts a task with a service entry', async () => {
   await launchAircraft({ maintenanceTask: buildTask(), log: buildLog({ totalMinutes: 700 }) });
   await pressButton('Log service');
-  await switchOn('Replace propellers');
+  await enableSwitch('Replace propellers');
 
   await saveForm();
 
@@ -80,7 +80,7 @@ it('says that a service entry leaves the drone grounded', async () => {
 it('clears a defect with a service entry', async () => {
   await launchAircraft({ defect: buildDefect() });
   await pressButton('Log service');
-  await switchOn('Cracked arm');
+  await enableSwitch('Cracked arm');
   await fillField('Work done', 'Replaced the arm');
 
   await saveForm();

@@ -21,7 +21,10 @@ function renderDetails(report: AircraftReport, windUnit: WindUnit): Html {
     ...listAircraftDetails(report, windUnit),
     { label: 'Total hours', value: formatHours(totalUsage.totalMinutes) },
     { label: 'Total flights', value: totalUsage.flightCount },
-    { label: 'Last flight', value: lastFlightDate ? formatCalendarDate(lastFlightDate) : 'None' },
+    {
+      label: 'Last flight',
+      value: lastFlightDate ? formatCalendarDate(lastFlightDate) : 'None logged',
+    },
   ];
   return html`<table class="details">
     ${details.map(

@@ -1,10 +1,13 @@
 import { firstBy } from 'remeda';
 import type { ChecklistRunFields } from '../checklists/checklist-run';
 import type { ChecklistItem, ChecklistSection, SectionKey } from '../checklists/checklist-template';
+import type { AircraftAlert } from '../fleet/aircraft-alert';
 
 const AIRCRAFT_SECTION_KEYS: SectionKey[] = ['visual', 'controls', 'battery'];
 const DOCUMENTS_ITEM_KEY = 'documents';
 export const DEFAULT_ITEM_KEY = 'airframe';
+
+type RunAnswers = Pick<ChecklistRunFields, 'sections' | 'answers'>;
 
 export interface FailedItem extends ChecklistItem {
   note: string;
@@ -18,13 +21,20 @@ export function listAircraftItems(sections: ChecklistSection[]): ChecklistItem[]
     .filter((item) => item.key !== DOCUMENTS_ITEM_KEY);
 }
 
-export function listFailedAircraftItems(
-  run: Pick<ChecklistRunFields, 'sections' | 'answers'>,
-): FailedItem[] {
+export function listFailedAircraftItems(run: RunAnswers): FailedItem[] {
   return listAircraftItems(run.sections).flatMap((item) => {
     const answer = run.answers[item.key];
     return answer?.result === 'fail' ? { ...item, note: answer.note } : [];
   });
+}
+
+export function isFailedAircraftItem(run: RunAnswers, itemKey: string): boolean {
+  return listFailedAircraftItems(run).some(({ key }) => key === itemKey);
+}
+
+/** Lists the alerts beside the item `itemKey`. An alert without an item is beside the airframe's. */
+export function listItemAlerts(alerts: AircraftAlert[], itemKey: string): AircraftAlert[] {
+  return alerts.filter((alert) => (alert.checklistItemKey ?? DEFAULT_ITEM_KEY) === itemKey);
 }
 
 /** Returns the first four letters of each word, so that "props" matches "Propellers". */

@@ -119,7 +119,10 @@ describe('the history', () => {
 
   it("dates a failed check in the site's time zone", async () => {
     const { addRecord, getReport } = await createAircraft();
-    const guamSite = { lat: 13.48, lon: 144.8, startedAt: '2027-01-05T15:00:00.000Z' };
+    const guamSite = {
+      areaPosition: { lat: 13.48, lon: 144.8 },
+      startedAt: '2027-01-05T15:00:00.000Z',
+    };
     await addRecord('run', buildNoGoRun({ motors: { result: 'fail' } }, guamSite));
     expect((await getReport()).history).toMatchObject([{ date: '2027-01-06' }]);
   });

@@ -26,18 +26,17 @@ import {
 
 function getRunDate({
   startedAt,
-  lat,
-  lon,
-}: Pick<ChecklistRun, 'startedAt' | 'lat' | 'lon'>): string {
-  return lat === null || lon === null
-    ? getLocalDate(new Date(startedAt))
-    : getSiteDate(startedAt, { lat, lon });
+  briefing,
+  areaPosition,
+}: Pick<ChecklistRun, 'startedAt' | 'briefing' | 'areaPosition'>): string {
+  const position = briefing?.position ?? areaPosition;
+  return position ? getSiteDate(startedAt, position) : getLocalDate(new Date(startedAt));
 }
 
 async function readFailedChecks(executor: QueryExecutor, droneId: string): Promise<FailedCheck[]> {
-  const { id, startedAt, lat, lon, sections, answers } = runs;
+  const { id, startedAt, briefing, areaPosition, sections, answers } = runs;
   const noGoRuns = await executor
-    .select({ id, startedAt, lat, lon, sections, answers })
+    .select({ id, startedAt, briefing, areaPosition, sections, answers })
     .from(runs)
     .where(and(eq(runs.droneId, droneId), eq(runs.outcome, 'noGo')));
   return noGoRuns.flatMap((run) =>

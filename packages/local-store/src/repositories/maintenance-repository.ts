@@ -1,6 +1,7 @@
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import { addPriorUsage, type FlightUsage } from '@drone-pilot/domain/fleet/drone-statistics';
 import type { MaintenanceRecords } from '@drone-pilot/domain/maintenance/aircraft-status';
+import type { Defect } from '@drone-pilot/domain/maintenance/defect';
 import { findIntervalStart, type IntervalStart } from '@drone-pilot/domain/maintenance/task-status';
 import { and, eq, gt, gte, inArray, max, or, sum } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
@@ -85,4 +86,19 @@ export function getFleetMaintenance(
     }
     return recordsByDroneId;
   });
+}
+
+/** Returns the defect that was recorded for the item `itemKey` of the run `runId`, or null. */
+export async function findRunDefect(
+  store: LocalStore,
+  runId: string,
+  itemKey: string,
+): Promise<Defect | null> {
+  const [defect] = await store.database.runQuery((executor) =>
+    executor
+      .select()
+      .from(defects)
+      .where(and(eq(defects.checklistRunId, runId), eq(defects.checklistItemKey, itemKey))),
+  );
+  return defect ?? null;
 }

@@ -11,7 +11,7 @@ import { FigureBand } from '../../ui/layout/figure-band';
 import { Section } from '../../ui/layout/section';
 
 function formatLastFlight({ lastFlightDate, currentDate }: AircraftReport): string {
-  if (lastFlightDate === null) return 'None';
+  if (lastFlightDate === null) return '–';
   const currentYearSuffix = `, ${currentDate.slice(0, 4)}`;
   return formatCalendarDate(lastFlightDate).replace(currentYearSuffix, '');
 }

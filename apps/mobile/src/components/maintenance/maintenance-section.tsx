@@ -5,7 +5,6 @@ import {
 import type { Defect } from '@drone-pilot/domain/maintenance/defect';
 import { describeTaskInterval } from '@drone-pilot/domain/maintenance/maintenance-task';
 import { describeLastDone, type TaskStatus } from '@drone-pilot/domain/maintenance/task-status';
-import { joinDetails } from '@drone-pilot/domain/values/text';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -44,7 +43,7 @@ function TaskRow({ status, onPress }: { status: TaskStatus; onPress?: () => void
   return (
     <ListRow
       title={task.name}
-      subtitle={joinDetails([describeTaskInterval(task), describeLastDone(status)])}
+      subtitle={`${describeTaskInterval(task)}\n${describeLastDone(status)}`}
       onPress={onPress}
     >
       <View style={[layoutStyles.wrappingRow, styles.state]}>

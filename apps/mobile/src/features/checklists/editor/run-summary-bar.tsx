@@ -8,6 +8,7 @@ import {
   getSiteStatus,
 } from '@drone-pilot/domain/briefing/site-status';
 import { describeDistanceFromJob } from '@drone-pilot/domain/jobs/job';
+import { isGrounded } from '@drone-pilot/domain/fleet/aircraft-alert';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING, useColors, type Tone } from '../../../ui/theme';
 import { useRunController, useRunState } from './state/run-context';
+import { useRunAlerts } from './state/use-run-alerts';
 
 /** The bar does not scroll, so larger text would leave no room for the items. */
 const MAX_FONT_SCALE = 1.2;
@@ -100,6 +102,12 @@ function SiteStatusStrips(): ReactNode {
   );
 }
 
+function GroundedStrip(): ReactNode {
+  return (
+    isGrounded(useRunAlerts()) && <StatusStrip tone="danger" headline="This drone is grounded." />
+  );
+}
+
 /** The site, the aircraft and the site's status. A tap opens their details. */
 export function RunSummaryBar(): ReactNode {
   const styles = useStyles();
@@ -138,6 +146,7 @@ export function RunSummaryBar(): ReactNode {
         </Text>
       </View>
       <MismatchStrip />
+      <GroundedStrip />
       <SiteStatusStrips />
     </Touchable>
   );

@@ -18,11 +18,14 @@ export function AnswerSection({
   title,
   items,
   run,
+  renderAction,
   children,
 }: {
   title: string;
   items: ChecklistItem[];
   run: ChecklistRun;
+  /** Renders a control below the answer to `item`. */
+  renderAction?: (item: ChecklistItem) => ReactNode;
   children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
@@ -33,26 +36,29 @@ export function AnswerSection({
         const answer = run.answers[item.key];
         const carriedOverAt = getCarriedOverTimestamp(run, answer);
         return (
-          <View key={item.key} accessible style={[layoutStyles.row, styles.answerRow]}>
-            <View style={layoutStyles.fill}>
-              <Text>{item.text}</Text>
-              {carriedOverAt !== null && (
-                <Text variant="caption" color="textMuted">
-                  Carried over from {formatRunTimestamp(run, carriedOverAt)}
-                </Text>
-              )}
-              {answer?.note ? (
-                <Text variant="caption" color="textMuted">
-                  Note: {answer.note}
-                </Text>
+          <View key={item.key} style={styles.item}>
+            <View accessible style={[layoutStyles.row, styles.answerRow]}>
+              <View style={layoutStyles.fill}>
+                <Text>{item.text}</Text>
+                {carriedOverAt !== null && (
+                  <Text variant="caption" color="textMuted">
+                    Carried over from {formatRunTimestamp(run, carriedOverAt)}
+                  </Text>
+                )}
+                {answer?.note ? (
+                  <Text variant="caption" color="textMuted">
+                    Note: {answer.note}
+                  </Text>
+                ) : null}
+              </View>
+              {answer?.result ? (
+                <Badge
+                  label={ANSWER_RESULT_LABELS[answer.result]}
+                  {...ANSWER_DISPLAY[answer.result]}
+                />
               ) : null}
             </View>
-            {answer?.result ? (
-              <Badge
-                label={ANSWER_RESULT_LABELS[answer.result]}
-                {...ANSWER_DISPLAY[answer.result]}
-              />
-            ) : null}
+            {renderAction?.(item)}
           </View>
         );
       })}
@@ -62,5 +68,6 @@ export function AnswerSection({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  answerRow: { padding: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.rule },
+  answerRow: { padding: SPACING.md },
+  item: { borderBottomWidth: 1, borderBottomColor: colors.rule },
 }));

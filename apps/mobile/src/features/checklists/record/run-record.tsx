@@ -1,6 +1,7 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
 import { listRunDetails } from '@drone-pilot/domain/checklists/run-details';
 import { listFailedItems } from '@drone-pilot/domain/checklists/run-progress';
+import { isFailedAircraftItem } from '@drone-pilot/domain/maintenance/checklist-items';
 import { listRechecks, listRunEntries } from '@drone-pilot/local-store/repositories/run-repository';
 import type { ReactNode } from 'react';
 import { getRunTitle, RunRow } from '../../../components/checklist/run-row';
@@ -10,6 +11,7 @@ import { DetailRow } from '../../../ui/layout/detail-row';
 import { Screen } from '../../../ui/layout/screen';
 import { Section } from '../../../ui/layout/section';
 import { SampleDataNotice } from '../../../ui/status/sample-data-notice';
+import { DefectOffer } from '../../maintenance/defect-offer';
 import { AnswerSection } from './answer-section';
 import { EarlierFailuresSection } from './earlier-failures-section';
 import { LoggedFlightsSection } from './logged-flights-section';
@@ -55,7 +57,16 @@ export function RunRecord({ run, isLinked }: RunRecordProps): ReactNode {
       >
         <ResultBanner run={run} />
         {run.briefing?.hasSampleData && <SampleDataNotice />}
-        <AnswerSection title="Failed items" items={listFailedItems(run)} run={run} />
+        <AnswerSection
+          title="Failed items"
+          items={listFailedItems(run)}
+          run={run}
+          renderAction={(item) =>
+            isFailedAircraftItem(run, item.key) && (
+              <DefectOffer runId={run.id} droneId={run.droneId} item={item} />
+            )
+          }
+        />
         {rechecks.length > 0 && (
           <Section title="Rechecked in">
             {rechecks.map((recheck) => (

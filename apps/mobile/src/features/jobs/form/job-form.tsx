@@ -18,6 +18,7 @@ import { Section } from '../../../ui/layout/section';
 import { useActiveDrones } from '../../fleet/use-drones';
 import { openJob } from '../../job-actions/job-routes';
 import { useJobNoun } from '../../job-actions/use-job-noun';
+import { DroneAlertNotices } from '../../maintenance/drone-alert-notices';
 import { useProfile } from '../../profile/profile-context';
 import { JobSiteSection } from './job-site-section';
 
@@ -94,6 +95,7 @@ export function JobForm({ jobId, draft, initialValues }: JobFormProps): ReactNod
             {...form.getFieldProps('droneId')}
           />
         )}
+        <DroneAlertNotices droneId={form.values.droneId} />
         {(hasClients || initialValues.clientReference !== '') && (
           <TextField
             label="Client reference"

@@ -1,13 +1,17 @@
 import { RISK_ACCEPTANCE_ITEM_KEY } from '@drone-pilot/domain/checklists/risk';
 import { isMitigationMissing } from '@drone-pilot/domain/checklists/run-progress';
+import { listItemAlerts } from '@drone-pilot/domain/maintenance/checklist-items';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
+import { AlertNotices } from '../../../../components/maintenance/aircraft-alerts';
 import { useRecord } from '../../../../session/local-queries';
 import { Notice } from '../../../../ui/status/notice';
 import { useRunState } from '../state/run-context';
+import { useRunAlerts } from '../state/use-run-alerts';
 
 /** What the pilot should know about the item `itemKey` before answering it. */
 export function ItemNotices({ itemKey }: { itemKey: string }): ReactNode {
+  const alerts = listItemAlerts(useRunAlerts(), itemKey);
   const previousRunId = useRunState(({ run }) => run.previousRunId);
   const previousAnswer = useRecord('run', previousRunId).data?.answers[itemKey];
   const hasExpired = useRunState(({ run }) => {
@@ -19,6 +23,7 @@ export function ItemNotices({ itemKey }: { itemKey: string }): ReactNode {
   );
   return (
     <>
+      <AlertNotices alerts={alerts} />
       {previousAnswer?.result === 'fail' && (
         <Notice tone="warning" message={`This failed before. ${previousAnswer.note}`.trim()} />
       )}

@@ -1,6 +1,7 @@
 import { ANSWER_RESULT_LABELS } from '@drone-pilot/domain/checklists/checklist-run';
 import type { ChecklistItem } from '@drone-pilot/domain/checklists/checklist-template';
 import { CREW_ONLY_ITEM_KEYS } from '@drone-pilot/domain/checklists/run-steps';
+import { isFailedAircraftItem } from '@drone-pilot/domain/maintenance/checklist-items';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { ANSWER_DISPLAY } from '../../../../components/checklist/answer-display'
 import { Button } from '../../../../ui/controls/button';
 import { Badge } from '../../../../ui/status/badge';
 import { Text } from '../../../../ui/text';
+import { DefectOffer } from '../../../maintenance/defect-offer';
 import { useRunController, useRunState } from '../state/run-context';
 import { ItemFindings } from './item-findings';
 import { ItemNotices } from './item-notices';
@@ -38,7 +40,9 @@ function CurrentItem({ item }: { item: ChecklistItem }): ReactNode {
 }
 
 function CompactItem({ item }: { item: ChecklistItem }): ReactNode {
-  const { selectStep } = useRunController();
+  const { runId, selectStep, flushUpdates } = useRunController();
+  const droneId = useRunState(({ run }) => run.droneId);
+  const offersDefect = useRunState(({ run }) => isFailedAircraftItem(run, item.key));
   const { result, note } = useRunState(({ run }) => run.answers[item.key]) ?? {};
   return (
     <StepRow
@@ -55,6 +59,9 @@ function CompactItem({ item }: { item: ChecklistItem }): ReactNode {
           accessibilityLabel={`Say what's wrong: ${item.text}`}
           onPress={() => selectStep(item.key, 'editingNote')}
         />
+      )}
+      {offersDefect && (
+        <DefectOffer runId={runId} droneId={droneId} item={item} saveRun={flushUpdates} />
       )}
     </StepRow>
   );
