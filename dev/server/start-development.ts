@@ -6,6 +6,7 @@ import { createKeylessProviders } from '@drone-pilot/server/providers/keyless-pr
 import { createDevServer } from './create-dev-server';
 import { DEFAULT_DATABASE_URL } from './database-administration';
 import { seedSampleAccount } from './seed-sample-account';
+import { seedSampleCompany } from './seed-sample-company';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const MOBILE_DIRECTORY = fileURLToPath(new URL('../mobile', import.meta.url));
@@ -46,6 +47,7 @@ async function startDevelopment(): Promise<void> {
   const devServer = await createDevServer(DATABASE_URL, { settings, ...liveProviders });
   try {
     await seedSampleAccount(devServer);
+    await seedSampleCompany(devServer);
     await devServer.startJobs();
     // A phone connects over the local network, so the server listens on every interface.
     await devServer.server.listen({ host: '0.0.0.0', port: Number(PORT) });

@@ -77,6 +77,7 @@ export function createTestDevice(clock = createTestClock(new Date().toISOString(
     },
     documents: {
       shareCsv: jest.fn(),
+      shareCsvChunks: jest.fn(),
       shareJson: jest.fn(),
       sharePdf: jest.fn(),
       pickFile: jest.fn(),

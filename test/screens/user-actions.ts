@@ -18,6 +18,10 @@ export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export async function turnSwitchOn(label: string) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', true);
+}
+
 /** Presses Save and waits until the form has closed. */
 export async function saveForm() {
   await pressButton('Save');

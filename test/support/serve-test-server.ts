@@ -2,6 +2,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { seedSampleAccount } from '@drone-pilot/dev-server/seed-sample-account';
+import { seedSampleCompany } from '@drone-pilot/dev-server/seed-sample-company';
 import { refreshNotamMirror } from '@drone-pilot/server/features/notams/refresh-mirror';
 import { createTestServer } from './test-server';
 import { TEST_CHECKOUT_SECRET } from './test-checkout-secret';
@@ -18,6 +19,7 @@ const testServer = await createTestServer({
   },
 });
 await seedSampleAccount(testServer);
+await seedSampleCompany(testServer);
 // A test may search for NOTAMs before the first job has run.
 await refreshNotamMirror(testServer);
 await testServer.startJobs();

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
+import type { CompanyRecordType } from '@drone-pilot/domain/company/company-record';
+import type { DroneFields } from '@drone-pilot/domain/fleet/drone';
 import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
-import { buildChange, buildLog } from './builders/record-builders';
+import { buildAnsweredRun, buildChange, buildDrone, buildLog } from './builders/record-builders';
 import { TEST_TIMESTAMP } from './test-clock';
 import type { TestServer } from './test-server';
 import { signInTestUser, type TestUser } from './test-user';
@@ -64,6 +67,26 @@ export async function createTestCompany(testServer: TestServer, name?: string) {
       await company.requestMembership(pilot);
       await company.approveRequest(pilot);
       return pilot;
+    },
+
+    lapsePlan: (occurredAt = TEST_TIMESTAMP) =>
+      checkout.sendPlanUpdate({ planStatus: 'cancelled', occurredAt }),
+    saveRecord: (recordType: CompanyRecordType, fields: object, recordId: string = randomUUID()) =>
+      owner.sendRequest('PUT', `${path}/records/${recordType}/${recordId}`, fields),
+
+    /** Returns the ID of a new company aircraft. */
+    async addAircraft(overrides: Partial<DroneFields> = {}) {
+      const droneId = randomUUID();
+      await company.saveRecord('drone', buildDrone(overrides), droneId);
+      return droneId;
+    },
+
+    /** Completes and pushes `run`, by default as flown for the company. */
+    async addRun(pilot: TestUser, run = buildAnsweredRun(), companyId: string | null = id) {
+      const fields = completeRun({ ...run, companyId }, new Date(run.startedAt));
+      const change = buildChange({ recordType: 'run', fields });
+      await pilot.pushChanges([change]);
+      return { runId: change.id, runSubpath: `/pilots/${pilot.userId}/runs/${change.id}` };
     },
 
     /** Pushes a tagged entry. `editEntry` pushes a later version of it. */

@@ -60,6 +60,8 @@ export interface PickedFile {
 export interface DocumentService {
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   shareCsv: (fileName: string, csvText: string) => Promise<void>;
+  /** Like `shareCsv`, but only one chunk is in the JavaScript heap at a time. */
+  shareCsvChunks: (fileName: string, chunks: AsyncIterable<string>) => Promise<void>;
   /** Like `shareCsv`. */
   shareJson: (fileName: string, jsonText: string) => Promise<void>;
   /** Opens the share sheet on a phone, and the print dialog in a browser. */

@@ -1,4 +1,4 @@
-// The server log is the only record of a deletion, a leave or a transfer that outlives a restore.
+// The server log is the only record of these events that outlives a database restore.
 import { idSchema } from '@drone-pilot/domain/values/id';
 import { calendarDateSchema, timestampSchema, type Clock } from '@drone-pilot/domain/values/time';
 import type { FastifyBaseLogger } from 'fastify';
@@ -9,7 +9,7 @@ const restoreEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('accountDeleted'), userIdHash: userIdHashSchema }),
   z.object({ type: z.literal('companyDeleted'), companyId: idSchema }),
   z.object({
-    type: z.literal('companyTransferred'),
+    type: z.literal(['companyTransferred', 'trainingConsentWithdrawn']),
     companyId: idSchema,
     userIdHash: userIdHashSchema,
   }),

@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { PlanStatus } from '@drone-pilot/domain/company/company';
+import type { CompanyRecordType } from '@drone-pilot/domain/company/company-record';
 import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
+import type { RecordFields, RecordType } from '@drone-pilot/domain/sync/record-types';
+import { SYNC_PROTOCOL_VERSION } from '@drone-pilot/domain/sync/sync-protocol';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { createApiClient, type ApiClient } from '@drone-pilot/mobile/src/api/api-client';
 import { z } from 'zod';
-import { buildLog, buildProfile } from '../../support/builders/record-builders';
+import {
+  buildChange,
+  buildDrone,
+  buildLog,
+  buildProfile,
+} from '../../support/builders/record-builders';
 import { TEST_CHECKOUT_SECRET } from '../../support/test-checkout-secret';
 import { addRecords } from '../../support/test-store';
 import { createSignedInDevice } from '../test-account';
@@ -21,6 +29,20 @@ export function callApi(
   body?: object,
 ) {
   return device.apiClient.sendRequest(path, { method, body, responseSchema: z.any() });
+}
+
+/** Stores a record on the server, as a sync of another device of the account does. */
+export function pushRecord(
+  device: { apiClient: ApiClient; userId: string },
+  recordType: RecordType,
+  fields: RecordFields,
+) {
+  return callApi(device, 'POST', '/sync/push', {
+    protocolVersion: SYNC_PROTOCOL_VERSION,
+    userId: device.userId,
+    epoch: null,
+    changes: [buildChange({ recordType, fields })],
+  });
 }
 
 /** Reports `planStatus` as the maker's website does. */
@@ -60,6 +82,13 @@ export async function createCompany(companyName?: string) {
     return pilot;
   }
 
+  /** Returns the ID of the new record. */
+  async function addRecord(recordType: CompanyRecordType, fields: object) {
+    const recordId = randomUUID();
+    await callApi(owner, 'PUT', `${path}/records/${recordType}/${recordId}`, fields);
+    return recordId;
+  }
+
   return {
     id,
     name,
@@ -67,6 +96,9 @@ export async function createCompany(companyName?: string) {
     owner,
     checkoutUrl,
     addApplicant,
+    addRecord,
+    addAircraft: (overrides = {}) =>
+      addRecord('drone', buildDrone({ nickname: 'Mapper', ...overrides })),
     /** `entries` are tagged to the company unless they have their own `companyId`. */
     async addMember(entries: Partial<FlightLogFields>[] = []) {
       const pilot = await addApplicant(entries);

@@ -85,14 +85,14 @@ it('opens an entry read-only', async () => {
 });
 
 it('exports the tagged entries with their pilot', async () => {
-  const { shareCsv } = company.owner.services.documents;
+  const { shareCsvChunks } = company.owner.services.documents;
 
   await pressButton('Export CSV');
 
-  await waitFor(() => expect(shareCsv).toHaveBeenCalled());
-  expect(
-    Papa.parse(shareCsv.mock.calls[0][1], { header: true, skipEmptyLines: true }).data,
-  ).toMatchObject([
+  await waitFor(() => expect(shareCsvChunks).toHaveBeenCalled());
+  let csvText = '';
+  for await (const chunk of shareCsvChunks.mock.calls[0][1]) csvText += chunk;
+  expect(Papa.parse(csvText, { header: true, skipEmptyLines: true }).data).toMatchObject([
     { Pilot: MEMBER_NAME, Location: 'Quarry' },
     { Pilot: MEMBER_NAME, Location: 'Pipeline' },
     { Pilot: MEMBER_NAME, Location: 'Desk' },

@@ -57,6 +57,18 @@ describe.each([
   });
 });
 
+it('shares the chunks of a CSV as one file', async () => {
+  async function* iterateChunks() {
+    yield* ['first,', 'Café'];
+  }
+  await documents.shareCsvChunks('log.csv', iterateChunks());
+  expect(await readSharedFile()).toEqual({
+    name: 'log.csv',
+    mimeType: 'text/csv',
+    text: 'first,Café',
+  });
+});
+
 describe('pickFile', () => {
   it('returns the original name and the size', async () => {
     expect(await pickFileWithText('abc')).toMatchObject({ name: 'flights.xlsx', sizeBytes: 3 });

@@ -10,6 +10,8 @@ const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 /** The cache entries that hold a pilot's data: exports, and the directories of two Expo modules. */
 const TEMPORARY_ENTRY_PATTERN = /\.(csv|json|pdf)$|^(DocumentPicker|Print)$/;
 
+const CSV_OPTIONS = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+
 async function shareText(fileName: string, text: string, options: SharingOptions): Promise<void> {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
@@ -18,11 +20,14 @@ async function shareText(fileName: string, text: string, options: SharingOptions
 }
 
 export const documents: DocumentService = {
-  shareCsv: (fileName, csvText) =>
-    shareText(fileName, csvText, {
-      mimeType: 'text/csv',
-      UTI: 'public.comma-separated-values-text',
-    }),
+  shareCsv: (fileName, csvText) => shareText(fileName, csvText, CSV_OPTIONS),
+
+  async shareCsvChunks(fileName, chunks) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    for await (const chunk of chunks) file.write(chunk, { append: true });
+    await shareAsync(file.uri, CSV_OPTIONS);
+  },
 
   shareJson: (fileName, jsonText) =>
     shareText(fileName, jsonText, { mimeType: 'application/json', UTI: 'public.json' }),

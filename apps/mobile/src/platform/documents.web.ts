@@ -8,9 +8,9 @@ function removePrintFrame(): void {
   document.getElementById(PRINT_FRAME_ID)?.remove();
 }
 
-function downloadText(fileName: string, text: string, mimeType: string): Promise<void> {
+function downloadFile(fileName: string, parts: BlobPart[], mimeType: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   link.download = fileName;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
@@ -18,9 +18,15 @@ function downloadText(fileName: string, text: string, mimeType: string): Promise
 }
 
 export const documents: DocumentService = {
-  shareCsv: (fileName, csvText) => downloadText(fileName, csvText, 'text/csv'),
+  shareCsv: (fileName, csvText) => downloadFile(fileName, [csvText], 'text/csv'),
 
-  shareJson: (fileName, jsonText) => downloadText(fileName, jsonText, 'application/json'),
+  async shareCsvChunks(fileName, chunks) {
+    const blobs: Blob[] = [];
+    for await (const chunk of chunks) blobs.push(new Blob([chunk]));
+    await downloadFile(fileName, blobs, 'text/csv');
+  },
+
+  shareJson: (fileName, jsonText) => downloadFile(fileName, [jsonText], 'application/json'),
 
   sharePdf(fileName, html) {
     removePrintFrame();

@@ -40,6 +40,15 @@ function assessExpiry(subject: string, expiryDate: string, dates: ReferenceDates
   return { level: 'nothingFound', detail: `${subject} is current through ${dateText}.` };
 }
 
+/** Assesses a document on `currentDate`, without a planned flight. */
+export function assessCurrentExpiry(
+  subject: string,
+  expiryDate: string,
+  currentDate: string,
+): Assessment {
+  return assessExpiry(subject, expiryDate, { currentDate, flightDate: currentDate });
+}
+
 /** Returns null if the pilot has no training date, or needs none. */
 function assessTrainingExpiry(
   { pilotCategory, trainingDate }: Pilot,

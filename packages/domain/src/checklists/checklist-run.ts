@@ -78,6 +78,8 @@ const runShapeSchema = z.object({
   job: jobSnapshotSchema.nullable().default(null),
   /** It can be for another site or time. The briefing says whether it applied. */
   authorization: authorizationSchema.nullable().default(null),
+  /** The company for which the run is flown. Its owner can read the completed run. */
+  companyId: idSchema.nullable().default(null),
 });
 
 export type ChecklistRunFields = z.infer<typeof runShapeSchema>;

@@ -17,6 +17,15 @@ export const customItemFieldsSchema = z.object({
 export type CustomItemFields = z.infer<typeof customItemFieldsSchema>;
 export type CustomItem = SyncedRecord<CustomItemFields>;
 
+export function createCustomItemForm(currentTime: Date): CustomItemFields {
+  return {
+    aircraftType: 'multirotor',
+    sectionKey: 'visual',
+    text: '',
+    createdAt: currentTime.toISOString(),
+  };
+}
+
 /** Appends the `customItems` of the template's aircraft type. The risk acceptance item stays last. */
 export function addCustomItems(
   template: ChecklistTemplate,

@@ -33,6 +33,8 @@ export interface RunDocumentOptions {
   includesImsafeAnswers: boolean;
   /** The No-go run that this run rechecks. */
   previousRun?: ChecklistRun | null;
+  /** Says which parts were removed from the run. */
+  omissionText?: string;
 }
 
 const RESULT_LABELS = { ...ANSWER_RESULT_LABELS, partial: 'Partial' };
@@ -125,6 +127,7 @@ function getRecordTitle(run: ChecklistRun): string {
 export function renderRunRecord(run: ChecklistRun, options: RunDocumentOptions): Html {
   return html`
     ${renderHeader(run, getRecordTitle(run))} ${renderDetailTable(listRunDetails(run))}
+    ${options.omissionText && html`<p class="muted">${options.omissionText}</p>`}
     ${options.previousRun && renderEarlierFailures(options.previousRun, options)}
     ${run.sections.map((section) => renderItemTable(section.title, renderRows(run, section, options)))}
     ${renderBriefing(run.briefing)}

@@ -82,6 +82,7 @@ export function createRun({
     authorization: null,
     jobId: null,
     job: null,
+    companyId: null,
     previousRunId: null,
     areaPosition: null,
     ...INITIAL_RUN_STATE,

@@ -44,6 +44,8 @@ export const companyLogEntrySchema = companyLogRowSchema.extend({
   checklist: z
     .object({ outcome: z.enum(RUN_OUTCOMES), completedAt: timestampSchema.nullable() })
     .nullable(),
+  /** True if the linked run was flown for the company, so that the owner can open it. */
+  isRunShared: z.boolean(),
 });
 export type CompanyLogEntry = z.infer<typeof companyLogEntrySchema>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../values/id';
 import { calendarDateSchema, timestampSchema } from '../values/time';
 import { companyNameSchema, companySchema, planStatusSchema } from './company';
+import { trainingConsentSchema } from './company-currency';
 
 /** An invite token or a checkout reference: 24 random bytes in base64url. */
 export const companyTokenSchema = z
@@ -33,7 +34,9 @@ export type CompanyNotice = z.infer<typeof companyNoticeSchema>;
 
 /** How the signed-in pilot relates to companies. Devices store it, so a new property needs a default. */
 export const companyStatusSchema = z.object({
-  activeCompany: companySchema.extend({ isOwner: z.boolean() }).nullable(),
+  activeCompany: companySchema
+    .extend({ isOwner: z.boolean(), sharesTrainingDate: z.boolean().default(false) })
+    .nullable(),
   requestedCompanies: z.array(companySchema),
   formerCompanies: z.array(formerCompanySchema),
   checkout: checkoutSchema.nullable(),
@@ -67,6 +70,10 @@ export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
 
 /** The input of both a checkout and a search. */
 export const companyNameRequestSchema = z.object({ name: companyNameSchema });
+
+/** A request without a body gives no consent. */
+export const joinRequestSchema = trainingConsentSchema.partial().nullish();
+export type JoinRequest = z.infer<typeof joinRequestSchema>;
 
 export const inviteEmailRequestSchema = z.object({
   email: z.string().trim().pipe(z.email('Enter a valid email address.').max(254)),

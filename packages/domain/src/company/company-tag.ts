@@ -15,7 +15,7 @@ export function describeTagVisibility(
   if (companyId === null) return 'Only you can see this entry.';
   if (status === null) return 'A company may see this entry. Go online to find out which.';
   if (status.activeCompany?.id === companyId) {
-    return `${status.activeCompany.name} can see this entry, its notes and its checklist result, but never your checklist answers.`;
+    return `${status.activeCompany.name} can see this entry, its notes and its checklist result, but never your IMSAFE answers.`;
   }
 
   const formerCompany = status.formerCompanies.find((company) => company.id === companyId);

@@ -38,6 +38,7 @@ export const runs = sqliteTable(
     jobId: text(),
     job: text({ mode: 'json' }).$type<ChecklistRunFields['job']>(),
     authorization: text({ mode: 'json' }).$type<ChecklistRunFields['authorization']>(),
+    companyId: text(),
   },
   (table) => [
     createUnsyncedIndex('runs', table.syncStatus),

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useColumnStyle } from '../../ui/wide-layout';
 import { Text } from '../../ui/text';
-import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
+import { createThemedStyles, SPACING } from '../../ui/theme';
 
 /** The company's name on the header band. Use it as the `topBar` of a screen. */
 export function CompanyHeading({ name, caption }: { name: string; caption: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.band}>
-      <View style={[layoutStyles.column, styles.content]}>
+      <View style={[useColumnStyle(), styles.content]}>
         <Text variant="overline" color="onBandMuted" maxFontSizeMultiplier={1.4}>
           {caption}
         </Text>

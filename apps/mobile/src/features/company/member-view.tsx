@@ -7,7 +7,9 @@ import { useUserSession } from '../../session/user-session';
 import { CompanyActionButton } from './company-action-button';
 import { CompanyFrame } from './company-frame';
 import { CompanyHeading } from './company-heading';
+import { OperationsSection } from './operations-section';
 import { PrivacySection } from './privacy-section';
+import { TrainingConsentSection } from './training-consent';
 import type { SendCommand } from './use-company-action';
 
 export function MemberView({ company }: { company: Company }): ReactNode {
@@ -40,6 +42,8 @@ export function MemberView({ company }: { company: Company }): ReactNode {
         />
       }
     >
+      <OperationsSection isOwner={false} />
+      <TrainingConsentSection companyId={company.id} />
       <PrivacySection />
     </CompanyFrame>
   );

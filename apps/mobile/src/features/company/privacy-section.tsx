@@ -19,7 +19,7 @@ export function PrivacySection(): ReactNode {
       <ListRow
         icon={EyeOff}
         title="Never your IMSAFE answers"
-        subtitle="A checklist shows only as Go or No-go, with its time."
+        subtitle="The owner sees the rest of a checklist that you fly for the company. Any other shows only as Go or No-go on a tagged flight."
       />
       <ListRow
         icon={BookOpen}

@@ -6,7 +6,8 @@ import { NetworkError } from '../../api/api-client';
 import { describeError } from '../../api/describe-error';
 import { showErrorAlert } from '../../platform/error-alert';
 import { useUserSession } from '../../session/user-session';
-import { COMPANY_STATUS_QUERY_KEY, getOwnedCompanyId } from './company-status';
+import { COMPANY_FLEET_QUERY_KEY } from './company-copy-sync';
+import { COMPANY_STATUS_QUERY_KEY } from './company-status';
 import { getOwnerQueryKey } from './owner/owner-queries';
 
 /** Sends a write that has no result. */
@@ -17,6 +18,8 @@ export type SendCommand = (
 ) => Promise<unknown>;
 
 const MESSAGES_BY_CODE: Record<string, string> = {
+  aircraft_has_history: 'This aircraft has a maintenance history. Retire it instead.',
+  aircraft_not_found: 'This aircraft is no longer in the company fleet.',
   already_member: 'You already belong to a company. Leave it first.',
   checkout_open: "You're setting up your own company. Finish or discard that checkout first.",
   company_not_found: 'This company or invite no longer exists.',
@@ -24,6 +27,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   not_a_member: 'This pilot is no longer a member.',
   owns_company: 'Transfer ownership or delete the company first.',
   plan_inactive: "The company's plan isn't active. Renew it and try again.",
+  record_limit_reached: 'The company has too many of these. Delete one first.',
   request_not_pending: 'This pilot withdrew the request or joined another company.',
 };
 
@@ -33,13 +37,16 @@ function describeCompanyError(error: Error): string {
   );
 }
 
-/** Refetches the status, and then the owner's data if the pilot still owns a company. */
+/** Refetches the status, and then the company data that the pilot can still read. */
 export async function refreshCompanyQueries(queryClient: QueryClient): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: COMPANY_STATUS_QUERY_KEY });
-  const companyId = getOwnedCompanyId(
-    queryClient.getQueryData<CompanyStatus>(COMPANY_STATUS_QUERY_KEY),
-  );
-  if (companyId) await queryClient.invalidateQueries({ queryKey: getOwnerQueryKey(companyId) });
+  const status = queryClient.getQueryData<CompanyStatus>(COMPANY_STATUS_QUERY_KEY);
+  const company = status?.activeCompany;
+  if (!company) return;
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: COMPANY_FLEET_QUERY_KEY }),
+    company.isOwner && queryClient.invalidateQueries({ queryKey: getOwnerQueryKey(company.id) }),
+  ]);
 }
 
 /** Runs a change on the server. A failure shows an alert titled `errorTitle`. */

@@ -1,5 +1,5 @@
-import { SECTION_KEYS, SECTION_TITLES } from '@drone-pilot/domain/checklists/checklist-template';
 import {
+  createCustomItemForm,
   customItemFieldsSchema,
   type CustomItem,
   type CustomItemFields,
@@ -9,17 +9,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
-import { ChoiceField } from '../../forms/choice-field';
+import { CustomItemFormFields } from '../../components/checklist/custom-item-form-fields';
 import { RecordFormLoader } from '../../forms/record-form-loader';
 import { RecordFormScreen } from '../../forms/record-form-screen';
-import { TextField } from '../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Button } from '../../ui/controls/button';
-import { createOptions } from '../../ui/controls/options';
-import { Section } from '../../ui/layout/section';
-import { DRONE_TYPE_OPTIONS } from '../../components/fleet/drone-type-display';
-
-const SECTION_OPTIONS = createOptions(SECTION_KEYS, SECTION_TITLES);
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this item?',
@@ -28,13 +22,8 @@ const DELETE_CONFIRMATION = {
 };
 
 function CustomItemForm({ item, draft }: { item: CustomItem | null; draft: FormDraft }): ReactNode {
-  const createdAt = useAppServices().clock.getCurrentTime().toISOString();
-  const initialValues: CustomItemFields = item ?? {
-    aircraftType: 'multirotor',
-    sectionKey: 'visual',
-    text: '',
-    createdAt,
-  };
+  const { clock } = useAppServices();
+  const initialValues: CustomItemFields = item ?? createCustomItemForm(clock.getCurrentTime());
   const form = useRecordForm({
     recordType: 'customItem',
     recordId: item?.id,
@@ -46,19 +35,7 @@ function CustomItemForm({ item, draft }: { item: CustomItem | null; draft: FormD
   });
   return (
     <RecordFormScreen title={item ? 'Edit item' : 'New item'} form={form}>
-      <Section isPadded>
-        <TextField label="What to check" multiline {...form.getFieldProps('text')} />
-        <ChoiceField
-          label="Aircraft type"
-          options={DRONE_TYPE_OPTIONS}
-          {...form.getFieldProps('aircraftType')}
-        />
-        <ChoiceField
-          label="Section"
-          options={SECTION_OPTIONS}
-          {...form.getFieldProps('sectionKey')}
-        />
-      </Section>
+      <CustomItemFormFields form={form} />
       {item && (
         <Button
           variant="destructive"

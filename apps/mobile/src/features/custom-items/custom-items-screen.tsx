@@ -1,16 +1,12 @@
-import { SECTION_TITLES } from '@drone-pilot/domain/checklists/checklist-template';
-import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
 import { router } from 'expo-router';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { entries, groupBy } from 'remeda';
+import { CustomItemSections } from '../../components/checklist/custom-item-sections';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/status/empty-state';
-import { ListRow } from '../../ui/layout/list-row';
 import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
-import { Section } from '../../ui/layout/section';
 import { useCustomItems } from './use-custom-items';
 
 export function CustomItemsScreen(): ReactNode {
@@ -28,20 +24,12 @@ export function CustomItemsScreen(): ReactNode {
         />
       )}
       <QueryContent query={query}>
-        {(items) =>
-          entries(groupBy(items, (item) => item.aircraftType)).map(([aircraftType, typeItems]) => (
-            <Section key={aircraftType} title={DRONE_TYPE_LABELS[aircraftType]}>
-              {typeItems.map(({ id, text, sectionKey }) => (
-                <ListRow
-                  key={id}
-                  title={text}
-                  subtitle={SECTION_TITLES[sectionKey]}
-                  onPress={() => router.push({ pathname: '/custom-item', params: { id } })}
-                />
-              ))}
-            </Section>
-          ))
-        }
+        {(items) => (
+          <CustomItemSections
+            items={items}
+            onOpenItem={(id) => router.push({ pathname: '/custom-item', params: { id } })}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

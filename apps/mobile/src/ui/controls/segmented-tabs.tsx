@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useColumnStyle } from '../wide-layout';
 import type { Option } from './options';
 import { Text } from '../text';
-import { createThemedStyles, layoutStyles } from '../theme';
+import { createThemedStyles } from '../theme';
 import { Touchable } from './touchable';
 
 interface SegmentedTabsProps<Value> {
@@ -19,7 +20,7 @@ export function SegmentedTabs<Value>({
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <View role="tablist" style={[layoutStyles.column, styles.tabList]}>
+      <View role="tablist" style={[useColumnStyle(), styles.tabList]}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text';
-import { createThemedStyles, layoutStyles, SPACING } from '../theme';
+import { createThemedStyles, SPACING } from '../theme';
+import { useColumnStyle } from '../wide-layout';
 
 interface Figure {
   label: string;
@@ -15,7 +16,7 @@ export function FigureBand({ figures }: { figures: Figure[] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.band}>
-      <View style={[layoutStyles.column, styles.row]}>
+      <View style={[useColumnStyle(), styles.row]}>
         {figures.map(({ label, value, accessibilityLabel = `${label} ${value}` }) => (
           <View
             key={label}

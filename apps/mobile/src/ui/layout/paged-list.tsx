@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { QueryContent } from '../status/query-content';
 import { layoutStyles } from '../theme';
 import { useRefreshControl } from './use-refresh-control';
+import { useColumnStyle } from '../wide-layout';
 
 interface PagedListProps<Row> {
   /** An infinite query whose `select` flattens the pages. */
@@ -25,7 +26,7 @@ export function PagedList<Row extends { id: string }>({
 }: PagedListProps<Row>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <View style={[layoutStyles.fill, layoutStyles.column]}>
+    <View style={[layoutStyles.fill, useColumnStyle()]}>
       <FlashList
         data={query.data}
         keyExtractor={(row) => row.id}

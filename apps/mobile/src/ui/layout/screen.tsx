@@ -7,6 +7,7 @@ import {
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { layoutStyles, SPACING } from '../theme';
 import { useRefreshControl } from './use-refresh-control';
+import { useColumnStyle } from '../wide-layout';
 
 interface ScreenProps extends Omit<ScreenFrameProps, 'onFooterHeightChange'> {
   /** Enables pull to refresh. */
@@ -28,7 +29,7 @@ export function Screen({ onRefresh, scrollRef, children, ...frameProps }: Screen
         // Without focus, a screen that has no control cannot be scrolled with the arrow keys.
         tabIndex={Platform.select({ web: 0 })}
       >
-        <View style={[layoutStyles.column, layoutStyles.stack, styles.content]}>{children}</View>
+        <View style={[useColumnStyle(), layoutStyles.stack, styles.content]}>{children}</View>
       </KeyboardAwareScrollView>
     </ScreenFrame>
   );

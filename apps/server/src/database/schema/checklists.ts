@@ -10,6 +10,7 @@ import { sql } from 'drizzle-orm';
 import {
   check,
   doublePrecision,
+  index,
   integer,
   jsonb,
   pgEnum,
@@ -62,9 +63,14 @@ export const runs = pgTable(
     jobId: uuid(),
     job: jsonb().$type<ChecklistRunFields['job']>(),
     authorization: jsonb().$type<ChecklistRunFields['authorization']>(),
+    /** Not a foreign key: the record keeps it after the company is deleted. */
+    companyId: uuid(),
   },
   (table) => [
     ...createSyncConstraints('runs', table),
+    index('runs_company')
+      .on(table.companyId, table.startedAt)
+      .where(sql`${table.companyId} is not null`),
     check('runs_risk_score', sql`${table.riskScore} between 1 and 25`),
     check('runs_outcome', sql`(${table.outcome} = 'inProgress') = (${table.completedAt} is null)`),
   ],

@@ -1,6 +1,8 @@
 import { MEMBERSHIP_STATUSES, PLAN_STATUSES } from '@drone-pilot/domain/company/company';
+import type { CompanyRecordType } from '@drone-pilot/domain/company/company-record';
 import type { PlanChange } from '@drone-pilot/domain/company/plan-history';
 import type { PlanUpdate } from '@drone-pilot/domain/company/plan-update';
+import type { RecordFields } from '@drone-pilot/domain/sync/record-types';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -8,6 +10,7 @@ import {
   check,
   date,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -50,6 +53,8 @@ export const companies = pgTable('companies', {
   planHistory: jsonb().$type<PlanChange[]>().notNull().default([]),
   /** Null while the company has no invite link. */
   inviteToken: text().unique('companies_invite_token'),
+  minimumFlightCount: integer(),
+  minimumHours: integer(),
 });
 
 const companyId = uuid()
@@ -77,6 +82,8 @@ export const memberships = pgTable(
     leaveName: text(),
     /** True if the owner, not the pilot, ended the membership. */
     wasRemoved: boolean().notNull().default(false),
+    /** The pilot's consent. Each join request sets it again. */
+    sharesTrainingDate: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.userId] }),
@@ -130,4 +137,19 @@ export const recentInviteMails = pgTable(
     queuedAt: isoTimestamp().notNull(),
   },
   (table) => [primaryKey({ columns: [table.companyId, table.mailHash] })],
+);
+
+/** A company's aircraft, maintenance and checklist items. Only its owner writes them. */
+export const companyRecords = pgTable(
+  'company_records',
+  {
+    companyId,
+    recordType: text().$type<CompanyRecordType>().notNull(),
+    id: uuid().notNull(),
+    updatedAt: isoTimestamp().notNull(),
+    changeId: uuid().notNull(),
+    /** Valid for the schema of the personal record of the same type. */
+    fields: jsonb().$type<RecordFields>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.recordType, table.id] })],
 );

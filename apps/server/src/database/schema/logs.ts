@@ -56,6 +56,21 @@ export const logs = pgTable(
     index('logs_company')
       .on(table.companyId, table.isSimulator, table.date, table.createdAt, table.userId, table.id)
       .where(sql`${table.companyId} is not null`),
+    // These two hold every column that a company's sums read, so a sum visits no table row.
+    index('logs_company_pilot')
+      .on(table.companyId, table.userId, table.date, table.totalMinutes, table.flightCount)
+      .where(sql`${table.companyId} is not null and not ${table.isSimulator}`),
+    index('logs_company_drone')
+      .on(
+        table.companyId,
+        table.droneId,
+        table.date,
+        table.createdAt,
+        table.userId,
+        table.totalMinutes,
+        table.flightCount,
+      )
+      .where(sql`${table.companyId} is not null and not ${table.isSimulator}`),
     check('logs_total_minutes', sql`${table.totalMinutes} between 1 and 1440`),
     check('logs_pic_minutes', sql`${table.picMinutes} between 0 and ${table.totalMinutes}`),
     check(

@@ -1,7 +1,13 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import type { Database, QueryExecutor } from '../../database/database';
 import type { ServerDependencies } from '../../server-dependencies';
-import { findCompany, lockCompany, lockUser, type CompanyRow } from './company-repository';
+import {
+  findActiveCompany,
+  findCompany,
+  lockCompany,
+  lockUser,
+  type CompanyRow,
+} from './company-repository';
 
 export type CompanyDependencies = Pick<
   ServerDependencies,
@@ -36,6 +42,20 @@ export async function getOwnedCompany(
 ): Promise<CompanyRow> {
   const company = await findCompany(database, 'id', params.companyId);
   assertOwner(company, session.userId);
+  return company;
+}
+
+export function createNoMembershipError(): ApiError {
+  return new ApiError(403, 'no_membership', 'the session user is not a member');
+}
+
+/** Returns the company if the session user is an active member, which its owner always is. */
+export async function getJoinedCompany(
+  database: Database,
+  { session, params }: CompanyRequest,
+): Promise<CompanyRow> {
+  const company = await findActiveCompany(database, session.userId);
+  if (company?.id !== params.companyId) throw createNoMembershipError();
   return company;
 }
 

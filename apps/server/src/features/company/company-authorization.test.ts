@@ -1,4 +1,11 @@
-import { createTestClock } from '@drone-pilot/test/support/test-clock';
+import { randomUUID } from 'node:crypto';
+import {
+  buildDefect,
+  buildServiceEntry,
+  buildTask,
+} from '@drone-pilot/test/support/builders/maintenance-builders';
+import { buildDrone } from '@drone-pilot/test/support/builders/record-builders';
+import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { createTestCompany, LEAVE_DATE } from '@drone-pilot/test/support/test-company';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
@@ -34,6 +41,8 @@ const ANY_USER = [200, 200, 200, 200, 200, 200, 200, 401];
 const USERS_WITHOUT_COMPANY = [409, 409, 200, 200, 200, 409, 200, 401];
 const USERS_WITHOUT_OTHER_COMPANY = [200, 200, 200, 200, 200, 409, 200, 401];
 const CURRENT_AND_PAST_MEMBERS = [409, 200, 403, 200, 200, 403, 403, 401];
+const MEMBERS = [200, 200, 403, 403, 403, 403, 403, 401];
+const MEMBERS_AND_APPLICANTS = [200, 200, 200, 403, 403, 403, 403, 401];
 
 /** Creates a company with a member, an entry, a request and an invite link. */
 async function createScenario() {
@@ -100,3 +109,73 @@ describe.each([
     expect(response.statusCode).toBe(expectedStatusCode);
   });
 });
+
+const DRONE_ID = buildTask().droneId;
+const RECORD_FIELDS = {
+  drone: buildDrone(),
+  maintenanceTask: buildTask(),
+  defect: buildDefect(),
+  serviceEntry: buildServiceEntry(),
+  customItem: {
+    aircraftType: 'vtol',
+    sectionKey: 'crew',
+    text: 'Vests',
+    createdAt: TEST_TIMESTAMP,
+  },
+};
+
+/** Each row ends with the owner's status code after the plan has lapsed. */
+const MANAGEMENT_ROUTES = [
+  ['GET', '/overview', undefined, OWNER_ONLY, 200],
+  ['GET', '/report', undefined, OWNER_ONLY, 200],
+  ['GET', '/runs', undefined, OWNER_ONLY, 200],
+  ['GET', '/pilots/:member/runs/:run', undefined, OWNER_ONLY, 200],
+  ['GET', '/fleet', undefined, MEMBERS, 200],
+  ['GET', '/fleet/:drone', undefined, OWNER_ONLY, 200],
+  ['PUT', '/training-consent', { sharesTrainingDate: false }, MEMBERS_AND_APPLICANTS, 200],
+  ['PUT', '/currency-minimum', { minimumFlightCount: 3, minimumHours: null }, OWNER_ONLY, 409],
+  ...Object.entries(RECORD_FIELDS).flatMap(([recordType, fields]) => [
+    ['PUT', `/records/${recordType}/:record`, fields, OWNER_ONLY, 409] as const,
+    ['DELETE', `/records/${recordType}/:record`, undefined, OWNER_ONLY, 409] as const,
+  ]),
+] as const;
+
+/** No management route changes a role, so its tests share one company. */
+async function createManagedCompany() {
+  const company = await createTestCompany(testServer);
+  const { runSubpath } = await company.addRun(await company.addMember());
+  await company.saveRecord('drone', buildDrone(), DRONE_ID);
+  const buildUrl = (route) =>
+    company.path +
+    route
+      .replace('/pilots/:member/runs/:run', runSubpath)
+      .replace(':drone', DRONE_ID)
+      .replace(':record', randomUUID());
+  return { ...company, buildUrl };
+}
+
+const activeCompany = await createManagedCompany();
+const lapsedCompany = await createManagedCompany();
+await lapsedCompany.lapsePlan();
+
+describe.each(MANAGEMENT_ROUTES)(
+  '%s /companies/:company%s',
+  (method, route, body, statusCodes, lapsedStatusCode) => {
+    const cases = Object.keys(ACTOR_FACTORIES).map((role, index) => [role, statusCodes[index]]);
+
+    it.each(cases)('answers %s with %i', async (role, expectedStatusCode) => {
+      const actor = await ACTOR_FACTORIES[role](activeCompany);
+      const response = await actor.sendRequest(method, activeCompany.buildUrl(route), body);
+      expect(response.statusCode).toBe(expectedStatusCode);
+    });
+
+    it(`answers the owner of a lapsed plan with ${lapsedStatusCode}`, async () => {
+      const response = await lapsedCompany.owner.sendRequest(
+        method,
+        lapsedCompany.buildUrl(route),
+        body,
+      );
+      expect(response.statusCode).toBe(lapsedStatusCode);
+    });
+  },
+);

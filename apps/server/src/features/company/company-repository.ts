@@ -1,8 +1,8 @@
 // A transaction locks the company before any user, so that two of them cannot deadlock.
 import type { Company } from '@drone-pilot/domain/company/company';
-import { eq, gt, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql, type Column, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database';
-import { companies } from '../../database/schema/companies';
+import { companies, memberships } from '../../database/schema/companies';
 import { users } from '../../database/schema/users';
 
 export type CompanyRow = typeof companies.$inferSelect;
@@ -21,6 +21,18 @@ export async function findCompany(
   key: string,
 ): Promise<CompanyRow | undefined> {
   const [company] = await executor.select().from(companies).where(eq(companies[keyName], key));
+  return company;
+}
+
+export async function findActiveCompany(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<CompanyRow | undefined> {
+  const [company] = await executor
+    .select(getTableColumns(companies))
+    .from(companies)
+    .innerJoin(memberships, eq(memberships.companyId, companies.id))
+    .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')));
   return company;
 }
 

@@ -10,12 +10,16 @@ import { createRateLimiter } from '../../http/rate-limiter';
 import type { CompanyDependencies } from './company-access';
 import { searchCompanies } from './company-repository';
 import { getCompanyDetails, getCompanyStatus } from './company-service';
+import { registerCurrencyRoutes } from './currency/currency-routes';
+import { registerCompanyFleetRoutes } from './fleet/fleet-routes';
 import { registerInviteRoutes } from './invites/invite-routes';
 import { registerCompanyLogRoutes } from './log/log-routes';
 import { registerJoinRequestRoutes } from './membership/join-request-routes';
 import { registerMembershipRoutes } from './membership/membership-routes';
 import { registerCheckoutRoutes } from './plan/checkout-routes';
+import { registerCompanyReportRoutes } from './reports/report-routes';
 import { companyParamsSchema } from './route-params';
+import { registerCompanyRunRoutes } from './runs/run-routes';
 
 const SEARCH_LIMIT = { name: 'company-search', maxCount: 240, windowMs: MINUTE_MS };
 
@@ -49,4 +53,8 @@ export function registerCompanyRoutes(server: ApiServer, dependencies: CompanyDe
   registerMembershipRoutes(server, dependencies);
   registerInviteRoutes(server, dependencies);
   registerCompanyLogRoutes(server, dependencies);
+  registerCompanyFleetRoutes(server, dependencies);
+  registerCurrencyRoutes(server, dependencies);
+  registerCompanyRunRoutes(server, dependencies);
+  registerCompanyReportRoutes(server, dependencies);
 }

@@ -9,6 +9,7 @@ import {
   cancelRequests,
   findMembership,
   hasActiveMembership,
+  updateTrainingConsent,
   upsertMembership,
   type MembershipKey,
 } from '../company/membership/membership-repository';
@@ -54,7 +55,8 @@ async function replayEvent(
   if (!user) return;
   const key = { companyId: event.companyId, pilotId: user.id };
   if (event.type === 'membershipEnded') return repeatLeave(transaction, key, event);
-  return repeatTransfer(transaction, key, event.timestamp);
+  if (event.type === 'companyTransferred') return repeatTransfer(transaction, key, event.timestamp);
+  await updateTrainingConsent(transaction, key, false);
 }
 
 /** Applies `events` in order and in one transaction. Those that the backup already has do no harm. */

@@ -21,9 +21,17 @@ const OUTCOME_DISPLAY = {
   noGo: { icon: OctagonX, background: 'danger', color: 'onFill' },
 } as const;
 
+function describeFailures(run: ChecklistRun): string {
+  if (run.outcome === 'go') return 'No item failed.';
+  // The copy of a run that a company owner reads lacks the private answers.
+  const failureCount = listFailedItems(run).length;
+  return failureCount > 0
+    ? `${formatCount(failureCount, 'item')} failed.`
+    : 'The checklist was not passed.';
+}
+
 export function ResultBanner({ run }: { run: ChecklistRun }): ReactNode {
   const colors = useColors();
-  const failureCount = listFailedItems(run).length;
   const conditions = listUnresolvedConditions(run);
   const worstTone = conditions[0]?.tone;
   const goDisplay = worstTone ? OUTCOME_DISPLAY.qualifiedGo : OUTCOME_DISPLAY.go;
@@ -44,11 +52,7 @@ export function ResultBanner({ run }: { run: ChecklistRun }): ReactNode {
           <Text role="heading" aria-level={2} variant="display" color={color}>
             {RUN_OUTCOME_LABELS[run.outcome]}
           </Text>
-          <Text color={color}>
-            {failureCount === 0
-              ? 'No item failed.'
-              : `${formatCount(failureCount, 'item')} failed.`}
-          </Text>
+          <Text color={color}>{describeFailures(run)}</Text>
         </View>
       </View>
       {worstTone && (

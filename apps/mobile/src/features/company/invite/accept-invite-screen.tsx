@@ -1,8 +1,9 @@
 import { hasErrorCode } from '@drone-pilot/domain/api/api-error';
 import { companySchema, type Company } from '@drone-pilot/domain/company/company';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useUserSession } from '../../../session/user-session';
+import { Section } from '../../../ui/layout/section';
 import { Notice } from '../../../ui/status/notice';
 import { QueryContent } from '../../../ui/status/query-content';
 import { Screen } from '../../../ui/layout/screen';
@@ -11,6 +12,7 @@ import { useCompanyStatus } from '../company-status';
 import { ConnectionNotice } from '../connection-notice';
 import { RequestToJoinButton } from '../joining/request-to-join-button';
 import { PrivacySection, REQUEST_DISCLOSURE } from '../privacy-section';
+import { TrainingConsentSwitch } from '../training-consent';
 import { InvalidInvite } from './invalid-invite';
 import { OpenInAppButton } from './open-in-app-button';
 import { useInviteToken } from './use-invite-token';
@@ -26,6 +28,7 @@ export function AcceptInviteScreen(): ReactNode {
   const { apiClient } = useUserSession();
   const activeCompany = useCompanyStatus().data?.activeCompany ?? null;
   const token = useInviteToken();
+  const [sharesTrainingDate, setSharesTrainingDate] = useState(false);
   const invitePath = `/companies/invites/${token}`;
   const inviteQuery = useQuery({
     queryKey: ['company-invite', token],
@@ -51,6 +54,7 @@ export function AcceptInviteScreen(): ReactNode {
             label="Request to join"
             company={company}
             resourcePath={invitePath}
+            sharesTrainingDate={sharesTrainingDate}
             isDisabled={activeCompany !== null}
           />
         )
@@ -61,6 +65,14 @@ export function AcceptInviteScreen(): ReactNode {
         {(invitingCompany) => (
           <>
             <Notice tone="accent" message={describeInvite(invitingCompany, activeCompany)} />
+            {activeCompany === null && (
+              <Section isPadded>
+                <TrainingConsentSwitch
+                  value={sharesTrainingDate}
+                  onChange={setSharesTrainingDate}
+                />
+              </Section>
+            )}
             <PrivacySection />
             <OpenInAppButton token={token} />
           </>

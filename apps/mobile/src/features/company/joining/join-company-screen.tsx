@@ -19,9 +19,17 @@ import { Screen } from '../../../ui/layout/screen';
 import { Section } from '../../../ui/layout/section';
 import { ConnectionNotice } from '../connection-notice';
 import { REQUEST_DISCLOSURE } from '../privacy-section';
+import { TrainingConsentSwitch } from '../training-consent';
 import { RequestToJoinButton } from './request-to-join-button';
 
-function CompanyList({ companies }: { companies: Company[] }): ReactNode {
+interface ConsentProps {
+  sharesTrainingDate: boolean;
+}
+
+function CompanyList({
+  companies,
+  sharesTrainingDate,
+}: ConsentProps & { companies: Company[] }): ReactNode {
   if (companies.length === 0) {
     return (
       <EmptyState
@@ -49,6 +57,7 @@ function CompanyList({ companies }: { companies: Company[] }): ReactNode {
                 accessibilityLabel={`Request to join ${company.name}`}
                 variant="secondary"
                 company={company}
+                sharesTrainingDate={sharesTrainingDate}
                 resourcePath={`/companies/${company.id}`}
               />
             }
@@ -59,7 +68,7 @@ function CompanyList({ companies }: { companies: Company[] }): ReactNode {
   );
 }
 
-function SearchResults({ name }: { name: string }): ReactNode {
+function SearchResults({ name, sharesTrainingDate }: ConsentProps & { name: string }): ReactNode {
   const { apiClient } = useUserSession();
   const searchQuery = useQuery({
     queryKey: ['company-search', name],
@@ -72,7 +81,7 @@ function SearchResults({ name }: { name: string }): ReactNode {
   });
   return (
     <QueryContent query={searchQuery}>
-      {(companies) => <CompanyList companies={companies} />}
+      {(companies) => <CompanyList companies={companies} sharesTrainingDate={sharesTrainingDate} />}
     </QueryContent>
   );
 }
@@ -80,6 +89,7 @@ function SearchResults({ name }: { name: string }): ReactNode {
 export function JoinCompanyScreen(): ReactNode {
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
+  const [sharesTrainingDate, setSharesTrainingDate] = useState(false);
   const name = companyNameSchema.safeParse(searchText).data;
   return (
     <Screen title="Join a company">
@@ -95,8 +105,11 @@ export function JoinCompanyScreen(): ReactNode {
           value={searchText}
           onChange={setSearchText}
         />
+        <TrainingConsentSwitch value={sharesTrainingDate} onChange={setSharesTrainingDate} />
       </Section>
-      {isOnline && name !== undefined && <SearchResults name={name} />}
+      {isOnline && name !== undefined && (
+        <SearchResults name={name} sharesTrainingDate={sharesTrainingDate} />
+      )}
     </Screen>
   );
 }

@@ -17,12 +17,14 @@ interface RequestToJoinButtonProps extends Omit<ComponentProps<typeof OnlineButt
   company: Company;
   /** The API path of the company or of its invite. */
   resourcePath: string;
+  sharesTrainingDate: boolean;
 }
 
 /** Sends the request and returns to the Company screen, which lists it. */
 export function RequestToJoinButton({
   company,
   resourcePath,
+  sharesTrainingDate,
   ...buttonProps
 }: RequestToJoinButtonProps): ReactNode {
   const { store, syncScheduler } = useUserSession();
@@ -45,7 +47,8 @@ export function RequestToJoinButton({
 
   const action = useCompanyAction("Couldn't send the request", async (sendCommand) => {
     const isConfirmed = await confirmRevealedFlights();
-    if (isConfirmed) await sendCommand('PUT', `${resourcePath}/join-request`);
+    if (isConfirmed)
+      await sendCommand('PUT', `${resourcePath}/join-request`, { sharesTrainingDate });
     return isConfirmed;
   });
 

@@ -12,8 +12,13 @@ import { DetailRow } from '../../../ui/layout/detail-row';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Section } from '../../../ui/layout/section';
 import { OUTCOME_TONES } from '../../../components/checklist/run-row';
+import { openCompanyRun } from '../company-routes';
 
-function ChecklistRow({ checklist }: Pick<CompanyLogEntry, 'checklist'>): ReactNode {
+interface ChecklistRowProps extends Pick<CompanyLogEntry, 'checklist'> {
+  onPress?: () => void;
+}
+
+function ChecklistRow({ checklist, onPress }: ChecklistRowProps): ReactNode {
   if (!checklist) {
     return (
       <ListRow
@@ -28,18 +33,21 @@ function ChecklistRow({ checklist }: Pick<CompanyLogEntry, 'checklist'>): ReactN
       title="Pre-flight checklist"
       subtitle={completedAt ? `Completed ${formatLocalTimestamp(completedAt)}` : undefined}
       trailing={<Badge label={RUN_OUTCOME_LABELS[outcome]} tone={OUTCOME_TONES[outcome]} />}
+      onPress={onPress}
     />
   );
 }
 
 export function CompanyEntryDetails({
+  pilotId,
   pilotName,
   entry,
   checklist,
+  isRunShared,
   isEdited,
   areNotesWithheld,
 }: CompanyLogEntry): ReactNode {
-  const { lat, lon } = entry;
+  const { lat, lon, checklistRunId } = entry;
   return (
     <>
       <Section title="Record" detail="Read-only">
@@ -51,7 +59,14 @@ export function CompanyEntryDetails({
           ])}
           trailing={isEdited && <Badge label="Edited later" tone="warning" />}
         />
-        <ChecklistRow checklist={checklist} />
+        <ChecklistRow
+          checklist={checklist}
+          onPress={
+            isRunShared && checklistRunId
+              ? () => openCompanyRun(pilotId, checklistRunId)
+              : undefined
+          }
+        />
       </Section>
       <Section title={entry.isSimulator ? 'Simulator flight' : 'Flight'}>
         <DetailRow

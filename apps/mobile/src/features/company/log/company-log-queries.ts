@@ -16,7 +16,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { omit } from 'remeda';
-import { getOwnerQueryKey, useOwnerRequest } from '../owner/owner-queries';
+import { getOwnerQueryKey, useCompanyRequest } from '../owner/owner-queries';
 
 /** `id` includes the pilot, because two pilots can import entries with the same ID. */
 type KeyedLogRow = CompanyLogRow & { id: string };
@@ -26,7 +26,7 @@ export function useCompanyLogPages(
   filter: CompanyLogFilter,
   isSimulator: boolean,
 ): UseInfiniteQueryResult<KeyedLogRow[]> {
-  const sendRequest = useOwnerRequest(companyId);
+  const sendRequest = useCompanyRequest(companyId);
   return useInfiniteQuery({
     queryKey: getOwnerQueryKey(companyId, 'log-pages', filter, isSimulator),
     queryFn: ({ pageParam }) =>
@@ -48,7 +48,7 @@ export function useCompanyLogTotals(
   companyId: string,
   filter: CompanyLogFilter,
 ): UseQueryResult<CompanyLogTotals> {
-  const sendRequest = useOwnerRequest(companyId);
+  const sendRequest = useCompanyRequest(companyId);
   const query = omit(filter, ['pilotId']);
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'log-totals', query),
@@ -57,7 +57,7 @@ export function useCompanyLogTotals(
 }
 
 export function useCompanyFilterOptions(companyId: string): UseQueryResult<FilterOptions> {
-  const sendRequest = useOwnerRequest(companyId);
+  const sendRequest = useCompanyRequest(companyId);
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'filter-options'),
     queryFn: () =>
@@ -70,7 +70,7 @@ export function useCompanyLogEntry(
   pilotId: string,
   entryId: string,
 ): UseQueryResult<CompanyLogEntry> {
-  const sendRequest = useOwnerRequest(companyId);
+  const sendRequest = useCompanyRequest(companyId);
   const path = `/pilots/${encodeURIComponent(pilotId)}/entries/${encodeURIComponent(entryId)}`;
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'log-entry', pilotId, entryId),

@@ -1,20 +1,18 @@
-import type { CompanyLogFilter, CompanyLogRow } from '@drone-pilot/domain/company/company-log';
+import type { CompanyLogFilter } from '@drone-pilot/domain/company/company-log';
 import { isFilterActive } from '@drone-pilot/domain/logbook/logbook-filter';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { describeError } from '../../../api/describe-error';
 import { getRecoveryAction } from '../../../api/error-recovery';
 import { useUserSession } from '../../../session/user-session';
+import { WideLayout } from '../../../ui/wide-layout';
 import { EmptyState } from '../../../ui/status/empty-state';
 import { Notice } from '../../../ui/status/notice';
 import { PagedList } from '../../../ui/layout/paged-list';
 import { ScreenFrame } from '../../../ui/layout/screen-frame';
-import { Text } from '../../../ui/text';
 import { FlightKindTabs } from '../../../components/logbook/flight-kind-tabs';
-import { LogRow } from '../../../components/logbook/log-row';
 import { NoMatchingFlights } from '../../../components/logbook/no-matching-flights';
 import { TotalsBar } from '../../../components/logbook/totals-bar';
 import { OnlineButton } from '../company-action-button';
@@ -29,18 +27,8 @@ import {
   useCompanyLogPages,
   useCompanyLogTotals,
 } from './company-log-queries';
+import { LogTableHeader, PilotLogRow } from './company-log-row';
 import { useCompanyLogExport } from './use-company-log-export';
-
-function PilotLogRow({ pilotId, pilotName, entry }: CompanyLogRow): ReactNode {
-  const params = { pilotId, entryId: entry.id };
-  return (
-    <LogRow entry={entry} onPress={() => router.push({ pathname: '/company/entry', params })}>
-      <Text variant="label" color="accent" numberOfLines={1}>
-        {pilotName}
-      </Text>
-    </LogRow>
-  );
-}
 
 /** Offers a retry for a query that failed without data. */
 function LoadFailureNotice({
@@ -102,14 +90,17 @@ function CompanyLog({ companyId }: { companyId: string }): ReactNode {
       <PagedList
         query={pagesQuery}
         header={
-          <CompanyLogFilters companyId={companyId} filter={filter} onChange={setFilter}>
-            <ConnectionNotice queries={[pagesQuery, totalsQuery]} />
-            {company && <PlanNotice company={company} />}
-            <LoadFailureNotice subject="totals" query={totalsQuery} />
-            <LoadFailureNotice subject="filters" query={filterOptionsQuery} />
-          </CompanyLogFilters>
+          <>
+            <CompanyLogFilters companyId={companyId} filter={filter} onChange={setFilter}>
+              <ConnectionNotice queries={[pagesQuery, totalsQuery]} />
+              {company && <PlanNotice company={company} />}
+              <LoadFailureNotice subject="totals" query={totalsQuery} />
+              <LoadFailureNotice subject="filters" query={filterOptionsQuery} />
+            </CompanyLogFilters>
+            <LogTableHeader />
+          </>
         }
-        renderRow={(row) => <PilotLogRow {...row} />}
+        renderRow={(row) => <PilotLogRow row={row} />}
         emptyState={emptyState}
         onRefresh={() => refreshCompanyQueries(queryClient)}
       />
@@ -118,5 +109,13 @@ function CompanyLog({ companyId }: { companyId: string }): ReactNode {
 }
 
 export function CompanyLogScreen(): ReactNode {
-  return <OwnerGuard>{(companyId) => <CompanyLog companyId={companyId} />}</OwnerGuard>;
+  return (
+    <OwnerGuard>
+      {(companyId) => (
+        <WideLayout>
+          <CompanyLog companyId={companyId} />
+        </WideLayout>
+      )}
+    </OwnerGuard>
+  );
 }

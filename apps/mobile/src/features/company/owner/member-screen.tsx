@@ -13,16 +13,35 @@ import { Section } from '../../../ui/layout/section';
 import { CompanyActionButton } from '../company-action-button';
 import { ConnectionNotice } from '../connection-notice';
 import type { SendCommand } from '../use-company-action';
+import { CurrencySection } from './currency-section';
 import { OwnerGuard } from './owner-guard';
-import { useCompanyDetails } from './owner-queries';
+import { useCompanyDetails, useCompanyOverview } from './owner-queries';
 
-function MemberDetails({
-  companyId,
-  member,
-}: {
+interface MemberProps {
   companyId: string;
   member: CompanyPilot;
-}): ReactNode {
+}
+
+function MemberDetails({ companyId, member }: MemberProps): ReactNode {
+  return (
+    <>
+      <Section title="Pilot">
+        <DetailRow label="Name" value={member.name} />
+        <DetailRow label="Email" value={member.email} />
+        <DetailRow label="Certificate" value={member.certificateNumber} />
+        <DetailRow
+          label="Joined"
+          value={member.decidedAt && formatLocalTimestamp(member.decidedAt)}
+        />
+      </Section>
+      <QueryContent query={useCompanyOverview(companyId)}>
+        {({ currency }) => <CurrencySection currency={currency} pilotId={member.id} />}
+      </QueryContent>
+    </>
+  );
+}
+
+function MemberActions({ companyId, member }: MemberProps): ReactNode {
   const { clock } = useAppServices();
 
   async function transferOwnership(sendCommand: SendCommand): Promise<void> {
@@ -38,15 +57,6 @@ function MemberDetails({
 
   return (
     <>
-      <Section title="Pilot">
-        <DetailRow label="Name" value={member.name} />
-        <DetailRow label="Email" value={member.email} />
-        <DetailRow label="Certificate" value={member.certificateNumber} />
-        <DetailRow
-          label="Joined"
-          value={member.decidedAt && formatLocalTimestamp(member.decidedAt)}
-        />
-      </Section>
       <CompanyActionButton
         label="Transfer ownership"
         variant="secondary"
@@ -85,9 +95,12 @@ function MemberLoader({ companyId }: { companyId: string }): ReactNode {
     <Screen title="Member">
       <ConnectionNotice queries={[detailsQuery]} />
       <QueryContent query={detailsQuery}>
-        {() =>
+        {({ ownerId }) =>
           member ? (
-            <MemberDetails companyId={companyId} member={member} />
+            <>
+              <MemberDetails companyId={companyId} member={member} />
+              {member.id !== ownerId && <MemberActions companyId={companyId} member={member} />}
+            </>
           ) : (
             <EmptyState icon={UserMinus} title="This pilot is no longer a member" />
           )

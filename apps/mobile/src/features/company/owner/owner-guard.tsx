@@ -6,6 +6,17 @@ import { QueryContent } from '../../../ui/status/query-content';
 import { Screen } from '../../../ui/layout/screen';
 import { getOwnedCompanyId, useCompanyStatus } from '../company-status';
 
+export function NoAccessState({ message }: { message: string }): ReactNode {
+  return (
+    <EmptyState
+      icon={Lock}
+      title="You no longer have access"
+      message={message}
+      action={{ label: 'Go to Company', onPress: () => router.dismissTo('/company') }}
+    />
+  );
+}
+
 /** Renders an owner's screen, and unmounts it as soon as the pilot no longer owns a company. */
 export function OwnerGuard({
   children,
@@ -18,14 +29,7 @@ export function OwnerGuard({
   return (
     <Screen title="Company">
       <QueryContent query={statusQuery}>
-        {() => (
-          <EmptyState
-            icon={Lock}
-            title="You no longer have access"
-            message="Only the company's owner can see this."
-            action={{ label: 'Go to Company', onPress: () => router.dismissTo('/company') }}
-          />
-        )}
+        {() => <NoAccessState message="Only the company's owner can see this." />}
       </QueryContent>
     </Screen>
   );

@@ -1,11 +1,16 @@
 import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
 import {
+  companyOverviewSchema,
+  type CompanyOverview,
+} from '@drone-pilot/domain/company/company-overview';
+import {
   companyDetailsSchema,
   type CompanyDetails,
 } from '@drone-pilot/domain/company/company-protocol';
-import { SECOND_MS } from '@drone-pilot/domain/values/time';
+import { getLocalDate, MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ApiClient } from '../../../api/api-client';
+import { useAppServices } from '../../../app-services';
 import { useUserSession } from '../../../session/user-session';
 import { COMPANY_STATUS_QUERY_KEY } from '../company-status';
 
@@ -18,7 +23,7 @@ export function getOwnerQueryKey(companyId: string, ...parts: unknown[]): unknow
 }
 
 /** Returns `sendRequest` for paths below the company. A 403 rechecks whether access has ended. */
-export function useOwnerRequest(companyId: string): ApiClient['sendRequest'] {
+export function useCompanyRequest(companyId: string): ApiClient['sendRequest'] {
   const { apiClient, queryClient } = useUserSession();
   return async (path, request) => {
     try {
@@ -33,10 +38,24 @@ export function useOwnerRequest(companyId: string): ApiClient['sendRequest'] {
 }
 
 export function useCompanyDetails(companyId: string): UseQueryResult<CompanyDetails> {
-  const sendRequest = useOwnerRequest(companyId);
+  const sendRequest = useCompanyRequest(companyId);
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'details'),
     queryFn: () => sendRequest('', { responseSchema: companyDetailsSchema }),
     refetchInterval: DETAILS_POLLING_INTERVAL_MS,
+  });
+}
+
+export function useCompanyOverview(companyId: string): UseQueryResult<CompanyOverview> {
+  const { clock } = useAppServices();
+  const sendRequest = useCompanyRequest(companyId);
+  return useQuery({
+    queryKey: getOwnerQueryKey(companyId, 'overview'),
+    queryFn: () =>
+      sendRequest('/overview', {
+        query: { currentDate: getLocalDate(clock.getCurrentTime()) },
+        responseSchema: companyOverviewSchema,
+      }),
+    refetchInterval: MINUTE_MS,
   });
 }

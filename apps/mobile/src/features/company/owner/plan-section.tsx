@@ -24,7 +24,7 @@ export function PlanNotice({ company }: { company: CompanyDetails }): ReactNode 
   return (
     <Notice
       tone="warning"
-      message={`Your plan is ${statusText}. You can still read and export flights up to ${formatCalendarDate(planLapseDate)}. To see later ones and approve pilots, renew it with Manage plan on the Company screen.`}
+      message={`Your plan is ${statusText}. You can still read and export flights up to ${formatCalendarDate(planLapseDate)}. To see later ones, approve pilots or change anything else, renew it with Manage plan on the Company screen.`}
     />
   );
 }

@@ -2,6 +2,7 @@ import { companySchema } from '@drone-pilot/domain/company/company';
 import {
   companyTokenSchema,
   inviteEmailRequestSchema,
+  joinRequestSchema,
 } from '@drone-pilot/domain/company/company-protocol';
 import { DAY_MS } from '@drone-pilot/domain/values/time';
 import { z } from 'zod';
@@ -54,8 +55,8 @@ export function registerInviteRoutes(server: ApiServer, dependencies: CompanyDep
 
   server.put(
     '/companies/invites/:token/join-request',
-    { schema: { params: tokenParamsSchema } },
-    ({ session, params }) =>
-      createJoinRequest(dependencies, session.userId, 'inviteToken', params.token),
+    { schema: { params: tokenParamsSchema, body: joinRequestSchema } },
+    ({ session, params, body }) =>
+      createJoinRequest(dependencies, session.userId, 'inviteToken', params.token, body),
   );
 }

@@ -3,7 +3,7 @@ import type {
   CompanyLogPage,
   CompanyLogPageRequest,
 } from '@drone-pilot/domain/company/company-log';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../../database/database';
 import { runs } from '../../../database/schema/checklists';
 import { memberships } from '../../../database/schema/companies';
@@ -16,7 +16,12 @@ import {
   MEMBERSHIP_JOIN_CONDITION,
 } from '../membership/note-visibility-repository';
 import { formatLogCursor, matchEntriesAfterCursor, SORT_COLUMNS } from './log-cursor';
-import { matchVisibleEntries, VISIBLE_ENTRY_COLUMNS, VISIBLE_PILOT_NAME } from './log-visibility';
+import {
+  matchVisibleEntries,
+  matchVisibleRuns,
+  VISIBLE_ENTRY_COLUMNS,
+  VISIBLE_PILOT_NAME,
+} from './log-visibility';
 
 export interface EntryKey {
   pilotId: string;
@@ -61,7 +66,11 @@ export async function findVisibleEntry(
   { pilotId, entryId }: EntryKey,
 ): Promise<Omit<CompanyLogEntry, 'isEdited'> | undefined> {
   const [logEntry] = await database
-    .select({ ...ROW_COLUMNS, checklist: { outcome: runs.outcome, completedAt: runs.completedAt } })
+    .select({
+      ...ROW_COLUMNS,
+      checklist: { outcome: runs.outcome, completedAt: runs.completedAt },
+      isRunShared: sql<boolean>`${matchVisibleRuns(company)} is true`,
+    })
     .from(logs)
     .innerJoin(memberships, MEMBERSHIP_JOIN_CONDITION)
     .leftJoin(profiles, eq(profiles.userId, logs.userId))

@@ -1,9 +1,10 @@
-// What a company may read of a pilot's log. Every company log query uses these definitions.
+// What a company may read of a pilot's log and runs. Every company query uses these definitions.
 import type { CompanyLogFilter } from '@drone-pilot/domain/company/company-log';
 import { getPlanLapseDate } from '@drone-pilot/domain/company/plan-history';
 import { sharedFlightLogSchema } from '@drone-pilot/domain/logbook/shared-flight-log';
-import { and, eq, getTableColumns, gte, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { keys, pick } from 'remeda';
+import { runs } from '../../../database/schema/checklists';
 import { memberships } from '../../../database/schema/companies';
 import { logs } from '../../../database/schema/logs';
 import type { CompanyRow } from '../company-repository';
@@ -39,5 +40,17 @@ export function matchVisibleEntries(
     droneModel ? sql`lower(${logs.droneModel}) = lower(${droneModel})` : undefined,
     startDate ? gte(logs.date, startDate) : undefined,
     endDate ? lte(logs.date, endDate) : undefined,
+  );
+}
+
+/** Matches the completed runs flown for the company. Join the pilot's row of `memberships`. */
+export function matchVisibleRuns(company: CompanyRow): SQL | undefined {
+  const planLapseDate = getPlanLapseDate(company);
+  return and(
+    eq(runs.companyId, company.id),
+    isNotNull(runs.completedAt),
+    // As with an entry's notes, what reaches the server after a leave is withheld.
+    or(IS_MEMBER, lte(runs.version, memberships.leaveSyncVersion)),
+    planLapseDate ? lte(sql`${runs.completedAt}::date`, planLapseDate) : undefined,
   );
 }

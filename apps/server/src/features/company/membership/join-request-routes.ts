@@ -1,3 +1,4 @@
+import { joinRequestSchema } from '@drone-pilot/domain/company/company-protocol';
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import type { ApiServer } from '../../../http/api-server';
 import { createRateLimiter } from '../../../http/rate-limiter';
@@ -20,10 +21,10 @@ export function registerJoinRequestRoutes(
 
   server.put(
     '/companies/:companyId/join-request',
-    { schema: { params: companyParamsSchema } },
-    async ({ session, params }) => {
+    { schema: { params: companyParamsSchema, body: joinRequestSchema } },
+    async ({ session, params, body }) => {
       await joinRequestLimiter.consumeQuota(session.userId);
-      await createJoinRequest(dependencies, session.userId, 'id', params.companyId);
+      await createJoinRequest(dependencies, session.userId, 'id', params.companyId, body);
     },
   );
 

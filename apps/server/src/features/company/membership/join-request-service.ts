@@ -1,5 +1,6 @@
 // Each operation is idempotent: a repeat after a lost response succeeds and changes nothing.
 import { ApiError } from '@drone-pilot/domain/api/api-error';
+import type { JoinRequest } from '@drone-pilot/domain/company/company-protocol';
 import type { QueryExecutor } from '../../../database/database';
 import { requestMailDelivery } from '../../mail/mail-queue';
 import {
@@ -14,6 +15,7 @@ import {
   findMembership,
   hasActiveMembership,
   hasOpenCheckout,
+  updateTrainingConsent,
   upsertMembership,
   type MembershipKey,
 } from './membership-repository';
@@ -35,7 +37,9 @@ export function createJoinRequest(
   pilotId: string,
   companyKeyName: 'id' | 'inviteToken',
   companyKey: string,
+  joinRequest: JoinRequest,
 ): Promise<void> {
+  const sharesTrainingDate = joinRequest?.sharesTrainingDate ?? false;
   return database.transaction(async (transaction) => {
     const company = await lockCompany(transaction, companyKeyName, companyKey);
     if (!company)
@@ -44,7 +48,11 @@ export function createJoinRequest(
     const key = { companyId: company.id, pilotId };
     await lockUser(transaction, pilotId);
     const membership = await findMembership(transaction, key);
-    if (membership?.status === 'pending' || membership?.status === 'active') return;
+    if (membership?.status === 'active') return;
+    if (membership?.status === 'pending') {
+      await updateTrainingConsent(transaction, key, sharesTrainingDate);
+      return;
+    }
 
     await assertNoActiveMembership(transaction, pilotId);
     // A payment can complete the checkout at any time, which makes the user an active member.
@@ -52,7 +60,12 @@ export function createJoinRequest(
       throw new ApiError(409, 'checkout_open', 'the user must delete their checkout first');
     }
     const requestedAt = clock.getCurrentTime().toISOString();
-    await upsertMembership(transaction, key, { status: 'pending', requestedAt, decidedAt: null });
+    await upsertMembership(transaction, key, {
+      status: 'pending',
+      requestedAt,
+      decidedAt: null,
+      sharesTrainingDate,
+    });
     await deleteNotice(transaction, key);
   });
 }

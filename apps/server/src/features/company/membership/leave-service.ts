@@ -5,6 +5,7 @@ import type { QueryExecutor } from '../../../database/database';
 import { requestMailDelivery } from '../../mail/mail-queue';
 import {
   assertUserOwnsNoCompany,
+  createNoMembershipError,
   runAsOwner,
   type CompanyDependencies,
   type CompanyRequest,
@@ -66,9 +67,7 @@ export function leaveCompany(
   const leave = { leaveDate, leftAt: clock.getCurrentTime().toISOString(), wasRemoved: false };
   return database.transaction(async (transaction) => {
     const result = await endMembership(transaction, key, leave);
-    if (result === 'neverActive') {
-      throw new ApiError(403, 'no_membership', 'the session user is not a member');
-    }
+    if (result === 'neverActive') throw createNoMembershipError();
     return result === 'ended' ? leave : null;
   });
 }

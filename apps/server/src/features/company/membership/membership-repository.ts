@@ -26,10 +26,14 @@ export interface Leave {
 }
 
 type PilotCompany = Company &
-  Pick<MembershipRow, 'status' | 'requestedAt' | keyof Leave> & { isOwner: boolean };
+  Pick<MembershipRow, 'status' | 'requestedAt' | 'sharesTrainingDate' | keyof Leave> & {
+    isOwner: boolean;
+  };
 
 /** Requires a left join of `profiles`. A new pilot's profile may not have synced yet. */
 export const PILOT_NAME_COLUMN = sql<string>`coalesce(${profiles.displayName}, 'Unnamed pilot')`;
+
+const IS_ACTIVE_OR_PENDING = inArray(memberships.status, ['active', 'pending']);
 
 export function matchMembership(
   { companyId, pilotId }: MembershipFilter,
@@ -65,12 +69,28 @@ export async function hasOpenCheckout(executor: QueryExecutor, userId: string): 
 export async function upsertMembership(
   executor: QueryExecutor,
   { companyId, pilotId }: MembershipKey,
-  columns: Pick<MembershipRow, 'status' | 'requestedAt' | 'decidedAt'>,
+  columns: Pick<
+    typeof memberships.$inferInsert,
+    'status' | 'requestedAt' | 'decidedAt' | 'sharesTrainingDate'
+  >,
 ): Promise<void> {
   await executor
     .insert(memberships)
     .values({ companyId, userId: pilotId, ...columns })
     .onConflictDoUpdate({ target: [memberships.companyId, memberships.userId], set: columns });
+}
+
+/** Returns false if the pilot has neither an active membership nor a pending request. */
+export async function updateTrainingConsent(
+  executor: QueryExecutor,
+  key: MembershipKey,
+  sharesTrainingDate: boolean,
+): Promise<boolean> {
+  const { rowCount } = await executor
+    .update(memberships)
+    .set({ sharesTrainingDate })
+    .where(and(matchMembership(key), IS_ACTIVE_OR_PENDING));
+  return rowCount === 1;
 }
 
 /** Ends the membership, and stores the pilot's current name and sync version with it. */
@@ -114,6 +134,7 @@ export function listPilotCompanies(
       id: companies.id,
       name: companies.name,
       isOwner,
+      sharesTrainingDate: memberships.sharesTrainingDate,
       status,
       requestedAt,
       leaveDate,
@@ -144,8 +165,6 @@ export function listCompanyPilots(
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(profiles, eq(profiles.userId, memberships.userId))
-    .where(
-      and(eq(memberships.companyId, companyId), inArray(memberships.status, ['active', 'pending'])),
-    )
+    .where(and(eq(memberships.companyId, companyId), IS_ACTIVE_OR_PENDING))
     .orderBy(sql`lower(${PILOT_NAME_COLUMN})`, memberships.userId);
 }

@@ -1,0 +1,1 @@
+export { CompanyAircraftScreen as default } from '../../../features/company-fleet/company-aircraft-screen';

@@ -1,0 +1,1 @@
+export { CompanyFleetScreen as default } from '../../../features/company-fleet/company-fleet-screen';

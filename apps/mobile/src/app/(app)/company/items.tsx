@@ -1,0 +1,1 @@
+export { CompanyItemsScreen as default } from '../../../features/company-checklists/company-items-screen';

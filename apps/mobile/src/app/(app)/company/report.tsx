@@ -1,0 +1,1 @@
+export { InsurerReportScreen as default } from '../../../features/company/report/insurer-report-screen';

@@ -1,0 +1,1 @@
+export { CompanyRunScreen as default } from '../../../features/company-checklists/company-run-screen';

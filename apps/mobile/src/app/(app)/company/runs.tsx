@@ -1,0 +1,1 @@
+export { CompanyRunsScreen as default } from '../../../features/company-checklists/company-runs-screen';

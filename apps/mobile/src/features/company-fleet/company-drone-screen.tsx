@@ -1,0 +1,74 @@
+import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
+import type { Drone } from '@drone-pilot/domain/fleet/drone';
+import {
+  convertDroneToForm,
+  EMPTY_DRONE_FORM,
+  parseDroneForm,
+} from '@drone-pilot/domain/fleet/drone-form';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DroneFormFields } from '../../components/fleet/drone-form-fields';
+import { SwitchField } from '../../forms/switch-field';
+import { Section } from '../../ui/layout/section';
+import {
+  CompanyFormLoader,
+  CompanyFormScreen,
+  type CompanyFormSource,
+} from '../company/company-form-screen';
+import { MemberGuard } from '../company/member-guard';
+import { useCompanyRecordForm } from '../company/use-company-record-form';
+import { useWindUnit } from '../profile/use-wind-unit';
+
+function CompanyDroneForm({
+  source,
+  drone,
+}: {
+  source: CompanyFormSource;
+  drone?: Drone;
+}): ReactNode {
+  const windUnit = useWindUnit();
+  const form = useCompanyRecordForm({
+    ...source,
+    recordType: 'drone',
+    initialValues: drone ? convertDroneToForm(drone) : EMPTY_DRONE_FORM,
+    parseValues: parseDroneForm,
+    onDelete: () => router.dismissTo('/company/fleet'),
+  });
+  return (
+    <CompanyFormScreen
+      recordName="company aircraft"
+      source={source}
+      form={form}
+      deletionMessage="Its tasks are deleted too. Its flights keep their model, type and registration."
+    >
+      <DroneFormFields form={form} windUnit={windUnit} isNewDrone={!drone} />
+      {drone && (
+        <Section isPadded>
+          <SwitchField
+            label="Retired"
+            hint="Members can no longer pick it. Its hours and history stay."
+            {...form.getFieldProps('retired')}
+          />
+        </Section>
+      )}
+    </CompanyFormScreen>
+  );
+}
+
+/** Edits the company aircraft `id`, or adds one without that parameter. */
+export function CompanyDroneScreen(): ReactNode {
+  return (
+    <MemberGuard>
+      {({ copy }) => (
+        <CompanyFormLoader>
+          {(source) => (
+            <CompanyDroneForm
+              source={source}
+              drone={findCompanyAircraft(copy, source.recordId)?.drone}
+            />
+          )}
+        </CompanyFormLoader>
+      )}
+    </MemberGuard>
+  );
+}

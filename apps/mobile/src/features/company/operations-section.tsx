@@ -1,0 +1,47 @@
+import { formatCount } from '@drone-pilot/domain/values/text';
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import type { ReactNode } from 'react';
+import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
+import { useCompanyCopy } from '../../session/company-copy-queries';
+import { ListRow } from '../../ui/layout/list-row';
+import { Section } from '../../ui/layout/section';
+
+export function OperationsSection({ isOwner }: { isOwner: boolean }): ReactNode {
+  const copy = useCompanyCopy().data ?? undefined;
+  const activeAircraft = copy?.aircraft.filter(({ drone }) => !drone.retired);
+  return (
+    <Section title="Operations">
+      <ListRow
+        icon={DRONE_TYPE_ICONS.multirotor}
+        title="Company fleet"
+        subtitle={activeAircraft && `${activeAircraft.length} aircraft in service`}
+        onPress={() => router.push('/company/fleet')}
+      />
+      <ListRow
+        icon={ListPlus}
+        title="Company checklist items"
+        subtitle={copy && formatCount(copy.checklistItems.length, 'item')}
+        onPress={() => router.push('/company/items')}
+      />
+      {isOwner && (
+        <>
+          <ListRow
+            icon={ClipboardList}
+            title="Checklist records"
+            subtitle="Flown for the company"
+            onPress={() => router.push('/company/runs')}
+          />
+          <ListRow
+            icon={FileText}
+            title="Insurer's report"
+            subtitle="One PDF for any period"
+            onPress={() => router.push('/company/report')}
+          />
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import {
+  COMPANY_RUN_PAGE_SIZE,
+  createSharedRun,
+  type CompanyRunSummary,
+} from '@drone-pilot/domain/company/company-run';
+import { and, desc, eq, getTableColumns, gte } from 'drizzle-orm';
+import type { Database } from '../../../database/database';
+import { runs } from '../../../database/schema/checklists';
+import { memberships } from '../../../database/schema/companies';
+import type { CompanyRow } from '../company-repository';
+import { matchVisibleRuns } from '../log/log-visibility';
+
+const MEMBERSHIP_JOIN_CONDITION = and(
+  eq(memberships.companyId, runs.companyId),
+  eq(memberships.userId, runs.userId),
+);
+
+interface RunFilter {
+  offset?: number;
+  outcome?: 'go' | 'noGo';
+  minStartedAt?: string;
+}
+
+/** Returns one page of visible runs, newest first. */
+export function listVisibleRuns(
+  database: Database,
+  company: CompanyRow,
+  { offset = 0, outcome, minStartedAt }: RunFilter,
+): Promise<CompanyRunSummary[]> {
+  const { id, pilotName, droneNickname, droneModel, siteName, startedAt, areaPosition } = runs;
+  const summaryColumns = { id, pilotName, droneNickname, droneModel, siteName, startedAt };
+  return database
+    .select({ ...summaryColumns, areaPosition, outcome: runs.outcome, pilotId: runs.userId })
+    .from(runs)
+    .innerJoin(memberships, MEMBERSHIP_JOIN_CONDITION)
+    .where(
+      and(
+        matchVisibleRuns(company),
+        outcome ? eq(runs.outcome, outcome) : undefined,
+        minStartedAt ? gte(startedAt, minStartedAt) : undefined,
+      ),
+    )
+    .orderBy(desc(startedAt), runs.userId, id)
+    .limit(COMPANY_RUN_PAGE_SIZE)
+    .offset(offset);
+}
+
+/** Returns the shared part of a run, or undefined if the company cannot see the run. */
+export async function findSharedRun(
+  database: Database,
+  company: CompanyRow,
+  { pilotId, runId }: { pilotId: string; runId: string },
+): Promise<ChecklistRun | undefined> {
+  const [run] = await database
+    .select(getTableColumns(runs))
+    .from(runs)
+    .innerJoin(memberships, MEMBERSHIP_JOIN_CONDITION)
+    .where(and(matchVisibleRuns(company), eq(runs.userId, pilotId), eq(runs.id, runId)));
+  return run && createSharedRun(run);
+}
