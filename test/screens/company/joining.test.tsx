@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
-import { answerAlertsWith, fillField, pressButton } from '../user-actions';
+import { answerAlertsWith, fillField, pressButton, turnSwitchOn } from '../user-actions';
 import { callApi, createCompany, reportPlanStatus, startCheckout } from './company-accounts';
 
 it('opens the checkout URL with a reference', async () => {
@@ -60,6 +60,20 @@ it('sends a request to a company found by name', async () => {
   await pressButton(`Request to join ${name}`);
 
   expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+});
+
+it('shares the training date with a request', async () => {
+  const company = await createCompany();
+  const pilot = await createSignedInDevice();
+  launchApp(pilot, await company.createInvitePath());
+  await turnSwitchOn('Share my training date');
+
+  await pressButton('Request to join');
+
+  await screen.findByText('Waiting for approval');
+  await callApi(company.owner, 'POST', `${company.path}/pilots/${pilot.userId}/approve`);
+  const { activeCompany } = await callApi(pilot, 'GET', '/companies/status');
+  expect(activeCompany.sharesTrainingDate).toBe(true);
 });
 
 it('distinguishes two companies of one name by their codes', async () => {

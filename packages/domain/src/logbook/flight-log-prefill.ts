@@ -56,6 +56,7 @@ export function getRunPrefill(run: ChecklistRun): Partial<FlightLogFormValues> {
     droneType: run.droneType,
     registration: run.registration,
     checklistRunId: run.id,
+    companyId: run.companyId,
   };
 }
 

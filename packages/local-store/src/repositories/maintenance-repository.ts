@@ -9,6 +9,7 @@ import { drones } from '../schema/drones';
 import { logs } from '../schema/logs';
 import { defects, maintenanceTasks, serviceEntries } from '../schema/maintenance';
 import type { QueryExecutor } from '../sqlite/local-database';
+import { findCompanyCopy } from './company-copy';
 
 /** Sums the real flights of the drone after `start`, or all of them if `start` is null. */
 export async function readLoggedUsage(
@@ -68,10 +69,11 @@ export async function readMaintenanceRecords(
   return records;
 }
 
-/** Returns the records of each drone that has a task or a defect, by drone ID. */
-export function getFleetMaintenance(
+/** Returns the records of each company aircraft and each maintained drone, by drone ID. */
+export async function getFleetMaintenance(
   store: LocalStore,
 ): Promise<Record<string, MaintenanceRecords>> {
+  const companyAircraft = (await findCompanyCopy(store))?.aircraft ?? [];
   return store.database.runQuery(async (executor) => {
     const conditions = [maintenanceTasks, defects].map((table) =>
       inArray(drones.id, executor.select({ droneId: table.droneId }).from(table)),
@@ -80,7 +82,9 @@ export function getFleetMaintenance(
       .select()
       .from(drones)
       .where(or(...conditions));
-    const recordsByDroneId: Record<string, MaintenanceRecords> = {};
+    const recordsByDroneId: Record<string, MaintenanceRecords> = Object.fromEntries(
+      companyAircraft.map((records) => [records.drone.id, records]),
+    );
     for (const drone of maintainedDrones) {
       recordsByDroneId[drone.id] = await readMaintenanceRecords(executor, drone);
     }

@@ -10,11 +10,13 @@ import {
   getPilotAndAircraftFields,
   type SiteSnapshot,
 } from '@drone-pilot/domain/checklists/run-transitions';
+import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import type { Drone, DroneType } from '@drone-pilot/domain/fleet/drone';
 import { jobSnapshotSchema, type Job } from '@drone-pilot/domain/jobs/job';
 import { PROFILE_ID, type Profile } from '@drone-pilot/domain/profile/profile';
 import type { LocalStore } from '../local-store';
 import { findRecord, saveRecord, updateRecord } from '../records/record-repository';
+import { findCompanyCopy, findFlyableDrone } from './company-copy';
 import { listCustomItems } from './custom-item-repository';
 
 /** The fields of a run that the pilot types. */
@@ -28,6 +30,8 @@ export interface RunRequest {
   aircraft: Drone | DroneType;
   prefill?: Partial<RunTexts>;
   job?: Job;
+  /** Shares the run with the pilot's company. A run for a company aircraft always is shared. */
+  isForCompany?: boolean;
 }
 
 async function getProfile(store: LocalStore): Promise<Profile> {
@@ -36,20 +40,22 @@ async function getProfile(store: LocalStore): Promise<Profile> {
   return profile;
 }
 
-/** Stores a new run with the pilot's wording and own items, and returns its ID. */
+/** Stores a new run with the pilot's wording and the added items, and returns its ID. */
 export async function startRun(
   store: LocalStore,
-  { aircraft, prefill, job }: RunRequest,
+  { aircraft, prefill, job, isForCompany }: RunRequest,
 ): Promise<string> {
   const [drone, droneType] =
     typeof aircraft === 'string' ? [null, aircraft] : [aircraft, aircraft.type];
   const profile = await getProfile(store);
+  const copy = await findCompanyCopy(store);
+  const companyFleet = isForCompany || findCompanyAircraft(copy, drone?.id) ? copy : null;
   const builtInTemplate = getBuiltInTemplate(droneType);
   const template = addCustomItems(
     profile.pilotCategory === 'recreational'
       ? applyRecreationalWording(builtInTemplate)
       : builtInTemplate,
-    await listCustomItems(store),
+    [...(companyFleet?.checklistItems ?? []), ...(await listCustomItems(store))],
   );
   const run = createRun({ template, profile, drone, currentTime: store.clock.getCurrentTime() });
   const jobFields = job && {
@@ -58,7 +64,8 @@ export async function startRun(
     authorization: job.authorization,
   };
   const id = store.generateId();
-  await saveRecord(store, 'run', id, { ...run, ...prefill, ...jobFields });
+  const companyId = companyFleet?.company.id ?? null;
+  await saveRecord(store, 'run', id, { ...run, ...prefill, ...jobFields, companyId });
   return id;
 }
 
@@ -70,7 +77,7 @@ export async function saveRunCompletion(
 ): Promise<void> {
   const currentTime = store.clock.getCurrentTime();
   const droneId = (await findRecord(store, 'run', id))?.droneId;
-  const drone = droneId ? await findRecord(store, 'drone', droneId) : null;
+  const drone = await findFlyableDrone(store, droneId);
   const copiedFields = getPilotAndAircraftFields(await getProfile(store), drone);
   await updateRecord(store, 'run', id, (run) => {
     // A second tap, or another device, may have completed it.

@@ -1,10 +1,20 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
-import { and, desc, eq, getTableColumns, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  or,
+  type SQL,
+} from 'drizzle-orm';
 import { pick } from 'remeda';
 import type { LocalStore } from '../local-store';
-import { drones } from '../schema/drones';
 import { logs } from '../schema/logs';
 import { runs } from '../schema/runs';
+import { listFlyableDrones } from './company-copy';
 import type { LocalFlightLog } from './log-repository';
 import { buildSubstringCondition } from './text-match';
 
@@ -84,12 +94,14 @@ export function listRunEntries(store: LocalStore, runId: string): Promise<LocalF
 
 /** Returns the drone in service with the newest real flight, or null if none has flown. */
 export async function findLastFlownDroneId(store: LocalStore): Promise<string | null> {
+  const activeIds = (await listFlyableDrones(store)).flatMap(({ id, retired }) =>
+    retired ? [] : id,
+  );
   const [drone] = await store.database.runQuery((executor) =>
     executor
-      .select({ id: drones.id })
+      .select({ id: logs.droneId })
       .from(logs)
-      .innerJoin(drones, eq(drones.id, logs.droneId))
-      .where(and(eq(logs.isSimulator, false), eq(drones.retired, false)))
+      .where(and(eq(logs.isSimulator, false), inArray(logs.droneId, activeIds)))
       .orderBy(desc(logs.date), desc(logs.startTime), desc(logs.createdAt))
       .limit(1),
   );

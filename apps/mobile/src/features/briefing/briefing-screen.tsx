@@ -4,6 +4,7 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { StartRunButton } from '../../components/checklist/start-run-button';
 import { ChoiceField } from '../../forms/choice-field';
+import { useFlyableDrone } from '../../session/company-copy-queries';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { useRecord } from '../../session/local-queries';
 import { Screen } from '../../ui/layout/screen';
@@ -20,7 +21,7 @@ export function BriefingScreen(): ReactNode {
   const { position, window, ...params } = useBriefingRoute();
   const { drones, selectedDrone, selectDrone } = useBriefingDrone(params.droneId);
   const run = useRecord('run', params.runId).data;
-  const runDrone = useRecord('drone', run?.droneId).data ?? null;
+  const runDrone = useFlyableDrone(run?.droneId).data ?? null;
   const drone = params.runId ? runDrone : selectedDrone;
   const briefing = useBriefing(position, drone, params.manualSiteName, window);
   const refreshBriefing = useBriefingRefresh();

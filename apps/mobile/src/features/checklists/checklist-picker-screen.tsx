@@ -1,7 +1,12 @@
 import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
 import { addCustomItems } from '@drone-pilot/domain/checklists/custom-item';
 import { listItems } from '@drone-pilot/domain/checklists/run-progress';
-import { DRONE_TYPE_LABELS, DRONE_TYPES, type DroneType } from '@drone-pilot/domain/fleet/drone';
+import {
+  DRONE_TYPE_LABELS,
+  DRONE_TYPES,
+  type Drone,
+  type DroneType,
+} from '@drone-pilot/domain/fleet/drone';
 import { formatCount } from '@drone-pilot/domain/values/text';
 import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import { router } from 'expo-router';
@@ -10,6 +15,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { CompanyRunNotice } from '../../components/company/company-run-notice';
+import { useCompanyCopy } from '../../session/company-copy-queries';
 import { useLocalQuery } from '../../session/local-queries';
 import { ListRow } from '../../ui/layout/list-row';
 import { QueryContent } from '../../ui/status/query-content';
@@ -21,6 +28,7 @@ import { useCustomItems } from '../custom-items/use-custom-items';
 import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
 import { useActiveDrones } from '../fleet/use-drones';
 import { useFleetAlerts } from '../maintenance/maintenance-queries';
+import { CompanyPickerSection } from './company-picker-section';
 import { useRunsInProgress } from './run-queries';
 import { RunRow } from '../../components/checklist/run-row';
 import { StartRunButton } from '../../components/checklist/start-run-button';
@@ -36,7 +44,7 @@ interface AircraftSelection {
 export function ChecklistPickerScreen(): ReactNode {
   const dronesQuery = useActiveDrones();
   const lastFlownQuery = useLocalQuery(
-    ['log', 'drone'],
+    ['log', 'drone', 'preference'],
     ['last-flown-drone'],
     findLastFlownDroneId,
   );
@@ -48,32 +56,55 @@ export function ChecklistPickerScreen(): ReactNode {
     droneModel: '',
     registration: '',
   });
+  const companyCopy = useCompanyCopy().data;
+  const [isForCompany, setIsForCompany] = useState(false);
 
   const drones = dronesQuery.data ?? [];
-  const defaultDrone = drones.find(({ id }) => id === lastFlownQuery.data) ?? drones[0];
+  const ownDrones = drones.filter((drone) => !drone.company);
+  const defaultDrone = drones.find(({ id }) => id === lastFlownQuery.data) ?? ownDrones[0];
   const selectedDrone = selection
     ? drones.find(({ id }) => id === selection.droneId)
     : defaultDrone;
   const selectedType = selectedDrone?.type ?? selection?.droneType ?? 'multirotor';
+  const companyFleet = isForCompany || selectedDrone?.company ? companyCopy : null;
+  const addedItems = [...(companyFleet?.checklistItems ?? []), ...customItems];
 
   function selectType(droneType: DroneType): void {
     // Pressing the type of the selected drone keeps that drone on the record.
     if (droneType !== selectedDrone?.type) setSelection({ droneType });
   }
 
+  function renderDrone(drone: Drone): ReactNode {
+    return (
+      <ListRow
+        key={drone.id}
+        icon={DRONE_TYPE_ICONS[drone.type]}
+        title={drone.nickname}
+        subtitle={drone.model}
+        isSelected={drone === selectedDrone}
+        onPress={() => setSelection({ droneId: drone.id })}
+      >
+        <AlertLines alerts={alertsByDroneId[drone.id]} />
+      </ListRow>
+    );
+  }
+
   return (
     <Screen
       title="Checklist"
       footer={
-        <StartRunButton
-          label={`Start ${DRONE_TYPE_LABELS[selectedType]} checklist`}
-          request={
-            selectedDrone
-              ? { aircraft: selectedDrone }
-              : { aircraft: selectedType, prefill: typedAircraft }
-          }
-          isDisabled={dronesQuery.isPending || lastFlownQuery.isPending}
-        />
+        <>
+          <CompanyRunNotice companyId={companyFleet?.company.id ?? null} />
+          <StartRunButton
+            label={`Start ${DRONE_TYPE_LABELS[selectedType]} checklist`}
+            request={
+              selectedDrone
+                ? { aircraft: selectedDrone, isForCompany }
+                : { aircraft: selectedType, prefill: typedAircraft, isForCompany }
+            }
+            isDisabled={dronesQuery.isPending || lastFlownQuery.isPending}
+          />
+        </>
       }
     >
       <Section>
@@ -86,23 +117,18 @@ export function ChecklistPickerScreen(): ReactNode {
           onPress={() => router.push('/runs')}
         />
       </Section>
+      {companyCopy && (
+        <CompanyPickerSection
+          copy={companyCopy}
+          drones={drones}
+          selectedDrone={selectedDrone}
+          renderDrone={renderDrone}
+          isForCompany={isForCompany}
+          onIsForCompanyChange={setIsForCompany}
+        />
+      )}
       <Section title="Your drone">
-        <QueryContent query={dronesQuery}>
-          {() =>
-            drones.map((drone) => (
-              <ListRow
-                key={drone.id}
-                icon={DRONE_TYPE_ICONS[drone.type]}
-                title={drone.nickname}
-                subtitle={drone.model}
-                isSelected={drone === selectedDrone}
-                onPress={() => setSelection({ droneId: drone.id })}
-              >
-                <AlertLines alerts={alertsByDroneId[drone.id]} />
-              </ListRow>
-            ))
-          }
-        </QueryContent>
+        <QueryContent query={dronesQuery}>{() => ownDrones.map(renderDrone)}</QueryContent>
         {drones.length > 0 && (
           <ListRow
             icon={CircleDashed}
@@ -111,7 +137,7 @@ export function ChecklistPickerScreen(): ReactNode {
             onPress={() => setSelection({ droneType: selectedType })}
           />
         )}
-        {dronesQuery.data?.length === 0 && (
+        {dronesQuery.isSuccess && ownDrones.length === 0 && (
           <ListRow
             icon={Plus}
             title="Add a drone"
@@ -137,7 +163,7 @@ export function ChecklistPickerScreen(): ReactNode {
             trailing={
               <Text variant="code" color="textMuted">
                 {formatCount(
-                  listItems(addCustomItems(getBuiltInTemplate(droneType), customItems)).length,
+                  listItems(addCustomItems(getBuiltInTemplate(droneType), addedItems)).length,
                   'item',
                 )}
               </Text>

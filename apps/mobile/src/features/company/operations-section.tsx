@@ -9,17 +9,23 @@ import { useCompanyCopy } from '../../session/company-copy-queries';
 import { ListRow } from '../../ui/layout/list-row';
 import { Section } from '../../ui/layout/section';
 
+export function CompanyFleetRow(): ReactNode {
+  const activeAircraft = useCompanyCopy().data?.aircraft.filter(({ drone }) => !drone.retired);
+  return (
+    <ListRow
+      icon={DRONE_TYPE_ICONS.multirotor}
+      title="Company fleet"
+      subtitle={activeAircraft && `${activeAircraft.length} aircraft in service`}
+      onPress={() => router.push('/company/fleet')}
+    />
+  );
+}
+
 export function OperationsSection({ isOwner }: { isOwner: boolean }): ReactNode {
   const copy = useCompanyCopy().data ?? undefined;
-  const activeAircraft = copy?.aircraft.filter(({ drone }) => !drone.retired);
   return (
     <Section title="Operations">
-      <ListRow
-        icon={DRONE_TYPE_ICONS.multirotor}
-        title="Company fleet"
-        subtitle={activeAircraft && `${activeAircraft.length} aircraft in service`}
-        onPress={() => router.push('/company/fleet')}
-      />
+      <CompanyFleetRow />
       <ListRow
         icon={ListPlus}
         title="Company checklist items"

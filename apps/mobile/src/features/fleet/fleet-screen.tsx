@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
+import { useCompanyCopy } from '../../session/company-copy-queries';
 import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/status/empty-state';
 import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
+import { CompanyFleetRow } from '../company/operations-section';
 import { useFleetAlerts } from '../maintenance/maintenance-queries';
 import { DeletedAircraftSection } from './deleted-aircraft-section';
 import { DroneRow } from './drone-row';
@@ -32,6 +34,7 @@ function DroneSection({ title, drones }: { title: string; drones: Drone[] }): Re
 
 export function FleetScreen(): ReactNode {
   const { syncScheduler } = useUserSession();
+  const hasCompanyAircraft = Boolean(useCompanyCopy().data?.aircraft.length);
   return (
     <Screen
       title="Fleet"
@@ -53,6 +56,11 @@ export function FleetScreen(): ReactNode {
           </>
         )}
       </QueryContent>
+      {hasCompanyAircraft && (
+        <Section>
+          <CompanyFleetRow />
+        </Section>
+      )}
       <DeletedAircraftSection />
     </Screen>
   );

@@ -1,4 +1,8 @@
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
+import {
+  listFlyableDrones,
+  type FlyableDrone,
+} from '@drone-pilot/local-store/repositories/company-copy';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../../session/local-queries';
@@ -8,9 +12,14 @@ export function useDrones(): UseQueryResult<Drone[]> {
   return useLocalQuery(['drone'], ['drones'], listDrones);
 }
 
-/** The drones that a picker offers. */
-export function useActiveDrones(): UseQueryResult<Drone[]> {
-  return useLocalQuery(['drone'], ['active-drones'], async (store) =>
-    (await listDrones(store)).filter((drone) => !drone.retired),
+/** The drones that a picker offers: the pilot's own and then the company's. */
+export function useActiveDrones(): UseQueryResult<FlyableDrone[]> {
+  return useLocalQuery(['drone', 'preference'], ['active-drones'], async (store) =>
+    (await listFlyableDrones(store)).filter((drone) => !drone.retired),
   );
+}
+
+/** The drones in service that the pilot maintains. */
+export function useOwnActiveDrones(): Drone[] {
+  return (useDrones().data ?? []).filter((drone) => !drone.retired);
 }

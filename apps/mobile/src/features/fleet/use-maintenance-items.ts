@@ -3,12 +3,12 @@ import { ALERT_DISPLAY } from '../../components/maintenance/aircraft-alerts';
 import type { AttentionItem } from '../../ui/status/attention-row';
 import { useFleetAlerts } from '../maintenance/maintenance-queries';
 import { openAircraft } from './aircraft-route';
-import { useActiveDrones } from './use-drones';
+import { useOwnActiveDrones } from './use-drones';
 
 /** Lists each drone in service that is grounded, or has an open defect or a due task. */
 export function useMaintenanceItems(): AttentionItem[] {
   const alertsByDroneId = useFleetAlerts();
-  return (useActiveDrones().data ?? []).flatMap(({ id, nickname }) => {
+  return useOwnActiveDrones().flatMap(({ id, nickname }) => {
     const [worstAlert, ...otherAlerts] = alertsByDroneId[id] ?? [];
     if (!worstAlert) return [];
     return {

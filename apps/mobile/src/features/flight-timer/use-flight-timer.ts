@@ -2,7 +2,7 @@ import type { BatteryReference } from '@drone-pilot/domain/batteries/battery-use
 import { createFlightTimer } from '@drone-pilot/domain/flight-timer/create-flight-timer';
 import { recordTakeoff, type FlightTimer } from '@drone-pilot/domain/flight-timer/flight-timer';
 import type { LocalStore } from '@drone-pilot/local-store/local-store';
-import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
+import { listFlyableDrones } from '@drone-pilot/local-store/repositories/company-copy';
 import {
   findFlightTimer,
   findLinkableRun,
@@ -54,7 +54,7 @@ function useTimerFactory(runId?: string): (store: LocalStore) => Promise<FlightT
     const currentTime = store.clock.getCurrentTime();
     const run = await findLinkableRun(store, runId);
     const lastEntry = await findLastRealFlight(store);
-    const drones = await listDrones(store);
+    const drones = await listFlyableDrones(store);
     return createFlightTimer({ profile, run, lastEntry, drones, activeCompanyId }, currentTime);
   };
 }

@@ -13,7 +13,7 @@ import type { AttentionItem } from '../../ui/status/attention-row';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { useRunsInProgress } from '../checklists/run-queries';
 import { useCompanyNoticeItems } from '../company/company-notices';
-import { useActiveDrones } from '../fleet/use-drones';
+import { useOwnActiveDrones } from '../fleet/use-drones';
 import { useIncidentDraftItems, useReportItems } from '../incidents/use-incident-items';
 import { LOG_DRAFT_KEY_PREFIX, openLogEntry, parseLogDraftKey } from '../log-entry/log-entry-route';
 import { useProfile } from '../profile/profile-context';
@@ -29,7 +29,7 @@ function useSyncItems(): AttentionItem[] {
 }
 
 function useExpiryItems(): AttentionItem[] {
-  const warnings = listExpiryWarnings(useProfile(), useActiveDrones().data ?? [], useCurrentTime());
+  const warnings = listExpiryWarnings(useProfile(), useOwnActiveDrones(), useCurrentTime());
   return warnings.map(({ level, detail }, index) => ({
     key: `expiry-${index}`,
     tone: level === 'caution' ? 'warning' : 'danger',

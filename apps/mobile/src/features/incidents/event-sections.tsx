@@ -6,8 +6,8 @@ import { DateField, OptionalDateTimeField } from '../../forms/date-field';
 import { FieldRow } from '../../forms/field-frame';
 import { IdentifierField, TextField } from '../../forms/text-field';
 import type { ValidatedForm } from '../../forms/use-validated-form';
+import { useFlyableDrones } from '../../session/company-copy-queries';
 import { Section } from '../../ui/layout/section';
-import { useDrones } from '../fleet/use-drones';
 import { PositionField } from '../location/position-field';
 import { EntryField } from './entry-field';
 
@@ -15,7 +15,7 @@ import { EntryField } from './entry-field';
 export function EventSections({ form }: { form: ValidatedForm<IncidentFormValues> }): ReactNode {
   const { droneId, lat, lon, locationName } = form.values;
   // Retired drones are offered too, since an incident is a common reason to retire one.
-  const drones = useDrones().data ?? [];
+  const drones = useFlyableDrones().data ?? [];
   const droneOptions = drones.map(({ id, nickname }) => ({ value: id, label: nickname }));
   const isFleetDrone = drones.some(({ id }) => id === droneId);
 

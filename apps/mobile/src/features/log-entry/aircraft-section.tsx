@@ -3,12 +3,13 @@ import {
   getDroneDetails,
   type AircraftFields,
 } from '@drone-pilot/domain/logbook/fleet-link';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useCompanyDroneChoices } from '../../components/company/use-company-drone-choices';
 import { ChoiceField } from '../../forms/choice-field';
 import { IdentifierField, TextField } from '../../forms/text-field';
+import { useFlyableDrones } from '../../session/company-copy-queries';
 import { Section } from '../../ui/layout/section';
 import { DRONE_TYPE_OPTIONS } from '../../components/fleet/drone-type-display';
-import { useDrones } from '../fleet/use-drones';
 import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
 import { BatteryFields } from './battery-fields';
 import type { LogSectionProps } from './log-section-props';
@@ -16,12 +17,28 @@ import type { LogSectionProps } from './log-section-props';
 export function AircraftSection({ form }: LogSectionProps): ReactNode {
   const { droneId } = form.values;
   // A retired drone is offered only on the entries that already have it.
-  const drones = (useDrones().data ?? []).filter((drone) => !drone.retired || drone.id === droneId);
-  const droneOptions = drones.map((drone) => ({ value: drone.id, label: drone.nickname }));
+  const drones = (useFlyableDrones().data ?? []).filter(
+    (drone) => !drone.retired || drone.id === droneId,
+  );
+  const { companyDrones, expandButton } = useCompanyDroneChoices(drones, droneId);
+  const droneOptions = [...drones.filter((drone) => !drone.company), ...companyDrones].map(
+    ({ id, nickname, company }) => ({
+      value: id,
+      label: company ? `${nickname} (company)` : nickname,
+    }),
+  );
+  const [isTaggedByDrone, setIsTaggedByDrone] = useState(false);
 
+  /** A company aircraft tags the flight. Choosing another aircraft removes only that tag. */
   function selectDrone(selectedId: string | null): void {
     const drone = drones.find(({ id }) => id === selectedId);
-    form.updateValues(drone ? getDroneDetails(drone) : { droneId: null });
+    const chosenCompanyId = isTaggedByDrone ? null : form.values.companyId;
+    const companyId = drone?.company?.id ?? chosenCompanyId;
+    setIsTaggedByDrone(companyId !== chosenCompanyId);
+    form.updateValues({
+      ...(drone ? getDroneDetails(drone) : { droneId: null }),
+      ...(companyId !== form.values.companyId && { companyId }),
+    });
   }
 
   /** Drops the link if the entry now names another aircraft, whose hours are not the drone's. */
@@ -41,6 +58,7 @@ export function AircraftSection({ form }: LogSectionProps): ReactNode {
           onChange={selectDrone}
         />
       )}
+      {expandButton}
       <DroneAlertNotices droneId={droneId} />
       <TextField
         label="Drone model"

@@ -7,7 +7,7 @@ import {
   resumeEntryDraft,
 } from '@drone-pilot/domain/logbook/flight-log-prefill';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
-import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
+import { listFlyableDrones } from '@drone-pilot/local-store/repositories/company-copy';
 import { findLastRealFlight } from '@drone-pilot/local-store/repositories/log-repository';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -39,7 +39,7 @@ export function NewEntryForm({ params, draft }: NewEntryFormProps): ReactNode {
       run: runId ? await findRecord(store, 'run', runId) : null,
       repeatedEntry: repeatedEntryId ? await findRecord(store, 'log', repeatedEntryId) : null,
       lastEntry: await findLastRealFlight(store),
-      drones: await listDrones(store),
+      drones: await listFlyableDrones(store),
     }),
   );
   if (activeCompany === undefined) return <LoadingIndicator />;

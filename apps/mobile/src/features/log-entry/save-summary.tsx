@@ -5,6 +5,7 @@ import { joinDetails } from '@drone-pilot/domain/values/text';
 import { useState, type ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SwitchField } from '../../forms/switch-field';
+import { useFlyableDrone } from '../../session/company-copy-queries';
 import { Notice } from '../../ui/status/notice';
 import { Text } from '../../ui/text';
 import { useActiveCompany } from '../company/use-active-company';
@@ -71,11 +72,14 @@ function CompanyTagSwitch({ form, isCompact }: SummaryLineProps): ReactNode {
   const activeCompany = useActiveCompany();
   const [initialCompanyId] = useState(form.values.companyId);
   const companyId = form.values.companyId ?? initialCompanyId ?? activeCompany?.id;
+  const drone = useFlyableDrone(form.values.droneId).data;
+  const isUncounted = drone?.company && form.values.companyId === null;
   if (companyId === undefined) return null;
   return (
     <SwitchField
       label={`Tag to ${getCompanyName(companyId)}`}
       maxLabelLineCount={isCompact ? 1 : 2}
+      hint={isUncounted ? `Without the tag, ${drone.nickname} doesn't get these hours.` : undefined}
       value={form.values.companyId !== null}
       onChange={(isTagged) => form.updateValues({ companyId: isTagged ? companyId : null })}
     />

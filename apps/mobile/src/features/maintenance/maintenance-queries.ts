@@ -32,7 +32,11 @@ export function useAircraftRecords(droneId: string): UseQueryResult<AircraftReco
 /** Returns the alerts by drone ID. A drone without tasks and defects has no entry. */
 export function useFleetAlerts(): Record<string, AircraftAlert[]> {
   const currentDate = useCurrentDate();
-  const { data } = useLocalQuery(MAINTENANCE_TOPICS, ['fleet-maintenance'], getFleetMaintenance);
+  const { data } = useLocalQuery(
+    [...MAINTENANCE_TOPICS, 'preference'],
+    ['fleet-maintenance'],
+    getFleetMaintenance,
+  );
   return useMemo(
     () => mapValues(data ?? {}, (records) => computeAircraftStatus(records, currentDate).alerts),
     [data, currentDate],

@@ -6,7 +6,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { SiteStatusBanner } from '../../../components/briefing/site-status-banner';
 import { TextField } from '../../../forms/text-field';
-import { useRecord } from '../../../session/local-queries';
+import { useFlyableDrone } from '../../../session/company-copy-queries';
 import { Button } from '../../../ui/controls/button';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Screen } from '../../../ui/layout/screen';
@@ -17,6 +17,7 @@ import { UnknownNotice } from '../../../ui/status/unknown-notice';
 import { Text } from '../../../ui/text';
 import { AltitudeLimit } from '../../briefing/altitude-limit';
 import { openBriefing } from '../../briefing/briefing-route';
+import { openCompanyAircraft } from '../../company/company-routes';
 import { SiteChooser } from '../../weather/site-chooser';
 import { AircraftFields } from './aircraft-fields';
 import { RunAuthorizationSection } from './run-authorization-section';
@@ -54,7 +55,7 @@ export function RunDetailsForm({ title }: { title: string }): ReactNode {
   const controller = useRunController();
   const defaultSiteName = useRunState(({ site }) => site.defaultSiteName);
   const droneId = useRunState(({ run }) => run.droneId);
-  const drone = useRecord('drone', droneId).data;
+  const drone = useFlyableDrone(droneId).data;
   // The stored texts are trimmed, so the fields show the typed ones.
   const [texts, setTexts] = useState<RunTexts>(controller.getState().run);
   const showSteps = (): void => controller.setMode('answering');
@@ -91,7 +92,11 @@ export function RunDetailsForm({ title }: { title: string }): ReactNode {
           <ListRow
             title={drone.nickname}
             subtitle={joinDetails([drone.model, drone.registration || 'No registration'])}
-            onPress={() => router.push({ pathname: '/drone', params: { id: drone.id } })}
+            onPress={() =>
+              drone.company
+                ? openCompanyAircraft(drone.id)
+                : router.push({ pathname: '/drone', params: { id: drone.id } })
+            }
           />
         )}
         {drone === null && (

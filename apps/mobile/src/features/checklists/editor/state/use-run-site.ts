@@ -4,7 +4,7 @@ import type { SiteSnapshot } from '@drone-pilot/domain/checklists/run-transition
 import type { Position } from '@drone-pilot/domain/values/position';
 import { roundPosition } from '@drone-pilot/domain/weather/area-report';
 import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
-import { useRecord } from '../../../../session/local-queries';
+import { useFlyableDrone } from '../../../../session/company-copy-queries';
 import { useSiteAirspace } from '../../../airspace/airspace-queries';
 import { useBriefing } from '../../../briefing/use-briefing';
 import { selectJobSite } from '../../../location/select-job-site';
@@ -32,7 +32,7 @@ export function useRunSite({
     isLoading: isLocating,
   } = job ? selectJobSite(currentSite, job, startedAt) : currentSite;
   const position = site?.position ?? null;
-  const drone = useRecord('drone', droneId).data ?? null;
+  const drone = useFlyableDrone(droneId).data ?? null;
   const briefing = useBriefing(position, drone, site?.name ?? undefined, null, authorization);
   const weatherPosition = weatherSite?.position ?? null;
   const weather = useWeather(weatherPosition);

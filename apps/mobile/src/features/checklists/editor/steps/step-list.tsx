@@ -1,6 +1,7 @@
 import type { ChecklistSection } from '@drone-pilot/domain/checklists/checklist-template';
 import { countAnswers } from '@drone-pilot/domain/checklists/run-progress';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { CompanyRunNotice } from '../../../../components/company/company-run-notice';
 import { Section } from '../../../../ui/layout/section';
 import { EarlierFailuresSection } from '../../record/earlier-failures-section';
 import { useRunState } from '../state/run-context';
@@ -32,8 +33,10 @@ function ListEnd(): ReactNode {
 export function StepList(): ReactNode {
   const sections = useRunState(({ run }) => run.sections);
   const previousRunId = useRunState(({ run }) => run.previousRunId);
+  const companyId = useRunState(({ run }) => run.companyId);
   return (
     <StepScrollView>
+      <CompanyRunNotice companyId={companyId} />
       <EarlierFailuresSection previousRunId={previousRunId} />
       {sections.map((section) => (
         <CountedSection key={section.key} section={section}>
