@@ -172,7 +172,10 @@ async function inspectCompanyScreens(page: Page, inspectScreen: InspectScreen) {
   await logTaggedFlight(pilotPage, 'North quarry');
   await pilotPage.close();
 
-  await pressButton(page, /^Pilot /);
+  await page
+    .getByRole('button', { name: /^Pilot / })
+    .filter({ hasNotText: 'You' })
+    .click();
   await inspectScreen(page, 'Member');
   await inspectOffline(page, inspectScreen, 'Member');
   await pressButton(page, 'Go back');
@@ -190,10 +193,32 @@ async function inspectCompanyScreens(page: Page, inspectScreen: InspectScreen) {
   await inspectOffline(page, inspectScreen, 'Invite');
 }
 
+async function inspectManagementScreens(page: Page, inspectScreen: InspectScreen) {
+  await signInAs(page, 'Chief pilot');
+  await openTab(page, 'More');
+  await pressButton(page, /^Company/);
+  await waitForText(page, 'This month');
+  await inspectScreen(page, 'Company overview');
+  for (const [rowName, loadedText] of [
+    [/^Company fleet/, 'FA3SAMPLE3'],
+    [/^Thermal 1/, 'Grounded the drone'],
+    [/^Company checklist items/, 'Landing strip'],
+    [/^Checklist records/, 'Levee survey'],
+    [/^No-go/, 'Failed items'],
+    [/^Insurer's report/, 'of flights'],
+  ] as const) {
+    await pressButton(page, rowName);
+    await waitForText(page, loadedText);
+    await inspectScreen(page, rowName.source);
+    await pressButton(page, 'Go back');
+  }
+}
+
 export const SCREEN_SCENARIOS = {
   'the sample account': inspectSampleAccountScreens,
   'a first flight': inspectFirstFlightScreens,
   'a first flight with no signal': inspectOfflineScreens,
   'an import': inspectImportScreens,
   'a company': inspectCompanyScreens,
+  'the sample company': inspectManagementScreens,
 };

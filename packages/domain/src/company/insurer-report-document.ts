@@ -1,4 +1,3 @@
-import { assessCurrentExpiry } from '../briefing/document-rules';
 import { describeAlert } from '../fleet/aircraft-alert';
 import { HISTORY_KIND_LABELS } from '../maintenance/aircraft-history';
 import type { AircraftReport } from '../maintenance/aircraft-report';
@@ -97,9 +96,8 @@ function renderAircraftStatus({ drone, alerts, taskStatuses }: AircraftReport): 
 
 function describeRegistrationExpiry({ drone, currentDate }: AircraftReport): string {
   const expiryDate = drone?.registrationExpiryDate;
-  return expiryDate
-    ? assessCurrentExpiry('It', expiryDate, currentDate).detail
-    : 'No expiry date entered.';
+  if (!expiryDate) return 'No expiry date entered';
+  return `${expiryDate < currentDate ? 'Expired' : 'Expires'} ${formatCalendarDate(expiryDate)}`;
 }
 
 function renderMaintenance({

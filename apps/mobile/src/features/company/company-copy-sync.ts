@@ -1,5 +1,5 @@
 import { companyFleetSchema, type CompanyCopy } from '@drone-pilot/domain/company/company-fleet';
-import { MINUTE_MS } from '@drone-pilot/domain/values/time';
+import { MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
 import { COMPANY_COPY_PREFERENCE } from '@drone-pilot/local-store/repositories/company-copy';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -11,6 +11,7 @@ import { useCompanyRequest } from './owner/owner-queries';
 export const COMPANY_FLEET_QUERY_KEY = ['company-fleet'];
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Downloads the fleet of the pilot's company. Screens read the result with `useCompanyCopy`. */
 export function useCompanyFleetDownload(): UseQueryResult<CompanyCopy> {
@@ -24,7 +25,7 @@ export function useCompanyFleetDownload(): UseQueryResult<CompanyCopy> {
       receivedAt: clock.getCurrentTime().toISOString(),
     }),
     enabled: companyId !== '',
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS),
     gcTime: 0,
   });
 }

@@ -7,7 +7,7 @@ import {
 } from '@drone-pilot/domain/company/company-currency';
 import type { CompanyOverview } from '@drone-pilot/domain/company/company-overview';
 import { describeRunSummary } from '@drone-pilot/domain/company/company-run';
-import { describeAlert } from '@drone-pilot/domain/fleet/aircraft-alert';
+import { describeAlert, isGrounded } from '@drone-pilot/domain/fleet/aircraft-alert';
 import { formatCount } from '@drone-pilot/domain/values/text';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
@@ -18,7 +18,8 @@ import type { AttentionItem } from '../../../ui/status/attention-row';
 import { openCompanyAircraft, openCompanyRun, openMember } from '../company-routes';
 
 function listAlertItems({ aircraft }: CompanyOverview): AttentionItem[] {
-  return aircraft.flatMap(({ id, nickname, alerts }) =>
+  const sortedAircraft = sortBy(aircraft, ({ alerts }) => !isGrounded(alerts));
+  return sortedAircraft.flatMap(({ id, nickname, alerts }) =>
     alerts.map((alert, index) => ({
       key: `alert-${id}-${index}`,
       ...ALERT_DISPLAY[alert.level],
