@@ -13,6 +13,7 @@ import {
   createSampleIncident,
   createSampleUses,
 } from './sample-batteries-and-incident';
+import { createSampleJob } from './sample-job';
 import { createSampleMaintenance } from './sample-maintenance';
 
 const CERTIFICATE_NUMBER = '0000000';
@@ -67,6 +68,7 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
     const batteries = createSampleBatteries(droneId, drone.model);
     changes.push(...batteries.map(({ id, ...fields }) => createChange('battery', id, fields)));
     if (drone.type === 'multirotor') {
+      changes.push(createChange('job', randomUUID(), createSampleJob(droneId, currentTime)));
       const aircraft = getAircraftReference({ ...drone, id: droneId });
       changes.push(
         ...createSampleMaintenance(aircraft, currentTime).map((record) => createChange(...record)),

@@ -73,7 +73,7 @@ test('a job of three flights takes at most 14 taps offline, from Home to its rep
   expect(await flyJob(page)).toBeLessThanOrEqual(MAX_TAP_COUNT);
 
   await expect(page.frameLocator('#print-frame').locator('body')).toContainText(
-    /PO-77.*LAANC-1.*Your authorization: up to 150 ft.*3 flights/s,
+    /3 flights.*PO-77.*LAANC-1.*Your authorization: up to 150 ft/s,
   );
 });
 

@@ -182,6 +182,17 @@ it('repeats a job on another day without its authorization', async () => {
   ]);
 });
 
+it('needs a new authorization after a move to another day', async () => {
+  launchApp(device, await addJob(device, { authorization: buildCurrentAuthorization() }));
+  await pressButton(/^Briefing and forecast/);
+  await screen.findByRole('button', { name: 'Start Multirotor checklist' });
+  act(() => router.setParams(createWindowFromNow(24)));
+
+  await pressButton('Move the job to this time');
+
+  expect(await screen.findByText('Enter your authorization')).toBeOnTheScreen();
+});
+
 it('deletes a job', async () => {
   await addJob(device);
   answerAlertsWith('Delete');

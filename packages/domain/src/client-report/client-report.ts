@@ -75,7 +75,6 @@ function renderStatus(briefing: Briefing): Html {
 function renderWeather({ findings }: Briefing): Html {
   const details = findings
     .filter(({ topic }) => topic === 'weather' || topic === 'visibility')
-    .slice(0, MAX_NAMED_FINDING_COUNT)
     .map(({ title, detail }) => ({ label: title, value: detail }));
   return html`<h2>Weather</h2>
     ${renderDetailTable(details)}`;

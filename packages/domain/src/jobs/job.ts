@@ -3,6 +3,7 @@ import { authorizationSchema, isSameSite } from '../briefing/authorization';
 import { storedWindowSchema, type StoredWindow } from '../briefing/flight-window';
 import { formatShortDistance } from '../geometry/distance-text';
 import type { ProfileFields } from '../profile/profile';
+import type { SyncedRecord } from '../records/record-stamp';
 import type { Place } from '../search/place';
 import { idSchema } from '../values/id';
 import {
@@ -28,7 +29,7 @@ export const jobFieldsSchema = z.object({
   authorization: authorizationSchema.nullable(),
 });
 export type JobFields = z.infer<typeof jobFieldsSchema>;
-export type Job = JobFields & { id: string };
+export type Job = SyncedRecord<JobFields>;
 
 /** What a run copies from its job, so that a later edit or deletion cannot change the record. */
 export const jobSnapshotSchema = jobFieldsSchema.pick({

@@ -14,8 +14,15 @@ import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import type { Drone, DroneType } from '@drone-pilot/domain/fleet/drone';
 import { jobSnapshotSchema, type Job } from '@drone-pilot/domain/jobs/job';
 import { PROFILE_ID, type Profile } from '@drone-pilot/domain/profile/profile';
+import { eq } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
-import { findRecord, saveRecord, updateRecord } from '../records/record-repository';
+import {
+  findRecord,
+  runEditTransaction,
+  saveRecord,
+  updateRecord,
+} from '../records/record-repository';
+import { runs } from '../schema/runs';
 import { findCompanyCopy, findFlyableDrone } from './company-copy';
 import { listCustomItems } from './custom-item-repository';
 
@@ -40,6 +47,10 @@ async function getProfile(store: LocalStore): Promise<Profile> {
   return profile;
 }
 
+function getJobFields(job: Job): Pick<ChecklistRunFields, 'jobId' | 'job' | 'authorization'> {
+  return { jobId: job.id, job: jobSnapshotSchema.parse(job), authorization: job.authorization };
+}
+
 /** Stores a new run with the pilot's wording and the added items, and returns its ID. */
 export async function startRun(
   store: LocalStore,
@@ -58,15 +69,25 @@ export async function startRun(
     [...(companyFleet?.checklistItems ?? []), ...(await listCustomItems(store))],
   );
   const run = createRun({ template, profile, drone, currentTime: store.clock.getCurrentTime() });
-  const jobFields = job && {
-    jobId: job.id,
-    job: jobSnapshotSchema.parse(job),
-    authorization: job.authorization,
-  };
   const id = store.generateId();
   const companyId = companyFleet?.company.id ?? null;
-  await saveRecord(store, 'run', id, { ...run, ...prefill, ...jobFields, companyId });
+  await saveRecord(store, 'run', id, {
+    ...run,
+    ...prefill,
+    ...(job && getJobFields(job)),
+    companyId,
+  });
   return id;
+}
+
+/** Copies `job` to its run in progress `runId` again, if the job is the one edited last. */
+export function applyJobEdits(store: LocalStore, runId: string, job: Job): Promise<void> {
+  return runEditTransaction(store, 'run', async ({ executor, writeEdits }) => {
+    const [run] = await executor.select().from(runs).where(eq(runs.id, runId));
+    if (run?.outcome !== 'inProgress' || job.updatedAt <= run.updatedAt) return;
+    const authorization = job.authorization ?? run.authorization;
+    await writeEdits([{ id: runId, fields: { ...run, ...getJobFields(job), authorization } }]);
+  });
 }
 
 /** Completes the run `id` at `site`, with the pilot and the fleet drone as they are now. */

@@ -12,10 +12,12 @@ export interface BriefingTarget {
   window?: StoredWindow | null;
   /** The default is the drone that the pilot last chose for a briefing. */
   droneId?: string | null;
+  /** The job whose authorization applies, and which can be moved to another window. */
+  jobId?: string;
 }
 
 type RouteParameter =
-  'lat' | 'lon' | 'manualSiteName' | 'startsAt' | 'endsAt' | 'droneId' | 'runId';
+  'lat' | 'lon' | 'manualSiteName' | 'startsAt' | 'endsAt' | 'droneId' | 'runId' | 'jobId';
 
 interface BriefingRoute {
   /** Null if the parameters are no valid position. */
@@ -24,14 +26,22 @@ interface BriefingRoute {
   manualSiteName?: string;
   droneId?: string;
   runId?: string;
+  jobId?: string;
 }
 
 /** Opens the full briefing. With `runId`, it uses that run's drone. */
 export function openBriefing(
-  { position, manualSiteName, window, droneId }: BriefingTarget,
+  { position, manualSiteName, window, droneId, jobId }: BriefingTarget,
   runId?: string,
 ): void {
-  const params = { ...position, manualSiteName, ...window, droneId: droneId ?? undefined, runId };
+  const params = {
+    ...position,
+    manualSiteName,
+    ...window,
+    droneId: droneId ?? undefined,
+    runId,
+    jobId,
+  };
   router.push({ pathname: '/briefing', params });
 }
 
@@ -41,7 +51,7 @@ export function setBriefingWindow(window: StoredWindow | null): void {
 }
 
 export function useBriefingRoute(): BriefingRoute {
-  const { lat, lon, startsAt, endsAt, manualSiteName, droneId, runId } =
+  const { lat, lon, startsAt, endsAt, manualSiteName, droneId, runId, jobId } =
     useLocalSearchParams<Partial<Record<RouteParameter, string>>>();
   const position = useMemo(
     () => positionQuerySchema.safeParse({ lat, lon }).data ?? null,
@@ -51,5 +61,5 @@ export function useBriefingRoute(): BriefingRoute {
     () => storedWindowSchema.safeParse({ startsAt, endsAt }).data ?? null,
     [startsAt, endsAt],
   );
-  return { position, window, manualSiteName, droneId, runId };
+  return { position, window, manualSiteName, droneId, runId, jobId };
 }

@@ -1,3 +1,4 @@
+import { SAMPLE_DATA_LABEL } from '@drone-pilot/domain/api/data-source';
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
 import { formatSiteWindow, parseWindow } from '@drone-pilot/domain/briefing/flight-window';
 import {
@@ -5,11 +6,13 @@ import {
   describeUnknownFindings,
   describeWeatherMinimums,
   getSiteStatus,
+  listSiteNotamTitles,
   type SiteFindings,
 } from '@drone-pilot/domain/briefing/site-status';
 import { assessSite } from '@drone-pilot/domain/briefing/site/assess-site';
 import { getBriefedWindow, getJobTitle, type Job } from '@drone-pilot/domain/jobs/job';
 import { describeWorsening } from '@drone-pilot/domain/jobs/job-baseline';
+import { joinDetails } from '@drone-pilot/domain/values/text';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { ListRow } from '../../ui/layout/list-row';
@@ -35,10 +38,21 @@ export function JobRow({ job, children }: PropsWithChildren<{ job: Job }>): Reac
   );
 }
 
+/** Names what needs the pilot's attention beside the site status. */
+function describeWarnings(briefing: SiteFindings): string {
+  const titles = briefing.findings
+    .filter(({ topic, level }) => topic !== 'airspace' && level === 'actionNeeded')
+    .map(({ title }) => title);
+  return joinDetails([
+    ...listSiteNotamTitles(briefing),
+    titles.length > 0 && `Action needed: ${titles.join(', ')}`,
+  ]);
+}
+
 interface JobStatusRowProps {
   job: Job;
   /** Null while the device reads the airspace. */
-  briefing: (SiteFindings & Pick<Briefing, 'window'>) | null;
+  briefing: (SiteFindings & Pick<Briefing, 'window' | 'hasSampleData'>) | null;
   isHiddenUnlessWorse?: boolean;
 }
 
@@ -50,7 +64,11 @@ export function JobStatusRow({ job, briefing, isHiddenUnlessWorse }: JobStatusRo
 
   const { airspaceStatus, headline } = getSiteStatus(briefing);
   const weatherText = describeWeatherMinimums(briefing);
-  const unknownText = describeUnknownFindings(briefing);
+  const warningText = describeWarnings(briefing);
+  const caveatText = joinDetails([
+    describeUnknownFindings(briefing),
+    briefing.hasSampleData && SAMPLE_DATA_LABEL,
+  ]);
   return (
     <JobRow job={job}>
       <Text variant="label" color={AIRSPACE_STATUS_TONES[airspaceStatus]}>
@@ -61,9 +79,14 @@ export function JobStatusRow({ job, briefing, isHiddenUnlessWorse }: JobStatusRo
           {weatherText}
         </Text>
       )}
-      {unknownText !== null && (
+      {warningText !== '' && (
+        <Text variant="caption" color="warning">
+          {warningText}
+        </Text>
+      )}
+      {caveatText !== '' && (
         <Text variant="caption" color="textMuted">
-          {unknownText}
+          {caveatText}
         </Text>
       )}
       {worseningText ? <Notice tone="danger" message={worseningText} /> : null}
@@ -82,7 +105,12 @@ export function JobAirspaceRow(props: Omit<JobStatusRowProps, 'briefing'>): Reac
     const { position, authorization } = job;
     const storedWindow = getBriefedWindow(job, currentTime);
     const window = storedWindow ? parseWindow(storedWindow) : undefined;
-    return assessSite({ position, authorization, window, currentTime, pilot, airspace });
+    return {
+      ...assessSite({ position, authorization, window, currentTime, pilot, airspace }),
+      hasSampleData: Object.values(airspace?.layers ?? {}).some(
+        (layer) => layer?.source === 'sample',
+      ),
+    };
   }, [job, currentTime, pilot, airspace, isPending]);
   return <JobStatusRow {...props} briefing={assessment} />;
 }

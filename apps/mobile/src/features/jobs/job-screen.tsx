@@ -1,14 +1,14 @@
-import { isEmptyFinding, UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
+import { UNCHECKED_TOPICS_TEXT } from '@drone-pilot/domain/briefing/briefing';
 import type { DroneType } from '@drone-pilot/domain/fleet/drone';
 import { getJobTitle, type Job } from '@drone-pilot/domain/jobs/job';
 import { listJobRuns } from '@drone-pilot/local-store/jobs/job-repository';
 import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
+import { applyJobEdits } from '@drone-pilot/local-store/repositories/run-lifecycle';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
-import { FindingRows } from '../../components/briefing/finding-rows';
 import { RunRow } from '../../components/checklist/run-row';
 import { StartRunButton } from '../../components/checklist/start-run-button';
 import { confirmAction } from '../../platform/dialogs';
@@ -20,6 +20,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { Notice } from '../../ui/status/notice';
 import { LoadingIndicator, QueryContent } from '../../ui/status/query-content';
+import { OpenFindingsSection } from '../briefing/finding-sections';
 import { useBriefingDrone } from '../briefing/use-briefing-drone';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
 import { openJobForm } from '../job-actions/job-routes';
@@ -49,6 +50,20 @@ function DeleteJobButton({ jobId }: { jobId: string }): ReactNode {
   );
 }
 
+function ContinueRunButton({ runId, job }: { runId: string; job: Job }): ReactNode {
+  const continuation = useLocalMutation("Couldn't open the checklist", async (store) => {
+    await applyJobEdits(store, runId, job);
+    router.navigate(`/runs/${runId}`);
+  });
+  return (
+    <Button
+      label="Continue checklist"
+      isBusy={continuation.isPending}
+      onPress={continuation.mutate}
+    />
+  );
+}
+
 function JobContent({ job }: { job: Job }): ReactNode {
   const { id } = job;
   const noun = useJobNoun();
@@ -74,7 +89,6 @@ function JobContent({ job }: { job: Job }): ReactNode {
   if (!briefing) return <LoadingIndicator />;
 
   const openRun = runs.find(({ outcome }) => outcome === 'inProgress');
-  const findings = briefing.findings.filter((finding) => !isEmptyFinding(finding));
   return (
     <>
       <Screen
@@ -83,10 +97,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
         headerActions={editButton}
         footer={
           openRun ? (
-            <Button
-              label="Continue checklist"
-              onPress={() => router.navigate(`/runs/${openRun.id}`)}
-            />
+            <ContinueRunButton runId={openRun.id} job={job} />
           ) : (
             <StartRunButton
               label="Start checklist"
@@ -97,10 +108,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
       >
         <DroneAlertNotices droneId={selectedDrone?.id ?? null} />
         <JobStatusSection job={job} briefing={briefing} />
-        <JobDetailsSection
-          job={job}
-          needsAuthorization={briefing.siteStatus?.airspaceStatus === 'authorizationRequired'}
-        >
+        <JobDetailsSection job={job} briefing={briefing}>
           <JobAircraftRow job={job} droneType={droneType} onDroneTypeChange={setDroneType} />
         </JobDetailsSection>
         {runs.length > 0 && (
@@ -110,11 +118,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
             ))}
           </Section>
         )}
-        {findings.length > 0 && (
-          <Section title="Findings">
-            <FindingRows briefing={briefing} findings={findings} hasLinks />
-          </Section>
-        )}
+        <OpenFindingsSection briefing={briefing} />
         <Notice tone="neutral" message={UNCHECKED_TOPICS_TEXT} />
         <Button
           variant="secondary"

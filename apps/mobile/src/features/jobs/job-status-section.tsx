@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { AltitudeLimit } from '../briefing/altitude-limit';
 import { useSiteForecast } from '../forecast/use-site-forecast';
+import { WindowWarnings } from '../forecast/window-warnings';
 import { useNotams } from '../notams/use-notams';
 import { useWeather } from '../weather/use-weather';
 import { BaselineRecorder, useJobBaseline } from './job-baseline';
@@ -45,6 +46,7 @@ export function JobStatusSection({ job, briefing }: { job: Job; briefing: Briefi
       </Text>
       {worseningText ? <Notice tone="danger" message={worseningText} /> : null}
       <SiteStatusBanner briefing={briefing} />
+      <WindowWarnings briefing={briefing} />
       <AltitudeLimit briefing={briefing} />
       <ReportAges position={job.position} />
       {briefing.hasSampleData && <SampleDataNotice />}
