@@ -86,12 +86,15 @@ function suggestNumberUnit(amounts: number[], totalUnit?: DurationUnit): Duratio
   return only(plausibleUnits) ?? null;
 }
 
-/** `totalUnit` is the stated unit of the flight time. */
-function suggestClockUnit(amounts: number[], totalUnit?: ClockUnit): ClockUnit | null {
+/** `totalUnits` are the stated units of the flight time. */
+function suggestClockUnit(amounts: number[], totalUnits: Partial<DurationUnits>): ClockUnit | null {
   const medianAmount = median(amounts) ?? 0;
   // No logbook consists mostly of flights of less than a minute.
-  if (totalUnit === 'minutes') return amounts.length > 1 && medianAmount < 1 ? null : totalUnit;
+  if (totalUnits.clockUnit === 'minutes') {
+    return amounts.length > 1 && medianAmount < 1 ? null : 'minutes';
+  }
   if (medianAmount < AMBIGUOUS_CLOCK_RANGE.minimum) return 'hours';
+  if (totalUnits.numberUnit === 'minutes') return 'minutes';
   return medianAmount > AMBIGUOUS_CLOCK_RANGE.maximum ? 'minutes' : null;
 }
 
@@ -109,6 +112,6 @@ export async function findClockUnitQuestion(
   source: QuestionSource,
 ): Promise<ImportQuestion<ClockUnit> | null> {
   const { amounts, sample } = await collectAmounts(source, 'clockUnit');
-  const totalUnit = getStatedUnits(source.table, 'totalMinutes').clockUnit;
-  return sample ? { sample, suggestedAnswer: suggestClockUnit(amounts, totalUnit) } : null;
+  const totalUnits = getStatedUnits(source.table, 'totalMinutes');
+  return sample ? { sample, suggestedAnswer: suggestClockUnit(amounts, totalUnits) } : null;
 }

@@ -116,3 +116,7 @@ describe('duration unit', () => {
     expect((await parseDuration(headers, cells)).entries[0].picMinutes).toBe(expectedMinutes);
   });
 });
+
+it('reads 18:42 under a header in minutes as minutes and seconds', async () => {
+  expect((await parseDuration('Duration (min)', '18:42')).entries[0].totalMinutes).toBe(19);
+});

@@ -34,6 +34,7 @@ it.each([
     [',,,20', ',,,30', '2026-04-01,,,5', ',,,6', ',,,11', ',,,41'],
     [10, 20, 5, 6],
   ],
+  ['a subtotal labeled in the aircraft column', [',,,20', ',,March,30'], [10, 20]],
   ['hours carried forward', [',Carried forward,,600'], [10]],
 ])('does not import %s as flights', async (_kind, lines, expectedMinutes) => {
   const { entries } = await parseCsvLines([...FIRST_LINES, ...lines]);

@@ -25,9 +25,20 @@ function listRepeatedFields(cells: CellsByField): ImportField[] {
   return cells.date === undefined ? ['date', ...dittoFields] : dittoFields;
 }
 
-/** With a date, a totals row without a label would count the flights above it a second time. */
-function mayBeTotalsRow(cells: CellsByField, sums: RunningSum[]): boolean {
-  if (cells.droneModel ?? cells.droneName ?? cells.startTime) return false;
+function getAircraftText({ droneModel, droneName }: CellsByField): string {
+  return (droneModel ?? droneName ?? '').toLowerCase();
+}
+
+/**
+ * With a date, a totals row would count the flights above it a second time. Its aircraft cell can
+ * hold a label such as "March", so only one of `flownAircraft` identifies a flight.
+ */
+function mayBeTotalsRow(
+  cells: CellsByField,
+  sums: RunningSum[],
+  flownAircraft: Set<string>,
+): boolean {
+  if (cells.startTime || flownAircraft.has(getAircraftText(cells))) return false;
   const amount = getFlightAmount(cells);
   return sums.some(
     (sum) => sum.rowCount > 1 && Math.abs(amount - sum.amount) < sum.amount * SUM_TOLERANCE_RATIO,
@@ -37,12 +48,13 @@ function mayBeTotalsRow(cells: CellsByField, sums: RunningSum[]): boolean {
 /** Replaces each ditto mark and missing date in `rows` with the cell of the row above, in place. */
 export async function fillDownRows(rows: SourceRow[], yieldControl?: YieldControl): Promise<void> {
   let previousCells: CellsByField = {};
+  const flownAircraft = new Set<string>();
   const fileSum = { amount: 0, rowCount: 0 };
   let sectionSum = { amount: 0, rowCount: 0 };
 
   function fillRow(row: SourceRow): void {
     const { cells } = row;
-    if (cells.date === undefined && mayBeTotalsRow(cells, [fileSum, sectionSum])) {
+    if (cells.date === undefined && mayBeTotalsRow(cells, [fileSum, sectionSum], flownAircraft)) {
       sectionSum = { amount: 0, rowCount: 0 };
       previousCells = {};
       return;
@@ -52,6 +64,7 @@ export async function fillDownRows(rows: SourceRow[], yieldControl?: YieldContro
       row.isFilledDown ||= cells[field] !== undefined;
     }
     previousCells = cells;
+    if (getAircraftText(cells)) flownAircraft.add(getAircraftText(cells));
     const amount = getFlightAmount(cells);
     for (const sum of [fileSum, sectionSum]) {
       sum.amount += amount;
