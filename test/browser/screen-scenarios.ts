@@ -93,6 +93,26 @@ async function inspectSampleAccountScreens(page: Page, inspectScreen: InspectScr
   }
 }
 
+async function inspectAircraftScreens(page: Page, inspectScreen: InspectScreen) {
+  await signInAs(page, 'Sample pilot');
+  await openTab(page, 'More');
+  await pressButton(page, /^Fleet/);
+  await pressButton(page, /^Inspection quad Mavic/);
+  await waitForText(page, 'Clean motors');
+  await inspectScreen(page, 'Aircraft');
+
+  for (const [buttonLabel, title] of [
+    ['Add task', 'New task'],
+    ['Record defect', 'New defect'],
+    ['Log service', 'New service entry'],
+  ] as const) {
+    await pressButton(page, buttonLabel);
+    await waitForText(page, title);
+    await inspectScreen(page, title);
+    await pressButton(page, 'Close');
+  }
+}
+
 async function inspectFirstFlightScreens(page: Page, inspectScreen: InspectScreen) {
   await page.goto('/');
   await waitForText(page, 'Sign in with Google');
@@ -216,6 +236,7 @@ async function inspectManagementScreens(page: Page, inspectScreen: InspectScreen
 
 export const SCREEN_SCENARIOS = {
   'the sample account': inspectSampleAccountScreens,
+  'an aircraft': inspectAircraftScreens,
   'a first flight': inspectFirstFlightScreens,
   'a first flight with no signal': inspectOfflineScreens,
   'an import': inspectImportScreens,

@@ -28,3 +28,11 @@ it('says that the drone chosen for an entry is grounded', async () => {
 
   expect(await screen.findByText('Grounded: Cracked arm')).toBeOnTheScreen();
 });
+
+it('opens a grounded drone from Home', async () => {
+  launchApp(await createAircraftDevice(RECORDS), '/');
+
+  await pressControl('button', /^Work quad · Grounded: Cracked arm/);
+
+  expect(await screen.findByRole('button', { name: 'Log service' })).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildTask } from '../../support/builders/maintenance-builders';
+import { buildDefect, buildTask } from '../../support/builders/maintenance-builders';
 import { buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
 import { completeRun } from '../run-actions';
@@ -42,4 +42,12 @@ it('links the defect of a failed item instead of offering another', async () => 
   await saveForm();
 
   expect(await screen.findByText('View recorded defect')).toBeOnTheScreen();
+});
+
+it('says in the result of a Go that the drone is grounded', async () => {
+  await startRun({ defect: buildDefect() });
+
+  await completeRun();
+
+  expect(screen.getByLabelText('Result')).toHaveTextContent(/^Go.*Grounded: Cracked arm/);
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { authorizationSchema } from '../briefing/authorization';
 import { briefingSchema } from '../briefing/briefing';
+import { aircraftAlertSchema } from '../fleet/aircraft-alert';
 import { droneTypeSchema } from '../fleet/drone';
 import { jobSnapshotSchema } from '../jobs/job';
 import type { SyncedRecord } from '../records/record-stamp';
@@ -51,6 +52,8 @@ const runShapeSchema = z.object({
   droneModel: shortTextSchema,
   droneType: droneTypeSchema,
   registration: shortTextSchema,
+  /** The aircraft's open defects and due tasks at completion. */
+  aircraftAlerts: z.array(aircraftAlertSchema).default([]),
   startedAt: timestampSchema,
   completedAt: timestampSchema.nullable(),
   sections: checklistTemplateSchema.shape.sections,

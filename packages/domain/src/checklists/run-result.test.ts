@@ -4,6 +4,7 @@ import { listUnresolvedConditions } from './run-result';
 function listTones(fields) {
   const run = {
     outcome: 'go',
+    aircraftAlerts: [],
     metarSnapshot: 'METAR KSFO',
     briefing: buildBriefing('nothingFound'),
   };
@@ -36,4 +37,13 @@ it.each([
 
 it.each(['briefing', 'metarSnapshot'])('lists a missing %s as unknown', (fieldName) => {
   expect(listTones({ [fieldName]: null })).toEqual(['neutral']);
+});
+
+it.each([
+  ['grounded', ['danger']],
+  ['overdue', ['warning']],
+  ['defect', ['warning']],
+  ['dueSoon', []],
+])('lists an aircraft alert of level %s as %j', (level, expectedTones) => {
+  expect(listTones({ aircraftAlerts: [{ level, text: 'Arm' }] })).toEqual(expectedTones);
 });

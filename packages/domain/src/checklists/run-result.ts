@@ -6,6 +6,7 @@ import {
   getSiteStatus,
 } from '../briefing/site-status';
 import { sortBy } from 'remeda';
+import { describeAlert, type AircraftAlert } from '../fleet/aircraft-alert';
 import type { ChecklistRunFields } from './checklist-run';
 
 /** Most severe first. 'neutral' is for what is unknown. */
@@ -31,15 +32,28 @@ function listSiteConditions(briefing: Briefing | null): UnresolvedCondition[] {
   return conditions;
 }
 
+/** A task that is only due soon needs no action before this flight. */
+function listAircraftConditions(alerts: AircraftAlert[]): UnresolvedCondition[] {
+  return alerts
+    .filter(({ level }) => level !== 'dueSoon')
+    .map((alert) => ({
+      tone: alert.level === 'grounded' ? 'danger' : 'warning',
+      text: describeAlert(alert),
+    }));
+}
+
 /**
- * Lists the restrictions and unknowns at the completion of `run`, most severe first. They never
- * change its outcome, and are shown wherever that is.
+ * Lists the restrictions, aircraft alerts and unknowns at the completion of `run`, most severe
+ * first. They never change its outcome, and are shown wherever that is.
  */
 export function listUnresolvedConditions(
-  run: Pick<ChecklistRunFields, 'outcome' | 'briefing' | 'metarSnapshot'>,
+  run: Pick<ChecklistRunFields, 'outcome' | 'briefing' | 'metarSnapshot' | 'aircraftAlerts'>,
 ): UnresolvedCondition[] {
   if (run.outcome === 'inProgress') return [];
-  const conditions = listSiteConditions(run.briefing);
+  const conditions = [
+    ...listAircraftConditions(run.aircraftAlerts),
+    ...listSiteConditions(run.briefing),
+  ];
   if (run.metarSnapshot === null)
     conditions.push({ tone: 'neutral', text: 'Weather unknown: no METAR' });
   return sortBy(conditions, ({ tone }) => CONDITION_TONES.indexOf(tone));

@@ -28,6 +28,7 @@ export interface SiteSnapshot {
 /** The fields that a run fills in between its start and its completion. */
 export const INITIAL_RUN_STATE = {
   answers: {},
+  aircraftAlerts: [],
   riskSeverity: null,
   riskLikelihood: null,
   riskScore: null,

@@ -31,6 +31,7 @@ const SHARED_FIELD_NAMES = [
   'droneModel',
   'droneType',
   'registration',
+  'aircraftAlerts',
   'startedAt',
   'resumedAt',
   'completedAt',

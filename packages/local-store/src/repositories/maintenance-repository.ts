@@ -1,8 +1,14 @@
+import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
+import type { AircraftAlert } from '@drone-pilot/domain/fleet/aircraft-alert';
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import { addPriorUsage, type FlightUsage } from '@drone-pilot/domain/fleet/drone-statistics';
-import type { MaintenanceRecords } from '@drone-pilot/domain/maintenance/aircraft-status';
+import {
+  computeAircraftStatus,
+  type MaintenanceRecords,
+} from '@drone-pilot/domain/maintenance/aircraft-status';
 import type { Defect } from '@drone-pilot/domain/maintenance/defect';
 import { findIntervalStart, type IntervalStart } from '@drone-pilot/domain/maintenance/task-status';
+import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { and, eq, gt, gte, inArray, max, or, sum } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import { drones } from '../schema/drones';
@@ -69,27 +75,43 @@ export async function readMaintenanceRecords(
   return records;
 }
 
+function getMaintenanceRecords(store: LocalStore, drone: Drone): Promise<MaintenanceRecords> {
+  return store.database.runQuery((executor) => readMaintenanceRecords(executor, drone));
+}
+
 /** Returns the records of each company aircraft and each maintained drone, by drone ID. */
 export async function getFleetMaintenance(
   store: LocalStore,
 ): Promise<Record<string, MaintenanceRecords>> {
   const companyAircraft = (await findCompanyCopy(store))?.aircraft ?? [];
-  return store.database.runQuery(async (executor) => {
+  const maintainedDrones = await store.database.runQuery((executor) => {
     const conditions = [maintenanceTasks, defects].map((table) =>
       inArray(drones.id, executor.select({ droneId: table.droneId }).from(table)),
     );
-    const maintainedDrones = await executor
+    return executor
       .select()
       .from(drones)
       .where(or(...conditions));
-    const recordsByDroneId: Record<string, MaintenanceRecords> = Object.fromEntries(
-      companyAircraft.map((records) => [records.drone.id, records]),
-    );
-    for (const drone of maintainedDrones) {
-      recordsByDroneId[drone.id] = await readMaintenanceRecords(executor, drone);
-    }
-    return recordsByDroneId;
   });
+  const recordsByDroneId: Record<string, MaintenanceRecords> = Object.fromEntries(
+    companyAircraft.map((records) => [records.drone.id, records]),
+  );
+  // Each drone is its own operation in the database queue, so a save never waits for the fleet.
+  for (const drone of maintainedDrones) {
+    recordsByDroneId[drone.id] = await getMaintenanceRecords(store, drone);
+  }
+  return recordsByDroneId;
+}
+
+/** `drone` is one of the pilot's own or a company aircraft. */
+export async function listAircraftAlerts(
+  store: LocalStore,
+  drone: Drone,
+): Promise<AircraftAlert[]> {
+  const records =
+    findCompanyAircraft(await findCompanyCopy(store), drone.id) ??
+    (await getMaintenanceRecords(store, drone));
+  return computeAircraftStatus(records, getLocalDate(store.clock.getCurrentTime())).alerts;
 }
 
 /** Returns the defect that was recorded for the item `itemKey` of the run `runId`, or null. */

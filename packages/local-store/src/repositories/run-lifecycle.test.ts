@@ -3,6 +3,7 @@ import { listItems } from '@drone-pilot/domain/checklists/run-progress';
 import { DRONE_TYPES } from '@drone-pilot/domain/fleet/drone';
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
+import { buildDefect } from '@drone-pilot/test/support/builders/maintenance-builders';
 import {
   buildAnsweredRun,
   buildDrone,
@@ -55,6 +56,15 @@ describe('saveRunCompletion', () => {
       buildDrone({ registration: 'FA3ADDED01' }),
     ]);
     expect((await completeStoredRun(store, { droneId })).registration).toBe('FA3ADDED01');
+  });
+
+  it('records that the drone is grounded', async () => {
+    const store = await openPilotStore();
+    const [droneId] = await addRecords(store, 'drone', [buildDrone()]);
+    await addRecords(store, 'defect', [buildDefect({ droneId })]);
+    expect((await completeStoredRun(store, { droneId })).aircraftAlerts).toMatchObject([
+      { level: 'grounded', text: 'Cracked arm' },
+    ]);
   });
 
   it('records a certificate number that changed after the start', async () => {

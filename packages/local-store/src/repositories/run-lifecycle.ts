@@ -25,6 +25,7 @@ import {
 import { runs } from '../schema/runs';
 import { findCompanyCopy, findFlyableDrone } from './company-copy';
 import { listCustomItems } from './custom-item-repository';
+import { listAircraftAlerts } from './maintenance-repository';
 
 /** The fields of a run that the pilot types. */
 export type RunTexts = Pick<
@@ -100,10 +101,11 @@ export async function saveRunCompletion(
   const droneId = (await findRecord(store, 'run', id))?.droneId;
   const drone = await findFlyableDrone(store, droneId);
   const copiedFields = getPilotAndAircraftFields(await getProfile(store), drone);
+  const aircraftAlerts = drone ? await listAircraftAlerts(store, drone) : [];
   await updateRecord(store, 'run', id, (run) => {
     // A second tap, or another device, may have completed it.
     if (run.completedAt !== null) return run;
-    const currentRun = { ...resumeRun(run, site, currentTime), ...copiedFields };
+    const currentRun = { ...resumeRun(run, site, currentTime), ...copiedFields, aircraftAlerts };
     return completeRun(attachSite(currentRun, site), currentTime);
   });
 }

@@ -29,6 +29,7 @@ const SUMMARY_FIELD_NAMES = [
   'areaPosition',
   'briefing',
   'metarSnapshot',
+  'aircraftAlerts',
 ] as const;
 
 export type RunSummary = Pick<ChecklistRun, (typeof SUMMARY_FIELD_NAMES)[number]>;

@@ -18,6 +18,10 @@ export const runs = sqliteTable(
     droneModel: text().notNull(),
     droneType: text({ enum: DRONE_TYPES }).notNull(),
     registration: text().notNull(),
+    aircraftAlerts: text({ mode: 'json' })
+      .$type<ChecklistRunFields['aircraftAlerts']>()
+      .notNull()
+      .default([]),
     startedAt: text().notNull(),
     completedAt: text(),
     riskSeverity: integer(),

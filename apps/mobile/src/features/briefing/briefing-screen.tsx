@@ -9,6 +9,7 @@ import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { useRecord } from '../../session/local-queries';
 import { Screen } from '../../ui/layout/screen';
 import { ForecastTimeline } from '../forecast/forecast-timeline';
+import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
 import { setBriefingWindow, useBriefingRoute } from './briefing-route';
 import { OpenFindingsSection, PassedChecksSection } from './finding-sections';
 import { SiteOverview } from './site-overview';
@@ -58,6 +59,7 @@ export function BriefingScreen(): ReactNode {
           }}
         />
       )}
+      <DroneAlertNotices droneId={drone?.id} />
       <OpenFindingsSection briefing={briefing} />
       {!params.runId && (
         <ForecastTimeline

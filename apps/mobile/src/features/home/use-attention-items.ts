@@ -14,6 +14,7 @@ import { useCurrentTime } from '../../ui/use-current-time';
 import { useRunsInProgress } from '../checklists/run-queries';
 import { useCompanyNoticeItems } from '../company/company-notices';
 import { useOwnActiveDrones } from '../fleet/use-drones';
+import { useMaintenanceItems } from '../fleet/use-maintenance-items';
 import { useIncidentDraftItems, useReportItems } from '../incidents/use-incident-items';
 import { LOG_DRAFT_KEY_PREFIX, openLogEntry, parseLogDraftKey } from '../log-entry/log-entry-route';
 import { useProfile } from '../profile/profile-context';
@@ -71,6 +72,7 @@ export function useAttentionItems(): AttentionItem[] {
   const items = [
     ...useReportItems(),
     ...useSyncItems(),
+    ...useMaintenanceItems(),
     ...useExpiryItems(),
     ...useUnfinishedRunItems(),
     ...useLogDraftItems(),

@@ -43,6 +43,7 @@ export const runs = pgTable(
     droneModel: text().notNull(),
     droneType: droneTypeEnum().notNull(),
     registration: text().notNull(),
+    aircraftAlerts: jsonb().$type<ChecklistRunFields['aircraftAlerts']>().notNull().default([]),
     startedAt: isoTimestamp().notNull(),
     completedAt: isoTimestamp(),
     sections: jsonb().$type<ChecklistSection[]>().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "runs" ADD COLUMN "aircraft_alerts" jsonb DEFAULT '[]'::jsonb NOT NULL;

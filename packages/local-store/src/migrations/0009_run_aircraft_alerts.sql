@@ -1,0 +1,1 @@
+ALTER TABLE `runs` ADD `aircraft_alerts` text DEFAULT '[]' NOT NULL;
