@@ -1,4 +1,4 @@
-import type { Drone } from '@drone-pilot/domain/fleet/drone';
+import type { FlyableDrone } from '@drone-pilot/local-store/repositories/company-copy';
 import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import { z } from 'zod';
 import { useLocalQuery, usePreference } from '../../session/local-queries';
@@ -7,9 +7,9 @@ import { useActiveDrones } from '../fleet/use-drones';
 const BRIEFING_DRONE_PREFERENCE = { key: 'briefing-drone-id', schema: z.string() };
 
 interface BriefingDrone {
-  drones: Drone[];
+  drones: FlyableDrone[];
   /** The drone `preferredId`, else the remembered choice, else the last one flown, else the first. */
-  selectedDrone: Drone | null;
+  selectedDrone: FlyableDrone | null;
   selectDrone: (droneId: string) => void;
 }
 

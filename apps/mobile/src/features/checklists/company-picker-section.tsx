@@ -1,9 +1,9 @@
 import type { CompanyCopy } from '@drone-pilot/domain/company/company-fleet';
 import type { FlyableDrone } from '@drone-pilot/local-store/repositories/company-copy';
 import type { ReactNode } from 'react';
+import { CompanyFlightSwitch } from '../../components/checklist/company-flight-switch';
 import { CopyAgeText } from '../../components/company/copy-age-text';
 import { useCompanyDroneChoices } from '../../components/company/use-company-drone-choices';
-import { SwitchField } from '../../forms/switch-field';
 import { Section } from '../../ui/layout/section';
 import { SectionBlock } from '../../ui/layout/section-block';
 
@@ -33,12 +33,7 @@ export function CompanyPickerSection({
       <SectionBlock>
         {companyDrones.length > 0 && <CopyAgeText copy={copy} />}
         {!selectedDrone?.company && (
-          <SwitchField
-            label="Fly my drone for the company"
-            hint="Adds the company's items and tags the flight."
-            value={isForCompany}
-            onChange={onIsForCompanyChange}
-          />
+          <CompanyFlightSwitch value={isForCompany} onChange={onIsForCompanyChange} />
         )}
       </SectionBlock>
     </Section>

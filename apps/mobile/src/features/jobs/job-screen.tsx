@@ -9,15 +9,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
+import { CompanyFlightSwitch } from '../../components/checklist/company-flight-switch';
 import { RunRow } from '../../components/checklist/run-row';
 import { StartRunButton } from '../../components/checklist/start-run-button';
 import { confirmAction } from '../../platform/dialogs';
+import { useCompanyCopy } from '../../session/company-copy-queries';
 import { useLocalMutation, useLocalQuery, useRecord } from '../../session/local-queries';
 import { Button, IconButton } from '../../ui/controls/button';
 import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
+import { SectionBlock } from '../../ui/layout/section-block';
 import { Notice } from '../../ui/status/notice';
 import { LoadingIndicator, QueryContent } from '../../ui/status/query-content';
 import { OpenFindingsSection } from '../briefing/finding-sections';
@@ -71,6 +74,8 @@ function JobContent({ job }: { job: Job }): ReactNode {
   const refreshBriefing = useBriefingRefresh();
   const { selectedDrone } = useBriefingDrone(job.droneId ?? undefined);
   const [droneType, setDroneType] = useState<DroneType>('multirotor');
+  const canFlyForCompany = Boolean(useCompanyCopy().data) && !selectedDrone?.company;
+  const [isForCompany, setIsForCompany] = useState(false);
   const { data: runs = [] } = useLocalQuery(['run'], ['job-runs', id], (store) =>
     listJobRuns(store, id, MAX_LISTED_RUN_COUNT),
   );
@@ -101,7 +106,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
           ) : (
             <StartRunButton
               label="Start checklist"
-              request={{ aircraft: selectedDrone ?? droneType, job }}
+              request={{ aircraft: selectedDrone ?? droneType, job, isForCompany }}
             />
           )
         }
@@ -110,6 +115,11 @@ function JobContent({ job }: { job: Job }): ReactNode {
         <JobStatusSection job={job} briefing={briefing} />
         <JobDetailsSection job={job} briefing={briefing}>
           <JobAircraftRow job={job} droneType={droneType} onDroneTypeChange={setDroneType} />
+          {canFlyForCompany && (
+            <SectionBlock>
+              <CompanyFlightSwitch value={isForCompany} onChange={setIsForCompany} />
+            </SectionBlock>
+          )}
         </JobDetailsSection>
         {runs.length > 0 && (
           <Section title="Checklists and reports">
