@@ -4,7 +4,7 @@ import { readNmsFeatures } from '@drone-pilot/domain/notams/nms-response';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Clock } from '@drone-pilot/domain/values/time';
 import { FetchError } from 'ofetch';
 import { z } from 'zod';
-import type { NotamSource } from '../features/notams/notam-source';
+import { BulkLoadRefusedError, type NotamSource } from '../features/notams/notam-source';
 import { readBulkFile } from './nms-bulk-file';
 import { fetchFromProvider } from './provider-fetch';
 
@@ -94,9 +94,15 @@ export function createNmsNotamSource({
   }
 
   async function openBulkFile(classification: string): Promise<Readable> {
-    const { data } = bulkResponseSchema.parse(
-      await queryNotams({ classification, allowRedirect: 'false' }),
+    const queryResponse = await queryNotams({ classification, allowRedirect: 'false' }).catch(
+      (error: unknown) => {
+        if (classification !== CLASSIFICATIONS[0]) throw error;
+        throw new BulkLoadRefusedError(`the bulk query for ${classification} failed`, {
+          cause: error,
+        });
+      },
     );
+    const { data } = bulkResponseSchema.parse(queryResponse);
     // Only the path is used, so that the token never goes to another host. It may lack "/nmsapi".
     const { pathname, search } = new URL(data.url, baseUrl);
     const fileUrl = `${baseUrl}/nmsapi${pathname.replace(/^\/nmsapi/, '')}${search}`;

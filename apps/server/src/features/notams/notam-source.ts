@@ -15,3 +15,6 @@ export interface NotamSource {
   /** Includes canceled notices. `since` is at most 24 hours ago. */
   fetchChangedFeatures: (since: Date) => Promise<unknown[]>;
 }
+
+/** The provider issued no bulk file, so the request does not count against its daily limit. */
+export class BulkLoadRefusedError extends Error {}

@@ -1,4 +1,4 @@
-import { DAY_MS, getAgeMs, HOUR_MS, MINUTE_MS } from '@drone-pilot/domain/values/time';
+import { DAY_MS, getAgeMs, MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { runUnlessLocked } from '../../database/advisory-lock';
 import type { ServerDependencies } from '../../server-dependencies';
 import {
@@ -8,14 +8,12 @@ import {
   type MirrorState,
 } from './mirror-state-repository';
 import { deleteOldNotams } from './notam-repository';
-import type { NotamSource } from './notam-source';
+import { BulkLoadRefusedError, type NotamSource } from './notam-source';
 import { storeBulkFeatures, storeChangedFeatures } from './store-features';
 
 // The provider permits one pull every 3 minutes and one bulk load a day.
 export const PULL_INTERVAL_MS = 3 * MINUTE_MS;
 const BULK_INTERVAL_MS = DAY_MS;
-/** Applies only while no delta is possible. */
-const BULK_RETRY_DELAY_MS = HOUR_MS;
 
 /** Covers clock skew, and changes that the provider commits late. */
 const DELTA_OVERLAP_MS = MINUTE_MS;
@@ -89,10 +87,17 @@ async function pullIfDue(dependencies: MirrorDependencies): Promise<void> {
   const bulkAgeMs = bulkRequestedAt ? getAgeMs(bulkRequestedAt, currentTime) : Infinity;
   const canPullDelta =
     deltaCursor !== null && getAgeMs(deltaCursor, currentTime) < MAX_CURSOR_AGE_MS;
-  if (bulkAgeMs >= (canPullDelta ? BULK_INTERVAL_MS : BULK_RETRY_DELAY_MS)) {
+  if (bulkAgeMs < BULK_INTERVAL_MS) {
+    if (canPullDelta) await pullDelta(dependencies, state, deltaCursor);
+    return;
+  }
+  try {
     await pullBulk(dependencies, state);
-  } else if (canPullDelta) {
-    await pullDelta(dependencies, state, deltaCursor);
+  } catch (error) {
+    // Restoring `bulkRequestedAt` makes the next pull a bulk load, so it must not displace a delta.
+    if (error instanceof BulkLoadRefusedError && !canPullDelta)
+      await saveMirrorState(database, state);
+    throw error;
   }
 }
 
