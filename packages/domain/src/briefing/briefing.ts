@@ -115,7 +115,7 @@ export function describeAltitudeLimit({ reason, isUncertain }: Briefing['altitud
 /** Returns null unless `briefing` is for a manually chosen site. */
 export function describeManualSite({ manualSiteName }: Briefing): string | null {
   if (!manualSiteName) return null;
-  return `For ${manualSiteName}, chosen by name. The airspace at the takeoff point may differ.`;
+  return `For ${manualSiteName}, chosen manually. The airspace at the takeoff point may differ.`;
 }
 
 /** Formats the regulation of `finding` and the age that its data had when `briefing` was made. */

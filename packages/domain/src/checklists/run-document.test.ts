@@ -41,7 +41,7 @@ it('labels a record made from sample data', () => {
 it('says that a briefing is for a manually chosen site', () => {
   const briefing = computeBriefing(buildBriefingInput({ manualSiteName: 'Oakland' }));
   expect(renderRunDocument({ ...run, briefing }, { includesImsafeAnswers: false })).toContain(
-    'For Oakland, chosen by name.',
+    'For Oakland, chosen manually.',
   );
 });
 
