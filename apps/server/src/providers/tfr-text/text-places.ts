@@ -1,12 +1,10 @@
 import type { TfrPlace } from '@drone-pilot/domain/airspace/tfr';
-import { unwrapText } from '@drone-pilot/domain/notams/notam-text';
 import { computeDistanceNm, type Position } from '@drone-pilot/domain/values/position';
 import { firstBy, groupBy, meanBy, once, range, uniqueBy } from 'remeda';
 import { readBundledList, type City } from '../../bundled-data';
 import { STATE_NAMES } from '../../gazetteer/state-names';
-import { WATERWAYS } from './waterways';
 
-/** A notice may apply this far from a town, waterway or coordinate that it names. */
+/** A notice may apply this far from a town or coordinate that it names. */
 const PLACE_RADIUS_NM = 10;
 const MAX_NAME_WORD_COUNT = 4;
 
@@ -47,11 +45,12 @@ function findUniqueCity(name: string): City | undefined {
 }
 
 function listCitiesInText(text: string): City[] {
+  const continuousText = text.replace(/\s+/g, ' ');
   return [
-    ...[...text.matchAll(CITY_AND_STATE_PATTERN)].map(([, name = '', state]) =>
+    ...[...continuousText.matchAll(CITY_AND_STATE_PATTERN)].map(([, name = '', state]) =>
       findCity(name, state),
     ),
-    ...[...text.matchAll(VICINITY_PATTERN)].map(([, name = '']) => findUniqueCity(name)),
+    ...[...continuousText.matchAll(VICINITY_PATTERN)].map(([, name = '']) => findUniqueCity(name)),
   ].filter((city) => city !== undefined);
 }
 
@@ -64,13 +63,6 @@ function buildEnclosingPlace(name: string, positions: Position[]): TfrPlace {
   return { name, position, radiusNm: Math.round(extentNm) + PLACE_RADIUS_NM };
 }
 
-function listWaterwayPlaces(text: string): TfrPlace[] {
-  const namedWaterways = WATERWAYS.filter(({ name }) => text.includes(name.toUpperCase()));
-  return namedWaterways.flatMap(({ name, centerLine }) =>
-    centerLine.map((position) => buildEnclosingPlace(name, [position])),
-  );
-}
-
 function listCoordinatePlaces(coordinates: Position[]): TfrPlace[] {
   const [first] = coordinates;
   const city = first && firstBy(listCities(), ({ position }) => computeDistanceNm(first, position));
@@ -78,8 +70,8 @@ function listCoordinatePlaces(coordinates: Position[]): TfrPlace[] {
 }
 
 /**
- * Locates a notice that could not be outlined, by its `coordinates` and the towns and waterways
- * that it names, or else by its state. Returns no place for a nationwide notice.
+ * Locates a notice that could not be outlined, by its `coordinates` and the towns that it names,
+ * or else by its state. Returns no place for a nationwide notice.
  */
 export function listTextPlaces(
   text: string,
@@ -90,14 +82,12 @@ export function listTextPlaces(
     Object.entries(STATE_NAMES).find(
       ([, name]) => name.toUpperCase() === location?.txtNameUSState?.toUpperCase(),
     ) ?? [];
-  const continuousText = unwrapText(text);
   const filingCity = findCity(location?.txtNameCity ?? '', stateCode);
-  const cityPlaces = [...(filingCity ? [filingCity] : []), ...listCitiesInText(continuousText)].map(
+  const cityPlaces = [...(filingCity ? [filingCity] : []), ...listCitiesInText(text)].map(
     ({ name, state, position }) => buildEnclosingPlace(`${name}, ${state}`, [position]),
   );
   const places = [
     ...uniqueBy(cityPlaces, ({ name }) => name),
-    ...listWaterwayPlaces(continuousText),
     ...listCoordinatePlaces(coordinates),
   ];
   if (places.length > 0 || !stateName) return places;
