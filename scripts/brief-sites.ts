@@ -26,7 +26,9 @@ async function printSiteReports(): Promise<void> {
   } finally {
     await database.$client.end();
   }
-  for (const site of sites) console.log(JSON.stringify(await buildSiteReport(store, site)));
+  for (const site of sites) {
+    console.log(JSON.stringify(await buildSiteReport(store, site, currentTime)));
+  }
 }
 
 await printSiteReports().catch((error: unknown) => {

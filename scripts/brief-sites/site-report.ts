@@ -44,16 +44,23 @@ interface SiteReport extends Position, SiteStatus {
   findings: Finding[];
 }
 
-/** Reports what the phone of a Part 107 pilot would show at `site`, without weather and NOTAMs. */
+/**
+ * Reports what the phone of a Part 107 pilot would show at `site`, without weather and NOTAMs. A
+ * future time is briefed in advance, at `currentTime`. For a past time, the phone's clock is set back.
+ */
 export async function buildSiteReport(
   store: AirspaceStore,
   { position, time }: Site,
+  currentTime: Date,
 ): Promise<SiteReport> {
+  const isFuture = time > currentTime;
+  const briefingTime = isFuture ? currentTime : time;
   const input: SiteInput = {
     position,
-    currentTime: time,
+    currentTime: briefingTime,
+    window: isFuture ? { startTime: time, endTime: time } : undefined,
     pilot: { pilotCategory: 'part107' },
-    airspace: await lookUpSite(store, position, time),
+    airspace: await lookUpSite(store, position, briefingTime),
   };
   const { siteStatus, altitudeLimit, findings } = assessSite(input);
   return {
