@@ -55,7 +55,7 @@ it("briefs the job's site, and says so, without location access", async () => {
 
   await startRunFromJob();
 
-  expect(await screen.findByText(/Site chosen by name/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Site chosen manually/)).toBeOnTheScreen();
 });
 
 describe("away from the job's site", () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MaxHeightFigure } from '../../components/briefing/max-height-figure';
 import { Text } from '../../ui/text';
 
-/** The maximum height of a checklist's briefing, with a warning if its site was chosen by name. */
+/** The maximum height of a checklist's briefing, with a warning if its site was chosen manually. */
 export function AltitudeLimit({ briefing }: { briefing: Briefing }): ReactNode {
   const manualSiteNote = describeManualSite(briefing);
   return (

@@ -74,7 +74,7 @@ function MismatchStrip(): ReactNode {
 function describeCaveats(briefing: Briefing): string {
   return joinDetails([
     briefing.hasSampleData && SAMPLE_DATA_LABEL,
-    briefing.manualSiteName !== undefined && 'Site chosen by name',
+    briefing.manualSiteName !== undefined && 'Site chosen manually',
     describeUnknownFindings(briefing),
   ]);
 }
