@@ -151,23 +151,29 @@ it('adds a company checklist item', async () => {
   expect(await screen.findByRole('button', { name: /^Vests are on/ })).toBeOnTheScreen();
 });
 
-it('prints a No-go run from the overview', async () => {
-  const currentTime = new Date();
-  const run = buildAnsweredRun(
-    { propellers: { result: 'fail', note: 'Chipped tip' } },
-    currentTime.toISOString(),
-  );
-  await pushRecord(
-    await company.addMember(),
-    'run',
-    completeRun({ ...run, companyId: company.id }, currentTime),
-  );
-  launchApp(company.owner, '/company');
-  await pressButton(/^No-go/);
+describe('a No-go run', () => {
+  beforeEach(async () => {
+    const currentTime = company.owner.clock.getCurrentTime();
+    const run = buildAnsweredRun(
+      { propellers: { result: 'fail', note: 'Chipped tip' } },
+      currentTime.toISOString(),
+    );
+    const fields = completeRun({ ...run, droneId, companyId: company.id }, currentTime);
+    await pushRecord(await company.addMember(), 'run', fields);
+  });
 
-  await pressButton('Print record');
+  it('is printed from the overview', async () => {
+    launchApp(company.owner, '/company');
+    await pressButton(/^No-go/);
+    await pressButton('Print record');
+    expect(await readSharedHtml()).toContain('Chipped tip');
+  });
 
-  expect(await readSharedHtml()).toContain('Chipped tip');
+  it("opens from its aircraft's history", async () => {
+    launchApp(company.owner, `/company/aircraft?droneId=${droneId}`);
+    await pressButton(/^Failed check/);
+    expect(await screen.findByRole('button', { name: 'Print record' })).toBeOnTheScreen();
+  });
 });
 
 it("shares the insurer's report", async () => {

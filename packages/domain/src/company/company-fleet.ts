@@ -1,16 +1,19 @@
 import { z } from 'zod';
+import type { ChecklistRun } from '../checklists/checklist-run';
 import { customItemFieldsSchema } from '../checklists/custom-item';
 import { getAircraftReference } from '../fleet/aircraft-reference';
 import { droneFieldsSchema } from '../fleet/drone';
 import { buildAircraftReport, type AircraftReport } from '../maintenance/aircraft-report';
 import { listClearableDefects } from '../maintenance/aircraft-status';
 import { defectFieldsSchema } from '../maintenance/defect';
+import { listFailedChecks } from '../maintenance/failed-checks';
 import { maintenanceTaskFieldsSchema } from '../maintenance/maintenance-task';
 import { serviceEntryFieldsSchema } from '../maintenance/service-entry';
 import { findIntervalStart } from '../maintenance/task-status';
 import { idSchema } from '../values/id';
 import { calendarDateSchema, formatAge, formatCalendarDate, timestampSchema } from '../values/time';
 import { companySchema } from './company';
+import { sharedRunSchema } from './company-run';
 
 const STAMP_SHAPE = { id: idSchema, updatedAt: timestampSchema, changeId: idSchema };
 
@@ -28,6 +31,13 @@ export const companyAircraftSchema = z.object({
   lastFlightDate: calendarDateSchema.nullable(),
 });
 export type CompanyAircraft = z.infer<typeof companyAircraftSchema>;
+
+/** What the owner reads of one aircraft. */
+export const aircraftDetailsSchema = companyAircraftSchema.extend({
+  /** The latest page of its No-go company runs. */
+  noGoRuns: z.array(sharedRunSchema.extend({ pilotId: idSchema })),
+});
+export type AircraftDetails = z.infer<typeof aircraftDetailsSchema>;
 
 /** What every member reads. Devices store it, so a new property needs a default. */
 export const companyFleetSchema = z.object({
@@ -77,7 +87,11 @@ export function describeCopyAge(
 export function buildCompanyAircraftReport(
   aircraft: CompanyAircraft,
   currentDate: string,
+  noGoRuns: ChecklistRun[] = [],
 ): AircraftReport {
   const reference = getAircraftReference(aircraft.drone);
-  return buildAircraftReport({ ...aircraft, reference, failedChecks: [] }, currentDate);
+  return buildAircraftReport(
+    { ...aircraft, reference, failedChecks: noGoRuns.flatMap(listFailedChecks) },
+    currentDate,
+  );
 }

@@ -2,6 +2,7 @@ import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run'
 import { listRunDetails } from '@drone-pilot/domain/checklists/run-details';
 import { renderRunDocument } from '@drone-pilot/domain/checklists/run-document';
 import { listFailedItems } from '@drone-pilot/domain/checklists/run-progress';
+import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import { PRIVATE_SECTIONS_TEXT, sharedRunSchema } from '@drone-pilot/domain/company/company-run';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
@@ -10,8 +11,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
+import { useCompanyCopy } from '../../session/company-copy-queries';
 import { Button } from '../../ui/controls/button';
 import { DetailRow } from '../../ui/layout/detail-row';
+import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { Notice } from '../../ui/status/notice';
@@ -20,10 +23,12 @@ import { SampleDataNotice } from '../../ui/status/sample-data-notice';
 import { AnswerSection } from '../checklists/record/answer-section';
 import { RecordBriefingSection } from '../checklists/record/record-briefing-section';
 import { ResultBanner } from '../checklists/record/result-banner';
+import { openCompanyAircraft } from '../company/company-routes';
 import { OwnerGuard } from '../company/owner/owner-guard';
 import { getOwnerQueryKey, useCompanyRequest } from '../company/owner/owner-queries';
 
 function SharedRunRecord({ run }: { run: ChecklistRun }): ReactNode {
+  const drone = findCompanyAircraft(useCompanyCopy().data, run.droneId)?.drone;
   return (
     <>
       <ResultBanner run={run} />
@@ -31,6 +36,13 @@ function SharedRunRecord({ run }: { run: ChecklistRun }): ReactNode {
       <Notice tone="neutral" icon={Lock} message={PRIVATE_SECTIONS_TEXT} />
       <AnswerSection title="Failed items" items={listFailedItems(run)} run={run} />
       <Section title="Record">
+        {drone && (
+          <ListRow
+            title={drone.nickname}
+            subtitle="Maintenance and defects"
+            onPress={() => openCompanyAircraft(drone.id)}
+          />
+        )}
         {listRunDetails(run).map((detail) => (
           <DetailRow key={detail.label} {...detail} />
         ))}

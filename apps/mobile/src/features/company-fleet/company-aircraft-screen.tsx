@@ -31,6 +31,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Notice } from '../../ui/status/notice';
 import { QueryContent } from '../../ui/status/query-content';
 import { OnlineButton } from '../company/company-action-button';
+import { openCompanyRun } from '../company/company-routes';
 import { ConnectionNotice } from '../company/connection-notice';
 import { MemberGuard, type CompanyCopyProps } from '../company/member-guard';
 import { refreshCompanyQueries } from '../company/use-company-action';
@@ -66,14 +67,21 @@ function OwnerHistory({ copy, aircraft: { drone }, isEditable }: AircraftProps):
   });
 
   function openEvent({ kind, recordId }: HistoryEvent): void {
-    openForm(kind === 'service' ? '/company-service-entry' : '/company-defect', drone.id, recordId);
+    const run = aircraftQuery.data?.noGoRuns.find(({ id }) => id === recordId);
+    const pathname = kind === 'service' ? '/company-service-entry' : '/company-defect';
+    if (run) openCompanyRun(run.pilotId, run.id);
+    else openForm(pathname, drone.id, recordId);
   }
 
   return (
     <QueryContent query={aircraftQuery}>
       {(records) => {
         // The hours end at a plan lapse, so the document is dated then.
-        const report = buildCompanyAircraftReport(records, copy.planLapseDate ?? currentDate);
+        const report = buildCompanyAircraftReport(
+          records,
+          copy.planLapseDate ?? currentDate,
+          records.noGoRuns,
+        );
         return (
           <>
             <HistorySection

@@ -1,6 +1,6 @@
 import {
-  companyAircraftSchema,
-  type CompanyAircraft,
+  aircraftDetailsSchema,
+  type AircraftDetails,
 } from '@drone-pilot/domain/company/company-fleet';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getOwnerQueryKey, useCompanyRequest } from '../company/owner/owner-queries';
@@ -9,13 +9,13 @@ import { getOwnerQueryKey, useCompanyRequest } from '../company/owner/owner-quer
 export function useCompanyAircraft(
   companyId: string,
   droneId: string,
-): UseQueryResult<CompanyAircraft> {
+): UseQueryResult<AircraftDetails> {
   const sendRequest = useCompanyRequest(companyId);
   return useQuery({
     queryKey: getOwnerQueryKey(companyId, 'aircraft', droneId),
     queryFn: () =>
       sendRequest(`/fleet/${encodeURIComponent(droneId)}`, {
-        responseSchema: companyAircraftSchema,
+        responseSchema: aircraftDetailsSchema,
       }),
   });
 }

@@ -1,6 +1,6 @@
 import type { Company } from '@drone-pilot/domain/company/company';
 import { describeRevealedFlights } from '@drone-pilot/domain/company/company-tag';
-import { listTaggedFlights } from '@drone-pilot/local-store/repositories/tagged-flights';
+import { listTaggedFlights } from '@drone-pilot/local-store/company/tagged-flights';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { confirmAction } from '../../../platform/dialogs';

@@ -1,5 +1,5 @@
 import {
-  companyAircraftSchema,
+  aircraftDetailsSchema,
   companyFleetSchema,
 } from '@drone-pilot/domain/company/company-fleet';
 import { companyRecordTypeSchema } from '@drone-pilot/domain/company/company-record';
@@ -28,7 +28,7 @@ export function registerCompanyFleetRoutes(
 
   server.get(
     '/companies/:companyId/fleet/:droneId',
-    { schema: { params: aircraftParamsSchema, response: { 200: companyAircraftSchema } } },
+    { schema: { params: aircraftParamsSchema, response: { 200: aircraftDetailsSchema } } },
     (request) => getCompanyAircraft(database, request),
   );
 

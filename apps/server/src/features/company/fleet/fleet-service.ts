@@ -1,6 +1,7 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
 import {
   omitPastHistory,
+  type AircraftDetails,
   type CompanyAircraft,
   type CompanyFleet,
 } from '@drone-pilot/domain/company/company-fleet';
@@ -13,6 +14,7 @@ import { logs } from '../../../database/schema/logs';
 import { getJoinedCompany, getOwnedCompany, type CompanyRequest } from '../company-access';
 import type { CompanyRow } from '../company-repository';
 import { sumIntervalUsage, sumUsageByColumn } from '../log/usage-repository';
+import { listAircraftNoGoRuns } from '../runs/run-repository';
 import { listCompanyRecords } from './record-repository';
 
 export function createAircraftNotFoundError(droneId: string): ApiError {
@@ -96,10 +98,10 @@ export async function getCompanyFleet(
 export async function getCompanyAircraft(
   database: Database,
   request: CompanyRequest<{ droneId: string }>,
-): Promise<CompanyAircraft> {
+): Promise<AircraftDetails> {
   const { droneId } = request.params;
   const company = await getOwnedCompany(database, request);
   const [aircraft] = await listCompanyAircraft(database, company, droneId);
   if (!aircraft) throw createAircraftNotFoundError(droneId);
-  return aircraft;
+  return { ...aircraft, noGoRuns: await listAircraftNoGoRuns(database, company, droneId) };
 }

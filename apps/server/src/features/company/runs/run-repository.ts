@@ -4,7 +4,7 @@ import {
   createSharedRun,
   type CompanyRunSummary,
 } from '@drone-pilot/domain/company/company-run';
-import { and, desc, eq, getTableColumns, gte } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../database/database';
 import { runs } from '../../../database/schema/checklists';
 import { memberships } from '../../../database/schema/companies';
@@ -15,6 +15,8 @@ const MEMBERSHIP_JOIN_CONDITION = and(
   eq(memberships.companyId, runs.companyId),
   eq(memberships.userId, runs.userId),
 );
+
+type PilotRun = ChecklistRun & { pilotId: string };
 
 interface RunFilter {
   offset?: number;
@@ -46,16 +48,44 @@ export function listVisibleRuns(
     .offset(offset);
 }
 
-/** Returns the shared part of a run, or undefined if the company cannot see the run. */
+/** Returns the shared part of the latest visible runs that match `condition`. */
+async function listSharedRuns(
+  database: Database,
+  company: CompanyRow,
+  condition: SQL | undefined,
+): Promise<PilotRun[]> {
+  const rows = await database
+    .select(getTableColumns(runs))
+    .from(runs)
+    .innerJoin(memberships, MEMBERSHIP_JOIN_CONDITION)
+    .where(and(matchVisibleRuns(company), condition))
+    .orderBy(desc(runs.startedAt))
+    .limit(COMPANY_RUN_PAGE_SIZE);
+  return rows.map((run) => ({ ...createSharedRun(run), pilotId: run.userId }));
+}
+
+/** Returns undefined if the run does not exist or the company cannot see it. */
 export async function findSharedRun(
   database: Database,
   company: CompanyRow,
   { pilotId, runId }: { pilotId: string; runId: string },
-): Promise<ChecklistRun | undefined> {
-  const [run] = await database
-    .select(getTableColumns(runs))
-    .from(runs)
-    .innerJoin(memberships, MEMBERSHIP_JOIN_CONDITION)
-    .where(and(matchVisibleRuns(company), eq(runs.userId, pilotId), eq(runs.id, runId)));
-  return run && createSharedRun(run);
+): Promise<PilotRun | undefined> {
+  const [run] = await listSharedRuns(
+    database,
+    company,
+    and(eq(runs.userId, pilotId), eq(runs.id, runId)),
+  );
+  return run;
+}
+
+export function listAircraftNoGoRuns(
+  database: Database,
+  company: CompanyRow,
+  droneId: string,
+): Promise<PilotRun[]> {
+  return listSharedRuns(
+    database,
+    company,
+    and(eq(runs.droneId, droneId), eq(runs.outcome, 'noGo')),
+  );
 }

@@ -25,13 +25,15 @@ beforeEach(async () => {
 });
 
 describe('a company run', () => {
+  let droneId;
   let runSubpath;
   beforeEach(async () => {
+    droneId = await company.addAircraft();
     const run = buildAnsweredRun({
       propellers: { result: 'fail', note: 'Chipped tip' },
       [IMSAFE_KEYS[0]]: { result: 'fail', note: 'Migraine' },
     });
-    ({ runSubpath } = await company.addRun(member, run));
+    ({ runSubpath } = await company.addRun(member, { ...run, droneId }));
   });
 
   it('has its other answers and notes', async () => {
@@ -45,9 +47,14 @@ describe('a company run', () => {
   });
 
   it('has its IMSAFE note in no response', async () => {
-    const subpaths = [runSubpath, '/runs', '/overview', '/report'];
+    const subpaths = [runSubpath, '/runs', '/overview', '/report', `/fleet/${droneId}`];
     const responses = await Promise.all(subpaths.map((subpath) => company.readAsOwner(subpath)));
     expect(JSON.stringify(responses)).not.toContain('Migraine');
+  });
+
+  it("is in its aircraft's history if it is a No-go", async () => {
+    const { noGoRuns } = await company.readAsOwner(`/fleet/${droneId}`);
+    expect(noGoRuns).toMatchObject([{ pilotId: member.userId }]);
   });
 
   it('stays visible after the pilot has left', async () => {
