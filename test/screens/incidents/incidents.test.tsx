@@ -82,6 +82,27 @@ it("shares an incident that is opened from its aircraft's history", async () => 
   );
 });
 
+it('warns that the PDF may be incomplete if the sync fails', async () => {
+  const alertSpy = answerAlertsWith('Cancel');
+  const device = await launchWithIncident(INCIDENT_PATH);
+  device.setOnline(false);
+
+  await pressButton('Share incident as PDF');
+
+  await waitFor(() => expect(alertSpy.mock.lastCall?.[0]).toBe('Flights may be missing'));
+});
+
+it('renders no string outside a Text, which React Native rejects', async () => {
+  await launchWithIncident(INCIDENT_PATH);
+
+  await screen.findByText('Edit incident');
+
+  const elements = screen.root.findAll(
+    ({ type, children }) => type !== 'Text' && children.some((child) => typeof child === 'string'),
+  );
+  expect(elements.length).toBe(0);
+});
+
 it('links to the FAA', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await launchWithIncident(INCIDENT_PATH);

@@ -19,6 +19,9 @@ const INCIDENT_CSS = `
   .incident th { width: 130pt; }
   .checklist { break-before: page; }`;
 
+const COMPANY_HISTORY_NOTE =
+  "This is a company aircraft. Of the company's records, only open defects and each task's last service are listed. Its page in the company fleet has the rest.";
+
 /** The records that an incident refers to. Each is null if there is none, or if it was deleted. */
 export interface IncidentRelations {
   entry: FlightLog | null;
@@ -26,6 +29,8 @@ export interface IncidentRelations {
   /** The No-go run that `run` rechecks. */
   previousRun: ChecklistRun | null;
   aircraftHistory: HistoryEvent[] | null;
+  /** A member's device stores only part of the history of a company aircraft. */
+  isCompanyAircraft: boolean;
 }
 
 interface IncidentDocument extends IncidentRelations {
@@ -86,6 +91,7 @@ export function renderIncidentDocument({
   run,
   previousRun,
   aircraftHistory,
+  isCompanyAircraft,
   profile,
   currentDate,
 }: IncidentDocument): string {
@@ -105,6 +111,7 @@ export function renderIncidentDocument({
       ${renderDetails('Incident', details)}
       ${entry ? renderEntry(entry) : renderAbsence('Log entry')}
       ${aircraftHistory ? renderAircraftHistory(aircraftHistory) : renderAbsence('Aircraft history')}
+      ${isCompanyAircraft && html`<p class="muted">${COMPANY_HISTORY_NOTE}</p>`}
     </section>
     ${run ? html`<section class="checklist">${renderRunRecord(run, { includesImsafeAnswers: false, previousRun })}</section>` : renderAbsence('Pre-flight record')}`;
   return renderPrintDocument({ title, body, css: RECORD_CSS + INCIDENT_CSS });

@@ -1,18 +1,27 @@
 import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { companyCopySchema } from '@drone-pilot/domain/company/company-fleet';
+import { ZERO_USAGE } from '@drone-pilot/domain/fleet/drone-statistics';
 import { renderIncidentDocument } from '@drone-pilot/domain/incidents/incident-document';
 import { buildBatteryUse } from '@drone-pilot/test/support/builders/battery-builders';
 import { buildIncident } from '@drone-pilot/test/support/builders/incident-builders';
-import { buildServiceEntry } from '@drone-pilot/test/support/builders/maintenance-builders';
+import {
+  buildDefect,
+  buildServiceEntry,
+} from '@drone-pilot/test/support/builders/maintenance-builders';
 import {
   buildAnsweredRun,
+  buildChange,
   buildDrone,
   buildLog,
   buildProfile,
 } from '@drone-pilot/test/support/builders/record-builders';
+import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { deleteRecord } from '../records/record-repository';
 import { listDeletedAircraft } from '../repositories/aircraft-repository';
+import { COMPANY_COPY_PREFERENCE } from '../repositories/company-copy';
+import { savePreference } from '../repositories/preference-repository';
 import { getIncidentRelations, listIncidents } from './incident-repository';
 
 async function openStoreWithIncident() {
@@ -80,4 +89,40 @@ it('lists a deleted drone that has only an incident', async () => {
   await deleteRecord(store, 'drone', droneId);
 
   expect(await listDeletedAircraft(store)).toMatchObject([{ droneId }]);
+});
+
+describe('an incident of a company aircraft', () => {
+  async function openMemberStore() {
+    const store = await openTestStore();
+    const drone = { ...buildChange(), ...buildDrone() };
+    const aircraft = {
+      drone,
+      tasks: [],
+      defects: [{ ...buildDefect({ droneId: drone.id }), id: store.generateId() }],
+      serviceEntries: [],
+      loggedUsage: ZERO_USAGE,
+      lastFlightDate: null,
+    };
+    const copy = companyCopySchema.parse({
+      company: { id: store.generateId(), name: 'Ridge Survey' },
+      planLapseDate: null,
+      receivedAt: TEST_TIMESTAMP,
+      checklistItems: [],
+      aircraft: [aircraft],
+    });
+    await savePreference(store, COMPANY_COPY_PREFERENCE, copy);
+    await addRecords(store, 'incident', [buildIncident({ droneId: drone.id })]);
+    return store;
+  }
+
+  it('does not list the aircraft as deleted', async () => {
+    expect(await listDeletedAircraft(await openMemberStore())).toEqual([]);
+  });
+
+  it.each([
+    ["the company's open defect", 'Cracked arm'],
+    ['the limits of the history', 'This is a company aircraft.'],
+  ])('has %s in its document', async (_name, expectedText) => {
+    expect(await renderDocument(await openMemberStore())).toContain(expectedText);
+  });
 });

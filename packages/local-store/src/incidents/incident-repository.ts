@@ -1,3 +1,4 @@
+import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import type { Incident } from '@drone-pilot/domain/incidents/incident';
 import type { IncidentRelations } from '@drone-pilot/domain/incidents/incident-document';
 import { listHistoryEvents } from '@drone-pilot/domain/maintenance/aircraft-history';
@@ -5,6 +6,7 @@ import { desc } from 'drizzle-orm';
 import type { LocalStore } from '../local-store';
 import { findRecord } from '../records/record-repository';
 import { findAircraftRecords } from '../repositories/aircraft-repository';
+import { findCompanyCopy } from '../repositories/company-copy';
 import { incidents } from '../schema/incidents';
 
 /** Lists every incident, newest first. */
@@ -24,11 +26,18 @@ export async function getIncidentRelations(
   const entry = logId ? await findRecord(store, 'log', logId) : null;
   const run = entry?.checklistRunId ? await findRecord(store, 'run', entry.checklistRunId) : null;
   const aircraft = droneId ? await findAircraftRecords(store, droneId) : null;
+  const companyAircraft = findCompanyAircraft(await findCompanyCopy(store), droneId);
   return {
     entry,
     run,
     previousRun: run?.previousRunId ? await findRecord(store, 'run', run.previousRunId) : null,
     aircraftHistory:
-      aircraft && listHistoryEvents(aircraft, aircraft.failedChecks, aircraft.incidentEvents),
+      aircraft &&
+      listHistoryEvents(
+        companyAircraft ?? aircraft,
+        aircraft.failedChecks,
+        aircraft.incidentEvents,
+      ),
+    isCompanyAircraft: companyAircraft !== undefined,
   };
 }

@@ -1,4 +1,5 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import {
   aircraftReferenceSchema,
   getAircraftReference,
@@ -18,6 +19,7 @@ import { incidents } from '../schema/incidents';
 import { defects, serviceEntries } from '../schema/maintenance';
 import { runs } from '../schema/runs';
 import type { QueryExecutor } from '../sqlite/local-database';
+import { findCompanyCopy } from './company-copy';
 import {
   readHistoryRecords,
   readLoggedUsage,
@@ -49,7 +51,7 @@ async function readFailedChecks(executor: QueryExecutor, droneId: string): Promi
   );
 }
 
-async function readDeletedAircraft(executor: QueryExecutor): Promise<AircraftReference[]> {
+async function readOrphanedReferences(executor: QueryExecutor): Promise<AircraftReference[]> {
   const fleetIds = executor.select({ id: drones.id }).from(drones);
   const records: (AircraftReference & { createdAt: string })[] = [];
   for (const table of [defects, serviceEntries]) {
@@ -73,8 +75,11 @@ async function readDeletedAircraft(executor: QueryExecutor): Promise<AircraftRef
 }
 
 /** Lists the deleted drones that have a defect, a service entry or an incident. */
-export function listDeletedAircraft(store: LocalStore): Promise<AircraftReference[]> {
-  return store.database.runQuery(readDeletedAircraft);
+export async function listDeletedAircraft(store: LocalStore): Promise<AircraftReference[]> {
+  const copy = await findCompanyCopy(store);
+  const references = await store.database.runQuery(readOrphanedReferences);
+  // An incident can name a company aircraft, which has no row in `drones` either.
+  return references.filter(({ droneId }) => !findCompanyAircraft(copy, droneId));
 }
 
 /** Returns null if neither a drone nor the history of a deleted one has `droneId`. */
@@ -86,7 +91,7 @@ export function findAircraftRecords(
     const [drone = null] = await executor.select().from(drones).where(eq(drones.id, droneId));
     const reference = drone
       ? getAircraftReference(drone)
-      : (await readDeletedAircraft(executor)).find((aircraft) => aircraft.droneId === droneId);
+      : (await readOrphanedReferences(executor)).find((aircraft) => aircraft.droneId === droneId);
     if (!reference) return null;
     const maintenanceRecords = drone
       ? await readMaintenanceRecords(executor, drone)

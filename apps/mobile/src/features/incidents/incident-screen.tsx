@@ -4,6 +4,7 @@ import { renderIncidentDocument } from '@drone-pilot/domain/incidents/incident-d
 import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { getIncidentRelations } from '@drone-pilot/local-store/incidents/incident-repository';
+import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { commitDraft } from '@drone-pilot/local-store/repositories/draft-repository';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,6 +14,8 @@ import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { confirmAction } from '../../platform/dialogs';
 import { useLocalMutation, useRecord } from '../../session/local-queries';
+import { syncBeforeExport } from '../../session/sync-before-export';
+import { useUserSession } from '../../session/user-session';
 import { Button } from '../../ui/controls/button';
 import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
 import { DetailRow } from '../../ui/layout/detail-row';
@@ -33,13 +36,16 @@ const DELETE_CONFIRMATION = {
 
 function ShareSection({ incident }: { incident: Incident }): ReactNode {
   const { documents } = useAppServices();
+  const session = useUserSession();
   const profile = useProfile();
   const sharing = useLocalMutation("Couldn't share the record", async (store) => {
-    const relations = await getIncidentRelations(store, incident);
+    if (!(await syncBeforeExport(session))) return;
+    const syncedIncident = (await findRecord(store, 'incident', incident.id)) ?? incident;
+    const relations = await getIncidentRelations(store, syncedIncident);
     const currentDate = getLocalDate(store.clock.getCurrentTime());
     await documents.sharePdf(
-      `incident-${incident.date}.pdf`,
-      renderIncidentDocument({ ...relations, incident, profile, currentDate }),
+      `incident-${syncedIncident.date}.pdf`,
+      renderIncidentDocument({ ...relations, incident: syncedIncident, profile, currentDate }),
     );
   });
   return (
@@ -96,7 +102,6 @@ export function IncidentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   return (
     <>
-      {' '}
       <QueryContent query={useRecord('incident', id)}>
         {(incident) => (incident ? <IncidentRecord incident={incident} /> : <NotFoundScreen />)}
       </QueryContent>
