@@ -31,7 +31,7 @@ const MODEL_ROWS = [
   ['DJI Matrice 30', 'multirotor', 3770, 12], // enterprise.dji.com/matrice-30/specs
   ['DJI Matrice 30T', 'multirotor', 3770, 12], // enterprise.dji.com/matrice-30/specs
   ['DJI Matrice 350 RTK', 'multirotor', 6470, 12], // enterprise.dji.com/matrice-350-rtk/specs
-  ['Autel EVO Nano+', 'multirotor', 249, 10.7], // shop.autelrobotics.com/pages/evo-nano-specification
+  ['Autel EVO Nano+', 'multirotor', 249, 10.5], // autelrobotics.com/faq/evo-nano
   ['Skydio X10', 'multirotor', 2490, 12.52], // skydio.com/x10/technical-specs
 ] as const;
 
