@@ -100,6 +100,22 @@ it('saves the flights that the pilot gives each battery of an entry', async () =
   ]);
 });
 
+it('says that each battery of a single flight gets the full time', async () => {
+  await launchWithBatteries(ENTRY_PATH, { entry: { batteryUses: [buildBatteryUse(1)] } });
+
+  await pressControl('checkbox', 'Pack 2');
+
+  expect(await screen.findByText(/each gets the full time/)).toBeOnTheScreen();
+});
+
+it('shows that a battery fits only a deleted drone', async () => {
+  await launchWithBatteries(`/battery?id=${getBatteryId(1)}`, {
+    firstBattery: { droneIds: [OTHER_DRONE_ID] },
+  });
+
+  expect(await screen.findByRole('checkbox', { name: 'Deleted drone' })).toBeChecked();
+});
+
 it('names a deleted battery on its entry', async () => {
   await launchWithBatteries(ENTRY_PATH, { entry: { batteryUses: [buildBatteryUse(9)] } });
 

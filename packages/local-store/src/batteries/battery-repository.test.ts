@@ -7,7 +7,11 @@ import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store';
 import { expect, it } from 'vitest';
 import { deleteRecord, saveRecord } from '../records/record-repository';
-import { listBatteries, listBatteriesWithStatistics } from './battery-repository';
+import {
+  getBatteryStatistics,
+  listBatteries,
+  listBatteriesWithStatistics,
+} from './battery-repository';
 
 /** Each entry is flown on Pack 1 unless it says otherwise. */
 async function openStoreWithEntries(overridesList) {
@@ -36,6 +40,18 @@ it('sums the entries of each battery, crediting both of a pair', async () => {
     { flightCount: 2, totalMinutes: 60, lastUseDate: '2026-03-09' },
     { flightCount: 1, totalMinutes: 30, lastUseDate: '2026-03-07' },
   ]);
+});
+
+it('sums one battery without the other batteries of its entries', async () => {
+  const { store } = await openStoreWithEntries([
+    {},
+    { batteryUses: [buildBatteryUse(1), buildBatteryUse(2, 1, 20)] },
+  ]);
+
+  expect(await getBatteryStatistics(store, getBatteryId(2))).toMatchObject({
+    flightCount: 1,
+    totalMinutes: 20,
+  });
 });
 
 it('excludes a deleted entry', async () => {

@@ -1,10 +1,11 @@
 import { sortBatteries, type Battery } from '@drone-pilot/domain/batteries/battery';
 import {
   EMPTY_BATTERY_STATISTICS,
+  type BatteryStatistics,
   type BatteryWithStatistics,
 } from '@drone-pilot/domain/batteries/battery-statistics';
 import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
-import { and, desc, eq, max, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, max, ne, sql, type SQL } from 'drizzle-orm';
 import { indexBy } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { batteries } from '../schema/batteries';
@@ -20,12 +21,13 @@ export async function listBatteries(store: LocalStore): Promise<Battery[]> {
 }
 
 /**
- * Like `listBatteries`, with the figures of each. A use counts for no more than its entry, which an
- * app version without batteries can have shortened.
+ * Sums the uses in the real entries that meet `entryCondition`, by battery ID. A use counts for no
+ * more than its entry, which an app version without batteries can have shortened.
  */
-export async function listBatteriesWithStatistics(
+async function sumBatteryUses(
   store: LocalStore,
-): Promise<BatteryWithStatistics[]> {
+  entryCondition?: SQL,
+): Promise<Partial<Record<string, BatteryStatistics>>> {
   const id = sql<string>`battery_use.value ->> 'batteryId'`;
   const rows = await store.database.runQuery((executor) =>
     executor
@@ -37,14 +39,30 @@ export async function listBatteriesWithStatistics(
       })
       .from(logs)
       .crossJoin(sql`json_each(${logs.batteryUses}) as battery_use`)
-      .where(HAS_BATTERY_USES)
+      .where(and(HAS_BATTERY_USES, entryCondition))
       .groupBy(id),
   );
-  const statisticsById = indexBy(rows, (row) => row.id);
+  return indexBy(rows, (row) => row.id);
+}
+
+/** Like `listBatteries`, with the figures of each. */
+export async function listBatteriesWithStatistics(
+  store: LocalStore,
+): Promise<BatteryWithStatistics[]> {
+  const statisticsById = await sumBatteryUses(store);
   return (await listBatteries(store)).map((battery) => ({
     ...battery,
     ...(statisticsById[battery.id] ?? EMPTY_BATTERY_STATISTICS),
   }));
+}
+
+/** It parses only the entries that contain `batteryId`, so a write hardly waits behind it. */
+export async function getBatteryStatistics(
+  store: LocalStore,
+  batteryId: string,
+): Promise<BatteryStatistics> {
+  const statisticsById = await sumBatteryUses(store, sql`instr(${logs.batteryUses}, ${batteryId})`);
+  return statisticsById[batteryId] ?? EMPTY_BATTERY_STATISTICS;
 }
 
 /** Returns the newest real flight that names a battery: that of `droneId`, or of any drone if null. */

@@ -1,4 +1,4 @@
-import { listFittingBatteries } from '@drone-pilot/domain/batteries/battery';
+import { listFittingBatteries, type Battery } from '@drone-pilot/domain/batteries/battery';
 import {
   getBatteryReference,
   suggestBatteries,
@@ -19,20 +19,37 @@ interface FlightBatteryFieldsProps {
   onChange: (references: BatteryReference[]) => void;
 }
 
+interface SuggestionButtonProps extends Omit<FlightBatteryFieldsProps, 'value'> {
+  fittingBatteries: Battery[];
+}
+
 /** A suggestion takes a tap, so that no battery is credited with a flight by default. */
-function FlightBatteryFields({ timer, value, onChange }: FlightBatteryFieldsProps): ReactNode {
+function SuggestionButton({ timer, fittingBatteries, onChange }: SuggestionButtonProps): ReactNode {
   const { droneId, batteryUses } = timer.entry;
-  const batteries = useBatteries().data;
   const lastEntry = useLocalQuery(['log'], ['last-battery-entry', droneId], (store) =>
     findLastBatteryEntry(store, droneId),
   ).data;
-  if (!batteries || lastEntry === undefined) return null;
+  if (lastEntry === undefined) return null;
 
-  const fittingBatteries = listFittingBatteries(batteries, droneId);
   const suggestion = suggestBatteries(
     fittingBatteries,
     batteryUses.length > 0 ? { batteryUses, ...getTimedTotals(timer) } : lastEntry,
   );
+  return (
+    <Button
+      variant="plain"
+      label={`Use the next in turn: ${suggestion.map(({ name }) => name).join(' + ')}`}
+      onPress={() => onChange(suggestion.map(getBatteryReference))}
+    />
+  );
+}
+
+function FlightBatteryFields({ timer, value, onChange }: FlightBatteryFieldsProps): ReactNode {
+  const { droneId } = timer.entry;
+  const batteries = useBatteries().data;
+  if (!batteries) return null;
+
+  const fittingBatteries = listFittingBatteries(batteries, droneId);
   return (
     <>
       <BatteryPicker
@@ -43,11 +60,7 @@ function FlightBatteryFields({ timer, value, onChange }: FlightBatteryFieldsProp
         onChange={onChange}
       />
       {fittingBatteries.length > 1 && (
-        <Button
-          variant="plain"
-          label={`Use the next in turn: ${suggestion.map(({ name }) => name).join(' + ')}`}
-          onPress={() => onChange(suggestion.map(getBatteryReference))}
-        />
+        <SuggestionButton timer={timer} fittingBatteries={fittingBatteries} onChange={onChange} />
       )}
     </>
   );

@@ -17,6 +17,9 @@ import { BatteryPicker } from '../fleet/batteries/battery-picker';
 import { useBatteries } from '../fleet/batteries/use-batteries';
 import type { LogSectionProps } from './log-section-props';
 
+const SHARED_FLIGHT_HINT =
+  'Flown together, so each gets the full time. If you swapped them, raise the number of flights.';
+
 /** The batteries of the entry and, if it has several flights, how many of them each one flew. */
 export function BatteryFields({ form }: LogSectionProps): ReactNode {
   const { values, updateValues } = form;
@@ -29,6 +32,7 @@ export function BatteryFields({ form }: LogSectionProps): ReactNode {
     <>
       <BatteryPicker
         label="Batteries"
+        hint={entryFlightCount === 1 && uses.length > 1 ? SHARED_FLIGHT_HINT : undefined}
         batteries={batteries}
         droneId={values.droneId}
         {...form.getFieldProps('batteryUses')}

@@ -5,17 +5,20 @@ import {
   listBatteryNames,
   parseBatteryForm,
 } from '@drone-pilot/domain/batteries/battery-form';
+import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { unique } from 'remeda';
 import { MultiChoiceField } from '../../../forms/multi-choice-field';
 import { FieldRow } from '../../../forms/field-frame';
 import { RecordFormScreen } from '../../../forms/record-form-screen';
 import { IdentifierField, TextField } from '../../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../../forms/use-record-form';
 import { Button } from '../../../ui/controls/button';
+import type { Option } from '../../../ui/controls/options';
 import { Section } from '../../../ui/layout/section';
 import { Text } from '../../../ui/text';
 import { useDrones } from '../use-drones';
@@ -25,6 +28,15 @@ const DELETE_CONFIRMATION = {
   message: 'Its flights stay in your logbook with its name.',
   confirmLabel: 'Delete',
 };
+
+/** Lists the drones in service and those of `storedDroneIds`, which can be retired or deleted. */
+function listDroneOptions(drones: Drone[], storedDroneIds: string[]): Option<string>[] {
+  const activeDroneIds = drones.filter(({ retired }) => !retired).map(({ id }) => id);
+  return unique([...activeDroneIds, ...storedDroneIds]).map((droneId) => ({
+    value: droneId,
+    label: drones.find(({ id }) => id === droneId)?.nickname ?? 'Deleted drone',
+  }));
+}
 
 interface BatteryFormProps {
   /** Null to add batteries. */
@@ -54,9 +66,8 @@ export function BatteryForm({ battery, batteries, droneId, draft }: BatteryFormP
     onCommit: router.back,
   });
   const names = listBatteryNames(form.values, existingNames);
-  const droneOptions = (useDrones().data ?? [])
-    .filter(({ id, retired }) => !retired || battery?.droneIds.includes(id))
-    .map(({ id, nickname }) => ({ value: id, label: nickname }));
+  const drones = useDrones().data;
+  const droneOptions = drones ? listDroneOptions(drones, battery?.droneIds ?? []) : [];
 
   return (
     <RecordFormScreen title={battery ? 'Edit battery' : 'New batteries'} form={form}>

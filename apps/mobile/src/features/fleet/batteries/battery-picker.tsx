@@ -4,20 +4,20 @@ import {
   getBatteryReference,
   type BatteryReference,
 } from '@drone-pilot/domain/batteries/battery-use';
+import { getBatteryStatistics } from '@drone-pilot/local-store/batteries/battery-repository';
 import { useState, type ReactNode } from 'react';
 import { uniqueBy } from 'remeda';
 import type { FieldProps } from '../../../forms/field-frame';
 import { MultiChoiceField } from '../../../forms/multi-choice-field';
+import { useLocalQuery } from '../../../session/local-queries';
 import { Notice } from '../../../ui/status/notice';
-import { useBatteriesWithStatistics } from './use-batteries';
 
-function LimitNotices({ batteryIds }: { batteryIds: string[] }): ReactNode {
-  return useBatteriesWithStatistics().data?.map((battery) => {
-    const warning = batteryIds.includes(battery.id) && getLimitWarning(battery);
-    return (
-      warning && <Notice key={battery.id} tone="warning" message={`${battery.name}. ${warning}`} />
-    );
-  });
+function LimitNotice({ battery }: { battery: Battery }): ReactNode {
+  const statistics = useLocalQuery(['log'], ['battery-statistics', battery.id], (store) =>
+    getBatteryStatistics(store, battery.id),
+  ).data;
+  const warning = statistics && getLimitWarning({ ...battery, ...statistics });
+  return warning ? <Notice tone="warning" message={`${battery.name}. ${warning}`} /> : null;
 }
 
 interface BatteryPickerProps extends FieldProps<BatteryReference[]> {
@@ -46,7 +46,6 @@ export function BatteryPicker({
   if (choices.length === 0) return null;
 
   const selectedIds = value.map(({ batteryId }) => batteryId);
-  const hasLimit = batteries.some(({ id, usageLimit }) => usageLimit && selectedIds.includes(id));
   return (
     <>
       <MultiChoiceField
@@ -55,7 +54,11 @@ export function BatteryPicker({
         value={selectedIds}
         onChange={(ids) => onChange(choices.filter(({ batteryId }) => ids.includes(batteryId)))}
       />
-      {hasLimit && <LimitNotices batteryIds={selectedIds} />}
+      {batteries
+        .filter(({ id, usageLimit }) => usageLimit !== null && selectedIds.includes(id))
+        .map((battery) => (
+          <LimitNotice key={battery.id} battery={battery} />
+        ))}
     </>
   );
 }
