@@ -1,6 +1,8 @@
 // Builds the server, its commands and the web app into apps/server/dist.
+import assert from 'node:assert/strict';
 import { cpSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
 import serverPackage from '../apps/server/package.json';
 import { exportApp } from './export-app';
 
@@ -37,4 +39,17 @@ cpSync(WEB_EXPORT_DIRECTORY, `${OUTPUT_DIRECTORY}/web`, {
   recursive: true,
   filter: (path) => !path.endsWith('.map'),
 });
+const { warnings } = await generateSW({
+  globDirectory: `${OUTPUT_DIRECTORY}/web`,
+  globPatterns: ['**/*'],
+  maximumFileSizeToCacheInBytes: 10_000_000,
+  swDest: `${OUTPUT_DIRECTORY}/web/service-worker.js`,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  clientsClaim: true,
+  navigateFallback: 'index.html',
+  // The server renders the privacy policy, and a path with a dot names a file.
+  navigateFallbackDenylist: [/^\/privacy/, /^[^?]*\./],
+});
+assert(warnings.length === 0, `service worker omits files: ${warnings.join(' ')}`);
 console.log(`Built ${OUTPUT_DIRECTORY}`);

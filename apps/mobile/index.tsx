@@ -8,8 +8,10 @@ import { AppRoot } from './src/app-root';
 import { reportCrash, startCrashReporting } from './src/platform/crash-reporting';
 import { createDeviceServices } from './src/platform/device-services';
 import { createGoogleSignInButton } from './src/platform/google-sign-in';
+import { registerServiceWorker } from './src/platform/service-worker';
 
 startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN);
+registerServiceWorker().catch(reportCrash);
 
 // The server serves the web app itself, so a browser uses its own origin.
 const configuredUrl =

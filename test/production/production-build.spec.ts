@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
+import { appendFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import { fillField, openTab, pressButton } from '../browser/page-actions';
@@ -59,6 +59,9 @@ async function registerPilot(page: Page) {
   await pressButton(page, 'Save');
 }
 
+// Requests that pass through a service worker would bypass `page.route`.
+test.use({ serviceWorkers: 'block' });
+
 test.beforeAll(async () => {
   deploymentDirectory = deployBuild();
   testServer = await createTestServer();
@@ -113,6 +116,60 @@ test('keeps an entry in SQLite across a page load', async ({ page }) => {
   await page.goto(`${PUBLIC_URL}/logbook`);
 
   await expect(page.getByLabel('Flight 0.5 hours')).toBeVisible();
+});
+
+test.describe('the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test.beforeEach(async ({ page }) => {
+    await registerPilot(page);
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await page.goto(`${PUBLIC_URL}/log-entry`);
+    await fillField(page, 'Total flight time', '30');
+  });
+
+  function hasDownloadedRelease(page: Page) {
+    return page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
+  }
+
+  async function downloadNewRelease(page: Page) {
+    const workerPath = join(deploymentDirectory, 'apps/server/dist/web/service-worker.js');
+    appendFileSync(workerPath, `\n// ${randomUUID()}`);
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await expect.poll(() => hasDownloadedRelease(page)).toBe(true);
+  }
+
+  test('loads the logbook offline', async ({ page, context }) => {
+    await pressButton(page, 'Save');
+    await page.getByLabel('Flight 0.5 hours').waitFor();
+    await context.setOffline(true);
+
+    await page.goto(`${PUBLIC_URL}/logbook`);
+
+    await expect(page.getByLabel('Flight 0.5 hours')).toBeVisible();
+  });
+
+  test('leaves an open form alone when a new release arrives', async ({ page }) => {
+    const expectedLoadTime = await page.evaluate(() => performance.timeOrigin);
+
+    await downloadNewRelease(page);
+
+    expect(await page.evaluate(() => performance.timeOrigin)).toBe(expectedLoadTime);
+  });
+
+  test('applies a new release at the next page load', async ({ page }) => {
+    await downloadNewRelease(page);
+
+    await page.reload({ waitUntil: 'commit' });
+
+    await expect(async () => expect(await hasDownloadedRelease(page)).toBe(false)).toPass();
+  });
+
+  test('leaves the privacy policy to the server', async ({ page }) => {
+    await page.goto(`${PUBLIC_URL}/privacy`);
+
+    await expect(page.getByRole('heading', { name: 'Privacy policy' })).toBeVisible();
+  });
 });
 
 for (const path of ['/', '/logbook']) {

@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/react-native';
-import { startCrashReporting } from './crash-reporting';
+import { startCrashReporting } from './sentry';
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 
