@@ -1,7 +1,6 @@
 import { Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useConnectivityTracking } from '../api/connectivity';
 import { useSessionState } from '../session/session-provider';
@@ -40,13 +39,11 @@ function RootNavigator(): ReactNode {
 export function RootLayout(): ReactNode {
   useConnectivityTracking();
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeProvider value={useNavigationTheme()}>
-          <RootNavigator />
-          <StatusBarBand />
-        </ThemeProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <ThemeProvider value={useNavigationTheme()}>
+        <RootNavigator />
+        <StatusBarBand />
+      </ThemeProvider>
+    </KeyboardProvider>
   );
 }

@@ -13,7 +13,7 @@ import { useUserSession } from '../../session/user-session';
 import { AIRSPACE_QUERY_KEY } from './airspace-queries';
 import { createAirspaceTransport } from './airspace-transport';
 import { getAirspaceStore } from './get-airspace-store';
-import { preloadMap } from './map-view/preload-map';
+import { preloadMap } from './map-loader';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_RETRY_INTERVAL_MS = MINUTE_MS;

@@ -2,7 +2,7 @@ import type { Viewport } from '@drone-pilot/domain/airspace/viewport/viewport';
 import type { Place } from '@drone-pilot/domain/search/place';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layoutStyles } from '../../ui/theme';
 import { AirspaceMap } from './airspace-map';
 import { useLoadedViewport } from './airspace-queries';
@@ -16,7 +16,7 @@ import { PointSheet } from './sheets/point-sheet';
 import { useLayerVisibility } from './use-layer-visibility';
 import type { MapNavigation } from './use-map-navigation';
 
-interface InteractiveMapProps {
+export interface InteractiveMapProps {
   navigation: MapNavigation;
   /** A pin that the pilot has not confirmed, so it has no sheet. */
   pinPosition: Position | null;
@@ -69,7 +69,7 @@ export function InteractiveMap({
   }
 
   return (
-    <View style={layoutStyles.fill}>
+    <GestureHandlerRootView style={layoutStyles.fill}>
       <AirspaceMap
         initialCamera={viewport ?? navigation.defaultCamera}
         cameraTarget={navigation.cameraTarget}
@@ -90,6 +90,6 @@ export function InteractiveMap({
         )}
       </MapTopBar>
       {renderSheetOrControls()}
-    </View>
+    </GestureHandlerRootView>
   );
 }

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { QueryContent } from '../../ui/status/query-content';
 import { useLastSearchedPlace } from '../search/use-last-searched-place';
-import { InteractiveMap } from './interactive-map';
+import { InteractiveMap } from './map-loader';
 import { PinPanel } from './pin/pin-panel';
 import { useTapSnapping } from './pin/use-tap-snapping';
 import type { SelectedPoint } from './sheets/point-sheet';

@@ -10,7 +10,7 @@ import { NotFoundScreen } from '../../../ui/layout/not-found-screen';
 import { ScreenFrame } from '../../../ui/layout/screen-frame';
 import { useSitePickerRequest, type SitePickerRequest } from '../../search/site-picker-provider';
 import { useLastSearchedPlace } from '../../search/use-last-searched-place';
-import { InteractiveMap } from '../interactive-map';
+import { InteractiveMap } from '../map-loader';
 import { useMapNavigation } from '../use-map-navigation';
 import { PinPanel } from './pin-panel';
 

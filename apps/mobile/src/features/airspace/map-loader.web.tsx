@@ -1,0 +1,23 @@
+// The map is over a third of the web app's JavaScript, so the first screen does not wait for it.
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { QueryContent } from '../../ui/status/query-content';
+import type { InteractiveMapProps } from './interactive-map';
+
+export function InteractiveMap(props: InteractiveMapProps): ReactNode {
+  const bundleQuery = useQuery({
+    queryKey: ['web-map-bundle'],
+    queryFn: () => import('./web-map-bundle'),
+    staleTime: Infinity,
+  });
+  return (
+    <QueryContent query={bundleQuery}>
+      {(bundle) => <bundle.InteractiveMap {...props} />}
+    </QueryContent>
+  );
+}
+
+/** After a failure, opening the map requests the bundle again. */
+export function preloadMap(): void {
+  import('./web-map-bundle').then((bundle) => bundle.preloadWebMap()).catch(() => undefined);
+}

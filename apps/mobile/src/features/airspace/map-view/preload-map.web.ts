@@ -1,1 +1,0 @@
-export { preloadWebMap as preloadMap } from './create-web-map';

@@ -1,0 +1,2 @@
+export { InteractiveMap } from './interactive-map';
+export { preloadWebMap } from './map-view/create-web-map';
