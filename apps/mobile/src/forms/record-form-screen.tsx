@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useIsKeyboardVisible } from '../ui/keyboard';
 import { confirmAction } from '../platform/dialogs';
 import { Button } from '../ui/controls/button';
 import { DoubleTapGuard } from '../ui/controls/double-tap-guard';
@@ -22,7 +22,7 @@ export function RecordFormScreen<Values>({
   summary,
   children,
 }: RecordFormScreenProps<Values>): ReactNode {
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({

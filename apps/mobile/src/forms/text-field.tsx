@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { focusNextField } from '../ui/keyboard';
 import { useColors } from '../ui/theme';
 import { FieldFrame, useInputStyles, type FieldProps } from './field-frame';
 
@@ -36,7 +36,7 @@ export function TextField({
         onChangeText={onChange}
         placeholderTextColor={colors.textMuted}
         submitBehavior={hasNextField ? 'submit' : undefined}
-        onSubmitEditing={hasNextField ? () => KeyboardController.setFocusTo('next') : undefined}
+        onSubmitEditing={hasNextField ? focusNextField : undefined}
         {...inputProps}
         style={[
           styles.box,

@@ -1,7 +1,7 @@
 import { Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from '../ui/keyboard';
 import { useConnectivityTracking } from '../api/connectivity';
 import { useSessionState } from '../session/session-provider';
 import { FullScreenView } from '../ui/layout/full-screen-view';

@@ -1,7 +1,7 @@
 import type { StoredWindow } from '@drone-pilot/domain/briefing/flight-window';
 import { router } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from '../../ui/keyboard';
 import { StartRunButton } from '../../components/checklist/start-run-button';
 import { ChoiceField } from '../../forms/choice-field';
 import { useFlyableDrone } from '../../session/company-copy-queries';

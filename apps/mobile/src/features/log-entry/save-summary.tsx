@@ -3,7 +3,7 @@ import { findImplausibleTime } from '@drone-pilot/domain/logbook/implausible-tim
 import { formatHours } from '@drone-pilot/domain/values/duration';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { useState, type ReactNode } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useIsKeyboardVisible } from '../../ui/keyboard';
 import { SwitchField } from '../../forms/switch-field';
 import { useFlyableDrone } from '../../session/company-copy-queries';
 import { Notice } from '../../ui/status/notice';
@@ -92,7 +92,7 @@ export function SaveSummary({
   isNewEntry,
 }: LogSectionProps & { isNewEntry: boolean }): ReactNode {
   // On a small phone, the full summary and the keyboard together would cover the focused field.
-  const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isCompact = useIsKeyboardVisible();
   return (
     <>
       <TimeCaution form={form} isCompact={isCompact} />

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useContext, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from '../keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, layoutStyles, SPACING } from '../theme';
 

@@ -1,9 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from '../keyboard';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { layoutStyles, SPACING } from '../theme';
 import { useRefreshControl } from './use-refresh-control';
