@@ -124,7 +124,7 @@ test.describe('the service worker', () => {
   test.beforeEach(async ({ page }) => {
     await registerPilot(page);
     await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-    await page.goto(`${PUBLIC_URL}/log-entry`);
+    await pressButton(page, /^Log your first flight/);
     await fillField(page, 'Total flight time', '30');
   });
 

@@ -2,7 +2,7 @@ import { isDeepEqual, sumBy } from 'remeda';
 import type { Position } from '../../values/position';
 import { computeBoundsAround } from '../../geometry/geometry';
 import { computeLineDistanceNm } from '../../geometry/line-distance';
-import boundary from './us-boundary-sections.json';
+import boundary from './us-boundary-sections.json' with { type: 'json' };
 
 type Vertex = [lon: number, lat: number];
 
