@@ -4,7 +4,6 @@ import { listJobs } from '@drone-pilot/local-store/jobs/job-repository';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { preferences } from '@drone-pilot/local-store/schema/key-value-tables';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { notLike } from 'drizzle-orm';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { buildNotamReport } from '../../support/builders/briefing-builders';
@@ -112,17 +111,20 @@ it('shows the status of the next job on Home', async () => {
   expect(await screen.findByText(/^Don't fly here: TFR/)).toBeOnTheScreen();
 });
 
-describe('a NOTAM issued after the job was viewed', () => {
+describe('a NOTAM that arrives after the job was viewed', () => {
   beforeEach(async () => {
+    device.setOnline(false);
     launchApp(device, await addJob(device, { window: createWindowFromNow(24) }));
     await waitForPreferences('job-baseline');
     screen.unmount();
-    await device.store.database.runTransaction((executor) =>
-      executor.delete(preferences).where(notLike(preferences.key, 'job-baseline%')),
-    );
+    device.setOnline(true);
     device.stubResponse('/notams/search', {
       ...buildNotamReport([
-        { startsAt: new Date().toISOString(), area: { center: JOB_POSITION, radiusNm: 1 } },
+        {
+          fullText: '',
+          startsAt: new Date().toISOString(),
+          area: { center: JOB_POSITION, radiusNm: 1 },
+        },
       ]),
       center: JOB_POSITION,
       fetchedAt: new Date().toISOString(),

@@ -2,7 +2,6 @@ import type { StoredWindow } from '@drone-pilot/domain/briefing/flight-window';
 import { router } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from '../../ui/keyboard';
-import { StartRunButton } from '../../components/checklist/start-run-button';
 import { ChoiceField } from '../../forms/choice-field';
 import { useFlyableDrone } from '../../session/company-copy-queries';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
@@ -10,6 +9,7 @@ import { useRecord } from '../../session/local-queries';
 import { Screen } from '../../ui/layout/screen';
 import { ForecastTimeline } from '../forecast/forecast-timeline';
 import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
+import { BriefingFooter } from './briefing-footer';
 import { setBriefingWindow, useBriefingRoute } from './briefing-route';
 import { OpenFindingsSection, PassedChecksSection } from './finding-sections';
 import { SiteOverview } from './site-overview';
@@ -24,7 +24,9 @@ export function BriefingScreen(): ReactNode {
   const run = useRecord('run', params.runId).data;
   const runDrone = useFlyableDrone(run?.droneId).data ?? null;
   const drone = params.runId ? runDrone : selectedDrone;
-  const briefing = useBriefing(position, drone, params.manualSiteName, window);
+  const job = useRecord('job', params.jobId).data ?? undefined;
+  const authorization = (run ?? job)?.authorization;
+  const briefing = useBriefing(position, drone, params.manualSiteName, window, authorization);
   const refreshBriefing = useBriefingRefresh();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const showWindow = useCallback((selectedWindow: StoredWindow) => {
@@ -38,14 +40,7 @@ export function BriefingScreen(): ReactNode {
       title="Site briefing"
       onRefresh={refreshBriefing}
       scrollRef={scrollRef}
-      footer={
-        !params.runId && (
-          <StartRunButton
-            label={`Start ${drone?.nickname ?? 'Multirotor'} checklist`}
-            request={{ aircraft: drone ?? 'multirotor' }}
-          />
-        )
-      }
+      footer={!params.runId && <BriefingFooter briefing={briefing} drone={drone} job={job} />}
     >
       <SiteOverview briefing={briefing} drone={drone} />
       {!params.runId && selectedDrone && drones.length > 1 && (
