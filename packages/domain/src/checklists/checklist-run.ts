@@ -40,6 +40,12 @@ const checklistAnswerSchema = z.object({
 });
 export type ChecklistAnswer = z.infer<typeof checklistAnswerSchema>;
 
+const areaPositionSchema = positionSchema.extend({
+  /** True for a fix without precise location access, and for the center of a town. */
+  isApproximate: z.boolean().optional(),
+});
+export type AreaPosition = z.infer<typeof areaPositionSchema>;
+
 const riskRatingSchema = z.int().min(1).max(5).nullable();
 
 /** A run copies the pilot, the aircraft and the item wording, so later edits cannot change it. */
@@ -73,7 +79,7 @@ const runShapeSchema = z.object({
   /** The No-go run that this run rechecks. */
   previousRunId: idSchema.nullable(),
   /** The rounded position at which the answers and the METAR were recorded. */
-  areaPosition: positionSchema.nullable().default(null),
+  areaPosition: areaPositionSchema.nullable().default(null),
   /** When the run was last continued after a long pause or at another site. */
   resumedAt: timestampSchema.nullable().default(null),
   /** The job from which the run was started, and its details at that time. */

@@ -10,6 +10,8 @@ import { setRiskRating } from './run-transitions';
 const POSITIONS = {
   same: { lat: 37.62, lon: -122.38 },
   adjacent: { lat: 37.63, lon: -122.37 },
+  nearby: { lat: 37.67, lon: -122.38 },
+  approximate: { lat: 37.67, lon: -122.38, isApproximate: true },
   distant: { lat: 39.7, lon: -122.38 },
   unknown: null,
 };
@@ -20,6 +22,7 @@ const SITE_FIELDS = {
   authorizationReference: 'REF123',
 };
 const answeredRun = { ...buildAnsweredRun({ alcohol: { note: 'None' } }), ...SITE_FIELDS };
+const approximateRun = { ...answeredRun, areaPosition: POSITIONS.approximate };
 
 function resumeAfter(elapsedMinutes, positionName, run = answeredRun) {
   const site = { areaPosition: POSITIONS[positionName], metarSnapshot: null };
@@ -30,6 +33,8 @@ it.each([
   [120, 'same', 0],
   [121, 'same', 17],
   [5, 'adjacent', 0],
+  [5, 'nearby', 17],
+  [5, 'approximate', 0],
   [5, 'distant', 17],
   [5, 'unknown', 0],
 ])(
@@ -52,6 +57,22 @@ it.each([
     expect(resumeAfter(elapsedMinutes, positionName).metarSnapshot).toBe(expectedMetar);
   },
 );
+
+it.each([
+  ['same', 0],
+  ['distant', 17],
+])(
+  'from an approximate position to the %s one, asks %i items again',
+  (positionName, expectedCount) => {
+    expect(listUnansweredItems(resumeAfter(5, positionName, approximateRun))).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+it('replaces an approximate position with the first precise one', () => {
+  expect(resumeAfter(5, 'same', approximateRun).areaPosition).toEqual(POSITIONS.same);
+});
 
 it('asks for the risk rating again', () => {
   expect(resumeAfter(121, 'same').riskScore).toBeNull();

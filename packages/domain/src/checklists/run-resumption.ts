@@ -1,6 +1,6 @@
-import { computeDistanceNm } from '../values/position';
+import { APPROXIMATE_ERROR_NM, computeDistanceNm } from '../values/position';
 import { getAgeMs, HOUR_MS } from '../values/time';
-import type { ChecklistRunFields } from './checklist-run';
+import type { AreaPosition, ChecklistRunFields } from './checklist-run';
 import type { SectionKey } from './checklist-template';
 import { listItems } from './run-progress';
 import { updateAnswer, type SiteSnapshot } from './run-transitions';
@@ -21,6 +21,24 @@ function listItemKeys(run: ChecklistRunFields, sectionKeys: SectionKey[]): strin
   );
 }
 
+/** An approximate position can be miles off, so only a longer distance from it proves a move. */
+function isDifferentSite(from: AreaPosition | null, to: AreaPosition | null): boolean {
+  if (!from || !to) return false;
+  const isApproximate = from.isApproximate || to.isApproximate;
+  return (
+    computeDistanceNm(from, to) > (isApproximate ? APPROXIMATE_ERROR_NM : MAX_SITE_DISTANCE_NM)
+  );
+}
+
+/** At one site, a run keeps its first position, until a precise one replaces an approximate one. */
+function selectAreaPosition(
+  stored: AreaPosition | null,
+  current: AreaPosition | null,
+): AreaPosition | null {
+  if (!stored || !current) return stored ?? current;
+  return stored.isApproximate && !current.isApproximate ? current : stored;
+}
+
 /** Texts that were typed before the pilot checked any site are meant for the destination. */
 function leaveSite(run: ChecklistRunFields): ChecklistRunFields {
   const wasSiteChecked =
@@ -39,9 +57,7 @@ export function resumeRun(
   site: SiteWeather,
   currentTime: Date,
 ): ChecklistRunFields {
-  const distanceNm =
-    run.areaPosition && site.areaPosition && computeDistanceNm(run.areaPosition, site.areaPosition);
-  const hasMoved = distanceNm !== null && distanceNm > MAX_SITE_DISTANCE_NM;
+  const hasMoved = isDifferentSite(run.areaPosition, site.areaPosition);
   const hasExpired = (timestamp: string | null): boolean =>
     hasMoved || !timestamp || getAgeMs(timestamp, currentTime) > MAX_ANSWER_AGE_MS;
 
@@ -53,10 +69,10 @@ export function resumeRun(
   const wasInterrupted = [run.resumedAt ?? run.startedAt, ...answerTimestamps].every(hasExpired);
   if (!wasInterrupted && expiredKeys.length === 0) {
     // Without both positions, the stored METAR could be that of another site.
-    const earlierMetar = distanceNm === null ? null : run.metarSnapshot;
+    const earlierMetar = run.areaPosition && site.areaPosition ? run.metarSnapshot : null;
     return {
       ...run,
-      areaPosition: run.areaPosition ?? site.areaPosition,
+      areaPosition: selectAreaPosition(run.areaPosition, site.areaPosition),
       metarSnapshot: site.metarSnapshot ?? earlierMetar,
     };
   }

@@ -2,8 +2,7 @@ import { isAuthorizationApplied } from '../briefing/authorization';
 import type { Briefing } from '../briefing/briefing';
 import type { Drone } from '../fleet/drone';
 import type { ProfileFields } from '../profile/profile';
-import type { Position } from '../values/position';
-import type { ChecklistAnswer, ChecklistRunFields } from './checklist-run';
+import type { AreaPosition, ChecklistAnswer, ChecklistRunFields } from './checklist-run';
 import type { ChecklistTemplate } from './checklist-template';
 import { computeRiskScore, type RiskRating } from './risk';
 import { computeRunOutcome, findCompletionBlocker } from './run-progress';
@@ -19,7 +18,7 @@ interface NewRunOptions {
 export interface SiteSnapshot {
   briefing: Briefing | null;
   /** The rounded position of the weather, which can be known without a briefing. */
-  areaPosition: Position | null;
+  areaPosition: AreaPosition | null;
   metarSnapshot: string | null;
   /** Recorded as the site name unless the pilot types one. */
   defaultSiteName: string;

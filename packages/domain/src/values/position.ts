@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 export const NM_PER_LATITUDE_DEGREE = 60;
 
+/** The largest error of the position that a phone reports without precise location access. */
+export const APPROXIMATE_ERROR_NM = 10;
+
 const LATITUDE_MESSAGE = 'Latitude must be between -90 and 90.';
 const LONGITUDE_MESSAGE = 'Longitude must be between -180 and 180.';
 

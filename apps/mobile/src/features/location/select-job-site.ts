@@ -1,9 +1,6 @@
 import { getJobTitle, type JobSnapshot } from '@drone-pilot/domain/jobs/job';
-import { computeDistanceNm } from '@drone-pilot/domain/values/position';
+import { APPROXIMATE_ERROR_NM, computeDistanceNm } from '@drone-pilot/domain/values/position';
 import type { CurrentSite, Site } from './use-current-site';
-
-/** The largest error of the position that a phone reports without precise location access. */
-const APPROXIMATE_ERROR_NM = 10;
 
 /**
  * Returns the site of a run that was started from `job` at `startedAt`. That is where the pilot

@@ -43,7 +43,10 @@ export function useRunSite({
     job && position && isSameSite(job.position, position) && (job.name || job.address);
   return {
     weatherPosition,
-    areaPosition: weatherPosition && roundPosition(weatherPosition),
+    areaPosition: weatherPosition && {
+      ...roundPosition(weatherPosition),
+      isApproximate: position === null,
+    },
     briefing,
     metarSnapshot: weather.report && createMetarSnapshot(weather.report, weather.isStale),
     defaultSiteName: jobSiteName || (weatherSite?.name ?? nearestPlaceName ?? ''),
