@@ -29,6 +29,9 @@ it.each([
 it.each([
   ['airspace', 'unknown', ['neutral']],
   ['visibility', 'restricted', ['danger']],
+  ['visibility', 'unknown', ['neutral']],
+  ['weather', 'actionNeeded', ['warning']],
+  ['weather', 'caution', []],
   ['documents', 'unknown', []],
 ])('with a %s finding that is %s, lists the tones %j', (topic, level, expectedTones) => {
   const briefing = buildBriefing('nothingFound', [{ topic, level, title: 'Title' }]);

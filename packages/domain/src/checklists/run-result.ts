@@ -25,10 +25,26 @@ function listSiteConditions(briefing: Briefing | null): UnresolvedCondition[] {
   if (status === 'restricted' || status === 'authorizationRequired' || status === 'unknown') {
     conditions.push({ tone: AIRSPACE_STATUS_TONES[status], text: headline });
   }
-  const weatherText = describeWeatherMinimums(briefing);
-  if (weatherText) conditions.push({ tone: 'danger', text: weatherText });
   const unknownText = describeUnknownFindings(briefing);
   if (unknownText) conditions.push({ tone: 'neutral', text: unknownText });
+  return conditions;
+}
+
+function listWeatherConditions({
+  briefing,
+  metarSnapshot,
+}: Pick<ChecklistRunFields, 'briefing' | 'metarSnapshot'>): UnresolvedCondition[] {
+  const findings = briefing?.findings ?? [];
+  const conditions: UnresolvedCondition[] = findings
+    .filter(({ topic, level }) => topic === 'weather' && level === 'actionNeeded')
+    .map(({ title, detail }) => ({ tone: 'warning', text: `${title}. ${detail}` }));
+  const minimumsText = describeWeatherMinimums({ findings });
+  if (minimumsText) conditions.push({ tone: 'danger', text: minimumsText });
+  if (metarSnapshot === null) {
+    conditions.push({ tone: 'neutral', text: 'Weather unknown: no METAR' });
+  } else if (findings.some(({ topic, level }) => topic === 'visibility' && level === 'unknown')) {
+    conditions.push({ tone: 'neutral', text: 'Weather unknown: stale or incomplete METAR' });
+  }
   return conditions;
 }
 
@@ -43,8 +59,8 @@ function listAircraftConditions(alerts: AircraftAlert[]): UnresolvedCondition[] 
 }
 
 /**
- * Lists the restrictions, aircraft alerts and unknowns at the completion of `run`, most severe
- * first. They never change its outcome, and are shown wherever that is.
+ * Lists the restrictions, weather hazards, aircraft alerts and unknowns at the completion of `run`,
+ * most severe first. They never change its outcome, and are shown wherever that is.
  */
 export function listUnresolvedConditions(
   run: Pick<ChecklistRunFields, 'outcome' | 'briefing' | 'metarSnapshot' | 'aircraftAlerts'>,
@@ -53,8 +69,7 @@ export function listUnresolvedConditions(
   const conditions = [
     ...listAircraftConditions(run.aircraftAlerts),
     ...listSiteConditions(run.briefing),
+    ...listWeatherConditions(run),
   ];
-  if (run.metarSnapshot === null)
-    conditions.push({ tone: 'neutral', text: 'Weather unknown: no METAR' });
   return sortBy(conditions, ({ tone }) => CONDITION_TONES.indexOf(tone));
 }
