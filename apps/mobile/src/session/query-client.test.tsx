@@ -1,7 +1,28 @@
+import { createEventChannel } from '@drone-pilot/local-store/event-channel';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { closeQueryClient } from './query-client';
+import { waitFor } from '@testing-library/react-native';
+import { closeQueryClient, createQueryClient } from './query-client';
 
 afterEach(() => jest.useRealTimers());
+
+it('leaves the query of a hidden screen stale after a write during its read', async () => {
+  const events = createEventChannel();
+  const options = {
+    queryKey: ['totals'],
+    queryFn: async () => 'result from before the write',
+    meta: { topics: ['log'] },
+    staleTime: Infinity,
+    gcTime: Infinity,
+  };
+  const observer = new QueryObserver(createQueryClient({ events }), options);
+  observer.subscribe(jest.fn());
+  observer.setOptions({ ...options, enabled: false });
+
+  events.emit({ topic: 'log', origin: 'sync' });
+
+  await waitFor(() => expect(observer.getCurrentResult().isFetching).toBe(false));
+  expect(observer.getCurrentQuery().isStaleByTime(Infinity)).toBe(true);
+});
 
 it('removes a query that a mounted observer recreates after closeQueryClient', () => {
   const queryClient = new QueryClient();

@@ -1,7 +1,7 @@
 import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
 import type { LocalStore, StoreTopic } from '@drone-pilot/local-store/local-store';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type Query } from '@tanstack/react-query';
 import { showErrorAlert } from '../platform/error-alert';
 
 declare module '@tanstack/react-query' {
@@ -41,9 +41,10 @@ export function createQueryClient(store: LocalStore): QueryClient {
   });
 
   store.events.subscribe(({ topic }) => {
-    void queryClient.invalidateQueries({
-      predicate: (query) => query.meta?.topics?.includes(topic) ?? false,
-    });
+    const predicate = (query: Query): boolean => query.meta?.topics?.includes(topic) ?? false;
+    // A hidden screen does not refetch, so its read in progress would pass for a current result.
+    void queryClient.cancelQueries({ predicate, type: 'inactive' });
+    void queryClient.invalidateQueries({ predicate });
   });
   return queryClient;
 }

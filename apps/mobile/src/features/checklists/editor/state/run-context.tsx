@@ -51,6 +51,8 @@ export function RunProvider({
   );
 
   useEffect(() => {
+    // The last write wins, so another device's answers must arrive before the first edit here.
+    void syncScheduler.requestSync();
     const saveAndSync = (): void => void controller.flushUpdates().then(syncScheduler.requestSync);
     const subscription = AppState.addEventListener('change', (status) => {
       if (status !== 'active') saveAndSync();
