@@ -1,8 +1,8 @@
 import { range } from 'remeda';
 import { z } from 'zod';
 import type { Position } from '../values/position';
-import { formatSiteTimestamp } from '../values/site-time';
-import { DAY_MS, formatZonedTimestamp, MINUTE_MS, timestampSchema } from '../values/time';
+import { formatLabeledTimestamp } from '../values/site-time';
+import { DAY_MS, MINUTE_MS, timestampSchema } from '../values/time';
 import type { Period, TimeWindow } from './airspace-area';
 
 const dailyWindowSchema = z.object({
@@ -107,7 +107,7 @@ export function getScheduleStatus(schedules: TfrSchedule[], time: Date): TfrStat
 /** Formats the period in the time zone of `position`, or without one in that of the device. */
 export function formatPeriod({ startsAt, endsAt }: Period, position?: Position): string {
   const formatTimestamp = (timestamp: string): string =>
-    position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
+    formatLabeledTimestamp(timestamp, position);
   const start = startsAt ? `From ${formatTimestamp(startsAt)}` : 'In force';
   return endsAt ? `${start} until ${formatTimestamp(endsAt)}` : `${start}, permanent`;
 }

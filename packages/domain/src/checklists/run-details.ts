@@ -1,20 +1,28 @@
 import { describeAuthorization, isAuthorizationApplied } from '../briefing/authorization';
 import { DRONE_TYPE_LABELS } from '../fleet/drone';
 import { describeDistanceFromJob } from '../jobs/job';
-import { formatPosition } from '../values/position';
-import { formatSiteTimestamp } from '../values/site-time';
+import { formatPosition, type Position } from '../values/position';
+import { formatLabeledTimestamp, getSiteDate } from '../values/site-time';
 import { joinDetails } from '../values/text';
-import { formatZonedTimestamp } from '../values/time';
+import { getLocalDate } from '../values/time';
 import type { ChecklistRunFields } from './checklist-run';
 import { describeRiskRating } from './risk';
 
+type RunLocation = Pick<ChecklistRunFields, 'briefing' | 'areaPosition'>;
+
+function getRunPosition({ briefing, areaPosition }: RunLocation): Position | null {
+  return briefing?.position ?? areaPosition;
+}
+
+/** Returns the date on which `run` started at its site, or on the device if it has no site. */
+export function getRunDate(run: RunLocation & { startedAt: string }): string {
+  const position = getRunPosition(run);
+  return position ? getSiteDate(run.startedAt, position) : getLocalDate(new Date(run.startedAt));
+}
+
 /** Formats `timestamp` in the labeled zone of the run's site, or of the device if it has no site. */
-export function formatRunTimestamp(
-  run: Pick<ChecklistRunFields, 'briefing' | 'areaPosition'>,
-  timestamp: string,
-): string {
-  const position = run.briefing?.position ?? run.areaPosition;
-  return position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
+export function formatRunTimestamp(run: RunLocation, timestamp: string): string {
+  return formatLabeledTimestamp(timestamp, getRunPosition(run));
 }
 
 function describePlannedSite({ job, briefing, siteName }: ChecklistRunFields): string {

@@ -3,6 +3,7 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { enUS } from 'date-fns/locale/en-US';
 import type { Position } from './position';
+import { formatZonedTimestamp } from './time';
 
 /** Formats `time` with a date-fns `pattern` in the time zone of the position. */
 export function formatInSiteZone(
@@ -35,6 +36,11 @@ export function getSiteDate(time: Date | string, position: Position): string {
 /** Formats `time` as "Jan 7, 2027, 1:05 PM PST". */
 export function formatSiteTimestamp(time: Date | string, position: Position): string {
   return formatInSiteZone(time, position, 'MMM d, yyyy, h:mm a zzz');
+}
+
+/** Formats `timestamp` in the labeled zone of `position`, or without one in that of the device. */
+export function formatLabeledTimestamp(timestamp: string, position?: Position | null): string {
+  return position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
 }
 
 /** Formats `time` as "1:05 PM PST", or with its date if `referenceTime` is on another day there. */

@@ -1,4 +1,4 @@
-import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import { getRunDate } from '@drone-pilot/domain/checklists/run-details';
 import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import {
   aircraftReferenceSchema,
@@ -9,8 +9,6 @@ import { createIncidentEvent } from '@drone-pilot/domain/incidents/incident-hist
 import type { FailedCheck } from '@drone-pilot/domain/maintenance/aircraft-history';
 import type { AircraftRecords } from '@drone-pilot/domain/maintenance/aircraft-report';
 import { listFailedAircraftItems } from '@drone-pilot/domain/maintenance/checklist-items';
-import { getSiteDate } from '@drone-pilot/domain/values/site-time';
-import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { and, eq, isNotNull, notInArray } from 'drizzle-orm';
 import { sortBy, uniqueBy } from 'remeda';
 import type { LocalStore } from '../local-store';
@@ -25,15 +23,6 @@ import {
   readLoggedUsage,
   readMaintenanceRecords,
 } from './maintenance-repository';
-
-function getRunDate({
-  startedAt,
-  briefing,
-  areaPosition,
-}: Pick<ChecklistRun, 'startedAt' | 'briefing' | 'areaPosition'>): string {
-  const position = briefing?.position ?? areaPosition;
-  return position ? getSiteDate(startedAt, position) : getLocalDate(new Date(startedAt));
-}
 
 async function readFailedChecks(executor: QueryExecutor, droneId: string): Promise<FailedCheck[]> {
   const { id, startedAt, briefing, areaPosition, sections, answers } = runs;

@@ -1,4 +1,3 @@
-import { RUN_OUTCOME_LABELS, type RunOutcome } from '@drone-pilot/domain/checklists/checklist-run';
 import { formatRunTimestamp } from '@drone-pilot/domain/checklists/run-details';
 import { listUnresolvedConditions } from '@drone-pilot/domain/checklists/run-result';
 import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
@@ -6,16 +5,9 @@ import { joinDetails } from '@drone-pilot/domain/values/text';
 import type { RunSummary } from '@drone-pilot/local-store/repositories/run-repository';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Badge } from '../../ui/status/badge';
 import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
-import type { Tone } from '../../ui/theme';
-
-export const OUTCOME_TONES: Record<RunOutcome, Tone> = {
-  inProgress: 'warning',
-  go: 'success',
-  noGo: 'danger',
-};
+import { OutcomeBadge } from './outcome-badge';
 
 export function getRunTitle(run: RunSummary): string {
   return `${run.droneNickname || DRONE_TYPE_LABELS[run.droneType]} checklist`;
@@ -31,7 +23,6 @@ interface RunRowProps {
 
 export function RunRow({ run, pathname = '/runs/[id]' }: RunRowProps): ReactNode {
   const [condition] = listUnresolvedConditions(run);
-  const tone = condition && run.outcome === 'go' ? 'neutral' : OUTCOME_TONES[run.outcome];
   return (
     <ListRow
       title={getRunTitle(run)}
@@ -39,7 +30,7 @@ export function RunRow({ run, pathname = '/runs/[id]' }: RunRowProps): ReactNode
         run.siteName,
         formatRunTimestamp(run, run.completedAt ?? run.startedAt),
       ])}
-      trailing={<Badge label={RUN_OUTCOME_LABELS[run.outcome]} tone={tone} />}
+      trailing={<OutcomeBadge outcome={run.outcome} isUnconditional={!condition} />}
       onPress={() => router.push({ pathname, params: { id: run.id } })}
     >
       {condition && (

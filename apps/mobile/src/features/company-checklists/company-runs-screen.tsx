@@ -1,4 +1,3 @@
-import { RUN_OUTCOME_LABELS } from '@drone-pilot/domain/checklists/checklist-run';
 import {
   COMPANY_RUN_PAGE_SIZE,
   companyRunSummarySchema,
@@ -9,10 +8,10 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { uniqueBy } from 'remeda';
+import { OutcomeBadge } from '../../components/checklist/outcome-badge';
 import { ListRow } from '../../ui/layout/list-row';
 import { PagedList } from '../../ui/layout/paged-list';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
-import { Badge } from '../../ui/status/badge';
 import { EmptyState } from '../../ui/status/empty-state';
 import { openCompanyRun } from '../company/company-routes';
 import { ConnectionNotice } from '../company/connection-notice';
@@ -20,13 +19,11 @@ import { OwnerGuard } from '../company/owner/owner-guard';
 import { getOwnerQueryKey, useCompanyRequest } from '../company/owner/owner-queries';
 
 function CompanyRunRow({ run }: { run: CompanyRunSummary }): ReactNode {
-  // A summary lacks the conditions that qualify a Go, so no Go is green here.
-  const tone = run.outcome === 'noGo' ? 'danger' : 'neutral';
   return (
     <ListRow
       title={run.pilotName}
       subtitle={describeRunSummary(run)}
-      trailing={<Badge label={RUN_OUTCOME_LABELS[run.outcome]} tone={tone} />}
+      trailing={<OutcomeBadge outcome={run.outcome} />}
       onPress={() => openCompanyRun(run.pilotId, run.id)}
     />
   );

@@ -1,5 +1,5 @@
 import { listExpiryWarnings } from '@drone-pilot/domain/briefing/document-rules';
-import { formatLocalTimestamp } from '@drone-pilot/domain/values/time';
+import { formatRunTimestamp } from '@drone-pilot/domain/checklists/run-details';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -45,7 +45,7 @@ function useUnfinishedRunItems(): AttentionItem[] {
     tone: 'accent',
     icon: ClipboardList,
     title: getRunTitle(run),
-    detail: `In progress since ${formatLocalTimestamp(run.startedAt)}`,
+    detail: `In progress since ${formatRunTimestamp(run, run.startedAt)}`,
     onPress: () => router.push({ pathname: '/runs/[id]', params: { id: run.id } }),
   }));
 }

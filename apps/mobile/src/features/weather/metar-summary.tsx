@@ -1,6 +1,7 @@
 import { computeDistanceNm, type Position } from '@drone-pilot/domain/values/position';
+import { formatSiteTimestamp } from '@drone-pilot/domain/values/site-time';
 import { joinDetails } from '@drone-pilot/domain/values/text';
-import { formatAge, formatLocalTimestamp } from '@drone-pilot/domain/values/time';
+import { formatAge } from '@drone-pilot/domain/values/time';
 import type { Metar } from '@drone-pilot/domain/weather/metar';
 import type { Station } from '@drone-pilot/domain/weather/weather-report';
 import Clock from 'lucide-react-native/icons/clock';
@@ -49,7 +50,8 @@ export function MetarSummary({
         <View style={layoutStyles.row}>
           <Badge label="stale" tone="warning" icon={Clock} />
           <Text variant="caption" style={layoutStyles.fill}>
-            From {observedAt ? formatLocalTimestamp(observedAt) : 'an unknown time'}. {staleReason}
+            From {observedAt ? formatSiteTimestamp(observedAt, position) : 'an unknown time'}.{' '}
+            {staleReason}
           </Text>
         </View>
       )}

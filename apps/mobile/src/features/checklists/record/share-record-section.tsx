@@ -1,10 +1,10 @@
 import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run';
+import { getRunDate } from '@drone-pilot/domain/checklists/run-details';
 import {
   renderRunDocument,
   type RunDocumentOptions,
 } from '@drone-pilot/domain/checklists/run-document';
 import { renderClientReport } from '@drone-pilot/domain/client-report/client-report';
-import { getLocalDate } from '@drone-pilot/domain/values/time';
 import type { LocalStore } from '@drone-pilot/local-store/local-store';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { listRunEntries } from '@drone-pilot/local-store/repositories/run-repository';
@@ -32,7 +32,7 @@ export function useRecordSharing(run: ChecklistRun): RecordSharing {
   const services = useAppServices();
   const [includesImsafeAnswers, setIncludesImsafeAnswers] = useState(false);
   const [appendsRecord, setAppendsRecord] = useState(false);
-  const date = getLocalDate(new Date(run.startedAt));
+  const date = getRunDate(run);
 
   async function loadRecordOptions(store: LocalStore): Promise<RunDocumentOptions> {
     const previousRun = run.previousRunId

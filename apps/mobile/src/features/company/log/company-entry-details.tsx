@@ -1,24 +1,25 @@
-import { RUN_OUTCOME_LABELS } from '@drone-pilot/domain/checklists/checklist-run';
 import { WITHHELD_NOTES_TEXT, type CompanyLogEntry } from '@drone-pilot/domain/company/company-log';
 import { DRONE_TYPE_LABELS } from '@drone-pilot/domain/fleet/drone';
 import { OPERATION_TYPE_LABELS } from '@drone-pilot/domain/logbook/flight-log';
 import { formatDuration } from '@drone-pilot/domain/values/duration';
-import { formatPosition } from '@drone-pilot/domain/values/position';
+import { formatPosition, type Position } from '@drone-pilot/domain/values/position';
+import { formatLabeledTimestamp } from '@drone-pilot/domain/values/site-time';
 import { joinDetails } from '@drone-pilot/domain/values/text';
-import { formatCalendarDate, formatLocalTimestamp } from '@drone-pilot/domain/values/time';
+import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import type { ReactNode } from 'react';
 import { Badge } from '../../../ui/status/badge';
 import { DetailRow } from '../../../ui/layout/detail-row';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Section } from '../../../ui/layout/section';
-import { OUTCOME_TONES } from '../../../components/checklist/run-row';
+import { OutcomeBadge } from '../../../components/checklist/outcome-badge';
 import { openCompanyRun } from '../company-routes';
 
 interface ChecklistRowProps extends Pick<CompanyLogEntry, 'checklist'> {
+  position: Position | null;
   onPress?: () => void;
 }
 
-function ChecklistRow({ checklist, onPress }: ChecklistRowProps): ReactNode {
+function ChecklistRow({ checklist, position, onPress }: ChecklistRowProps): ReactNode {
   if (!checklist) {
     return (
       <ListRow
@@ -31,8 +32,10 @@ function ChecklistRow({ checklist, onPress }: ChecklistRowProps): ReactNode {
   return (
     <ListRow
       title="Pre-flight checklist"
-      subtitle={completedAt ? `Completed ${formatLocalTimestamp(completedAt)}` : undefined}
-      trailing={<Badge label={RUN_OUTCOME_LABELS[outcome]} tone={OUTCOME_TONES[outcome]} />}
+      subtitle={
+        completedAt ? `Completed ${formatLabeledTimestamp(completedAt, position)}` : undefined
+      }
+      trailing={<OutcomeBadge outcome={outcome} />}
       onPress={onPress}
     />
   );
@@ -48,19 +51,21 @@ export function CompanyEntryDetails({
   areNotesWithheld,
 }: CompanyLogEntry): ReactNode {
   const { lat, lon, checklistRunId } = entry;
+  const position = lat !== null && lon !== null ? { lat, lon } : null;
   return (
     <>
       <Section title="Record" detail="Read-only">
         <ListRow
           title={pilotName}
           subtitle={joinDetails([
-            `Logged ${formatLocalTimestamp(entry.createdAt)}`,
-            isEdited && `Last saved ${formatLocalTimestamp(entry.updatedAt)}`,
+            `Logged ${formatLabeledTimestamp(entry.createdAt, position)}`,
+            isEdited && `Last saved ${formatLabeledTimestamp(entry.updatedAt, position)}`,
           ])}
           trailing={isEdited && <Badge label="Edited later" tone="warning" />}
         />
         <ChecklistRow
           checklist={checklist}
+          position={position}
           onPress={
             isRunShared && checklistRunId
               ? () => openCompanyRun(pilotId, checklistRunId)
@@ -78,9 +83,7 @@ export function CompanyEntryDetails({
           ])}
         />
         <DetailRow label="Location" value={entry.locationName} />
-        {lat !== null && lon !== null && (
-          <DetailRow label="Position" value={formatPosition({ lat, lon })} />
-        )}
+        {position && <DetailRow label="Position" value={formatPosition(position)} />}
         <DetailRow label="Total time" value={formatDuration(entry.totalMinutes)} />
         <DetailRow label="PIC" value={formatDuration(entry.picMinutes)} />
         <DetailRow label="Remote PIC" value={formatDuration(entry.remotePicMinutes)} />
