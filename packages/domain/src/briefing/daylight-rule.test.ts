@@ -46,3 +46,13 @@ it.each([
   });
   expect(checkDaylight(input)).toMatchObject([{ level }]);
 });
+
+it.each([
+  ['part107', '14 CFR 107.29', '3 SM'],
+  ['recreational', '49 USC 44809', 'community organization'],
+])('at night, refers a %s pilot to %s', (pilotCategory, regulation, expectedText) => {
+  const input = buildBriefingInput({ currentTime: new Date('2027-01-05T22:00-08:00') });
+  expect(checkDaylight({ ...input, pilot: { pilotCategory } })).toMatchObject([
+    { regulation, detail: expect.stringContaining(expectedText) },
+  ]);
+});

@@ -19,7 +19,16 @@ const SUNSET_TOLERANCE_MS = 5 * MINUTE_MS;
 const FIXED_TWILIGHT_MS = 30 * MINUTE_MS;
 /** No other US state or territory reaches this latitude. */
 const ALASKA_MIN_LATITUDE = 51;
-const LIGHTING_TEXT = 'anti-collision lighting visible for 3 SM';
+const NIGHT_RULES = {
+  part107: {
+    regulation: '14 CFR 107.29',
+    lightingText: 'anti-collision lighting visible for 3 SM',
+  },
+  recreational: {
+    regulation: '49 USC 44809',
+    lightingText: "the lights in your community organization's guidelines",
+  },
+};
 
 function computeSunAltitudeDegrees(timeMs: number, { lat, lon }: Position): number {
   return getPosition(new Date(timeMs), lat, lon).altitude;
@@ -50,11 +59,12 @@ export function findNextSunset(timeMs: number, { lat, lon }: Position): Date | u
 
 function assessDaylight(input: SiteInput): Assessment {
   const { position } = input;
+  const { lightingText } = NIGHT_RULES[input.pilot.pilotCategory];
   const { startTime, endTime } = getFlightWindow(input);
   const startMs = startTime.getTime();
   if (!isSunUp(startMs, position)) {
     const period = isCivilTwilight(startMs, position) ? 'Civil twilight' : 'Night';
-    return { level: 'actionNeeded', detail: `${period}. You need ${LIGHTING_TEXT}.` };
+    return { level: 'actionNeeded', detail: `${period}. You need ${lightingText}.` };
   }
 
   const sunset = findNextSunset(startMs, position);
@@ -63,7 +73,7 @@ function assessDaylight(input: SiteInput): Assessment {
   if (sunset > getLookaheadWindow(input).endTime) return { level: 'nothingFound', detail };
   return {
     level: sunset < endTime ? 'actionNeeded' : 'caution',
-    detail: `${detail} After that you need ${LIGHTING_TEXT}.`,
+    detail: `${detail} After that you need ${lightingText}.`,
   };
 }
 
@@ -72,7 +82,7 @@ export function checkDaylight(input: SiteInput): Finding[] {
     {
       topic: 'daylight',
       title: 'Daylight',
-      regulation: '14 CFR 107.29',
+      regulation: NIGHT_RULES[input.pilot.pilotCategory].regulation,
       dataTimestamp: null,
       ...assessDaylight(input),
     },

@@ -15,9 +15,11 @@ import {
 } from '../../../components/briefing/site-figure';
 import { Text } from '../../../ui/text';
 import { useCurrentTime } from '../../../ui/use-current-time';
+import { useProfile } from '../../profile/profile-context';
 
 export function DaylightFigure({ position }: { position: Position }): ReactNode {
   const currentMs = useCurrentTime().getTime();
+  const { pilotCategory } = useProfile();
   if (!isSunUp(currentMs, position)) {
     return (
       <SiteFigure label="Daylight">
@@ -25,7 +27,7 @@ export function DaylightFigure({ position }: { position: Position }): ReactNode 
           {isCivilTwilight(currentMs, position) ? 'Twilight' : 'Night'}
         </Text>
         <FigureStatus tone="warning" text="Lights needed" />
-        <FigureNote text="Anti-collision, 3 SM" />
+        {pilotCategory === 'part107' && <FigureNote text="Anti-collision, 3 SM" />}
       </SiteFigure>
     );
   }
