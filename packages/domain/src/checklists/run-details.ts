@@ -14,10 +14,10 @@ function getRunPosition({ briefing, areaPosition }: RunLocation): Position | nul
   return briefing?.position ?? areaPosition;
 }
 
-/** Returns the date on which `run` started at its site, or on the device if it has no site. */
-export function getRunDate(run: RunLocation & { startedAt: string }): string {
+/** Returns the date of `timestamp` at the run's site, or on the device if it has no site. */
+export function getRunDate(run: RunLocation, timestamp: string): string {
   const position = getRunPosition(run);
-  return position ? getSiteDate(run.startedAt, position) : getLocalDate(new Date(run.startedAt));
+  return position ? getSiteDate(timestamp, position) : getLocalDate(new Date(timestamp));
 }
 
 /** Formats `timestamp` in the labeled zone of the run's site, or of the device if it has no site. */

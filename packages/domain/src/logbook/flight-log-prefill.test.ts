@@ -20,6 +20,14 @@ it('takes the site and the authorization from a run', () => {
   });
 });
 
+it.each([
+  [{ lat: 21.31, lon: -157.86 }, '2027-01-04'],
+  [{ lat: 13.48, lon: 144.8 }, '2027-01-05'],
+])('dates the entry of a run at %j %s', (areaPosition, expectedDate) => {
+  const run = buildRun({ areaPosition, startedAt: '2027-01-05T09:00:00.000Z' });
+  expect(getRunPrefill(run).date).toBe(expectedDate);
+});
+
 describe('getRepeatPrefill', () => {
   it.each([
     'date',

@@ -1,5 +1,6 @@
 import { omit } from 'remeda';
 import type { ChecklistRun } from '../checklists/checklist-run';
+import { getRunDate } from '../checklists/run-details';
 import type { Drone } from '../fleet/drone';
 import { removeSwapCheckNotes } from '../checklists/swap-check';
 import type { ProfileFields } from '../profile/profile';
@@ -45,7 +46,7 @@ export function createFlightLogForm(
 /** Returns the form values that "Log this flight" takes from `run`. */
 export function getRunPrefill(run: ChecklistRun): Partial<FlightLogFormValues> {
   return {
-    date: getLocalDate(new Date(run.completedAt ?? run.startedAt)),
+    date: getRunDate(run, run.completedAt ?? run.startedAt),
     locationName: run.siteName,
     lat: run.lat,
     lon: run.lon,

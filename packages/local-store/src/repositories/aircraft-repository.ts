@@ -33,7 +33,7 @@ async function readFailedChecks(executor: QueryExecutor, droneId: string): Promi
   return noGoRuns.flatMap((run) =>
     listFailedAircraftItems(run).map((item) => ({
       runId: run.id,
-      date: getRunDate(run),
+      date: getRunDate(run, run.startedAt),
       startedAt: run.startedAt,
       item,
     })),

@@ -32,7 +32,7 @@ export function useRecordSharing(run: ChecklistRun): RecordSharing {
   const services = useAppServices();
   const [includesImsafeAnswers, setIncludesImsafeAnswers] = useState(false);
   const [appendsRecord, setAppendsRecord] = useState(false);
-  const date = getRunDate(run);
+  const date = getRunDate(run, run.startedAt);
 
   async function loadRecordOptions(store: LocalStore): Promise<RunDocumentOptions> {
     const previousRun = run.previousRunId
