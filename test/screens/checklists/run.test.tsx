@@ -3,6 +3,7 @@ import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDrone, buildRun } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
+import { pushRecord } from '../company/company-accounts';
 import { launchApp, relaunchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import {
@@ -91,6 +92,46 @@ it('saves a note at once when the app goes to the background', async () => {
   expect((await findRecord(device.store, 'run', device.runId)).answers.airframe.note).toBe(
     'Scuffed leg',
   );
+});
+
+it('hides the summary while a note is typed, to leave room for the keyboard', async () => {
+  const device = await createDeviceWithRun(buildRun());
+  launchApp(device, device.runPath);
+
+  await pressButton(/^Note: Airframe/);
+
+  expect(screen.queryByText('Details')).not.toBeOnTheScreen();
+});
+
+it('keeps the answers when an approximate position becomes precise', async () => {
+  const device = await createDeviceWithRun(buildCurrentRun({ eating: { result: null } }));
+  Object.assign(device.location, {
+    permission: 'granted',
+    accuracyMeters: 5000,
+    position: { lat: 37.57, lon: -122.375 },
+  });
+  launchApp(device, device.runPath);
+  await screen.findByText(/^Airspace unknown/);
+  await pressControl('radio', /^Pass: Eating/);
+
+  Object.assign(device.location, { accuracyMeters: 5, position: { lat: 37.6189, lon: -122.375 } });
+  await act(async () => returnToForeground());
+
+  await screen.findByText(/^Authorization needed/);
+  expect(screen.getByText('33 of 33')).toBeOnTheScreen();
+});
+
+it("downloads another device's answers when the run is opened", async () => {
+  const device = await createDeviceWithRun(buildRun());
+  await pushRecord(device, 'drone', buildDrone({ nickname: 'Synced quad' }));
+  launchApp(device, '/checklist');
+  await screen.findByText('Synced quad');
+  const updatedAt = new Date().toISOString();
+  await pushRecord(device, 'run', buildCurrentRun(), { id: device.runId, updatedAt });
+
+  await pressButton(/^Multirotor checklist/);
+
+  expect(await screen.findByText('33 of 33')).toBeOnTheScreen();
 });
 
 it('asks the battery items again after 3 days', async () => {

@@ -36,12 +36,13 @@ export function pushRecord(
   device: { apiClient: ApiClient; userId: string },
   recordType: RecordType,
   fields: RecordFields,
+  overrides = {},
 ) {
   return callApi(device, 'POST', '/sync/push', {
     protocolVersion: SYNC_PROTOCOL_VERSION,
     userId: device.userId,
     epoch: null,
-    changes: [buildChange({ recordType, fields })],
+    changes: [buildChange({ recordType, fields, ...overrides })],
   });
 }
 

@@ -6,8 +6,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextField } from '../../../forms/text-field';
 import { Button } from '../../../ui/controls/button';
+import { Text } from '../../../ui/text';
 import { layoutStyles } from '../../../ui/theme';
 import { useRunController, useRunState } from './state/run-context';
+import { MAX_STEP_FONT_SCALE } from './steps/step-scroll-view';
 
 function NoteField({ item }: { item: ChecklistItem }): ReactNode {
   const { getState, setNote } = useRunController();
@@ -19,8 +21,7 @@ function NoteField({ item }: { item: ChecklistItem }): ReactNode {
   return (
     <TextField
       label={isMitigation ? 'Mitigation' : 'Note'}
-      // The keyboard can cover the item in the list.
-      hint={isMitigation ? 'How do you reduce the risk?' : item.text}
+      hint={isMitigation ? 'How do you reduce the risk?' : undefined}
       value={text}
       onChange={(nextText) => {
         setText(nextText);
@@ -37,17 +38,28 @@ function NoteField({ item }: { item: ChecklistItem }): ReactNode {
 export function NoteEditor({ item }: { item: ChecklistItem }): ReactNode {
   const { flushUpdates, selectOpenStep } = useRunController();
   return (
-    <View style={layoutStyles.row}>
-      <View style={layoutStyles.fill}>
-        <NoteField item={item} />
+    <>
+      {/* The keyboard can cover the item in the list. */}
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}
+      >
+        {item.text}
+      </Text>
+      <View style={layoutStyles.row}>
+        <View style={layoutStyles.fill}>
+          <NoteField item={item} />
+        </View>
+        <Button
+          label="Done"
+          onPress={() => {
+            void flushUpdates();
+            selectOpenStep();
+          }}
+        />
       </View>
-      <Button
-        label="Done"
-        onPress={() => {
-          void flushUpdates();
-          selectOpenStep();
-        }}
-      />
-    </View>
+    </>
   );
 }

@@ -21,6 +21,11 @@ const DISCARD_CONFIRMATION = {
   confirmLabel: 'Discard',
 };
 
+/** On a small phone, the keyboard leaves no room for both the summary and a note. */
+function RunTopBar(): ReactNode {
+  return useRunState(({ mode }) => mode !== 'editingNote') && <RunSummaryBar />;
+}
+
 function RunEditorContent({ title }: { title: string }): ReactNode {
   const { discardRun } = useRunController();
   const isEditingDetails = useRunState(({ mode }) => mode === 'editingDetails');
@@ -42,7 +47,7 @@ function RunEditorContent({ title }: { title: string }): ReactNode {
           onPress={discard.mutate}
         />
       }
-      topBar={<RunSummaryBar />}
+      topBar={<RunTopBar />}
       footer={<RunFooter />}
     >
       <StepList />

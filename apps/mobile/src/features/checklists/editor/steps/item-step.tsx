@@ -14,7 +14,7 @@ import { useRunController, useRunState } from '../state/run-context';
 import { ItemFindings } from './item-findings';
 import { ItemNotices } from './item-notices';
 import { StepRow } from './step-row';
-import { CurrentStep } from './step-scroll-view';
+import { CurrentStep, MAX_STEP_FONT_SCALE } from './step-scroll-view';
 
 function CurrentItem({ item }: { item: ChecklistItem }): ReactNode {
   const { markSoloFlight } = useRunController();
@@ -23,7 +23,7 @@ function CurrentItem({ item }: { item: ChecklistItem }): ReactNode {
   );
   return (
     <CurrentStep>
-      <Text variant="title">
+      <Text variant="title" maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}>
         {item.text}
         {item.regulation !== undefined && (
           <Text variant="code" color="textMuted">{`  ${item.regulation}`}</Text>

@@ -11,7 +11,7 @@ import { Text } from '../../../../ui/text';
 import { useRunController, useRunState } from '../state/run-context';
 import { RISK_TONES, RiskMatrix } from './risk-matrix';
 import { StepRow } from './step-row';
-import { CurrentStep } from './step-scroll-view';
+import { CurrentStep, MAX_STEP_FONT_SCALE } from './step-scroll-view';
 
 const STEP_TEXT = 'Rate the worst hazard';
 
@@ -43,7 +43,9 @@ export function RiskStep(): ReactNode {
   }
   return (
     <CurrentStep>
-      <Text variant="title">{STEP_TEXT}</Text>
+      <Text variant="title" maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}>
+        {STEP_TEXT}
+      </Text>
       <RiskMatrix severity={severity} likelihood={likelihood} onChange={handleRating} />
     </CurrentStep>
   );

@@ -13,6 +13,9 @@ import { createThemedStyles, layoutStyles, SPACING } from '../../../../ui/theme'
 /** The share of the free height that is above the current step. The rest shows what comes next. */
 const LEADING_SPACE_FRACTION = 0.65;
 
+/** The text of the current step starts large, and must fit above its answers on a small phone. */
+export const MAX_STEP_FONT_SCALE = 1.3;
+
 const [CurrentStepRefContext, useCurrentStepRef] =
   createRequiredContext<RefCallback<View>>('CurrentStepRefContext');
 
