@@ -1,8 +1,7 @@
 import type { FlyableDrone } from '@drone-pilot/local-store/repositories/company-copy';
-import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import { z } from 'zod';
-import { useLocalQuery, usePreference } from '../../session/local-queries';
-import { useActiveDrones } from '../fleet/use-drones';
+import { usePreference } from '../../session/local-queries';
+import { useActiveDrones, useLastFlownDroneId } from '../fleet/use-drones';
 
 const BRIEFING_DRONE_PREFERENCE = { key: 'briefing-drone-id', schema: z.string() };
 
@@ -16,13 +15,10 @@ interface BriefingDrone {
 export function useBriefingDrone(preferredId?: string): BriefingDrone {
   const drones = useActiveDrones().data ?? [];
   const [{ data: selectedId }, selectDrone] = usePreference(BRIEFING_DRONE_PREFERENCE);
-  const lastFlownId = useLocalQuery(
-    ['log', 'drone'],
-    ['last-flown-drone'],
-    findLastFlownDroneId,
-  ).data;
-  const [selectedDrone = drones[0] ?? null] = [preferredId, selectedId, lastFlownId].flatMap(
-    (droneId) => drones.find(({ id }) => id === droneId) ?? [],
-  );
+  const lastFlownId = useLastFlownDroneId().data;
+  const findDrone = (droneId?: string | null): FlyableDrone | undefined =>
+    drones.find(({ id }) => id === droneId);
+  const selectedDrone =
+    findDrone(preferredId) ?? findDrone(selectedId) ?? findDrone(lastFlownId) ?? drones[0] ?? null;
   return { drones, selectedDrone, selectDrone };
 }

@@ -8,7 +8,6 @@ import {
   type DroneType,
 } from '@drone-pilot/domain/fleet/drone';
 import { formatCount } from '@drone-pilot/domain/values/text';
-import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import { router } from 'expo-router';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -17,7 +16,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { CompanyRunNotice } from '../../components/company/company-run-notice';
 import { useCompanyCopy } from '../../session/company-copy-queries';
-import { useLocalQuery } from '../../session/local-queries';
 import { ListRow } from '../../ui/layout/list-row';
 import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
@@ -26,7 +24,7 @@ import { SectionBlock } from '../../ui/layout/section-block';
 import { Text } from '../../ui/text';
 import { useCustomItems } from '../custom-items/use-custom-items';
 import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
-import { useActiveDrones } from '../fleet/use-drones';
+import { useActiveDrones, useLastFlownDroneId } from '../fleet/use-drones';
 import { useFleetAlerts } from '../maintenance/maintenance-queries';
 import { CompanyPickerSection } from './company-picker-section';
 import { useRunsInProgress } from './run-queries';
@@ -43,11 +41,7 @@ interface AircraftSelection {
 
 export function ChecklistPickerScreen(): ReactNode {
   const dronesQuery = useActiveDrones();
-  const lastFlownQuery = useLocalQuery(
-    ['log', 'drone', 'preference'],
-    ['last-flown-drone'],
-    findLastFlownDroneId,
-  );
+  const lastFlownQuery = useLastFlownDroneId();
   const alertsByDroneId = useFleetAlerts();
   const runsInProgress = useRunsInProgress().data ?? [];
   const customItems = useCustomItems().data ?? [];

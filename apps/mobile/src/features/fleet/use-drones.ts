@@ -4,6 +4,7 @@ import {
   type FlyableDrone,
 } from '@drone-pilot/local-store/repositories/company-copy';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
+import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../../session/local-queries';
 
@@ -22,4 +23,8 @@ export function useActiveDrones(): UseQueryResult<FlyableDrone[]> {
 /** The drones in service that the pilot maintains. */
 export function useOwnActiveDrones(): Drone[] {
   return (useDrones().data ?? []).filter((drone) => !drone.retired);
+}
+
+export function useLastFlownDroneId(): UseQueryResult<string | null> {
+  return useLocalQuery(['log', 'drone', 'preference'], ['last-flown-drone'], findLastFlownDroneId);
 }
