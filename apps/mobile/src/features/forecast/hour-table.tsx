@@ -64,7 +64,8 @@ function HourColumn({ hour, rows, isSelected, onPress }: HourColumnProps): React
   const valuesText = cells.map(({ label, text }) => `${label} ${text ?? 'unknown'}`).join(', ');
   return (
     <Touchable
-      aria-label={`Brief ${time}. ${describeHourResult(hour)}. ${valuesText}`}
+      aria-label={`${time}. ${describeHourResult(hour)}. ${valuesText}`}
+      accessibilityHint="Shows the briefing for this hour"
       onPress={onPress}
       style={[
         styles.column,
