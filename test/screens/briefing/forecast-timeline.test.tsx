@@ -62,7 +62,7 @@ it('briefs the hour that the pilot taps', async () => {
   launchApp(device, BRIEFING_PATH);
   await pressButton(new RegExp(`^${formatTestDay('EEE d MMM')}\\.`));
 
-  await pressButton(/^3 PM\./);
+  await pressButton(/^3 PM/);
 
   expect(
     await screen.findByText(/^Forecast wind: Gusts to 30 kt at the surface, above the 20 kt/),

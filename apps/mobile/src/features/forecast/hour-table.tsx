@@ -30,12 +30,15 @@ function isInWindow({ startMs }: TimelineHour, window: StoredWindow | null): boo
   return startMs < Date.parse(window.endsAt) && Date.parse(window.startsAt) < startMs + HOUR_MS;
 }
 
-function ValueCell({ text, level }: { text: string | null; level?: FindingLevel }): ReactNode {
+function ValueCell({ hour, row }: { hour: TimelineHour; row: HourTableRow }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const text = hour.forecast && row.formatValue(hour.forecast);
+  const level = row.element && hour.levels[row.element];
   const tone = level && LEVEL_TONES[level];
   return (
     <Text
+      aria-label={`${row.label} ${text ?? 'unknown'}`}
       variant="code"
       color={tone ?? (text === null ? 'textMuted' : 'text')}
       numberOfLines={1}
@@ -53,18 +56,12 @@ interface HourColumnProps {
   onPress: () => void;
 }
 
+/** Its accessible name is made of the labels of its cells. */
 function HourColumn({ hour, rows, isSelected, onPress }: HourColumnProps): ReactNode {
   const styles = useStyles();
   const width = useColumnWidth();
-  const time = formatHourOfDay(hour.hourOfDay);
-  const cells = rows.map((row) => ({
-    ...row,
-    text: hour.forecast && row.formatValue(hour.forecast),
-  }));
-  const valuesText = cells.map(({ label, text }) => `${label} ${text ?? 'unknown'}`).join(', ');
   return (
     <Touchable
-      aria-label={`${time}. ${describeHourResult(hour)}. ${valuesText}`}
       accessibilityHint="Shows the briefing for this hour"
       onPress={onPress}
       style={[
@@ -75,13 +72,13 @@ function HourColumn({ hour, rows, isSelected, onPress }: HourColumnProps): React
       ]}
     >
       <Text variant="code" color="accent" numberOfLines={1} style={styles.cell}>
-        {time}
+        {formatHourOfDay(hour.hourOfDay)}
       </Text>
-      <View style={styles.barCell}>
+      <View role="img" aria-label={describeHourResult(hour)} style={styles.barCell}>
         <RatingBar result={hour} />
       </View>
-      {cells.map(({ label, element, text }) => (
-        <ValueCell key={label} text={text} level={element && hour.levels[element]} />
+      {rows.map((row) => (
+        <ValueCell key={row.label} hour={hour} row={row} />
       ))}
     </Touchable>
   );
