@@ -227,7 +227,7 @@ it("opens the full briefing for the run's drone", async () => {
 
   await pressButton('Full briefing');
 
-  await screen.findByText('Findings');
+  await screen.findByText('Before you fly');
   expect(await screen.findByText(/^Spare quad must be registered/)).toBeOnTheScreen();
 });
 

@@ -54,7 +54,6 @@ function StatusStrip({ tone, headline, detail }: StatusStripProps): ReactNode {
   );
 }
 
-/** The unknown findings come last, since the bar cuts a long list. The details have all of it. */
 /** Says if the run is away from its job, or outside the site or time of its authorization. */
 function MismatchStrip(): ReactNode {
   const distanceText = useRunState(
@@ -71,6 +70,7 @@ function MismatchStrip(): ReactNode {
   return sentences.length > 0 && <StatusStrip tone="warning" headline={sentences.join(' ')} />;
 }
 
+/** The unknown findings come last, since the bar cuts a long list. The details have all of it. */
 function describeCaveats(briefing: Briefing): string {
   return joinDetails([
     briefing.hasSampleData && SAMPLE_DATA_LABEL,

@@ -14,7 +14,7 @@ import { createThemedStyles, layoutStyles, SPACING } from '../../../../ui/theme'
 const LEADING_SPACE_FRACTION = 0.65;
 
 /** The text of the current step starts large, and must fit above its answers on a small phone. */
-export const MAX_STEP_FONT_SCALE = 1.3;
+export const MAX_STEP_FONT_SCALE = 1.2;
 
 const [CurrentStepRefContext, useCurrentStepRef] =
   createRequiredContext<RefCallback<View>>('CurrentStepRefContext');
