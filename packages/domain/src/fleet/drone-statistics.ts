@@ -7,16 +7,14 @@ export interface FlightUsage {
 
 export const ZERO_USAGE: FlightUsage = { totalMinutes: 0, flightCount: 0 };
 
-/** The real flights of the entries that name one fleet drone. */
-export interface DroneStatistics extends FlightUsage {
-  droneId: string;
-  lastFlightDate: string;
-}
-
 export type PriorUsageFields = Pick<DroneFields, 'priorMinutes' | 'priorFlightCount'>;
 
 /** Returns the usage since the aircraft was new: `loggedUsage` and what preceded the logbook. */
-export function addPriorUsage(drone: PriorUsageFields, loggedUsage = ZERO_USAGE): FlightUsage {
+export function addPriorUsage(
+  drone: PriorUsageFields | null,
+  loggedUsage = ZERO_USAGE,
+): FlightUsage {
+  if (!drone) return loggedUsage;
   return {
     totalMinutes: drone.priorMinutes + loggedUsage.totalMinutes,
     flightCount: drone.priorFlightCount + loggedUsage.flightCount,

@@ -37,13 +37,15 @@ export interface AircraftReport
 
 export function buildAircraftReport(records: AircraftRecords, currentDate: string): AircraftReport {
   const { reference, drone, loggedUsage, lastFlightDate } = records;
+  // No task of a deleted drone is due.
+  const tasks = drone ? records.tasks : [];
   return {
-    ...computeAircraftStatus(records, currentDate),
+    ...computeAircraftStatus({ ...records, tasks }, currentDate),
     reference,
     drone,
     lastFlightDate,
     currentDate,
-    totalUsage: drone ? addPriorUsage(drone, loggedUsage) : loggedUsage,
+    totalUsage: addPriorUsage(drone, loggedUsage),
     history: listHistoryEvents(records, records.failedChecks, records.incidentEvents),
   };
 }

@@ -15,7 +15,7 @@ import { addRecords, openTestStore } from '@drone-pilot/test/support/test-store'
 import { describe, expect, it } from 'vitest';
 import { deleteRecord } from '../records/record-repository';
 import { findAircraftRecords, listDeletedAircraft } from './aircraft-repository';
-import { getFleetMaintenance } from './maintenance-repository';
+import { getFleetMaintenance, getLoggedUsage } from './maintenance-repository';
 
 async function createAircraft(droneOverrides = {}) {
   const store = await openTestStore();
@@ -35,6 +35,18 @@ async function createAircraft(droneOverrides = {}) {
 function buildNoGoRun(answers, overrides = {}) {
   return { ...completeRun(buildAnsweredRun(answers), new Date(TEST_TIMESTAMP)), ...overrides };
 }
+
+it('sums the real flights of a drone', async () => {
+  const { store, droneId, addRecord } = await createAircraft();
+  await addRecord('log', buildLog({ date: '2025-11-01', totalMinutes: 2, flightCount: 3 }));
+  await addRecord('log', buildLog({ date: '2025-11-30', totalMinutes: 4 }));
+  await addRecord('log', buildLog({ date: '2026-01-10', totalMinutes: 8, isSimulator: true }));
+
+  expect(await getLoggedUsage(store, droneId)).toEqual({
+    loggedUsage: { totalMinutes: 6, flightCount: 4 },
+    lastFlightDate: '2025-11-30',
+  });
+});
 
 describe('the usage of a task', () => {
   it.each([
@@ -136,4 +148,23 @@ it('lists a deleted drone once, as its newest record names it', async () => {
   await deleteRecord(store, 'drone', droneId);
 
   expect(await listDeletedAircraft(store)).toMatchObject([{ droneNickname: 'Spare quad' }]);
+});
+
+describe('a deleted drone with a completed task', () => {
+  async function getDeletedDroneReport() {
+    const { store, droneId, addRecord, getReport } = await createAircraft();
+    const taskIds = [await addRecord('maintenanceTask', buildTask())];
+    await addRecord('serviceEntry', buildServiceEntry({ taskIds }));
+    await deleteRecord(store, 'drone', droneId);
+    return getReport();
+  }
+
+  it('keeps the task in its history', async () => {
+    const { history } = await getDeletedDroneReport();
+    expect(history[0].details).toContain('Task: Replace propellers');
+  });
+
+  it('has no task status', async () => {
+    expect((await getDeletedDroneReport()).taskStatuses).toEqual([]);
+  });
 });

@@ -18,11 +18,7 @@ import { defects, serviceEntries } from '../schema/maintenance';
 import { runs } from '../schema/runs';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { findCompanyCopy } from './company-copy';
-import {
-  readHistoryRecords,
-  readLoggedUsage,
-  readMaintenanceRecords,
-} from './maintenance-repository';
+import { readLoggedUsage, readMaintenanceRecords } from './maintenance-repository';
 
 async function readFailedChecks(executor: QueryExecutor, droneId: string): Promise<FailedCheck[]> {
   const { id, startedAt, briefing, areaPosition, sections, answers } = runs;
@@ -82,9 +78,6 @@ export function findAircraftRecords(
       ? getAircraftReference(drone)
       : (await readOrphanedReferences(executor)).find((aircraft) => aircraft.droneId === droneId);
     if (!reference) return null;
-    const maintenanceRecords = drone
-      ? await readMaintenanceRecords(executor, drone)
-      : await readHistoryRecords(executor, droneId);
     const droneIncidents = await executor
       .select()
       .from(incidents)
@@ -92,7 +85,7 @@ export function findAircraftRecords(
     return {
       reference,
       drone,
-      ...maintenanceRecords,
+      ...(await readMaintenanceRecords(executor, droneId, drone)),
       ...(await readLoggedUsage(executor, droneId, null)),
       failedChecks: await readFailedChecks(executor, droneId),
       incidentEvents: droneIncidents.map(createIncidentEvent),

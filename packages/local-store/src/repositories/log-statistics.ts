@@ -1,7 +1,6 @@
-import type { DroneStatistics } from '@drone-pilot/domain/fleet/drone-statistics';
 import type { LocalLogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import { addToMonth, restrictToMonths } from '@drone-pilot/domain/logbook/months';
-import { and, eq, isNotNull, max, sql, sum } from 'drizzle-orm';
+import { and, eq, sql, sum } from 'drizzle-orm';
 import { times } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { logs } from '../schema/logs';
@@ -39,20 +38,4 @@ export async function listMonthlyTimes(
     const month = addToMonth(firstMonth, index);
     return rows.find((row) => row.month === month) ?? { month, totalMinutes: 0 };
   });
-}
-
-/** Lists the statistics of each drone that has real flights. Simulator time is not airframe time. */
-export function listDroneStatistics(store: LocalStore): Promise<DroneStatistics[]> {
-  return store.database.runQuery((executor) =>
-    executor
-      .select({
-        droneId: sql<string>`${logs.droneId}`,
-        totalMinutes: sum(logs.totalMinutes).mapWith(Number),
-        flightCount: sum(logs.flightCount).mapWith(Number),
-        lastFlightDate: max(logs.date).mapWith(String),
-      })
-      .from(logs)
-      .where(and(isNotNull(logs.droneId), eq(logs.isSimulator, false)))
-      .groupBy(logs.droneId),
-  );
 }

@@ -17,12 +17,17 @@ import { defects, maintenanceTasks, serviceEntries } from '../schema/maintenance
 import type { QueryExecutor } from '../sqlite/local-database';
 import { findCompanyCopy } from './company-copy';
 
+interface LoggedUsage {
+  loggedUsage: FlightUsage;
+  lastFlightDate: string | null;
+}
+
 /** Sums the real flights of the drone after `start`, or all of them if `start` is null. */
 export async function readLoggedUsage(
   executor: QueryExecutor,
   droneId: string,
   start: IntervalStart | null,
-): Promise<{ loggedUsage: FlightUsage; lastFlightDate: string | null }> {
+): Promise<LoggedUsage> {
   const isAfterStart = start
     ? and(
         gte(logs.date, start.date),
@@ -43,12 +48,17 @@ export async function readLoggedUsage(
   };
 }
 
-/** Reads the records that outlive the drone. The result has no tasks. */
-export async function readHistoryRecords(
+export function getLoggedUsage(store: LocalStore, droneId: string): Promise<LoggedUsage> {
+  return store.database.runQuery((executor) => readLoggedUsage(executor, droneId, null));
+}
+
+/** `drone` is null if it was deleted. Its tasks are still read, since its history names them. */
+export async function readMaintenanceRecords(
   executor: QueryExecutor,
   droneId: string,
+  drone: Drone | null,
 ): Promise<MaintenanceRecords> {
-  return {
+  const records: MaintenanceRecords = {
     tasks: [],
     defects: await executor.select().from(defects).where(eq(defects.droneId, droneId)),
     serviceEntries: await executor
@@ -56,27 +66,20 @@ export async function readHistoryRecords(
       .from(serviceEntries)
       .where(eq(serviceEntries.droneId, droneId)),
   };
-}
-
-export async function readMaintenanceRecords(
-  executor: QueryExecutor,
-  drone: Drone,
-): Promise<MaintenanceRecords> {
-  const records = await readHistoryRecords(executor, drone.id);
   const tasks = await executor
     .select()
     .from(maintenanceTasks)
-    .where(eq(maintenanceTasks.droneId, drone.id));
+    .where(eq(maintenanceTasks.droneId, droneId));
   for (const task of tasks) {
     const start = findIntervalStart(task, records.serviceEntries);
-    const { loggedUsage } = await readLoggedUsage(executor, drone.id, start);
+    const { loggedUsage } = await readLoggedUsage(executor, droneId, start);
     records.tasks.push({ ...task, usage: start ? loggedUsage : addPriorUsage(drone, loggedUsage) });
   }
   return records;
 }
 
 function getMaintenanceRecords(store: LocalStore, drone: Drone): Promise<MaintenanceRecords> {
-  return store.database.runQuery((executor) => readMaintenanceRecords(executor, drone));
+  return store.database.runQuery((executor) => readMaintenanceRecords(executor, drone.id, drone));
 }
 
 /** Returns the records of each company aircraft and each maintained drone, by drone ID. */

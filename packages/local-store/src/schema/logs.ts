@@ -44,7 +44,15 @@ export const logs = sqliteTable(
       table.createdAt,
       table.id,
     ),
-    index('logs_drone').on(table.droneId, table.isSimulator, table.date),
+    // It covers the sums of a drone and of its tasks, so that they read no table row.
+    index('logs_drone').on(
+      table.droneId,
+      table.isSimulator,
+      table.date,
+      table.createdAt,
+      table.totalMinutes,
+      table.flightCount,
+    ),
     index('logs_run')
       .on(table.checklistRunId)
       .where(sql`checklist_run_id is not null`),

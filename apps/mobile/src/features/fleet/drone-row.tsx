@@ -4,7 +4,7 @@ import { addPriorUsage } from '@drone-pilot/domain/fleet/drone-statistics';
 import { formatHours } from '@drone-pilot/domain/values/duration';
 import { formatCount, joinDetails } from '@drone-pilot/domain/values/text';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
-import { listDroneStatistics } from '@drone-pilot/local-store/repositories/log-statistics';
+import { getLoggedUsage } from '@drone-pilot/local-store/repositories/maintenance-repository';
 import type { ReactNode } from 'react';
 import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
 import { AlertLines } from '../../components/maintenance/aircraft-alerts';
@@ -13,21 +13,23 @@ import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
 import { openAircraft } from './aircraft-route';
 
-/** All rows share one query. Nothing is shown until it has data, since unknown is not zero. */
+/** Nothing is shown until the query has data, since unknown is not zero. */
 function DroneUsage({ drone }: { drone: Drone }): ReactNode {
-  const fleetStatistics = useLocalQuery(['log'], ['drone-statistics'], listDroneStatistics).data;
-  if (!fleetStatistics) return null;
-  const statistics = fleetStatistics.find((row) => row.droneId === drone.id);
-  const { totalMinutes, flightCount } = addPriorUsage(drone, statistics);
+  const { data } = useLocalQuery(['log'], ['drone-usage', drone.id], (store) =>
+    getLoggedUsage(store, drone.id),
+  );
+  if (!data) return null;
+  const { loggedUsage, lastFlightDate } = data;
+  const { totalMinutes, flightCount } = addPriorUsage(drone, loggedUsage);
   if (totalMinutes + flightCount === 0) return <Text variant="code">No flights logged</Text>;
   return (
     <>
       <Text variant="code">
         {formatHours(totalMinutes)} h · {formatCount(flightCount, 'flight')}
       </Text>
-      {statistics && (
+      {lastFlightDate !== null && (
         <Text variant="caption" color="textMuted">
-          Last flight {formatCalendarDate(statistics.lastFlightDate)}
+          Last flight {formatCalendarDate(lastFlightDate)}
         </Text>
       )}
     </>
