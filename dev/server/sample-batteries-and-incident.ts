@@ -4,8 +4,8 @@ import {
   distributeMinutes,
   getBatteryReference,
   type BatteryUse,
-  type FlightTotals,
 } from '@drone-pilot/domain/batteries/battery-use';
+import type { FlightUsage } from '@drone-pilot/domain/fleet/drone-statistics';
 import type { RecordFields } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 
@@ -25,7 +25,7 @@ export function createSampleBatteries(droneId: string, droneModel: string): Batt
 }
 
 /** Gives each flight another of `batteries`. */
-export function createSampleUses(batteries: Battery[], totals: FlightTotals): BatteryUse[] {
+export function createSampleUses(batteries: Battery[], totals: FlightUsage): BatteryUse[] {
   const uses = batteries
     .slice(0, totals.flightCount)
     .map((battery) => ({ ...getBatteryReference(battery), flightCount: 1, minutes: 0 }));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDefect, buildTask } from '../../support/builders/maintenance-builders';
-import { buildLog } from '../../support/builders/record-builders';
+import { buildDrone, buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
 import { pressControl } from '../user-actions';
 import { createAircraftDevice } from './aircraft-fixtures';
@@ -20,6 +20,14 @@ it.each(['/fleet', '/checklist', '/flight-timer'])(
     expect(screen.getByText('Overdue: Replace propellers (1.5 h over)')).toBeOnTheScreen();
   },
 );
+
+it('names the timed drone in a fleet of several', async () => {
+  const records = { ...RECORDS, drone: buildDrone({ nickname: 'Spare quad' }) };
+
+  launchApp(await createAircraftDevice(records), '/flight-timer');
+
+  expect(await screen.findByText(/^Timing Work quad/)).toBeOnTheScreen();
+});
 
 it('says that the drone chosen for an entry is grounded', async () => {
   launchApp(await createAircraftDevice(RECORDS), '/log-entry');

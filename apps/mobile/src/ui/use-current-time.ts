@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@drone-pilot/domain/values/time';
+import { getLocalDate, MINUTE_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
@@ -24,4 +24,9 @@ export function useCurrentTime(intervalMs = 10 * SECOND_MS): Date {
     }, [clock, intervalMs]),
   );
   return currentTime;
+}
+
+/** Returns today's date in the device's time zone. */
+export function useCurrentDate(): string {
+  return getLocalDate(useCurrentTime(MINUTE_MS));
 }

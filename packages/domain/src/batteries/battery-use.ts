@@ -1,5 +1,6 @@
 import { clamp, sumBy } from 'remeda';
 import { z } from 'zod';
+import type { FlightUsage } from '../fleet/drone-statistics';
 import { formatDuration } from '../values/duration';
 import { idSchema } from '../values/id';
 import { formatCount, shortTextSchema } from '../values/text';
@@ -18,11 +19,6 @@ export const batteryUsesSchema = z.array(batteryUseSchema).max(200, 'Choose up t
 export type BatteryUse = z.infer<typeof batteryUseSchema>;
 export type BatteryReference = Pick<BatteryUse, 'batteryId' | 'name'>;
 
-export interface FlightTotals {
-  flightCount: number;
-  totalMinutes: number;
-}
-
 export function getBatteryReference({ id, name }: Battery): BatteryReference {
   return { batteryId: id, name };
 }
@@ -37,7 +33,7 @@ function computeCreditRatio(uses: BatteryUse[], flightCount: number): number {
 }
 
 /** Divides the total time by flights. It rounds running sums, so that the shares add up. */
-export function distributeMinutes(uses: BatteryUse[], totals: FlightTotals): BatteryUse[] {
+export function distributeMinutes(uses: BatteryUse[], totals: FlightUsage): BatteryUse[] {
   function sumMinutes(useCount: number): number {
     const flightCount = sumBy(uses.slice(0, useCount), (use) => use.flightCount);
     return Math.round((totals.totalMinutes * flightCount) / totals.flightCount);
@@ -52,8 +48,8 @@ export function distributeMinutes(uses: BatteryUse[], totals: FlightTotals): Bat
  */
 export function fitBatteryUses(
   uses: BatteryUse[],
-  previousTotals: FlightTotals | null,
-  totals: FlightTotals,
+  previousTotals: FlightUsage | null,
+  totals: FlightUsage,
 ): BatteryUse[] {
   if (previousTotals?.flightCount === totals.flightCount) {
     const isSameTime = previousTotals.totalMinutes === totals.totalMinutes;

@@ -48,9 +48,13 @@ export function getReportStatus(
   }
 
   const state = getReportRequirement(incident);
-  const subject = state === 'required' ? 'FAA report' : 'FAA report may be';
-  const predicate = deadline < currentDate ? 'overdue: it was due' : 'required by';
-  return { state, text: `${subject} ${predicate} ${formatCalendarDate(deadline)}` };
+  const deadlineText =
+    deadline < currentDate
+      ? `overdue: it was due ${formatCalendarDate(deadline)}`
+      : `required by ${formatCalendarDate(deadline)}`;
+  const text =
+    state === 'required' ? `FAA report ${deadlineText}` : `FAA report may be ${deadlineText}`;
+  return { state, text };
 }
 
 export function isReportOutstanding({ state }: ReportStatus): boolean {

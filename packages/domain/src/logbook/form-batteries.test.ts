@@ -3,7 +3,7 @@ import { buildLog } from '@drone-pilot/test/support/builders/record-builders';
 import { expect, it } from 'vitest';
 import { convertFlightLogToForm, parseFlightLogForm } from './flight-log-form';
 import { getRepeatPrefill } from './flight-log-prefill';
-import { getFormBatteryUses, selectFormBatteries } from './form-batteries';
+import { changeFormBatteries, getFormBatteryUses, selectFormBatteries } from './form-batteries';
 
 const TIMED_ENTRY = buildLog({
   flightCount: 2,
@@ -46,6 +46,25 @@ it.each([
   const uses = getFormBatteryUses({ ...TIMED_VALUES, ...selection, flightCount });
 
   expect(uses.map((use) => use.flightCount)).toEqual(expectedCounts);
+});
+
+it('keeps the timed figures of a battery when another is removed', () => {
+  const update = changeFormBatteries(TIMED_VALUES, [buildBatteryUse(1)]);
+
+  expect(getFormBatteryUses({ ...TIMED_VALUES, ...update })).toEqual([buildBatteryUse(1, 1, 12)]);
+});
+
+it('gives an added battery the flight that was timed without one', () => {
+  const values = convertFlightLogToForm(
+    buildLog({ flightCount: 4, totalMinutes: 70, batteryUses: [buildBatteryUse(1, 3, 61)] }),
+  );
+
+  const update = changeFormBatteries(values, [buildBatteryUse(1), buildBatteryUse(2)]);
+
+  expect(getFormBatteryUses({ ...values, ...update })).toEqual([
+    buildBatteryUse(1, 3, 61),
+    buildBatteryUse(2, 1, 9),
+  ]);
 });
 
 it('saves no battery for a simulator flight', () => {

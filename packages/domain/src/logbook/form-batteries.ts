@@ -1,10 +1,12 @@
+import { sumBy } from 'remeda';
 import {
   distributeMinutes,
   fitBatteryUses,
+  includesBattery,
   type BatteryReference,
   type BatteryUse,
-  type FlightTotals,
 } from '../batteries/battery-use';
+import type { FlightUsage } from '../fleet/drone-statistics';
 import { parseDurationMinutes } from '../values/duration';
 import { parseWholeNumber } from '../values/form';
 
@@ -12,12 +14,12 @@ import { parseWholeNumber } from '../values/form';
 export interface FormBatteries {
   batteryUses: BatteryUse[];
   /** The totals of the entry when the figures of `batteryUses` were set, if they were. */
-  batteryTotals?: FlightTotals | null;
+  batteryTotals?: FlightUsage | null;
 }
 
-type FormValues = FormBatteries & Record<keyof FlightTotals, string>;
+type FormValues = FormBatteries & Record<keyof FlightUsage, string>;
 
-function readTotals(values: FormValues): FlightTotals {
+function readTotals(values: FormValues): FlightUsage {
   return {
     flightCount: parseWholeNumber(values.flightCount) || 1,
     totalMinutes: parseDurationMinutes(values.totalMinutes) ?? 0,
@@ -35,6 +37,30 @@ export function selectFormBatteries(references: BatteryReference[]): FormBatteri
     batteryUses: references.map((reference) => ({ ...reference, flightCount: 1, minutes: 0 })),
     batteryTotals: null,
   };
+}
+
+/**
+ * Applies `references`, the selection after one battery was added or removed. Figures that were
+ * timed or set are kept, and an added battery gets the uncredited flights. If there are no such
+ * figures or flights, the entry is divided evenly.
+ */
+export function changeFormBatteries(
+  values: FormValues,
+  references: BatteryReference[],
+): FormBatteries {
+  if (!values.batteryTotals) return selectFormBatteries(references);
+
+  const batteryTotals = readTotals(values);
+  const keptUses = getFormBatteryUses(values).filter(({ batteryId }) =>
+    includesBattery(references, batteryId),
+  );
+  const addedReference = references.find(({ batteryId }) => !includesBattery(keptUses, batteryId));
+  if (!addedReference) return { batteryUses: keptUses, batteryTotals };
+
+  const flightCount = batteryTotals.flightCount - sumBy(keptUses, (use) => use.flightCount);
+  if (flightCount < 1) return selectFormBatteries(references);
+  const minutes = Math.max(0, batteryTotals.totalMinutes - sumBy(keptUses, (use) => use.minutes));
+  return { batteryUses: [...keptUses, { ...addedReference, flightCount, minutes }], batteryTotals };
 }
 
 export function setBatteryFlightCount(

@@ -35,7 +35,7 @@ import { openCompanyRun } from '../company/company-routes';
 import { ConnectionNotice } from '../company/connection-notice';
 import { MemberGuard, type CompanyCopyProps } from '../company/member-guard';
 import { refreshCompanyQueries } from '../company/use-company-action';
-import { useCurrentDate } from '../maintenance/maintenance-queries';
+import { useCurrentDate } from '../../ui/use-current-time';
 import { useWindUnit } from '../profile/use-wind-unit';
 import { useCompanyAircraft } from './use-company-aircraft';
 

@@ -22,7 +22,7 @@ import { openCompanyAircraft } from '../company/company-routes';
 import { ConnectionNotice } from '../company/connection-notice';
 import { MemberGuard, type CompanyCopyProps } from '../company/member-guard';
 import { refreshCompanyQueries } from '../company/use-company-action';
-import { useCurrentDate } from '../maintenance/maintenance-queries';
+import { useCurrentDate } from '../../ui/use-current-time';
 
 function AircraftSection({
   title,

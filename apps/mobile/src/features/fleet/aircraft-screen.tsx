@@ -30,7 +30,8 @@ import { Notice } from '../../ui/status/notice';
 import { QueryContent } from '../../ui/status/query-content';
 import { DroneBatteriesSection } from './batteries/drone-batteries-section';
 import { syncBeforeExport } from '../../session/sync-before-export';
-import { useAircraftRecords, useCurrentDate } from '../maintenance/maintenance-queries';
+import { useCurrentDate } from '../../ui/use-current-time';
+import { useAircraftRecords } from '../maintenance/maintenance-queries';
 import { RecentlyDeletedLink } from '../maintenance/recently-deleted-link';
 import { useWindUnit } from '../profile/use-wind-unit';
 

@@ -10,8 +10,8 @@ import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { LinkedRunSection } from '../log-entry/linked-run-section';
-import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
 import { SwapCheckNotice, SwapCheckSection } from './swap-check-section';
+import { TimerAircraft } from './timer-aircraft';
 import { FirstFlightBatteries, TimerBatteries } from './timer-batteries';
 import { TimerButtons } from './timer-buttons';
 import { TimerDisplay } from './timer-display';
@@ -76,7 +76,7 @@ export function FlightTimerScreen(): ReactNode {
                 message="This timer isn't linked to the checklist you came from. Finish and log it first, then start a new one."
               />
             )}
-            <DroneAlertNotices droneId={(timer ?? newTimer)?.entry.droneId} />
+            <TimerAircraft droneId={(timer ?? newTimer)?.entry.droneId} />
             <Section isPadded>
               <TimerDisplay timer={timer} />
               {timer ? (

@@ -5,7 +5,6 @@ import {
   parseIncidentForm,
   type IncidentFormValues,
 } from '@drone-pilot/domain/incidents/incident-form';
-import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { OptionalDateTimeField } from '../../forms/date-field';
@@ -16,7 +15,7 @@ import { IdentifierField } from '../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Section } from '../../ui/layout/section';
 import { Notice } from '../../ui/status/notice';
-import { useCurrentTime } from '../../ui/use-current-time';
+import { useCurrentDate } from '../../ui/use-current-time';
 import { EventSections } from './event-sections';
 import { HarmSections } from './harm-sections';
 import { REPORT_TONES } from './report-tones';
@@ -29,7 +28,7 @@ interface IncidentFormProps {
 }
 
 export function IncidentForm({ recordId, draft, initialValues }: IncidentFormProps): ReactNode {
-  const currentDate = getLocalDate(useCurrentTime());
+  const currentDate = useCurrentDate();
   const form = useRecordForm({
     recordType: 'incident',
     recordId,

@@ -1,16 +1,16 @@
 import type { Incident } from '@drone-pilot/domain/incidents/incident';
 import { getReportStatus } from '@drone-pilot/domain/incidents/safety-report';
 import { joinDetails } from '@drone-pilot/domain/values/text';
-import { formatCalendarDate, getLocalDate } from '@drone-pilot/domain/values/time';
+import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
-import { useCurrentTime } from '../../ui/use-current-time';
+import { useCurrentDate } from '../../ui/use-current-time';
 import { openIncident } from './incident-route';
 import { REPORT_TONES } from './report-tones';
 
 export function IncidentRows({ incidents }: { incidents: Incident[] }): ReactNode {
-  const currentDate = getLocalDate(useCurrentTime());
+  const currentDate = useCurrentDate();
   return incidents.map((incident) => {
     const { state, text } = getReportStatus(incident, currentDate);
     return (

@@ -4,7 +4,6 @@ import {
   getReportStatus,
   isReportOutstanding,
 } from '@drone-pilot/domain/incidents/safety-report';
-import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { updateRecord } from '@drone-pilot/local-store/records/record-repository';
 import Check from 'lucide-react-native/icons/check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -16,7 +15,7 @@ import { Button } from '../../ui/controls/button';
 import { Section } from '../../ui/layout/section';
 import { Notice } from '../../ui/status/notice';
 import { Text } from '../../ui/text';
-import { useCurrentTime } from '../../ui/use-current-time';
+import { useCurrentDate } from '../../ui/use-current-time';
 import { REPORT_TONES } from './report-tones';
 
 const FILED_CONFIRMATION = {
@@ -27,7 +26,7 @@ const FILED_CONFIRMATION = {
 };
 
 export function ReportSection({ incident }: { incident: Incident }): ReactNode {
-  const currentDate = getLocalDate(useCurrentTime());
+  const currentDate = useCurrentDate();
   const status = getReportStatus(incident, currentDate);
   const filing = useLocalMutation("Couldn't save", async (store) => {
     if (!(await confirmAction(FILED_CONFIRMATION))) return;
@@ -43,7 +42,8 @@ export function ReportSection({ incident }: { incident: Incident }): ReactNode {
       <Text variant="caption" color="textMuted">
         Under Part 107, report within 10 calendar days: a serious injury, any loss of consciousness,
         or more than $500 of damage to property other than the drone. This app files nothing. The
-        NTSB has its own rules (49 CFR 830), which can require immediate notice.
+        NTSB has its own rules (49 CFR 830): notify it immediately of a death or a serious injury,
+        and of some other events.
       </Text>
       {isReportOutstanding(status) && (
         <>

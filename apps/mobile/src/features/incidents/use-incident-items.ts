@@ -1,12 +1,12 @@
 import { getReportStatus, isReportOutstanding } from '@drone-pilot/domain/incidents/safety-report';
 import { joinDetails } from '@drone-pilot/domain/values/text';
-import { formatCalendarDate, getLocalDate } from '@drone-pilot/domain/values/time';
+import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import { listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Siren from 'lucide-react-native/icons/siren';
 import { useLocalQuery } from '../../session/local-queries';
 import type { AttentionItem } from '../../ui/status/attention-row';
-import { useCurrentTime } from '../../ui/use-current-time';
+import { useCurrentDate } from '../../ui/use-current-time';
 import {
   INCIDENT_DRAFT_KEY_PREFIX,
   openIncident,
@@ -17,7 +17,7 @@ import { useIncidents } from './use-incidents';
 
 /** Lists Home's item for each FAA report that is or may be required, and is not marked as filed. */
 export function useReportItems(): AttentionItem[] {
-  const currentDate = getLocalDate(useCurrentTime());
+  const currentDate = useCurrentDate();
   return (useIncidents().data ?? []).flatMap((incident) => {
     const status = getReportStatus(incident, currentDate);
     if (!isReportOutstanding(status)) return [];

@@ -1,6 +1,6 @@
 import {
+  changeFormBatteries,
   getFormBatteryUses,
-  selectFormBatteries,
   setBatteryFlightCount,
 } from '@drone-pilot/domain/logbook/form-batteries';
 import { formatDuration } from '@drone-pilot/domain/values/duration';
@@ -36,7 +36,7 @@ export function BatteryFields({ form }: LogSectionProps): ReactNode {
         batteries={batteries}
         droneId={values.droneId}
         {...form.getFieldProps('batteryUses')}
-        onChange={(references) => updateValues(selectFormBatteries(references))}
+        onChange={(references) => updateValues(changeFormBatteries(values, references))}
       />
       {entryFlightCount > 1 &&
         uses.map(({ batteryId, name, flightCount, minutes }) => (

@@ -1,7 +1,6 @@
 import type { AircraftAlert } from '@drone-pilot/domain/fleet/aircraft-alert';
 import type { AircraftRecords } from '@drone-pilot/domain/maintenance/aircraft-report';
 import { computeAircraftStatus } from '@drone-pilot/domain/maintenance/aircraft-status';
-import { getLocalDate, MINUTE_MS } from '@drone-pilot/domain/values/time';
 import type { StoreTopic } from '@drone-pilot/local-store/local-store';
 import { findAircraftRecords } from '@drone-pilot/local-store/repositories/aircraft-repository';
 import { getFleetMaintenance } from '@drone-pilot/local-store/repositories/maintenance-repository';
@@ -9,7 +8,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { mapValues } from 'remeda';
 import { useLocalQuery } from '../../session/local-queries';
-import { useCurrentTime } from '../../ui/use-current-time';
+import { useCurrentDate } from '../../ui/use-current-time';
 
 const MAINTENANCE_TOPICS: StoreTopic[] = [
   'drone',
@@ -18,10 +17,6 @@ const MAINTENANCE_TOPICS: StoreTopic[] = [
   'defect',
   'serviceEntry',
 ];
-
-export function useCurrentDate(): string {
-  return getLocalDate(useCurrentTime(10 * MINUTE_MS));
-}
 
 export function useAircraftRecords(droneId: string): UseQueryResult<AircraftRecords | null> {
   return useLocalQuery([...MAINTENANCE_TOPICS, 'run', 'incident'], ['aircraft', droneId], (store) =>

@@ -17,7 +17,7 @@ import { MaintenanceFormLoader, type MaintenanceFormProps } from './maintenance-
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this task?',
-  message: 'Its service entries stay in the history.',
+  message: 'Its service entries stay in the history, but no longer list it as a task.',
   confirmLabel: 'Delete',
 };
 
