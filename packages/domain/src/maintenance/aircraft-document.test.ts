@@ -34,3 +34,7 @@ it.each(['21.5', 'Dec 30, 2026', 'May 1, 2028', '1.5 h over', 'Parts: Left arm']
 it("escapes the pilot's text", () => {
   expect(renderAircraftDocument(report, 'kt')).toContain('&#60;b&#62;Arm');
 });
+
+it("says that a deleted drone's totals omit its prior usage", () => {
+  expect(renderAircraftDocument({ ...report, drone: null }, 'kt')).toContain('logged flights only');
+});

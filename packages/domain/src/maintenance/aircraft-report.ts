@@ -91,6 +91,6 @@ function listDroneDetails(
 
 /** Returns why the aircraft is no longer offered in a picker, or null if it is. */
 export function describeRemoval({ drone }: AircraftReport): string | null {
-  if (!drone) return 'This drone was deleted. Its history is kept.';
+  if (!drone) return 'This drone was deleted. Its history is kept. Totals are logged flights only.';
   return drone.retired ? 'This drone is retired.' : null;
 }
