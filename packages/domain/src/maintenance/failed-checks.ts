@@ -1,6 +1,5 @@
 import type { ChecklistRun } from '../checklists/checklist-run';
-import { getSiteDate } from '../values/site-time';
-import { getLocalDate } from '../values/time';
+import { getRunDate } from '../checklists/run-details';
 import type { FailedCheck } from './aircraft-history';
 import { listFailedAircraftItems } from './checklist-items';
 
@@ -11,7 +10,6 @@ export function listFailedChecks(
   >,
 ): FailedCheck[] {
   const { id: runId, startedAt } = run;
-  const position = run.briefing?.position ?? run.areaPosition;
-  const date = position ? getSiteDate(startedAt, position) : getLocalDate(new Date(startedAt));
+  const date = getRunDate(run, startedAt);
   return listFailedAircraftItems(run).map((item) => ({ runId, date, startedAt, item }));
 }

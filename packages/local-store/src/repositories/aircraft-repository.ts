@@ -1,4 +1,3 @@
-import { getRunDate } from '@drone-pilot/domain/checklists/run-details';
 import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import {
   aircraftReferenceSchema,
@@ -8,7 +7,7 @@ import {
 import { createIncidentEvent } from '@drone-pilot/domain/incidents/incident-history';
 import type { FailedCheck } from '@drone-pilot/domain/maintenance/aircraft-history';
 import type { AircraftRecords } from '@drone-pilot/domain/maintenance/aircraft-report';
-import { listFailedAircraftItems } from '@drone-pilot/domain/maintenance/checklist-items';
+import { listFailedChecks } from '@drone-pilot/domain/maintenance/failed-checks';
 import { and, eq, isNotNull, notInArray } from 'drizzle-orm';
 import { sortBy, uniqueBy } from 'remeda';
 import type { LocalStore } from '../local-store';
@@ -26,14 +25,7 @@ async function readFailedChecks(executor: QueryExecutor, droneId: string): Promi
     .select({ id, startedAt, briefing, areaPosition, sections, answers })
     .from(runs)
     .where(and(eq(runs.droneId, droneId), eq(runs.outcome, 'noGo')));
-  return noGoRuns.flatMap((run) =>
-    listFailedAircraftItems(run).map((item) => ({
-      runId: run.id,
-      date: getRunDate(run, run.startedAt),
-      startedAt: run.startedAt,
-      item,
-    })),
-  );
+  return noGoRuns.flatMap(listFailedChecks);
 }
 
 async function readOrphanedReferences(executor: QueryExecutor): Promise<AircraftReference[]> {
