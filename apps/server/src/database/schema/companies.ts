@@ -114,6 +114,13 @@ export const noteVisibilities = pgTable(
   ],
 );
 
+/** The company runs that reached the server while their pilot was a past member. */
+export const withheldRuns = pgTable(
+  'withheld_runs',
+  { companyId, userId, runId: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.companyId, table.runId] })],
+);
+
 /** A company's latest decision about a pilot, until the pilot dismisses it. */
 export const companyNotices = pgTable(
   'company_notices',

@@ -2,7 +2,7 @@
 import type { CompanyLogFilter } from '@drone-pilot/domain/company/company-log';
 import { getPlanLapseDate } from '@drone-pilot/domain/company/plan-history';
 import { sharedFlightLogSchema } from '@drone-pilot/domain/logbook/shared-flight-log';
-import { and, eq, getTableColumns, gte, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import { keys, pick } from 'remeda';
 import { runs } from '../../../database/schema/checklists';
 import { memberships } from '../../../database/schema/companies';
@@ -10,6 +10,7 @@ import { logs } from '../../../database/schema/logs';
 import type { CompanyRow } from '../company-repository';
 import { PILOT_NAME_COLUMN } from '../membership/membership-repository';
 import { ARE_NOTES_WITHHELD } from '../membership/note-visibility-repository';
+import { IS_RUN_WITHHELD } from '../membership/withheld-run-repository';
 
 export const IS_MEMBER = sql<boolean>`${memberships.status} = 'active'`;
 
@@ -49,8 +50,8 @@ export function matchVisibleRuns(company: CompanyRow): SQL | undefined {
   return and(
     eq(runs.companyId, company.id),
     isNotNull(runs.completedAt),
-    // As with an entry's notes, what reaches the server after a leave is withheld.
-    or(IS_MEMBER, lte(runs.version, memberships.leaveSyncVersion)),
+    or(IS_MEMBER, isNotNull(memberships.leaveDate)),
+    not(IS_RUN_WITHHELD),
     planLapseDate ? lte(sql`${runs.completedAt}::date`, planLapseDate) : undefined,
   );
 }

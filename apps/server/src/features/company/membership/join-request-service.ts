@@ -22,6 +22,7 @@ import {
 import { recordNoteVisibilities } from './note-visibility-repository';
 import { deleteNotice } from './notice-repository';
 import { notifyPilot } from './notify-pilot';
+import { recordWithheldRuns } from './withheld-run-repository';
 
 export async function assertNoActiveMembership(
   executor: QueryExecutor,
@@ -112,6 +113,7 @@ export function approveJoinRequest(
       throw new ApiError(409, 'request_not_pending', `pilotId ${pilotId} has no pending request`);
     }
     await recordNoteVisibilities(transaction, key);
+    await recordWithheldRuns(transaction, key);
     await upsertMembership(transaction, key, {
       status: 'active',
       requestedAt: membership.requestedAt,

@@ -21,6 +21,7 @@ import {
 } from './membership-repository';
 import { recordNoteVisibilities } from './note-visibility-repository';
 import { notifyPilot } from './notify-pilot';
+import { recordWithheldRuns } from './withheld-run-repository';
 
 type LeaveResult = 'ended' | 'alreadyEnded' | 'neverActive';
 
@@ -54,6 +55,7 @@ async function endMembership(
   assertLeaveDate(leave);
   await assertUserOwnsNoCompany(transaction, key.pilotId);
   await recordNoteVisibilities(transaction, key);
+  await recordWithheldRuns(transaction, key);
   await saveLeave(transaction, key, leave);
   return 'ended';
 }

@@ -1,5 +1,6 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../../database/database';
+import type { runs } from '../../../database/schema/checklists';
 import { memberships, noteVisibilities } from '../../../database/schema/companies';
 import { logs } from '../../../database/schema/logs';
 import { matchMembership, type MembershipKey } from './membership-repository';
@@ -24,14 +25,16 @@ const RECORDED_IS_WITHHELD = sql`(
  * Compares server-assigned versions, so that a wrong device clock cannot reveal a past member's
  * notes. `updatedAt` only adds an edit that was made before a rejoin and synced after it.
  */
-const IS_SAVED_WITHOUT_MEMBERSHIP = sql`(
-  ${logs.version} > ${memberships.leaveSyncVersion}
-  and (${memberships.status} <> 'active' or ${logs.updatedAt} < ${memberships.decidedAt}))`;
+export function matchSavedWithoutMembership(table: typeof logs | typeof runs): SQL {
+  return sql`(
+    ${table.version} > ${memberships.leaveSyncVersion}
+    and (${memberships.status} <> 'active' or ${table.updatedAt} < ${memberships.decidedAt}))`;
+}
 
 /** Join `memberships` on MEMBERSHIP_JOIN_CONDITION. */
 export const ARE_NOTES_WITHHELD = sql<boolean>`(
   ${memberships.leaveDate} is not null and ${logs.notes} <> ''
-  and coalesce(${RECORDED_IS_WITHHELD}, ${IS_SAVED_WITHOUT_MEMBERSHIP}))`;
+  and coalesce(${RECORDED_IS_WITHHELD}, ${matchSavedWithoutMembership(logs)}))`;
 
 /**
  * Records whether the notes of each tagged entry are withheld now, which then holds for as long as

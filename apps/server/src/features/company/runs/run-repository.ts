@@ -10,11 +10,7 @@ import { runs } from '../../../database/schema/checklists';
 import { memberships } from '../../../database/schema/companies';
 import type { CompanyRow } from '../company-repository';
 import { matchVisibleRuns } from '../log/log-visibility';
-
-const MEMBERSHIP_JOIN_CONDITION = and(
-  eq(memberships.companyId, runs.companyId),
-  eq(memberships.userId, runs.userId),
-);
+import { RUN_MEMBERSHIP_JOIN_CONDITION } from '../membership/withheld-run-repository';
 
 type PilotRun = ChecklistRun & { pilotId: string };
 
@@ -35,7 +31,7 @@ export function listVisibleRuns(
   return database
     .select({ ...summaryColumns, areaPosition, outcome: runs.outcome, pilotId: runs.userId })
     .from(runs)
-    .innerJoin(memberships, MEMBERSHIP_JOIN_CONDITION)
+    .innerJoin(memberships, RUN_MEMBERSHIP_JOIN_CONDITION)
     .where(
       and(
         matchVisibleRuns(company),
@@ -57,7 +53,7 @@ async function listSharedRuns(
   const rows = await database
     .select(getTableColumns(runs))
     .from(runs)
-    .innerJoin(memberships, MEMBERSHIP_JOIN_CONDITION)
+    .innerJoin(memberships, RUN_MEMBERSHIP_JOIN_CONDITION)
     .where(and(matchVisibleRuns(company), condition))
     .orderBy(desc(runs.startedAt))
     .limit(COMPANY_RUN_PAGE_SIZE);

@@ -70,6 +70,19 @@ describe('a company run', () => {
   });
 });
 
+async function addRunBeforeRejoin() {
+  await company.leaveCompany(member);
+  const run = await company.addRun(member);
+  await company.addMember(member);
+  return run;
+}
+
+it('shows a run that was flown after a rejoin', async () => {
+  await addRunBeforeRejoin();
+  const { runId } = await company.addRun(member);
+  expect(await company.readAsOwner('/runs')).toMatchObject([{ id: runId }]);
+});
+
 const HIDDEN_RUN_FACTORIES = {
   'a personal run': () => company.addRun(member, undefined, null),
   'the run of a pending pilot': async () => {
@@ -80,6 +93,12 @@ const HIDDEN_RUN_FACTORIES = {
   'a run that synced after the leave': async () => {
     await company.leaveCompany(member);
     return company.addRun(member);
+  },
+  'a run that synced between a leave and a rejoin': addRunBeforeRejoin,
+  'a run that synced between a leave and a rejoin, after a second leave': async () => {
+    const run = await addRunBeforeRejoin();
+    await company.leaveCompany(member);
+    return run;
   },
   'a run after the plan lapsed': async () => {
     await company.lapsePlan('2027-01-02T12:00:00Z');
