@@ -41,7 +41,7 @@ it('takes a run of version 1 through the timer and the log to a second device', 
   await pressButton('Finish and log');
   await fillField('Location', 'North field');
   await saveForm();
-  await screen.findByLabelText('Share');
+  await screen.findByText('In your logbook');
   await waitForPush(device);
 
   relaunchApp(createTestDevice());

@@ -125,7 +125,7 @@ describe('after its flight is logged', () => {
   });
 
   it('shares the record with one tap', async () => {
-    await pressButton('Share');
+    await pressButton('Share record');
     await waitFor(() => expect(device.services.documents.sharePdf).toHaveBeenCalled());
   });
 });

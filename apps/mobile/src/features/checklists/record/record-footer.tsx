@@ -2,14 +2,14 @@ import type { ChecklistRun } from '@drone-pilot/domain/checklists/checklist-run'
 import { createRecheckRun, isRecheckOffered } from '@drone-pilot/domain/checklists/recheck';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { router } from 'expo-router';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useLocalMutation } from '../../../session/local-queries';
 import { Button } from '../../../ui/controls/button';
 import { useCurrentTime } from '../../../ui/use-current-time';
 import { StartTimerButton } from '../../flight-timer/start-timer-button';
 import { openLogEntry } from '../../log-entry/log-entry-route';
-import type { RecordSharing } from './share-record-section';
+import { ShareButton } from './share-record-section';
+import type { RecordSharing } from './use-record-sharing';
 
 interface RecordFooterProps {
   run: ChecklistRun;
@@ -35,13 +35,7 @@ export function RecordFooter({
     <>
       <StartTimerButton run={run} />
       {isLogged ? (
-        <Button
-          label={run.job ? 'Share report' : 'Share'}
-          icon={Share}
-          variant={variant}
-          isBusy={sharing.isSharing}
-          onPress={run.job ? sharing.shareReport : sharing.shareRecord}
-        />
+        <ShareButton sharing={sharing} variant={variant} />
       ) : (
         <Button
           label="Log this flight"

@@ -18,7 +18,8 @@ import { LoggedFlightsSection } from './logged-flights-section';
 import { RecordBriefingSection } from './record-briefing-section';
 import { RecordFooter } from './record-footer';
 import { ResultBanner } from './result-banner';
-import { ShareRecordSection, useRecordSharing } from './share-record-section';
+import { ShareRecordSection } from './share-record-section';
+import { useRecordSharing } from './use-record-sharing';
 
 interface RunRecordProps {
   run: ChecklistRun;
@@ -39,6 +40,7 @@ export function RunRecord({ run, isLinked }: RunRecordProps): ReactNode {
   );
   const { entries = [], rechecks = [] } = relationsQuery.data ?? {};
   const hasFooter = !isLinked && !relationsQuery.isPending;
+  const isLogged = entries.length > 0;
   const runPathname = isLinked ? '/linked-run' : '/runs/[id]';
   return (
     <>
@@ -48,7 +50,7 @@ export function RunRecord({ run, isLinked }: RunRecordProps): ReactNode {
           hasFooter && (
             <RecordFooter
               run={run}
-              isLogged={entries.length > 0}
+              isLogged={isLogged}
               isRechecked={rechecks.length > 0}
               sharing={sharing}
             />
@@ -74,16 +76,14 @@ export function RunRecord({ run, isLinked }: RunRecordProps): ReactNode {
             ))}
           </Section>
         )}
-        {!isLinked && entries.length > 0 && (
-          <LoggedFlightsSection runId={run.id} entries={entries} />
-        )}
+        {!isLinked && isLogged && <LoggedFlightsSection runId={run.id} entries={entries} />}
         <EarlierFailuresSection previousRunId={run.previousRunId} linkPathname={runPathname} />
         <Section title="Record">
           {listRunDetails(run).map((detail) => (
             <DetailRow key={detail.label} {...detail} />
           ))}
         </Section>
-        <ShareRecordSection sharing={sharing} />
+        <ShareRecordSection sharing={sharing} hasButton={!hasFooter || !isLogged} />
         {run.sections.map((section) => (
           <AnswerSection key={section.key} title={section.title} items={section.items} run={run} />
         ))}
