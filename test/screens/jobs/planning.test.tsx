@@ -16,7 +16,7 @@ import {
 } from '../airspace/map-actions';
 import { launchApp, relaunchApp } from '../launch-app';
 import { pickDate } from '../logbook/date-picker-actions';
-import { answerAlertsWith, fillField, pressButton, saveForm } from '../user-actions';
+import { answerAlertsWith, fillField, pressButton, pressControl, saveForm } from '../user-actions';
 import { addJob, buildCurrentAuthorization, createWindowFromNow, JOB_POSITION } from './job-device';
 
 let device;
@@ -111,6 +111,15 @@ it('shows the status of the next job on Home', async () => {
   expect(await screen.findByText(/^Don't fly here: TFR/)).toBeOnTheScreen();
 });
 
+it('says in the list that the NOTAMs of a saved site are unknown', async () => {
+  await addJob(device, { window: null });
+  launchApp(device, '/jobs');
+
+  await pressControl('tab', 'No date');
+
+  expect(await screen.findByText(/^Unknown: NOTAMs/)).toBeOnTheScreen();
+});
+
 describe('a NOTAM that arrives after the job was viewed', () => {
   beforeEach(async () => {
     device.setOnline(false);
@@ -134,6 +143,15 @@ describe('a NOTAM that arrives after the job was viewed', () => {
 
   it('is named on Home', async () => {
     expect(await screen.findByText(/^Worse since you last looked: .*01\/001/)).toBeOnTheScreen();
+  });
+
+  it('is named in the list of jobs', async () => {
+    await screen.findByText(/^Worse since/);
+
+    act(() => router.push('/jobs'));
+
+    await screen.findByRole('tab', { name: 'Upcoming' });
+    expect(await screen.findByText(/^Drone activity: NOTAM/)).toBeOnTheScreen();
   });
 
   it('leaves Home once the job is viewed again', async () => {

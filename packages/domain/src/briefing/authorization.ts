@@ -31,7 +31,9 @@ export function describeAuthorization(authorization: Authorization): string {
   return `${reference}, up to ${heightFt} ft, ${formatSiteWindow(window, position)}. Entered by the pilot.`;
 }
 
-/** Returns whether the pilot's authorization covered the site and time of `briefing`. */
+/** Returns whether the pilot's authorization covered the site of `briefing`, then or soon after. */
 export function isAuthorizationApplied(briefing: Briefing | null): boolean {
-  return briefing?.findings.some(({ isAuthorized }) => isAuthorized) ?? false;
+  return (briefing?.findings ?? []).some(
+    (finding) => finding.isAuthorized === true || finding.isAuthorizationPending === true,
+  );
 }

@@ -9,6 +9,7 @@ import {
 } from './briefing';
 import {
   AIRSPACE_STATUS_TONES,
+  describeOutrankedAuthorization,
   describeUnknownFindings,
   describeWeatherMinimums,
   getSiteStatus,
@@ -30,9 +31,11 @@ function renderBanner(toneStyle: string, headline: string, detail: string | null
 export function renderSiteStatus(briefing: Briefing): Html {
   const { airspaceStatus, headline } = getSiteStatus(briefing);
   const toneStyle = TONE_STYLES[AIRSPACE_STATUS_TONES[airspaceStatus]];
+  const authorizationText = describeOutrankedAuthorization(briefing);
   const weatherText = describeWeatherMinimums(briefing);
   return html`
     ${renderBanner(toneStyle, headline, describeUnknownFindings(briefing))}
+    ${authorizationText !== null && renderBanner(TONE_STYLES.accent, authorizationText, null)}
     ${weatherText !== null && renderBanner(TONE_STYLES.danger, weatherText, null)}
   `;
 }

@@ -61,6 +61,8 @@ const findingSchema = z.object({
   isInformational: z.boolean().optional(),
   /** The pilot's own authorization covers this controlled airspace. */
   isAuthorized: z.boolean().optional(),
+  /** The pilot's own authorization is for this controlled airspace, and its window opens soon. */
+  isAuthorizationPending: z.boolean().optional(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 

@@ -100,3 +100,8 @@ it.each([
   const window = { startsAt: '2027-01-09T20:00Z', endsAt };
   expect(formatSiteWindow(window, SITE_POSITION)).toBe(expectedText);
 });
+
+it('names both zones of a window across a daylight saving change', () => {
+  const window = { startsAt: '2027-11-07T08:00Z', endsAt: '2027-11-07T09:00Z' };
+  expect(formatSiteWindow(window, SITE_POSITION)).toBe('Sun, Nov 7, 1:00 AM PDT to 1:00 AM PST');
+});

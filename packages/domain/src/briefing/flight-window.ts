@@ -31,5 +31,9 @@ export function formatSiteWindow({ startsAt, endsAt }: StoredWindow, position: P
   const pattern = 'EEE, MMM d, h:mm a';
   const isOneDay = getSiteDate(startsAt, position) === getSiteDate(endsAt, position);
   const end = formatInSiteZone(endsAt, position, `${isOneDay ? 'h:mm a' : pattern} zzz`);
-  return `${formatInSiteZone(startsAt, position, pattern)} to ${end}`;
+  // The zone names differ across a daylight saving change.
+  const isOneZone =
+    formatInSiteZone(startsAt, position, 'zzz') === formatInSiteZone(endsAt, position, 'zzz');
+  const start = formatInSiteZone(startsAt, position, isOneZone ? pattern : `${pattern} zzz`);
+  return `${start} to ${end}`;
 }

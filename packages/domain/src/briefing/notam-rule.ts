@@ -144,8 +144,8 @@ export function listSiteNotamFindings(input: NotamInput): Finding[] {
 }
 
 /** Rates the notices beside those of `listSiteNotamFindings`, and the age of the report. */
-export function checkNotams(input: BriefingInput): Finding[] {
-  const { notams: report, currentTime } = input;
+export function checkNotams(input: NotamInput): Finding[] {
+  const { notams: report = null, currentTime } = input;
   const isCurrent =
     report !== null && !report.isFallback && !isNotamReportStale(report, currentTime);
   const gap = {

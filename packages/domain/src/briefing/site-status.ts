@@ -56,6 +56,12 @@ export function getSiteStatus({ siteStatus, findings }: SiteFindings): SiteStatu
   return siteStatus ?? computeSiteStatus(findings.filter(({ topic }) => topic === 'airspace'));
 }
 
+/** Returns the headline of the pilot's authorization if only unknown data outranks it, else null. */
+export function describeOutrankedAuthorization(briefing: SiteFindings): string | null {
+  if (getSiteStatus(briefing).airspaceStatus !== 'unknown') return null;
+  return briefing.findings.find(({ isAuthorized }) => isAuthorized)?.headline ?? null;
+}
+
 /** Names the unknown airspace findings, NOTAMs included. Returns null if there is none. */
 export function describeUnknownFindings({ findings }: SiteFindings): string | null {
   const titles = findings

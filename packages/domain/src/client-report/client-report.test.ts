@@ -6,8 +6,8 @@ import {
 } from '@drone-pilot/test/support/builders/airspace-builders';
 import {
   buildAirspace,
+  buildBriefingInput,
   buildGridMatch,
-  buildSiteInput,
 } from '@drone-pilot/test/support/builders/briefing-builders';
 import {
   buildAuthorization,
@@ -25,8 +25,13 @@ import { renderClientReport } from './client-report';
 
 const CURRENT_TIME = new Date(TEST_TIMESTAMP);
 
-function buildJobRun({ authorization = buildAuthorization(), job = buildJob() } = {}) {
-  const briefing = computeBriefing(buildSiteInput([buildGridMatch(200)], { authorization }));
+function buildJobRun({
+  authorization = buildAuthorization(),
+  job = buildJob(),
+  airspaceAgeMinutes = 0,
+} = {}) {
+  const airspace = buildAirspace([buildGridMatch(200)], airspaceAgeMinutes);
+  const briefing = computeBriefing(buildBriefingInput({ airspace, authorization }));
   const site = { briefing, areaPosition: null, metarSnapshot: 'KTST', defaultSiteName: 'Roof' };
   const run = { ...buildAnsweredRun(), job, authorization };
   return { ...completeRun(attachSite(run, site), CURRENT_TIME), id: 'run-1' };
@@ -54,6 +59,18 @@ it.each([
 
 it('does not ask for an authorization that the pilot has', () => {
   expect(renderReport()).not.toContain('Authorization needed');
+});
+
+it('shows the authorization beside stale TFRs', () => {
+  const run = buildJobRun({ airspaceAgeMinutes: 14 * 60 });
+  expect(renderReport({ run })).toMatch(/TFRs last checked.*Your authorization: up to 150 ft/s);
+});
+
+it('does not ask for an authorization that started soon after the checklist', () => {
+  const run = buildJobRun({
+    authorization: buildAuthorization({ window: buildStoredWindow(15, 120) }),
+  });
+  expect(renderReport({ run })).not.toMatch(/Authorization needed|Not applied/);
 });
 
 it('says that an expired authorization did not apply', () => {

@@ -1,6 +1,7 @@
 import type { AirspaceStatus, SiteStatus } from '@drone-pilot/domain/briefing/briefing';
 import {
   AIRSPACE_STATUS_TONES,
+  describeOutrankedAuthorization,
   describeUnknownFindings,
   describeWeatherMinimums,
   getSiteStatus,
@@ -90,6 +91,7 @@ export function SiteStatusBanner({
 }: SiteStatusBannerProps): ReactNode {
   const siteStatus = getSiteStatus(briefing);
   const details = listSiteNotamTitles(briefing).concat(describeUnknownFindings(briefing) ?? []);
+  const authorizationText = describeOutrankedAuthorization(briefing);
   const weatherText = describeWeatherMinimums(briefing);
   const weatherBanner = weatherText !== null && (
     <Banner airspaceStatus="restricted" headline={weatherText} />
@@ -102,6 +104,9 @@ export function SiteStatusBanner({
         <Banner airspaceStatus="unknown" headline="One moment. Reading the airspace…" />
       ) : (
         <Banner {...siteStatus} details={details} />
+      )}
+      {authorizationText !== null && (
+        <Banner airspaceStatus="authorized" headline={authorizationText} />
       )}
       {!isWeatherWorse && weatherBanner}
     </View>

@@ -1,8 +1,10 @@
 import { SAMPLE_DATA_LABEL } from '@drone-pilot/domain/api/data-source';
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
 import { formatSiteWindow, parseWindow } from '@drone-pilot/domain/briefing/flight-window';
+import { checkNotams } from '@drone-pilot/domain/briefing/notam-rule';
 import {
   AIRSPACE_STATUS_TONES,
+  describeOutrankedAuthorization,
   describeUnknownFindings,
   describeWeatherMinimums,
   getSiteStatus,
@@ -21,6 +23,7 @@ import { Text } from '../../ui/text';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { useSiteAirspace } from '../airspace/airspace-queries';
 import { openJob } from '../job-actions/job-routes';
+import { useCachedNotams } from '../notams/use-notams';
 import { useProfile } from '../profile/profile-context';
 import { useJobBaseline } from './job-baseline';
 
@@ -66,6 +69,7 @@ export function JobStatusRow({ job, briefing, isHiddenUnlessWorse }: JobStatusRo
   const weatherText = describeWeatherMinimums(briefing);
   const warningText = describeWarnings(briefing);
   const caveatText = joinDetails([
+    describeOutrankedAuthorization(briefing),
     describeUnknownFindings(briefing),
     briefing.hasSampleData && SAMPLE_DATA_LABEL,
   ]);
@@ -94,23 +98,27 @@ export function JobStatusRow({ job, briefing, isHiddenUnlessWorse }: JobStatusRo
   );
 }
 
-/** Uses the device's airspace alone, so that a long list makes no requests. */
+/** Uses only the airspace and NOTAMs on the device, so that a long list makes no requests. */
 export function JobAirspaceRow(props: Omit<JobStatusRowProps, 'briefing'>): ReactNode {
   const { job } = props;
   const currentTime = useCurrentTime(MINUTE_MS);
   const pilot = useProfile();
   const { data: airspace = null, isPending } = useSiteAirspace(job.position);
+  const notams = useCachedNotams(job.position);
   const assessment = useMemo(() => {
     if (isPending) return null;
     const { position, authorization } = job;
     const storedWindow = getBriefedWindow(job, currentTime);
     const window = storedWindow ? parseWindow(storedWindow) : undefined;
+    const input = { position, authorization, window, currentTime, pilot, airspace, notams };
+    const site = assessSite(input);
     return {
-      ...assessSite({ position, authorization, window, currentTime, pilot, airspace }),
+      ...site,
+      findings: [...site.findings, ...checkNotams(input)],
       hasSampleData: Object.values(airspace?.layers ?? {}).some(
         (layer) => layer?.source === 'sample',
       ),
     };
-  }, [job, currentTime, pilot, airspace, isPending]);
+  }, [job, currentTime, pilot, airspace, notams, isPending]);
   return <JobStatusRow {...props} briefing={assessment} />;
 }

@@ -16,6 +16,8 @@ export interface AreaReportOptions<Report> {
   path: string;
   /** Null disables the request. */
   position: Position | null;
+  /** `useAreaReport` only reads the cache, and makes no request. */
+  isCacheOnly?: boolean;
   parameters?: Record<string, number>;
   responseSchema: z.ZodType<Report>;
   timeoutMs: number;
@@ -88,7 +90,7 @@ export function useAreaReport<Report extends AreaReport>(
   const isOnline = useIsOnline();
   const { data, isError, errorUpdateCount, isPending, refetch } = useQuery({
     ...buildAreaReportQuery(session, options),
-    enabled: position !== null,
+    enabled: position !== null && !options.isCacheOnly,
     subscribed: useIsFocused(),
     refetchInterval: ({ state }) =>
       state.error || state.data?.isFallback ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS,

@@ -40,3 +40,8 @@ export function useNotams(position: Position | null, radiusNm?: number): NotamSt
   const isExpired = state.report !== null && isNotamReportStale(state.report, currentTime);
   return { ...state, isStale: state.hasRefreshFailed || isExpired };
 }
+
+/** Returns the report that the device has for `position`, without a request. */
+export function useCachedNotams(position: Position): NotamReport | null {
+  return useAreaReport({ ...getNotamOptions(position), isCacheOnly: true }).report;
+}

@@ -35,7 +35,13 @@ it.each([150, 300])('sets the height to the approved %i ft in a 200 ft cell', (h
 
 it.each([
   ['has expired', { window: buildStoredWindow(-120, -1) }, {}, 'covers only'],
-  ['has not started', { window: buildStoredWindow(1, 60) }, {}, 'covers only'],
+  ['starts in more than 2 hours', { window: buildStoredWindow(121, 180) }, {}, 'covers only'],
+  [
+    'starts during the flight',
+    { window: buildStoredWindow(30, 60) },
+    { window: buildWindow(20, 60) },
+    'covers only',
+  ],
   ['ends during the flight', {}, { window: buildWindow(60, 121) }, 'covers only'],
   ['is for a site 0.3 NM away', { position: { lat: 37.775, lon: -122.42 } }, {}, 'another site'],
   [
@@ -48,6 +54,19 @@ it.each([
   expect(assessWithAuthorization(authorization, input).findings[0]).toMatchObject({
     level: 'actionNeeded',
     detail: expect.stringContaining(expectedText),
+  });
+});
+
+it('says in the headline that the height is above the grid ceiling', () => {
+  expect(assessWithAuthorization({ heightFt: 300 }).siteStatus.headline).toContain(
+    '300 ft (above the pre-approved height)',
+  );
+});
+
+it('says to wait for an authorization that starts soon', () => {
+  expect(assessWithAuthorization({ window: buildStoredWindow(15, 60) }).siteStatus).toEqual({
+    airspaceStatus: 'authorizationRequired',
+    headline: 'Wait: your authorization starts at 10:15 AM PST, up to 150 ft',
   });
 });
 

@@ -2,11 +2,17 @@ import { isDeepEqual } from 'remeda';
 import { getGridCellIndex } from '../../airspace/grid';
 import { formatSiteTime } from '../../values/site-time';
 import { describeAuthorization, isSameSite, type Authorization } from '../authorization';
-import { getFlightWindow, type SiteInput } from '../briefing-input';
+import { getFlightWindow, LOOKAHEAD_MS, type SiteInput } from '../briefing-input';
 import { formatSiteWindow, parseWindow } from '../flight-window';
 import { INFORMATION, type SiteResult } from './site-check';
 
-/** Completes "Your authorization …". Returns null if `authorization` covers the flight. */
+/** A pilot runs the checklist before the window opens, in order to take off when it does. */
+function startsSoon({ window }: Authorization, input: SiteInput): boolean {
+  const leadTimeMs = Date.parse(window.startsAt) - input.currentTime.getTime();
+  return !input.window && leadTimeMs > 0 && leadTimeMs <= LOOKAHEAD_MS;
+}
+
+/** Completes "Your authorization …". Null if `authorization` covers the flight or starts soon. */
 function describeMismatch(
   authorization: Authorization,
   input: SiteInput,
@@ -20,7 +26,8 @@ function describeMismatch(
 
   const { startTime, endTime } = parseWindow(window);
   const flight = getFlightWindow(input);
-  return startTime <= flight.startTime && flight.endTime <= endTime
+  const coversFlight = startTime <= flight.startTime && flight.endTime <= endTime;
+  return coversFlight || startsSoon(authorization, input)
     ? null
     : `covers only ${formatSiteWindow(window, position)}`;
 }
@@ -44,19 +51,26 @@ export function applyAuthorization(
     return requirement && { ...requirement, detail: `${note} ${requirement.detail}` };
   }
 
-  const endText = formatSiteTime(window.endsAt, position, getFlightWindow(input).startTime);
+  const formatTime = (timestamp: string): string =>
+    formatSiteTime(timestamp, position, getFlightWindow(input).startTime);
+  const heightText = `up to ${heightFt} ft${isAboveCeiling ? ' (above the pre-approved height)' : ''}`;
   const sentences = [
     describeAuthorization(authorization),
     requirement && `${requirement.title}.`,
     isAboveCeiling && 'That height takes a manual FAA approval here, so check it.',
     'It lifts no other restriction.',
   ];
-  return {
-    ...INFORMATION,
-    isAuthorized: true,
+  const result = {
     title: 'Your authorization',
-    headline: `Your authorization: up to ${heightFt} ft until ${endText}`,
     detail: sentences.filter(Boolean).join(' '),
     altitudeLimitFt: heightFt,
   };
+  if (startsSoon(authorization, input)) {
+    const headline = `Wait: your authorization starts at ${formatTime(window.startsAt)}, ${heightText}`;
+    return (
+      requirement && { ...result, level: 'actionNeeded', isAuthorizationPending: true, headline }
+    );
+  }
+  const headline = `Your authorization: ${heightText} until ${formatTime(window.endsAt)}`;
+  return { ...result, ...INFORMATION, isAuthorized: true, headline };
 }

@@ -3,6 +3,7 @@ import { isAuthorizationApplied } from '@drone-pilot/domain/briefing/authorizati
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
 import {
   AIRSPACE_STATUS_TONES,
+  describeOutrankedAuthorization,
   describeUnknownFindings,
   describeWeatherMinimums,
   getSiteStatus,
@@ -75,6 +76,7 @@ function describeCaveats(briefing: Briefing): string {
   return joinDetails([
     briefing.hasSampleData && SAMPLE_DATA_LABEL,
     briefing.manualSiteName !== undefined && 'Site chosen manually',
+    describeOutrankedAuthorization(briefing),
     describeUnknownFindings(briefing),
   ]);
 }
