@@ -1,5 +1,13 @@
 import { expect, test } from '@playwright/test';
-import { fillField, openTab, pressButton, registerPilot, signInAs } from './page-actions';
+import { times } from 'remeda';
+import {
+  chooseCsvFile,
+  fillField,
+  openTab,
+  pressButton,
+  registerPilot,
+  signInAs,
+} from './page-actions';
 
 test('a timed flight survives a reload and is logged without typing', async ({ page }) => {
   await registerPilot(page);
@@ -39,6 +47,26 @@ test('a search narrows the logbook', async ({ page }) => {
   await fillField(page, 'Search flights', 'sunol quarry');
 
   await expect(page.getByRole('button', { name: /^Quarry survey, Sunol/ }).first()).toBeVisible();
+});
+
+test('a logbook behind a form loads no further page', async ({ page }) => {
+  const newerRows = times(120, (index) => `2026-03-07,Site ${index},1`);
+  await registerPilot(page);
+  await page.goto('/import');
+  await chooseCsvFile(
+    page,
+    ['Date,Site,Hours', '2020-01-01,Oldest site,1', ...newerRows].join('\n'),
+  );
+  await pressButton(page, 'Import 121 entries');
+  await pressButton(page, 'View logbook');
+
+  await page
+    .getByRole('button', { name: /^Site / })
+    .first()
+    .click();
+  await page.waitForTimeout(3000);
+
+  await expect(page.getByText('Oldest site')).toHaveCount(0);
 });
 
 test('a partly typed year does not filter the logbook', async ({ page }) => {

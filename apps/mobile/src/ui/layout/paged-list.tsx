@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { QueryContent } from '../status/query-content';
@@ -25,6 +26,10 @@ export function PagedList<Row extends { id: string }>({
   onRefresh,
 }: PagedListProps<Row>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
+  // In a browser, the rows of a hidden screen have no height, so its list is always at its end.
+  const canLoadPage = useIsFocused() && query.hasNextPage;
+  // Without cancelRefetch: false, this would discard a refetch of the loaded pages.
+  const loadNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false });
   return (
     <View style={[layoutStyles.fill, useColumnStyle()]}>
       <FlashList
@@ -33,10 +38,7 @@ export function PagedList<Row extends { id: string }>({
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={header}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
-        onEndReached={() => {
-          // Without cancelRefetch: false, this would discard a refetch of the loaded pages.
-          if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-        }}
+        onEndReached={canLoadPage ? loadNextPage : undefined}
         onEndReachedThreshold={2}
         // The default keeps the first visible row in place, which hides a new row above it.
         maintainVisibleContentPosition={{ disabled: true }}
