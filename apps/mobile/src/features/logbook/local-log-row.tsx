@@ -1,6 +1,6 @@
 import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-repository';
 import Tag from 'lucide-react-native/icons/tag';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -22,7 +22,11 @@ function CompanyTagLine({ companyId }: { companyId: string }): ReactNode {
 }
 
 /** One of the pilot's own entries. It shows its tag and sync status and opens for editing. */
-export function LocalLogRow({ entry }: { entry: LocalFlightLog }): ReactNode {
+export const LocalLogRow = memo(function LocalLogRow({
+  entry,
+}: {
+  entry: LocalFlightLog;
+}): ReactNode {
   return (
     <LogRow entry={entry} onPress={() => openLogEntry({ id: entry.id })}>
       {entry.companyId !== null && <CompanyTagLine companyId={entry.companyId} />}
@@ -33,4 +37,4 @@ export function LocalLogRow({ entry }: { entry: LocalFlightLog }): ReactNode {
       )}
     </LogRow>
   );
-}
+});

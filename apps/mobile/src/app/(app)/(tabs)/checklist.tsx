@@ -1,1 +1,4 @@
-export { ChecklistPickerScreen as default } from '../../../features/checklists/checklist-picker-screen';
+import { memo } from 'react';
+import { ChecklistPickerScreen } from '../../../features/checklists/checklist-picker-screen';
+
+export default memo(ChecklistPickerScreen);

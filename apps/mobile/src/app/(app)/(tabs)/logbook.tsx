@@ -1,1 +1,4 @@
-export { LogbookScreen as default } from '../../../features/logbook/logbook-screen';
+import { memo } from 'react';
+import { LogbookScreen } from '../../../features/logbook/logbook-screen';
+
+export default memo(LogbookScreen);

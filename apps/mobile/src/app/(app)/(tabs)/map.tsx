@@ -1,1 +1,4 @@
-export { MapScreen as default } from '../../../features/airspace/map-screen';
+import { memo } from 'react';
+import { MapScreen } from '../../../features/airspace/map-screen';
+
+export default memo(MapScreen);

@@ -1,1 +1,4 @@
-export { MoreScreen as default } from '../../../features/more/more-screen';
+import { memo } from 'react';
+import { MoreScreen } from '../../../features/more/more-screen';
+
+export default memo(MoreScreen);
