@@ -1,12 +1,13 @@
 import { supersedesServerState } from '@drone-pilot/domain/records/record-stamp';
 import { inheritFields } from '@drone-pilot/domain/sync/inherited-fields';
+import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import {
   getConflictState,
   type PullResponse,
   type SyncChange,
 } from '@drone-pilot/domain/sync/sync-protocol';
 import { eq } from 'drizzle-orm';
-import { entries, groupBy, partition, unique } from 'remeda';
+import { chunk, entries, groupBy, partition, unique } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { convertChangeToRow, type LocalChange } from '../records/change-conversion';
 import { readLocalChanges, writeChanges } from '../records/change-storage';
@@ -17,6 +18,11 @@ import {
 import { RECORD_TABLES } from '../records/record-tables';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { markFirstDownloadComplete, writeCheckpoint } from './sync-checkpoint';
+
+/** A batch is parsed within one frame, and the UI runs while SQLite stores it. */
+const BATCH_SIZE = 125;
+/** A run has about 20 times the size of an entry. */
+const RUN_BATCH_SIZE = 8;
 
 export function emitSyncEvents(store: LocalStore, changes: Pick<SyncChange, 'recordType'>[]): void {
   for (const topic of unique(changes.map((change) => change.recordType))) {
@@ -46,26 +52,38 @@ async function inheritRemoteFields(
     .where(eq(table.id, change.id));
 }
 
+/** All `changes` are of `recordType`. */
+async function mergeBatch(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  changes: SyncChange[],
+  currentTime: Date,
+): Promise<void> {
+  const ids = changes.map((change) => change.id);
+  const localChanges = await readLocalChanges(executor, recordType, ids);
+  const [losingChanges, winningChanges] = partition(changes, (change) =>
+    supersedesRemoteChange(localChanges.get(change.id), change),
+  );
+  for (const change of losingChanges) {
+    await inheritRemoteFields(executor, localChanges.get(change.id), change);
+  }
+  // The server keeps a synced edit, but this device has the only copy of an unsynced one.
+  const unsyncedChanges = winningChanges
+    .flatMap((change) => localChanges.get(change.id) ?? [])
+    .filter(({ syncStatus }) => syncStatus !== 'synced');
+  await keepEarlierVersions(executor, unsyncedChanges, currentTime);
+  await writeChanges(executor, recordType, winningChanges, 'synced', localChanges);
+}
+
 async function mergeRemoteChanges(
   executor: QueryExecutor,
   changes: SyncChange[],
   currentTime: Date,
 ): Promise<void> {
   for (const [recordType, group] of entries(groupBy(changes, (change) => change.recordType))) {
-    const ids = group.map((change) => change.id);
-    const localChanges = await readLocalChanges(executor, recordType, ids);
-    const [losingChanges, winningChanges] = partition(group, (change) =>
-      supersedesRemoteChange(localChanges.get(change.id), change),
-    );
-    for (const change of losingChanges) {
-      await inheritRemoteFields(executor, localChanges.get(change.id), change);
+    for (const batch of chunk(group, recordType === 'run' ? RUN_BATCH_SIZE : BATCH_SIZE)) {
+      await mergeBatch(executor, recordType, batch, currentTime);
     }
-    // The server keeps a synced edit, but this device has the only copy of an unsynced one.
-    const unsyncedChanges = winningChanges
-      .flatMap((change) => localChanges.get(change.id) ?? [])
-      .filter(({ syncStatus }) => syncStatus !== 'synced');
-    await keepEarlierVersions(executor, unsyncedChanges, currentTime);
-    await writeChanges(executor, recordType, winningChanges, 'synced', localChanges);
   }
 }
 

@@ -1,4 +1,5 @@
 import { ApiError } from '@drone-pilot/domain/api/api-error';
+import { MAX_PAGE_VERSION_COUNT } from '@drone-pilot/domain/sync/size-limits';
 import {
   EPOCH_MISMATCH_CODE,
   separateInheritedValues,
@@ -11,9 +12,6 @@ import { readEarlierVersions } from './earlier-version-repository';
 import { findPageEnd } from './size-repository';
 import { assertCurrentEpoch } from './sync-epoch';
 import { findSyncHead } from './sync-head-repository';
-
-/** A page spans at most this many versions, so it holds at most this many rows. */
-const MAX_PAGE_VERSION_COUNT = 1000;
 
 export async function pullChanges(database: Database, request: PullRequest): Promise<PullResponse> {
   const { userId, recordTypes } = request;
