@@ -11,6 +11,7 @@ import {
   getBatteryStatistics,
   listBatteries,
   listBatteriesWithStatistics,
+  listDroneBatteries,
 } from './battery-repository';
 
 /** Each entry is flown on Pack 1 unless it says otherwise. */
@@ -52,6 +53,19 @@ it('sums one battery without the other batteries of its entries', async () => {
     flightCount: 1,
     totalMinutes: 20,
   });
+});
+
+it("sums only a drone's batteries, including their flights on other drones", async () => {
+  const [droneId, otherDroneId] = [crypto.randomUUID(), crypto.randomUUID()];
+  const { store } = await openStoreWithEntries([
+    { droneId },
+    { droneId: otherDroneId, batteryUses: [buildBatteryUse(1), buildBatteryUse(2)] },
+  ]);
+  await saveRecord(store, 'battery', getBatteryId(2), buildBattery({ droneIds: [otherDroneId] }));
+
+  expect(await listDroneBatteries(store, droneId)).toMatchObject([
+    { id: getBatteryId(1), flightCount: 2 },
+  ]);
 });
 
 it('excludes a deleted entry', async () => {

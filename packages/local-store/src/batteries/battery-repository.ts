@@ -1,17 +1,24 @@
-import { sortBatteries, type Battery } from '@drone-pilot/domain/batteries/battery';
+import {
+  listFittingBatteries,
+  sortBatteries,
+  type Battery,
+} from '@drone-pilot/domain/batteries/battery';
 import {
   EMPTY_BATTERY_STATISTICS,
   type BatteryStatistics,
   type BatteryWithStatistics,
 } from '@drone-pilot/domain/batteries/battery-statistics';
 import type { FlightLogFields } from '@drone-pilot/domain/logbook/flight-log';
-import { and, desc, eq, max, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, ne, sql, type SQL } from 'drizzle-orm';
 import { indexBy } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { batteries } from '../schema/batteries';
 import { logs } from '../schema/logs';
 
 const HAS_BATTERY_USES = and(eq(logs.isSimulator, false), ne(logs.batteryUses, []));
+const USED_BATTERY_ID = sql<string>`battery_use.value ->> 'batteryId'`;
+
+type StatisticsById = Partial<Record<string, BatteryStatistics>>;
 
 /** Lists every battery, including retired ones, by name. */
 export async function listBatteries(store: LocalStore): Promise<Battery[]> {
@@ -21,39 +28,55 @@ export async function listBatteries(store: LocalStore): Promise<Battery[]> {
 }
 
 /**
- * Sums the uses in the real entries that meet `entryCondition`, by battery ID. A use counts for no
+ * Sums the uses in real entries that meet `condition`, by battery ID. A use counts for no
  * more than its entry, which an app version without batteries can have shortened.
  */
-async function sumBatteryUses(
-  store: LocalStore,
-  entryCondition?: SQL,
-): Promise<Partial<Record<string, BatteryStatistics>>> {
-  const id = sql<string>`battery_use.value ->> 'batteryId'`;
+async function sumBatteryUses(store: LocalStore, condition?: SQL): Promise<StatisticsById> {
   const rows = await store.database.runQuery((executor) =>
     executor
       .select({
-        id,
+        id: USED_BATTERY_ID,
         flightCount: sql<number>`sum(min(battery_use.value ->> 'flightCount', ${logs.flightCount}))`,
         totalMinutes: sql<number>`sum(min(battery_use.value ->> 'minutes', ${logs.totalMinutes}))`,
         lastUseDate: max(logs.date),
       })
       .from(logs)
       .crossJoin(sql`json_each(${logs.batteryUses}) as battery_use`)
-      .where(and(HAS_BATTERY_USES, entryCondition))
-      .groupBy(id),
+      .where(and(HAS_BATTERY_USES, condition))
+      .groupBy(USED_BATTERY_ID),
   );
   return indexBy(rows, (row) => row.id);
+}
+
+function addStatistics(
+  listedBatteries: Battery[],
+  statisticsById: StatisticsById,
+): BatteryWithStatistics[] {
+  return listedBatteries.map((battery) => ({
+    ...battery,
+    ...(statisticsById[battery.id] ?? EMPTY_BATTERY_STATISTICS),
+  }));
 }
 
 /** Like `listBatteries`, with the figures of each. */
 export async function listBatteriesWithStatistics(
   store: LocalStore,
 ): Promise<BatteryWithStatistics[]> {
-  const statisticsById = await sumBatteryUses(store);
-  return (await listBatteries(store)).map((battery) => ({
-    ...battery,
-    ...(statisticsById[battery.id] ?? EMPTY_BATTERY_STATISTICS),
-  }));
+  return addStatistics(await listBatteries(store), await sumBatteryUses(store));
+}
+
+/** Lists the batteries in service that fit `droneId`, with the figures of each. */
+export async function listDroneBatteries(
+  store: LocalStore,
+  droneId: string,
+): Promise<BatteryWithStatistics[]> {
+  const fittingBatteries = listFittingBatteries(await listBatteries(store), droneId);
+  if (fittingBatteries.length === 0) return [];
+  const condition = inArray(
+    USED_BATTERY_ID,
+    fittingBatteries.map(({ id }) => id),
+  );
+  return addStatistics(fittingBatteries, await sumBatteryUses(store, condition));
 }
 
 /** It parses only the entries that contain `batteryId`, so a write hardly waits behind it. */

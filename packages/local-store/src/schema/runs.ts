@@ -49,5 +49,6 @@ export const runs = sqliteTable(
     index('runs_page').on(table.completedAt, table.id),
     index('runs_previous').on(table.previousRunId),
     index('runs_job').on(table.jobId),
+    index('runs_drone').on(table.droneId, table.outcome),
   ],
 );

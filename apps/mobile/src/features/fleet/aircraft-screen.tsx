@@ -1,4 +1,3 @@
-import { listFittingBatteries } from '@drone-pilot/domain/batteries/battery';
 import { renderAircraftDocument } from '@drone-pilot/domain/maintenance/aircraft-document';
 import type { HistoryEvent, HistoryKind } from '@drone-pilot/domain/maintenance/aircraft-history';
 import {
@@ -6,7 +5,7 @@ import {
   describeRemoval,
   type AircraftRecords,
 } from '@drone-pilot/domain/maintenance/aircraft-report';
-import { listBatteriesWithStatistics } from '@drone-pilot/local-store/batteries/battery-repository';
+import { listDroneBatteries } from '@drone-pilot/local-store/batteries/battery-repository';
 import { findAircraftRecords } from '@drone-pilot/local-store/repositories/aircraft-repository';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -66,9 +65,7 @@ function AircraftPage({ records }: { records: AircraftRecords }): ReactNode {
   const sharing = useLocalMutation("Couldn't share the record", async (store) => {
     if (!(await syncBeforeExport(session))) return;
     const syncedRecords = (await findAircraftRecords(store, droneId)) ?? records;
-    const batteries = isInFleet
-      ? listFittingBatteries(await listBatteriesWithStatistics(store), droneId)
-      : [];
+    const batteries = isInFleet ? await listDroneBatteries(store, droneId) : [];
     await documents.sharePdf(
       `aircraft-${report.currentDate}.pdf`,
       renderAircraftDocument(

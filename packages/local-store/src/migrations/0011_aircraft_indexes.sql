@@ -1,0 +1,1 @@
+CREATE INDEX `runs_drone` ON `runs` (`drone_id`,`outcome`);
