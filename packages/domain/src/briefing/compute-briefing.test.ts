@@ -171,3 +171,14 @@ describe.each([
     expect(altitudeLimit.isUncertain).toBe(expectedIsUncertain);
   });
 });
+
+it('cites no section of Part 107 to a recreational pilot', () => {
+  fc.assert(
+    fc.property(inputArbitrary, (input) => {
+      const { findings } = computeBriefing(
+        setPath(input, ['pilot', 'pilotCategory'], 'recreational'),
+      );
+      expect(findings.filter(({ regulation }) => regulation.includes('107'))).toEqual([]);
+    }),
+  );
+});

@@ -7,6 +7,7 @@ import {
   type BriefingInput,
   type BriefingRule,
 } from './briefing-input';
+import { applyPilotCitations } from './citations';
 import { checkDaylight } from './daylight-rule';
 import { checkRegistration, checkTraining } from './document-rules';
 import { checkForecast } from './forecast-rule';
@@ -52,7 +53,8 @@ function hasSampleData({ weather, siteForecast, notams, airspace }: BriefingInpu
 
 export function computeBriefing(input: BriefingInput): Briefing {
   const site = assessSite(input);
-  const findings = [...site.findings, ...listRules(input).flatMap((checkRule) => checkRule(input))];
+  const ruleFindings = listRules(input).flatMap((checkRule) => checkRule(input));
+  const findings = [...site.findings, ...applyPilotCitations(ruleFindings, input)];
   const hasUnknownInput =
     site.altitudeLimit.isUncertain ||
     findings.some(({ topic, level }) => topic === 'visibility' && level === 'unknown');

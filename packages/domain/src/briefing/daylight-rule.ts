@@ -9,6 +9,7 @@ import {
   type Assessment,
   type SiteInput,
 } from './briefing-input';
+import { RECREATIONAL_STATUTE } from './citations';
 
 // suncalc's altitude includes 0.48° of refraction. The geometric angles are -0.833° and -6°.
 const SUNSET_ALTITUDE_DEGREES = -0.35;
@@ -25,7 +26,7 @@ const NIGHT_RULES = {
     lightingText: 'anti-collision lighting visible for 3 SM',
   },
   recreational: {
-    regulation: '49 USC 44809',
+    regulation: RECREATIONAL_STATUTE,
     lightingText: "the lights in your community organization's guidelines",
   },
 };

@@ -1,6 +1,5 @@
+import { RECREATIONAL_STATUTE } from '../briefing/citations';
 import type { ChecklistItem, ChecklistTemplate } from './checklist-template';
-
-const RECREATIONAL_STATUTE = '49 USC 44809';
 
 /** By item key. Part 107 does not bind a recreational pilot, so no other item cites a rule. */
 const RECREATIONAL_WORDING: Record<string, Partial<ChecklistItem>> = {

@@ -32,6 +32,8 @@ it.each([
   ['visibility', 'unknown', ['neutral']],
   ['weather', 'actionNeeded', ['warning']],
   ['weather', 'caution', []],
+  ['documents', 'actionNeeded', ['warning']],
+  ['documents', 'caution', []],
   ['documents', 'unknown', []],
 ])('with a %s finding that is %s, lists the tones %j', (topic, level, expectedTones) => {
   const briefing = buildBriefing('nothingFound', [{ topic, level, title: 'Title' }]);

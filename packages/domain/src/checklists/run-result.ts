@@ -48,6 +48,13 @@ function listWeatherConditions({
   return conditions;
 }
 
+/** A date that was never entered is an unknown finding, and no condition. */
+function listDocumentConditions(briefing: Briefing | null): UnresolvedCondition[] {
+  return (briefing?.findings ?? [])
+    .filter(({ topic, level }) => topic === 'documents' && level === 'actionNeeded')
+    .map(({ detail }) => ({ tone: 'warning', text: detail }));
+}
+
 /** A task that is only due soon needs no action before this flight. */
 function listAircraftConditions(alerts: AircraftAlert[]): UnresolvedCondition[] {
   return alerts
@@ -59,8 +66,8 @@ function listAircraftConditions(alerts: AircraftAlert[]): UnresolvedCondition[] 
 }
 
 /**
- * Lists the restrictions, weather hazards, aircraft alerts and unknowns at the completion of `run`,
- * most severe first. They never change its outcome, and are shown wherever that is.
+ * Lists the restrictions, weather hazards, aircraft alerts, invalid documents and unknowns at the
+ * completion of `run`, most severe first. They never change its outcome, and are shown beside it.
  */
 export function listUnresolvedConditions(
   run: Pick<ChecklistRunFields, 'outcome' | 'briefing' | 'metarSnapshot' | 'aircraftAlerts'>,
@@ -70,6 +77,7 @@ export function listUnresolvedConditions(
     ...listAircraftConditions(run.aircraftAlerts),
     ...listSiteConditions(run.briefing),
     ...listWeatherConditions(run),
+    ...listDocumentConditions(run.briefing),
   ];
   return sortBy(conditions, ({ tone }) => CONDITION_TONES.indexOf(tone));
 }

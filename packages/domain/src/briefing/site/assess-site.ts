@@ -5,6 +5,7 @@ import { getCoverageWarning } from '../../airspace/coverage/data-coverage';
 import { computeAltitudeLimit } from '../altitude-limit';
 import { FINDING_LEVELS, isEmptyFinding, type Briefing, type Finding } from '../briefing';
 import type { SiteInput } from '../briefing-input';
+import { applyPilotCitations } from '../citations';
 import { serializeWindow } from '../flight-window';
 import { listSiteNotamFindings, type NotamInput } from '../notam-rule';
 import { computeSiteStatus } from '../site-status';
@@ -83,7 +84,7 @@ export function assessSite(input: NotamInput): SiteAssessment {
     position: input.position,
     window: input.window && serializeWindow(input.window),
     siteStatus: computeSiteStatus(findings),
-    findings,
+    findings: applyPilotCitations(findings, input),
     altitudeLimit: computeAltitudeLimit(findings, hasUnknownInput),
   };
 }
