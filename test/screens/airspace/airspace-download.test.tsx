@@ -7,9 +7,11 @@ import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import { AIRSPACE_DATABASE_NAME } from '@drone-pilot/local-store/airspace/airspace-store';
 import * as serialization from '@drone-pilot/mobile/src/features/airspace/serialize-features';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
 import type { TestDevice } from '../test-device';
 import { pressButton } from '../user-actions';
+import { createLocatedDevice } from '../weather/located-device';
 import {
   createDeviceWithAirspace,
   getSourceValues,
@@ -73,6 +75,16 @@ describe('the first download', () => {
     await launchMap(device);
 
     expect(await screen.findByText(/^Saving airspace for offline use: [1-9]\d%/)).toBeOnTheScreen();
+    resumeDownload();
+  });
+
+  it('shows its progress on Home', async () => {
+    const device = await createLocatedDevice();
+    const resumeDownload = pauseFriaDownload(device);
+
+    launchApp(device);
+
+    expect(await screen.findByText(/^Saving airspace for offline use/)).toBeOnTheScreen();
     resumeDownload();
   });
 

@@ -80,7 +80,7 @@ export function InteractiveMap({
         onViewportChange={handleViewportChange}
         onPress={(position) => onPress(position, viewport?.zoom ?? MAX_ZOOM)}
       />
-      <MapTopBar onSelectPlace={onSelectPlace}>
+      <MapTopBar hasPin={pinPosition !== null} onSelectPlace={onSelectPlace}>
         {/* Here, banners could cover the selected point. */}
         {!selectedPoint && (
           <>

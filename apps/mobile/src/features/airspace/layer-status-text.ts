@@ -16,7 +16,7 @@ function joinLayerLabels(layers: AirspaceLayer[]): string {
   return layers.map((layer) => LAYER_LABELS[layer]).join(', ');
 }
 
-function listMissingLayers(statuses: LayerStatuses): AirspaceLayer[] {
+export function listMissingLayers(statuses: LayerStatuses): AirspaceLayer[] {
   return AIRSPACE_LAYERS.filter((layer) => statuses[layer] === null);
 }
 

@@ -7,13 +7,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { Notice } from '../../ui/status/notice';
-import { ProgressBar } from '../../ui/status/progress-bar';
-import { Section } from '../../ui/layout/section';
-import { Text } from '../../ui/text';
 import { UnknownNotice } from '../../ui/status/unknown-notice';
 import { AirspaceDataNotices } from './airspace-data-notices';
 import { useAirspaceDownload } from './airspace-provider';
 import { useLayerStatuses, useTextOnlyTfrs } from './airspace-queries';
+import { AirspaceProgress } from './download-progress';
 import { LAYER_GROUP_LABELS } from './layer-groups';
 import { describeSavedData } from './layer-status-text';
 import type { LayerVisibility } from './use-layer-visibility';
@@ -30,15 +28,7 @@ function DownloadBanner({ statuses }: { statuses: LayerStatuses }): ReactNode {
       <Notice tone="neutral" icon={WifiOff} message={`Offline. ${describeSavedData(statuses)}`} />
     );
   }
-  if (progress) {
-    const fraction = progress.storedChunkCount / progress.totalChunkCount;
-    return (
-      <Section isPadded>
-        <Text variant="label">{`Saving airspace for offline use: ${Math.round(fraction * 100)}%`}</Text>
-        <ProgressBar label="Airspace download" fraction={fraction} />
-      </Section>
-    );
-  }
+  if (progress) return <AirspaceProgress progress={progress} />;
   if (!hasFailed) return null;
   return (
     <Notice

@@ -9,6 +9,7 @@ import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
 import { useSiteAirspace } from '../airspace/airspace-queries';
+import { MissingAirspaceProgress } from '../airspace/download-progress';
 import type { Site } from '../location/use-current-site';
 import { openBriefing } from './briefing-route';
 import { FindingLine } from './finding-line';
@@ -29,6 +30,7 @@ export function BriefingCard({ site }: { site: Site }): ReactNode {
     <Touchable onPress={() => openBriefing(briefing)} style={styles.card}>
       <SiteLine position={briefing.position} hasSampleData={briefing.hasSampleData} />
       <SiteStatusBanner briefing={briefing} isLoading={isLoading} />
+      <MissingAirspaceProgress />
       <Section>
         <SiteFigures briefing={briefing} drone={selectedDrone} />
         <View style={styles.reasons}>

@@ -6,6 +6,7 @@ import { SiteStatusBanner } from '../../components/briefing/site-status-banner';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { useSiteAirspace } from '../airspace/airspace-queries';
+import { MissingAirspaceProgress } from '../airspace/download-progress';
 import { WindowPicker } from '../forecast/window-picker';
 import { WindowWarnings } from '../forecast/window-warnings';
 import { useSiteName } from '../search/use-site-name';
@@ -39,6 +40,7 @@ export function SiteOverview({
       </View>
       <WindowPicker position={position} window={window} onChange={setBriefingWindow} />
       <SiteStatusBanner briefing={briefing} isLoading={isLoading} />
+      <MissingAirspaceProgress />
       <WindowWarnings briefing={briefing} />
       <Section>
         <SiteFigures briefing={briefing} drone={drone} />

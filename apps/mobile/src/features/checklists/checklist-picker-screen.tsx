@@ -101,16 +101,13 @@ export function ChecklistPickerScreen(): ReactNode {
         </>
       }
     >
-      <Section>
-        {runsInProgress.map((run) => (
-          <RunRow key={run.id} run={run} />
-        ))}
-        <ListRow
-          icon={ClipboardList}
-          title="Past checklists"
-          onPress={() => router.push('/runs')}
-        />
-      </Section>
+      {runsInProgress.length > 0 && (
+        <Section>
+          {runsInProgress.map((run) => (
+            <RunRow key={run.id} run={run} />
+          ))}
+        </Section>
+      )}
       {companyCopy && (
         <CompanyPickerSection
           copy={companyCopy}
@@ -168,6 +165,11 @@ export function ChecklistPickerScreen(): ReactNode {
         ))}
       </Section>
       <Section>
+        <ListRow
+          icon={ClipboardList}
+          title="Past checklists"
+          onPress={() => router.push('/runs')}
+        />
         <ListRow
           icon={ListPlus}
           title="Your own items"
