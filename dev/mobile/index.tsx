@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { FakeGoogleSignInButton } from './fake-google-sign-in-button';
+import { createSampleSiteServices } from './sample-site';
 
 /** The server runs on Metro's host. An exported web app has no Metro, and the server serves it. */
 function getApiUrl(): string {
@@ -14,8 +15,10 @@ function getApiUrl(): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
+const deviceServices = createDeviceServices();
 const services = {
-  ...createDeviceServices(),
+  ...deviceServices,
+  ...createSampleSiteServices(deviceServices.location),
   apiUrl: getApiUrl(),
   basemapUrl: process.env.EXPO_PUBLIC_BASEMAP_URL,
   GoogleSignInButton: FakeGoogleSignInButton,

@@ -92,6 +92,8 @@ export interface AppServices extends DeviceServices {
   basemapUrl?: string;
   /** Receives the errors that the root error boundary catches. */
   reportCrash?: (error: Error) => void;
+  /** Rendered above the content of Home. */
+  HomeHeader?: ComponentType;
   GoogleSignInButton: ComponentType<GoogleSignInButtonProps>;
 }
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAppServices } from '../../app-services';
 import { useUserSession } from '../../session/user-session';
 import { Screen } from '../../ui/layout/screen';
 import { BriefingCard } from '../briefing/briefing-card';
@@ -17,6 +18,7 @@ import { StartChecklistButton } from './start-checklist-button';
 import { TotalsCard } from './totals-card';
 
 export function HomeScreen(): ReactNode {
+  const { HomeHeader } = useAppServices();
   const { syncScheduler } = useUserSession();
   const refreshBriefing = useBriefingRefresh();
   const { site, weatherSite } = useCurrentSite();
@@ -27,6 +29,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => Promise.all([syncScheduler.requestSync(), refreshBriefing()])}
       footer={<StartChecklistButton position={site?.position ?? null} />}
     >
+      {HomeHeader && <HomeHeader />}
       <SiteChooser />
       {site && <BriefingCard site={site} />}
       <AttentionSection />
