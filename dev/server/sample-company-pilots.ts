@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
-import type { ChecklistRunFields } from '@drone-pilot/domain/checklists/checklist-run';
 import { addCustomItems } from '@drone-pilot/domain/checklists/custom-item';
-import { listItems } from '@drone-pilot/domain/checklists/run-progress';
 import {
   completeRun,
   createRun,
-  setRiskRating,
   updateAnswer,
 } from '@drone-pilot/domain/checklists/run-transitions';
 import { getDroneDetails } from '@drone-pilot/domain/logbook/fleet-link';
@@ -17,6 +14,7 @@ import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
 import { MEMBER_ACCOUNT_NAME, OWNER_ACCOUNT_NAME } from './fakes/fake-google';
 import type { SampleCompanyFleet } from './sample-company-fleet';
+import { passAllItems } from './sample-run';
 
 interface SamplePilot {
   name: string;
@@ -38,14 +36,6 @@ export const SAMPLE_PILOTS: SamplePilot[] = [
 
 const SITE_NAMES = ['Substation, Hayward', 'Levee survey, Rio Vista', 'Stockpiles, Richmond'];
 const FLYING_DAY_COUNT = 180;
-
-function passAllItems(run: ChecklistRunFields): ChecklistRunFields {
-  return listItems(run).reduce(
-    (answeredRun, { key }) =>
-      updateAnswer(answeredRun, key, { result: 'pass', answeredAt: run.startedAt }),
-    setRiskRating(run, { severity: 2, likelihood: 2 }),
-  );
-}
 
 /** Returns the profile, the tagged entries and the company runs of `pilot`. */
 export function createPilotChanges(

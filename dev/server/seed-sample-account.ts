@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
+import { createCustomItemForm } from '@drone-pilot/domain/checklists/custom-item';
+import { completeRun, createRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { getAircraftReference } from '@drone-pilot/domain/fleet/aircraft-reference';
-import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
+import { droneFieldsSchema, type Drone } from '@drone-pilot/domain/fleet/drone';
+import { PROFILE_ID, profileFieldsSchema } from '@drone-pilot/domain/profile/profile';
 import type { RecordFields, RecordType } from '@drone-pilot/domain/sync/record-types';
 import { SYNC_PROTOCOL_VERSION, type SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
@@ -15,6 +19,7 @@ import {
 } from './sample-batteries-and-incident';
 import { createSampleJob } from './sample-job';
 import { createSampleMaintenance } from './sample-maintenance';
+import { passAllItems } from './sample-run';
 
 const CERTIFICATE_NUMBER = '0000000';
 
@@ -50,21 +55,42 @@ const SAMPLE_FLEET = [
   },
 ];
 const FLIGHTS_PER_DRONE = 18;
+const TRAINING_AGE_MS = 300 * DAY_MS;
 
 function createSampleChanges(currentTime: Date): SyncChange[] {
   function createChange(recordType: RecordType, id: string, fields: RecordFields): SyncChange {
     return { recordType, id, updatedAt: currentTime.toISOString(), changeId: randomUUID(), fields };
   }
 
-  const profile = {
+  const profile = profileFieldsSchema.parse({
     displayName: SAMPLE_ACCOUNT_NAME,
     certificateNumber: CERTIFICATE_NUMBER,
     pilotCategory: 'part107',
-  };
-  const changes = [createChange('profile', PROFILE_ID, profile)];
+    trainingDate: getLocalDate(new Date(currentTime.getTime() - TRAINING_AGE_MS)),
+  });
+  const customItem = { ...createCustomItemForm(currentTime), text: 'Gimbal cover removed' };
+  const changes = [
+    createChange('profile', PROFILE_ID, profile),
+    createChange('customItem', randomUUID(), customItem),
+  ];
+
+  function addRun(drone: Drone, time: Date, siteName: string): string {
+    const runId = randomUUID();
+    const run = createRun({
+      template: getBuiltInTemplate(drone.type),
+      profile,
+      drone,
+      currentTime: time,
+    });
+    changes.push(createChange('run', runId, completeRun(passAllItems({ ...run, siteName }), time)));
+    return runId;
+  }
+
   for (const { drone, sites, intervalDays } of SAMPLE_FLEET) {
     const droneId = randomUUID();
-    changes.push(createChange('drone', droneId, { ...drone, serial: null, retired: false }));
+    const droneFields = droneFieldsSchema.parse({ ...drone, serial: null, retired: false });
+    const droneChange = createChange('drone', droneId, droneFields);
+    changes.push(droneChange);
     const batteries = createSampleBatteries(droneId, drone.model);
     changes.push(...batteries.map(({ id, ...fields }) => createChange('battery', id, fields)));
     if (drone.type === 'multirotor') {
@@ -80,10 +106,13 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
       const totalMinutes = 18 + (((index + intervalDays) * 17) % 70);
       const isSimulator = index % 9 === 8;
       const flightCount = Math.ceil(totalMinutes / 30);
+      const locationName = isSimulator ? '' : (sites[index % sites.length] ?? '');
+      const checklistRunId =
+        index === 0 ? addRun({ ...droneChange, ...droneFields }, flightTime, locationName) : null;
       changes.push(
         createChange('log', randomUUID(), {
           date: getLocalDate(flightTime),
-          locationName: isSimulator ? '' : sites[index % sites.length],
+          locationName,
           lat: null,
           lon: null,
           droneId,
@@ -103,7 +132,7 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
           notes: '',
           isSimulator,
           companyId: null,
-          checklistRunId: null,
+          checklistRunId,
           createdAt: flightTime.toISOString(),
         }),
       );

@@ -22,7 +22,7 @@ const LOADED_TEXT_BY_PATH = {
   '/': 'METAR KSFO',
   '/checklist': 'Survey wing',
   '/runs': 'Past checklists',
-  '/custom-items': 'No items of your own yet',
+  '/custom-items': 'Gimbal cover removed',
   '/custom-item': 'New item',
   '/logbook': 'Quarry survey, Sunol',
   '/log-entry': 'Total flight time',

@@ -24,3 +24,11 @@ test('the NOTAMs at the browser position open to their full text', async ({ page
 
   await expect(page.getByText(/^!SFO 01\/004 SFO AIRSPACE UAS/)).toBeVisible();
 });
+
+test('the dev entry reaches a sample site in one tap', async ({ page }) => {
+  await registerPilot(page);
+
+  await pressButton(page, 'Try a sample site');
+
+  await expect(page.getByText(/Class C/).first()).toBeVisible();
+});
