@@ -1,4 +1,3 @@
-import { parseNmsResponse } from '@drone-pilot/domain/notams/nms-response';
 import { notams } from '@drone-pilot/server/database/schema/notams';
 import {
   PULL_INTERVAL_MS,
@@ -16,6 +15,7 @@ import { buildNmsResponse } from '../support/builders/provider-report-builders';
 import { createTestClock } from '../support/test-clock';
 import { createTestServer } from '../support/test-server';
 import { signInTestUser } from '../support/test-user';
+import { parseNmsResponse } from '../support/parse-nms-response';
 
 /** A server with an empty mirror, whose real client reads `features` from the HTTP fake. */
 export async function createTestMirror(features: NmsTestFeature[]) {

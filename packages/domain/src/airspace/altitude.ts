@@ -6,7 +6,7 @@ import { getMaxElevationFt } from './highest-terrain';
 export const MAX_DRONE_ALTITUDE_FT = 400;
 
 /** A flight level is stored as MSL: FL180 is 18,000 ft. */
-export const altitudeSchema = z.object({ valueFt: z.number(), reference: z.enum(['AGL', 'MSL']) });
+const altitudeSchema = z.object({ valueFt: z.number(), reference: z.enum(['AGL', 'MSL']) });
 export type Altitude = z.infer<typeof altitudeSchema>;
 
 export const SURFACE: Altitude = { valueFt: 0, reference: 'AGL' };

@@ -51,7 +51,7 @@ function getTfrSchedules({ areas, startsAt, endsAt }: Tfr): TfrSchedule[] {
   return areas.flatMap((area) => area.schedules);
 }
 
-export function getTfrStatus(tfr: Tfr, timestamp: Date): TfrStatus {
+function getTfrStatus(tfr: Tfr, timestamp: Date): TfrStatus {
   return getScheduleStatus(getTfrSchedules(tfr), timestamp);
 }
 

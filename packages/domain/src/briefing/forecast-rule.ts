@@ -15,6 +15,7 @@ import {
 } from './briefing-input';
 import { applyDataGap } from './data-gap';
 import {
+  GENERAL_WEATHER,
   getPeakWindKt,
   listWeatherHazards,
   LOW_CLOUD_THRESHOLD_FT,
@@ -116,7 +117,7 @@ export function checkForecast(input: BriefingInput): Finding[] {
   if (periods.length === 0 && !isMetarApplicable(input)) return [];
 
   const title = input.window ? 'Airport forecast' : 'Forecast';
-  const labels = { topic: 'weather', title, regulation: '14 CFR 107.49(a)' } as const;
+  const labels = { ...GENERAL_WEATHER, title };
   if (!taf) return [{ ...labels, level: 'unknown', detail: 'No forecast.', dataTimestamp: null }];
 
   const isStale = input.weather?.isFallback === true || isTafStale(taf, input.currentTime);

@@ -11,6 +11,7 @@ import type { Finding } from './briefing';
 import type { Assessment, BriefingInput } from './briefing-input';
 import { applyDataGap } from './data-gap';
 import {
+  GENERAL_WEATHER,
   getPeakWindKt,
   listWeatherHazards,
   LOW_CLOUD_THRESHOLD_FT,
@@ -19,7 +20,6 @@ import {
 import { assessWeatherLimit } from './weather-minimums';
 
 const MAX_REPRESENTATIVE_DISTANCE_NM = 10;
-const GENERAL_WEATHER = { topic: 'weather', regulation: '14 CFR 107.49(a)' } as const;
 
 /** Applies `assessMetar` to the observation. The finding is unknown without a current one. */
 function checkMetar(

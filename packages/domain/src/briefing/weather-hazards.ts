@@ -2,6 +2,9 @@ import { MAX_DRONE_ALTITUDE_FT } from '../airspace/altitude';
 import { CLOUD_CLEARANCE_FT } from '../weather/cloud-clearance';
 import type { Conditions, Wind } from '../weather/conditions';
 
+/** The labels of a weather finding that has no minimum of its own. */
+export const GENERAL_WEATHER = { topic: 'weather', regulation: '14 CFR 107.49(a)' } as const;
+
 /** 14 CFR 107.51(c). */
 export const MIN_VISIBILITY_SM = 3;
 

@@ -14,7 +14,7 @@ import { isOutcomeConsistent, isRiskScoreConsistent } from './run-progress';
 
 export const MAX_ANSWER_NOTE_LENGTH = 2000;
 
-export const ANSWER_RESULTS = ['pass', 'fail', 'na'] as const;
+const ANSWER_RESULTS = ['pass', 'fail', 'na'] as const;
 export type AnswerResult = (typeof ANSWER_RESULTS)[number];
 
 export const ANSWER_RESULT_LABELS: Record<AnswerResult, string> = {

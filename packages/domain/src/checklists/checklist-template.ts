@@ -33,7 +33,7 @@ export const checklistItemSchema = z.object({
 });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
-export const checklistSectionSchema = z.object({
+const checklistSectionSchema = z.object({
   key: z.enum(SECTION_KEYS),
   title: shortTextSchema,
   items: z.array(checklistItemSchema).max(500),

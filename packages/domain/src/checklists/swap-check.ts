@@ -18,7 +18,7 @@ export type SwapCheckStatus = 'incomplete' | 'passed' | 'failed';
 
 const NOTE_PREFIX = 'Battery swap check after flight ';
 
-export function listFailedItemTexts(answers: SwapCheckAnswers): string[] {
+function listFailedItemTexts(answers: SwapCheckAnswers): string[] {
   return SWAP_CHECK_ITEMS.filter(({ key }) => answers[key] === 'fail').map(({ text }) => text);
 }
 

@@ -13,7 +13,7 @@ export const upstreamResponses = pgTable('upstream_responses', {
   status: text({ enum: ['leased', 'succeeded', 'failed'] }).notNull(),
 });
 
-/** The earliest time of the next request to each provider that requires spaced requests. */
+/** Unused. It stays because migrations are additive. */
 export const upstreamRequestSlots = pgTable('upstream_request_slots', {
   provider: text().primaryKey(),
   nextRequestAt: isoTimestamp().notNull(),

@@ -7,7 +7,7 @@ import { computeLimitBelowCloudFt } from '../../weather/cloud-clearance';
 import { formatFahrenheit } from '../../weather/weather-format';
 import type { Finding } from '../briefing';
 import type { Assessment, BriefingInput } from '../briefing-input';
-import { MIN_VISIBILITY_SM } from '../weather-hazards';
+import { GENERAL_WEATHER, MIN_VISIBILITY_SM } from '../weather-hazards';
 import { assessWeatherLimit } from '../weather-minimums';
 
 /** Surface wind from this fraction of the drone's limit is a caution, since wind rises with height. */
@@ -17,7 +17,6 @@ const LIKELY_PRECIPITATION_PERCENT = 50;
 const CAUTION_THUNDER_PERCENT = 10;
 const LIKELY_THUNDER_PERCENT = 25;
 
-const GENERAL_WEATHER = { topic: 'weather', regulation: '14 CFR 107.49(a)' } as const;
 const NOT_FORECAST: Assessment = { level: 'unknown', detail: 'Not in the forecast for this time.' };
 
 export type HourContext = Pick<BriefingInput, 'pilot' | 'drone'>;
