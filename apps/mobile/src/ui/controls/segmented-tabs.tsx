@@ -32,7 +32,11 @@ export function SegmentedTabs<Value>({
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Text variant="strong" color={isSelected ? 'accent' : 'textMuted'}>
+              <Text
+                variant="strong"
+                color={isSelected ? 'accent' : 'textMuted'}
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </Touchable>

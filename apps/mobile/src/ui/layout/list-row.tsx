@@ -2,11 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING } from '../theme';
 import { Touchable } from '../controls/touchable';
+
+/** The window width, at a font scale of 1, below which `trailing` would break the title's words. */
+const MIN_INLINE_WIDTH = 240;
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -29,6 +32,8 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const content = (
     <>
       {icon && <Icon icon={icon} color="accent" size={22} />}
@@ -40,8 +45,9 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {isStacked && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -78,4 +84,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedRow: { backgroundColor: colors.accentSoft },
   texts: { flex: 1, gap: 2 },
+  stackedTrailing: { alignItems: 'flex-start' },
 }));
