@@ -24,6 +24,22 @@ it('leaves the query of a hidden screen stale after a write during its read', as
   expect(observer.getCurrentQuery().isStaleByTime(Infinity)).toBe(true);
 });
 
+it('repeats a first read that was in progress during a write', async () => {
+  const events = createEventChannel();
+  const observer = new QueryObserver(createQueryClient({ events }), {
+    queryKey: ['totals'],
+    queryFn: jest.fn().mockResolvedValueOnce('before').mockResolvedValue('after'),
+    meta: { topics: ['log'] },
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+  observer.subscribe(jest.fn());
+
+  events.emit({ topic: 'log', origin: 'sync' });
+
+  await waitFor(() => expect(observer.getCurrentResult().data).toBe('after'));
+});
+
 it('removes a query that a mounted observer recreates after closeQueryClient', () => {
   const queryClient = new QueryClient();
   const options = { queryKey: ['weather'], enabled: false };

@@ -44,7 +44,16 @@ export function createQueryClient(store: LocalStore): QueryClient {
     const predicate = (query: Query): boolean => query.meta?.topics?.includes(topic) ?? false;
     // A hidden screen does not refetch, so its read in progress would pass for a current result.
     void queryClient.cancelQueries({ predicate, type: 'inactive' });
-    void queryClient.invalidateQueries({ predicate });
+    // Invalidation joins a first read in progress, which can predate the write, so it is repeated.
+    const firstReads = queryClient
+      .getQueryCache()
+      .findAll({ predicate, fetchStatus: 'fetching' })
+      .filter((query) => query.state.data === undefined);
+    void queryClient
+      .invalidateQueries({ predicate })
+      .then(() =>
+        queryClient.invalidateQueries({ predicate: (query) => firstReads.includes(query) }),
+      );
   });
   return queryClient;
 }
