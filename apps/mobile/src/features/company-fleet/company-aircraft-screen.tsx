@@ -1,6 +1,7 @@
 import {
   buildCompanyAircraftReport,
   findCompanyAircraft,
+  type AircraftDetails,
   type CompanyAircraft,
 } from '@drone-pilot/domain/company/company-fleet';
 import { renderAircraftDocument } from '@drone-pilot/domain/maintenance/aircraft-document';
@@ -34,6 +35,7 @@ import { OnlineButton } from '../company/company-action-button';
 import { openCompanyRun } from '../company/company-routes';
 import { ConnectionNotice } from '../company/connection-notice';
 import { MemberGuard, type CompanyCopyProps } from '../company/member-guard';
+import { refetchForExport } from '../company/refetch-for-export';
 import { refreshCompanyQueries } from '../company/use-company-action';
 import { useCurrentDate } from '../../ui/use-current-time';
 import { useWindUnit } from '../profile/use-wind-unit';
@@ -57,13 +59,24 @@ function createMaintenanceActions(droneId: string): MaintenanceActions {
 
 function OwnerHistory({ copy, aircraft: { drone }, isEditable }: AircraftProps): ReactNode {
   const { documents } = useAppServices();
+  const session = useUserSession();
   const windUnit = useWindUnit();
   const currentDate = useCurrentDate();
   const aircraftQuery = useCompanyAircraft(copy.company.id, drone.id);
+
+  /** The hours end at a plan lapse, so the report is dated then. */
+  function buildReport(records: AircraftDetails): AircraftReport {
+    return buildCompanyAircraftReport(records, copy.planLapseDate ?? currentDate, records.noGoRuns);
+  }
+
   const sharing = useMutation({
     meta: { errorTitle: "Couldn't share the record" },
-    mutationFn: (report: AircraftReport) =>
-      documents.sharePdf(`aircraft-${currentDate}.pdf`, renderAircraftDocument(report, windUnit)),
+    async mutationFn() {
+      const records = await refetchForExport(session, aircraftQuery);
+      if (!records) return;
+      const html = renderAircraftDocument(buildReport(records), windUnit);
+      await documents.sharePdf(`aircraft-${currentDate}.pdf`, html);
+    },
   });
 
   function openEvent({ kind, recordId }: HistoryEvent): void {
@@ -75,29 +88,21 @@ function OwnerHistory({ copy, aircraft: { drone }, isEditable }: AircraftProps):
 
   return (
     <QueryContent query={aircraftQuery}>
-      {(records) => {
-        // The hours end at a plan lapse, so the document is dated then.
-        const report = buildCompanyAircraftReport(
-          records,
-          copy.planLapseDate ?? currentDate,
-          records.noGoRuns,
-        );
-        return (
-          <>
-            <HistorySection
-              history={report.history}
-              onOpenEvent={isEditable ? openEvent : undefined}
-            />
-            <Button
-              variant="secondary"
-              icon={Share}
-              label="Share as PDF"
-              isBusy={sharing.isPending}
-              onPress={() => sharing.mutate(report)}
-            />
-          </>
-        );
-      }}
+      {(records) => (
+        <>
+          <HistorySection
+            history={buildReport(records).history}
+            onOpenEvent={isEditable ? openEvent : undefined}
+          />
+          <Button
+            variant="secondary"
+            icon={Share}
+            label="Share as PDF"
+            isBusy={sharing.isPending}
+            onPress={() => sharing.mutate()}
+          />
+        </>
+      )}
     </QueryContent>
   );
 }

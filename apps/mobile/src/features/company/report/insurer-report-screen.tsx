@@ -16,6 +16,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useAppServices } from '../../../app-services';
 import { DateRangeFilter } from '../../../components/logbook/date-range-filter';
+import { useUserSession } from '../../../session/user-session';
 import { Button } from '../../../ui/controls/button';
 import { DetailRow } from '../../../ui/layout/detail-row';
 import { Screen } from '../../../ui/layout/screen';
@@ -26,6 +27,7 @@ import { Text } from '../../../ui/text';
 import { ConnectionNotice } from '../connection-notice';
 import { OwnerGuard } from '../owner/owner-guard';
 import { getOwnerQueryKey, useCompanyRequest } from '../owner/owner-queries';
+import { refetchForExport } from '../refetch-for-export';
 
 const DEFAULT_DAY_COUNT = 365;
 
@@ -56,6 +58,7 @@ function ReportSummary({ report }: { report: InsurerReport }): ReactNode {
 
 function ReportBuilder({ companyId }: { companyId: string }): ReactNode {
   const { clock, documents } = useAppServices();
+  const session = useUserSession();
   const sendRequest = useCompanyRequest(companyId);
   const currentTime = clock.getCurrentTime();
   const [period, setPeriod] = useState<LogbookFilter>({
@@ -72,8 +75,11 @@ function ReportBuilder({ companyId }: { companyId: string }): ReactNode {
   });
   const sharing = useMutation({
     meta: { errorTitle: "Couldn't share the report" },
-    mutationFn: (report: InsurerReport) =>
-      documents.sharePdf(`company-report-${report.endDate}.pdf`, renderInsurerReport(report)),
+    async mutationFn() {
+      const report = await refetchForExport(session, reportQuery);
+      if (!report) return;
+      await documents.sharePdf(`company-report-${report.endDate}.pdf`, renderInsurerReport(report));
+    },
   });
 
   return (
@@ -85,7 +91,7 @@ function ReportBuilder({ companyId }: { companyId: string }): ReactNode {
           icon={Share}
           isDisabled={!reportQuery.data}
           isBusy={sharing.isPending}
-          onPress={() => reportQuery.data && sharing.mutate(reportQuery.data)}
+          onPress={() => sharing.mutate()}
         />
       }
     >
