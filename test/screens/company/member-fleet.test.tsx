@@ -1,8 +1,9 @@
-import { HOUR_MS } from '@drone-pilot/domain/values/time';
+import { getLocalDate, HOUR_MS } from '@drone-pilot/domain/values/time';
 import { findCompanyCopy } from '@drone-pilot/local-store/repositories/company-copy';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDefect } from '../../support/builders/maintenance-builders';
 import { TEST_TIMESTAMP } from '../../support/test-clock';
+import { addJob } from '../jobs/job-device';
 import { launchApp, relaunchApp } from '../launch-app';
 import { listSavedEntries } from '../logbook/logbook-fixtures';
 import {
@@ -93,6 +94,40 @@ describe('the checklist picker, offline', () => {
       expect(screen.getByText(DISCLOSURE_PATTERN)).toBeOnTheScreen();
     });
   });
+});
+
+describe('a job of a member without an own drone', () => {
+  beforeEach(async () => {
+    screen.unmount();
+    launchApp(member, await addJob(member));
+    await screen.findByRole('radio', { name: 'Mapper (company)' });
+  });
+
+  it('is not flown for the company by default', () => {
+    expect(screen.getByRole('radio', { name: 'Not in my fleet' })).toBeChecked();
+  });
+
+  it('says that the owner will see the run of a company aircraft', async () => {
+    await pressControl('radio', 'Mapper (company)');
+    expect(await screen.findByText(DISCLOSURE_PATTERN)).toBeOnTheScreen();
+  });
+
+  it('can be made personal again', async () => {
+    await pressControl('radio', 'Mapper (company)');
+    await screen.findByText(DISCLOSURE_PATTERN);
+
+    await pressControl('radio', 'Not in my fleet');
+
+    await waitFor(() => expect(screen.queryByText(DISCLOSURE_PATTERN)).not.toBeOnTheScreen());
+  });
+});
+
+it('erases the copy of a removed pilot at the next launch', async () => {
+  const leaveDate = getLocalDate(member.clock.getCurrentTime());
+  const path = `${company.path}/pilots/${member.userId}/remove`;
+  await callApi(company.owner, 'POST', path, { leaveDate });
+  relaunchApp(member, '/logbook');
+  await waitFor(async () => expect(await findCompanyCopy(member.store)).toBeNull());
 });
 
 it('erases the copy after the pilot leaves', async () => {

@@ -1,9 +1,9 @@
 import type { CompanyCopy } from '@drone-pilot/domain/company/company-fleet';
+import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
 import {
   COMPANY_COPY_PREFERENCE,
   findFlyableDrone,
   listFlyableDrones,
-  type FlyableDrone,
 } from '@drone-pilot/local-store/repositories/company-copy';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery, usePreference } from './local-queries';

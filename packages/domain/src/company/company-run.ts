@@ -82,7 +82,7 @@ export const companyRunSummarySchema = sharedRunSchema
 export type CompanyRunSummary = z.infer<typeof companyRunSummarySchema>;
 
 export function describeRunVisibility(companyName: string): string {
-  return `The owner of ${companyName} will see this checklist and its notes, but never your IMSAFE answers or notes.`;
+  return `The owner of ${companyName} will see this checklist, with its site, notes, your own items and the drone's warnings, but never your IMSAFE answers or notes.`;
 }
 
 export const PRIVATE_SECTIONS_TEXT =

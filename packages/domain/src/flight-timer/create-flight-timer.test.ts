@@ -48,6 +48,18 @@ it('takes only the aircraft from an entry of an earlier day', () => {
 });
 
 it.each([
+  ['tags a company aircraft from an earlier day', '2027-01-05', 'company-1'],
+  ["keeps a company aircraft untagged, as in the day's last entry", '2027-01-06', null],
+])('%s', (_title, date, expectedCompanyId) => {
+  const entry = createEntry({
+    lastEntry: buildLog({ date, droneId: 'drone-1', companyId: null }),
+    drones: [{ ...buildDrone(), id: 'drone-1', company: { id: 'company-1' } }],
+    activeCompanyId: 'company-1',
+  });
+  expect(entry.companyId).toBe(expectedCompanyId);
+});
+
+it.each([
   ['run', { ...RUN, droneId: 'drone-1' }],
   ['lastEntry', buildLog({ date: '2027-01-06', droneId: 'drone-1' })],
 ])('does not take a retired drone from %s', (sourceName, source) => {

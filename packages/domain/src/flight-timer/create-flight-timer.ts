@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ChecklistRun } from '../checklists/checklist-run';
-import type { Drone } from '../fleet/drone';
+import type { FlyableDrone } from '../company/flyable-drone';
 import { getAircraftPrefill } from '../logbook/fleet-link';
 import type { FlightLogFields } from '../logbook/flight-log';
 import {
@@ -20,7 +20,7 @@ export interface TimerSources {
   /** The newest real flight. */
   lastEntry: FlightLogFields | null;
   /** The whole fleet, including retired drones. */
-  drones: Drone[];
+  drones: FlyableDrone[];
   activeCompanyId: string | null;
 }
 
@@ -43,12 +43,16 @@ export function createFlightTimer(
     lastEntry !== null &&
     (run ? lastEntry.checklistRunId === run.id : lastEntry.date === currentDate);
   const aircraftSource = isSameJob ? lastEntry : (run ?? lastEntry);
+  const aircraft = aircraftSource && getAircraftPrefill(aircraftSource, drones);
+  const drone = drones.find(({ id }) => id === aircraft?.droneId);
   return {
     entry: {
       ...createFlightLogForm(profile, currentTime),
+      // A company aircraft tags the flight, as it does when the pilot picks it in the form.
+      companyId: drone?.company?.id ?? null,
       ...(run && getRunPrefill(run)),
       ...(isSameJob && getRepeatPrefill(lastEntry, activeCompanyId)),
-      ...(aircraftSource && getAircraftPrefill(aircraftSource, drones)),
+      ...aircraft,
       date: currentDate,
       startTime: format(currentTime, 'HH:mm'),
       notes: '',

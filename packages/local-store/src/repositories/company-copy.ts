@@ -1,16 +1,11 @@
 import { companyCopySchema, type CompanyCopy } from '@drone-pilot/domain/company/company-fleet';
-import type { Drone } from '@drone-pilot/domain/fleet/drone';
+import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
 import type { LocalStore } from '../local-store';
 import { listDrones } from './drone-repository';
 import { findPreference } from './preference-repository';
 
 /** The aircraft and checklist items of the pilot's company. It exists only during a membership. */
 export const COMPANY_COPY_PREFERENCE = { key: 'company-copy', schema: companyCopySchema };
-
-export interface FlyableDrone extends Drone {
-  /** Undefined for the pilot's own drone. */
-  company?: CompanyCopy['company'];
-}
 
 export function findCompanyCopy(store: LocalStore): Promise<CompanyCopy | null> {
   return findPreference(store, COMPANY_COPY_PREFERENCE);

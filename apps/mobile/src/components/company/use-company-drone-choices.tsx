@@ -1,4 +1,4 @@
-import type { FlyableDrone } from '@drone-pilot/local-store/repositories/company-copy';
+import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/controls/button';
 

@@ -2,13 +2,13 @@ import type { StoredWindow } from '@drone-pilot/domain/briefing/flight-window';
 import { router } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from '../../ui/keyboard';
-import { ChoiceField } from '../../forms/choice-field';
 import { useFlyableDrone } from '../../session/company-copy-queries';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { useRecord } from '../../session/local-queries';
 import { Screen } from '../../ui/layout/screen';
 import { ForecastTimeline } from '../forecast/forecast-timeline';
 import { DroneAlertNotices } from '../maintenance/drone-alert-notices';
+import { BriefingDroneField } from './briefing-drone-field';
 import { BriefingFooter } from './briefing-footer';
 import { setBriefingWindow, useBriefingRoute } from './briefing-route';
 import { OpenFindingsSection, PassedChecksSection } from './finding-sections';
@@ -21,6 +21,7 @@ import { useBriefingRefresh } from './use-briefing-refresh';
 export function BriefingScreen(): ReactNode {
   const { position, window, ...params } = useBriefingRoute();
   const { drones, selectedDrone, selectDrone } = useBriefingDrone(params.droneId);
+  const hasOtherDrone = drones.some(({ id }) => id !== selectedDrone?.id);
   const run = useRecord('run', params.runId).data;
   const runDrone = useFlyableDrone(run?.droneId).data ?? null;
   const drone = params.runId ? runDrone : selectedDrone;
@@ -43,11 +44,10 @@ export function BriefingScreen(): ReactNode {
       footer={!params.runId && <BriefingFooter briefing={briefing} drone={drone} job={job} />}
     >
       <SiteOverview briefing={briefing} drone={drone} />
-      {!params.runId && selectedDrone && drones.length > 1 && (
-        <ChoiceField
-          label="Drone"
-          options={drones.map((drone) => ({ value: drone.id, label: drone.nickname }))}
-          value={selectedDrone.id}
+      {!params.runId && hasOtherDrone && (
+        <BriefingDroneField
+          drones={drones}
+          selectedDrone={selectedDrone}
           onChange={(droneId) => {
             selectDrone(droneId);
             router.setParams({ droneId });

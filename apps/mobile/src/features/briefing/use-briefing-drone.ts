@@ -1,13 +1,16 @@
-import type { FlyableDrone } from '@drone-pilot/local-store/repositories/company-copy';
+import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
 import { z } from 'zod';
 import { usePreference } from '../../session/local-queries';
 import { useActiveDrones, useLastFlownDroneId } from '../fleet/use-drones';
 
 const BRIEFING_DRONE_PREFERENCE = { key: 'briefing-drone-id', schema: z.string() };
 
-interface BriefingDrone {
+/** The choice of a pilot who has no drone and does not fly a company aircraft. */
+export const NO_DRONE_ID = 'none';
+
+export interface BriefingDrone {
   drones: FlyableDrone[];
-  /** The drone `preferredId`, else the remembered choice, else the last one flown, else the first. */
+  /** The drone `preferredId`, else the remembered choice, else the last one flown, else the first own one. */
   selectedDrone: FlyableDrone | null;
   selectDrone: (droneId: string) => void;
 }
@@ -18,7 +21,9 @@ export function useBriefingDrone(preferredId?: string): BriefingDrone {
   const lastFlownId = useLastFlownDroneId().data;
   const findDrone = (droneId?: string | null): FlyableDrone | undefined =>
     drones.find(({ id }) => id === droneId);
-  const selectedDrone =
-    findDrone(preferredId) ?? findDrone(selectedId) ?? findDrone(lastFlownId) ?? drones[0] ?? null;
+  const recentDrone =
+    selectedId === NO_DRONE_ID ? undefined : (findDrone(selectedId) ?? findDrone(lastFlownId));
+  const firstOwnDrone = drones.find((drone) => !drone.company);
+  const selectedDrone = findDrone(preferredId) ?? recentDrone ?? firstOwnDrone ?? null;
   return { drones, selectedDrone, selectDrone };
 }

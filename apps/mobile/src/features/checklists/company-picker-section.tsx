@@ -1,5 +1,5 @@
 import type { CompanyCopy } from '@drone-pilot/domain/company/company-fleet';
-import type { FlyableDrone } from '@drone-pilot/local-store/repositories/company-copy';
+import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
 import type { ReactNode } from 'react';
 import { CompanyFlightSwitch } from '../../components/checklist/company-flight-switch';
 import { CopyAgeText } from '../../components/company/copy-age-text';

@@ -1,8 +1,6 @@
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
-import {
-  listFlyableDrones,
-  type FlyableDrone,
-} from '@drone-pilot/local-store/repositories/company-copy';
+import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
+import { listFlyableDrones } from '@drone-pilot/local-store/repositories/company-copy';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
 import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import type { UseQueryResult } from '@tanstack/react-query';

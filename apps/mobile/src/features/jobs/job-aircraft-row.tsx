@@ -5,11 +5,12 @@ import { DRONE_TYPE_OPTIONS } from '../../components/fleet/drone-type-display';
 import { ChoiceField } from '../../forms/choice-field';
 import { DetailRow } from '../../ui/layout/detail-row';
 import { SectionBlock } from '../../ui/layout/section-block';
+import { BriefingDroneField } from '../briefing/briefing-drone-field';
 import { useBriefingDrone } from '../briefing/use-briefing-drone';
 
 interface JobAircraftRowProps {
   job: Job;
-  /** Selects the checklist of a pilot with an empty fleet. */
+  /** Selects the checklist while no drone is selected. */
   droneType: DroneType;
   onDroneTypeChange: (droneType: DroneType) => void;
 }
@@ -27,18 +28,18 @@ export function JobAircraftRow({
   const hint = job.droneId ? 'The planned drone is no longer in service.' : undefined;
   return (
     <SectionBlock>
-      {selectedDrone ? (
-        <ChoiceField
-          label="Drone"
+      {drones.length > 0 && (
+        <BriefingDroneField
+          drones={drones}
+          selectedDrone={selectedDrone}
           hint={hint}
-          options={drones.map(({ id, nickname }) => ({ value: id, label: nickname }))}
-          value={selectedDrone.id}
           onChange={selectDrone}
         />
-      ) : (
+      )}
+      {!selectedDrone && (
         <ChoiceField
           label="Aircraft type"
-          hint={hint}
+          hint={drones.length === 0 ? hint : undefined}
           options={DRONE_TYPE_OPTIONS}
           value={droneType}
           onChange={onDroneTypeChange}

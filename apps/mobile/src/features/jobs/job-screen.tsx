@@ -12,6 +12,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { CompanyFlightSwitch } from '../../components/checklist/company-flight-switch';
 import { RunRow } from '../../components/checklist/run-row';
 import { StartRunButton } from '../../components/checklist/start-run-button';
+import { CompanyRunNotice } from '../../components/company/company-run-notice';
 import { confirmAction } from '../../platform/dialogs';
 import { useCompanyCopy } from '../../session/company-copy-queries';
 import { useLocalMutation, useLocalQuery, useRecord } from '../../session/local-queries';
@@ -74,8 +75,10 @@ function JobContent({ job }: { job: Job }): ReactNode {
   const refreshBriefing = useBriefingRefresh();
   const { selectedDrone } = useBriefingDrone(job.droneId ?? undefined);
   const [droneType, setDroneType] = useState<DroneType>('multirotor');
-  const canFlyForCompany = Boolean(useCompanyCopy().data) && !selectedDrone?.company;
+  const company = useCompanyCopy().data?.company;
+  const canFlyForCompany = company !== undefined && !selectedDrone?.company;
   const [isForCompany, setIsForCompany] = useState(false);
+  const runCompany = isForCompany ? company : selectedDrone?.company;
   const { data: runs = [] } = useLocalQuery(['run'], ['job-runs', id], (store) =>
     listJobRuns(store, id, MAX_LISTED_RUN_COUNT),
   );
@@ -104,10 +107,13 @@ function JobContent({ job }: { job: Job }): ReactNode {
           openRun ? (
             <ContinueRunButton runId={openRun.id} job={job} />
           ) : (
-            <StartRunButton
-              label="Start checklist"
-              request={{ aircraft: selectedDrone ?? droneType, job, isForCompany }}
-            />
+            <>
+              <CompanyRunNotice companyId={runCompany?.id ?? null} />
+              <StartRunButton
+                label="Start checklist"
+                request={{ aircraft: selectedDrone ?? droneType, job, isForCompany }}
+              />
+            </>
           )
         }
       >

@@ -1,3 +1,4 @@
+import { formatDroneLabel } from '@drone-pilot/domain/company/flyable-drone';
 import {
   contradictsDrone,
   getDroneDetails,
@@ -22,10 +23,7 @@ export function AircraftSection({ form }: LogSectionProps): ReactNode {
   );
   const { companyDrones, expandButton } = useCompanyDroneChoices(drones, droneId);
   const droneOptions = [...drones.filter((drone) => !drone.company), ...companyDrones].map(
-    ({ id, nickname, company }) => ({
-      value: id,
-      label: company ? `${nickname} (company)` : nickname,
-    }),
+    (drone) => ({ value: drone.id, label: formatDroneLabel(drone) }),
   );
   const [isTaggedByDrone, setIsTaggedByDrone] = useState(false);
 
