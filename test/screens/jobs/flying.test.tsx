@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import { screen } from '@testing-library/react-native';
 import { createDeviceWithAirspace, SAMPLE_POSITIONS } from '../airspace/map-actions';
 import { launchApp } from '../launch-app';
@@ -31,6 +32,25 @@ it("fills the log entry with the job's site and references", async () => {
 
   await screen.findByDisplayValue('Roof survey');
   expect(screen.getAllByText(/PO-77.*LAANC-1/)).not.toHaveLength(0);
+});
+
+it('keeps an authorization that starts soon after the checklist in the log entry', async () => {
+  await startRunFromJob(buildCurrentAuthorization(0.25));
+  await completeRun();
+
+  await pressButton('Log this flight');
+
+  expect(await screen.findByText(/PO-77.*LAANC-1/)).toBeOnTheScreen();
+});
+
+it('says in the timer that the authorization has ended', async () => {
+  await startRunFromJob();
+  await completeRun();
+  device.clock.advanceTime(2.5 * HOUR_MS);
+
+  await pressButton('Start timer');
+
+  expect(await screen.findByText(/^Your authorization ended at/)).toBeOnTheScreen();
 });
 
 it("says that yesterday's authorization does not apply", async () => {

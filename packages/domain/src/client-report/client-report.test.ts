@@ -83,6 +83,14 @@ it("says how far from the job's site the run was completed", () => {
   expect(renderReport({ run: buildJobRun({ job }) })).toContain('3.0 NM from Roof survey');
 });
 
+it('lists the unknown weather in one row', () => {
+  const run = {
+    ...buildJobRun(),
+    briefing: computeBriefing(buildBriefingInput({ weather: null })),
+  };
+  expect(renderReport({ run })).toContain('Visibility, Distance from clouds, Wind');
+});
+
 it('totals every entry, also those without a row', () => {
   const entries = Array.from({ length: 8 }, () => buildLog({ flightCount: 2, totalMinutes: 30 }));
   expect(renderReport({ entries })).toContain('16 flights, 240 min');

@@ -73,9 +73,15 @@ function renderStatus(briefing: Briefing): Html {
 }
 
 function renderWeather({ findings }: Briefing): Html {
-  const details = findings
-    .filter(({ topic }) => topic === 'weather' || topic === 'visibility')
-    .map(({ title, detail }) => ({ label: title, value: detail }));
+  const [unknownFindings, knownFindings] = partition(
+    findings.filter(({ topic }) => topic === 'weather' || topic === 'visibility'),
+    ({ level }) => level === 'unknown',
+  );
+  const details = knownFindings.map(({ title, detail }) => ({ label: title, value: detail }));
+  if (unknownFindings.length > 0) {
+    const titles = unique(unknownFindings.map(({ title }) => title));
+    details.push({ label: 'Not confirmed', value: titles.join(', ') });
+  }
   return html`<h2>Weather</h2>
     ${renderDetailTable(details)}`;
 }

@@ -12,6 +12,7 @@ import { Section } from '../../ui/layout/section';
 import { LinkedRunSection } from '../log-entry/linked-run-section';
 import { SwapCheckNotice, SwapCheckSection } from './swap-check-section';
 import { TimerAircraft } from './timer-aircraft';
+import { TimerAuthorization } from './timer-authorization';
 import { FirstFlightBatteries, TimerBatteries } from './timer-batteries';
 import { TimerButtons } from './timer-buttons';
 import { TimerDisplay } from './timer-display';
@@ -52,6 +53,7 @@ export function FlightTimerScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId?: string }>();
   const query = useFlightTimer();
   const newTimer = useNewTimer(runId).data;
+  const linkedRunId = query.data ? query.data.entry.checklistRunId : (runId ?? null);
   const firstBatteriesRef = useRef<BatteryReference[]>(null);
   return (
     <Screen
@@ -76,6 +78,7 @@ export function FlightTimerScreen(): ReactNode {
                 message="This timer isn't linked to the checklist you came from. Finish and log it first, then start a new one."
               />
             )}
+            <TimerAuthorization runId={linkedRunId} />
             <TimerAircraft droneId={(timer ?? newTimer)?.entry.droneId} />
             <Section isPadded>
               <TimerDisplay timer={timer} />
@@ -91,7 +94,7 @@ export function FlightTimerScreen(): ReactNode {
                 <SwapCheckNotice answers={timer.swapCheckAnswers} />
               </>
             )}
-            <LinkedRunSection runId={timer ? timer.entry.checklistRunId : (runId ?? null)} />
+            <LinkedRunSection runId={linkedRunId} />
             {timer && <DiscardButton isAirborne={timer.takeoffAt !== null} />}
           </>
         )}
