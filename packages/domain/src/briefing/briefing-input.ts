@@ -38,7 +38,7 @@ export interface BriefingInput {
   drone: DroneFields | null;
   /** `isFallback` must also be set if the device could not refresh the report. */
   weather: WeatherReport | null;
-  /** The hourly forecast. It is read only if `needsSiteForecast` is true. */
+  /** The hourly forecast. It is read if `needsSiteForecast` is true or the METAR is stale. */
   siteForecast?: ForecastReport | null;
   notams: NotamReport | null;
   airspace: SiteAirspace | null;

@@ -11,7 +11,7 @@ import { applyPilotCitations } from './citations';
 import { checkDaylight } from './daylight-rule';
 import { checkRegistration, checkTraining } from './document-rules';
 import { checkForecast } from './forecast-rule';
-import { checkSiteForecast } from './hourly/site-forecast-rule';
+import { checkForecastWithoutMetar, checkSiteForecast } from './hourly/site-forecast-rule';
 import {
   checkCloudClearance,
   checkFreezing,
@@ -37,7 +37,7 @@ function listRules(input: BriefingInput): BriefingRule[] {
   return [
     checkNotams,
     ...(isMetarApplicable(input) ? METAR_RULES : []),
-    ...(needsSiteForecast(input) ? [checkSiteForecast] : []),
+    needsSiteForecast(input) ? checkSiteForecast : checkForecastWithoutMetar,
     checkForecast,
     checkDaylight,
     checkTraining,

@@ -105,3 +105,14 @@ it('names both zones of a window across a daylight saving change', () => {
   const window = { startsAt: '2027-11-07T08:00Z', endsAt: '2027-11-07T09:00Z' };
   expect(formatSiteWindow(window, SITE_POSITION)).toBe('Sun, Nov 7, 1:00 AM PDT to 1:00 AM PST');
 });
+
+it.each([
+  [0, undefined],
+  [14, 'actionNeeded'],
+])('rates a forecast gust now, %i hours after the METAR, as %s', (hourIndex, expectedLevel) => {
+  const briefing = computeWindowBriefing(undefined, {
+    currentTime: new Date(getOffsetTimestamp(hourIndex * 60)),
+    siteForecast: buildForecastReport({ [hourIndex]: { gustKt: 30 } }),
+  });
+  expect(findByTitle(briefing, 'Forecast wind')?.level).toBe(expectedLevel);
+});

@@ -28,7 +28,7 @@ export function useBriefing(
   const { report: weather, hasRefreshFailed: isWeatherFallback } = useWeather(position);
   const { report: notams, hasRefreshFailed: isNotamFallback } = useNotams(position);
   const airspace = useSiteAirspace(position).data ?? null;
-  const siteForecast = useSiteForecast(window ? position : null).report;
+  const siteForecast = useSiteForecast(position, { isCacheOnly: !window }).report;
   // The memo depends on the timestamps, so a caller may pass a new `window` object each time.
   const { startsAt, endsAt } = window ?? {};
 

@@ -26,8 +26,14 @@ export function getForecastOptions(position: Position | null): AreaReportOptions
 }
 
 /** The report's `isFallback` is also set if the device could not refresh it. */
-export function useSiteForecast(position: Position | null): AreaReportState<ForecastReport> {
-  const { report: areaReport, ...state } = useAreaReport(getForecastOptions(position));
+export function useSiteForecast(
+  position: Position | null,
+  { isCacheOnly = false } = {},
+): AreaReportState<ForecastReport> {
+  const { report: areaReport, ...state } = useAreaReport({
+    ...getForecastOptions(position),
+    isCacheOnly,
+  });
   const isFallback = state.hasRefreshFailed;
   const report = useMemo(
     () => areaReport && { ...areaReport, isFallback },

@@ -2,6 +2,7 @@ import { firstBy } from 'remeda';
 import type { TimeWindow } from '../../airspace/airspace-area';
 import { isForecastStale, type SiteForecastHour } from '../../forecast/site-forecast';
 import { HOUR_MS } from '../../values/time';
+import { isMetarStale } from '../../weather/metar';
 import { FINDING_LEVELS, type Finding } from '../briefing';
 import { getFlightWindow, type Assessment, type BriefingInput } from '../briefing-input';
 import { applyDataGap } from '../data-gap';
@@ -67,4 +68,13 @@ export function checkSiteForecast(input: BriefingInput): Finding[] {
   const extent = windowHours.length > 0 ? 'all of this time' : 'this time';
   const detail = `The forecast doesn't cover ${extent}. It reaches about 7 days ahead.`;
   return [...findings, { ...COVERAGE_GAP, dataTimestamp, detail }];
+}
+
+/** Without a recent METAR, as at a site with no signal, lists the hazards of the saved forecast. */
+export function checkForecastWithoutMetar(input: BriefingInput): Finding[] {
+  const metar = input.weather?.observation?.metar;
+  if (metar && !isMetarStale(metar, input.currentTime)) return [];
+  return checkSiteForecast(input).filter(
+    ({ level }) => level !== 'unknown' && level !== 'nothingFound',
+  );
 }
