@@ -10,7 +10,7 @@ import { canLinkRun, createFlightTimer } from './create-flight-timer';
 const CURRENT_TIME = new Date('2027-01-06T09:05:00');
 const RUN = { ...buildRun({ siteName: 'Bridge', droneModel: 'eBee X' }), id: 'run-1' };
 
-function createEntry(sources) {
+function createEntry(sources, currentTime = CURRENT_TIME) {
   const defaultSources = {
     profile: buildProfile(),
     run: null,
@@ -18,11 +18,16 @@ function createEntry(sources) {
     drones: [],
     activeCompanyId: null,
   };
-  return createFlightTimer({ ...defaultSources, ...sources }, CURRENT_TIME).entry;
+  return createFlightTimer({ ...defaultSources, ...sources }, currentTime).entry;
 }
 
 it('dates the entry by the first takeoff rather than by the run', () => {
   expect(createEntry({ run: RUN })).toMatchObject({ date: '2027-01-06', startTime: '09:05' });
+});
+
+it("gives the start time in the zone of the run's site", () => {
+  const run = { ...RUN, briefing: { position: { lat: 39.74, lon: -104.99 } } };
+  expect(createEntry({ run }, new Date('2027-01-06T16:05Z')).startTime).toBe('09:05');
 });
 
 it('copies the last entry of the same day, apart from its notes, if there is no run', () => {

@@ -10,6 +10,7 @@ import {
   getRunPrefill,
 } from '../logbook/flight-log-prefill';
 import type { ProfileFields } from '../profile/profile';
+import { formatInSiteZone, getSiteDate } from '../values/site-time';
 import { getLocalDate } from '../values/time';
 import { isSameFlyingDay, type FlightTimer } from './flight-timer';
 
@@ -30,6 +31,17 @@ export function canLinkRun(
   currentTime: Date,
 ): boolean {
   return outcome === 'go' && completedAt !== null && isSameFlyingDay(completedAt, currentTime);
+}
+
+/**
+ * Uses the zone of the run's site, as its report and authorization do. The entry's date is that of
+ * the device, so the device's zone applies while the site has another date.
+ */
+function formatStartTime(run: ChecklistRun | null, currentTime: Date): string {
+  const position = run?.briefing?.position;
+  return position && getSiteDate(currentTime, position) === getLocalDate(currentTime)
+    ? formatInSiteZone(currentTime, position, 'HH:mm')
+    : format(currentTime, 'HH:mm');
 }
 
 /** Returns a timer on the ground, whose entry lacks only its flights. */
@@ -54,7 +66,7 @@ export function createFlightTimer(
       ...(isSameJob && getRepeatPrefill(lastEntry, activeCompanyId)),
       ...aircraft,
       date: currentDate,
-      startTime: format(currentTime, 'HH:mm'),
+      startTime: formatStartTime(run, currentTime),
       notes: '',
       flightCount: '0',
       totalMinutes: '0',
