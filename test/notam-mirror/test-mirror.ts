@@ -1,3 +1,4 @@
+import { parseNmsResponse } from '@drone-pilot/domain/notams/nms-response';
 import { notams } from '@drone-pilot/server/database/schema/notams';
 import {
   PULL_INTERVAL_MS,
@@ -15,7 +16,6 @@ import { buildNmsResponse } from '../support/builders/provider-report-builders';
 import { createTestClock } from '../support/test-clock';
 import { createTestServer } from '../support/test-server';
 import { signInTestUser } from '../support/test-user';
-import { parseNmsResponse } from '../support/parse-nms-response';
 
 /** A server with an empty mirror, whose real client reads `features` from the HTTP fake. */
 export async function createTestMirror(features: NmsTestFeature[]) {

@@ -4,8 +4,8 @@ import {
 } from '@drone-pilot/test/support/builders/provider-report-builders';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
 import fc from 'fast-check';
-import { parseNmsResponse } from '@drone-pilot/test/support/parse-nms-response';
 import { expect, it } from 'vitest';
+import { parseNmsResponse } from './nms-response';
 import { notamSchema } from './notam';
 
 function parseFeatures(...features: object[]) {

@@ -3,8 +3,8 @@ import {
   buildNmsResponse,
 } from '@drone-pilot/test/support/builders/provider-report-builders';
 import { TEST_TIMESTAMP } from '@drone-pilot/test/support/test-clock';
-import { parseNmsResponse } from '@drone-pilot/test/support/parse-nms-response';
 import { expect, it } from 'vitest';
+import { parseNmsResponse } from './nms-response';
 import { groupNotams, selectNotams } from './notam-selection';
 
 const SEARCH_AREA = { center: { lat: 37.62, lon: -122.38 }, radiusNm: 5 };
