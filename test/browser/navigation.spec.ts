@@ -12,6 +12,7 @@ test('the database stays open when the browser goes back after a reload', async 
   await page.goBack();
   await pressButton(page, /^Fleet/);
   await pressButton(page, /^Survey wing/);
+  await pressButton(page, 'Edit drone');
 
   await expect(page.getByRole('textbox', { name: 'Model' })).toHaveValue('eBee X');
 });
