@@ -1,8 +1,11 @@
 import { getLocalDate, HOUR_MS } from '@drone-pilot/domain/values/time';
 import { findCompanyCopy } from '@drone-pilot/local-store/repositories/company-copy';
+import { NO_DRONE_ID } from '@drone-pilot/mobile/src/features/briefing/use-briefing-drone';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDefect } from '../../support/builders/maintenance-builders';
+import { buildLog } from '../../support/builders/record-builders';
 import { TEST_TIMESTAMP } from '../../support/test-clock';
+import { addRecords } from '../../support/test-store';
 import { addJob } from '../jobs/job-device';
 import { launchApp, relaunchApp } from '../launch-app';
 import { listSavedEntries } from '../logbook/logbook-fixtures';
@@ -120,6 +123,13 @@ describe('a job of a member without an own drone', () => {
 
     await waitFor(() => expect(screen.queryByText(DISCLOSURE_PATTERN)).not.toBeOnTheScreen());
   });
+});
+
+it('briefs no drone if the route says so, although a company aircraft was flown last', async () => {
+  screen.unmount();
+  await addRecords(member.store, 'log', [buildLog({ droneId })]);
+  launchApp(member, `/briefing?lat=37.7545&lon=-122.2208&droneId=${NO_DRONE_ID}`);
+  expect(await screen.findByRole('radio', { name: 'Not in my fleet' })).toBeChecked();
 });
 
 it('erases the copy of a removed pilot at the next launch', async () => {

@@ -21,8 +21,10 @@ export function useBriefingDrone(preferredId?: string): BriefingDrone {
   const lastFlownId = useLastFlownDroneId().data;
   const findDrone = (droneId?: string | null): FlyableDrone | undefined =>
     drones.find(({ id }) => id === droneId);
-  const recentDrone =
-    selectedId === NO_DRONE_ID ? undefined : (findDrone(selectedId) ?? findDrone(lastFlownId));
+  const isNoDroneChosen = preferredId === NO_DRONE_ID || selectedId === NO_DRONE_ID;
+  const recentDrone = isNoDroneChosen
+    ? undefined
+    : (findDrone(selectedId) ?? findDrone(lastFlownId));
   const firstOwnDrone = drones.find((drone) => !drone.company);
   const selectedDrone = findDrone(preferredId) ?? recentDrone ?? firstOwnDrone ?? null;
   return { drones, selectedDrone, selectDrone };
