@@ -6,7 +6,7 @@ import {
 import { getLayerStatuses } from '@drone-pilot/local-store/airspace/airspace-queries';
 import { isCorruptionError } from '@drone-pilot/local-store/sqlite/corruption';
 import { partialMatchKey, useQuery, type QueryKey, type QueryState } from '@tanstack/react-query';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { createRequiredContext } from '../../create-required-context';
 import { useUserSession } from '../../session/user-session';
@@ -92,11 +92,12 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
     [queryClient, refetch],
   );
 
-  const download: AirspaceDownload = {
-    progress,
-    // `isError` would turn false during each new attempt.
-    hasFailed: errorUpdatedAt > dataUpdatedAt,
-    refreshAirspace: () => refetch({ cancelRefetch: false }),
-  };
+  // `isError` would turn false during each new attempt.
+  const hasFailed = errorUpdatedAt > dataUpdatedAt;
+  // Each navigation renders this provider, and a new value would render all of Home.
+  const download = useMemo<AirspaceDownload>(
+    () => ({ progress, hasFailed, refreshAirspace: () => refetch({ cancelRefetch: false }) }),
+    [progress, hasFailed, refetch],
+  );
   return <AirspaceDownloadContext value={download}>{children}</AirspaceDownloadContext>;
 }

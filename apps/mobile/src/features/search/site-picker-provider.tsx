@@ -1,6 +1,6 @@
 import type { Place } from '@drone-pilot/domain/search/place';
 import { router } from 'expo-router';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createRequiredContext } from '../../create-required-context';
 
 export interface SitePickerRequest {
@@ -11,13 +11,14 @@ export interface SitePickerRequest {
 }
 
 const [SitePickerContext, useSitePickerContext] =
-  createRequiredContext<[SitePickerRequest | null, (request: SitePickerRequest) => void]>(
+  createRequiredContext<readonly [SitePickerRequest | null, (request: SitePickerRequest) => void]>(
     'SitePickerContext',
   );
 
 /** Holds the picker's request, because route parameters cannot carry a callback. */
 export function SitePickerProvider({ children }: PropsWithChildren): ReactNode {
-  const requestState = useState<SitePickerRequest | null>(null);
+  const [request, setRequest] = useState<SitePickerRequest | null>(null);
+  const requestState = useMemo(() => [request, setRequest] as const, [request]);
   return <SitePickerContext value={requestState}>{children}</SitePickerContext>;
 }
 
