@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { createApiClient } from './src/api/api-client';
 import { AppRoot } from './src/app-root';
-import { reportCrash, startCrashReporting } from './src/platform/crash-reporting';
+import { reportCrash, startCrashReporting } from './src/platform/crash-reporting/crash-reporting';
 import { createDeviceServices } from './src/platform/device-services';
 import { createGoogleSignInButton } from './src/platform/google-sign-in';
 import { registerServiceWorker } from './src/platform/service-worker';

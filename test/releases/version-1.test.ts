@@ -23,7 +23,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { createInjectedTransport, createSyncDevice } from '../support/sync-device';
 import { createTestClock } from '../support/test-clock';
 import { getCompanyStatus } from '../support/test-company';
-import { generateTestDatabaseUrl } from '../support/test-database';
+import { generateTestDatabaseUrl } from '../support/database/test-database';
 import { signInTestUser } from '../support/test-user';
 import { ACCOUNT_NAME, openFixtureConnection, readFixture, RECORD_IDS } from './version-1';
 

@@ -1,7 +1,7 @@
 import { createDevServer, type DevServerOptions } from '@drone-pilot/dev-server/create-dev-server';
 import { dropDatabase } from '@drone-pilot/dev-server/database-administration';
 import { parseRestoreEvent } from '@drone-pilot/server/restore-events';
-import { createMigratedDatabase } from './test-database';
+import { createMigratedDatabase } from './database/test-database';
 
 /** Omits the restore events, which every log level writes. */
 function printLogLine(line: string) {

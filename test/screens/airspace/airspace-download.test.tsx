@@ -5,7 +5,7 @@ import {
 import { SAMPLE_DATA_LABEL } from '@drone-pilot/domain/api/data-source';
 import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import { AIRSPACE_DATABASE_NAME } from '@drone-pilot/local-store/airspace/airspace-store';
-import * as serialization from '@drone-pilot/mobile/src/features/airspace/serialize-features';
+import * as serialization from '@drone-pilot/mobile/src/features/airspace/map-style/serialize-features';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';

@@ -1,4 +1,4 @@
-import { deviceStorage } from '@drone-pilot/mobile/src/platform/device-storage';
+import { deviceStorage } from '@drone-pilot/mobile/src/platform/storage/device-storage';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
   const keychain = new Map();

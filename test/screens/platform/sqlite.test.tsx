@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findRecord } from '@drone-pilot/local-store/records/record-repository';
-import { sqlite } from '@drone-pilot/mobile/src/platform/sqlite';
+import { sqlite } from '@drone-pilot/mobile/src/platform/storage/sqlite';
 import {
   eraseAccountDatabase,
   isDatabaseMissing,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '../app-services';
-import { deviceStorage } from './device-storage';
+import { deviceStorage } from './storage/device-storage';
 import { documents } from './documents';
 import { location } from './location';
 import { subscribeToNetwork } from './network';
-import { sqlite } from './sqlite';
+import { sqlite } from './storage/sqlite';
 
 export function createDeviceServices(): DeviceServices {
   return {

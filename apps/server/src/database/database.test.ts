@@ -1,6 +1,6 @@
 import { dropDatabase } from '@drone-pilot/dev-server/database-administration';
-import { startDatabaseProxy } from '@drone-pilot/test/support/database-proxy';
-import { createMigratedDatabase } from '@drone-pilot/test/support/test-database';
+import { startDatabaseProxy } from '@drone-pilot/test/support/database/database-proxy';
+import { createMigratedDatabase } from '@drone-pilot/test/support/database/test-database';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { connectDatabase } from './database';
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { dropDatabase } from '@drone-pilot/dev-server/database-administration';
-import { startDatabaseProxy } from '@drone-pilot/test/support/database-proxy';
-import { createMigratedDatabase } from '@drone-pilot/test/support/test-database';
+import { startDatabaseProxy } from '@drone-pilot/test/support/database/database-proxy';
+import { createMigratedDatabase } from '@drone-pilot/test/support/database/test-database';
 import { expect, it, onTestFinished } from 'vitest';
 import { connectDatabase } from './database';
 import { openJobQueue } from './job-queue';

@@ -2,7 +2,7 @@ import {
   createDatabaseIfMissing,
   dropDatabase,
 } from '@drone-pilot/dev-server/database-administration';
-import { generateTestDatabaseUrl } from '@drone-pilot/test/support/test-database';
+import { generateTestDatabaseUrl } from '@drone-pilot/test/support/database/test-database';
 import { beforeEach, expect, it } from 'vitest';
 import { connectDatabase } from './database';
 import { openJobQueue } from './job-queue';

@@ -1,5 +1,5 @@
 import { buildChange } from '@drone-pilot/test/support/builders/record-builders';
-import { holdLock } from '@drone-pilot/test/support/database-lock';
+import { holdLock } from '@drone-pilot/test/support/database/database-lock';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
 import { times } from 'remeda';

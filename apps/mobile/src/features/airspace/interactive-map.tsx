@@ -6,14 +6,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layoutStyles } from '../../ui/theme';
 import { AirspaceMap } from './airspace-map';
 import { useLoadedViewport } from './airspace-queries';
-import { DataGapBanners, MapStateBanners } from './map-banners';
-import { MapControls } from './map-controls';
-import { MapTopBar } from './map-top-bar';
+import { DataGapBanners, MapStateBanners } from './controls/map-banners';
+import { MapControls } from './controls/map-controls';
+import { MapTopBar } from './controls/map-top-bar';
 import { MAX_ZOOM, type MapViewport } from './map-view-props';
 import { computeQueryViewport } from './query-viewport';
 import { LayersSheet } from './sheets/layers-sheet';
 import { PointSheet } from './sheets/point-sheet';
-import { useLayerVisibility } from './use-layer-visibility';
+import { useLayerVisibility } from './controls/use-layer-visibility';
 import type { MapNavigation } from './use-map-navigation';
 
 export interface InteractiveMapProps {

@@ -1,7 +1,7 @@
 import type { Viewport } from '@drone-pilot/domain/airspace/viewport/viewport';
 import type { AirspaceStore } from '@drone-pilot/local-store/airspace/airspace-store';
 import { getViewportFeatures } from '@drone-pilot/local-store/airspace/viewport-query';
-import { serializeFeatures, type SerializedFeatures } from './serialize-features';
+import { serializeFeatures, type SerializedFeatures } from './map-style/serialize-features';
 
 export interface LoadedViewport extends Viewport {
   /** Complete only within `bounds`, and simplified for `zoom`. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeIdToken } from '@drone-pilot/dev-server/fakes/fake-google';
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
-import { findTablesContaining } from '@drone-pilot/test/support/database-catalog';
+import { findTablesContaining } from '@drone-pilot/test/support/database/database-catalog';
 import {
   buildChange,
   buildDrone,

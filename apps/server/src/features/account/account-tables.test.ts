@@ -1,4 +1,4 @@
-import { listTableNames } from '@drone-pilot/test/support/database-catalog';
+import { listTableNames } from '@drone-pilot/test/support/database/database-catalog';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { difference } from 'remeda';
 import { afterAll, expect, it, onTestFinished } from 'vitest';

@@ -1,4 +1,4 @@
-import { findTablesContaining } from '@drone-pilot/test/support/database-catalog';
+import { findTablesContaining } from '@drone-pilot/test/support/database/database-catalog';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { startTestSmtpServer } from '@drone-pilot/test/support/test-smtp-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';

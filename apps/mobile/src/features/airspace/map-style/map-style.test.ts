@@ -2,7 +2,7 @@ import { GRID_CEILINGS_FT } from '@drone-pilot/domain/airspace/grid';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { describe, expect, it } from 'vitest';
-import { serializeFeatures } from '../serialize-features';
+import { serializeFeatures } from './serialize-features';
 import { createAirspaceOverlays } from './airspace-overlays';
 import { AREA_STYLES, getAreaStyleId } from './area-styles';
 import { createBasemapStyle } from './basemap-style';

@@ -10,7 +10,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useAppServices } from '../../../app-services';
 import { getAirspaceStore } from '../get-airspace-store';
 import { AREA_STYLES, getAreaStyleId } from '../map-style/area-styles';
-import { useLayerVisibility } from '../use-layer-visibility';
+import { useLayerVisibility } from '../controls/use-layer-visibility';
 
 type SnapTap = (position: Position, zoom: number, onResult: (position: Position) => void) => void;
 

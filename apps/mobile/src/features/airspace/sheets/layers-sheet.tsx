@@ -10,7 +10,7 @@ import { LAYER_GROUP_LABELS, LAYER_GROUPS } from '../layer-groups';
 import { AreaLegend } from '../legend/area-legend';
 import { CeilingScale } from '../legend/ceiling-scale';
 import { TfrListLink } from '../tfr-list/tfr-list-link';
-import type { LayerVisibility } from '../use-layer-visibility';
+import type { LayerVisibility } from '../controls/use-layer-visibility';
 import { MapSheet } from './map-sheet';
 import { SheetRow } from '../sheet-row';
 

@@ -1,4 +1,4 @@
-import type { TestServer } from './test-server';
+import type { TestServer } from '../test-server';
 
 /** Returns the qualified name of every table in every schema, with partitions under their parent. */
 export async function listTableNames({ database }: TestServer) {

@@ -1,8 +1,8 @@
 import type { Place } from '@drone-pilot/domain/search/place';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { layoutStyles, SPACING } from '../../ui/theme';
-import { PlaceSearch } from '../search/place-search';
+import { layoutStyles, SPACING } from '../../../ui/theme';
+import { PlaceSearch } from '../../search/place-search';
 
 interface MapTopBarProps extends PropsWithChildren {
   /** The banners then end above the map's center, where the pin is, and scroll. */

@@ -4,7 +4,7 @@ import {
   deserializeDatabaseAsync,
   openDatabaseAsync,
 } from 'expo-sqlite';
-import type { SqliteService } from '../app-services';
+import type { SqliteService } from '../../app-services';
 import { openExpoConnection } from './sqlite-driver';
 
 /**

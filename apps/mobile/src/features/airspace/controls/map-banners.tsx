@@ -5,15 +5,15 @@ import type { Position } from '@drone-pilot/domain/values/position';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../api/connectivity';
-import { Notice } from '../../ui/status/notice';
-import { UnknownNotice } from '../../ui/status/unknown-notice';
-import { AirspaceDataNotices } from './airspace-data-notices';
-import { useAirspaceDownload } from './airspace-provider';
-import { useLayerStatuses, useTextOnlyTfrs } from './airspace-queries';
-import { AirspaceProgress } from './download-progress';
-import { LAYER_GROUP_LABELS } from './layer-groups';
-import { describeSavedData } from './layer-status-text';
+import { useIsOnline } from '../../../api/connectivity';
+import { Notice } from '../../../ui/status/notice';
+import { UnknownNotice } from '../../../ui/status/unknown-notice';
+import { AirspaceDataNotices } from '../airspace-data-notices';
+import { useAirspaceDownload } from '../airspace-provider';
+import { useLayerStatuses, useTextOnlyTfrs } from '../airspace-queries';
+import { AirspaceProgress } from '../download-progress';
+import { LAYER_GROUP_LABELS } from '../layer-groups';
+import { describeSavedData } from '../layer-status-text';
 import type { LayerVisibility } from './use-layer-visibility';
 
 const READ_FAILURE_MESSAGE =

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { usePreference } from '../../session/local-queries';
-import { LAYER_GROUPS, type LayerGroup } from './layer-groups';
+import { usePreference } from '../../../session/local-queries';
+import { LAYER_GROUPS, type LayerGroup } from '../layer-groups';
 
 const HIDDEN_GROUPS_PREFERENCE = {
   key: 'hidden-map-layers',

@@ -1,9 +1,9 @@
 import type { ViewportFeature } from '@drone-pilot/domain/airspace/viewport/viewport';
 import { fromKeys, mapValues } from 'remeda';
-import { createTimeSlicer } from '../../platform/time-slicer';
-import { LAYER_GROUPS, type LayerGroup } from './layer-groups';
-import { AREA_STYLES, getAreaStyleId } from './map-style/area-styles';
-import { serializeFeature } from './map-style/geojson-text';
+import { createTimeSlicer } from '../../../platform/time-slicer';
+import { LAYER_GROUPS, type LayerGroup } from '../layer-groups';
+import { AREA_STYLES, getAreaStyleId } from './area-styles';
+import { serializeFeature } from './geojson-text';
 
 const FEATURE_ROLES = ['cell', 'cellLabel', 'area', 'marker'] as const;
 

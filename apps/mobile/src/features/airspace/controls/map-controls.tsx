@@ -3,13 +3,13 @@ import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useAppServices } from '../../app-services';
-import { IconButton } from '../../ui/controls/button';
-import { Text } from '../../ui/text';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
-import { usePositionRequest } from '../location/use-position-request';
-import { CeilingScale } from './legend/ceiling-scale';
-import { getBasemapAttribution } from './map-style/basemap-style';
+import { useAppServices } from '../../../app-services';
+import { IconButton } from '../../../ui/controls/button';
+import { Text } from '../../../ui/text';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../../ui/theme';
+import { usePositionRequest } from '../../location/use-position-request';
+import { CeilingScale } from '../legend/ceiling-scale';
+import { getBasemapAttribution } from '../map-style/basemap-style';
 
 interface MapControlsProps {
   /** Whether the features of the current viewport are still being read. */

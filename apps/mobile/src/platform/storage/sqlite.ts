@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import type { SqliteService } from '../app-services';
+import type { SqliteService } from '../../app-services';
 import { openExpoConnection } from './sqlite-driver';
 
 export const sqlite: SqliteService = {

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { waitUntil } from './wait-until';
+import { waitUntil } from '../wait-until';
 
 /** Runs `statement` in a transaction that keeps its locks until `releaseLock`. */
 export async function holdLock(databaseUrl: string, statement: string, values: unknown[] = []) {

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { DeviceStorage } from '../app-services';
+import type { DeviceStorage } from '../../app-services';
 
 export const deviceStorage: DeviceStorage = {
   getItem: (key) => SecureStore.getItemAsync(key),

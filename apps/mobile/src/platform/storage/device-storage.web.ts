@@ -1,4 +1,4 @@
-import type { DeviceStorage } from '../app-services';
+import type { DeviceStorage } from '../../app-services';
 
 /** Holds no secret: the server gives a browser its session token as an httpOnly cookie only. */
 export const deviceStorage: DeviceStorage = {

@@ -1,0 +1,1 @@
+export { AcceptInviteScreen as default } from '../../../../features/company/invite/accept-invite-screen';

@@ -1,0 +1,1 @@
+export { CompanyDefectScreen as default } from '../../../../features/company-fleet/maintenance-screens';

@@ -1,0 +1,1 @@
+export { CompanyDroneScreen as default } from '../../../../features/company-fleet/company-drone-screen';

@@ -1,0 +1,1 @@
+export { CompanyItemScreen as default } from '../../../../features/company-checklists/company-item-screen';

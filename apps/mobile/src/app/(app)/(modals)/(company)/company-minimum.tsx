@@ -1,0 +1,1 @@
+export { CurrencyMinimumScreen as default } from '../../../../features/company/owner/currency-minimum-screen';

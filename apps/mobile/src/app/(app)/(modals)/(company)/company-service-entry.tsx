@@ -1,0 +1,1 @@
+export { CompanyServiceEntryScreen as default } from '../../../../features/company-fleet/maintenance-screens';

@@ -1,0 +1,1 @@
+export { CompanyTaskScreen as default } from '../../../../features/company-fleet/maintenance-screens';

@@ -1,0 +1,1 @@
+export { CreateCompanyScreen as default } from '../../../../features/company/joining/create-company-screen';

@@ -1,0 +1,1 @@
+export { JoinCompanyScreen as default } from '../../../../features/company/joining/join-company-screen';

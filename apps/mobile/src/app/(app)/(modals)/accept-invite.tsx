@@ -1,1 +1,0 @@
-export { AcceptInviteScreen as default } from '../../../features/company/invite/accept-invite-screen';

@@ -1,1 +1,0 @@
-export { CompanyDefectScreen as default } from '../../../features/company-fleet/maintenance-screens';

@@ -1,1 +1,0 @@
-export { CompanyDroneScreen as default } from '../../../features/company-fleet/company-drone-screen';

@@ -1,1 +1,0 @@
-export { CompanyItemScreen as default } from '../../../features/company-checklists/company-item-screen';

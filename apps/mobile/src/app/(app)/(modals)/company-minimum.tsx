@@ -1,1 +1,0 @@
-export { CurrencyMinimumScreen as default } from '../../../features/company/owner/currency-minimum-screen';

@@ -1,1 +1,0 @@
-export { CompanyServiceEntryScreen as default } from '../../../features/company-fleet/maintenance-screens';

@@ -1,1 +1,0 @@
-export { CompanyTaskScreen as default } from '../../../features/company-fleet/maintenance-screens';

@@ -1,1 +1,0 @@
-export { CreateCompanyScreen as default } from '../../../features/company/joining/create-company-screen';

@@ -1,1 +1,0 @@
-export { JoinCompanyScreen as default } from '../../../features/company/joining/join-company-screen';
