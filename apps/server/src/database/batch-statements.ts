@@ -13,16 +13,17 @@ function listWrittenColumns(table: PgTable, [firstRow = {}]: Row[]): [string, Pg
 }
 
 /**
- * Binds `rows` as one JSON parameter, because Drizzle spends longer building a multi-row VALUES
+ * Binds each column as one JSON array, because Drizzle spends longer building a multi-row VALUES
  * list than PostgreSQL spends executing it.
  */
 function buildInsertStatement(table: PgTable, rows: Row[]): SQL {
   const columns = listWrittenColumns(table, rows);
   const columnNames = columns.map(([, column]) => quoteColumnName(column));
-  const definitions = columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`);
-  return sql`
-    insert into ${table} (${sql.raw(columnNames.join())})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(definitions.join())})`;
+  const selections = columns.map(([propertyName, column]) => {
+    const values = JSON.stringify(rows.map((row) => row[propertyName]));
+    return sql`json_array_elements_text(${values})::${sql.raw(column.getSQLType())}`;
+  });
+  return sql`insert into ${table} (${sql.raw(columnNames.join())}) select ${sql.join(selections, sql`, `)}`;
 }
 
 export async function insertRows(

@@ -13,6 +13,8 @@ import { serviceEntryFieldsSchema } from '../maintenance/service-entry';
 import { PROFILE_ID, profileFieldsSchema } from '../profile/profile';
 import { DAY_MS, FUTURE_DATE_MESSAGE, getUtcDate } from '../values/time';
 
+const DEFAULT_BATCH_SIZE = 125;
+
 export type RecordFields = Record<string, unknown>;
 
 /** All that the sync engine knows about a record type, on the device and on the server. */
@@ -21,6 +23,8 @@ export interface RecordDeclaration<Fields = RecordFields> {
   fieldsSchema: z.ZodType<Fields> & Pick<z.ZodObject, 'shape'>;
   /** Each replaced or deleted edit stays restorable. */
   keepsEarlierVersions?: boolean;
+  /** The number of records that a device converts between two frames, if they are large. */
+  batchSize?: number;
   /** The ID of the account's only record of this type. That record cannot be deleted. */
   singletonId?: string;
   /** An immutable record supersedes every mutable one, and cannot be edited or deleted. */
@@ -66,6 +70,7 @@ const DECLARATIONS = {
   job: declareRecordType({ fieldsSchema: jobFieldsSchema }),
   run: declareRecordType({
     fieldsSchema: checklistRunFieldsSchema,
+    batchSize: 8,
     isImmutable: (run) => Boolean(run.completedAt),
   }),
   log: declareRecordType({
@@ -90,6 +95,10 @@ const FIELD_NAMES = mapValues(DECLARATIONS, ({ fieldsSchema }) => Object.keys(fi
 
 export function getDeclaration(recordType: RecordType): RecordDeclaration {
   return DECLARATIONS[recordType];
+}
+
+export function getBatchSize(recordType: RecordType): number {
+  return getDeclaration(recordType).batchSize ?? DEFAULT_BATCH_SIZE;
 }
 
 export function listFieldNames(recordType: RecordType): string[] {

@@ -14,10 +14,11 @@ export async function readEdits(
   recordType: RecordType,
   condition: SQL,
   limit: number,
+  offset = 0,
 ): Promise<LocalChange[]> {
   if (limit === 0) return [];
   const table = RECORD_TABLES[recordType];
-  const rows = await executor.select().from(table).where(condition).limit(limit);
+  const rows = await executor.select().from(table).where(condition).limit(limit).offset(offset);
   return rows.map((row) => convertRowToChange(recordType, row));
 }
 

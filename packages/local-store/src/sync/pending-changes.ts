@@ -1,4 +1,5 @@
-import { RECORD_TYPES, type RecordType } from '@drone-pilot/domain/sync/record-types';
+import { getBatchSize, RECORD_TYPES, type RecordType } from '@drone-pilot/domain/sync/record-types';
+import { MAX_PUSH_CHANGE_COUNT } from '@drone-pilot/domain/sync/size-limits';
 import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { and, eq, getTableName, inArray, sql } from 'drizzle-orm';
 import { entries, groupBy, zip } from 'remeda';
@@ -31,21 +32,57 @@ async function listPendingRecordTypes(executor: QueryExecutor): Promise<RecordTy
   return RECORD_TYPES.filter((_, index) => flags[index] === 1);
 }
 
+/** Reads in several statements, between which the UI and the network run. */
+async function readPendingEdits(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  limit: number,
+  offset = 0,
+): Promise<LocalChange[]> {
+  const batchSize = getBatchSize(recordType);
+  const edits = await readEdits(
+    executor,
+    recordType,
+    IS_PENDING,
+    Math.min(limit, batchSize),
+    offset,
+  );
+  if (edits.length < batchSize) return edits;
+  return edits.concat(
+    await readPendingEdits(executor, recordType, limit - batchSize, offset + batchSize),
+  );
+}
+
 /**
- * Reads up to `limit` pending changes: edits in RECORD_TYPES order, then deletions. When all of
+ * Reads the changes of one push: edits in RECORD_TYPES order, then deletions. When all of
  * those are acknowledged, it reads the earlier versions, which the server resolves like any late edit.
  */
-export async function readPendingChanges(
-  executor: QueryExecutor,
-  limit: number,
-): Promise<SyncChange[]> {
+export async function readPendingChanges(executor: QueryExecutor): Promise<SyncChange[]> {
+  const limit = MAX_PUSH_CHANGE_COUNT;
   const pending: LocalChange[] = [];
   for (const recordType of await listPendingRecordTypes(executor)) {
-    pending.push(...(await readEdits(executor, recordType, IS_PENDING, limit - pending.length)));
+    pending.push(...(await readPendingEdits(executor, recordType, limit - pending.length)));
   }
   pending.push(...(await readDeletions(executor, IS_PENDING, limit - pending.length)));
   if (pending.length === 0) return readPendingEarlierVersions(executor, limit);
   return pending.map(({ change }) => change);
+}
+
+/**
+ * Reads the pending edits that follow the unacknowledged `batch` in the table of its last change,
+ * if `batch` is full. A concurrent edit can make it skip a record, which then stays pending.
+ */
+export async function readFollowingChanges(
+  { database }: LocalStore,
+  batch: SyncChange[],
+): Promise<SyncChange[]> {
+  const recordType = batch[MAX_PUSH_CHANGE_COUNT - 1]?.recordType;
+  if (!recordType) return [];
+  const offset = batch.filter((change) => change.recordType === recordType).length;
+  const edits = await database.runQuery((executor) =>
+    readPendingEdits(executor, recordType, MAX_PUSH_CHANGE_COUNT, offset),
+  );
+  return edits.map(({ change }) => change);
 }
 
 /**

@@ -1,66 +1,87 @@
 import { hasStatusCode } from '@drone-pilot/domain/api/api-error';
-import {
-  MAX_PUSH_CHANGE_COUNT,
-  RECORD_TOO_LARGE_MESSAGE,
-} from '@drone-pilot/domain/sync/size-limits';
-import type { PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
+import { RECORD_TOO_LARGE_MESSAGE } from '@drone-pilot/domain/sync/size-limits';
+import type { PullRequest, PushResult, SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
+import type { LocalStore } from '../local-store';
+import { awaitAll } from './await-all';
 import { splitIntoBatches } from './batch-size';
-import { acknowledgeChanges, readPendingChanges } from './pending-changes';
+import { acknowledgeChanges, readFollowingChanges, readPendingChanges } from './pending-changes';
 import { emitSyncEvents } from './remote-changes';
-import { markFirstDownloadComplete, writeCheckpoint } from './sync-checkpoint';
-import { buildPullRequest, type SyncContext } from './sync-context';
+import { markFirstDownloadComplete, writeCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
+import { buildPullRequest, type SyncContext, type SyncTransport } from './sync-context';
 
-interface PushOutcome {
-  /** True if the last response leaves nothing to pull. */
+/** The result of one request. `checkpoint` is null if the server refused the request's size. */
+interface BatchResult {
+  changes: SyncChange[];
+  results: PushResult[];
+  checkpoint: SyncCheckpoint | null;
+  /** True if the response leaves nothing to pull. */
   isUpToDate: boolean;
 }
 
-async function pushBatch(context: SyncContext, changes: SyncChange[]): Promise<PushOutcome> {
-  const { store, transport } = context;
-  const { protocolVersion, userId, epoch, cursor } = await buildPullRequest(context);
-  const response = await transport.pushChanges({ protocolVersion, userId, epoch, changes });
-
-  // The cursor moves past the device's own changes if no other change precedes them.
-  const isUpToDate = response.previousVersion === cursor;
-  await store.database.runTransaction(async (executor) => {
-    await acknowledgeChanges(executor, changes, response.results, store.clock.getCurrentTime());
-    const nextCursor = isUpToDate ? response.currentVersion : cursor;
-    await writeCheckpoint(executor, { epoch: response.epoch, cursor: nextCursor });
-    if (isUpToDate) await markFirstDownloadComplete(executor);
-  });
-  return { isUpToDate };
-}
-
-/** Like `pushBatch`. A record that exceeds the body limit by itself is rejected alone. */
-async function pushOrRejectBatch(
-  context: SyncContext,
+async function sendBatch(
+  transport: SyncTransport,
+  { protocolVersion, userId, epoch, cursor }: PullRequest,
   changes: SyncChange[],
-): Promise<PushOutcome> {
+): Promise<BatchResult> {
   try {
-    return await pushBatch(context, changes);
+    const response = await transport.pushChanges({ protocolVersion, userId, epoch, changes });
+    // The cursor moves past the device's own changes if no other change precedes them.
+    const isUpToDate = response.previousVersion === cursor;
+    const checkpoint = {
+      epoch: response.epoch,
+      cursor: isUpToDate ? response.currentVersion : cursor,
+    };
+    return { changes, results: response.results, checkpoint, isUpToDate };
   } catch (error) {
     if (changes.length > 1 || !hasStatusCode(error, 413)) throw error;
-    const { database, clock } = context.store;
-    const result: PushResult = { status: 'rejected', reason: RECORD_TOO_LARGE_MESSAGE };
-    await database.runTransaction((executor) =>
-      acknowledgeChanges(executor, changes, [result], clock.getCurrentTime()),
-    );
-    return { isUpToDate: false };
+    const results: PushResult[] = [{ status: 'rejected', reason: RECORD_TOO_LARGE_MESSAGE }];
+    return { changes, results, checkpoint: null, isUpToDate: false };
   }
 }
 
-/** Pushes every pending change, one batch at a time. */
-export async function pushPendingChanges(context: SyncContext): Promise<PushOutcome> {
-  const { store } = context;
-  let outcome = { isUpToDate: false };
+async function storeBatchResult(
+  store: LocalStore,
+  { changes, results, checkpoint, isUpToDate }: BatchResult,
+): Promise<void> {
+  await store.database.runTransaction(async (executor) => {
+    await acknowledgeChanges(executor, changes, results, store.clock.getCurrentTime());
+    if (checkpoint) await writeCheckpoint(executor, checkpoint);
+    if (isUpToDate) await markFirstDownloadComplete(executor);
+  });
+  emitSyncEvents(store, changes);
+}
+
+/**
+ * Pushes `changes` and the full batches that follow them, one request at a time. During a request,
+ * the device stores the previous result and reads the next batch. Returns the last `isUpToDate`.
+ */
+async function pushBatches(context: SyncContext, changes: SyncChange[]): Promise<boolean> {
+  const { store, transport } = context;
+  const batches = splitIntoBatches(changes);
+  let request = await buildPullRequest(context);
+  let previousWrite = Promise.resolve();
+  let isUpToDate = false;
+  for (let batch = batches.shift(); batch; batch = batches.shift()) {
+    const [result, followingBatches] = await awaitAll([
+      sendBatch(transport, request, batch),
+      readFollowingChanges(store, batch).then(splitIntoBatches),
+      previousWrite,
+    ]);
+    previousWrite = storeBatchResult(store, result);
+    request = { ...request, ...result.checkpoint };
+    isUpToDate = result.isUpToDate;
+    batches.push(...followingBatches);
+  }
+  await previousWrite;
+  return isUpToDate;
+}
+
+/** Pushes every pending change. `isUpToDate` is true if that leaves nothing to pull. */
+export async function pushPendingChanges(context: SyncContext): Promise<{ isUpToDate: boolean }> {
+  let isUpToDate = false;
   while (true) {
-    const changes = await store.database.runQuery((executor) =>
-      readPendingChanges(executor, MAX_PUSH_CHANGE_COUNT),
-    );
-    if (changes.length === 0) return outcome;
-    for (const batch of splitIntoBatches(changes)) {
-      outcome = await pushOrRejectBatch(context, batch);
-      emitSyncEvents(store, batch);
-    }
+    const changes = await context.store.database.runQuery(readPendingChanges);
+    if (changes.length === 0) return { isUpToDate };
+    isUpToDate = await pushBatches(context, changes);
   }
 }

@@ -1,6 +1,6 @@
 import { supersedesServerState } from '@drone-pilot/domain/records/record-stamp';
 import { inheritFields } from '@drone-pilot/domain/sync/inherited-fields';
-import type { RecordType } from '@drone-pilot/domain/sync/record-types';
+import { getBatchSize, type RecordType } from '@drone-pilot/domain/sync/record-types';
 import {
   getConflictState,
   type PullResponse,
@@ -18,11 +18,6 @@ import {
 import { RECORD_TABLES } from '../records/record-tables';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { markFirstDownloadComplete, writeCheckpoint } from './sync-checkpoint';
-
-/** A batch is parsed within one frame, and the UI runs while SQLite stores it. */
-const BATCH_SIZE = 125;
-/** A run has about 20 times the size of an entry. */
-const RUN_BATCH_SIZE = 8;
 
 export function emitSyncEvents(store: LocalStore, changes: Pick<SyncChange, 'recordType'>[]): void {
   for (const topic of unique(changes.map((change) => change.recordType))) {
@@ -81,7 +76,7 @@ async function mergeRemoteChanges(
   currentTime: Date,
 ): Promise<void> {
   for (const [recordType, group] of entries(groupBy(changes, (change) => change.recordType))) {
-    for (const batch of chunk(group, recordType === 'run' ? RUN_BATCH_SIZE : BATCH_SIZE)) {
+    for (const batch of chunk(group, getBatchSize(recordType))) {
       await mergeBatch(executor, recordType, batch, currentTime);
     }
   }
