@@ -14,6 +14,7 @@ export function getInheritedFields(change: SyncChange): InheritedFields | undefi
   if (fields === null) return undefined;
   const fieldNames = listFieldNames(recordType);
   const omittedNames = fieldNames.filter((name) => fields[name] === undefined);
+  if (omittedNames.length === 0 && !change.inheritedFields) return undefined;
   const inheritedFields = {
     ...(change.inheritedFields && pick(change.inheritedFields, fieldNames)),
     ...fromKeys(omittedNames, () => DEFAULT_SORT_KEY),

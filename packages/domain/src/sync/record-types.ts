@@ -11,7 +11,7 @@ import { defectFieldsSchema } from '../maintenance/defect';
 import { maintenanceTaskFieldsSchema } from '../maintenance/maintenance-task';
 import { serviceEntryFieldsSchema } from '../maintenance/service-entry';
 import { PROFILE_ID, profileFieldsSchema } from '../profile/profile';
-import { DAY_MS, FUTURE_DATE_MESSAGE, getUtcDate } from '../values/time';
+import { DAY_MS, FUTURE_DATE_MESSAGE } from '../values/time';
 
 const DEFAULT_BATCH_SIZE = 125;
 
@@ -42,7 +42,7 @@ function declareRecordType<Fields>(
 
 /** East of Greenwich the local date can be one day ahead of the UTC date. */
 function rejectFutureDate({ date }: { date: string }, serverTime: Date): string | null {
-  return date > getUtcDate(new Date(serverTime.getTime() + DAY_MS)) ? FUTURE_DATE_MESSAGE : null;
+  return Date.parse(date) > serverTime.getTime() + DAY_MS ? FUTURE_DATE_MESSAGE : null;
 }
 
 /** In push order: the small tables come before the logbook. */

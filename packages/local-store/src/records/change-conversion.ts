@@ -19,14 +19,19 @@ export interface LocalChange {
   syncStatus: SyncStatus;
 }
 
+function isAltered(originalValue: unknown, knownValue: unknown): boolean {
+  if (originalValue === knownValue || originalValue === undefined) return false;
+  return !isDeepEqual(originalValue, knownValue);
+}
+
 /** The field columns of the row hold the known fields. */
 export function convertChangeToRow(change: SyncChange, syncStatus: SyncStatus): RecordFields {
   const { recordType, id, updatedAt, changeId, fields } = change;
   if (fields === null) return { recordType, id, updatedAt, changeId, syncStatus };
 
   const knownFields = readKnownFields(getDeclaration(recordType).fieldsSchema, fields);
-  const alteredNames = listFieldNames(recordType).filter(
-    (name) => name in fields && !isDeepEqual(knownFields[name], fields[name]),
+  const alteredNames = listFieldNames(recordType).filter((name) =>
+    isAltered(fields[name], knownFields[name]),
   );
   const originalValues = alteredNames.length > 0 ? pick(fields, alteredNames) : null;
   const inheritedFields = getInheritedFields(change) ?? null;

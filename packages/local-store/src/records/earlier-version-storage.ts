@@ -62,6 +62,8 @@ export async function acknowledgeEarlierVersions(
   executor: QueryExecutor,
   changes: SyncChange[],
 ): Promise<void> {
+  const isPending = eq(earlierVersions.isPending, true);
+  if ((await executor.$count(earlierVersions, isPending)) === 0) return;
   const changeIds = changes.map((change) => change.changeId);
   await executor
     .update(earlierVersions)

@@ -2,5 +2,5 @@
 export type Sized<Value> = Value & { byteCount: number };
 
 export function addByteCount<Value extends object>(value: Value): Sized<Value> {
-  return { ...value, byteCount: Buffer.byteLength(JSON.stringify(value)) };
+  return { byteCount: Buffer.byteLength(JSON.stringify(value)), ...value };
 }
