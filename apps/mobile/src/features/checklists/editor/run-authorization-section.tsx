@@ -1,7 +1,6 @@
 import {
   convertAuthorizationToForm,
   createAuthorizationForm,
-  parseAuthorizationForm,
   type AuthorizationFormValues,
 } from '@drone-pilot/domain/jobs/authorization-form';
 import { MAX_SHORT_TEXT_LENGTH } from '@drone-pilot/domain/values/text';
@@ -30,14 +29,15 @@ export function RunAuthorizationSection({
   const position = useRunState(({ site }) => site.briefing?.position ?? null);
   const hasAuthorization = useRunState(({ run }) => run.authorization !== null);
   const [values, setValues] = useState(() => {
-    const { authorization } = controller.getState().run;
-    return authorization && convertAuthorizationToForm(authorization);
+    const { run, incompleteAuthorization } = controller.getState();
+    return run.authorization
+      ? convertAuthorizationToForm(run.authorization)
+      : incompleteAuthorization;
   });
 
   function updateValues(nextValues: AuthorizationFormValues | null): void {
     setValues(nextValues);
-    const result = nextValues && parseAuthorizationForm(nextValues);
-    controller.setAuthorization(result?.isValid ? result.fields : null);
+    controller.setAuthorization(nextValues);
     onReferenceChange(nextValues?.reference ?? '');
   }
 

@@ -1,4 +1,5 @@
 import { updateAnswer } from '@drone-pilot/domain/checklists/run-transitions';
+import { createAuthorizationForm } from '@drone-pilot/domain/jobs/authorization-form';
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
 import {
   findRecord,
@@ -89,4 +90,18 @@ it("merges another device's answer with a note that is being typed", async () =>
     airframe: { note: 'Bent' },
     sensors: { result: 'pass' },
   });
+});
+
+it('keeps a half-typed authorization when the pilot returns to the items', async () => {
+  const { controller, store } = await openRun();
+  const values = createAuthorizationForm(
+    'A-1',
+    { lat: 37.6, lon: -122.4 },
+    store.clock.getCurrentTime(),
+  );
+  controller.setAuthorization({ ...values, heightFt: '150' });
+
+  controller.setMode('answering');
+
+  expect(controller.getState().incompleteAuthorization).toMatchObject({ heightFt: '150' });
 });

@@ -1,4 +1,3 @@
-import type { Authorization } from '@drone-pilot/domain/briefing/authorization';
 import type {
   AnswerResult,
   ChecklistRun,
@@ -12,6 +11,10 @@ import {
   markSoloFlight,
 } from '@drone-pilot/domain/checklists/run-steps';
 import { setRiskRating, updateAnswer } from '@drone-pilot/domain/checklists/run-transitions';
+import {
+  parseAuthorizationForm,
+  type AuthorizationFormValues,
+} from '@drone-pilot/domain/jobs/authorization-form';
 import { createEventChannel } from '@drone-pilot/local-store/event-channel';
 import type { LocalStore } from '@drone-pilot/local-store/local-store';
 import { deleteRecord } from '@drone-pilot/local-store/records/record-repository';
@@ -40,6 +43,8 @@ export interface RunState {
   /** Null once no step is open, until the pilot selects one. */
   currentStepKey: string | null;
   mode: 'answering' | 'editingNote' | 'editingDetails';
+  /** What the pilot has typed of an authorization that is not valid yet. */
+  incompleteAuthorization: AuthorizationFormValues | null;
 }
 
 export interface RunController extends Pick<RunAutosave, 'flushUpdates' | 'reloadRun'> {
@@ -56,7 +61,7 @@ export interface RunController extends Pick<RunAutosave, 'flushUpdates' | 'reloa
   markSoloFlight: () => void;
   setNote: (itemKey: string, note: string) => void;
   setTexts: (texts: Partial<RunTexts>) => void;
-  setAuthorization: (authorization: Authorization | null) => void;
+  setAuthorization: (values: AuthorizationFormValues | null) => void;
   completeRun: () => Promise<void>;
   discardRun: () => Promise<void>;
 }
@@ -81,11 +86,13 @@ export function createRunController(
   let mode: RunState['mode'] = 'answering';
   /** Null selects the first open step. */
   let selectedStepKey: string | null = null;
+  let incompleteAuthorization: AuthorizationFormValues | null = null;
   let state = computeState();
 
   function computeState(): RunState {
     const run = resumeRun(autosave.getRun(), site, store.clock.getCurrentTime());
-    return { run, site, mode, currentStepKey: selectedStepKey ?? findOpenStepKey(run) };
+    const currentStepKey = selectedStepKey ?? findOpenStepKey(run);
+    return { run, site, mode, currentStepKey, incompleteAuthorization };
   }
 
   function publishState(): void {
@@ -140,7 +147,12 @@ export function createRunController(
     markSoloFlight: () => answerStep(markSoloFlight),
     setNote: (itemKey, note) => addEdit('text', (run) => updateAnswer(run, itemKey, { note })),
     setTexts: (texts) => addEdit('text', (run) => ({ ...run, ...texts })),
-    setAuthorization: (authorization) => addEdit('text', (run) => ({ ...run, authorization })),
+    setAuthorization(values) {
+      const result = values && parseAuthorizationForm(values);
+      const authorization = result?.isValid ? result.fields : null;
+      incompleteAuthorization = authorization ? null : values;
+      addEdit('text', (run) => ({ ...run, authorization }));
+    },
     async completeRun() {
       if (await autosave.flushUpdates()) await saveRunCompletion(store, initialRun.id, site);
     },
