@@ -66,8 +66,9 @@ it('moves to a place searched on another tab when location is denied', async () 
   await openTab('Home');
   await pressButton('Search for a station or place');
   await fillField('Station or place', '38.5, -121.5');
-
   await pressButton(/^38.5000, -121.5000/);
+
+  await openTab('Map');
 
   await waitForCameraCenter([-121.5, 38.5]);
 });
