@@ -13,9 +13,9 @@ import {
   CompanyFormLoader,
   CompanyFormScreen,
   type CompanyFormSource,
-} from '../company/company-form-screen';
+} from '../company/forms/company-form-screen';
 import { MemberGuard } from '../company/member-guard';
-import { useCompanyRecordForm } from '../company/use-company-record-form';
+import { useCompanyRecordForm } from '../company/forms/use-company-record-form';
 
 function CompanyItemForm({
   source,

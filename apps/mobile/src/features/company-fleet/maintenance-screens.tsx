@@ -29,8 +29,8 @@ import {
   CompanyFormLoader,
   CompanyFormScreen,
   type CompanyFormSource,
-} from '../company/company-form-screen';
-import { useCompanyRecordForm } from '../company/use-company-record-form';
+} from '../company/forms/company-form-screen';
+import { useCompanyRecordForm } from '../company/forms/use-company-record-form';
 import { useProfile } from '../profile/profile-context';
 import { useCompanyAircraft } from './use-company-aircraft';
 

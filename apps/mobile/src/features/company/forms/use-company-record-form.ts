@@ -11,11 +11,11 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { isDeepEqual, isPlainObject } from 'remeda';
-import type { FormDraft, RecordForm } from '../../forms/use-record-form';
-import { useValidatedForm } from '../../forms/use-validated-form';
-import { confirmAction } from '../../platform/dialogs';
-import { useUserSession } from '../../session/user-session';
-import { useCompanyAction } from './use-company-action';
+import type { FormDraft, RecordForm } from '../../../forms/use-record-form';
+import { useValidatedForm } from '../../../forms/use-validated-form';
+import { confirmAction } from '../../../platform/dialogs';
+import { useUserSession } from '../../../session/user-session';
+import { useCompanyAction } from '../use-company-action';
 
 export const COMPANY_DRAFT_KEY_PREFIX = 'company-record:';
 

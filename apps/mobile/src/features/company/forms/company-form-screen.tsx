@@ -1,12 +1,12 @@
 import { usePathname, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { RecordFormScreen } from '../../forms/record-form-screen';
-import { useFormDraft, type FormDraft, type RecordForm } from '../../forms/use-record-form';
-import { QueryContent } from '../../ui/status/query-content';
-import { OnlineButton } from './company-action-button';
-import { ConnectionNotice } from './connection-notice';
-import { OwnerGuard } from './owner/owner-guard';
+import { RecordFormScreen } from '../../../forms/record-form-screen';
+import { useFormDraft, type FormDraft, type RecordForm } from '../../../forms/use-record-form';
+import { QueryContent } from '../../../ui/status/query-content';
+import { OnlineButton } from '../company-action-button';
+import { ConnectionNotice } from '../connection-notice';
+import { OwnerGuard } from '../owner/owner-guard';
 import { COMPANY_DRAFT_KEY_PREFIX } from './use-company-record-form';
 
 /** What `useCompanyRecordForm` needs from the route and the device. */
