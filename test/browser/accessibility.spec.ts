@@ -19,7 +19,9 @@ async function expectNoSeriousViolations(page: Page, screenName: string) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    expect.soft(await findSeriousViolations(page), `${screenName}, ${colorScheme}`).toEqual([]);
+    // The theme renders asynchronously, so the first run of axe can see colors of both schemes.
+    const options = { message: `${screenName}, ${colorScheme}`, timeout: 60_000 };
+    await expect.poll(() => findSeriousViolations(page), options).toEqual([]);
   }
 }
 

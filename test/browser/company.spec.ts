@@ -28,7 +28,7 @@ test("a long pilot name stays inside the company log's filter", async ({ page })
   const displayName = 'Wolfeschlegelsteinhausen'.repeat(4);
   await signInAs(page, generateAccountName());
   await fillField(page, 'Display name', displayName);
-  await pressButton(page, 'Save');
+  await Promise.all([page.waitForResponse('**/sync/push'), pressButton(page, 'Save')]);
   await purchaseCompanyPlan(page);
   await pressButton(page, 'Company log');
   await pressButton(page, 'Hours per pilot');
