@@ -69,7 +69,7 @@ it('briefs the hour that the pilot taps', async () => {
   ).toBeOnTheScreen();
 });
 
-it("lengthens the window, and labels it with the site's time zone", async () => {
+it("shows a lengthened window in the site's time zone", async () => {
   launchApp(device, getWindowPath('14:00', '15:00'));
 
   await pressControl('radio', '2 h');

@@ -70,7 +70,7 @@ it('applies a height that is edited in the run', async () => {
   expect(await screen.findByText(/^Your authorization:\sup to 100 ft/)).toBeOnTheScreen();
 });
 
-it("briefs the job's site, and says so, without location access", async () => {
+it("labels the job's site as manually chosen without location access", async () => {
   device.location.permission = 'denied';
 
   await startRunFromJob();

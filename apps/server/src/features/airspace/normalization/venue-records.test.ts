@@ -34,7 +34,7 @@ it.each(['2026-10-31 04:00 UTC', Date.UTC(2026, 9, 31, 4)])(
   },
 );
 
-it('replaces its own stadium in a lookup, and not the one next door', async () => {
+it('replaces only its own stadium in a lookup', async () => {
   const [lon, lat] = IOWA_CITY;
   const venues = await normalizeEvent(IOWA_CITY);
   const stadiums = await normalizeLayer('stadiums', [

@@ -76,13 +76,18 @@ describe('the report', () => {
     expect((await readReport()).pilotRows).toHaveLength(2);
   });
 
-  it('groups by company aircraft, and otherwise by model and registration', async () => {
+  it('groups by company aircraft', async () => {
     const droneId = await company.addAircraft();
     await company.addEntry(member, { droneId, totalMinutes: 90 });
+    expect((await readReport()).aircraftRows).toMatchObject([
+      { label: 'Work quad · Mavic 3 · FA3TEST001', totalMinutes: 90 },
+    ]);
+  });
+
+  it('groups other aircraft by model and registration', async () => {
     await company.addEntry(member, { droneModel: 'Mini 4', registration: 'FA1' });
     await company.addEntry(company.owner, { droneModel: 'Mini 4', registration: 'FA1' });
     expect((await readReport()).aircraftRows).toMatchObject([
-      { label: 'Work quad · Mavic 3 · FA3TEST001', totalMinutes: 90 },
       { label: 'Mini 4 · FA1 · not in the company fleet', totalMinutes: 60 },
     ]);
   });
