@@ -28,6 +28,7 @@ function CompanyItemForm({
   const form = useCompanyRecordForm<'customItem', CustomItemFields>({
     ...source,
     recordType: 'customItem',
+    existingRecords: items,
     initialValues:
       items.find(({ id }) => id === source.recordId) ??
       createCustomItemForm(clock.getCurrentTime()),

@@ -1,4 +1,3 @@
-import { findCompanyAircraft } from '@drone-pilot/domain/company/company-fleet';
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import {
   convertDroneToForm,
@@ -21,15 +20,17 @@ import { useWindUnit } from '../profile/use-wind-unit';
 
 function CompanyDroneForm({
   source,
-  drone,
+  drones,
 }: {
   source: CompanyFormSource;
-  drone?: Drone;
+  drones: Drone[];
 }): ReactNode {
+  const drone = drones.find(({ id }) => id === source.recordId);
   const windUnit = useWindUnit();
   const form = useCompanyRecordForm({
     ...source,
     recordType: 'drone',
+    existingRecords: drones,
     initialValues: drone ? convertDroneToForm(drone) : EMPTY_DRONE_FORM,
     parseValues: parseDroneForm,
     onDelete: () => router.dismissTo('/company/fleet'),
@@ -62,10 +63,7 @@ export function CompanyDroneScreen(): ReactNode {
       {({ copy }) => (
         <CompanyFormLoader>
           {(source) => (
-            <CompanyDroneForm
-              source={source}
-              drone={findCompanyAircraft(copy, source.recordId)?.drone}
-            />
+            <CompanyDroneForm source={source} drones={copy.aircraft.map(({ drone }) => drone)} />
           )}
         </CompanyFormLoader>
       )}

@@ -46,6 +46,7 @@ function TaskForm({ source, aircraft, currentTime }: FormProps): ReactNode {
   const form = useCompanyRecordForm({
     ...source,
     recordType: 'maintenanceTask',
+    existingRecords: tasks,
     initialValues: task ? convertTaskToForm(task) : createTaskForm(drone.id, currentTime),
     parseValues: parseTaskForm,
   });
@@ -69,6 +70,7 @@ function DefectForm({ source, aircraft, currentTime }: FormProps): ReactNode {
   const form = useCompanyRecordForm<'defect', DefectFields>({
     ...source,
     recordType: 'defect',
+    existingRecords: aircraft.defects,
     initialValues:
       aircraft.defects.find(({ id }) => id === source.recordId) ??
       createDefectForm(getAircraftReference(aircraft.drone), currentTime),
@@ -93,6 +95,7 @@ function ServiceEntryForm({ source, aircraft, currentTime }: FormProps): ReactNo
   const form = useCompanyRecordForm<'serviceEntry', ServiceEntryFields>({
     ...source,
     recordType: 'serviceEntry',
+    existingRecords: aircraft.serviceEntries,
     initialValues:
       entry ??
       createServiceEntryForm(getAircraftReference(aircraft.drone), displayName, currentTime),

@@ -6,7 +6,7 @@ import { useCompanyCopySync } from './company-copy-sync';
 import { getOwnedCompanyId, useServerCompanyStatus } from './company-status';
 import { usePendingInviteRedirect } from './invite/pending-invite';
 import { getOwnerQueryKey } from './owner/owner-queries';
-import { deleteCompanyDrafts } from './forms/use-company-record-form';
+import { deleteCompanyDrafts } from './forms/use-company-draft';
 
 /** Stores company data for offline use, drops it when access ends, and opens an invite. */
 export function CompanySessionEffects(): ReactNode {

@@ -7,7 +7,7 @@ import { QueryContent } from '../../../ui/status/query-content';
 import { OnlineButton } from '../company-action-button';
 import { ConnectionNotice } from '../connection-notice';
 import { OwnerGuard } from '../owner/owner-guard';
-import { COMPANY_DRAFT_KEY_PREFIX } from './use-company-record-form';
+import { COMPANY_DRAFT_KEY_PREFIX } from './use-company-draft';
 
 /** What `useCompanyRecordForm` needs from the route and the device. */
 export interface CompanyFormSource {

@@ -1,0 +1,90 @@
+import type { LocalStore } from '@drone-pilot/local-store/local-store';
+import {
+  deleteDraft,
+  listDraftKeys,
+  saveDraft,
+} from '@drone-pilot/local-store/repositories/draft-repository';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { isEmptyish } from 'remeda';
+import { z } from 'zod';
+import type { FormDraft, RecordForm } from '../../../forms/use-record-form';
+import { useUserSession } from '../../../session/user-session';
+
+export const COMPANY_DRAFT_KEY_PREFIX = 'company-record:';
+
+/** Any other property is a changed form value. */
+const draftSchema = z
+  .looseObject({ recordId: z.string().optional(), isSubmitted: z.boolean().optional() })
+  .catch({});
+
+export async function deleteCompanyDrafts(store: LocalStore): Promise<void> {
+  for (const key of await listDraftKeys(store, COMPANY_DRAFT_KEY_PREFIX))
+    await deleteDraft(store, key);
+}
+
+export interface CompanyDraftOptions {
+  draft: FormDraft;
+  /** Undefined for a new record. */
+  recordId: string | undefined;
+  /** The records of the form's type that the device has downloaded. */
+  existingRecords: { id: string }[];
+}
+
+interface CompanyDraft {
+  recordId: string;
+  restoredChanges: object;
+  status: RecordForm<object>['draftStatus'];
+  saveChanges: (changes: object) => void;
+  saveSubmission: (changes: object) => void;
+  discardChanges: () => void;
+}
+
+/**
+ * The draft of a company form. It keeps the ID of a new record, so that saving it again after a
+ * lost response replaces that record instead of creating a second one.
+ */
+export function useCompanyDraft({
+  draft,
+  recordId,
+  existingRecords,
+}: CompanyDraftOptions): CompanyDraft {
+  const { store } = useUserSession();
+  const { recordId: storedId, isSubmitted, ...changes } = draftSchema.parse(draft.storedValues);
+  // The owner sees that the record was created, so the form is for another one.
+  const [isObsolete] = useState(
+    !recordId && isSubmitted === true && existingRecords.some(({ id }) => id === storedId),
+  );
+  const [isRestored, setIsRestored] = useState(!isObsolete && !isEmptyish(changes));
+  const [newRecordId, setNewRecordId] = useState(() =>
+    isRestored && storedId ? storedId : store.generateId(),
+  );
+  const { mutate: writeDraft, isError } = useMutation({
+    mutationFn: (values: object | null) =>
+      values ? saveDraft(store, draft.key, values) : deleteDraft(store, draft.key),
+  });
+  useEffect(() => {
+    if (isObsolete) writeDraft(null);
+  }, [isObsolete, writeDraft]);
+
+  const id = recordId ?? newRecordId;
+
+  function writeChanges(nextChanges: object, state: { isSubmitted: boolean }): void {
+    const values = { ...nextChanges, ...state, recordId: id };
+    writeDraft(isEmptyish(nextChanges) ? null : values);
+  }
+
+  const restoreStatus = isRestored ? 'restored' : 'none';
+  return {
+    recordId: id,
+    restoredChanges: isRestored ? changes : {},
+    status: isError ? 'writeFailed' : restoreStatus,
+    saveChanges: (nextChanges) => writeChanges(nextChanges, { isSubmitted: false }),
+    saveSubmission: (nextChanges) => writeChanges(nextChanges, { isSubmitted: true }),
+    discardChanges() {
+      writeDraft(null);
+      setIsRestored(false);
+      setNewRecordId(store.generateId());
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, relaunchApp } from '../launch-app';
+import { answerAlertsWith, fillField, pressButton, saveForm } from '../user-actions';
+import { callApi, createCompany } from './company-accounts';
+
+let company;
+
+async function fillAircraftForm(nickname: string) {
+  await fillField('Nickname', nickname);
+  await fillField('Model', 'Custom');
+  await fillField('Weight (g)', '900');
+}
+
+/** The server stores the aircraft, and the app receives a network error. */
+async function addAircraftWithLostResponse() {
+  const { services } = company.owner;
+  const sendRequest = services.fetch;
+  const alertSpy = answerAlertsWith('Discard');
+  services.fetch = async (url, init) => {
+    const response = await sendRequest(url, init);
+    if (init.method === 'PUT' && alertSpy.mock.calls.length === 0) {
+      throw new TypeError('Network request failed');
+    }
+    return response;
+  };
+  launchApp(company.owner, '/company/fleet');
+  await pressButton('Add aircraft');
+  await fillAircraftForm('Thermal');
+  await pressButton('Save');
+  await waitFor(() => expect(alertSpy).toHaveBeenCalled());
+}
+
+async function reopenForm() {
+  await pressButton('Close');
+  await pressButton('Add aircraft');
+}
+
+async function reopenFormAfterDownload() {
+  relaunchApp(company.owner, '/company/fleet');
+  await screen.findByRole('button', { name: /^Thermal/ });
+  await pressButton('Add aircraft');
+}
+
+async function listNicknames() {
+  const { aircraft } = await callApi(company.owner, 'GET', `${company.path}/fleet`);
+  return aircraft.map(({ drone }) => drone.nickname);
+}
+
+beforeEach(async () => {
+  company = await createCompany();
+  await addAircraftWithLostResponse();
+});
+
+it('creates one aircraft when the reopened form is saved', async () => {
+  await reopenForm();
+
+  await saveForm();
+
+  expect(await listNicknames()).toEqual(['Thermal']);
+});
+
+it('keeps the first aircraft when the draft is discarded for a second one', async () => {
+  await reopenForm();
+  await pressButton('Discard');
+  await waitFor(() => expect(screen.getByLabelText('Nickname')).toHaveDisplayValue(''));
+  await fillAircraftForm('Zoom');
+
+  await saveForm();
+
+  expect(await listNicknames()).toEqual(['Thermal', 'Zoom']);
+});
+
+it('adds a second aircraft once the fleet lists the first', async () => {
+  await reopenFormAfterDownload();
+  await fillAircraftForm('Zoom');
+
+  await saveForm();
+
+  expect(await listNicknames()).toEqual(['Thermal', 'Zoom']);
+});
+
+it('applies a later change in the draft to the listed aircraft', async () => {
+  await fillField('Nickname', 'Thermal 2');
+  await reopenFormAfterDownload();
+
+  await saveForm();
+
+  expect(await listNicknames()).toEqual(['Thermal 2']);
+});
