@@ -44,6 +44,18 @@ it.each(['New entries: 2', 'Flight 1.5 hours'])('previews %j', async (expectedLa
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
+it('names the file while it is read', async () => {
+  device.services.documents.pickFile.mockResolvedValue({
+    name: 'flights.xlsx',
+    sizeBytes: 1,
+    readBytes: () => new Promise(() => {}),
+  });
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('Reading flights.xlsx…')).toBeOnTheScreen();
+});
+
 it('lists a problem with its row and column', async () => {
   await chooseFile(CSV_TEXT);
 

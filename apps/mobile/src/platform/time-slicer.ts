@@ -17,3 +17,9 @@ export function createTimeSlicer(signal?: AbortSignal): YieldControl {
     sliceStartMs = performance.now();
   };
 }
+
+/** Resolves once pending state updates are on screen. A frame's callback runs before its paint. */
+export async function waitForPaint(): Promise<void> {
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}

@@ -4,8 +4,9 @@ import { formatCount, joinDetails } from '@drone-pilot/domain/values/text';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
+import { waitForPaint } from '../../platform/time-slicer';
 import { Button } from '../../ui/controls/button';
 import { ListRow } from '../../ui/layout/list-row';
 import { Notice } from '../../ui/status/notice';
@@ -43,6 +44,7 @@ interface FileChoiceStepProps {
 
 export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceStepProps): ReactNode {
   const { documents, generateId } = useAppServices();
+  const [pendingFileName, setPendingFileName] = useState<string | null>(null);
   const {
     mutate: chooseFile,
     isPending,
@@ -51,6 +53,9 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
     async mutationFn() {
       const file = await documents.pickFile();
       if (!file) return;
+      setPendingFileName(file.name);
+      // The library parses each sheet of a workbook in one step, which blocks rendering.
+      await waitForPaint();
       const sheets = await readImportFile(file);
       onFileRead(
         sheets.map((sheet) => ({
@@ -60,6 +65,7 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
         })),
       );
     },
+    onSettled: () => setPendingFileName(null),
   });
   const hasImported = addedCount !== null;
 
@@ -68,6 +74,11 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
       title="Import flights"
       footer={
         <>
+          {pendingFileName !== null && (
+            <Text variant="label" aria-live="polite" numberOfLines={2}>
+              Reading {pendingFileName}…
+            </Text>
+          )}
           {hasImported && (
             <Button label="View logbook" onPress={() => router.dismissTo('/logbook')} />
           )}
