@@ -1,5 +1,8 @@
-// A deletion has no fields, so its changeId is what tells every device that it undoes an import.
-// Such an ID has the UUID version 8, which RFC 9562 reserves for custom use. Any other has version 4.
+// Undoing an import deletes thousands of entries, which would bury the pilot's own deletions in
+// Recently deleted, so every device must tell the two apart. A deletion has no fields, and an older
+// server or app would drop a new property, but each one stores and forwards its changeId unchanged.
+// That of an undo therefore has the UUID version 8, which RFC 9562 reserves for custom use. Any
+// other has version 4.
 import { sql } from 'drizzle-orm';
 import { tombstones } from '../schema/sync';
 

@@ -12,11 +12,16 @@ import { PROFILE_DRAFT_KEY, ProfileForm } from './profile-form';
 import { useNextStepsOffer } from './use-next-steps-offer';
 
 /**
- * Another device may have created the profile. A sync downloads it, so that the save merges with it.
- * Without a sync, the save gets the earliest time, so that it loses against any such profile.
+ * An account has one profile, and the last write wins. Stamped with the current time, an offline
+ * setup would replace a profile from another device, with its certificate and training date. The
+ * earliest time means "only if none exists" to every server and app version, without a special
+ * case in sync. The pilot's next edit has a normal time.
  */
+const UNSYNCED_SETUP_TIME = new Date(0);
+
+/** A sync downloads any profile from another device, so that the save merges with it. */
 async function getSetupEditTime({ store, syncScheduler }: UserSession): Promise<Date> {
-  return (await attemptSync(syncScheduler)) ? store.clock.getCurrentTime() : new Date(0);
+  return (await attemptSync(syncScheduler)) ? store.clock.getCurrentTime() : UNSYNCED_SETUP_TIME;
 }
 
 export function ProfileSetupScreen(): ReactNode {
