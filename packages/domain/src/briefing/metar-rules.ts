@@ -17,7 +17,7 @@ import {
   LOW_CLOUD_THRESHOLD_FT,
   MIN_VISIBILITY_SM,
 } from './weather-hazards';
-import { assessWeatherLimit } from './weather-minimums';
+import { assessWeatherLimit, describeCloudRule, describeVisibilityRule } from './weather-minimums';
 
 const MAX_REPRESENTATIVE_DISTANCE_NM = 10;
 
@@ -50,7 +50,7 @@ export function checkVisibility(input: BriefingInput): Finding[] {
     if (visibilitySm >= MIN_VISIBILITY_SM)
       return { level: 'nothingFound', detail: `${visibilitySm} SM.` };
 
-    const detail = `${visibilitySm} SM at the station. Part 107 needs 3 SM from where you stand.`;
+    const detail = `${visibilitySm} SM at the station. ${describeVisibilityRule(input.pilot)}`;
     return assessWeatherLimit(0, detail, input.pilot);
   });
 }
@@ -71,7 +71,7 @@ export function checkCloudClearance(input: BriefingInput): Finding[] {
       };
 
     const baseFt = findLowestBaseFt(metar.cloudLayers ?? []);
-    const detail = `Cloud at ${baseFt} ft above the station. Staying 500 ft below it leaves about ${limitFt} ft.`;
+    const detail = `Cloud at ${baseFt} ft above the station. ${describeCloudRule(limitFt, input.pilot)}`;
     return assessWeatherLimit(limitFt, detail, input.pilot);
   });
 }

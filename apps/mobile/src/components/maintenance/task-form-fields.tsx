@@ -101,7 +101,7 @@ export function TaskFormFields({
           />
         </FieldRow>
         <Text variant="caption" color="textMuted">
-          Fill in one or more. Part 107 sets no intervals, so use the manual or your own.
+          Fill in one or more. The FAA sets no intervals, so use the manual or your own.
         </Text>
       </Section>
       {!isServiced && (

@@ -9,7 +9,7 @@ import { CompanyFrame } from './company-frame';
 import { CompanyHeading } from './company-heading';
 import { OperationsSection } from './operations-section';
 import { PrivacySection } from './privacy-section';
-import { TrainingConsentSection } from './training-consent';
+import { MemberConsentSection } from './training-consent';
 import type { SendCommand } from './use-company-action';
 
 export function MemberView({ company }: { company: Company }): ReactNode {
@@ -43,7 +43,7 @@ export function MemberView({ company }: { company: Company }): ReactNode {
       }
     >
       <OperationsSection isOwner={false} />
-      <TrainingConsentSection companyId={company.id} />
+      <MemberConsentSection companyId={company.id} />
       <PrivacySection />
     </CompanyFrame>
   );

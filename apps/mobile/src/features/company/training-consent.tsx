@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
+import type { FieldBinding } from '../../forms/field-frame';
 import { SwitchField } from '../../forms/switch-field';
 import { Section } from '../../ui/layout/section';
+import { useProfile } from '../profile/profile-context';
 import { useCompanyStatus } from './company-status';
 import { useCompanyAction } from './use-company-action';
 
-interface TrainingConsentSwitchProps {
-  value: boolean;
-  onChange: (sharesTrainingDate: boolean) => void;
-}
-
-export function TrainingConsentSwitch(props: TrainingConsentSwitchProps): ReactNode {
+/** It renders nothing for a recreational pilot who has no training date to share. */
+export function TrainingConsentSection(props: FieldBinding<boolean>): ReactNode {
+  const { pilotCategory, trainingDate } = useProfile();
+  if (pilotCategory === 'recreational' && trainingDate === null) return null;
   return (
-    <SwitchField
-      label="Share my training date"
-      hint="The owner sees when your Part 107 training lapses, and it appears in the report for the company's insurer. You can change this at any time."
-      {...props}
-    />
+    <Section isPadded>
+      <SwitchField
+        label="Share my training date"
+        hint="The owner sees when your Part 107 training lapses, and it appears in the report for the company's insurer. You can change this at any time."
+        {...props}
+      />
+    </Section>
   );
 }
 
 /** Changes the consent of an active member. */
-export function TrainingConsentSection({ companyId }: { companyId: string }): ReactNode {
+export function MemberConsentSection({ companyId }: { companyId: string }): ReactNode {
   const isShared = useCompanyStatus().data?.activeCompany?.sharesTrainingDate ?? false;
   const change = useCompanyAction(
     "Couldn't change this",
@@ -28,11 +30,9 @@ export function TrainingConsentSection({ companyId }: { companyId: string }): Re
       sendCommand('PUT', `/companies/${companyId}/training-consent`, { sharesTrainingDate }),
   );
   return (
-    <Section title="Your training" isPadded>
-      <TrainingConsentSwitch
-        value={change.isPending ? change.variables : isShared}
-        onChange={(sharesTrainingDate) => change.mutate(sharesTrainingDate)}
-      />
-    </Section>
+    <TrainingConsentSection
+      value={change.isPending ? change.variables : isShared}
+      onChange={(sharesTrainingDate) => change.mutate(sharesTrainingDate)}
+    />
   );
 }

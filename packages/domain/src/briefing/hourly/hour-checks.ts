@@ -8,7 +8,7 @@ import { formatFahrenheit } from '../../weather/weather-format';
 import type { Finding } from '../briefing';
 import type { Assessment, BriefingInput } from '../briefing-input';
 import { GENERAL_WEATHER, MIN_VISIBILITY_SM } from '../weather-hazards';
-import { assessWeatherLimit } from '../weather-minimums';
+import { assessWeatherLimit, describeCloudRule, describeVisibilityRule } from '../weather-minimums';
 
 /** Surface wind from this fraction of the drone's limit is a caution, since wind rises with height. */
 const CAUTION_WIND_FRACTION = 0.8;
@@ -93,11 +93,12 @@ function assessVisibility(
   { visibilitySm, weatherTypes }: SiteForecastHour,
   { pilot }: HourContext,
 ): Assessment {
+  const ruleText = describeVisibilityRule(pilot);
   if (visibilitySm !== null && visibilitySm < MIN_VISIBILITY_SM) {
-    return assessWeatherLimit(0, `Down to ${visibilitySm} SM. Part 107 needs 3 SM.`, pilot);
+    return assessWeatherLimit(0, `Down to ${visibilitySm} SM. ${ruleText}`, pilot);
   }
   if (weatherTypes?.some((weatherType) => weatherType.endsWith('fog'))) {
-    return { level: 'caution', detail: 'Fog is possible. Part 107 needs 3 SM.' };
+    return { level: 'caution', detail: `Fog is possible. ${ruleText}` };
   }
   if (visibilitySm === null) return NOT_FORECAST;
   return { level: 'nothingFound', detail: `${visibilitySm} SM or more.` };
@@ -112,8 +113,7 @@ function assessCeiling(
   const detail = `Down to ${ceilingFt} ft.`;
   const limitFt = computeLimitBelowCloudFt(ceilingFt);
   if (limitFt === MAX_DRONE_ALTITUDE_FT) return { level: 'nothingFound', detail };
-  const advice = `Staying 500 ft below it leaves about ${limitFt} ft.`;
-  return assessWeatherLimit(limitFt, `${detail} ${advice}`, pilot);
+  return assessWeatherLimit(limitFt, `${detail} ${describeCloudRule(limitFt, pilot)}`, pilot);
 }
 
 export const FORECAST_ELEMENTS = [

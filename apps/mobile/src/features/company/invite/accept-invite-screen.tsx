@@ -3,7 +3,6 @@ import { companySchema, type Company } from '@drone-pilot/domain/company/company
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useUserSession } from '../../../session/user-session';
-import { Section } from '../../../ui/layout/section';
 import { Notice } from '../../../ui/status/notice';
 import { QueryContent } from '../../../ui/status/query-content';
 import { Screen } from '../../../ui/layout/screen';
@@ -12,7 +11,7 @@ import { useCompanyStatus } from '../company-status';
 import { ConnectionNotice } from '../connection-notice';
 import { RequestToJoinButton } from '../joining/request-to-join-button';
 import { PrivacySection, REQUEST_DISCLOSURE } from '../privacy-section';
-import { TrainingConsentSwitch } from '../training-consent';
+import { TrainingConsentSection } from '../training-consent';
 import { InvalidInvite } from './invalid-invite';
 import { OpenInAppButton } from './open-in-app-button';
 import { useInviteToken } from './use-invite-token';
@@ -66,12 +65,7 @@ export function AcceptInviteScreen(): ReactNode {
           <>
             <Notice tone="accent" message={describeInvite(invitingCompany, activeCompany)} />
             {activeCompany === null && (
-              <Section isPadded>
-                <TrainingConsentSwitch
-                  value={sharesTrainingDate}
-                  onChange={setSharesTrainingDate}
-                />
-              </Section>
+              <TrainingConsentSection value={sharesTrainingDate} onChange={setSharesTrainingDate} />
             )}
             <PrivacySection />
             <OpenInAppButton token={token} />

@@ -19,7 +19,7 @@ import { Screen } from '../../../ui/layout/screen';
 import { Section } from '../../../ui/layout/section';
 import { ConnectionNotice } from '../connection-notice';
 import { REQUEST_DISCLOSURE } from '../privacy-section';
-import { TrainingConsentSwitch } from '../training-consent';
+import { TrainingConsentSection } from '../training-consent';
 import { RequestToJoinButton } from './request-to-join-button';
 
 interface ConsentProps {
@@ -105,8 +105,8 @@ export function JoinCompanyScreen(): ReactNode {
           value={searchText}
           onChange={setSearchText}
         />
-        <TrainingConsentSwitch value={sharesTrainingDate} onChange={setSharesTrainingDate} />
       </Section>
+      <TrainingConsentSection value={sharesTrainingDate} onChange={setSharesTrainingDate} />
       {isOnline && name !== undefined && (
         <SearchResults name={name} sharesTrainingDate={sharesTrainingDate} />
       )}

@@ -14,7 +14,7 @@ import { InviteSection } from '../owner/invite-section';
 import { useCompanyDetails, useCompanyOverview } from '../owner/owner-queries';
 import { PlanNotice, PlanSection } from '../owner/plan-section';
 import { RequestsSection } from '../owner/requests-section';
-import { TrainingConsentSection } from '../training-consent';
+import { MemberConsentSection } from '../training-consent';
 import { MembersSection } from './members-section';
 import { CompanyAttentionSection, MonthSection } from './overview-sections';
 
@@ -77,7 +77,7 @@ export function OwnerView({ company }: { company: Company }): ReactNode {
               left={
                 <>
                   <InviteSection company={details} />
-                  <TrainingConsentSection companyId={company.id} />
+                  <MemberConsentSection companyId={company.id} />
                 </>
               }
               right={
