@@ -14,7 +14,6 @@ import { Button } from '../../ui/controls/button';
 import type { IconComponent } from '../../ui/icon';
 import { ListRow } from '../../ui/layout/list-row';
 import { Section } from '../../ui/layout/section';
-import { EmptyState } from '../../ui/status/empty-state';
 import { Text } from '../../ui/text';
 
 const PAGE_SIZE = 20;
@@ -34,15 +33,9 @@ interface HistorySectionProps {
 
 export function HistorySection({ history, onOpenEvent }: HistorySectionProps): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (history.length === 0) return null;
   return (
     <Section title="History" detail={String(history.length)}>
-      {history.length === 0 && (
-        <EmptyState
-          icon={Wrench}
-          title="Nothing recorded yet"
-          message="Service, defects and failed checklist items appear here."
-        />
-      )}
       {history.slice(0, visibleCount).map((event, index) => (
         <ListRow
           key={index}

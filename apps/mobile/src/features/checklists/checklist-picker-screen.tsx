@@ -26,6 +26,7 @@ import { useCustomItems } from '../custom-items/use-custom-items';
 import { DRONE_TYPE_ICONS } from '../../components/fleet/drone-type-display';
 import { useActiveDrones, useLastFlownDroneId } from '../fleet/use-drones';
 import { useFleetAlerts } from '../maintenance/maintenance-queries';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { CompanyPickerSection } from './company-picker-section';
 import { useRunsInProgress } from './run-queries';
 import { RunRow } from '../../components/checklist/run-row';
@@ -129,12 +130,14 @@ export function ChecklistPickerScreen(): ReactNode {
           />
         )}
         {dronesQuery.isSuccess && ownDrones.length === 0 && (
-          <ListRow
-            icon={Plus}
-            title="Add a drone"
-            subtitle="Its details go on the record and into your log."
-            onPress={() => router.push('/drone')}
-          />
+          <FirstDownloadGate>
+            <ListRow
+              icon={Plus}
+              title="Add a drone"
+              subtitle="Its details go on the record and into your log."
+              onPress={() => router.push('/drone')}
+            />
+          </FirstDownloadGate>
         )}
         {dronesQuery.isSuccess && !selectedDrone && (
           <SectionBlock>

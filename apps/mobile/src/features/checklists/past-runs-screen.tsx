@@ -11,6 +11,7 @@ import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { EmptyState } from '../../ui/status/empty-state';
 import { layoutStyles, SPACING } from '../../ui/theme';
 import { SearchInput } from '../search/search-input';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { useCompletedRuns } from './run-queries';
 
 const SEARCH_DELAY_MS = 200;
@@ -39,11 +40,13 @@ export function PastRunsScreen(): ReactNode {
         renderRow={(run) => <RunRow run={run} />}
         emptyState={
           searchText === '' ? (
-            <EmptyState
-              icon={ClipboardList}
-              title="No completed checklists yet"
-              message="Each checklist you complete is kept here as a record."
-            />
+            <FirstDownloadGate>
+              <EmptyState
+                icon={ClipboardList}
+                title="No completed checklists yet"
+                message="Each checklist you complete is kept here as a record."
+              />
+            </FirstDownloadGate>
           ) : (
             <EmptyState
               icon={SearchX}

@@ -7,6 +7,7 @@ import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/status/empty-state';
 import { QueryContent } from '../../ui/status/query-content';
 import { Screen } from '../../ui/layout/screen';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { useCustomItems } from './use-custom-items';
 
 export function CustomItemsScreen(): ReactNode {
@@ -17,11 +18,13 @@ export function CustomItemsScreen(): ReactNode {
       footer={<Button label="Add item" icon={Plus} onPress={() => router.push('/custom-item')} />}
     >
       {query.data?.length === 0 && (
-        <EmptyState
-          icon={ListPlus}
-          title="No items of your own yet"
-          message="Add checks for your gear or your clients. The built-in items stay."
-        />
+        <FirstDownloadGate>
+          <EmptyState
+            icon={ListPlus}
+            title="No items of your own yet"
+            message="Add checks for your gear or your clients. The built-in items stay."
+          />
+        </FirstDownloadGate>
       )}
       <QueryContent query={query}>
         {(items) => (

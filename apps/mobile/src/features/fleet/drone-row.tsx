@@ -11,6 +11,7 @@ import { AlertLines } from '../../components/maintenance/aircraft-alerts';
 import { useLocalQuery } from '../../session/local-queries';
 import { ListRow } from '../../ui/layout/list-row';
 import { Text } from '../../ui/text';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { openAircraft } from './aircraft-route';
 
 /** Nothing is shown until the query has data, since unknown is not zero. */
@@ -21,7 +22,13 @@ function DroneUsage({ drone }: { drone: Drone }): ReactNode {
   if (!data) return null;
   const { loggedUsage, lastFlightDate } = data;
   const { totalMinutes, flightCount } = addPriorUsage(drone, loggedUsage);
-  if (totalMinutes + flightCount === 0) return <Text variant="code">No flights logged</Text>;
+  if (totalMinutes + flightCount === 0) {
+    return (
+      <FirstDownloadGate fallback={null}>
+        <Text variant="code">No flights logged</Text>
+      </FirstDownloadGate>
+    );
+  }
   return (
     <>
       <Text variant="code">

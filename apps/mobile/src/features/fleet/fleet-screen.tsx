@@ -12,6 +12,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { CompanyFleetRow } from '../company/operations-section';
 import { useFleetAlerts } from '../maintenance/maintenance-queries';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { DeletedAircraftSection } from './deleted-aircraft-section';
 import { DroneRow } from './drone-row';
 import { useDrones } from './use-drones';
@@ -45,11 +46,13 @@ export function FleetScreen(): ReactNode {
         {(drones) => (
           <>
             {drones.length === 0 && (
-              <EmptyState
-                icon={DRONE_TYPE_ICONS.multirotor}
-                title="No drones yet"
-                message="Add a drone once, and its details fill in your checklists and log entries."
-              />
+              <FirstDownloadGate>
+                <EmptyState
+                  icon={DRONE_TYPE_ICONS.multirotor}
+                  title="No drones yet"
+                  message="Add a drone once, and its details fill in your checklists and log entries."
+                />
+              </FirstDownloadGate>
             )}
             <DroneSection title="In service" drones={drones.filter((drone) => !drone.retired)} />
             <DroneSection title="Retired" drones={drones.filter((drone) => drone.retired)} />

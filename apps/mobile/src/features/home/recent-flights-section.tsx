@@ -11,6 +11,7 @@ import { QueryContent } from '../../ui/status/query-content';
 import { Section } from '../../ui/layout/section';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { LocalLogRow } from '../logbook/local-log-row';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 
 const RECENT_FLIGHT_COUNT = 3;
 
@@ -34,12 +35,14 @@ export function RecentFlightsSection(): ReactNode {
       <QueryContent query={query}>
         {(entries) =>
           entries[0] === undefined ? (
-            <ListRow
-              icon={Plus}
-              title="Log your first flight"
-              subtitle="Or start with a checklist and log it afterward."
-              onPress={() => openLogEntry({})}
-            />
+            <FirstDownloadGate>
+              <ListRow
+                icon={Plus}
+                title="Log your first flight"
+                subtitle="Or start with a checklist and log it afterward."
+                onPress={() => openLogEntry({})}
+              />
+            </FirstDownloadGate>
           ) : (
             <>
               <LogAgainRow entry={entries[0]} />

@@ -8,6 +8,7 @@ import { Section } from '../../ui/layout/section';
 import { EmptyState } from '../../ui/status/empty-state';
 import { QueryContent } from '../../ui/status/query-content';
 import { RecentlyDeletedLink } from '../maintenance/recently-deleted-link';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { openIncidentForm } from './incident-route';
 import { IncidentRows } from './incident-rows';
 import { useIncidents } from './use-incidents';
@@ -23,11 +24,13 @@ export function IncidentsScreen(): ReactNode {
       <QueryContent query={useIncidents()}>
         {(incidents) =>
           incidents.length === 0 ? (
-            <EmptyState
-              icon={Siren}
-              title="No incidents recorded"
-              message="After a crash, an injury or damage, write down what happened and see whether the FAA needs a report. Only you can see it."
-            />
+            <FirstDownloadGate>
+              <EmptyState
+                icon={Siren}
+                title="No incidents recorded"
+                message="After a crash, an injury or damage, write down what happened and see whether the FAA needs a report. Only you can see it."
+              />
+            </FirstDownloadGate>
           ) : (
             <Section>
               <IncidentRows incidents={incidents} />

@@ -12,6 +12,7 @@ import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { EmptyState } from '../../ui/status/empty-state';
 import { openJobForm } from '../job-actions/job-routes';
 import { useJobNoun } from '../job-actions/use-job-noun';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { JobAirspaceRow, JobRow } from './job-row';
 
 const GROUP_OPTIONS: Option<JobGroup>[] = [
@@ -39,11 +40,13 @@ export function JobsScreen(): ReactNode {
           group === 'past' ? <JobRow job={job} /> : <JobAirspaceRow job={job} />
         }
         emptyState={
-          <EmptyState
-            icon={CalendarDays}
-            title={`No ${group} ${noun}s`}
-            message="Save a site from the map or a briefing, or add one here. Give it a time, and its forecast and NOTAMs stay on this device for a site with no signal."
-          />
+          <FirstDownloadGate>
+            <EmptyState
+              icon={CalendarDays}
+              title={`No ${group} ${noun}s`}
+              message="Save a site from the map or a briefing, or add one here. Give it a time, and its forecast and NOTAMs stay on this device for a site with no signal."
+            />
+          </FirstDownloadGate>
         }
       />
     </ScreenFrame>

@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/status/empty-state';
 import { PagedList } from '../../ui/layout/paged-list';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { openLogEntry } from '../log-entry/log-entry-route';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import { SyncStatusLine } from '../sync/sync-status-line';
 import { FlightKindTabs } from '../../components/logbook/flight-kind-tabs';
 import { ExportMenu } from './export-menu';
@@ -82,11 +83,13 @@ export function LogbookScreen(): ReactNode {
   const emptyState = isFiltered ? (
     <NoMatchingFlights onRemoveFilters={() => setFilter({})} />
   ) : (
-    <EmptyState
-      icon={BookOpen}
-      title="No flights yet – tap + to log one"
-      action={{ label: 'Import a logbook', onPress: () => router.push('/import') }}
-    />
+    <FirstDownloadGate>
+      <EmptyState
+        icon={BookOpen}
+        title="No flights yet – tap + to log one"
+        action={{ label: 'Import a logbook', onPress: () => router.push('/import') }}
+      />
+    </FirstDownloadGate>
   );
 
   return (

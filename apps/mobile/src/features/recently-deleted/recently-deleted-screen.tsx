@@ -15,6 +15,7 @@ import { PagedList } from '../../ui/layout/paged-list';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { FirstDownloadGate } from '../sync/first-download-gate';
 import {
   getDeletedEntryDisplay,
   RESTORABLE_TYPES,
@@ -76,7 +77,11 @@ export function RecentlyDeletedScreen(): ReactNode {
         renderRow={(entry) => (
           <DeletedEntryRow entry={entry} onRestore={() => restoration.mutate(entry)} />
         )}
-        emptyState={<EmptyState icon={Trash} title="No recently deleted entries" />}
+        emptyState={
+          <FirstDownloadGate>
+            <EmptyState icon={Trash} title="No recently deleted entries" />
+          </FirstDownloadGate>
+        }
         onRefresh={syncScheduler.requestSync}
       />
     </ScreenFrame>

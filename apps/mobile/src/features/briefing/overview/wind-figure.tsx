@@ -44,7 +44,7 @@ export function WindFigure({
         <FigureStatus tone="accent" text={`Within ${limit} limit`} />
       )}
       {limit === null && <FigureStatus tone="neutral" text="Limit unknown" />}
-      <FigureNote text={drone?.nickname ?? 'No drone in Fleet'} />
+      <FigureNote text={drone?.nickname ?? 'No drone selected'} />
     </SiteFigure>
   );
 }

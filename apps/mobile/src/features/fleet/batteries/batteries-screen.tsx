@@ -9,6 +9,7 @@ import { Section } from '../../../ui/layout/section';
 import { EmptyState } from '../../../ui/status/empty-state';
 import { QueryContent } from '../../../ui/status/query-content';
 import { Text } from '../../../ui/text';
+import { FirstDownloadGate } from '../../sync/first-download-gate';
 import { useDrones } from '../use-drones';
 import { openBattery } from './battery-route';
 import { BatteryRow } from './battery-row';
@@ -48,11 +49,13 @@ export function BatteriesScreen(): ReactNode {
       <QueryContent query={useBatteriesWithStatistics()}>
         {(batteries) =>
           batteries.length === 0 ? (
-            <EmptyState
-              icon={BatteryIcon}
-              title="No batteries yet"
-              message="Add your batteries, then pick one in the timer or a log entry to track its flights and time."
-            />
+            <FirstDownloadGate>
+              <EmptyState
+                icon={BatteryIcon}
+                title="No batteries yet"
+                message="Add your batteries, then pick one in the timer or a log entry to track its flights and time."
+              />
+            </FirstDownloadGate>
           ) : (
             <>
               <BatterySection
