@@ -85,3 +85,15 @@ it('leaves only the batch that failed pending', async ({ phone }) => {
     pendingCount: 1,
   });
 });
+
+it.for(['NULL', '', '{"a", b}', 'C:\\flights\\', 'two\nlines 🚁'])(
+  'stores the notes %j unchanged',
+  async (notes, { user, phone }) => {
+    const change = buildChange({ fields: buildLog({ notes }) });
+    await user.pushChanges([change]);
+
+    await phone.runSync();
+
+    expect(await findRecord(phone.store, 'log', change.id)).toMatchObject({ notes });
+  },
+);

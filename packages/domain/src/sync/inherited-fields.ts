@@ -25,6 +25,7 @@ export function getInheritedFields(change: SyncChange): InheritedFields | undefi
 /** Returns `change` with each inherited field for which `otherChange` has a later value replaced. */
 export function inheritFields(change: SyncChange, otherChange: SyncChange | undefined): SyncChange {
   const inheritedFields = getInheritedFields(change);
+  if (!inheritedFields && !change.inheritedFields) return change;
   if (!inheritedFields || !otherChange?.fields) return { ...change, inheritedFields };
 
   const fields = { ...change.fields };

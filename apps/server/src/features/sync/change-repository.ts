@@ -117,11 +117,16 @@ export async function writeChanges(
 ): Promise<void> {
   let version = firstVersion;
   for (const group of groupByTable(changes)) {
-    const rows = group.map(({ fields, ...columns }) => ({
+    const rows = group.map((change) => ({
       userId,
       version: version++,
-      ...columns,
-      ...fields,
+      recordType: change.recordType,
+      id: change.id,
+      updatedAt: change.updatedAt,
+      changeId: change.changeId,
+      byteCount: change.byteCount,
+      inheritedFields: change.inheritedFields,
+      ...change.fields,
     }));
     await upsertRows(executor, getChangeTable(group[0]), rows);
   }
