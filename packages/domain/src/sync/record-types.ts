@@ -91,6 +91,9 @@ export const FIELD_SCHEMAS = mapValues(DECLARATIONS, ({ fieldsSchema }) => field
   [Type in RecordType]: z.ZodType<FieldsByRecordType[Type]>;
 };
 
+/** A device pulls everything again when this changes. field-schemas-hash.test.ts computes it. */
+export const FIELD_SCHEMAS_HASH = 'pdoP5Uxn22xouRuij1ZJ5qRMfVJkLlWeuy0aQfHR-R0';
+
 const FIELD_NAMES = mapValues(DECLARATIONS, ({ fieldsSchema }) => Object.keys(fieldsSchema.shape));
 
 export function getDeclaration(recordType: RecordType): RecordDeclaration {

@@ -1,6 +1,4 @@
-import { FIELD_SCHEMAS } from '@drone-pilot/domain/sync/record-types';
-import { once } from 'remeda';
-import { z } from 'zod';
+import { FIELD_SCHEMAS_HASH } from '@drone-pilot/domain/sync/record-types';
 import type { LocalStore } from '../local-store';
 import { SYNCED_TABLES } from '../records/record-tables';
 import { earlierVersions, syncCheckpoints } from '../schema/sync';
@@ -22,20 +20,16 @@ export async function findCheckpoint(store: LocalStore): Promise<StoredCheckpoin
   return row ?? null;
 }
 
-const serializeRecordSchemas = once(() =>
-  JSON.stringify(z.toJSONSchema(z.object(FIELD_SCHEMAS), { io: 'input' })),
-);
-
 /** An app with other record schemas may have skipped what this one can store, so this one starts at 0. */
 export function getValidCursor({ cursor, recordSchemas }: StoredCheckpoint): number {
-  return recordSchemas === serializeRecordSchemas() ? cursor : 0;
+  return recordSchemas === FIELD_SCHEMAS_HASH ? cursor : 0;
 }
 
 export async function writeCheckpoint(
   executor: QueryExecutor,
   { epoch, cursor }: SyncCheckpoint,
 ): Promise<void> {
-  const values = { epoch, cursor, recordSchemas: serializeRecordSchemas() };
+  const values = { epoch, cursor, recordSchemas: FIELD_SCHEMAS_HASH };
   await executor
     .insert(syncCheckpoints)
     .values({ id: CHECKPOINT_ROW_ID, ...values })
