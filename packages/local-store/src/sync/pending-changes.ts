@@ -39,18 +39,15 @@ async function readPendingEdits(
   limit: number,
   offset = 0,
 ): Promise<LocalChange[]> {
-  const batchSize = getBatchSize(recordType);
-  const edits = await readEdits(
-    executor,
-    recordType,
-    IS_PENDING,
-    Math.min(limit, batchSize),
-    offset,
-  );
-  if (edits.length < batchSize) return edits;
-  return edits.concat(
-    await readPendingEdits(executor, recordType, limit - batchSize, offset + batchSize),
-  );
+  const edits: LocalChange[] = [];
+  while (edits.length < limit) {
+    const rowCount = Math.min(limit - edits.length, getBatchSize(recordType));
+    const rowOffset = offset + edits.length;
+    const batch = await readEdits(executor, recordType, IS_PENDING, rowCount, rowOffset);
+    edits.push(...batch);
+    if (batch.length < rowCount) break;
+  }
+  return edits;
 }
 
 /**
