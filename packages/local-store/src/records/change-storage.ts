@@ -1,10 +1,10 @@
 import type { RecordType } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { partition } from 'remeda';
 import { tombstones } from '../schema/sync';
 import type { SyncStatus } from '../schema/sync-columns';
-import { replaceRows } from '../sqlite/batch-statements';
+import { insertRows, replaceRows } from '../sqlite/batch-statements';
 import type { QueryExecutor } from '../sqlite/local-database';
 import { convertChangeToRow, convertRowToChange, type LocalChange } from './change-conversion';
 import { RECORD_TABLES } from './record-tables';
@@ -40,6 +40,20 @@ function buildTombstoneCondition(recordType: RecordType, ids: string[]): SQL | u
   return and(eq(tombstones.recordType, recordType), inArray(tombstones.id, ids));
 }
 
+/** Returns those of `ids` that have a record or a tombstone. It reads only the primary keys. */
+export async function filterStoredIds(
+  executor: QueryExecutor,
+  recordType: RecordType,
+  ids: string[],
+): Promise<string[]> {
+  const rows = await executor.values<[string]>(sql`
+    select id from (
+      select id from ${RECORD_TABLES[recordType]}
+      union all select id from ${tombstones} where ${eq(tombstones.recordType, recordType)}
+    ) where id in ${ids}`);
+  return rows.flat();
+}
+
 /** Returns the record or tombstone of each of `ids` that has one, by ID. */
 export async function readLocalChanges(
   executor: QueryExecutor,
@@ -54,8 +68,8 @@ export async function readLocalChanges(
 }
 
 /**
- * Stores `changes`, all of `recordType`, and removes the records or tombstones they replace.
- * `localChanges` is the result of `readLocalChanges` for their IDs.
+ * Stores `changes`, all of `recordType` and with distinct IDs, and removes the records or
+ * tombstones they replace. `localChanges` is the result of `readLocalChanges` for their IDs.
  */
 export async function writeChanges(
   executor: QueryExecutor,
@@ -78,6 +92,7 @@ export async function writeChanges(
 
   const recordRows = edits.map((change) => convertChangeToRow(change, syncStatus));
   const tombstoneRows = deletions.map((change) => convertChangeToRow(change, syncStatus));
-  await replaceRows(executor, table, recordRows);
-  await replaceRows(executor, tombstones, tombstoneRows);
+  const writeRows = localChanges.size === 0 ? insertRows : replaceRows;
+  await writeRows(executor, table, recordRows);
+  await writeRows(executor, tombstones, tombstoneRows);
 }

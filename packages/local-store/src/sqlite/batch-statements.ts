@@ -11,18 +11,19 @@ type Row = Record<string, unknown>;
 const MAX_PARAMETER_COUNT = 7500;
 
 /**
- * Inserts `rows`, replacing any row with the same primary key. An absent property is NULL. It
- * builds its own SQL, because Drizzle spends longer on a multi-row VALUES list than SQLite does.
+ * An absent property is NULL. It builds its own SQL, because Drizzle spends longer on a multi-row
+ * VALUES list than SQLite does.
  */
-export async function replaceRows(
+async function writeRows(
   executor: QueryExecutor,
   table: SQLiteTable,
   rows: Row[],
+  conflictResolution: 'fail' | 'replace',
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.entries(getTableColumns(table));
   const columnNames = columns.map(([propertyName]) => `"${toSnakeCase(propertyName)}"`);
-  const insertClause = `insert or replace into "${getTableName(table)}" (${columnNames.join()})`;
+  const insertClause = `insert or ${conflictResolution} into "${getTableName(table)}" (${columnNames.join()})`;
   const rowPlaceholders = `(${columns.map(() => '?').join()})`;
 
   for (const statementRows of chunk(rows, Math.floor(MAX_PARAMETER_COUNT / columns.length))) {
@@ -36,4 +37,25 @@ export async function replaceRows(
     const valuesList = statementRows.map(() => rowPlaceholders).join();
     await executor.executeStatement(`${insertClause} values ${valuesList}`, parameters);
   }
+}
+
+/** Inserts `rows`, replacing any row with the same primary key. */
+export function replaceRows(
+  executor: QueryExecutor,
+  table: SQLiteTable,
+  rows: Row[],
+): Promise<void> {
+  return writeRows(executor, table, rows, 'replace');
+}
+
+/**
+ * Inserts `rows` with new primary keys. SQLite then keeps no statement journal, so `transaction`
+ * must roll back after an error.
+ */
+export function insertRows(
+  transaction: QueryExecutor,
+  table: SQLiteTable,
+  rows: Row[],
+): Promise<void> {
+  return writeRows(transaction, table, rows, 'fail');
 }

@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import { chunk, entries, groupBy, partition, unique } from 'remeda';
 import type { LocalStore } from '../local-store';
 import { convertChangeToRow, type LocalChange } from '../records/change-conversion';
-import { readLocalChanges, writeChanges } from '../records/change-storage';
+import { filterStoredIds, readLocalChanges, writeChanges } from '../records/change-storage';
 import {
   keepEarlierVersions,
   writePulledEarlierVersions,
@@ -55,7 +55,8 @@ async function mergeBatch(
   currentTime: Date,
 ): Promise<void> {
   const ids = changes.map((change) => change.id);
-  const localChanges = await readLocalChanges(executor, recordType, ids);
+  const storedIds = await filterStoredIds(executor, recordType, ids);
+  const localChanges = await readLocalChanges(executor, recordType, storedIds);
   const [losingChanges, winningChanges] = partition(changes, (change) =>
     supersedesRemoteChange(localChanges.get(change.id), change),
   );
