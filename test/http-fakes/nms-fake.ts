@@ -35,6 +35,7 @@ export async function startNmsFake(clock: Clock) {
   const pulls: { timeMs: number; classification: string | null }[] = [];
   /** Replaces the response of a path. */
   const stubbedResponses = new Map<string, FakeResponse>();
+  const refusedClassifications = new Set<string>();
   const getCurrentMs = () => clock.getCurrentTime().getTime();
 
   /** Returns the latest version of each feature that changed in the interval. */
@@ -65,6 +66,7 @@ export async function startNmsFake(clock: Clock) {
       lastUpdatedDate = '',
     } = Object.fromEntries(url.searchParams);
     if (classification && allowRedirect === 'false') {
+      if (refusedClassifications.has(classification)) return createErrorResponse(403, 'forbidden');
       return { body: { status: 'Success', data: { url: `/v1/content/${classification}` } } };
     }
     const sinceMs = Date.parse(lastUpdatedDate);
@@ -101,6 +103,7 @@ export async function startNmsFake(clock: Clock) {
     ...fake,
     pulls,
     stubbedResponses,
+    refusedClassifications,
     listFeatures,
     revokeTokens: () => validAuthorizations.clear(),
     publishFeatures(features: NmsTestFeature[]) {

@@ -62,7 +62,10 @@ export function createFakeNotamSource(clock: Clock): NotamSource {
     dataSource: 'sample',
     maxBulkAgeMs: 0,
     ensureAccess: () => Promise.resolve(),
-    streamAllFeatures() {
+    bulkFileNames: ['sample'],
+    requestBulkFile: (fileName) =>
+      Promise.resolve({ url: fileName, expiresAt: clock.getCurrentTime().toISOString() }),
+    streamBulkFile() {
       const currentMs = clock.getCurrentTime().getTime();
       const airportFeatures = readBundledList('airports')
         .filter((airport) => airport.totalRunwayLengthFt >= MIN_TOTAL_RUNWAY_LENGTH_FT)

@@ -34,7 +34,10 @@ async function connectToFake(credentials = NMS_CREDENTIALS) {
     fake,
     clock,
     fetchDelta: () => source.fetchChangedFeatures(new Date(TEST_TIMESTAMP)),
-    fetchBulk: () => Readable.from(source.streamAllFeatures()).toArray(),
+    async fetchBulk() {
+      const { url } = await source.requestBulkFile('FDC');
+      return Readable.from(source.streamBulkFile(url)).toArray();
+    },
   };
 }
 

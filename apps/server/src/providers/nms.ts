@@ -17,6 +17,7 @@ const TOKEN_TIMEOUT_MS = 15 * SECOND_MS;
 /** The service itself answers 408 after 30 s. */
 const QUERY_TIMEOUT_MS = MINUTE_MS;
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+const BULK_URL_LIFETIME_MS = 5 * MINUTE_MS;
 const TOKEN_RENEWAL_MARGIN_MS = MINUTE_MS;
 /** The service answers 429 to requests that are less than a second apart. */
 const BULK_REQUEST_DELAY_MS = 1200;
@@ -93,39 +94,36 @@ export function createNmsNotamSource({
     return response._data;
   }
 
-  async function openBulkFile(classification: string): Promise<Readable> {
-    const queryResponse = await queryNotams({ classification, allowRedirect: 'false' }).catch(
-      (error: unknown) => {
-        if (classification !== CLASSIFICATIONS[0]) throw error;
-        throw new BulkLoadRefusedError(`the bulk query for ${classification} failed`, {
-          cause: error,
-        });
-      },
-    );
-    const { data } = bulkResponseSchema.parse(queryResponse);
-    // Only the path is used, so that the token never goes to another host. It may lack "/nmsapi".
-    const { pathname, search } = new URL(data.url, baseUrl);
-    const fileUrl = `${baseUrl}/nmsapi${pathname.replace(/^\/nmsapi/, '')}${search}`;
-    const response = await sendAuthorized((authorization) =>
-      fetchFromProvider(fileUrl, {
-        headers: { authorization },
-        responseType: 'stream',
-        timeoutMs: DOWNLOAD_TIMEOUT_MS,
-      }),
-    );
-    return Readable.from(response._data ?? [], { objectMode: false });
-  }
-
   return {
     id: baseUrl,
     dataSource: 'live',
     maxBulkAgeMs: HOUR_MS,
     ensureAccess,
-    async *streamAllFeatures() {
-      for (const classification of CLASSIFICATIONS) {
-        await waitForDelay(BULK_REQUEST_DELAY_MS);
-        yield* readBulkFile(await openBulkFile(classification));
-      }
+    bulkFileNames: CLASSIFICATIONS,
+    async requestBulkFile(classification) {
+      await waitForDelay(BULK_REQUEST_DELAY_MS);
+      const response = await queryNotams({ classification, allowRedirect: 'false' }).catch(
+        (cause: unknown) => {
+          throw new BulkLoadRefusedError(`the bulk query for ${classification} failed`, { cause });
+        },
+      );
+      return {
+        url: bulkResponseSchema.parse(response).data.url,
+        expiresAt: new Date(clock.getCurrentTime().getTime() + BULK_URL_LIFETIME_MS).toISOString(),
+      };
+    },
+    async *streamBulkFile(url) {
+      // Only the path is used, so that the token never goes to another host. It may lack "/nmsapi".
+      const { pathname, search } = new URL(url, baseUrl);
+      const fileUrl = `${baseUrl}/nmsapi${pathname.replace(/^\/nmsapi/, '')}${search}`;
+      const response = await sendAuthorized((authorization) =>
+        fetchFromProvider(fileUrl, {
+          headers: { authorization },
+          responseType: 'stream',
+          timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        }),
+      );
+      yield* readBulkFile(Readable.from(response._data ?? [], { objectMode: false }));
     },
     async fetchChangedFeatures(since) {
       const lastUpdatedDate = since.toISOString().replace(/\.\d+Z$/, 'Z');

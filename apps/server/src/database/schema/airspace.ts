@@ -1,6 +1,7 @@
 import type { AirspaceLayer } from '@drone-pilot/domain/airspace/airspace-layer';
 import type { DataSource } from '@drone-pilot/domain/api/data-source';
-import { date, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { date, index, integer, json, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import type { Polygon } from 'geojson';
 import { isoTimestamp } from './column-types';
 
 /** The published version of each layer. */
@@ -17,16 +18,30 @@ export const airspaceDataSets = pgTable('airspace_data_sets', {
   sourceRevisions: jsonb().$type<Record<string, string>>().notNull(),
 });
 
+const layer = text()
+  .$type<AirspaceLayer>()
+  .notNull()
+  .references(() => airspaceDataSets.layer, { onDelete: 'cascade' });
+
 export const airspaceChunks = pgTable(
   'airspace_chunks',
   {
-    layer: text()
-      .$type<AirspaceLayer>()
-      .notNull()
-      .references(() => airspaceDataSets.layer, { onDelete: 'cascade' }),
+    layer,
     chunkIndex: integer().notNull(),
     /** An AirspaceChunk as JSON text, which is sent without parsing. */
     body: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.layer, table.chunkIndex] })],
+);
+
+/** The polygons that a NOTAM can activate by name, including those that devices do not download. */
+export const namedOutlines = pgTable(
+  'named_outlines',
+  {
+    layer,
+    /** The result of `getAreaKey`. */
+    areaKey: text().notNull(),
+    geometry: json().$type<Polygon>().notNull(),
+  },
+  (table) => [index('named_outlines_area_key').on(table.areaKey)],
 );

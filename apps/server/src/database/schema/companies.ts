@@ -160,3 +160,21 @@ export const companyRecords = pgTable(
   },
   (table) => [primaryKey({ columns: [table.companyId, table.recordType, table.id] })],
 );
+
+/** An aircraft's usage on one date by a pilot who has since deleted their account. */
+export const retainedUsages = pgTable(
+  'retained_usages',
+  {
+    companyId,
+    droneId: uuid().notNull(),
+    date: date().notNull(),
+    /**
+     * `createdAt` of the aircraft's latest task or service entry when the flights were logged. It
+     * orders them against a service on the same date, without a time of the pilot's own.
+     */
+    loggedAfter: isoTimestamp(),
+    totalMinutes: integer().notNull(),
+    flightCount: integer().notNull(),
+  },
+  (table) => [index('retained_usages_drone').on(table.companyId, table.droneId)],
+);

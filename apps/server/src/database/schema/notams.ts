@@ -1,7 +1,19 @@
 import type { Notam } from '@drone-pilot/domain/notams/notam';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, index, json, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, json, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './column-types';
+
+export interface BulkDownload {
+  url: string;
+  expiresAt: string;
+}
+
+/** The file with which an interrupted bulk load continues. */
+export interface BulkProgress {
+  fileIndex: number;
+  /** Null until the provider has issued the file. */
+  download: BulkDownload | null;
+}
 
 /** The progress of the NOTAM mirror. Only the source that filled `notams` has a `deltaCursor`. */
 export const notamMirrorStates = pgTable('notam_mirror_states', {
@@ -10,6 +22,8 @@ export const notamMirrorStates = pgTable('notam_mirror_states', {
   requestedAt: isoTimestamp().notNull(),
   /** The start of the latest bulk load, successful or not. */
   bulkRequestedAt: isoTimestamp(),
+  /** Null if that load is complete or cannot continue. */
+  bulkProgress: jsonb().$type<BulkProgress>(),
   /** The next delta requests the changes since this time. */
   deltaCursor: isoTimestamp(),
   /** `notams` has every change up to this time. */

@@ -10,6 +10,7 @@ const TABLES_WITHOUT_USER_DATA = [
   'deleted_account_ids',
   'deleted_account_tokens',
   'drizzle.__drizzle_migrations',
+  'named_outlines',
   'notam_mirror_states',
   'notams',
   'pgboss.archive',

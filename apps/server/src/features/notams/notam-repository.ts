@@ -43,8 +43,17 @@ export function insertMissingNotams(
   return insertMissingRows(executor, notams, rows);
 }
 
-export async function deleteNotamsById(executor: QueryExecutor, ids: string[]): Promise<void> {
-  await executor.delete(notams).where(inArray(notams.id, ids));
+/** With `pulledBefore`, it keeps the rows that were pulled since then. */
+export async function deleteNotamsById(
+  executor: QueryExecutor,
+  ids: string[],
+  pulledBefore?: string,
+): Promise<void> {
+  await executor
+    .delete(notams)
+    .where(
+      and(inArray(notams.id, ids), pulledBefore ? lt(notams.pulledAt, pulledBefore) : undefined),
+    );
 }
 
 /** Deletes all rows if `pulledBefore` is null. */

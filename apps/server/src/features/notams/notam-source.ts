@@ -1,4 +1,5 @@
 import type { DataSource } from '@drone-pilot/domain/api/data-source';
+import type { BulkDownload } from '../../database/schema/notams';
 
 /** Features in the format of the NOTAM Management Service. */
 export type NotamFeatures = AsyncIterable<unknown> | Iterable<unknown>;
@@ -9,9 +10,14 @@ export interface NotamSource {
   dataSource: DataSource;
   /** A bulk load can lack the changes of this long before its request. */
   maxBulkAgeMs: number;
-  /** Obtains a token if necessary. Unlike the requests below, it does not count as a pull. */
+  /** Obtains a token if necessary. It does not count as a pull. */
   ensureAccess: () => Promise<void>;
-  streamAllFeatures: () => NotamFeatures;
+  /** The files of one bulk load. The first is never empty. */
+  bulkFileNames: string[];
+  /** The provider issues each file once a day. */
+  requestBulkFile: (fileName: string) => Promise<BulkDownload>;
+  /** Downloads an issued file, which does not count as another pull. */
+  streamBulkFile: (url: string) => NotamFeatures;
   /** Includes canceled notices. `since` is at most 24 hours ago. */
   fetchChangedFeatures: (since: Date) => Promise<unknown[]>;
 }

@@ -1,15 +1,9 @@
 import { DAY_MS, getAgeMs, MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { runUnlessLocked } from '../../database/advisory-lock';
-import type { ServerDependencies } from '../../server-dependencies';
-import {
-  deleteOtherMirrorStates,
-  findMirrorState,
-  saveMirrorState,
-  type MirrorState,
-} from './mirror-state-repository';
-import { deleteOldNotams } from './notam-repository';
-import { BulkLoadRefusedError, type NotamSource } from './notam-source';
-import { storeBulkFeatures, storeChangedFeatures } from './store-features';
+import type { BulkProgress } from '../../database/schema/notams';
+import { pullBulkFiles, type MirrorDependencies } from './bulk-load';
+import { findMirrorState, saveMirrorState, type MirrorState } from './mirror-state-repository';
+import { storeChangedFeatures } from './store-features';
 
 // The provider permits one pull every 3 minutes and one bulk load a day.
 export const PULL_INTERVAL_MS = 3 * MINUTE_MS;
@@ -20,32 +14,8 @@ const DELTA_OVERLAP_MS = MINUTE_MS;
 /** The provider's limit of 24 hours, less a margin for the overlap and the request's duration. */
 const MAX_CURSOR_AGE_MS = DAY_MS - 5 * MINUTE_MS;
 
-export interface MirrorDependencies extends Pick<ServerDependencies, 'database' | 'clock'> {
-  notamSource: NotamSource;
-}
-
-/** Searches read the previous rows until the transaction commits. */
-async function pullBulk(
-  { database, notamSource }: MirrorDependencies,
-  state: MirrorState,
-): Promise<void> {
-  const { requestedAt, completeAt } = state;
-  await saveMirrorState(database, { ...state, bulkRequestedAt: requestedAt });
-
-  const snapshotAt = new Date(Date.parse(requestedAt) - notamSource.maxBulkAgeMs).toISOString();
-  const isMirrorNewer = completeAt !== null && completeAt > snapshotAt;
-  await database.transaction(async (transaction) => {
-    // Rows from the deltas since `snapshotAt` stay, because the bulk files may lack those changes.
-    await deleteOldNotams(transaction, isMirrorNewer ? snapshotAt : null);
-    await storeBulkFeatures(transaction, notamSource.streamAllFeatures(), requestedAt);
-    await deleteOtherMirrorStates(transaction, notamSource.id);
-    await saveMirrorState(transaction, {
-      ...state,
-      bulkRequestedAt: requestedAt,
-      deltaCursor: snapshotAt,
-      completeAt: isMirrorNewer ? completeAt : snapshotAt,
-    });
-  });
+function hasDownloadExpired({ download }: BulkProgress, currentTime: Date): boolean {
+  return download !== null && download.expiresAt <= currentTime.toISOString();
 }
 
 async function pullDelta(
@@ -74,6 +44,7 @@ async function pullIfDue(dependencies: MirrorDependencies): Promise<void> {
   const state: MirrorState = {
     sourceId: notamSource.id,
     bulkRequestedAt: null,
+    bulkProgress: null,
     deltaCursor: null,
     completeAt: null,
     ...(await findMirrorState(database, notamSource.id)),
@@ -83,21 +54,20 @@ async function pullIfDue(dependencies: MirrorDependencies): Promise<void> {
   await saveMirrorState(database, state);
   await notamSource.ensureAccess();
 
-  const { bulkRequestedAt, deltaCursor } = state;
-  const bulkAgeMs = bulkRequestedAt ? getAgeMs(bulkRequestedAt, currentTime) : Infinity;
-  const canPullDelta =
-    deltaCursor !== null && getAgeMs(deltaCursor, currentTime) < MAX_CURSOR_AGE_MS;
-  if (bulkAgeMs < BULK_INTERVAL_MS) {
-    if (canPullDelta) await pullDelta(dependencies, state, deltaCursor);
-    return;
+  const { requestedAt, bulkRequestedAt, bulkProgress, deltaCursor } = state;
+  const startBulkLoad = (): Promise<void> =>
+    pullBulkFiles(dependencies, { ...state, bulkRequestedAt: requestedAt });
+  if (!bulkRequestedAt || getAgeMs(bulkRequestedAt, currentTime) >= BULK_INTERVAL_MS) {
+    return startBulkLoad();
   }
-  try {
-    await pullBulk(dependencies, state);
-  } catch (error) {
-    // Restoring `bulkRequestedAt` makes the next pull a bulk load, so it must not displace a delta.
-    if (error instanceof BulkLoadRefusedError && !canPullDelta)
-      await saveMirrorState(database, state);
-    throw error;
+  // Deltas keep the mirror current without the day's load, so its retries never displace them.
+  if (deltaCursor && getAgeMs(deltaCursor, currentTime) < MAX_CURSOR_AGE_MS) {
+    return pullDelta(dependencies, state, deltaCursor);
+  }
+  // A load that was issued no file does not count against the daily limit.
+  if (bulkProgress?.fileIndex === 0 && !bulkProgress.download) return startBulkLoad();
+  if (bulkProgress && !hasDownloadExpired(bulkProgress, currentTime)) {
+    return pullBulkFiles(dependencies, { ...state, bulkRequestedAt }, bulkProgress);
   }
 }
 

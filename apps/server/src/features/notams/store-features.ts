@@ -25,14 +25,32 @@ async function cancelSupersededNotams(
   }
 }
 
+async function replaceNotams(
+  transaction: QueryExecutor,
+  records: NotamRecord[],
+  pulledAt: string,
+  pulledBefore?: string,
+): Promise<void> {
+  const ids = records.map(({ notam }) => notam.id);
+  await deleteNotamsById(transaction, ids, pulledBefore);
+  await insertMissingNotams(transaction, records, pulledAt);
+}
+
+interface BulkFileOptions {
+  pulledAt: string;
+  /** Rows from the deltas since this time stay, because the file may lack those changes. */
+  snapshotAt: string;
+  allowsEmpty: boolean;
+}
+
 /**
- * Stores a bulk load batch by batch, without changing the stored rows. Rejects unless most records
- * are readable: an empty load, or one in a new format, must not replace the mirror.
+ * Stores a bulk file batch by batch. Rejects unless most records are readable: a file in a new
+ * format must not replace the mirror.
  */
 export async function storeBulkFeatures(
   transaction: QueryExecutor,
   features: NotamFeatures,
-  pulledAt: string,
+  { pulledAt, snapshotAt, allowsEmpty }: BulkFileOptions,
 ): Promise<void> {
   const batch: NotamRecord[] = [];
   const supersedingRecords: NotamRecord[] = [];
@@ -45,14 +63,15 @@ export async function storeBulkFeatures(
     if (record.supersededNumber) supersedingRecords.push(record);
     batch.push(record);
     if (batch.length === BATCH_SIZE)
-      await insertMissingNotams(transaction, batch.splice(0), pulledAt);
+      await replaceNotams(transaction, batch.splice(0), pulledAt, snapshotAt);
   }
+  if (recordCount === 0 && allowsEmpty) return;
   if (readableCount <= recordCount / 2) {
     throw new Error(
       `most bulk records must be readable, received ${readableCount} of ${recordCount}`,
     );
   }
-  await insertMissingNotams(transaction, batch, pulledAt);
+  await replaceNotams(transaction, batch, pulledAt, snapshotAt);
   await cancelSupersededNotams(transaction, supersedingRecords, pulledAt);
 }
 
@@ -65,10 +84,6 @@ export async function storeChangedFeatures(
   const records = features
     .map((feature) => parseFeature(feature, pulledAt))
     .filter((record) => !record.isInternational);
-  for (const batch of chunk(records, BATCH_SIZE)) {
-    const ids = batch.map(({ notam }) => notam.id);
-    await deleteNotamsById(transaction, ids);
-    await insertMissingNotams(transaction, batch, pulledAt);
-  }
+  for (const batch of chunk(records, BATCH_SIZE)) await replaceNotams(transaction, batch, pulledAt);
   await cancelSupersededNotams(transaction, records, pulledAt);
 }
