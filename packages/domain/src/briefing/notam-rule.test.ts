@@ -31,6 +31,29 @@ it.each([
   expect(listFindings([notam])).toMatchObject([{ level }]);
 });
 
+it.each([
+  ['SFC-15000FT', 'caution'],
+  ['100FT AGL UP TO BUT NOT INCLUDING FL180', 'caution'],
+  ['', 'caution'],
+  ['500FT AGL-8000FT', 'nothingFound'],
+  ['12000FT-15000FT', 'nothingFound'],
+  ['FL180-FL600', 'nothingFound'],
+])('gives a site in an MOA that is active at %j the status %s', (altitudes, expectedStatus) => {
+  const text = `AIRSPACE DOME MOA ACT ${altitudes}`;
+  const notams = buildNotamReport([{ category: 'airspace', text }]);
+  const { siteStatus } = computeBriefing(buildBriefingInput({ notams }));
+  expect(siteStatus.airspaceStatus).toBe(expectedStatus);
+});
+
+it.each([
+  ['500FT AGL-8000FT', 'nothingFound'],
+  ['12000FT-15000FT', 'caution'],
+  ['FL180-FL600', 'nothingFound'],
+])('rates the activation of an MOA at %s in California as %s', (altitudes, level) => {
+  const text = `AIRSPACE DOME MOA ACT ${altitudes}`;
+  expect(listFindings([{ category: 'airspace', text }])).toMatchObject([{ level }]);
+});
+
 it('names a notice, says what to do and links to it', () => {
   expect(listFindings([{ schedule: 'DLY 1900-2300' }])).toMatchObject([
     {

@@ -1,5 +1,7 @@
 import { capitalize, sortBy } from 'remeda';
+import { classifyFloor, MAX_DRONE_ALTITUDE_FT, SURFACE, type Altitude } from '../airspace/altitude';
 import { getCoverageWarning } from '../airspace/coverage/data-coverage';
+import { parseAreaActivation } from '../notams/area-activation';
 import { formatNotamName, type Notam, type NotamCategory } from '../notams/notam';
 import { findNotamActiveTime } from '../notams/notam-activity';
 import { describeNotamLocation, isNotamAtSite } from '../notams/notam-location';
@@ -55,8 +57,14 @@ function isKnownTfr({ number }: Notam, { airspace }: NotamInput): boolean {
   return [...nearbyTfrs, ...airspace.textOnlyTfrs].some((tfr) => tfr.isParsed && tfr.id === number);
 }
 
+/** Only an activation states its altitudes in a fixed format. Any other notice may reach the ground. */
+function getNotamFloor({ text }: Notam): Altitude {
+  return parseAreaActivation(text)?.floor ?? SURFACE;
+}
+
 function concernsFlight(notam: Notam, input: NotamInput): boolean {
   if ((notam.category === 'other' && !notam.isUnreadable) || isKnownTfr(notam, input)) return false;
+  if (classifyFloor(getNotamFloor(notam), input.position) === 'overhead') return false;
   const { startTime, endTime } = getLookaheadWindow(input);
   const activeTime = findNotamActiveTime(notam, startTime, input.position);
   return activeTime !== null && activeTime <= endTime;
@@ -66,6 +74,8 @@ function isInForceAtSite(notam: Notam, input: NotamInput): boolean {
   if (!STATUS_CATEGORIES.includes(notam.category) || !isNotamAtSite(notam, input.position)) {
     return false;
   }
+  // An MOA with an MSL floor is usually miles overhead, and a restricted area has its own finding.
+  if (getNotamFloor(notam).valueFt > MAX_DRONE_ALTITUDE_FT) return false;
   const { startTime, endTime } = getFlightWindow(input);
   const activeTime = findNotamActiveTime(notam, startTime, input.position);
   return activeTime !== null && activeTime <= endTime;

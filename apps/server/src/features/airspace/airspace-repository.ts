@@ -5,9 +5,11 @@ import {
 } from '@drone-pilot/domain/airspace/airspace-protocol';
 import type { AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
 import type { DataSource } from '@drone-pilot/domain/api/data-source';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { insertMissingRows } from '../../database/batch-statements';
 import type { QueryExecutor } from '../../database/database';
-import { airspaceChunks, airspaceDataSets } from '../../database/schema/airspace';
+import { airspaceChunks, airspaceDataSets, namedOutlines } from '../../database/schema/airspace';
+import type { NamedOutline } from './normalization/record-collector';
 
 export type DataSet = typeof airspaceDataSets.$inferSelect;
 
@@ -83,4 +85,20 @@ export async function listRecords(
     .where(eq(airspaceChunks.layer, layer))
     .orderBy(airspaceChunks.chunkIndex);
   return chunks.flatMap(({ body }) => airspaceChunkSchema.parse(JSON.parse(body)).records);
+}
+
+export function insertNamedOutlines(
+  transaction: QueryExecutor,
+  layer: AirspaceLayer,
+  outlines: NamedOutline[],
+): Promise<void> {
+  const rows = outlines.map((outline) => ({ ...outline, layer }));
+  return insertMissingRows(transaction, namedOutlines, rows);
+}
+
+export function listNamedOutlines(
+  executor: QueryExecutor,
+  areaKeys: string[],
+): Promise<NamedOutline[]> {
+  return executor.select().from(namedOutlines).where(inArray(namedOutlines.areaKey, areaKeys));
 }

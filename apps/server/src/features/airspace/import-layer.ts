@@ -22,12 +22,13 @@ export async function publishImport(
   { layer, content, readTime }: { layer: AirspaceLayer; content: NormalizedLayer; readTime: Date },
   options?: ImportOptions,
 ): Promise<NormalizedLayer> {
-  const { records, featureCount, effectiveDate } = content;
+  const { records, namedOutlines, featureCount, effectiveDate } = content;
   await publishDataSet(
     database,
     {
       layer,
       records,
+      namedOutlines,
       featureCount,
       source: 'live',
       dataDate: effectiveDate ?? getUtcDate(readTime),

@@ -2,7 +2,14 @@ import { createHash } from 'node:crypto';
 import type { AirspaceRecord } from '@drone-pilot/domain/airspace/airspace-record';
 import { DAY_MS, getAgeMs } from '@drone-pilot/domain/values/time';
 import type { Database } from '../../database/database';
-import { findDataSet, lockLayer, replaceDataSet, type DataSet } from './airspace-repository';
+import {
+  findDataSet,
+  insertNamedOutlines,
+  lockLayer,
+  replaceDataSet,
+  type DataSet,
+} from './airspace-repository';
+import type { CollectedRecords } from './normalization/record-collector';
 
 /** A device parses and stores one chunk without yielding, so this bounds its longest pause. */
 const MAX_CHUNK_LENGTH = 128 * 1024;
@@ -10,9 +17,7 @@ const MAX_CHUNK_LENGTH = 128 * 1024;
 const MIN_CHARTED_COUNT_RATIO = 0.8;
 const MIN_TFR_COUNT_RATIO = 0.5;
 
-export interface DataSetCandidate extends Omit<DataSet, 'version' | 'chunkCount'> {
-  records: AirspaceRecord[];
-}
+export type DataSetCandidate = Omit<DataSet, 'version' | 'chunkCount'> & CollectedRecords;
 
 /** A record that exceeds MAX_CHUNK_LENGTH by itself gets its own chunk. */
 function serializeChunks(records: AirspaceRecord[]): string[] {
@@ -45,7 +50,7 @@ function computeMinFeatureCount(current: DataSet | undefined, checkedAt: string)
  */
 export async function publishDataSet(
   database: Database,
-  { records, ...candidate }: DataSetCandidate,
+  { records, namedOutlines = [], ...candidate }: DataSetCandidate,
   { allowsShrinking = false } = {},
 ): Promise<void> {
   const { layer, featureCount, source, checkedAt } = candidate;
@@ -68,5 +73,6 @@ export async function publishDataSet(
       { ...candidate, version, chunkCount: chunkBodies.length },
       chunkBodies,
     );
+    await insertNamedOutlines(transaction, layer, namedOutlines);
   });
 }

@@ -29,7 +29,7 @@ export async function refreshChartedLayer(
     return;
   }
 
-  const { records, featureCount, invalidFeatureCount, effectiveDate } = await normalizeLayer(
+  const { invalidFeatureCount, effectiveDate, ...content } = await normalizeLayer(
     layer,
     airspaceSource.readFeatures(layer),
     signal,
@@ -45,9 +45,8 @@ export async function refreshChartedLayer(
     logger.warn({ layer, invalidFeatureCount }, 'skipped invalid airspace features');
 
   await publishDataSet(database, {
+    ...content,
     layer,
-    records,
-    featureCount,
     source,
     dataDate: effectiveDate ?? getUtcDate(lastEditTime ?? startTime),
     checkedAt,

@@ -4,6 +4,7 @@ import type { ChartedLayer, SourceFeatures } from '../airspace-source';
 import { createAreaCollector } from './area-records';
 import { createGridCollector } from './grid-records';
 import type { CollectedRecords, RecordCollector } from './record-collector';
+import { createSpecialUseCollector } from './special-use-records';
 import { createVenueCollector } from './venue-records';
 
 /** One defective row must not block every update of its layer. More than this is a changed format. */
@@ -18,6 +19,7 @@ export interface NormalizedLayer extends CollectedRecords {
 
 function createCollector(layer: ChartedLayer): RecordCollector {
   if (layer === 'facility-map') return createGridCollector();
+  if (layer === 'special-use') return createSpecialUseCollector();
   return layer === 'stadium-events' ? createVenueCollector() : createAreaCollector(layer);
 }
 
@@ -43,7 +45,7 @@ export async function normalizeLayer(
     }
   }
 
-  const { records, featureCount } = collector.buildRecords();
+  const { records, namedOutlines, featureCount } = collector.buildRecords();
   if (firstError && invalidFeatureCount > featureCount * MAX_INVALID_RATIO) {
     const firstIssue = z.prettifyError({ issues: firstError.issues.slice(0, 1) });
     throw new Error(`layer ${layer} has ${invalidFeatureCount} invalid features: ${firstIssue}`);
@@ -53,6 +55,7 @@ export async function normalizeLayer(
   );
   return {
     records,
+    namedOutlines,
     featureCount,
     invalidFeatureCount,
     effectiveDate: effectiveDates.sort().at(-1) ?? null,
