@@ -1,3 +1,4 @@
+import { sumBy } from 'remeda';
 import type { DroneFields } from './drone';
 
 export interface FlightUsage {
@@ -6,6 +7,13 @@ export interface FlightUsage {
 }
 
 export const ZERO_USAGE: FlightUsage = { totalMinutes: 0, flightCount: 0 };
+
+export function sumUsages(usages: FlightUsage[]): FlightUsage {
+  return {
+    totalMinutes: sumBy(usages, ({ totalMinutes }) => totalMinutes),
+    flightCount: sumBy(usages, ({ flightCount }) => flightCount),
+  };
+}
 
 export type PriorUsageFields = Pick<DroneFields, 'priorMinutes' | 'priorFlightCount'>;
 

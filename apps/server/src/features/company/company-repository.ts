@@ -50,6 +50,21 @@ export async function lockCompany(
   return company;
 }
 
+/** Locks each company at which the pilot has a membership of any status, and returns their IDs. */
+export async function lockPilotCompanies(
+  transaction: QueryExecutor,
+  pilotId: string,
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: companies.id })
+    .from(companies)
+    .innerJoin(memberships, eq(memberships.companyId, companies.id))
+    .where(eq(memberships.userId, pilotId))
+    .orderBy(companies.id)
+    .for('share', { of: companies });
+  return rows.map(({ id }) => id);
+}
+
 /** Serializes the changes to the checkout and memberships of `userId`, and that user's sync pushes. */
 export async function lockUser(transaction: QueryExecutor, userId: string): Promise<void> {
   await transaction

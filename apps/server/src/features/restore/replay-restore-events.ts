@@ -1,7 +1,8 @@
 import type { Database, QueryExecutor } from '../../database/database';
 import type { LoggedRestoreEvent } from '../../restore-events';
-import { deleteUserRows, listUsers, type UserIdentity } from '../account/account-repository';
-import { recordAccountDeletion, recordDeletedUserIdHash } from '../auth/deleted-account-repository';
+import { listUsers, type UserIdentity } from '../account/account-repository';
+import { eraseUser } from '../account/account-service';
+import { recordDeletedUserIdHash } from '../auth/deleted-account-repository';
 import { hashToken } from '../auth/session-repository';
 import { deleteCompanyRow, lockCompany, updateCompany } from '../company/company-repository';
 import { repeatLeave } from '../company/membership/leave-service';
@@ -48,8 +49,7 @@ async function replayEvent(
   if (event.type === 'accountDeleted') {
     // The devices of an account that is newer than the backup must also learn of its deletion.
     if (!user) return recordDeletedUserIdHash(transaction, event.userIdHash);
-    await recordAccountDeletion(transaction, user.id);
-    return deleteUserRows(transaction, user);
+    return eraseUser(transaction, user);
   }
 
   if (!user) return;

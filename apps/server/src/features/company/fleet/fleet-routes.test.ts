@@ -10,7 +10,9 @@ import { createTestClock, TEST_TIMESTAMP } from '@drone-pilot/test/support/test-
 import { createTestCompany } from '@drone-pilot/test/support/test-company';
 import { createTestServer } from '@drone-pilot/test/support/test-server';
 import { signInTestUser } from '@drone-pilot/test/support/test-user';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { retainedUsages } from '../../../database/schema/companies';
 
 const testServer = await createTestServer({ clock: createTestClock() });
 afterAll(testServer.close);
@@ -85,6 +87,115 @@ describe('usage', () => {
       expect((await readAircraft()).tasks[0].usage.totalMinutes).toBe(expectedMinutes);
     },
   );
+});
+
+describe('usage after a pilot deletes their account', () => {
+  let member;
+  beforeEach(async () => {
+    member = await company.addMember();
+  });
+
+  function listRetainedRows() {
+    return testServer.database
+      .select()
+      .from(retainedUsages)
+      .where(eq(retainedUsages.companyId, company.id));
+  }
+
+  async function deleteAccount(pilot = member) {
+    expect((await pilot.sendRequest('DELETE', '/account')).statusCode).toBe(200);
+  }
+
+  it('keeps the totals and the last flight date', async () => {
+    await company.addEntry(company.owner, { droneId, totalMinutes: 30, date: '2026-04-09' });
+    await company.addEntry(member, { droneId, totalMinutes: 45, date: '2026-04-10' });
+
+    await deleteAccount();
+
+    expect(await readAircraft()).toMatchObject({
+      loggedUsage: { totalMinutes: 75, flightCount: 2 },
+      lastFlightDate: '2026-04-10',
+    });
+  });
+
+  it('counts only the flights after a service toward its task', async () => {
+    const taskId = randomUUID();
+    const service = { date: '2026-04-10', createdAt: '2026-04-10T12:00:00.000Z' };
+    await company.saveRecord('maintenanceTask', buildTask({ droneId }), taskId);
+    await company.saveRecord(
+      'serviceEntry',
+      buildServiceEntry({ ...service, droneId, taskIds: [taskId] }),
+    );
+    for (const flight of [
+      { totalMinutes: 1, date: '2026-04-09', createdAt: '2026-04-11T12:00:00.000Z' },
+      { totalMinutes: 2, date: '2026-04-10', createdAt: '2026-04-10T11:00:00.000Z' },
+      { totalMinutes: 10, date: '2026-04-10', createdAt: '2026-04-10T13:00:00.000Z' },
+      { totalMinutes: 20, date: '2026-04-11', createdAt: '2026-04-11T12:00:00.000Z' },
+    ]) {
+      await company.addEntry(member, { droneId, ...flight });
+    }
+
+    await deleteAccount();
+
+    expect((await readAircraft()).tasks[0].usage.totalMinutes).toBe(30);
+  });
+
+  it('counts a flight on the day that a task was added', async () => {
+    const task = { startDate: '2026-04-10', createdAt: '2026-04-10T12:00:00.000Z' };
+    await company.saveRecord('maintenanceTask', buildTask({ ...task, droneId }));
+    const flight = { date: '2026-04-10', createdAt: '2026-04-10T13:00:00.000Z' };
+    await company.addEntry(member, { ...flight, droneId, totalMinutes: 30 });
+
+    await deleteAccount();
+
+    expect((await readAircraft()).tasks[0].usage.totalMinutes).toBe(30);
+  });
+
+  it.each([{ companyId: null }, { isSimulator: true }, { droneId: randomUUID() }])(
+    'stores nothing of an entry with %o',
+    async (overrides) => {
+      await company.addEntry(member, { droneId, ...overrides });
+      await deleteAccount();
+      expect(await listRetainedRows()).toEqual([]);
+    },
+  );
+
+  it('stores nothing of a pilot who was never approved', async () => {
+    const applicant = await signInTestUser(testServer);
+    await company.requestMembership(applicant);
+    await company.addEntry(applicant, { droneId });
+    await deleteAccount(applicant);
+    expect(await listRetainedRows()).toEqual([]);
+  });
+
+  it("stores only the aircraft's sums for each date", async () => {
+    const date = '2026-04-10';
+    await company.addEntry(member, { droneId, date, totalMinutes: 10 });
+    await company.addEntry(member, { droneId, date, totalMinutes: 20 });
+
+    await deleteAccount();
+
+    expect(await listRetainedRows()).toEqual([
+      { companyId: company.id, droneId, date, loggedAfter: null, totalMinutes: 30, flightCount: 2 },
+    ]);
+  });
+
+  describe('with a flight after the plan lapsed', () => {
+    beforeEach(async () => {
+      await company.lapsePlan('2027-01-02T00:00:00Z');
+      await company.addEntry(member, { droneId, totalMinutes: 30, date: '2027-01-04' });
+      await deleteAccount();
+    });
+
+    it('omits it while the plan is lapsed', async () => {
+      expect((await readAircraft()).loggedUsage.totalMinutes).toBe(0);
+    });
+
+    it('counts it once the plan is active', async () => {
+      await company.sendPlanUpdate();
+      expect((await readAircraft()).loggedUsage.totalMinutes).toBe(30);
+    });
+  });
 });
 
 describe('a cleared defect', () => {

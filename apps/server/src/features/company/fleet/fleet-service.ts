@@ -6,9 +6,9 @@ import {
   type CompanyFleet,
 } from '@drone-pilot/domain/company/company-fleet';
 import { getPlanLapseDate } from '@drone-pilot/domain/company/plan-history';
-import { addPriorUsage, ZERO_USAGE } from '@drone-pilot/domain/fleet/drone-statistics';
+import { addPriorUsage, sumUsages, ZERO_USAGE } from '@drone-pilot/domain/fleet/drone-statistics';
 import { findIntervalStart } from '@drone-pilot/domain/maintenance/task-status';
-import { groupByProp, sortBy } from 'remeda';
+import { groupByProp, isNonNullish, sortBy } from 'remeda';
 import type { Database } from '../../../database/database';
 import { logs } from '../../../database/schema/logs';
 import { getJoinedCompany, getOwnedCompany, type CompanyRequest } from '../company-access';
@@ -16,6 +16,8 @@ import type { CompanyRow } from '../company-repository';
 import { sumIntervalUsage, sumUsageByColumn } from '../log/usage-repository';
 import { listAircraftNoGoRuns } from '../runs/run-repository';
 import { listCompanyRecords } from './record-repository';
+import { listRetainedUsages } from './retained-usage-repository';
+import { sumRetainedUsage } from './retained-usage-service';
 
 export function createAircraftNotFoundError(droneId: string): ApiError {
   return new ApiError(404, 'aircraft_not_found', `droneId ${droneId} is not a company aircraft`);
@@ -28,12 +30,14 @@ export async function listAircraftMaintenance(
   droneId?: string,
 ): Promise<Omit<CompanyAircraft, 'loggedUsage' | 'lastFlightDate'>[]> {
   const scope = { companyId: company.id, droneId };
-  const [drones, tasks, defects, serviceEntries] = await Promise.all([
+  const [drones, tasks, defects, serviceEntries, retainedUsages] = await Promise.all([
     listCompanyRecords(database, scope, 'drone'),
     listCompanyRecords(database, scope, 'maintenanceTask'),
     listCompanyRecords(database, scope, 'defect'),
     listCompanyRecords(database, scope, 'serviceEntry'),
+    listRetainedUsages(database, company),
   ]);
+  const retainedUsagesByDroneId = groupByProp(retainedUsages, 'droneId');
   const defectsByDroneId = groupByProp(defects, 'droneId');
   const entriesByDroneId = groupByProp(serviceEntries, 'droneId');
   const startedTasks = tasks.map((task) => ({
@@ -50,7 +54,10 @@ export async function listAircraftMaintenance(
   return sortBy(drones, ({ nickname }) => nickname.toLowerCase()).map((drone) => ({
     drone,
     tasks: (tasksByDroneId[drone.id] ?? []).map(({ start, ...task }) => {
-      const usage = usageByTaskId.get(task.id) ?? ZERO_USAGE;
+      const usage = sumUsages([
+        usageByTaskId.get(task.id) ?? ZERO_USAGE,
+        sumRetainedUsage(retainedUsagesByDroneId[drone.id] ?? [], start),
+      ]);
       return { ...task, usage: start ? usage : addPriorUsage(drone, usage) };
     }),
     defects: defectsByDroneId[drone.id] ?? [],
@@ -64,16 +71,20 @@ export async function listCompanyAircraft(
   company: CompanyRow,
   droneId?: string,
 ): Promise<CompanyAircraft[]> {
-  const [aircraft, totalsByDroneId] = await Promise.all([
+  const [aircraft, totalsByDroneId, retainedUsages] = await Promise.all([
     listAircraftMaintenance(database, company, droneId),
     sumUsageByColumn(database, company, logs.droneId),
+    listRetainedUsages(database, company),
   ]);
+  const retainedUsagesByDroneId = groupByProp(retainedUsages, 'droneId');
   return aircraft.map((records) => {
     const totals = totalsByDroneId.get(records.drone.id);
+    const retainedRows = retainedUsagesByDroneId[records.drone.id] ?? [];
+    const flightDates = [totals?.lastFlightDate, ...retainedRows.map(({ date }) => date)];
     return {
       ...records,
-      loggedUsage: totals?.usage ?? ZERO_USAGE,
-      lastFlightDate: totals?.lastFlightDate ?? null,
+      loggedUsage: sumUsages([totals?.usage ?? ZERO_USAGE, ...retainedRows]),
+      lastFlightDate: flightDates.filter(isNonNullish).sort().at(-1) ?? null,
     };
   });
 }

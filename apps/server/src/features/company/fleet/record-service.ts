@@ -19,6 +19,7 @@ import {
   deleteCompanyRecords,
   upsertCompanyRecord,
 } from './record-repository';
+import { deleteRetainedUsages } from './retained-usage-repository';
 
 type RecordRequest = CompanyRequest<{ recordId: string }>;
 
@@ -66,6 +67,7 @@ export function deleteCompanyRecord(
         throw new ApiError(409, 'aircraft_has_history', message);
       }
       await deleteCompanyRecords(transaction, scope, 'maintenanceTask');
+      await deleteRetainedUsages(transaction, scope);
     }
     await deleteCompanyRecords(transaction, { companyId, recordId }, recordType);
   });

@@ -14,6 +14,9 @@ import { IS_RUN_WITHHELD } from '../membership/withheld-run-repository';
 
 export const IS_MEMBER = sql<boolean>`${memberships.status} = 'active'`;
 
+/** `leaveDate` is null for a pilot who was never approved, so no entry of theirs matches. */
+export const IS_WITHIN_MEMBERSHIP = or(IS_MEMBER, lte(logs.date, memberships.leaveDate));
+
 export const VISIBLE_ENTRY_COLUMNS = {
   ...pick(getTableColumns(logs), keys(sharedFlightLogSchema.shape)),
   notes: sql<string>`case when ${ARE_NOTES_WITHHELD} then '' else ${logs.notes} end`,
@@ -32,8 +35,7 @@ export function matchVisibleEntries(
   const planLapseDate = getPlanLapseDate(company);
   return and(
     eq(logs.companyId, company.id),
-    // `leaveDate` is null for a pilot who was never approved, so no entry of theirs matches.
-    or(IS_MEMBER, lte(logs.date, memberships.leaveDate)),
+    IS_WITHIN_MEMBERSHIP,
     planLapseDate ? lte(logs.date, planLapseDate) : undefined,
     pilotId ? eq(logs.userId, pilotId) : undefined,
     operationType ? eq(logs.operationType, operationType) : undefined,
