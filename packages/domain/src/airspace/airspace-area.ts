@@ -44,6 +44,18 @@ export const AREA_DEFAULTS = {
   endsAt: null,
 };
 
+/** Such as "NB Kitsap · ZSE 2". The bases themselves have areas without an en route center's ID. */
+const VESSEL_STANDOFF_NAME_PATTERN =
+  /^NB (Kitsap|King.?s Bay) · Z[A-Z]{2}\b|\bUS Territorial Waters Boundaries\b/;
+
+/**
+ * The FAA's security layer includes waters in which only the 3,000 ft around a Navy or Coast Guard
+ * vessel are closed. No field marks them, so one that is renamed reads as a ban again.
+ */
+export function isVesselStandoffArea({ name }: Pick<AirspaceArea, 'name'>): boolean {
+  return VESSEL_STANDOFF_NAME_PATTERN.test(name);
+}
+
 export interface TimeWindow {
   startTime: Date;
   endTime: Date;

@@ -156,6 +156,11 @@ describe.each([
   });
 });
 
+it('draws waters that are restricted only near naval vessels as inactive', async () => {
+  const record = buildArea({ kind: 'security', name: 'NB Kitsap · ZSE 2' });
+  expect(await getFeatures([record], 13)).toMatchObject([{ properties: { isActive: false } }]);
+});
+
 it("draws Washington's areas without any layer", async () => {
   const features = await getFeatures([], 9, computeBoundsAround({ lat: 38.9, lon: -77 }, 5));
   expect(features.map(({ properties }) => properties.kind)).toEqual([

@@ -1,6 +1,6 @@
 import type { Polygon } from 'geojson';
 import { getCautionRadiusNm, type Airfield } from '../airfield';
-import { isWithinPeriod } from '../airspace-area';
+import { isVesselStandoffArea, isWithinPeriod } from '../airspace-area';
 import type { AirspaceRecord } from '../airspace-record';
 import { classifyFloor, SURFACE, type Altitude } from '../altitude';
 import { buildCenterPoint } from '../../geometry/geojson-features';
@@ -99,7 +99,8 @@ export function* generateRecordFeatures(
   } else if (record.kind === 'airfield') {
     yield* buildAirfieldFeatures(record, viewport.zoom);
   } else {
-    const properties = { kind: record.kind, isActive: isWithinPeriod(record, currentTime) };
+    const isActive = isWithinPeriod(record, currentTime) && !isVesselStandoffArea(record);
+    const properties = { kind: record.kind, isActive };
     if (isDrawn(properties)) yield* buildAreaFeatures(record, properties, viewport.zoom);
   }
 }

@@ -1,5 +1,10 @@
 import { sortBy, uniqueBy } from 'remeda';
-import { overlapsWindow, type Period, type TimeWindow } from '../../airspace/airspace-area';
+import {
+  isVesselStandoffArea,
+  overlapsWindow,
+  type Period,
+  type TimeWindow,
+} from '../../airspace/airspace-area';
 import { classifyFloor, type Altitude } from '../../airspace/altitude';
 import type { AirspaceMatch } from '../../airspace/matches/airspace-match';
 import { listActivePeriods } from '../../airspace/tfr-schedule';
@@ -71,7 +76,8 @@ function listAreaPeriods(input: SiteInput): RestrictionPeriod[] {
   return listMatches(input, SCHEDULED_AREA_KINDS).flatMap((match): RestrictionPeriod[] => {
     const { name, startsAt, endsAt } = match.area;
     const effect = getAreaEffect(match, input);
-    return effect ? [{ ...effect, kind: 'area', name, startsAt, endsAt }] : [];
+    if (!effect || isVesselStandoffArea(match.area)) return [];
+    return [{ ...effect, kind: 'area', name, startsAt, endsAt }];
   });
 }
 

@@ -103,6 +103,12 @@ it.each([
   expect(computeTimeline(buildInput(overrides)).hours[NOON_INDEX].rating).toBe(expectedRating);
 });
 
+it('does not close waters that are restricted only near naval vessels', () => {
+  const match = buildAreaMatch('security');
+  match.area.name = 'NB Kitsap · ZSE 2';
+  expect(computeMatchTimeline([match]).hours[NOON_INDEX].rating).toBe('good');
+});
+
 it('rates only the hours between sunrise at 7:25 and sunset at 17:05 as good', () => {
   const goodHours = computeTimeline(buildInput()).hours.filter(
     ({ date, rating }) => date === '2027-01-06' && rating === 'good',

@@ -1,4 +1,4 @@
-import { overlapsWindow } from '../../airspace/airspace-area';
+import { isVesselStandoffArea, overlapsWindow } from '../../airspace/airspace-area';
 import { formatVerticalLimits } from '../../airspace/altitude';
 import { formatPeriod } from '../../airspace/tfr-schedule';
 import { joinDetails } from '../../values/text';
@@ -29,11 +29,17 @@ const AREA_TEXTS = {
   },
 };
 
+const VESSEL_STANDOFF_TEXTS = {
+  title: 'Security restriction near naval vessels',
+  instruction: 'Drone flights are banned within 3,000 ft of any Navy or Coast Guard vessel here.',
+};
+
 function listAreaResults(input: SiteInput, kinds: (keyof typeof AREA_TEXTS)[]): SiteResult[] {
   const { position } = input;
   return listMatches(input, kinds).map(({ kind, area }) => {
-    const { title, instruction } = AREA_TEXTS[kind];
-    const isInForce = overlapsWindow(area, getFlightWindow(input));
+    const isStandoff = isVesselStandoffArea(area);
+    const { title, instruction } = isStandoff ? VESSEL_STANDOFF_TEXTS : AREA_TEXTS[kind];
+    const isInForce = !isStandoff && overlapsWindow(area, getFlightWindow(input));
     const subject = title.toLowerCase();
     const result = assessRestriction(
       { floor: area.floor, subject, instruction, isInForce },

@@ -60,6 +60,18 @@ it('leads with the restriction that has the lowest floor', () => {
   expect(assessMatches(matches).headline).toBe("Don't fly here: TFR in force");
 });
 
+it.each([
+  ['NB Kitsap · ZSE 2', 'caution', 400],
+  ['NB King’s Bay · ZJX', 'caution', 400],
+  ['US Territorial Waters Boundaries-53', 'caution', 400],
+  ['NB Kitsap-Bangor', 'restricted', 0],
+  ['NB Kitsap · Pier 2', 'restricted', 0],
+])('rates the security area %s as %s with a limit of %i ft', (name, airspaceStatus, limitFt) => {
+  const match = buildAreaMatch('security');
+  match.area.name = name;
+  expect(assessMatches([match])).toMatchObject({ airspaceStatus, limitFt });
+});
+
 it('rates a part-time restriction after its announced period as a caution', () => {
   const match = buildAreaMatch('partTimeSecurity');
   match.area.endsAt = '2025-01-01T00:00:00.000Z';

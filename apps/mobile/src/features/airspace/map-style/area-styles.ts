@@ -80,7 +80,7 @@ const STYLES = {
     fillOpacity: 0,
   },
   conditionalRestriction: {
-    label: 'Part-time, overhead or with an MSL floor',
+    label: 'Part-time, near vessels, overhead or with an MSL floor',
     group: 'restrictions',
     color: 'restriction',
     fillOpacity: 0.1,
