@@ -1,12 +1,16 @@
 import { PROFILE_ID } from '@drone-pilot/domain/profile/profile';
-import { HOUR_MS } from '@drone-pilot/domain/values/time';
+import { HOUR_MS, SECOND_MS } from '@drone-pilot/domain/values/time';
 import { listJobs } from '@drone-pilot/local-store/jobs/job-repository';
 import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { preferences } from '@drone-pilot/local-store/schema/key-value-tables';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
-import { buildNotamReport } from '../../support/builders/briefing-builders';
+import {
+  buildNotamReport,
+  buildWeather,
+  SITE_POSITION,
+} from '../../support/builders/briefing-builders';
 import { buildProfile } from '../../support/builders/record-builders';
 import {
   createDeviceWithAirspace,
@@ -118,6 +122,39 @@ it('says in the list that the NOTAMs of a saved site are unknown', async () => {
   await pressControl('tab', 'No date');
 
   expect(await screen.findByText(/^Unknown: NOTAMs/)).toBeOnTheScreen();
+});
+
+it('says in the list what is unchecked for a job after the next 10', async () => {
+  for (let index = 0; index < 10; index++) await addJob(device);
+  await addJob(device, { name: 'Bridge', window: createWindowFromNow(24) });
+
+  launchApp(device, '/jobs');
+
+  await screen.findByText(/Open it to check its weather and NOTAMs/);
+  expect(screen.getByRole('button', { name: /^Bridge/ })).toHaveTextContent(/Open it to check/);
+});
+
+it("says in the list that the next job's weather is below the minimums", async () => {
+  await addJob(device, { position: SITE_POSITION });
+  device.stubResponse('/weather/report', {
+    ...buildWeather({ visib: 1, obsTime: Math.floor(Date.now() / SECOND_MS) }),
+    fetchedAt: new Date().toISOString(),
+  });
+
+  launchApp(device, '/jobs');
+
+  expect(await screen.findByText(/^Below Part 107 weather minimums/)).toBeOnTheScreen();
+});
+
+it('says in the list that saved NOTAMs are unknown without a connection', async () => {
+  launchApp(device, await addJob(device, { window: null }));
+  await screen.findByText(/NOTAMs from/);
+  act(() => device.setOnline(false));
+
+  act(() => router.push('/jobs'));
+  await pressControl('tab', 'No date');
+
+  expect(await screen.findByText(/^Unknown: NOTAMs.*Open it/)).toBeOnTheScreen();
 });
 
 describe('a NOTAM that arrives after the job was viewed', () => {

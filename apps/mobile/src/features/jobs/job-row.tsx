@@ -57,9 +57,16 @@ interface JobStatusRowProps {
   /** Null while the device reads the airspace. */
   briefing: (SiteFindings & Pick<Briefing, 'window' | 'hasSampleData'>) | null;
   isHiddenUnlessWorse?: boolean;
+  /** Says what the status does not cover. */
+  scopeText?: string;
 }
 
-export function JobStatusRow({ job, briefing, isHiddenUnlessWorse }: JobStatusRowProps): ReactNode {
+export function JobStatusRow({
+  job,
+  briefing,
+  isHiddenUnlessWorse,
+  scopeText,
+}: JobStatusRowProps): ReactNode {
   const baseline = useJobBaseline(job);
   const worseningText = baseline && briefing && describeWorsening(baseline, briefing.findings);
   if (isHiddenUnlessWorse && !worseningText) return null;
@@ -72,6 +79,7 @@ export function JobStatusRow({ job, briefing, isHiddenUnlessWorse }: JobStatusRo
     describeOutrankedAuthorization(briefing),
     describeUnknownFindings(briefing),
     briefing.hasSampleData && SAMPLE_DATA_LABEL,
+    scopeText,
   ]);
   return (
     <JobRow job={job}>

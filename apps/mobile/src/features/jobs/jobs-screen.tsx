@@ -1,7 +1,8 @@
+import type { Job } from '@drone-pilot/domain/jobs/job';
 import { listJobs, type JobGroup } from '@drone-pilot/local-store/jobs/job-repository';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { capitalize } from 'remeda';
 import { useLocalPages } from '../../session/local-queries';
 import { Button } from '../../ui/controls/button';
@@ -13,7 +14,9 @@ import { EmptyState } from '../../ui/status/empty-state';
 import { openJobForm } from '../job-actions/job-routes';
 import { useJobNoun } from '../job-actions/use-job-noun';
 import { FirstDownloadGate } from '../sync/first-download-gate';
-import { JobAirspaceRow, JobRow } from './job-row';
+import { JobAirspaceRow, JobRow, JobStatusRow } from './job-row';
+import { useJobBriefing } from './use-job-briefing';
+import { MAX_MONITORED_JOB_COUNT, useUpcomingJobs } from './use-upcoming-jobs';
 
 const GROUP_OPTIONS: Option<JobGroup>[] = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -21,12 +24,26 @@ const GROUP_OPTIONS: Option<JobGroup>[] = [
   { value: 'past', label: 'Past' },
 ];
 
+const UNMONITORED_JOB_TEXT = 'Open it to check its weather and NOTAMs';
+
+function MonitoredJobRow({ job }: { job: Job }): ReactNode {
+  return <JobStatusRow job={job} briefing={useJobBriefing(job)} />;
+}
+
 export function JobsScreen(): ReactNode {
   const noun = useJobNoun();
   const [group, setGroup] = useState<JobGroup>('upcoming');
   const query = useLocalPages(['job', 'run'], ['jobs', group], (store, range) =>
     listJobs(store, group, range),
   );
+  const monitoredJobs = useUpcomingJobs();
+
+  function renderRow(job: Job): ReactElement {
+    if (group === 'past') return <JobRow job={job} />;
+    if (monitoredJobs.some(({ id }) => id === job.id)) return <MonitoredJobRow job={job} />;
+    return <JobAirspaceRow job={job} scopeText={UNMONITORED_JOB_TEXT} />;
+  }
+
   return (
     <ScreenFrame
       title={`${capitalize(noun)}s`}
@@ -36,15 +53,13 @@ export function JobsScreen(): ReactNode {
       <PagedList
         key={group}
         query={query}
-        renderRow={(job) =>
-          group === 'past' ? <JobRow job={job} /> : <JobAirspaceRow job={job} />
-        }
+        renderRow={renderRow}
         emptyState={
           <FirstDownloadGate>
             <EmptyState
               icon={CalendarDays}
               title={`No ${group} ${noun}s`}
-              message="Save a site from the map or a briefing, or add one here. Give it a time, and its forecast and NOTAMs stay on this device for a site with no signal."
+              message={`Save a site from the map or a briefing, or add one here. The next ${MAX_MONITORED_JOB_COUNT} with a time keep their forecast and NOTAMs on this device, for a site with no signal.`}
             />
           </FirstDownloadGate>
         }

@@ -6,7 +6,7 @@ import { getLocalQueryOptions } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 
 /** Bounds the requests, the persisted reports and the work of Home, whatever the number of jobs. */
-const MAX_MONITORED_JOB_COUNT = 10;
+export const MAX_MONITORED_JOB_COUNT = 10;
 
 /** Returns the next jobs, earliest first. */
 export function useUpcomingJobs(): Job[] {

@@ -7,6 +7,7 @@ import {
 } from '@drone-pilot/domain/notams/notam-report';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { SECOND_MS } from '@drone-pilot/domain/values/time';
+import { useMemo } from 'react';
 import { useCurrentTime } from '../../ui/use-current-time';
 import {
   useAreaReport,
@@ -43,5 +44,12 @@ export function useNotams(position: Position | null, radiusNm?: number): NotamSt
 
 /** Returns the report that the device has for `position`, without a request. */
 export function useCachedNotams(position: Position): NotamReport | null {
-  return useAreaReport({ ...getNotamOptions(position), isCacheOnly: true }).report;
+  const { report, hasRefreshFailed } = useAreaReport({
+    ...getNotamOptions(position),
+    isCacheOnly: true,
+  });
+  return useMemo(
+    () => report && { ...report, isFallback: hasRefreshFailed },
+    [report, hasRefreshFailed],
+  );
 }
