@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, useColors, type ColorName } from './theme';
 
@@ -22,14 +22,31 @@ const textStyles = StyleSheet.create({
   code: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 19 },
 });
 
-export interface TextProps extends NativeTextProps {
+/** Pinned bars do not scroll, so larger text would leave a small phone no room for its content. */
+const MAX_PINNED_FONT_SCALE = 1.3;
+
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+/** Limits the font scale of each Text inside it that has no `maxFontSizeMultiplier` of its own. */
+export function PinnedTextScope({ children }: PropsWithChildren): ReactNode {
+  return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
+
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
   color?: ColorName;
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   // Without `minWidth`, a browser makes the text in a row as wide as its longest word.
   const baseStyle = { color: colors[color], minWidth: 0 };
-  return <NativeText {...props} style={[textStyles[variant], baseStyle, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...props}
+      style={[textStyles[variant], baseStyle, style]}
+    />
+  );
 }

@@ -5,6 +5,7 @@ import {
 } from '@drone-pilot/domain/briefing/briefing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RowContent } from '../../ui/layout/row-content';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/controls/touchable';
@@ -34,11 +35,12 @@ export function FindingRows({
     return (
       <View key={index} style={styles.row}>
         <View accessible style={styles.texts}>
-          <View style={[layoutStyles.wrappingRow, styles.header]}>
-            <Text role="heading" aria-level={3} variant="strong" style={styles.title}>
-              {finding.title}
-            </Text>
-            <LevelBadge finding={finding} />
+          <View style={layoutStyles.row}>
+            <RowContent trailing={<LevelBadge finding={finding} />}>
+              <Text role="heading" aria-level={3} variant="strong">
+                {finding.title}
+              </Text>
+            </RowContent>
           </View>
           <Text variant="caption">{finding.detail}</Text>
           {(hasCitations || (finding.level === 'unknown' && finding.dataTimestamp !== null)) && (
@@ -66,8 +68,6 @@ export function FindingRows({
 const useStyles = createThemedStyles((colors) => ({
   row: { padding: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.rule },
   texts: { gap: SPACING.xs },
-  header: { alignItems: 'center', justifyContent: 'space-between' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   link: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
   linkLabel: { textDecorationLine: 'underline' },
 }));

@@ -62,8 +62,8 @@ function Banner({
     >
       <Icon icon={STATUS_ICONS[airspaceStatus]} color={textColor ?? tone} size={28} />
       <View style={layoutStyles.fill}>
-        <Text variant="strong" color={textColor}>
-          <Text variant="headline" color={textColor} maxFontSizeMultiplier={1.4}>
+        <Text variant="strong" color={textColor} maxFontSizeMultiplier={1.75}>
+          <Text variant="headline" color={textColor} maxFontSizeMultiplier={1.25}>
             {firstClause}
           </Text>
           {remainder !== undefined && `\n${remainder}`}

@@ -12,7 +12,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/status/notice';
 import { OfflineNotice } from '../../ui/status/offline-notice';
-import { Text } from '../../ui/text';
+import { PinnedTextScope, Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
 import { SignInControl } from './sign-in-control';
 
@@ -31,7 +31,7 @@ export function SignInScreen(): ReactNode {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={[layoutStyles.column, styles.cover]}>
         <Image source={logo} aria-hidden style={styles.logo} />
-        <Text role="heading" variant="display" color="onBand">
+        <Text role="heading" variant="display" color="onBand" maxFontSizeMultiplier={1.5}>
           Drone Pilot Checklist
         </Text>
         <View>
@@ -46,23 +46,25 @@ export function SignInScreen(): ReactNode {
         </View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View style={[layoutStyles.column, styles.footerContent]}>
-          {state.status === 'signedOut' && state.isAccountDeleted && (
-            <Notice tone="neutral" message="Your account and its data were deleted." />
-          )}
-          <OfflineNotice message="Signing in needs a signal. After that, the app works without one." />
-          <SignInControl />
-          <View style={styles.privacyNote}>
-            <Text variant="caption" color="textMuted">
-              No password, no ads, no tracking.
-            </Text>
-            <Touchable role="link" onPress={() => openPrivacyPolicy(apiUrl)}>
-              <Text variant="caption" color="accent" style={styles.linkText}>
-                Privacy policy
+        <PinnedTextScope>
+          <View style={[layoutStyles.column, styles.footerContent]}>
+            {state.status === 'signedOut' && state.isAccountDeleted && (
+              <Notice tone="neutral" message="Your account and its data were deleted." />
+            )}
+            <OfflineNotice message="Signing in needs a signal. After that, the app works without one." />
+            <SignInControl />
+            <View style={styles.privacyNote}>
+              <Text variant="caption" color="textMuted">
+                No password, no ads, no tracking.
               </Text>
-            </Touchable>
+              <Touchable role="link" onPress={() => openPrivacyPolicy(apiUrl)}>
+                <Text variant="caption" color="accent" style={styles.linkText}>
+                  Privacy policy
+                </Text>
+              </Touchable>
+            </View>
           </View>
-        </View>
+        </PinnedTextScope>
       </View>
     </View>
   );

@@ -25,9 +25,7 @@ export function BriefingFooter({ briefing, drone, job }: BriefingFooterProps): R
   }
   return (
     <View style={layoutStyles.row}>
-      {!job && (
-        <SaveJobButton isCompact fields={{ name, position, window, droneId: drone?.id ?? null }} />
-      )}
+      {!job && <SaveJobButton fields={{ name, position, window, droneId: drone?.id ?? null }} />}
       <View style={layoutStyles.fill}>
         <StartRunButton
           label={`Start ${drone?.nickname ?? 'Multirotor'} checklist`}

@@ -7,6 +7,7 @@ import {
 } from '@drone-pilot/domain/checklists/swap-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RowContent } from '../../ui/layout/row-content';
 import { Notice } from '../../ui/status/notice';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
@@ -41,17 +42,24 @@ export function SwapCheckSection({ answers }: { answers: SwapCheckAnswers }): Re
     <Section title="Battery swap check">
       {SWAP_CHECK_ITEMS.map(({ key, text }) => (
         <View key={key} role="radiogroup" aria-label={text} style={[layoutStyles.row, styles.row]}>
-          <Text style={layoutStyles.fill}>{text}</Text>
-          {RESULTS.map((result) => (
-            <AnswerButton
-              key={result}
-              result={result}
-              itemText={text}
-              isSelected={answers[key] === result}
-              onPress={() => saveAnswer(key, result)}
-              style={styles.answer}
-            />
-          ))}
+          <RowContent
+            trailing={
+              <View style={layoutStyles.row}>
+                {RESULTS.map((result) => (
+                  <AnswerButton
+                    key={result}
+                    result={result}
+                    itemText={text}
+                    isSelected={answers[key] === result}
+                    onPress={() => saveAnswer(key, result)}
+                    style={styles.answer}
+                  />
+                ))}
+              </View>
+            }
+          >
+            <Text>{text}</Text>
+          </RowContent>
         </View>
       ))}
     </Section>

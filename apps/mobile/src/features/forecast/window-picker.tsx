@@ -10,6 +10,7 @@ import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/controls/chip';
+import { RowContent } from '../../ui/layout/row-content';
 import { ActionLink } from '../../ui/status/notice';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
@@ -31,10 +32,18 @@ export function WindowPicker({ position, window, onChange }: WindowPickerProps):
   return (
     <View style={styles.picker}>
       <View style={layoutStyles.row}>
-        <Text aria-live="polite" variant="strong" style={layoutStyles.fill}>
-          {formatSiteWindow(window, position)}
-        </Text>
-        <ActionLink tone="accent" action={{ label: 'Brief now', onPress: () => onChange(null) }} />
+        <RowContent
+          trailing={
+            <ActionLink
+              tone="accent"
+              action={{ label: 'Brief now', onPress: () => onChange(null) }}
+            />
+          }
+        >
+          <Text aria-live="polite" variant="strong">
+            {formatSiteWindow(window, position)}
+          </Text>
+        </RowContent>
       </View>
       <View role="radiogroup" aria-label="Flight length" style={layoutStyles.wrappingRow}>
         {DURATION_HOUR_COUNTS.map((hourCount) => (

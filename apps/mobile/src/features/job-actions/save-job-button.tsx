@@ -9,13 +9,11 @@ import { openJob } from './job-routes';
 import { useJobNoun } from './use-job-noun';
 
 interface SaveJobButtonProps extends Pick<ComponentProps<typeof Button>, 'style'> {
-  /** Shortens the label to "Save". */
-  isCompact?: boolean;
   fields: Pick<JobFields, 'position'> & Partial<JobFields>;
 }
 
 /** Saves `fields` as a new job and opens it. */
-export function SaveJobButton({ fields, isCompact, style }: SaveJobButtonProps): ReactNode {
+export function SaveJobButton({ fields, style }: SaveJobButtonProps): ReactNode {
   const noun = useJobNoun();
   // The button stays on screen while the job opens, where a double tap would save a second one.
   const isFocused = useIsFocused();
@@ -28,7 +26,7 @@ export function SaveJobButton({ fields, isCompact, style }: SaveJobButtonProps):
     <Button
       variant="secondary"
       icon={CalendarPlus}
-      label={isCompact ? 'Save' : `Save as ${noun}`}
+      label="Save"
       accessibilityLabel={`Save as ${noun}`}
       isDisabled={!isFocused}
       isBusy={saving.isPending}

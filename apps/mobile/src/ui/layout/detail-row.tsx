@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../text';
 import { createThemedStyles, SPACING } from '../theme';
+
+const MIN_VALUE_WIDTH = 160;
 
 /** A read-only label and value in a Section. It renders nothing for an empty `value`. */
 export function DetailRow({
@@ -12,13 +14,14 @@ export function DetailRow({
   value: string | null | undefined;
 }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   if (!value) return null;
   return (
     <View accessible style={styles.row}>
       <Text variant="label" color="textMuted" style={styles.label}>
         {label}
       </Text>
-      <Text selectable style={styles.value}>
+      <Text selectable style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * fontScale }]}>
         {value}
       </Text>
     </View>
@@ -37,5 +40,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.rule,
   },
   label: { minWidth: 92 },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  value: { flexGrow: 1, flexShrink: 1 },
 }));

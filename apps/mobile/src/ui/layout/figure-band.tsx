@@ -4,6 +4,9 @@ import { Text } from '../text';
 import { createThemedStyles, SPACING } from '../theme';
 import { useColumnStyle } from '../wide-layout';
 
+/** Three figures then share one line at a width of 320 points. */
+const MAX_FONT_SCALE = 1.15;
+
 interface Figure {
   label: string;
   value: string;
@@ -25,10 +28,10 @@ export function FigureBand({ figures }: { figures: Figure[] }): ReactNode {
             aria-label={accessibilityLabel}
             style={styles.cell}
           >
-            <Text variant="overline" color="onBandMuted" maxFontSizeMultiplier={1.4}>
+            <Text variant="overline" color="onBandMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {label}
             </Text>
-            <Text variant="largeFigure" color="onBand" maxFontSizeMultiplier={1.4}>
+            <Text variant="largeFigure" color="onBand" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {value}
             </Text>
           </View>
@@ -43,7 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   cell: {
     flexGrow: 1,
-    minWidth: 80,
+    minWidth: 64,
     paddingLeft: SPACING.sm,
     borderLeftWidth: 2,
     borderLeftColor: colors.bandRule,

@@ -2,14 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING } from '../theme';
 import { Touchable } from '../controls/touchable';
-
-/** The window width, at a font scale of 1, below which `trailing` would break the title's words. */
-const MIN_INLINE_WIDTH = 240;
+import { RowContent } from './row-content';
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -32,12 +30,10 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const content = (
     <>
       {icon && <Icon icon={icon} color="accent" size={22} />}
-      <View style={styles.texts}>
+      <RowContent trailing={trailing} style={styles.texts}>
         <Text variant="strong">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="textMuted">
@@ -45,9 +41,7 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
-        {isStacked && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
-      </View>
-      {!isStacked && trailing}
+      </RowContent>
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -84,5 +78,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedRow: { backgroundColor: colors.accentSoft },
   texts: { flex: 1, gap: 2 },
-  stackedTrailing: { alignItems: 'flex-start' },
 }));

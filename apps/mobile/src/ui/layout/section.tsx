@@ -38,11 +38,12 @@ export function Section({ title, detail, isPadded = false, children }: SectionPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // A detail that does not fit wraps above the tab. With wrap-reverse, flex-start is the bottom.
   header: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
+    columnGap: SPACING.sm,
   },
   tab: {
     flexShrink: 1,
@@ -53,7 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.md,
     backgroundColor: colors.accent,
   },
-  detail: { flexShrink: 1, paddingBottom: 2, textAlign: 'right' },
+  detail: { flexGrow: 1, flexShrink: 1, paddingBottom: 2, textAlign: 'right' },
   sheet: {
     overflow: 'hidden',
     borderWidth: 1,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Icon, type IconComponent } from '../icon';
+import { RowContent } from '../layout/row-content';
 import { Text } from '../text';
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../theme';
 import { ActionLink, type Action } from './notice';
@@ -27,7 +28,10 @@ export function AttentionRow({ item }: { item: AttentionItem }): ReactNode {
   const content = (
     <>
       <Icon icon={icon} color={tone} />
-      <View style={styles.texts}>
+      <RowContent
+        trailing={action && <ActionLink action={action} tone="accent" />}
+        style={styles.texts}
+      >
         <Text variant="label" color={tone === 'danger' ? tone : 'text'}>
           {title}
         </Text>
@@ -36,7 +40,7 @@ export function AttentionRow({ item }: { item: AttentionItem }): ReactNode {
             {detail}
           </Text>
         ) : null}
-      </View>
+      </RowContent>
     </>
   );
   return onPress ? (
@@ -45,10 +49,7 @@ export function AttentionRow({ item }: { item: AttentionItem }): ReactNode {
       <Icon icon={ChevronRight} color="controlBorder" />
     </Touchable>
   ) : (
-    <View style={styles.row}>
-      {content}
-      {action && <ActionLink action={action} tone="accent" />}
-    </View>
+    <View style={styles.row}>{content}</View>
   );
 }
 
@@ -62,5 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  texts: { flex: 1, paddingVertical: 6 },
+  texts: { paddingVertical: 6 },
 }));

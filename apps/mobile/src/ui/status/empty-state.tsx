@@ -32,6 +32,6 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xl },
-  text: { textAlign: 'center' },
+  text: { alignSelf: 'stretch', textAlign: 'center' },
   action: { marginTop: SPACING.sm },
 });

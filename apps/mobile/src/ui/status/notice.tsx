@@ -3,8 +3,9 @@ import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from '../icon';
+import { RowContent } from '../layout/row-content';
 import { Text } from '../text';
 import { RADIUS, SPACING, useColors, type Tone } from '../theme';
 import { Touchable } from '../controls/touchable';
@@ -17,6 +18,8 @@ const TONE_ICONS: Record<Tone, IconComponent> = {
   danger: OctagonAlert,
 };
 
+const MAX_ACTION_WIDTH = 110;
+
 export interface Action {
   label: string;
   onPress: () => void;
@@ -24,8 +27,9 @@ export interface Action {
 
 /** The text button at the end of a row. */
 export function ActionLink({ action, tone }: { action: Action; tone: Tone }): ReactNode {
+  const maxWidth = MAX_ACTION_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+    <Touchable aria-label={action.label} onPress={() => action.onPress()} style={{ maxWidth }}>
       <Text variant="label" color={tone} style={styles.actionLabel}>
         {action.label}
       </Text>
@@ -47,10 +51,15 @@ export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: Notic
       style={[styles.notice, { backgroundColor: colors[`${tone}Soft`], borderColor: colors[tone] }]}
     >
       <Icon icon={icon} color={tone} size={18} />
-      <Text role={tone === 'danger' ? 'alert' : undefined} variant="caption" style={styles.message}>
-        {message}
-      </Text>
-      {action && <ActionLink action={action} tone={tone} />}
+      <RowContent trailing={action && <ActionLink action={action} tone={tone} />}>
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          variant="caption"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </RowContent>
     </View>
   );
 }
@@ -64,7 +73,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.md,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
-  action: { maxWidth: '40%' },
-  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  message: { paddingVertical: SPACING.sm },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../../ui/controls/button';
-import { Text } from '../../../ui/text';
+import { PinnedTextScope, Text } from '../../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../../ui/theme';
 import { SaveJobButton } from '../../job-actions/save-job-button';
 import { useRecentSiteSaver } from '../../search/use-recent-sites';
@@ -43,19 +43,28 @@ export function PinPanel({ pin, onConfirm, onClose, canSaveJob }: PinPanelProps)
   return (
     <View style={styles.panel}>
       <View style={[layoutStyles.column, styles.content]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={layoutStyles.row}>
-          <View aria-live="polite" style={layoutStyles.fill}>
-            {site && <Text variant="strong">{site.name}</Text>}
-            <Text variant={site ? 'caption' : 'label'}>{getInstruction(pin)}</Text>
-          </View>
-          {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
-        </ScrollView>
-        {site && canSaveJob && (
-          <SaveJobButton fields={{ position: site.position, address: getSiteName(site) }} />
-        )}
-        {site && (
-          <Button icon={MapPinCheck} label="Use this point" onPress={() => confirmSite(site)} />
-        )}
+        <PinnedTextScope>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={layoutStyles.row}>
+            <View aria-live="polite" style={layoutStyles.fill}>
+              {site && <Text variant="strong">{site.name}</Text>}
+              <Text variant={site ? 'caption' : 'label'}>{getInstruction(pin)}</Text>
+            </View>
+            {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
+          </ScrollView>
+          {site && (
+            <View style={layoutStyles.row}>
+              {canSaveJob && (
+                <SaveJobButton fields={{ position: site.position, address: getSiteName(site) }} />
+              )}
+              <Button
+                icon={MapPinCheck}
+                label="Use this point"
+                onPress={() => confirmSite(site)}
+                style={layoutStyles.fill}
+              />
+            </View>
+          )}
+        </PinnedTextScope>
       </View>
     </View>
   );

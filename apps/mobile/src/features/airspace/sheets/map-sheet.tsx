@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/controls/button';
+import { PinnedTextScope } from '../../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../../ui/theme';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { useAndroidBackHandler } from './use-android-back-handler';
@@ -50,19 +51,25 @@ export function MapSheet({
           backgroundComponent={null}
           handleComponent={null}
         >
-          <SheetHeader title={title} subtitle={subtitle}>
-            <IconButton
-              icon={isExpanded ? ChevronDown : ChevronUp}
-              label={isExpanded ? 'Show less' : 'Show more'}
-              color="onBand"
-              onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
-            />
-            <IconButton icon={X} label="Close" color="onBand" onPress={onClose} />
-          </SheetHeader>
+          <PinnedTextScope>
+            <SheetHeader title={title} subtitle={subtitle}>
+              <IconButton
+                icon={isExpanded ? ChevronDown : ChevronUp}
+                label={isExpanded ? 'Show less' : 'Show more'}
+                color="onBand"
+                onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+              />
+              <IconButton icon={X} label="Close" color="onBand" onPress={onClose} />
+            </SheetHeader>
+          </PinnedTextScope>
           <BottomSheetScrollView style={styles.content}>{children}</BottomSheetScrollView>
         </BottomSheet>
       </View>
-      {footer ? <View style={[layoutStyles.wrappingRow, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[layoutStyles.wrappingRow, styles.footer]}>
+          <PinnedTextScope>{footer}</PinnedTextScope>
+        </View>
+      ) : null}
     </View>
   );
 }

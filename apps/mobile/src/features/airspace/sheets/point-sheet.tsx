@@ -39,19 +39,17 @@ export function PointSheet({ point, banners, onClose }: PointSheetProps): ReactN
       onClose={onClose}
       footer={
         <>
-          <SaveJobButton
-            isCompact
-            fields={{ position, name: siteName ?? '' }}
-            style={styles.action}
-          />
+          <SaveJobButton fields={{ position, name: siteName ?? '' }} style={styles.action} />
           <Button
             variant="secondary"
-            label="NOTAMs here"
+            label="NOTAMs"
+            accessibilityLabel="NOTAMs here"
             onPress={() => router.push({ pathname: '/notams', params })}
             style={styles.action}
           />
           <Button
-            label="Site briefing"
+            label="Briefing"
+            accessibilityLabel="Site briefing"
             onPress={() => router.push({ pathname: '/briefing', params })}
             style={styles.action}
           />

@@ -7,6 +7,7 @@ import { getCarriedOverTimestamp } from '@drone-pilot/domain/checklists/recheck'
 import { formatRunTimestamp } from '@drone-pilot/domain/checklists/run-details';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RowContent } from '../../../ui/layout/row-content';
 import { Badge } from '../../../ui/status/badge';
 import { Section } from '../../../ui/layout/section';
 import { Text } from '../../../ui/text';
@@ -38,7 +39,16 @@ export function AnswerSection({
         return (
           <View key={item.key} style={styles.item}>
             <View accessible style={[layoutStyles.row, styles.answerRow]}>
-              <View style={layoutStyles.fill}>
+              <RowContent
+                trailing={
+                  answer?.result && (
+                    <Badge
+                      label={ANSWER_RESULT_LABELS[answer.result]}
+                      {...ANSWER_DISPLAY[answer.result]}
+                    />
+                  )
+                }
+              >
                 <Text>{item.text}</Text>
                 {carriedOverAt !== null && (
                   <Text variant="caption" color="textMuted">
@@ -50,13 +60,7 @@ export function AnswerSection({
                     Note: {answer.note}
                   </Text>
                 ) : null}
-              </View>
-              {answer?.result ? (
-                <Badge
-                  label={ANSWER_RESULT_LABELS[answer.result]}
-                  {...ANSWER_DISPLAY[answer.result]}
-                />
-              ) : null}
+              </RowContent>
             </View>
             {renderAction?.(item)}
           </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LevelBadge } from '../../../../components/briefing/level-badge';
 import { Touchable } from '../../../../ui/controls/touchable';
+import { RowContent } from '../../../../ui/layout/row-content';
 import { Text } from '../../../../ui/text';
 import { createThemedStyles, layoutStyles, RADIUS, SPACING } from '../../../../ui/theme';
 import { openBriefing } from '../../../briefing/briefing-route';
@@ -34,11 +35,10 @@ export function ItemFindings({ itemKey }: { itemKey: string }): ReactNode {
     <Touchable onPress={() => openBriefing(briefing, runId)} style={styles.panel}>
       {findings.slice(0, MAX_FINDING_COUNT).map((finding, index) => (
         <View key={index}>
-          <View style={[layoutStyles.wrappingRow, styles.header]}>
-            <Text variant="label" style={styles.title}>
-              {finding.title}
-            </Text>
-            <LevelBadge finding={finding} />
+          <View style={layoutStyles.row}>
+            <RowContent trailing={<LevelBadge finding={finding} />}>
+              <Text variant="label">{finding.title}</Text>
+            </RowContent>
           </View>
           {index === 0 && <Text variant="caption">{finding.detail}</Text>}
         </View>
@@ -57,7 +57,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sm,
     backgroundColor: colors.background,
   },
-  header: { alignItems: 'center', rowGap: 0 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   link: { textDecorationLine: 'underline' },
 }));

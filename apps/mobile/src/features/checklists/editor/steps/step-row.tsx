@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../../../ui/controls/touchable';
+import { RowContent } from '../../../../ui/layout/row-content';
 import { Text } from '../../../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../../../ui/theme';
 import { useRunController } from '../state/run-context';
@@ -20,13 +21,12 @@ export function StepRow({ stepKey, text, note, badge, children }: StepRowProps):
   return (
     <View style={styles.container}>
       <Touchable onPress={() => selectStep(stepKey)} style={[layoutStyles.row, styles.row]}>
-        <View style={layoutStyles.fill}>
+        <RowContent trailing={badge}>
           <Text variant="caption" color={badge ? 'textMuted' : 'text'}>
             {text}
           </Text>
           {note ? <Text variant="label">{note}</Text> : null}
-        </View>
-        {badge}
+        </RowContent>
       </Touchable>
       {children}
     </View>
