@@ -6,7 +6,7 @@ import type { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 
-export interface ApiRequest<Result> {
+interface ApiRequest<Result> {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   query?: Record<string, string | number | boolean | undefined>;
   body?: object;

@@ -4,17 +4,18 @@ import {
   listEarlierVersions,
   type LocalEarlierVersion,
 } from '@drone-pilot/local-store/records/earlier-version-repository';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { confirmAction } from '../platform/dialogs';
 import { useLocalQuery, useRecord } from '../session/local-queries';
 import { Button } from '../ui/controls/button';
 import { ListRow } from '../ui/layout/list-row';
+import { PagedRows } from '../ui/layout/paged-rows';
 import { Notice } from '../ui/status/notice';
 import { Section } from '../ui/layout/section';
 import { Text } from '../ui/text';
 import type { ValidatedForm } from './use-validated-form';
 
-const PAGE_SIZE = 3;
+const INITIAL_ROW_COUNT = 3;
 
 const RESTORE_CONFIRMATION = {
   title: 'Restore this version?',
@@ -44,7 +45,6 @@ export function EarlierVersionsSection<Type extends RecordType, Values>({
   convertFields,
   describeDifferences,
 }: EarlierVersionsSectionProps<Type, Values>): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const entry = useRecord(recordType, entryId).data;
   const versionsQuery = useLocalQuery(
     [recordType],
@@ -72,33 +72,30 @@ export function EarlierVersionsSection<Type extends RecordType, Values>({
 
   return (
     <Section title="Earlier versions" detail={String(versions.length)}>
-      {versions.slice(0, visibleCount).map((version) => (
-        <ListRow
-          key={version.changeId}
-          title={formatLocalTimestamp(version.updatedAt)}
-          trailing={
-            <Button
-              variant="secondary"
-              label="Restore"
-              accessibilityLabel={`Restore the version of ${formatLocalTimestamp(version.updatedAt)}`}
-              onPress={() => void restoreVersion(version)}
-            />
-          }
-        >
-          {version.differences.map((difference) => (
-            <Text key={difference} selectable variant="caption" color="textMuted">
-              {difference}
-            </Text>
-          ))}
-        </ListRow>
-      ))}
-      {versions.length > visibleCount && (
-        <Button
-          variant="plain"
-          label="Show older versions"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <PagedRows
+        items={versions}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderItem={(version) => (
+          <ListRow
+            key={version.changeId}
+            title={formatLocalTimestamp(version.updatedAt)}
+            trailing={
+              <Button
+                variant="secondary"
+                label="Restore"
+                accessibilityLabel={`Restore the version of ${formatLocalTimestamp(version.updatedAt)}`}
+                onPress={() => void restoreVersion(version)}
+              />
+            }
+          >
+            {version.differences.map((difference) => (
+              <Text key={difference} selectable variant="caption" color="textMuted">
+                {difference}
+              </Text>
+            ))}
+          </ListRow>
+        )}
+      />
     </Section>
   );
 }

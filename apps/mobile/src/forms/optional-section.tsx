@@ -22,7 +22,13 @@ export function OptionalSection({
   if (!isOpen) {
     return (
       <Section>
-        <ListRow icon={Plus} title={title} subtitle={subtitle} onPress={() => setIsOpen(true)} />
+        <ListRow
+          icon={Plus}
+          title={title}
+          subtitle={subtitle}
+          isExpanded={false}
+          onPress={() => setIsOpen(true)}
+        />
       </Section>
     );
   }

@@ -15,7 +15,7 @@ const accountDatabaseSchema = z.object({
 });
 
 /** A database on this device: the signed-in account's, or one that was kept at sign-out. */
-export type AccountDatabase = z.infer<typeof accountDatabaseSchema>;
+type AccountDatabase = z.infer<typeof accountDatabaseSchema>;
 
 export async function listAccountDatabases(services: DeviceServices): Promise<AccountDatabase[]> {
   const json = await services.deviceStorage.getItem(STORAGE_KEY);

@@ -9,14 +9,14 @@ import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui/controls/button';
+import type { ReactNode } from 'react';
 import type { IconComponent } from '../../ui/icon';
 import { ListRow } from '../../ui/layout/list-row';
+import { PagedRows } from '../../ui/layout/paged-rows';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 
-const PAGE_SIZE = 20;
+const INITIAL_ROW_COUNT = 20;
 
 const KIND_ICONS: Record<HistoryKind, IconComponent> = {
   service: Wrench,
@@ -32,32 +32,28 @@ interface HistorySectionProps {
 }
 
 export function HistorySection({ history, onOpenEvent }: HistorySectionProps): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (history.length === 0) return null;
   return (
     <Section title="History" detail={String(history.length)}>
-      {history.slice(0, visibleCount).map((event, index) => (
-        <ListRow
-          key={index}
-          icon={KIND_ICONS[event.kind]}
-          title={joinDetails([HISTORY_KIND_LABELS[event.kind], formatCalendarDate(event.date)])}
-          onPress={onOpenEvent && (() => onOpenEvent(event))}
-        >
-          <Text>{event.title}</Text>
-          {event.details.length > 0 && (
-            <Text variant="caption" color="textMuted">
-              {event.details.join('\n')}
-            </Text>
-          )}
-        </ListRow>
-      ))}
-      {history.length > visibleCount && (
-        <Button
-          variant="plain"
-          label="Show older history"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <PagedRows
+        items={history}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderItem={(event, index) => (
+          <ListRow
+            key={index}
+            icon={KIND_ICONS[event.kind]}
+            title={joinDetails([HISTORY_KIND_LABELS[event.kind], formatCalendarDate(event.date)])}
+            onPress={onOpenEvent && (() => onOpenEvent(event))}
+          >
+            <Text>{event.title}</Text>
+            {event.details.length > 0 && (
+              <Text variant="caption" color="textMuted">
+                {event.details.join('\n')}
+              </Text>
+            )}
+          </ListRow>
+        )}
+      />
     </Section>
   );
 }

@@ -1,53 +1,19 @@
 import type { ChecklistItem } from '@drone-pilot/domain/checklists/checklist-template';
 import { suggestItemKey } from '@drone-pilot/domain/maintenance/checklist-items';
 import type { TaskFormValues } from '@drone-pilot/domain/maintenance/maintenance-forms';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { DateField } from '../../forms/date-field';
-import { FieldRow, type FieldBinding } from '../../forms/field-frame';
+import { FieldRow } from '../../forms/field-frame';
+import { SelectRow } from '../../forms/select-row';
 import { SwitchField } from '../../forms/switch-field';
 import { TextField } from '../../forms/text-field';
 import type { ValidatedForm } from '../../forms/use-validated-form';
-import { ListRow } from '../../ui/layout/list-row';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 
-type ItemPickerProps = FieldBinding<string | null> & { items: ChecklistItem[] };
-
-/** One row that shows the chosen item, and expands to the list of items. */
-function ItemPicker({ items, value, onChange }: ItemPickerProps): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
-
-  function selectItem(key: string): void {
-    onChange(key);
-    setIsExpanded(false);
-  }
-
-  return (
-    <Section title="Checklist">
-      <ListRow
-        title="When due, show it beside"
-        subtitle={items.find(({ key }) => key === value)?.text ?? 'No item'}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded && (
-        <View role="radiogroup" aria-label="Checklist item">
-          {items.map(({ key, text }) => (
-            <ListRow
-              key={key}
-              title={text}
-              isSelected={key === value}
-              onPress={() => selectItem(key)}
-            />
-          ))}
-        </View>
-      )}
-    </Section>
-  );
-}
-
 interface TaskFormFieldsProps {
   form: ValidatedForm<TaskFormValues>;
+  droneNickname: string;
   /** The aircraft items of the drone's checklist. */
   checklistItems: ChecklistItem[];
   /** True once a service entry names the task. That entry then replaces the task's own start. */
@@ -56,6 +22,7 @@ interface TaskFormFieldsProps {
 
 export function TaskFormFields({
   form,
+  droneNickname,
   checklistItems,
   isServiced,
 }: TaskFormFieldsProps): ReactNode {
@@ -70,7 +37,7 @@ export function TaskFormFields({
 
   return (
     <>
-      <Section title="Task" isPadded>
+      <Section title="Task" detail={droneNickname} isPadded>
         <TextField
           label="What to do"
           placeholder="Such as: Replace propellers"
@@ -117,7 +84,13 @@ export function TaskFormFields({
           />
         </Section>
       )}
-      <ItemPicker items={checklistItems} {...form.getFieldProps('checklistItemKey')} />
+      <Section title="Checklist">
+        <SelectRow
+          label="When due, show it beside"
+          options={checklistItems.map(({ key, text }) => ({ value: key, label: text }))}
+          {...form.getFieldProps('checklistItemKey')}
+        />
+      </Section>
     </>
   );
 }

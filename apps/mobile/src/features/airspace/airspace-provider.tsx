@@ -18,7 +18,7 @@ import { preloadMap } from './map-loader';
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_RETRY_INTERVAL_MS = MINUTE_MS;
 
-export interface AirspaceDownload {
+interface AirspaceDownload {
   /** Null unless chunks are being downloaded. */
   progress: DownloadProgress | null;
   /** Whether the latest attempt failed. The stored data is unaffected. */

@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
 /** What the briefing screen briefs. A `Briefing` is one. */
-export interface BriefingTarget {
+interface BriefingTarget {
   position: Position;
   manualSiteName?: string;
   /** The default is now. */

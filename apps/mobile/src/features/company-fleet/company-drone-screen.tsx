@@ -7,8 +7,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DroneFormFields } from '../../components/fleet/drone-form-fields';
-import { SwitchField } from '../../forms/switch-field';
-import { Section } from '../../ui/layout/section';
+import { RetireRecordButton } from '../../forms/record-buttons';
 import {
   CompanyFormLoader,
   CompanyFormScreen,
@@ -37,20 +36,14 @@ function CompanyDroneForm({
   });
   return (
     <CompanyFormScreen
-      recordName="company aircraft"
+      recordName="company drone"
       source={source}
       form={form}
       deletionMessage="Its tasks are deleted too. Its flights keep their model, type and registration."
     >
       <DroneFormFields form={form} windUnit={windUnit} isNewDrone={!drone} />
       {drone && (
-        <Section isPadded>
-          <SwitchField
-            label="Retired"
-            hint="Members can no longer pick it. Its hours and history stay."
-            {...form.getFieldProps('retired')}
-          />
-        </Section>
+        <RetireRecordButton form={form} recordName="company drone" isRetired={drone.retired} />
       )}
     </CompanyFormScreen>
   );

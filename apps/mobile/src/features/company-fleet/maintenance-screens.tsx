@@ -59,6 +59,7 @@ function TaskForm({ source, aircraft, currentTime }: FormProps): ReactNode {
     >
       <TaskFormFields
         form={form}
+        droneNickname={drone.nickname}
         checklistItems={listAircraftItems(getBuiltInTemplate(drone.type).sections)}
         isServiced={serviceEntries.some(({ taskIds }) => task && taskIds.includes(task.id))}
       />

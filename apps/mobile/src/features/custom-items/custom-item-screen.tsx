@@ -6,20 +6,13 @@ import {
 } from '@drone-pilot/domain/checklists/custom-item';
 import { parseFormFields } from '@drone-pilot/domain/values/form';
 import { router, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { CustomItemFormFields } from '../../components/checklist/custom-item-form-fields';
+import { DeleteRecordButton } from '../../forms/record-buttons';
 import { RecordFormLoader } from '../../forms/record-form-loader';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
-import { Button } from '../../ui/controls/button';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this item?',
-  message: 'It stays on the checklists you have already started.',
-  confirmLabel: 'Delete',
-};
 
 function CustomItemForm({ item, draft }: { item: CustomItem | null; draft: FormDraft }): ReactNode {
   const { clock } = useAppServices();
@@ -37,11 +30,10 @@ function CustomItemForm({ item, draft }: { item: CustomItem | null; draft: FormD
     <RecordFormScreen title={item ? 'Edit item' : 'New item'} form={form}>
       <CustomItemFormFields form={form} />
       {item && (
-        <Button
-          variant="destructive"
-          icon={Trash}
-          label="Delete item"
-          onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+        <DeleteRecordButton
+          form={form}
+          recordName="item"
+          message="It stays on the checklists you have already started."
         />
       )}
     </RecordFormScreen>

@@ -14,7 +14,7 @@ const EXPLANATION = {
   isDestructive: false,
 };
 
-export interface PositionRequest {
+interface PositionRequest {
   isRequesting: boolean;
   /** Explains the use before a system prompt. Returns null without a new, precise position. */
   requestPosition: () => Promise<Position | null>;

@@ -10,10 +10,10 @@ import { getLocalDate } from '@drone-pilot/domain/values/time';
 import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-repository';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { EarlierVersionsSection } from '../../forms/earlier-versions-section';
+import { DeleteRecordButton } from '../../forms/record-buttons';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm, type FormDraft } from '../../forms/use-record-form';
 import { Button } from '../../ui/controls/button';
@@ -27,12 +27,6 @@ import { OperationSection } from './operation-section';
 import { OptionalDetailsSection } from './optional-details-section';
 import { SaveSummary } from './save-summary';
 import { TimeSection } from './time-section';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this entry?',
-  message: `You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`,
-  confirmLabel: 'Delete',
-};
 
 interface LogEntryFormProps {
   /** Null for a new entry. */
@@ -101,11 +95,10 @@ export function LogEntryForm({
               router.replace({ pathname: '/log-entry', params: { repeatedEntryId: entry.id } })
             }
           />
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete entry"
-            onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+          <DeleteRecordButton
+            form={form}
+            recordName="entry"
+            message={`You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`}
           />
         </>
       )}

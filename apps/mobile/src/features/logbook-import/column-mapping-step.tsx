@@ -5,16 +5,17 @@ import {
   type AssignableField,
   type ColumnMapping,
 } from '@drone-pilot/domain/logbook-import/import-fields';
+import { quoteCell } from '@drone-pilot/domain/logbook-import/import-problem';
 import type { TableColumn } from '@drone-pilot/domain/logbook-import/table-layout';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { keys, partition } from 'remeda';
+import { SelectRow } from '../../forms/select-row';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/status/notice';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { layoutStyles } from '../../ui/theme';
-import { ColumnPicker } from './column-picker';
 
 const [REQUIRED_FIELDS, OPTIONAL_FIELDS] = partition(
   keys(IMPORT_FIELD_LABELS),
@@ -38,14 +39,22 @@ export function ColumnMappingStep({
   onCancel,
 }: ColumnMappingStepProps): ReactNode {
   const [mapping, setMapping] = useState(initialMapping);
+  const columnOptions = [
+    { value: null, label: 'No column' },
+    ...columns.map(({ index, name, sampleCells: [cell] }) => ({
+      value: index,
+      label: name,
+      detail: cell === undefined ? 'Empty' : quoteCell(cell),
+    })),
+  ];
 
   function renderPicker(field: AssignableField): ReactNode {
     return (
-      <ColumnPicker
+      <SelectRow
         key={field}
         label={IMPORT_FIELD_LABELS[field]}
-        columns={columns}
-        columnIndex={mapping[field] ?? null}
+        options={columnOptions}
+        value={mapping[field] ?? null}
         onChange={(columnIndex) => setMapping(assignColumn(mapping, field, columnIndex))}
       />
     );

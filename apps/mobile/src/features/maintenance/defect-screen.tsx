@@ -8,23 +8,16 @@ import {
 import { describeDefectDifferences } from '@drone-pilot/domain/maintenance/version-differences';
 import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
 import { router, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { DefectFormFields } from '../../components/maintenance/defect-form-fields';
 import { EarlierVersionsSection } from '../../forms/earlier-versions-section';
+import { DeleteRecordButton } from '../../forms/record-buttons';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm } from '../../forms/use-record-form';
 import { useRecord } from '../../session/local-queries';
-import { Button } from '../../ui/controls/button';
 import { QueryContent } from '../../ui/status/query-content';
 import { MaintenanceFormLoader, type MaintenanceFormProps } from './maintenance-form-loader';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this defect?',
-  message: `If it was repaired, log the service instead. You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`,
-  confirmLabel: 'Delete',
-};
 
 interface DefectFormProps extends MaintenanceFormProps<'defect'> {
   run: ChecklistRun | null;
@@ -57,11 +50,10 @@ function DefectForm({ record, draft, aircraft, run, itemKey }: DefectFormProps):
             convertFields={(fields) => fields}
             describeDifferences={describeDefectDifferences}
           />
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete defect"
-            onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+          <DeleteRecordButton
+            form={form}
+            recordName="defect"
+            message={`If it was repaired, log the service instead. You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`}
           />
         </>
       )}

@@ -7,7 +7,6 @@ import type { ServiceEntryFields } from '@drone-pilot/domain/maintenance/service
 import { describeServiceDifferences } from '@drone-pilot/domain/maintenance/version-differences';
 import { DELETED_ENTRY_RETENTION_DAYS } from '@drone-pilot/domain/records/deletion-retention';
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import {
@@ -15,17 +14,11 @@ import {
   ServiceFormSummary,
 } from '../../components/maintenance/service-form-fields';
 import { EarlierVersionsSection } from '../../forms/earlier-versions-section';
+import { DeleteRecordButton } from '../../forms/record-buttons';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm } from '../../forms/use-record-form';
-import { Button } from '../../ui/controls/button';
 import { useProfile } from '../profile/profile-context';
 import { MaintenanceFormLoader, type MaintenanceFormProps } from './maintenance-form-loader';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this service entry?',
-  message: `Its tasks and defects count as not done again. You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`,
-  confirmLabel: 'Delete',
-};
 
 function ServiceEntryForm({
   record,
@@ -61,11 +54,10 @@ function ServiceEntryForm({
             convertFields={(fields) => fields}
             describeDifferences={describeServiceDifferences}
           />
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete service entry"
-            onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+          <DeleteRecordButton
+            form={form}
+            recordName="service entry"
+            message={`Its tasks and defects count as not done again. You can restore it from Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days.`}
           />
         </>
       )}

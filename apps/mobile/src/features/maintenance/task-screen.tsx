@@ -6,20 +6,13 @@ import {
   parseTaskForm,
 } from '@drone-pilot/domain/maintenance/maintenance-forms';
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { TaskFormFields } from '../../components/maintenance/task-form-fields';
+import { DeleteRecordButton } from '../../forms/record-buttons';
 import { RecordFormScreen } from '../../forms/record-form-screen';
 import { useRecordForm } from '../../forms/use-record-form';
-import { Button } from '../../ui/controls/button';
 import { MaintenanceFormLoader, type MaintenanceFormProps } from './maintenance-form-loader';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this task?',
-  message: 'Its service entries stay in the history, but no longer list it as a task.',
-  confirmLabel: 'Delete',
-};
 
 function TaskForm({ record, draft, aircraft }: MaintenanceFormProps<'maintenanceTask'>): ReactNode {
   const { clock } = useAppServices();
@@ -39,17 +32,17 @@ function TaskForm({ record, draft, aircraft }: MaintenanceFormProps<'maintenance
     <RecordFormScreen title={record ? 'Edit task' : 'New task'} form={form}>
       <TaskFormFields
         form={form}
+        droneNickname={reference.droneNickname}
         checklistItems={drone ? listAircraftItems(getBuiltInTemplate(drone.type).sections) : []}
         isServiced={
           record !== null && serviceEntries.some(({ taskIds }) => taskIds.includes(record.id))
         }
       />
       {record && (
-        <Button
-          variant="destructive"
-          icon={Trash}
-          label="Delete task"
-          onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+        <DeleteRecordButton
+          form={form}
+          recordName="task"
+          message="Its service entries stay in the history, but no longer list it as a task."
         />
       )}
     </RecordFormScreen>

@@ -12,9 +12,9 @@ import { useUserSession } from '../../session/user-session';
 
 const DEBOUNCE_MS = 200;
 
-export type ServerSearchQuery = Extract<SearchQuery, { text: string }>;
+type ServerSearchQuery = Extract<SearchQuery, { text: string }>;
 
-export interface PlaceSearchState {
+interface PlaceSearchState {
   /** Undefined until there is a result for the current or the previous text. */
   places: Place[] | undefined;
   isSearching: boolean;

@@ -60,6 +60,7 @@ function ManualSiteRow({ site, isFallback, children }: ManualSiteRowProps): Reac
             {isExpanded ? 'Keep' : 'Change'}
           </Text>
         }
+        isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && children}

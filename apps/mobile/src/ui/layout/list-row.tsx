@@ -1,4 +1,6 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -17,6 +19,14 @@ interface ListRowProps extends PropsWithChildren {
   onPress?: () => void;
   /** If defined, the row is a radio button rather than a link to another screen. */
   isSelected?: boolean;
+  /** If defined, the row unfolds content below it rather than opening another screen. */
+  isExpanded?: boolean;
+}
+
+function getIndicatorIcon(isSelected?: boolean, isExpanded?: boolean): IconComponent {
+  if (isSelected !== undefined) return isSelected ? CircleCheck : Circle;
+  if (isExpanded !== undefined) return isExpanded ? ChevronUp : ChevronDown;
+  return ChevronRight;
 }
 
 /** A ruled row. `children` appear below the subtitle. Screen readers read all of its text. */
@@ -27,6 +37,7 @@ export function ListRow({
   trailing,
   onPress,
   isSelected,
+  isExpanded,
   children,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
@@ -46,18 +57,17 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
-  const isRadio = isSelected !== undefined;
-  const radioIcon = isSelected ? CircleCheck : Circle;
   return (
     <Touchable
-      role={isRadio ? 'radio' : 'button'}
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
+      aria-expanded={isExpanded}
       onPress={() => onPress()}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       {content}
       <Icon
-        icon={isRadio ? radioIcon : ChevronRight}
+        icon={getIndicatorIcon(isSelected, isExpanded)}
         color={isSelected ? 'accent' : 'controlBorder'}
       />
     </Touchable>

@@ -97,7 +97,7 @@ const STYLES = {
   activeTfr: { label: 'Active', group: 'tfr', color: 'tfr', fillOpacity: 0.3, coversGrid: true },
 } satisfies Record<string, AreaStyle>;
 
-export type AreaStyleId = keyof typeof STYLES;
+type AreaStyleId = keyof typeof STYLES;
 export const AREA_STYLES: Record<AreaStyleId, AreaStyle> = STYLES;
 
 export function getAreaStyleId({

@@ -1,10 +1,10 @@
 import { usePathname, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useIsOnline } from '../../../api/connectivity';
+import { DeleteRecordButton } from '../../../forms/record-buttons';
 import { RecordFormScreen } from '../../../forms/record-form-screen';
 import { useFormDraft, type FormDraft, type RecordForm } from '../../../forms/use-record-form';
 import { QueryContent } from '../../../ui/status/query-content';
-import { OnlineButton } from '../company-action-button';
 import { ConnectionNotice } from '../connection-notice';
 import { OwnerGuard } from '../owner/owner-guard';
 import { COMPANY_DRAFT_KEY_PREFIX } from './use-company-draft';
@@ -57,11 +57,7 @@ export function CompanyFormScreen<Values>({
   children,
 }: CompanyFormScreenProps<Values>): ReactNode {
   const isNewRecord = source.recordId === undefined;
-  const confirmation = {
-    title: `Delete this ${recordName}?`,
-    message: deletionMessage,
-    confirmLabel: 'Delete',
-  };
+  const isOnline = useIsOnline();
   return (
     <RecordFormScreen
       title={`${isNewRecord ? 'New' : 'Edit'} ${recordName}`}
@@ -71,11 +67,11 @@ export function CompanyFormScreen<Values>({
       <ConnectionNotice />
       {children}
       {!isNewRecord && (
-        <OnlineButton
-          variant="destructive"
-          icon={Trash}
-          label={`Delete ${recordName}`}
-          onPress={() => void form.confirmDeletion(confirmation)}
+        <DeleteRecordButton
+          form={form}
+          recordName={recordName}
+          message={deletionMessage}
+          isDisabled={!isOnline}
         />
       )}
     </RecordFormScreen>

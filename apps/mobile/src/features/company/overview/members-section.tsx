@@ -14,9 +14,9 @@ import { formatHours } from '@drone-pilot/domain/values/duration';
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useState, type ReactNode } from 'react';
-import { Button } from '../../../ui/controls/button';
+import type { ReactNode } from 'react';
 import { ListRow } from '../../../ui/layout/list-row';
+import { PagedRows } from '../../../ui/layout/paged-rows';
 import { Section } from '../../../ui/layout/section';
 import { TableHeader, TableRow, type TableColumn } from '../../../ui/layout/table';
 import { useIsWideLayout } from '../../../ui/wide-layout';
@@ -32,7 +32,7 @@ interface RosterRow extends PilotCurrency {
   meetsMinimum: boolean;
 }
 
-const ROSTER_PAGE_SIZE = 25;
+const INITIAL_ROW_COUNT = 25;
 
 const TRAINING_COLORS: Record<TrainingStatus['level'], ColorName> = {
   lapsed: 'danger',
@@ -101,7 +101,6 @@ interface MembersSectionProps {
 /** The roster with each member's currency. It is a table in a wide window. */
 export function MembersSection({ company, currency }: MembersSectionProps): ReactNode {
   const isWide = useIsWideLayout();
-  const [rowCount, setRowCount] = useState(ROSTER_PAGE_SIZE);
   const minimumText = describeMinimum(currency.minimum);
   const columns = minimumText ? [...COLUMNS, MINIMUM_COLUMN] : COLUMNS;
   const rows = currency.pilots.map((pilot) => ({
@@ -114,22 +113,17 @@ export function MembersSection({ company, currency }: MembersSectionProps): Reac
   return (
     <Section title="Members" detail={String(rows.length)}>
       {isWide && <TableHeader columns={columns} />}
-      {rows
-        .slice(0, rowCount)
-        .map((row) =>
+      <PagedRows
+        items={rows}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderItem={(row) =>
           isWide ? (
             <TableRow key={row.id} columns={columns} row={row} onPress={() => openMember(row.id)} />
           ) : (
             <MemberRow key={row.id} row={row} />
-          ),
-        )}
-      {rows.length > rowCount && (
-        <Button
-          variant="plain"
-          label={`Show all ${rows.length} members`}
-          onPress={() => setRowCount(Infinity)}
-        />
-      )}
+          )
+        }
+      />
       <ListRow
         icon={Hourglass}
         title="Minimum flying"

@@ -1,9 +1,9 @@
 import type { CompanyOverview } from '@drone-pilot/domain/company/company-overview';
 import { formatHours } from '@drone-pilot/domain/values/duration';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../ui/controls/button';
 import { ListRow } from '../../../ui/layout/list-row';
+import { PagedRows } from '../../../ui/layout/paged-rows';
 import { Section } from '../../../ui/layout/section';
 import { SectionBlock } from '../../../ui/layout/section-block';
 import { AttentionRow } from '../../../ui/status/attention-row';
@@ -12,11 +12,10 @@ import { Text } from '../../../ui/text';
 import { layoutStyles } from '../../../ui/theme';
 import { describeUnknownExpiries, listAttentionItems } from './attention-items';
 
-const COLLAPSED_ROW_COUNT = 7;
+const INITIAL_ROW_COUNT = 7;
 
 export function CompanyAttentionSection({ overview }: { overview: CompanyOverview }): ReactNode {
   const items = listAttentionItems(overview);
-  const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
   const unknownText = describeUnknownExpiries(overview);
   return (
     <Section title="Needs attention" detail={String(items.length)}>
@@ -26,16 +25,11 @@ export function CompanyAttentionSection({ overview }: { overview: CompanyOvervie
           subtitle="Lapsing training and registrations, due or grounded aircraft and No-go checklists appear here."
         />
       )}
-      {items.slice(0, rowCount).map((item) => (
-        <AttentionRow key={item.key} item={item} />
-      ))}
-      {items.length > rowCount && (
-        <Button
-          variant="plain"
-          label={`Show ${items.length - rowCount} more`}
-          onPress={() => setRowCount(Infinity)}
-        />
-      )}
+      <PagedRows
+        items={items}
+        initialRowCount={INITIAL_ROW_COUNT}
+        renderItem={(item) => <AttentionRow key={item.key} item={item} />}
+      />
       {unknownText !== null && (
         <SectionBlock>
           <UnknownNotice message={unknownText} />

@@ -7,27 +7,18 @@ import {
 } from '@drone-pilot/domain/batteries/battery-form';
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { unique } from 'remeda';
 import { MultiChoiceField } from '../../../forms/multi-choice-field';
 import { FieldRow } from '../../../forms/field-frame';
+import { DeleteRecordButton, RetireRecordButton } from '../../../forms/record-buttons';
 import { RecordFormScreen } from '../../../forms/record-form-screen';
 import { IdentifierField, TextField } from '../../../forms/text-field';
 import { useRecordForm, type FormDraft } from '../../../forms/use-record-form';
-import { Button } from '../../../ui/controls/button';
 import type { Option } from '../../../ui/controls/options';
 import { Section } from '../../../ui/layout/section';
 import { Text } from '../../../ui/text';
 import { useDrones } from '../use-drones';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this battery?',
-  message: 'Its flights stay in your logbook with its name.',
-  confirmLabel: 'Delete',
-};
 
 /** Lists the drones in service and those of `storedDroneIds`, which can be retired or deleted. */
 function listDroneOptions(drones: Drone[], storedDroneIds: string[]): Option<string>[] {
@@ -130,17 +121,11 @@ export function BatteryForm({ battery, batteries, droneId, draft }: BatteryFormP
       </Section>
       {battery && (
         <>
-          <Button
-            variant="secondary"
-            icon={battery.retired ? ArchiveRestore : Archive}
-            label={battery.retired ? 'Restore to service' : 'Retire battery'}
-            onPress={() => form.submitWithOverrides({ retired: !battery.retired })}
-          />
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete battery"
-            onPress={() => void form.confirmDeletion(DELETE_CONFIRMATION)}
+          <RetireRecordButton form={form} recordName="battery" isRetired={battery.retired} />
+          <DeleteRecordButton
+            form={form}
+            recordName="battery"
+            message="Its flights stay in your logbook with its name."
           />
         </>
       )}

@@ -11,7 +11,7 @@ import { funnel } from 'remeda';
 /** Typed text is written at a pause, and regularly while there is none. */
 const TEXT_WRITE_TIMING = { minQuietPeriodMs: 700, maxBurstDurationMs: 5 * SECOND_MS };
 
-export type RunUpdate = (run: ChecklistRunFields) => ChecklistRunFields;
+type RunUpdate = (run: ChecklistRunFields) => ChecklistRunFields;
 
 /** After a failed write an answer is reverted, whereas text is kept for the next write. */
 export type UpdateKind = 'answer' | 'text';
