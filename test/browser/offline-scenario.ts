@@ -56,5 +56,5 @@ export async function inspectOfflineScreens(page: Page, inspectScreen: InspectSc
   await inspectAfterText('NOTAMs', 'NOTAMs unavailable');
   await pressButton(page, 'Go back');
   await pressButton(page, /^Company/);
-  await inspectAfterText('Company', 'Company actions and updates need a connection.');
+  await inspectAfterText('Company', 'Company actions and updates need a signal.');
 }

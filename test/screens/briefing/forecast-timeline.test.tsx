@@ -168,7 +168,7 @@ it('loads the forecast on Retry after a failure', async () => {
   await screen.findByText('The forecast is unavailable right now.');
   restoreResponse();
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(await screen.findByText(/forecast, issued/)).toBeOnTheScreen();
 });

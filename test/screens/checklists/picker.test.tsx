@@ -69,8 +69,8 @@ it('preselects the last drone flown', async () => {
 it('records an aircraft that is typed in', async () => {
   const device = await createSignedInDevice();
   launchApp(device, '/checklist');
-  await fillField('Aircraft model', 'Matrice 350');
-  await fillField('Aircraft registration', 'FA3RENTAL1');
+  await fillField('Drone model', 'Matrice 350');
+  await fillField('Registration', 'FA3RENTAL1');
 
   await pressButton('Start Multirotor checklist');
 

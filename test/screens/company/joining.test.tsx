@@ -159,7 +159,7 @@ describe('a member who is offline', () => {
     expect(screen.getByRole('button', { name: 'Leave' })).toBeDisabled();
   });
 
-  it('sees that company actions need a connection', () => {
+  it('sees that company actions need a signal', () => {
     expect(screen.getByText(/^You're offline. Company actions/)).toBeOnTheScreen();
   });
 });

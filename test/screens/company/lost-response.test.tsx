@@ -24,7 +24,7 @@ async function addAircraftWithLostResponse() {
     return response;
   };
   launchApp(company.owner, '/company/fleet');
-  await pressButton('Add aircraft');
+  await pressButton('Add drone');
   await fillAircraftForm('Thermal');
   await pressButton('Save');
   await waitFor(() => expect(alertSpy).toHaveBeenCalled());
@@ -32,13 +32,13 @@ async function addAircraftWithLostResponse() {
 
 async function reopenForm() {
   await pressButton('Close');
-  await pressButton('Add aircraft');
+  await pressButton('Add drone');
 }
 
 async function reopenFormAfterDownload() {
   relaunchApp(company.owner, '/company/fleet');
   await screen.findByRole('button', { name: /^Thermal/ });
-  await pressButton('Add aircraft');
+  await pressButton('Add drone');
 }
 
 async function listNicknames() {

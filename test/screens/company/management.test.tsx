@@ -79,7 +79,7 @@ describe('in a wide window', () => {
 describe('the fleet', () => {
   it('adds an aircraft', async () => {
     launchApp(company.owner, '/company/fleet');
-    await pressButton('Add aircraft');
+    await pressButton('Add drone');
     await fillField('Nickname', 'Thermal');
     await fillField('Model', 'Custom');
     await fillField('Weight (g)', '900');
@@ -124,11 +124,11 @@ describe('the fleet', () => {
 
   it('restores the text of a closed form', async () => {
     launchApp(company.owner, '/company/fleet');
-    await pressButton('Add aircraft');
+    await pressButton('Add drone');
     await fillField('Nickname', 'Thermal');
     await pressButton('Close');
 
-    await pressButton('Add aircraft');
+    await pressButton('Add drone');
 
     expect(await screen.findByDisplayValue('Thermal')).toBeOnTheScreen();
   });
@@ -137,7 +137,7 @@ describe('the fleet', () => {
     await reportPlanStatus(company.checkoutUrl, 'cancelled');
     launchApp(company.owner, `/company/aircraft?droneId=${droneId}`);
     await screen.findByText(/plan has lapsed/);
-    expect(screen.queryAllByRole('button', { name: /Log service|Add task|Edit aircraft/ })).toEqual(
+    expect(screen.queryAllByRole('button', { name: /Log service|Add task|Edit drone/ })).toEqual(
       [],
     );
   });
@@ -165,14 +165,14 @@ describe('a No-go run', () => {
   it('is printed from the overview', async () => {
     launchApp(company.owner, '/company');
     await pressButton(/^No-go/);
-    await pressButton('Print record');
+    await pressButton('Share record');
     expect(await readSharedHtml()).toContain('Chipped tip');
   });
 
   it("opens from its aircraft's history", async () => {
     launchApp(company.owner, `/company/aircraft?droneId=${droneId}`);
     await pressButton(/^Failed check/);
-    expect(await screen.findByRole('button', { name: 'Print record' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Share record' })).toBeOnTheScreen();
   });
 });
 
@@ -182,7 +182,7 @@ it("shares the insurer's report", async () => {
   launchApp(company.owner, '/company/report');
   await screen.findByText('1.5 h · 1 flight');
 
-  await pressButton('Share PDF');
+  await pressButton('Share as PDF');
 
   expect(await readSharedHtml()).toContain('<b>1.5</b> Flight hours');
 });

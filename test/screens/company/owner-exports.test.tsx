@@ -31,7 +31,11 @@ async function exportFile(path, buttonLabel, shareFile) {
 }
 
 it("includes the owner's unsynced flight in the insurer's report", async () => {
-  const html = await exportFile('/company/report', 'Share PDF', owner.services.documents.sharePdf);
+  const html = await exportFile(
+    '/company/report',
+    'Share as PDF',
+    owner.services.documents.sharePdf,
+  );
   expect(html).toContain('<b>1.5</b> Flight hours');
 });
 

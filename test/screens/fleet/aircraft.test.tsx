@@ -111,7 +111,7 @@ it('restores a service entry from Recently deleted', async () => {
 
   await pressButton('Restore Service · Work quad · Apr 10, 2026');
 
-  await screen.findByText(/is back in the aircraft's history/);
+  await screen.findByText(/is back in the drone's history/);
   act(router.back);
   expect(await screen.findByText('Replaced the arm')).toBeOnTheScreen();
 });

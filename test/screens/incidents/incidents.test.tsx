@@ -72,7 +72,7 @@ it("shares an incident that is opened from its aircraft's history", async () => 
   const { services } = await launchWithIncident(`/aircraft?id=${DRONE_ID}`);
   await pressButton(/Clipped a gutter/);
 
-  await pressButton('Share incident as PDF');
+  await pressButton('Share as PDF');
 
   await waitFor(() =>
     expect(services.documents.sharePdf).toHaveBeenCalledWith(
@@ -87,7 +87,7 @@ it('warns that the PDF may be incomplete if the sync fails', async () => {
   const device = await launchWithIncident(INCIDENT_PATH);
   device.setOnline(false);
 
-  await pressButton('Share incident as PDF');
+  await pressButton('Share as PDF');
 
   await waitFor(() => expect(alertSpy.mock.lastCall?.[0]).toBe('Flights may be missing'));
 });

@@ -1,4 +1,4 @@
-import { formatCalendarDate, getLocalDate } from '@drone-pilot/domain/values/time';
+import { formatCalendarDate, formatTimeOfDay, getLocalDate } from '@drone-pilot/domain/values/time';
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -29,7 +29,7 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
   const currentDate = getLocalDate(currentTime);
   const pickerText = value || (isDate ? currentDate : format(currentTime, 'HH:mm'));
   const pickerValue = parseISO(isDate ? pickerText : `${currentDate}T${pickerText}`);
-  const valueText = isDate ? formatCalendarDate(pickerText) : format(pickerValue, 'h:mm a');
+  const valueText = isDate ? formatCalendarDate(pickerText) : formatTimeOfDay(pickerText);
   const displayText = value ? valueText : 'Not set';
 
   function togglePicker(): void {

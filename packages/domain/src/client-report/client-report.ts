@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { partition, sortBy, sumBy, unique } from 'remeda';
 import {
   describeAltitudeLimit,
@@ -22,7 +20,7 @@ import { computeSectionResult } from '../checklists/run-progress';
 import { getChronologicalKey, type FlightLogFields } from '../logbook/flight-log';
 import { html, renderPrintDocument, type Html } from '../printing/html';
 import { formatCount, joinDetails } from '../values/text';
-import { formatCalendarDate } from '../values/time';
+import { formatCalendarDate, formatTimeOfDay } from '../values/time';
 import { DIAGRAM_CSS, renderAirspaceDiagram, type DiagramData } from './airspace-diagram';
 
 /** These limits keep the report on one page. */
@@ -92,7 +90,7 @@ function describeFlights(entries: FlightLogFields[]): string {
 }
 
 function formatTakeoff({ date, startTime }: FlightLogFields): string {
-  const time = startTime && format(parseISO(`${date}T${startTime}`), 'h:mm a');
+  const time = startTime && formatTimeOfDay(startTime);
   return joinDetails([formatCalendarDate(date), time && `from ${time}`]);
 }
 

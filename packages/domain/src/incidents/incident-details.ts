@@ -1,6 +1,6 @@
 import { formatPosition } from '../values/position';
 import { joinDetails } from '../values/text';
-import { formatCalendarDate } from '../values/time';
+import { formatCalendarDate, formatTimeOfDay } from '../values/time';
 import type { IncidentFields } from './incident';
 
 function describeDamage(amountUsd: number | null): string {
@@ -15,7 +15,13 @@ export function listIncidentDetails(incident: IncidentFields): { label: string; 
   const { lat, lon, reportFiledDate } = incident;
   const coordinates = lat !== null && lon !== null && formatPosition({ lat, lon });
   return [
-    { label: 'When', value: joinDetails([formatCalendarDate(incident.date), incident.time]) },
+    {
+      label: 'When',
+      value: joinDetails([
+        formatCalendarDate(incident.date),
+        incident.time && formatTimeOfDay(incident.time),
+      ]),
+    },
     { label: 'Where', value: joinDetails([incident.locationName, coordinates]) },
     { label: 'Aircraft', value: joinDetails([incident.droneModel, incident.registration]) },
     { label: 'Description', value: incident.description },

@@ -3,7 +3,7 @@ import { DRONE_TYPE_LABELS } from '../fleet/drone';
 import { OPERATION_TYPE_LABELS, type FlightLogFields } from './flight-log';
 import { selectDifferences } from '../records/field-differences';
 import { formatDuration } from '../values/duration';
-import { formatCalendarDate } from '../values/time';
+import { formatCalendarDate, formatTimeOfDay } from '../values/time';
 
 type DisplayedFieldName = Exclude<keyof FlightLogFields, 'createdAt'>;
 
@@ -19,7 +19,7 @@ function describeFields(
 
   return {
     date: `Date: ${formatCalendarDate(version.date)}`,
-    startTime: `Start time: ${version.startTime ?? 'none'}`,
+    startTime: `Start time: ${version.startTime ? formatTimeOfDay(version.startTime) : 'none'}`,
     locationName: `Location: ${version.locationName || 'none'}`,
     lat: `Latitude: ${version.lat ?? 'none'}`,
     lon: `Longitude: ${version.lon ?? 'none'}`,

@@ -44,6 +44,12 @@ export function formatLocalTimestamp(timestamp: string): string {
   return format(new Date(timestamp), 'MMM d, yyyy, h:mm a');
 }
 
+/** Formats `timeOfDay`, HH:mm, such as "2:20 PM". */
+export function formatTimeOfDay(timeOfDay: string): string {
+  const hour = Number(timeOfDay.slice(0, 2));
+  return `${hour % 12 || 12}${timeOfDay.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 /** Like `formatLocalTimestamp`, with the UTC offset, for a reader in another time zone. */
 export function formatZonedTimestamp(timestamp: string): string {
   return `${formatLocalTimestamp(timestamp)} ${format(new Date(timestamp), 'O')}`;

@@ -52,7 +52,7 @@ export function WindowFields({
       })}
       <Text
         role={error ? 'alert' : undefined}
-        variant="label"
+        variant={error ? 'label' : 'caption'}
         color={error ? 'danger' : 'textMuted'}
       >
         {error ?? hint}

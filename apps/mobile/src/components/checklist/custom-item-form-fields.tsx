@@ -19,7 +19,7 @@ export function CustomItemFormFields({
     <Section isPadded>
       <TextField label="What to check" multiline {...form.getFieldProps('text')} />
       <ChoiceField
-        label="Aircraft type"
+        label="Drone type"
         options={DRONE_TYPE_OPTIONS}
         {...form.getFieldProps('aircraftType')}
       />

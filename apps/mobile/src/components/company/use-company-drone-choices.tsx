@@ -17,7 +17,7 @@ export function useCompanyDroneChoices(
   const expandButton = companyDrones.length < allDrones.length && (
     <Button
       variant="plain"
-      label={`Show all ${allDrones.length} company aircraft`}
+      label={`Show all ${allDrones.length} company drones`}
       onPress={() => setIsExpanded(true)}
     />
   );

@@ -148,7 +148,7 @@ export function ChecklistPickerScreen(): ReactNode {
           </SectionBlock>
         )}
       </Section>
-      <Section title="Aircraft type">
+      <Section title="Drone type">
         {DRONE_TYPES.map((droneType) => (
           <ListRow
             key={droneType}

@@ -27,7 +27,7 @@ export function PastRunsScreen(): ReactNode {
         <View style={[layoutStyles.column, styles.searchBar]}>
           <SearchInput
             aria-label="Search checklists"
-            placeholder="Site, aircraft or reference"
+            placeholder="Site, drone or reference"
             value={typedText}
             onChangeText={setTypedText}
             maxLength={MAX_SHORT_TEXT_LENGTH}

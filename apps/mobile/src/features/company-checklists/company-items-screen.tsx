@@ -18,7 +18,7 @@ function openItem(id?: string): void {
 function CompanyItems({ copy, isOwner, isEditable }: CompanyCopyProps): ReactNode {
   return (
     <Screen
-      title="Company items"
+      title="Company checklist items"
       footer={
         isEditable && <OnlineButton label="Add item" icon={Plus} onPress={() => openItem()} />
       }

@@ -8,7 +8,7 @@ import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { useCompanyCopy } from '../../session/company-copy-queries';
@@ -64,8 +64,8 @@ function CompanyRun({ companyId }: { companyId: string }): ReactNode {
     queryKey: getOwnerQueryKey(companyId, 'run', pilotId, runId),
     queryFn: () => sendRequest(path, { responseSchema: sharedRunSchema }),
   });
-  const printing = useMutation({
-    meta: { errorTitle: "Couldn't print the record" },
+  const sharing = useMutation({
+    meta: { errorTitle: "Couldn't share the record" },
     mutationFn: (run: ChecklistRun) =>
       documents.sharePdf(
         `preflight-${getLocalDate(new Date(run.startedAt))}.pdf`,
@@ -82,10 +82,10 @@ function CompanyRun({ companyId }: { companyId: string }): ReactNode {
       footer={
         run && (
           <Button
-            label="Print record"
-            icon={Printer}
-            isBusy={printing.isPending}
-            onPress={() => printing.mutate(run)}
+            label="Share record"
+            icon={Share}
+            isBusy={sharing.isPending}
+            onPress={() => sharing.mutate(run)}
           />
         )
       }

@@ -3,6 +3,7 @@ import {
   findCompanyAircraft,
   type AircraftDetails,
   type CompanyAircraft,
+  type CompanyCopy,
 } from '@drone-pilot/domain/company/company-fleet';
 import { renderAircraftDocument } from '@drone-pilot/domain/maintenance/aircraft-document';
 import type { HistoryEvent } from '@drone-pilot/domain/maintenance/aircraft-history';
@@ -25,7 +26,7 @@ import {
   type MaintenanceActions,
 } from '../../components/maintenance/maintenance-section';
 import { useUserSession } from '../../session/user-session';
-import { Button, IconButton } from '../../ui/controls/button';
+import { IconButton } from '../../ui/controls/button';
 import { DoubleTapGuard } from '../../ui/controls/double-tap-guard';
 import { NotFoundScreen } from '../../ui/layout/not-found-screen';
 import { Screen } from '../../ui/layout/screen';
@@ -57,27 +58,45 @@ function createMaintenanceActions(droneId: string): MaintenanceActions {
   };
 }
 
-function OwnerHistory({ copy, aircraft: { drone }, isEditable }: AircraftProps): ReactNode {
+/** The hours end at a plan lapse, so the report is dated then. */
+function buildOwnerReport(
+  records: AircraftDetails,
+  { planLapseDate }: CompanyCopy,
+  currentDate: string,
+): AircraftReport {
+  return buildCompanyAircraftReport(records, planLapseDate ?? currentDate, records.noGoRuns);
+}
+
+function ShareButton({ copy, aircraft: { drone } }: AircraftProps): ReactNode {
   const { documents } = useAppServices();
   const session = useUserSession();
   const windUnit = useWindUnit();
   const currentDate = useCurrentDate();
   const aircraftQuery = useCompanyAircraft(copy.company.id, drone.id);
-
-  /** The hours end at a plan lapse, so the report is dated then. */
-  function buildReport(records: AircraftDetails): AircraftReport {
-    return buildCompanyAircraftReport(records, copy.planLapseDate ?? currentDate, records.noGoRuns);
-  }
-
   const sharing = useMutation({
     meta: { errorTitle: "Couldn't share the record" },
     async mutationFn() {
       const records = await refetchForExport(session, aircraftQuery);
       if (!records) return;
-      const html = renderAircraftDocument(buildReport(records), windUnit);
+      const html = renderAircraftDocument(buildOwnerReport(records, copy, currentDate), windUnit);
       await documents.sharePdf(`aircraft-${currentDate}.pdf`, html);
     },
   });
+
+  return (
+    <IconButton
+      icon={Share}
+      label="Share as PDF"
+      color="onBand"
+      isDisabled={sharing.isPending}
+      onPress={sharing.mutate}
+    />
+  );
+}
+
+function OwnerHistory({ copy, aircraft: { drone }, isEditable }: AircraftProps): ReactNode {
+  const currentDate = useCurrentDate();
+  const aircraftQuery = useCompanyAircraft(copy.company.id, drone.id);
 
   function openEvent({ kind, recordId }: HistoryEvent): void {
     const run = aircraftQuery.data?.noGoRuns.find(({ id }) => id === recordId);
@@ -89,19 +108,10 @@ function OwnerHistory({ copy, aircraft: { drone }, isEditable }: AircraftProps):
   return (
     <QueryContent query={aircraftQuery}>
       {(records) => (
-        <>
-          <HistorySection
-            history={buildReport(records).history}
-            onOpenEvent={isEditable ? openEvent : undefined}
-          />
-          <Button
-            variant="secondary"
-            icon={Share}
-            label="Share as PDF"
-            isBusy={sharing.isPending}
-            onPress={() => sharing.mutate()}
-          />
-        </>
+        <HistorySection
+          history={buildOwnerReport(records, copy, currentDate).history}
+          onOpenEvent={isEditable ? openEvent : undefined}
+        />
       )}
     </QueryContent>
   );
@@ -119,13 +129,18 @@ function AircraftPage(props: AircraftProps): ReactNode {
       <Screen
         title={nickname}
         headerActions={
-          isEditable && (
-            <IconButton
-              icon={Pencil}
-              label="Edit aircraft"
-              color="onBand"
-              onPress={() => openForm('/company-drone', id, id)}
-            />
+          isOwner && (
+            <>
+              <ShareButton {...props} />
+              {isEditable && (
+                <IconButton
+                  icon={Pencil}
+                  label="Edit drone"
+                  color="onBand"
+                  onPress={() => openForm('/company-drone', id, id)}
+                />
+              )}
+            </>
           )
         }
         topBar={<AircraftTotals report={report} />}

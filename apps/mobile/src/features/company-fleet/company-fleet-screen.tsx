@@ -65,7 +65,7 @@ function CompanyFleet({ copy, isEditable }: CompanyCopyProps): ReactNode {
       footer={
         isEditable && (
           <OnlineButton
-            label="Add aircraft"
+            label="Add drone"
             icon={Plus}
             onPress={() => router.push('/company-drone')}
           />
@@ -77,7 +77,7 @@ function CompanyFleet({ copy, isEditable }: CompanyCopyProps): ReactNode {
       {copy.aircraft.length === 0 && (
         <EmptyState
           icon={DRONE_TYPE_ICONS.multirotor}
-          title="No company aircraft yet"
+          title="No company drones yet"
           message="Once the owner adds one, every member can pick it in checklists and log entries."
         />
       )}

@@ -13,7 +13,7 @@ interface ConnectionNoticeProps {
 /** Says why company actions are disabled, or that the data on the screen may be out of date. */
 export function ConnectionNotice({ queries = [] }: ConnectionNoticeProps): ReactNode {
   const isOnline = useIsOnline();
-  if (!isOnline) return <OfflineNotice message="Company actions and updates need a connection." />;
+  if (!isOnline) return <OfflineNotice message="Company actions and updates need a signal." />;
 
   const staleQuery = queries.find((query) => query.error && query.data !== undefined);
   if (!staleQuery) return null;

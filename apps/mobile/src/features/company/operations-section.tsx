@@ -15,7 +15,7 @@ export function CompanyFleetRow(): ReactNode {
     <ListRow
       icon={DRONE_TYPE_ICONS.multirotor}
       title="Company fleet"
-      subtitle={activeAircraft && `${activeAircraft.length} aircraft in service`}
+      subtitle={activeAircraft && `${formatCount(activeAircraft.length, 'drone')} in service`}
       onPress={() => router.push('/company/fleet')}
     />
   );

@@ -18,8 +18,8 @@ export type SendCommand = (
 ) => Promise<unknown>;
 
 const MESSAGES_BY_CODE: Record<string, string> = {
-  aircraft_has_history: 'This aircraft has a maintenance history. Retire it instead.',
-  aircraft_not_found: 'This aircraft is no longer in the company fleet.',
+  aircraft_has_history: 'This drone has a maintenance history. Retire it instead.',
+  aircraft_not_found: 'This drone is no longer in the company fleet.',
   already_member: 'You already belong to a company. Leave it first.',
   checkout_open: "You're setting up your own company. Finish or discard that checkout first.",
   company_not_found: 'This company or invite no longer exists.',

@@ -17,7 +17,7 @@ export function ForecastStatusNotice({
   currentTime: Date;
 }): ReactNode {
   const isOnline = useIsOnline();
-  const retryAction = isOnline ? { label: 'Retry', onPress: () => void refetch() } : undefined;
+  const retryAction = isOnline ? { label: 'Try again', onPress: () => void refetch() } : undefined;
   if (!report) {
     if (!isOnline)
       return <UnknownNotice message="No forecast is saved for this site. Connect to get one." />;

@@ -53,13 +53,13 @@ function ShareSection({ incident }: { incident: Incident }): ReactNode {
       <Button
         variant="secondary"
         icon={Share}
-        label="Share incident as PDF"
+        label="Share as PDF"
         isBusy={sharing.isPending}
         onPress={sharing.mutate}
       />
       <Text variant="caption" color="textMuted">
         {
-          "With its log entry, checklist record and the aircraft's history. IMSAFE answers are left out."
+          "With its log entry, checklist record and the drone's history. IMSAFE answers are left out."
         }
       </Text>
     </Section>

@@ -38,7 +38,7 @@ export function JobAircraftRow({
       )}
       {!selectedDrone && (
         <ChoiceField
-          label="Aircraft type"
+          label="Drone type"
           hint={drones.length === 0 ? hint : undefined}
           options={DRONE_TYPE_OPTIONS}
           value={droneType}

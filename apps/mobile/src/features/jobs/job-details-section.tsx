@@ -1,4 +1,7 @@
-import { describeAuthorization } from '@drone-pilot/domain/briefing/authorization';
+import {
+  describeAuthorization,
+  isAuthorizationApplied,
+} from '@drone-pilot/domain/briefing/authorization';
 import type { Briefing } from '@drone-pilot/domain/briefing/briefing';
 import { formatSiteWindow } from '@drone-pilot/domain/briefing/flight-window';
 import type { Job } from '@drone-pilot/domain/jobs/job';
@@ -48,10 +51,10 @@ export function JobDetailsSection({ job, briefing, children }: JobDetailsSection
         <DetailRow label="Planned for" value={formatSiteWindow(window, position)} />
       )}
       {children}
-      <DetailRow
-        label="Authorization"
-        value={authorization && describeAuthorization(authorization)}
-      />
+      {/* An authorization that applies is one of the findings. */}
+      {authorization && !isAuthorizationApplied(briefing) && (
+        <DetailRow label="Authorization" value={describeAuthorization(authorization)} />
+      )}
       <DetailRow label="Client" value={job.clientReference} />
       <DetailRow label="Notes" value={job.notes} />
     </Section>

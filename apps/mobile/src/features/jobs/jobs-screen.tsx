@@ -48,7 +48,7 @@ export function JobsScreen(): ReactNode {
     <ScreenFrame
       title={`${capitalize(noun)}s`}
       topBar={<SegmentedTabs options={GROUP_OPTIONS} value={group} onChange={setGroup} />}
-      footer={<Button icon={Plus} label={`New ${noun}`} onPress={() => openJobForm({})} />}
+      footer={<Button icon={Plus} label={`Add ${noun}`} onPress={() => openJobForm({})} />}
     >
       <PagedList
         key={group}
@@ -58,7 +58,9 @@ export function JobsScreen(): ReactNode {
           <FirstDownloadGate>
             <EmptyState
               icon={CalendarDays}
-              title={`No ${group} ${noun}s`}
+              title={
+                group === 'unscheduled' ? `No ${noun}s without a date` : `No ${group} ${noun}s`
+              }
               message={`Save a site from the map or a briefing, or add one here. The next ${MAX_MONITORED_JOB_COUNT} with a time keep their forecast and NOTAMs on this device, for a site with no signal.`}
             />
           </FirstDownloadGate>

@@ -110,7 +110,7 @@ export function FileChoiceStep({ addedCount, onFileRead, onUndo }: FileChoiceSte
         </Text>
       )}
       <PastImportsSection onUndo={onUndo} />
-      <Section title="Works with" detail="50 MB · 100,000 rows">
+      <Section title="Works with" detail="Up to 50 MB, 100,000 rows">
         {SOURCES.map((source) => (
           <ListRow key={source.title} {...source} />
         ))}

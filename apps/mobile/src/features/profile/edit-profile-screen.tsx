@@ -12,7 +12,7 @@ export function EditProfileScreen(): ReactNode {
     <QueryContent query={useFormDraft(PROFILE_DRAFT_KEY)}>
       {(draft) => (
         <ProfileForm
-          title="Profile"
+          title="Edit profile"
           initialValues={initialValues}
           draft={draft}
           onCommit={router.back}

@@ -28,7 +28,7 @@ export function getDeletedEntryDisplay(entry: RestorableEntry): DeletedEntryDisp
       return {
         title: joinDetails(['Service', entry.fields.droneNickname, dateText]),
         subtitle: entry.fields.work,
-        restoredMessage: "The service entry is back in the aircraft's history.",
+        restoredMessage: "The service entry is back in the drone's history.",
         href: { pathname: '/service-entry', params },
       };
     case 'incident':
@@ -42,7 +42,7 @@ export function getDeletedEntryDisplay(entry: RestorableEntry): DeletedEntryDisp
       return {
         title: joinDetails(['Defect', entry.fields.droneNickname, dateText]),
         subtitle: entry.fields.description,
-        restoredMessage: "The defect is back in the aircraft's history.",
+        restoredMessage: "The defect is back in the drone's history.",
         href: { pathname: '/defect', params },
       };
   }

@@ -2,7 +2,7 @@ import { MAX_SEARCH_TEXT_LENGTH, type Place } from '@drone-pilot/domain/search/p
 import type { SearchQuery } from '@drone-pilot/domain/search/search-query';
 
 export const OFFLINE_HINT =
-  'Search by name or address needs a connection. Coordinates, map links, and saved and recent sites work offline.';
+  'Search by name or address needs a signal. Coordinates, map links, and saved and recent sites work offline.';
 
 function getAddressHint(places: Place[]): string {
   return places.some(({ kind }) => kind === 'address')

@@ -9,6 +9,7 @@ import { OfflineNotice } from '../../ui/status/offline-notice';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
+import { useJobNoun } from '../job-actions/use-job-noun';
 import { useCsvExport } from '../logbook/use-csv-export';
 import { SyncBanner } from '../sync/sync-banner';
 import { DeleteAccountControl } from './delete-account-control';
@@ -16,6 +17,7 @@ import { useDataExport } from './use-data-export';
 
 export function DeleteAccountScreen(): ReactNode {
   const { account } = useUserSession();
+  const jobNoun = useJobNoun();
   const dataExport = useDataExport();
   const csvExport = useCsvExport();
   const [typedText, setTypedText] = useState('');
@@ -48,8 +50,8 @@ export function DeleteAccountScreen(): ReactNode {
       </Section>
       <Section title="2. Confirm" isPadded>
         <Text>
-          This permanently deletes the flights, checklist records, drones, batteries, maintenance
-          records, incidents, profile and company membership of{' '}
+          This permanently deletes the flights, {jobNoun}s, checklist records, drones, batteries,
+          maintenance records, incidents, profile and company membership of{' '}
           <Text variant="strong">{account.email}</Text>. Your other devices erase their copy when
           they next connect. A company's aircraft keep their hours, with nothing about you.
         </Text>

@@ -16,7 +16,7 @@ export function AircraftFields({ texts, onChange }: AircraftFieldsProps): ReactN
   return (
     <FieldRow>
       <TextField
-        label="Aircraft model"
+        label="Drone model"
         maxLength={MAX_SHORT_TEXT_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
@@ -25,7 +25,7 @@ export function AircraftFields({ texts, onChange }: AircraftFieldsProps): ReactN
         onChange={(droneModel) => onChange({ droneModel })}
       />
       <IdentifierField
-        label="Aircraft registration"
+        label="Registration"
         maxLength={MAX_SHORT_TEXT_LENGTH}
         returnKeyType="done"
         value={texts.registration}

@@ -117,7 +117,7 @@ export function RunSummaryBar(): ReactNode {
   const summary = useRunState(({ run, site }) =>
     joinDetails([
       run.siteName || site.defaultSiteName || 'Unnamed site',
-      run.droneModel || 'Unnamed aircraft',
+      run.droneModel || 'Unnamed drone',
       run.authorizationReference,
     ]),
   );

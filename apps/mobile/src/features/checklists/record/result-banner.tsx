@@ -18,7 +18,7 @@ import { layoutStyles, RADIUS, SPACING, useColors } from '../../../ui/theme';
 const OUTCOME_DISPLAY = {
   go: { icon: CircleCheck, background: 'success', color: 'onFill' },
   qualifiedGo: { icon: ClipboardCheck, background: 'surface', color: 'text' },
-  noGo: { icon: OctagonX, background: 'danger', color: 'onFill' },
+  noGo: { icon: OctagonX, background: 'dangerFill', color: 'onDangerFill' },
 } as const;
 
 function describeFailures(run: ChecklistRun): string {

@@ -44,7 +44,12 @@ export function NoCompanyView({
     <CompanyFrame
       footer={
         <FieldRow>
-          <OnlineButton label="Create" icon={Plus} onPress={() => router.push('/create-company')} />
+          <OnlineButton
+            label="Create"
+            variant="secondary"
+            icon={Plus}
+            onPress={() => router.push('/create-company')}
+          />
           <OnlineButton label="Join" icon={Search} onPress={() => router.push('/join-company')} />
         </FieldRow>
       }

@@ -5,7 +5,7 @@ import { formatDuration } from '@drone-pilot/domain/values/duration';
 import { formatPosition, type Position } from '@drone-pilot/domain/values/position';
 import { formatLabeledTimestamp } from '@drone-pilot/domain/values/site-time';
 import { joinDetails } from '@drone-pilot/domain/values/text';
-import { formatCalendarDate } from '@drone-pilot/domain/values/time';
+import { formatCalendarDate, formatTimeOfDay } from '@drone-pilot/domain/values/time';
 import type { ReactNode } from 'react';
 import { Badge } from '../../../ui/status/badge';
 import { DetailRow } from '../../../ui/layout/detail-row';
@@ -78,7 +78,7 @@ export function CompanyEntryDetails({
           label="Date"
           value={joinDetails([
             formatCalendarDate(entry.date),
-            entry.startTime,
+            entry.startTime && formatTimeOfDay(entry.startTime),
             entry.isNight && 'Night',
           ])}
         />

@@ -107,7 +107,7 @@ export function describeUnknownExpiries({ currency, aircraft }: CompanyOverview)
   const aircraftCount = aircraft.filter((drone) => !drone.registrationExpiryDate).length;
   const subjects = [
     pilotCount > 0 && `the training of ${formatCount(pilotCount, 'pilot')}`,
-    aircraftCount > 0 && `the registration of ${aircraftCount} aircraft`,
+    aircraftCount > 0 && `the registration of ${formatCount(aircraftCount, 'drone')}`,
   ].filter(Boolean);
   return subjects.length > 0 ? `No date for ${subjects.join(' or ')}.` : null;
 }

@@ -22,7 +22,7 @@ export function CompanyAttentionSection({ overview }: { overview: CompanyOvervie
       {items.length === 0 && (
         <ListRow
           title="Nothing found"
-          subtitle="Lapsing training and registrations, due or grounded aircraft and No-go checklists appear here."
+          subtitle="Lapsing training and registrations, due or grounded drones and No-go checklists appear here."
         />
       )}
       <PagedRows

@@ -87,7 +87,7 @@ function ReportBuilder({ companyId }: { companyId: string }): ReactNode {
       title="Insurer's report"
       footer={
         <Button
-          label="Share PDF"
+          label="Share as PDF"
           icon={Share}
           isDisabled={!reportQuery.data}
           isBusy={sharing.isPending}

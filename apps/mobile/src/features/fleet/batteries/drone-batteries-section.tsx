@@ -13,7 +13,7 @@ export function DroneBatteriesSection({ droneId }: { droneId: string }): ReactNo
     listDroneBatteries(store, droneId),
   );
   return (
-    <Section title="Batteries">
+    <Section title={query.data?.length === 0 ? undefined : 'Batteries'}>
       <QueryContent query={query}>
         {(batteries) =>
           batteries.map((battery) => <BatteryRow key={battery.id} battery={battery} />)

@@ -47,7 +47,7 @@ export function LikelyDuplicatesSection({
     >
       <ListRow
         title="Already logged?"
-        subtitle="Your logbook has an entry with the same date, aircraft, place and flight time."
+        subtitle="Your logbook has an entry with the same date, drone, location and flight time."
       >
         {entries.length > 1 && (
           <View style={styles.action}>
