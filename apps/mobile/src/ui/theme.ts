@@ -84,6 +84,7 @@ export const layoutStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   stack: { gap: SPACING.lg },
+  listHeader: { gap: SPACING.md, padding: SPACING.md },
 });
 
 // Cached, because Chromium omits the change event of a media query that is read before the event.

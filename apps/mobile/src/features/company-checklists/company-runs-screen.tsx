@@ -7,12 +7,15 @@ import {
 import { useInfiniteQuery } from '@tanstack/react-query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { uniqueBy } from 'remeda';
 import { OutcomeBadge } from '../../components/checklist/outcome-badge';
 import { ListRow } from '../../ui/layout/list-row';
 import { PagedList } from '../../ui/layout/paged-list';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { EmptyState } from '../../ui/status/empty-state';
+import { Text } from '../../ui/text';
+import { layoutStyles } from '../../ui/theme';
 import { openCompanyRun } from '../company/company-routes';
 import { ConnectionNotice } from '../company/connection-notice';
 import { OwnerGuard } from '../company/owner/owner-guard';
@@ -49,7 +52,14 @@ function CompanyRuns({ companyId }: { companyId: string }): ReactNode {
     <ScreenFrame title="Checklist records">
       <PagedList
         query={pagesQuery}
-        header={<ConnectionNotice queries={[pagesQuery]} />}
+        header={
+          <View style={layoutStyles.listHeader}>
+            <Text variant="caption" color="textMuted">
+              Completed by members for the company, newest first.
+            </Text>
+            <ConnectionNotice queries={[pagesQuery]} />
+          </View>
+        }
         renderRow={({ run }) => <CompanyRunRow run={run} />}
         emptyState={
           <EmptyState

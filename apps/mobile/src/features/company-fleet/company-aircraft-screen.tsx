@@ -17,6 +17,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
 import { useAppServices } from '../../app-services';
 import { CopyAgeText } from '../../components/company/copy-age-text';
 import { AircraftDetailsSection, AircraftTotals } from '../../components/fleet/aircraft-summary';
@@ -70,6 +71,7 @@ function buildOwnerReport(
 function ShareButton({ copy, aircraft: { drone } }: AircraftProps): ReactNode {
   const { documents } = useAppServices();
   const session = useUserSession();
+  const isOnline = useIsOnline();
   const windUnit = useWindUnit();
   const currentDate = useCurrentDate();
   const aircraftQuery = useCompanyAircraft(copy.company.id, drone.id);
@@ -88,7 +90,7 @@ function ShareButton({ copy, aircraft: { drone } }: AircraftProps): ReactNode {
       icon={Share}
       label="Share as PDF"
       color="onBand"
-      isDisabled={sharing.isPending}
+      isDisabled={sharing.isPending || !isOnline}
       onPress={sharing.mutate}
     />
   );

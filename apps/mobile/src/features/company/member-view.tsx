@@ -24,27 +24,23 @@ export function MemberView({ company }: { company: Company }): ReactNode {
   }
 
   return (
-    <CompanyFrame
-      topBar={<CompanyHeading caption="Member" name={company.name} />}
-      footer={
-        <CompanyActionButton
-          label="Leave"
-          variant="destructive"
-          icon={LogOut}
-          errorTitle="Couldn't leave"
-          confirmation={{
-            title: `Leave ${company.name}?`,
-            message:
-              'All your flights stay in your logbook. The company keeps seeing the tagged ones dated today or earlier.',
-            confirmLabel: 'Leave',
-          }}
-          runAction={leaveCompany}
-        />
-      }
-    >
-      <OperationsSection isOwner={false} />
+    <CompanyFrame topBar={<CompanyHeading caption="Member" name={company.name} />}>
+      <OperationsSection hasOwnerRows={false} />
       <MemberConsentSection companyId={company.id} />
       <PrivacySection />
+      <CompanyActionButton
+        label="Leave"
+        variant="destructive"
+        icon={LogOut}
+        errorTitle="Couldn't leave"
+        confirmation={{
+          title: `Leave ${company.name}?`,
+          message:
+            'All your flights stay in your logbook. The company keeps seeing the tagged ones dated today or earlier.',
+          confirmLabel: 'Leave',
+        }}
+        runAction={leaveCompany}
+      />
     </CompanyFrame>
   );
 }

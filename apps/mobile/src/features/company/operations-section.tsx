@@ -21,7 +21,7 @@ export function CompanyFleetRow(): ReactNode {
   );
 }
 
-export function OperationsSection({ isOwner }: { isOwner: boolean }): ReactNode {
+export function OperationsSection({ hasOwnerRows }: { hasOwnerRows: boolean }): ReactNode {
   const copy = useCompanyCopy().data ?? undefined;
   return (
     <Section title="Operations">
@@ -32,7 +32,7 @@ export function OperationsSection({ isOwner }: { isOwner: boolean }): ReactNode 
         subtitle={copy && formatCount(copy.checklistItems.length, 'item')}
         onPress={() => router.push('/company/items')}
       />
-      {isOwner && (
+      {hasOwnerRows && (
         <>
           <ListRow
             icon={ClipboardList}

@@ -7,14 +7,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { sortBy } from 'remeda';
 import { EmptyState } from '../../ui/status/empty-state';
 import { LoadingIndicator } from '../../ui/status/query-content';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { SegmentedTabs } from '../../ui/controls/segmented-tabs';
 import { Text } from '../../ui/text';
-import { layoutStyles, SPACING } from '../../ui/theme';
+import { layoutStyles } from '../../ui/theme';
 import { UnknownNotice } from '../../ui/status/unknown-notice';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { useRefreshControl } from '../../ui/layout/use-refresh-control';
@@ -48,7 +48,7 @@ export function NotamsScreen(): ReactNode {
   const coverageWarning = center ? getCoverageWarning(center.position) : null;
 
   const header = (
-    <View style={styles.header}>
+    <View style={layoutStyles.listHeader}>
       <PlaceSearch label="Airport or place" onSelect={selectPlace} />
       {isLoading && <LoadingIndicator />}
       {!center && !isLoading && (
@@ -113,5 +113,3 @@ export function NotamsScreen(): ReactNode {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md, padding: SPACING.md } });

@@ -4,7 +4,7 @@ import { saveRecord } from '@drone-pilot/local-store/records/record-repository';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLocalMutation, useLocalPages, useLocalQuery } from '../../session/local-queries';
 import { useUserSession } from '../../session/user-session';
 import { SegmentedTabs } from '../../ui/controls/segmented-tabs';
@@ -14,7 +14,7 @@ import { OfflineNotice } from '../../ui/status/offline-notice';
 import { PagedList } from '../../ui/layout/paged-list';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { layoutStyles } from '../../ui/theme';
 import { FirstDownloadGate } from '../sync/first-download-gate';
 import {
   getDeletedEntryDisplay,
@@ -50,7 +50,7 @@ export function RecentlyDeletedScreen(): ReactNode {
   );
 
   const header = (
-    <View style={styles.header}>
+    <View style={layoutStyles.listHeader}>
       <Text variant="caption" color="textMuted">
         You can restore a deleted entry for {DELETED_ENTRY_RETENTION_DAYS} days. After that it is
         erased for good.
@@ -87,7 +87,3 @@ export function RecentlyDeletedScreen(): ReactNode {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, padding: SPACING.md },
-});

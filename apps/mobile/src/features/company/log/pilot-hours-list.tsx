@@ -30,7 +30,7 @@ export function PilotHoursList({
 }: PilotHoursListProps): ReactNode {
   const allPilots = { id: undefined, name: 'All pilots', isMember: true, totals: logTotals.totals };
   return (
-    <Section title="Hours per pilot">
+    <Section>
       <View role="radiogroup" aria-label="Pilot">
         {[allPilots, ...logTotals.pilots].map(({ id, name, isMember, totals }) => (
           <ListRow

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useIsOnline } from '../../../api/connectivity';
 import { TwoColumns } from '../../../ui/wide-layout';
 import { QueryContent } from '../../../ui/status/query-content';
 import { Text } from '../../../ui/text';
@@ -40,10 +41,21 @@ export function OwnerView({ company }: { company: Company }): ReactNode {
   const detailsQuery = useCompanyDetails(company.id);
   const overviewQuery = useCompanyOverview(company.id);
   const overview = overviewQuery.data;
+  const isOnline = useIsOnline();
+  const heading = <CompanyHeading caption="Owner" name={company.name} />;
+
+  // The device stores the fleet and the checklist items, and nothing about other pilots.
+  if (!isOnline && !detailsQuery.data) {
+    return (
+      <CompanyFrame topBar={heading}>
+        <OperationsSection hasOwnerRows={false} />
+      </CompanyFrame>
+    );
+  }
   return (
     <CompanyFrame
       queries={[detailsQuery, overviewQuery]}
-      topBar={<CompanyHeading caption="Owner" name={company.name} />}
+      topBar={heading}
       footer={
         <OnlineButton
           label="Company log"
@@ -68,7 +80,7 @@ export function OwnerView({ company }: { company: Company }): ReactNode {
               right={
                 <>
                   {overview && <MonthSection monthUsage={overview.monthUsage} />}
-                  <OperationsSection isOwner />
+                  <OperationsSection hasOwnerRows />
                 </>
               }
             />

@@ -9,6 +9,7 @@ import {
 } from '@drone-pilot/domain/company/company-currency';
 import { formatCalendarDate } from '@drone-pilot/domain/values/time';
 import type { ReactNode } from 'react';
+import { capitalize } from 'remeda';
 import { DetailRow } from '../../../ui/layout/detail-row';
 import { Section } from '../../../ui/layout/section';
 import { SectionBlock } from '../../../ui/layout/section-block';
@@ -28,7 +29,7 @@ export function CurrencySection({ currency, pilotId }: CurrencySectionProps): Re
   const resultText = isBelowMinimum(pilot.recentUsage, minimum) ? 'Below' : 'Meets';
   return (
     <Section title="Currency" detail={`To ${formatCalendarDate(endDate)}`}>
-      <DetailRow label="Training" value={getTrainingStatus(pilot, currentDate).text} />
+      <DetailRow label="Training" value={capitalize(getTrainingStatus(pilot, currentDate).text)} />
       <DetailRow label="Last flight" value={formatLastFlight(pilot)} />
       <DetailRow label={`${CURRENCY_DAY_COUNT} days`} value={describeUsage(pilot.recentUsage)} />
       <DetailRow label="Minimum" value={minimumText && `${resultText} ${minimumText}`} />

@@ -17,13 +17,13 @@ import { useState, type ReactNode } from 'react';
 import { useAppServices } from '../../../app-services';
 import { DateRangeFilter } from '../../../components/logbook/date-range-filter';
 import { useUserSession } from '../../../session/user-session';
-import { Button } from '../../../ui/controls/button';
 import { DetailRow } from '../../../ui/layout/detail-row';
 import { Screen } from '../../../ui/layout/screen';
 import { Section } from '../../../ui/layout/section';
 import { Notice } from '../../../ui/status/notice';
 import { QueryContent } from '../../../ui/status/query-content';
 import { Text } from '../../../ui/text';
+import { OnlineButton } from '../company-action-button';
 import { ConnectionNotice } from '../connection-notice';
 import { OwnerGuard } from '../owner/owner-guard';
 import { getOwnerQueryKey, useCompanyRequest } from '../owner/owner-queries';
@@ -86,7 +86,7 @@ function ReportBuilder({ companyId }: { companyId: string }): ReactNode {
     <Screen
       title="Insurer's report"
       footer={
-        <Button
+        <OnlineButton
           label="Share as PDF"
           icon={Share}
           isDisabled={!reportQuery.data}
