@@ -9,11 +9,12 @@ import type { FlightUsage } from '@drone-pilot/domain/fleet/drone-statistics';
 import type { RecordFields } from '@drone-pilot/domain/sync/record-types';
 import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 
-/** The first battery reaches its limit with the sample flights. */
-const STARTING_CYCLE_COUNTS = [188, 64, 0];
-
-export function createSampleBatteries(droneId: string, droneModel: string): Battery[] {
-  return STARTING_CYCLE_COUNTS.map((startingCycleCount, index) => ({
+export function createSampleBatteries(
+  droneId: string,
+  droneModel: string,
+  startingCycleCounts: readonly number[],
+): Battery[] {
+  return startingCycleCounts.map((startingCycleCount, index) => ({
     id: randomUUID(),
     name: `${droneModel.split(' ')[0]} pack ${index + 1}`,
     droneIds: [droneId],

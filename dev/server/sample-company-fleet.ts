@@ -34,7 +34,13 @@ export function createSampleCompanyFleet(currentTime: Date): SampleCompanyFleet 
 
   function createDrone(fields: Partial<DroneFields>, registeredDayCount: number): Drone {
     const registrationExpiryDate = getLocalDate(getPastTime(registeredDayCount - 3 * 365));
-    const defaults = { type: 'multirotor', serial: null, retired: false, registrationExpiryDate };
+    const defaults = {
+      type: 'multirotor',
+      serial: null,
+      retired: false,
+      maxWindKt: 23,
+      registrationExpiryDate,
+    };
     return { ...droneFieldsSchema.parse({ ...defaults, ...fields }), ...stamp, id: randomUUID() };
   }
 

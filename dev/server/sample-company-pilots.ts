@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
 import { addCustomItems } from '@drone-pilot/domain/checklists/custom-item';
-import {
-  completeRun,
-  createRun,
-  updateAnswer,
-} from '@drone-pilot/domain/checklists/run-transitions';
+import { completeRun, updateAnswer } from '@drone-pilot/domain/checklists/run-transitions';
 import { getDroneDetails } from '@drone-pilot/domain/logbook/fleet-link';
 import { createFlightLogForm } from '@drone-pilot/domain/logbook/flight-log-prefill';
 import { PROFILE_ID, profileFieldsSchema } from '@drone-pilot/domain/profile/profile';
@@ -14,7 +10,7 @@ import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
 import { MEMBER_ACCOUNT_NAME, OWNER_ACCOUNT_NAME } from './fakes/fake-google';
 import type { SampleCompanyFleet } from './sample-company-fleet';
-import { passAllItems } from './sample-run';
+import { createSampleRun, getSampleNoon, type SampleSite } from './sample-run';
 
 interface SamplePilot {
   name: string;
@@ -34,7 +30,11 @@ export const SAMPLE_PILOTS: SamplePilot[] = [
   { name: 'Trainee pilot', trainingAgeDays: 20, droneIndex: 0, entryCount: 0 },
 ];
 
-const SITE_NAMES = ['Substation, Hayward', 'Levee survey, Rio Vista', 'Stockpiles, Richmond'];
+const SITES = [
+  { name: 'Substation, Hayward', position: { lat: 37.63, lon: -122.06 } },
+  { name: 'Levee survey, Rio Vista', position: { lat: 38.16, lon: -121.69 } },
+  { name: 'Stockpiles, Richmond', position: { lat: 37.93, lon: -122.37 } },
+] as const;
 const FLYING_DAY_COUNT = 180;
 
 /** Returns the profile, the tagged entries and the company runs of `pilot`. */
@@ -73,12 +73,11 @@ export function createPilotChanges(
     return id;
   }
 
-  function addRun(time: Date, siteName: string, failureNote = ''): string {
-    const run = passAllItems({
-      ...createRun({ template, profile, drone, currentTime: time }),
-      siteName,
+  function addRun(time: Date, site: SampleSite, failureNote = ''): string {
+    const run = {
+      ...createSampleRun(site, { template, profile, drone, currentTime: time }),
       companyId,
-    });
+    };
     const result = failureNote ? 'fail' : 'pass';
     return addChange(
       'run',
@@ -88,25 +87,29 @@ export function createPilotChanges(
 
   addChange('profile', profile, PROFILE_ID);
   for (let index = 0; index < entryCount; index++) {
-    const time = getPastTime(2 + droneIndex + (index * FLYING_DAY_COUNT) / entryCount);
-    const locationName = SITE_NAMES[(index + entryCount) % SITE_NAMES.length] ?? '';
+    const time = getSampleNoon(
+      currentTime,
+      -2 - droneIndex - (index * FLYING_DAY_COUNT) / entryCount,
+    );
+    const site = SITES[(index + entryCount) % SITES.length] ?? SITES[0];
     const totalMinutes = 25 + (((index + entryCount) * 23) % 65);
     addChange('log', {
       ...createFlightLogForm(profile, time),
       ...getDroneDetails(drone),
       companyId,
-      locationName,
+      locationName: site.name,
+      ...site.position,
       totalMinutes,
       picMinutes: 0,
       remotePicMinutes: totalMinutes,
       flightCount: Math.ceil(totalMinutes / 30),
       crewSize: 1,
       operationType: index % 8 === 7 ? 'training' : 'part107',
-      checklistRunId: index % 6 === 5 ? null : addRun(time, locationName),
+      checklistRunId: index % 6 === 5 ? null : addRun(time, site),
     });
   }
   for (const defect of fleet.defects.filter(({ droneId }) => droneId === drone.id)) {
-    addRun(new Date(defect.createdAt), 'Substation, Hayward', defect.description);
+    addRun(new Date(defect.createdAt), SITES[0], defect.description);
   }
   return changes;
 }

@@ -13,7 +13,7 @@ const GROUNDED_DRONE = {
   nickname: 'Training mini',
   model: 'DJI Mini 4 Pro',
   type: 'multirotor',
-  registration: 'FA3SAMPLE3',
+  registration: 'FA3SAMPLE6',
   serial: null,
   weightGrams: 249,
   retired: false,

@@ -1,7 +1,8 @@
+import { jobSnapshotSchema } from '@drone-pilot/domain/jobs/job';
 import { randomUUID } from 'node:crypto';
 import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
 import { createCustomItemForm } from '@drone-pilot/domain/checklists/custom-item';
-import { completeRun, createRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { getAircraftReference } from '@drone-pilot/domain/fleet/aircraft-reference';
 import { droneFieldsSchema, type Drone } from '@drone-pilot/domain/fleet/drone';
 import { PROFILE_ID, profileFieldsSchema } from '@drone-pilot/domain/profile/profile';
@@ -17,9 +18,9 @@ import {
   createSampleIncident,
   createSampleUses,
 } from './sample-batteries-and-incident';
-import { createSampleJob } from './sample-job';
+import { createSampleJob, createSiteJob } from './sample-job';
 import { createSampleMaintenance } from './sample-maintenance';
-import { passAllItems } from './sample-run';
+import { createSampleRun, getSampleNoon, type SampleSite } from './sample-run';
 
 const CERTIFICATE_NUMBER = '0000000';
 
@@ -34,12 +35,14 @@ const SAMPLE_FLEET = [
       maxWindKt: 23,
     },
     sites: [
-      'Roof inspection, Oakland',
-      'Solar array, Livermore',
-      'Cell tower, San Mateo',
-      'Bridge deck, Vallejo',
+      { name: 'Roof inspection, Oakland', position: { lat: 37.81, lon: -122.18 } },
+      { name: 'Solar array, Livermore', position: { lat: 37.7, lon: -121.7 } },
+      { name: 'Cell tower, San Mateo', position: { lat: 37.49, lon: -122.36 } },
+      { name: 'Bridge deck, Vallejo', position: { lat: 38.06, lon: -122.2 } },
     ],
     intervalDays: 5,
+    // The first battery reaches its limit with the sample flights.
+    startingCycleCounts: [188, 64, 0],
   },
   {
     drone: {
@@ -50,11 +53,17 @@ const SAMPLE_FLEET = [
       weightGrams: 1600,
       maxWindKt: 24,
     },
-    sites: ['Quarry survey, Sunol', 'Vineyard map, Napa'],
+    sites: [
+      { name: 'Quarry survey, Sunol', position: { lat: 37.59, lon: -121.88 } },
+      { name: 'Vineyard map, Napa', position: { lat: 38.35, lon: -122.3 } },
+    ],
     intervalDays: 13,
+    startingCycleCounts: [0, 0, 0],
   },
-];
+] as const;
 const FLIGHTS_PER_DRONE = 18;
+const NIGHT_FLIGHT_INDEX = 5;
+const REGISTRATION_REMAINING_DAYS = 600;
 const TRAINING_AGE_MS = 300 * DAY_MS;
 
 function createSampleChanges(currentTime: Date): SyncChange[] {
@@ -74,27 +83,40 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
     createChange('customItem', randomUUID(), customItem),
   ];
 
-  function addRun(drone: Drone, time: Date, siteName: string): string {
-    const runId = randomUUID();
-    const run = createRun({
-      template: getBuiltInTemplate(drone.type),
-      profile,
-      drone,
-      currentTime: time,
-    });
-    changes.push(createChange('run', runId, completeRun(passAllItems({ ...run, siteName }), time)));
+  /** Adds a past job with its completed run, and returns the run's ID. */
+  function addFlownJob(drone: Drone, time: Date, site: SampleSite): string {
+    const [jobId, runId] = [randomUUID(), randomUUID()];
+    const job = createSiteJob(site, drone.id, time);
+    const template = getBuiltInTemplate(drone.type);
+    const run = createSampleRun(site, { template, profile, drone, currentTime: time });
+    changes.push(
+      createChange('job', jobId, job),
+      createChange(
+        'run',
+        runId,
+        completeRun({ ...run, jobId, job: jobSnapshotSchema.parse(job) }, time),
+      ),
+    );
     return runId;
   }
 
-  for (const { drone, sites, intervalDays } of SAMPLE_FLEET) {
+  for (const { drone, sites, intervalDays, startingCycleCounts } of SAMPLE_FLEET) {
     const droneId = randomUUID();
-    const droneFields = droneFieldsSchema.parse({ ...drone, serial: null, retired: false });
+    const droneFields = droneFieldsSchema.parse({
+      ...drone,
+      serial: null,
+      retired: false,
+      registrationExpiryDate: getLocalDate(getSampleNoon(currentTime, REGISTRATION_REMAINING_DAYS)),
+    });
     const droneChange = createChange('drone', droneId, droneFields);
     changes.push(droneChange);
-    const batteries = createSampleBatteries(droneId, drone.model);
+    const batteries = createSampleBatteries(droneId, drone.model, startingCycleCounts);
     changes.push(...batteries.map(({ id, ...fields }) => createChange('battery', id, fields)));
     if (drone.type === 'multirotor') {
-      changes.push(createChange('job', randomUUID(), createSampleJob(droneId, currentTime)));
+      changes.push(
+        createChange('job', randomUUID(), createSampleJob(droneId, currentTime)),
+        createChange('job', randomUUID(), createSiteJob(sites[1], droneId, null)),
+      );
       const aircraft = getAircraftReference({ ...drone, id: droneId });
       changes.push(
         ...createSampleMaintenance(aircraft, currentTime).map((record) => createChange(...record)),
@@ -102,19 +124,19 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
     }
 
     for (let index = 0; index < FLIGHTS_PER_DRONE; index++) {
-      const flightTime = new Date(currentTime.getTime() - (1 + index * intervalDays) * DAY_MS);
+      const flightTime = getSampleNoon(currentTime, -1 - index * intervalDays);
       const totalMinutes = 18 + (((index + intervalDays) * 17) % 70);
       const isSimulator = index % 9 === 8;
       const flightCount = Math.ceil(totalMinutes / 30);
-      const locationName = isSimulator ? '' : (sites[index % sites.length] ?? '');
+      const site = sites[index % sites.length] ?? sites[0];
       const checklistRunId =
-        index === 0 ? addRun({ ...droneChange, ...droneFields }, flightTime, locationName) : null;
+        index === 0 ? addFlownJob({ ...droneChange, ...droneFields }, flightTime, site) : null;
       changes.push(
         createChange('log', randomUUID(), {
           date: getLocalDate(flightTime),
-          locationName,
-          lat: null,
-          lon: null,
+          locationName: isSimulator ? '' : site.name,
+          ...(isSimulator ? { lat: null, lon: null } : site.position),
+          isNight: index === NIGHT_FLIGHT_INDEX,
           droneId,
           droneModel: drone.model,
           droneType: drone.type,

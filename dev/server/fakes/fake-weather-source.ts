@@ -66,7 +66,7 @@ function formatDayTime(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(8, 16).replace(/\D/g, '');
 }
 
-function createMetar(stationId: string, currentMs: number): Metar {
+export function createSampleMetar(stationId: string, currentMs: number): Metar {
   const conditions = CONDITIONS_BY_STATION[stationId] ?? FAIR;
   const observationMs = currentMs - OBSERVATION_AGE_MS;
   return parseAwcMetar({
@@ -104,7 +104,7 @@ export function createFakeWeatherSource(clock: Clock): WeatherSource {
   const getCurrentMs = (): number => clock.getCurrentTime().getTime();
   return {
     dataSource: 'sample',
-    fetchMetars: (ids) => Promise.resolve(ids.map((id) => createMetar(id, getCurrentMs()))),
+    fetchMetars: (ids) => Promise.resolve(ids.map((id) => createSampleMetar(id, getCurrentMs()))),
     fetchTafs: (ids) => Promise.resolve(ids.map((id) => createTaf(id, getCurrentMs()))),
     fetchStations: () => Promise.resolve(SAMPLE_STATIONS),
   };
