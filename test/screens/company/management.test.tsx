@@ -1,11 +1,12 @@
 import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
+import { findCompanyCopy } from '@drone-pilot/local-store/repositories/company-copy';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { buildDefect } from '../../support/builders/maintenance-builders';
 import { buildAnsweredRun } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
-import { fillField, pressButton, turnSwitchOn } from '../user-actions';
+import { fillField, pressButton, pressControl, turnSwitchOn } from '../user-actions';
 import { createCompany, MEMBER_NAME, pushRecord, reportPlanStatus } from './company-accounts';
 
 let company;
@@ -131,6 +132,35 @@ describe('the fleet', () => {
     await pressButton('Add drone');
 
     expect(await screen.findByDisplayValue('Thermal')).toBeOnTheScreen();
+  });
+
+  it('retires an aircraft', async () => {
+    launchApp(company.owner, `/company/aircraft?droneId=${droneId}`);
+    await pressButton('Edit drone');
+
+    await pressButton('Retire company drone');
+
+    expect(await screen.findByText(/retired/i)).toBeOnTheScreen();
+  });
+
+  it('opens from the Company screen offline', async () => {
+    launchApp(company.owner, '/company');
+    await waitFor(async () => expect(await findCompanyCopy(company.owner.store)).not.toBeNull());
+    screen.unmount();
+    company.owner.setOnline(false);
+    launchApp(company.owner, '/company');
+
+    await pressButton(/^Company fleet/);
+
+    expect(await screen.findByRole('button', { name: /^Mapper/ })).toBeOnTheScreen();
+  });
+
+  it('is picked for a checklist without a notice that the owner will see it', async () => {
+    launchApp(company.owner, '/checklist');
+
+    await pressControl('radio', /^Mapper/);
+
+    expect(screen.queryByText(/will see this checklist/)).toBeNull();
   });
 
   it('is read-only with a lapsed plan', async () => {

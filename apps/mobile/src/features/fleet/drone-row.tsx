@@ -1,5 +1,5 @@
 import type { AircraftAlert } from '@drone-pilot/domain/fleet/aircraft-alert';
-import type { Drone } from '@drone-pilot/domain/fleet/drone';
+import { DRONE_TYPE_LABELS, type Drone } from '@drone-pilot/domain/fleet/drone';
 import { addPriorUsage } from '@drone-pilot/domain/fleet/drone-statistics';
 import { formatHours } from '@drone-pilot/domain/values/duration';
 import { formatCount, joinDetails } from '@drone-pilot/domain/values/text';
@@ -53,7 +53,7 @@ export function DroneRow({ drone, alerts }: DroneRowProps): ReactNode {
     <ListRow
       icon={DRONE_TYPE_ICONS[drone.type]}
       title={drone.nickname}
-      subtitle={joinDetails([drone.model, drone.registration])}
+      subtitle={joinDetails([drone.model, DRONE_TYPE_LABELS[drone.type], drone.registration])}
       onPress={() => openAircraft(drone.id)}
     >
       <DroneUsage drone={drone} />
