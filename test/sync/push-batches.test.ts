@@ -97,3 +97,16 @@ it.for(['NULL', '', '{"a", b}', 'C:\\flights\\', 'two\nlines 🚁'])(
     expect(await findRecord(phone.store, 'log', change.id)).toMatchObject({ notes });
   },
 );
+
+it.for([
+  { status: 'applied', date: '2026-03-14', expectedTopics: ['syncStatus'] },
+  { status: 'rejected', date: '2999-01-01', expectedTopics: ['log', 'syncStatus'] },
+])('emits $expectedTopics for the result $status', async ({ date, expectedTopics }, { phone }) => {
+  await addRecords(phone.store, 'log', [buildLog({ date })]);
+  const topics = [];
+  phone.store.events.subscribe(({ topic }) => topics.push(topic));
+
+  await phone.runSync();
+
+  expect(topics).toEqual(expectedTopics);
+});

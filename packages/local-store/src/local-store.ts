@@ -6,7 +6,8 @@ import { markAddedFieldsInherited } from './records/added-fields';
 import { openLocalDatabase, type LocalDatabase } from './sqlite/local-database';
 import type { SqliteConnection } from './sqlite/sqlite-connection';
 
-export type StoreTopic = RecordType | 'draft' | 'preference';
+/** A record that only changes from pending to synced emits 'syncStatus', and not its own type. */
+export type StoreTopic = RecordType | 'syncStatus' | 'draft' | `preference:${string}`;
 
 /** Emitted after a commit. */
 export interface StoreEvent {

@@ -1,5 +1,5 @@
 import { resetSyncState } from '@drone-pilot/local-store/sync/sync-checkpoint';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildLog } from '../../support/builders/record-builders';
 import { addRecords } from '../../support/test-store';
 import { launchApp } from '../launch-app';
@@ -16,6 +16,18 @@ it('counts the waiting changes in the logbook', async () => {
   expect(await screen.findByText('2 changes waiting to sync · Offline')).toBeOnTheScreen();
 });
 
+it('stops counting a change once the server has applied it', async () => {
+  const device = await createSignedInDevice();
+  device.setOnline(false);
+  await addRecords(device.store, 'log', [buildLog()]);
+  launchApp(device, '/logbook');
+  await screen.findByText(/waiting to sync/);
+
+  act(() => device.setOnline(true));
+
+  await waitFor(() => expect(screen.queryAllByText(/waiting to sync/).length).toBe(0));
+});
+
 describe('a rejected entry', () => {
   beforeEach(async () => {
     const entry = buildLog({ locationName: 'Quarry', date: '2999-01-01' });
@@ -28,6 +40,10 @@ describe('a rejected entry', () => {
   it('shows the reason', async () => {
     const expectedText = "Quarry · Jan 1, 2999 didn't sync. The date can't be in the future.";
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('marks its row', async () => {
+    expect(await screen.findByText(/^Not synced: The date/)).toBeOnTheScreen();
   });
 
   it('opens for correction', async () => {

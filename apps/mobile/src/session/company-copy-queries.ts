@@ -2,6 +2,7 @@ import type { CompanyCopy } from '@drone-pilot/domain/company/company-fleet';
 import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
 import {
   COMPANY_COPY_PREFERENCE,
+  COMPANY_COPY_TOPIC,
   findFlyableDrone,
   listFlyableDrones,
 } from '@drone-pilot/local-store/repositories/company-copy';
@@ -15,13 +16,13 @@ export function useCompanyCopy(): UseQueryResult<CompanyCopy | null> {
 
 /** The pilot's drones and the company's, including retired ones. */
 export function useFlyableDrones(): UseQueryResult<FlyableDrone[]> {
-  return useLocalQuery(['drone', 'preference'], ['flyable-drones'], listFlyableDrones);
+  return useLocalQuery(['drone', COMPANY_COPY_TOPIC], ['flyable-drones'], listFlyableDrones);
 }
 
 export function useFlyableDrone(
   droneId: string | null | undefined,
 ): UseQueryResult<FlyableDrone | null> {
-  return useLocalQuery(['drone', 'preference'], ['flyable-drone', droneId], (store) =>
+  return useLocalQuery(['drone', COMPANY_COPY_TOPIC], ['flyable-drone', droneId], (store) =>
     findFlyableDrone(store, droneId),
   );
 }

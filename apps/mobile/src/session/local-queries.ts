@@ -4,6 +4,7 @@ import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import type { LocalRecord } from '@drone-pilot/local-store/records/record-tables';
 import {
   findPreference,
+  getPreferenceTopic,
   savePreference,
   type Preference,
 } from '@drone-pilot/local-store/repositories/preference-repository';
@@ -109,8 +110,10 @@ export function useLocalMutation<Variables = void, Result = void>(
 export function usePreference<Value>(
   preference: Preference<Value>,
 ): [UseQueryResult<Value | null>, (value: Value | null) => void] {
-  const query = useLocalQuery(['preference'], ['preference', preference.key], (store) =>
-    findPreference(store, preference),
+  const query = useLocalQuery(
+    [getPreferenceTopic(preference)],
+    ['preference', preference.key],
+    (store) => findPreference(store, preference),
   );
   const mutation = useLocalMutation("Couldn't save your choice", (store, value: Value | null) =>
     savePreference(store, preference, value),

@@ -2,10 +2,11 @@ import { companyCopySchema, type CompanyCopy } from '@drone-pilot/domain/company
 import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
 import type { LocalStore } from '../local-store';
 import { listDrones } from './drone-repository';
-import { findPreference } from './preference-repository';
+import { findPreference, getPreferenceTopic } from './preference-repository';
 
 /** The aircraft and checklist items of the pilot's company. It exists only during a membership. */
 export const COMPANY_COPY_PREFERENCE = { key: 'company-copy', schema: companyCopySchema };
+export const COMPANY_COPY_TOPIC = getPreferenceTopic(COMPANY_COPY_PREFERENCE);
 
 export function findCompanyCopy(store: LocalStore): Promise<CompanyCopy | null> {
   return findPreference(store, COMPANY_COPY_PREFERENCE);

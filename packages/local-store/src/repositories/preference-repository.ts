@@ -1,11 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { LocalStore } from '../local-store';
+import type { LocalStore, StoreTopic } from '../local-store';
 import { preferences } from '../schema/key-value-tables';
 
 export interface Preference<Value> {
   key: string;
   schema: z.ZodType<Value>;
+}
+
+export function getPreferenceTopic({ key }: { key: string }): StoreTopic {
+  return `preference:${key}`;
 }
 
 /** Returns null if no value is stored or the stored value does not match `schema`. */
@@ -29,5 +33,5 @@ export async function savePreference<Value>(
     await executor.delete(preferences).where(eq(preferences.key, key));
     if (value !== null) await executor.insert(preferences).values({ key, value });
   });
-  store.events.emit({ topic: 'preference', origin: 'user' });
+  store.events.emit({ topic: getPreferenceTopic({ key }), origin: 'user' });
 }

@@ -48,7 +48,12 @@ async function storeBatchResult(
     if (checkpoint) await writeCheckpoint(executor, checkpoint);
     if (isUpToDate) await markFirstDownloadComplete(executor);
   });
-  emitSyncEvents(store, changes);
+  // A rejected record gets a reason, and a superseded one an earlier version.
+  emitSyncEvents(
+    store,
+    changes.filter((_, index) => results[index]?.status !== 'applied'),
+  );
+  store.events.emit({ topic: 'syncStatus', origin: 'sync' });
 }
 
 /**

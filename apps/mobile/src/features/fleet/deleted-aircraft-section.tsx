@@ -1,5 +1,6 @@
 import { joinDetails } from '@drone-pilot/domain/values/text';
 import { listDeletedAircraft } from '@drone-pilot/local-store/repositories/aircraft-repository';
+import { COMPANY_COPY_TOPIC } from '@drone-pilot/local-store/repositories/company-copy';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../session/local-queries';
 import { ListRow } from '../../ui/layout/list-row';
@@ -8,7 +9,7 @@ import { openAircraft } from './aircraft-route';
 
 export function DeletedAircraftSection(): ReactNode {
   const references = useLocalQuery(
-    ['drone', 'defect', 'serviceEntry', 'incident'],
+    ['drone', 'defect', 'serviceEntry', 'incident', COMPANY_COPY_TOPIC],
     ['deleted-aircraft'],
     listDeletedAircraft,
   ).data;

@@ -1,6 +1,9 @@
 import type { Drone } from '@drone-pilot/domain/fleet/drone';
 import type { FlyableDrone } from '@drone-pilot/domain/company/flyable-drone';
-import { listFlyableDrones } from '@drone-pilot/local-store/repositories/company-copy';
+import {
+  COMPANY_COPY_TOPIC,
+  listFlyableDrones,
+} from '@drone-pilot/local-store/repositories/company-copy';
 import { listDrones } from '@drone-pilot/local-store/repositories/drone-repository';
 import { findLastFlownDroneId } from '@drone-pilot/local-store/repositories/run-repository';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -13,7 +16,7 @@ export function useDrones(): UseQueryResult<Drone[]> {
 
 /** The drones that a picker offers: the pilot's own and then the company's. */
 export function useActiveDrones(): UseQueryResult<FlyableDrone[]> {
-  return useLocalQuery(['drone', 'preference'], ['active-drones'], async (store) =>
+  return useLocalQuery(['drone', COMPANY_COPY_TOPIC], ['active-drones'], async (store) =>
     (await listFlyableDrones(store)).filter((drone) => !drone.retired),
   );
 }
@@ -24,5 +27,9 @@ export function useOwnActiveDrones(): Drone[] {
 }
 
 export function useLastFlownDroneId(): UseQueryResult<string | null> {
-  return useLocalQuery(['log', 'drone', 'preference'], ['last-flown-drone'], findLastFlownDroneId);
+  return useLocalQuery(
+    ['log', 'drone', COMPANY_COPY_TOPIC],
+    ['last-flown-drone'],
+    findLastFlownDroneId,
+  );
 }

@@ -8,6 +8,7 @@ import {
 } from '@drone-pilot/domain/jobs/job-baseline';
 import {
   findPreference,
+  getPreferenceTopic,
   savePreference,
   type Preference,
 } from '@drone-pilot/local-store/repositories/preference-repository';
@@ -31,10 +32,11 @@ export function useJobBaseline(
   job: Job,
   { readsOnce = false } = {},
 ): JobBaseline | null | undefined {
+  const preference = getBaselinePreference(job.id);
   const { data } = useLocalQuery(
-    readsOnce ? [] : ['preference'],
+    readsOnce ? [] : [getPreferenceTopic(preference)],
     ['job-baseline', job.id, readsOnce],
-    (store) => findPreference(store, getBaselinePreference(job.id)),
+    (store) => findPreference(store, preference),
   );
   return data && (isBaselineOfJob(data, job) ? data : null);
 }

@@ -3,6 +3,7 @@ import type { AircraftRecords } from '@drone-pilot/domain/maintenance/aircraft-r
 import { computeAircraftStatus } from '@drone-pilot/domain/maintenance/aircraft-status';
 import type { StoreTopic } from '@drone-pilot/local-store/local-store';
 import { findAircraftRecords } from '@drone-pilot/local-store/repositories/aircraft-repository';
+import { COMPANY_COPY_TOPIC } from '@drone-pilot/local-store/repositories/company-copy';
 import { getFleetMaintenance } from '@drone-pilot/local-store/repositories/maintenance-repository';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -28,7 +29,7 @@ export function useAircraftRecords(droneId: string): UseQueryResult<AircraftReco
 export function useFleetAlerts(): Record<string, AircraftAlert[]> {
   const currentDate = useCurrentDate();
   const { data } = useLocalQuery(
-    [...MAINTENANCE_TOPICS, 'preference'],
+    [...MAINTENANCE_TOPICS, COMPANY_COPY_TOPIC],
     ['fleet-maintenance'],
     getFleetMaintenance,
   );

@@ -21,7 +21,11 @@ export function SyncStatusLine(): ReactNode {
   const lastSyncTime = useLastSyncTime();
   const isOnline = useIsOnline();
   const isFirstDownloadIncomplete = useIsFirstDownloadIncomplete();
-  const countsQuery = useLocalQuery([...RECORD_TYPES], ['unsynced-counts'], countUnsyncedChanges);
+  const countsQuery = useLocalQuery(
+    [...RECORD_TYPES, 'syncStatus'],
+    ['unsynced-counts'],
+    countUnsyncedChanges,
+  );
   const { pendingCount = 0, rejectedCount = 0 } = countsQuery.data ?? {};
 
   const isFailing = isSyncFailing(syncState);
