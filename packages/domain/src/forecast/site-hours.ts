@@ -1,6 +1,6 @@
 import { range, sortedIndexWith } from 'remeda';
 import type { Position } from '../values/position';
-import { formatInSiteZone } from '../values/site-time';
+import { getSiteClockTime } from '../values/site-time';
 import { getUtcDate, HOUR_MS } from '../values/time';
 
 export interface SiteHour {
@@ -13,7 +13,7 @@ export interface SiteHour {
 }
 
 function getUtcOffsetMs(timeMs: number, position: Position): number {
-  return -Date.parse(`1970-01-01T00:00:00${formatInSiteZone(new Date(timeMs), position, 'xxx')}`);
+  return getSiteClockTime(new Date(timeMs), position).getTime() - timeMs;
 }
 
 /**

@@ -1,12 +1,13 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { formatSiteTime, formatSiteTimestamp } from './site-time';
 
 const TIMESTAMP = '2027-07-10T03:05:00.000Z';
 const DENVER = { lat: 39.74, lon: -104.99 };
+const PHOENIX = { lat: 33.45, lon: -112.07 };
 
 it.each([
   ['Denver', DENVER, 'Jul 9, 2027, 9:05 PM MDT'],
-  ['Phoenix', { lat: 33.45, lon: -112.07 }, 'Jul 9, 2027, 8:05 PM MST'],
+  ['Phoenix', PHOENIX, 'Jul 9, 2027, 8:05 PM MST'],
   ['Honolulu', { lat: 21.31, lon: -157.86 }, 'Jul 9, 2027, 5:05 PM HST'],
   ['Guam', { lat: 13.48, lon: 144.8 }, 'Jul 10, 2027, 1:05 PM GMT+10'],
 ])('formats a timestamp in the zone of %s', (_siteName, position, expectedText) => {
@@ -18,4 +19,13 @@ it.each([
   ['2027-07-09T05:59:00.000Z', 'Jul 9, 2027, 9:05 PM MDT'],
 ])('with referenceTime %s formats a time as %s', (referenceTime, expectedText) => {
   expect(formatSiteTime(TIMESTAMP, DENVER, referenceTime)).toBe(expectedText);
+});
+
+it.each([
+  ['America/Denver', '2027-03-14T09:30:00.000Z', 'Mar 14, 2027, 2:30 AM MST'],
+  ['America/Havana', '2027-03-14T07:30:00.000Z', 'Mar 14, 2027, 12:30 AM MST'],
+])('formats an hour that the device zone %s skips', (deviceZone, timestamp, expectedText) => {
+  vi.stubEnv('TZ', deviceZone);
+
+  expect(formatSiteTimestamp(timestamp, PHOENIX)).toBe(expectedText);
 });

@@ -1,36 +1,91 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { enUS } from 'date-fns/locale/en-US';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { Position } from './position';
-import { formatZonedTimestamp } from './time';
+import { formatZonedTimestamp, getUtcDate } from './time';
 
-/** Formats `time` with a date-fns `pattern` in the time zone of the position. */
-export function formatInSiteZone(
-  time: Date | string,
-  { lat, lon }: Position,
-  pattern: string,
-): string {
-  const options = { locale: enUS };
+interface SiteZone {
+  timeZone: string;
+  clockFormatter: Intl.DateTimeFormat;
+  nameFormatter: Intl.DateTimeFormat;
+}
+
+/** date-fns-tz reads a zone's clock with the same options, which Hermes supports. */
+const CLOCK_OPTIONS = {
+  hourCycle: 'h23',
+  year: 'numeric',
+  month: 'numeric',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  second: '2-digit',
+} as const;
+
+/** Constructing a formatter costs far more than using it. */
+const zoneCache = new Map<string, SiteZone>();
+
+function getZone(timeZone: string): SiteZone {
+  const zone = zoneCache.get(timeZone) ?? {
+    timeZone,
+    clockFormatter: new Intl.DateTimeFormat('en-US', { ...CLOCK_OPTIONS, timeZone }),
+    nameFormatter: new Intl.DateTimeFormat('en-US', { timeZoneName: 'short', timeZone }),
+  };
+  zoneCache.set(timeZone, zone);
+  return zone;
+}
+
+function getSiteZone({ lat, lon }: Position): SiteZone {
   try {
-    return formatInTimeZone(time, lookUpTimeZone(lat, lon), pattern, options);
+    return getZone(lookUpTimeZone(lat, lon));
   } catch (error) {
     // iOS throws a RangeError for a zone name that is missing from its list.
     if (!(error instanceof RangeError)) throw error;
-    return formatInTimeZone(time, 'UTC', pattern, options);
+    return getZone('UTC');
   }
 }
 
-/** Returns the instant at which the clocks at the position show `localTime`, YYYY-MM-DDTHH:mm. */
-export function parseSiteTime(localTime: string, { lat, lon }: Position): Date {
-  const time = fromZonedTime(localTime, lookUpTimeZone(lat, lon));
-  // An unknown zone gives an invalid date. `formatInSiteZone` labels such a site's times as UTC.
-  return Number.isNaN(time.getTime()) ? fromZonedTime(localTime, 'UTC') : time;
+function getZoneName(time: Date, position: Position): string {
+  const { nameFormatter, timeZone } = getSiteZone(position);
+  const parts = nameFormatter.formatToParts(time);
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+}
+
+/** Returns a date whose UTC fields are what the clocks at `position` show at `time`. */
+export function getSiteClockTime(time: Date, position: Position): Date {
+  const parts = getSiteZone(position).clockFormatter.formatToParts(time);
+  const getField = (fieldName: Intl.DateTimeFormatPartTypes): number =>
+    Number(parts.find(({ type }) => type === fieldName)?.value);
+  const clockTime = new Date(time);
+  clockTime.setUTCFullYear(getField('year'), getField('month') - 1, getField('day'));
+  // An engine that ignores `hourCycle` formats midnight as 24.
+  clockTime.setUTCHours(getField('hour') % 24, getField('minute'));
+  return clockTime;
+}
+
+/**
+ * Formats `time` in the zone of `position`. `pattern` takes the date tokens of date-fns, and H, h,
+ * m, a and zzz. `formatInTimeZone` is an hour off where the device's own zone skips that hour.
+ */
+export function formatInSiteZone(time: Date | string, position: Position, pattern: string): string {
+  const instant = new Date(time);
+  const clockTime = getSiteClockTime(instant, position);
+  // No zone skips an hour on this date.
+  const timeOfDay = new Date(2001, 0, 1, clockTime.getUTCHours(), clockTime.getUTCMinutes());
+  const datePattern = pattern
+    .replace(/H+|h+|m+|a/g, (token) => `'${format(timeOfDay, token)}'`)
+    .replace('zzz', () => `'${getZoneName(instant, position)}'`);
+  return format(parseISO(getUtcDate(clockTime)), datePattern);
+}
+
+/** Returns the instant at which the clocks at `position` show `localTime`, YYYY-MM-DDTHH:mm. */
+export function parseSiteTime(localTime: string, position: Position): Date {
+  return fromZonedTime(localTime, getSiteZone(position).timeZone);
 }
 
 /** Returns the calendar date of `time` at `position`, as YYYY-MM-DD. */
 export function getSiteDate(time: Date | string, position: Position): string {
-  return formatInSiteZone(time, position, 'yyyy-MM-dd');
+  return getUtcDate(getSiteClockTime(new Date(time), position));
 }
 
 /** Formats `time` as "Jan 7, 2027, 1:05 PM PST". */
