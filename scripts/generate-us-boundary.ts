@@ -6,6 +6,7 @@ import { bbox } from '@turf/bbox';
 import { simplify } from '@turf/simplify';
 import type { FeatureCollection, MultiPolygon, Position } from 'geojson';
 import { times } from 'remeda';
+import { encode } from 'vlq';
 import { readPackageFile } from './registry-package';
 
 const COUNTRIES_FILE = {
@@ -37,7 +38,7 @@ function convertToUnits(vertex: Position): Position {
   return vertex.map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
 }
 
-/** `offsets` lists the longitude and latitude of each vertex, relative to the one before it. */
+/** `offsets` lists each vertex's longitude and latitude, relative to the one before, as Base64 VLQs. */
 function encodeSection(vertices: Position[]): { south: number; north: number; offsets: string } {
   const coordinates = vertices.map(convertToUnits);
   const [, south, , north] = bbox({ type: 'LineString', coordinates });
@@ -46,7 +47,7 @@ function encodeSection(vertices: Position[]): { south: number; north: number; of
     south: south / UNITS_PER_DEGREE,
     north: north / UNITS_PER_DEGREE,
     // Hermes would compile an array literal to several times the size of this string.
-    offsets: values.map((value, index) => value - (values[index - 2] ?? 0)).join(),
+    offsets: encode(values.map((value, index) => value - (values[index - 2] ?? 0))),
   };
 }
 

@@ -1,4 +1,5 @@
 import { isDeepEqual, sumBy } from 'remeda';
+import { decode } from 'vlq';
 import type { Position } from '../../values/position';
 import { computeBoundsAround } from '../../geometry/geometry';
 import { computeLineDistanceNm } from '../../geometry/line-distance';
@@ -8,13 +9,13 @@ type Vertex = [lon: number, lat: number];
 
 /** scripts/generate-us-boundary.ts defines the format of `offsets`. */
 function decodeVertices(offsets: string): Vertex[] {
-  const values = offsets.split(',');
+  const values = decode(offsets);
   const vertices: Vertex[] = [];
   let lonUnits = 0;
   let latUnits = 0;
   for (let index = 0; index < values.length; index += 2) {
-    lonUnits += Number(values[index]);
-    latUnits += Number(values[index + 1]);
+    lonUnits += values[index] ?? 0;
+    latUnits += values[index + 1] ?? 0;
     vertices.push([lonUnits / boundary.unitsPerDegree, latUnits / boundary.unitsPerDegree]);
   }
   return vertices;
