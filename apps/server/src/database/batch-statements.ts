@@ -4,14 +4,14 @@ import { chunk } from 'remeda';
 import { quoteColumnName } from './column-name';
 import type { QueryExecutor } from './database';
 
-/** The rows of one call have the same properties. A property without a column is ignored. */
+/** A property without a column is ignored. One that only other rows of the call have is NULL. */
 type Row = Record<string, unknown>;
 
 const STATEMENT_ROW_COUNT = 250;
 
-function listWrittenColumns(table: PgTable, [firstRow = {}]: Row[]): [string, PgColumn][] {
-  return Object.entries(getTableColumns(table)).filter(
-    ([propertyName]) => propertyName in firstRow,
+function listWrittenColumns(table: PgTable, rows: Row[]): [string, PgColumn][] {
+  return Object.entries(getTableColumns(table)).filter(([propertyName]) =>
+    rows.some((row) => propertyName in row),
   );
 }
 
@@ -19,8 +19,7 @@ function listWrittenColumns(table: PgTable, [firstRow = {}]: Row[]): [string, Pg
  * Binds each column as one array, because Drizzle spends longer building a multi-row VALUES list
  * than PostgreSQL spends executing it.
  */
-function buildInsertStatement(table: PgTable, rows: Row[]): SQL {
-  const columns = listWrittenColumns(table, rows);
+function buildInsertStatement(table: PgTable, columns: [string, PgColumn][], rows: Row[]): SQL {
   const columnNames = columns.map(([, column]) => quoteColumnName(column));
   const selections = columns.map(([propertyName, column]) => {
     const values = rows.map((row) => {
@@ -39,10 +38,11 @@ async function insertRows(
   rows: Row[],
   conflictClause: SQL,
 ): Promise<void> {
+  const columns = listWrittenColumns(table, rows);
   await Promise.all(
     chunk(rows, STATEMENT_ROW_COUNT).map((statementRows) =>
       transaction
-        .execute(sql`${buildInsertStatement(table, statementRows)} ${conflictClause}`)
+        .execute(sql`${buildInsertStatement(table, columns, statementRows)} ${conflictClause}`)
         .execute(),
     ),
   );

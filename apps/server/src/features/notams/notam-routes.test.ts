@@ -50,6 +50,19 @@ it.each([
   },
 );
 
+it("finds another center's nearby notice that follows one without a location", async () => {
+  const text = 'AIRSPACE UAS WI AN AREA DEFINED AS 2NM RADIUS OF 373700N1222300W SFC-400FT AGL';
+  const mirror = await createTestMirror([
+    buildNmsFeature({ id: 'unlocated', location: 'ZNY' }),
+    buildNmsFeature({ id: 'nearby', location: 'ZLA', text }),
+  ]);
+  onTestFinished(mirror.close);
+
+  await mirror.refreshAfter();
+
+  expect((await mirror.searchNotams()).notams).toMatchObject([{ id: 'nearby' }]);
+});
+
 it('lists the unlocated notices of the region and the nation only', async () => {
   const mirror = await loadMirror(
     ...['ZOA', 'ZNY', 'FDC'].map((location) => buildNmsFeature({ id: location, location })),
