@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, rmSync } from 'node:fs';
+import { appendFileSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
+import { sumBy } from 'remeda';
 import { fillField, openTab, pressButton } from '../browser/page-actions';
 import { startServerProcess } from '../support/server-process';
 import { createTestServer } from '../support/test-server';
@@ -105,6 +106,16 @@ test('opens the privacy policy from Sign-in', async ({ page, context }) => {
   await expect(policyPage.getByRole('heading', { name: 'Privacy policy' })).toBeVisible();
 });
 
+test('loads at most 3.1 MB of JavaScript before the first screen', () => {
+  const webDirectory = join(deploymentDirectory, 'apps/server/dist/web');
+  const html = readFileSync(join(webDirectory, 'index.html'), 'utf8');
+
+  const scriptPaths = html.match(/(?<=<script src=")[^"]+/g)!;
+
+  const byteCount = sumBy(scriptPaths, (path) => statSync(join(webDirectory, path)).size);
+  expect(byteCount).toBeLessThanOrEqual(3_100_000);
+});
+
 test('keeps an entry in SQLite across a page load', async ({ page }) => {
   await registerPilot(page);
   await pressButton(page, /^Log your first flight/);
@@ -147,6 +158,14 @@ test.describe('the service worker', () => {
     await page.goto(`${PUBLIC_URL}/logbook`);
 
     await expect(page.getByLabel('Flight 0.5 hours')).toBeVisible();
+  });
+
+  test('loads the map offline', async ({ page, context }) => {
+    await context.setOffline(true);
+
+    await page.goto(`${PUBLIC_URL}/map`);
+
+    await expect(page.locator('canvas')).toBeVisible();
   });
 
   test('leaves an open form alone when a new release arrives', async ({ page }) => {

@@ -8,6 +8,7 @@ import { FullScreenView } from '../ui/layout/full-screen-view';
 import { useAppFonts } from '../ui/use-app-fonts';
 import { DatabaseFailureScreen } from './database-failure-screen';
 import { useNavigationTheme } from './navigation-theme';
+import { DeferredScreenPreloader } from './screen-loader';
 import { StatusBarBand } from './status-bar-band';
 
 // Inside a component, this call could run after the splash screen has already closed.
@@ -25,14 +26,17 @@ function RootNavigator(): ReactNode {
   if (isLoading) return <FullScreenView />;
   if (status === 'failed') return <DatabaseFailureScreen />;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={status === 'signedIn'}>
-        <Stack.Screen name="(app)" />
-      </Stack.Protected>
-      <Stack.Protected guard={status === 'signedOut'}>
-        <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={status === 'signedIn'}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'signedOut'}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+      {status === 'signedOut' && <DeferredScreenPreloader />}
+    </>
   );
 }
 

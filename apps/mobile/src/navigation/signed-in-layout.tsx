@@ -9,7 +9,6 @@ import { AirspaceProvider } from '../features/airspace/airspace-provider';
 import { CompanySessionEffects } from '../features/company/company-session-effects';
 import { JobReportRefresh } from '../features/jobs/job-report-refresh';
 import { ProfileContext } from '../features/profile/profile-context';
-import { ProfileSetupScreen } from '../features/profile/profile-setup-screen';
 import { SitePickerProvider } from '../features/search/site-picker-provider';
 import { useRecord } from '../session/local-queries';
 import { useSessionState } from '../session/session-provider';
@@ -17,6 +16,9 @@ import { UserSessionContext } from '../session/user-session';
 import { IconButton } from '../ui/controls/button';
 import { QueryContent } from '../ui/status/query-content';
 import { HEADER_OPTIONS } from './navigation-theme';
+import { DeferredScreenPreloader, getDeferredScreen } from './screen-loader';
+
+const ProfileSetupScreen = getDeferredScreen('ProfileSetupScreen');
 
 const MODAL_OPTIONS = {
   ...HEADER_OPTIONS,
@@ -86,6 +88,7 @@ export function SignedInLayout(): ReactNode {
     <UserSessionContext key={session.account.userId} value={session}>
       <QueryClientProvider client={session.queryClient}>
         <SignedInNavigator />
+        <DeferredScreenPreloader />
       </QueryClientProvider>
     </UserSessionContext>
   );

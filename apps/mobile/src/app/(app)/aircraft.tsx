@@ -1,1 +1,3 @@
-export { AircraftScreen as default } from '../../features/fleet/aircraft-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('AircraftScreen');

@@ -1,1 +1,3 @@
-export { BatteriesScreen as default } from '../../features/fleet/batteries/batteries-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('BatteriesScreen');

@@ -1,1 +1,3 @@
-export { BriefingScreen as default } from '../../features/briefing/briefing-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('BriefingScreen');

@@ -1,1 +1,3 @@
-export { CustomItemsScreen as default } from '../../features/custom-items/custom-items-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('CustomItemsScreen');

@@ -1,1 +1,3 @@
-export { DataCreditsScreen as default } from '../../features/settings/data-credits-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('DataCreditsScreen');

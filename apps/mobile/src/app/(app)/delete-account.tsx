@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../../features/settings/delete-account-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('DeleteAccountScreen');

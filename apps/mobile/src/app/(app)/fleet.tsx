@@ -1,1 +1,3 @@
-export { FleetScreen as default } from '../../features/fleet/fleet-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('FleetScreen');

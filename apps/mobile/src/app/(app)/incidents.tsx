@@ -1,1 +1,3 @@
-export { IncidentsScreen as default } from '../../features/incidents/incidents-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('IncidentsScreen');

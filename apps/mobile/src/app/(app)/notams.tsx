@@ -1,1 +1,3 @@
-export { NotamsScreen as default } from '../../features/notams/notams-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('NotamsScreen');

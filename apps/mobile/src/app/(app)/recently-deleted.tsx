@@ -1,1 +1,3 @@
-export { RecentlyDeletedScreen as default } from '../../features/recently-deleted/recently-deleted-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('RecentlyDeletedScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../features/settings/settings-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { TfrScreen as default } from '../../features/airspace/tfr-list/tfr-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('TfrScreen');

@@ -1,1 +1,3 @@
-export { TfrListScreen as default } from '../../features/airspace/tfr-list/tfr-list-screen';
+import { getDeferredScreen } from '../../navigation/screen-loader';
+
+export default getDeferredScreen('TfrListScreen');

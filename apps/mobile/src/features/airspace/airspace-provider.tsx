@@ -13,7 +13,6 @@ import { useUserSession } from '../../session/user-session';
 import { AIRSPACE_QUERY_KEY } from './airspace-queries';
 import { createAirspaceTransport } from './airspace-transport';
 import { getAirspaceStore } from './get-airspace-store';
-import { preloadMap } from './map-loader';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_RETRY_INTERVAL_MS = MINUTE_MS;
@@ -47,7 +46,6 @@ export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
   const { sqlite } = useAppServices();
   const { apiClient, queryClient } = useUserSession();
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
-  useEffect(() => preloadMap(), []);
 
   async function refetchAirspaceQueries(): Promise<void> {
     // Invalidation alone would keep the result of a first read that started before the write.

@@ -1,1 +1,3 @@
-export { BatteryScreen as default } from '../../../features/fleet/batteries/battery-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('BatteryScreen');

@@ -1,1 +1,3 @@
-export { SupportScreen as default } from '../../../features/settings/support-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('SupportScreen');

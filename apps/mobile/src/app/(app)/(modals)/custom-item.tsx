@@ -1,1 +1,3 @@
-export { CustomItemScreen as default } from '../../../features/custom-items/custom-item-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CustomItemScreen');

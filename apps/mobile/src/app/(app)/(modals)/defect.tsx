@@ -1,1 +1,3 @@
-export { DefectScreen as default } from '../../../features/maintenance/defect-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('DefectScreen');

@@ -1,1 +1,3 @@
-export { DroneScreen as default } from '../../../features/fleet/drone-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('DroneScreen');

@@ -1,1 +1,3 @@
-export { EditIncidentScreen as default } from '../../../features/incidents/edit-incident-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('EditIncidentScreen');

@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '../../../features/profile/edit-profile-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('EditProfileScreen');

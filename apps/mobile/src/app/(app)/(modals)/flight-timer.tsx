@@ -1,1 +1,3 @@
-export { FlightTimerScreen as default } from '../../../features/flight-timer/flight-timer-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('FlightTimerScreen');

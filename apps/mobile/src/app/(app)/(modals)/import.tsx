@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../../../features/logbook-import/import-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { IncidentScreen as default } from '../../../features/incidents/incident-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('IncidentScreen');

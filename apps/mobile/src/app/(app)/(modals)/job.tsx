@@ -1,1 +1,3 @@
-export { JobFormScreen as default } from '../../../features/jobs/form/job-form-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('JobFormScreen');

@@ -1,1 +1,3 @@
-export { LinkedRunScreen as default } from '../../../features/checklists/run-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('LinkedRunScreen');

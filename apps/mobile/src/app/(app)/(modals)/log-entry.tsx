@@ -1,1 +1,3 @@
-export { LogEntryScreen as default } from '../../../features/log-entry/log-entry-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('LogEntryScreen');

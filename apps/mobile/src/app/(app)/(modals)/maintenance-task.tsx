@@ -1,1 +1,3 @@
-export { TaskScreen as default } from '../../../features/maintenance/task-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('TaskScreen');

@@ -1,1 +1,3 @@
-export { ServiceEntryScreen as default } from '../../../features/maintenance/service-entry-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('ServiceEntryScreen');

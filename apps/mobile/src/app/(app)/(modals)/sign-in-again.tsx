@@ -1,1 +1,3 @@
-export { SignInAgainScreen as default } from '../../../features/auth/sign-in-again-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('SignInAgainScreen');

@@ -1,1 +1,3 @@
-export { SitePickerScreen as default } from '../../../features/airspace/pin/site-picker-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('SitePickerScreen');

@@ -1,1 +1,3 @@
-export { StationSearchScreen as default } from '../../../features/weather/station-search-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('StationSearchScreen');

@@ -1,4 +1,4 @@
 import { memo } from 'react';
-import { ChecklistPickerScreen } from '../../../features/checklists/checklist-picker-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
 
-export default memo(ChecklistPickerScreen);
+export default memo(getDeferredScreen('ChecklistPickerScreen'));

@@ -1,4 +1,4 @@
 import { memo } from 'react';
-import { LogbookScreen } from '../../../features/logbook/logbook-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
 
-export default memo(LogbookScreen);
+export default memo(getDeferredScreen('LogbookScreen'));

@@ -1,4 +1,4 @@
 import { memo } from 'react';
-import { MapScreen } from '../../../features/airspace/map-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
 
-export default memo(MapScreen);
+export default memo(getDeferredScreen('MapScreen'));

@@ -1,4 +1,4 @@
 import { memo } from 'react';
-import { MoreScreen } from '../../../features/more/more-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
 
-export default memo(MoreScreen);
+export default memo(getDeferredScreen('MoreScreen'));

@@ -1,1 +1,3 @@
-export { CompanyAircraftScreen as default } from '../../../features/company-fleet/company-aircraft-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyAircraftScreen');

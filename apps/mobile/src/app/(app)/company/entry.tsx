@@ -1,1 +1,3 @@
-export { CompanyEntryScreen as default } from '../../../features/company/log/company-entry-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyEntryScreen');

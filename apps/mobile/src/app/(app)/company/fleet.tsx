@@ -1,1 +1,3 @@
-export { CompanyFleetScreen as default } from '../../../features/company-fleet/company-fleet-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyFleetScreen');

@@ -1,1 +1,3 @@
-export { CompanyScreen as default } from '../../../features/company/company-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyScreen');

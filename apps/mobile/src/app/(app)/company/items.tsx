@@ -1,1 +1,3 @@
-export { CompanyItemsScreen as default } from '../../../features/company-checklists/company-items-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyItemsScreen');

@@ -1,1 +1,3 @@
-export { CompanyLogScreen as default } from '../../../features/company/log/company-log-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyLogScreen');

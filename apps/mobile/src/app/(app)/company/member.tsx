@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '../../../features/company/owner/member-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('MemberScreen');

@@ -1,1 +1,3 @@
-export { InsurerReportScreen as default } from '../../../features/company/report/insurer-report-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('InsurerReportScreen');

@@ -1,1 +1,3 @@
-export { CompanyRunScreen as default } from '../../../features/company-checklists/company-run-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyRunScreen');

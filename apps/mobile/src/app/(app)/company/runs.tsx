@@ -1,1 +1,3 @@
-export { CompanyRunsScreen as default } from '../../../features/company-checklists/company-runs-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyRunsScreen');

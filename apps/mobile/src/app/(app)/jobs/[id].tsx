@@ -1,1 +1,3 @@
-export { JobScreen as default } from '../../../features/jobs/job-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('JobScreen');

@@ -1,1 +1,3 @@
-export { JobsScreen as default } from '../../../features/jobs/jobs-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('JobsScreen');

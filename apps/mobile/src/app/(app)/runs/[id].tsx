@@ -1,1 +1,3 @@
-export { RunScreen as default } from '../../../features/checklists/run-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('RunScreen');

@@ -1,1 +1,3 @@
-export { PastRunsScreen as default } from '../../../features/checklists/past-runs-screen';
+import { getDeferredScreen } from '../../../navigation/screen-loader';
+
+export default getDeferredScreen('PastRunsScreen');

@@ -1,1 +1,3 @@
-export { AcceptInviteScreen as default } from '../../../../features/company/invite/accept-invite-screen';
+import { getDeferredScreen } from '../../../../navigation/screen-loader';
+
+export default getDeferredScreen('AcceptInviteScreen');

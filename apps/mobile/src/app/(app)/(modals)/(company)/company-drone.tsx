@@ -1,1 +1,3 @@
-export { CompanyDroneScreen as default } from '../../../../features/company-fleet/company-drone-screen';
+import { getDeferredScreen } from '../../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyDroneScreen');

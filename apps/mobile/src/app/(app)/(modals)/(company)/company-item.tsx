@@ -1,1 +1,3 @@
-export { CompanyItemScreen as default } from '../../../../features/company-checklists/company-item-screen';
+import { getDeferredScreen } from '../../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyItemScreen');

@@ -1,1 +1,3 @@
-export { CurrencyMinimumScreen as default } from '../../../../features/company/owner/currency-minimum-screen';
+import { getDeferredScreen } from '../../../../navigation/screen-loader';
+
+export default getDeferredScreen('CurrencyMinimumScreen');

@@ -1,1 +1,3 @@
-export { CompanyServiceEntryScreen as default } from '../../../../features/company-fleet/maintenance-screens';
+import { getDeferredScreen } from '../../../../navigation/screen-loader';
+
+export default getDeferredScreen('CompanyServiceEntryScreen');

@@ -1,1 +1,3 @@
-export { CreateCompanyScreen as default } from '../../../../features/company/joining/create-company-screen';
+import { getDeferredScreen } from '../../../../navigation/screen-loader';
+
+export default getDeferredScreen('CreateCompanyScreen');

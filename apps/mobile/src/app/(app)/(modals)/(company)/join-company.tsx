@@ -1,1 +1,3 @@
-export { JoinCompanyScreen as default } from '../../../../features/company/joining/join-company-screen';
+import { getDeferredScreen } from '../../../../navigation/screen-loader';
+
+export default getDeferredScreen('JoinCompanyScreen');

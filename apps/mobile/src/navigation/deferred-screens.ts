@@ -1,0 +1,61 @@
+// Every signed-in screen except Home. On the web, this module is the root of a separate bundle.
+export { MapScreen } from '../features/airspace/map-screen';
+export { SitePickerScreen } from '../features/airspace/pin/site-picker-screen';
+export { TfrListScreen } from '../features/airspace/tfr-list/tfr-list-screen';
+export { TfrScreen } from '../features/airspace/tfr-list/tfr-screen';
+export { SignInAgainScreen } from '../features/auth/sign-in-again-screen';
+export { BriefingScreen } from '../features/briefing/briefing-screen';
+export { ChecklistPickerScreen } from '../features/checklists/checklist-picker-screen';
+export { PastRunsScreen } from '../features/checklists/past-runs-screen';
+export { LinkedRunScreen, RunScreen } from '../features/checklists/run-screen';
+export { CompanyItemScreen } from '../features/company-checklists/company-item-screen';
+export { CompanyItemsScreen } from '../features/company-checklists/company-items-screen';
+export { CompanyRunScreen } from '../features/company-checklists/company-run-screen';
+export { CompanyRunsScreen } from '../features/company-checklists/company-runs-screen';
+export { CompanyAircraftScreen } from '../features/company-fleet/company-aircraft-screen';
+export { CompanyDroneScreen } from '../features/company-fleet/company-drone-screen';
+export { CompanyFleetScreen } from '../features/company-fleet/company-fleet-screen';
+export {
+  CompanyDefectScreen,
+  CompanyServiceEntryScreen,
+  CompanyTaskScreen,
+} from '../features/company-fleet/maintenance-screens';
+export { CompanyScreen } from '../features/company/company-screen';
+export { AcceptInviteScreen } from '../features/company/invite/accept-invite-screen';
+export { CreateCompanyScreen } from '../features/company/joining/create-company-screen';
+export { JoinCompanyScreen } from '../features/company/joining/join-company-screen';
+export { CompanyEntryScreen } from '../features/company/log/company-entry-screen';
+export { CompanyLogScreen } from '../features/company/log/company-log-screen';
+export { CurrencyMinimumScreen } from '../features/company/owner/currency-minimum-screen';
+export { MemberScreen } from '../features/company/owner/member-screen';
+export { InsurerReportScreen } from '../features/company/report/insurer-report-screen';
+export { CustomItemScreen } from '../features/custom-items/custom-item-screen';
+export { CustomItemsScreen } from '../features/custom-items/custom-items-screen';
+export { AircraftScreen } from '../features/fleet/aircraft-screen';
+export { BatteriesScreen } from '../features/fleet/batteries/batteries-screen';
+export { BatteryScreen } from '../features/fleet/batteries/battery-screen';
+export { DroneScreen } from '../features/fleet/drone-screen';
+export { FleetScreen } from '../features/fleet/fleet-screen';
+export { FlightTimerScreen } from '../features/flight-timer/flight-timer-screen';
+export { EditIncidentScreen } from '../features/incidents/edit-incident-screen';
+export { IncidentScreen } from '../features/incidents/incident-screen';
+export { IncidentsScreen } from '../features/incidents/incidents-screen';
+export { JobFormScreen } from '../features/jobs/form/job-form-screen';
+export { JobScreen } from '../features/jobs/job-screen';
+export { JobsScreen } from '../features/jobs/jobs-screen';
+export { LogEntryScreen } from '../features/log-entry/log-entry-screen';
+export { ImportScreen } from '../features/logbook-import/import-screen';
+export { LogbookScreen } from '../features/logbook/logbook-screen';
+export { DefectScreen } from '../features/maintenance/defect-screen';
+export { ServiceEntryScreen } from '../features/maintenance/service-entry-screen';
+export { TaskScreen } from '../features/maintenance/task-screen';
+export { MoreScreen } from '../features/more/more-screen';
+export { NotamsScreen } from '../features/notams/notams-screen';
+export { EditProfileScreen } from '../features/profile/edit-profile-screen';
+export { ProfileSetupScreen } from '../features/profile/profile-setup-screen';
+export { RecentlyDeletedScreen } from '../features/recently-deleted/recently-deleted-screen';
+export { DataCreditsScreen } from '../features/settings/data-credits-screen';
+export { DeleteAccountScreen } from '../features/settings/delete-account-screen';
+export { SettingsScreen } from '../features/settings/settings-screen';
+export { SupportScreen } from '../features/settings/support-screen';
+export { StationSearchScreen } from '../features/weather/station-search-screen';
