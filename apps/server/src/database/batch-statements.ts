@@ -32,11 +32,11 @@ function buildInsertStatement(table: PgTable, columns: [string, PgColumn][], row
 }
 
 /** Sends each statement at once, so that PostgreSQL executes it while the next one is built. */
-async function insertRows(
+export async function insertRows(
   transaction: QueryExecutor,
   table: PgTable,
   rows: Row[],
-  conflictClause: SQL,
+  conflictClause: SQL = sql.empty(),
 ): Promise<void> {
   const columns = listWrittenColumns(table, rows);
   await Promise.all(

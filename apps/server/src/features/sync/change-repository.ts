@@ -7,7 +7,7 @@ import type { SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
 import { and, eq, getTableColumns, getTableName, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { groupBy, mapValues, pick } from 'remeda';
-import { upsertRows } from '../../database/batch-statements';
+import { insertRows, upsertRows } from '../../database/batch-statements';
 import type { QueryExecutor } from '../../database/database';
 import { buildJsonObject, formatIsoTimestamp } from '../../database/json-object';
 import { tombstones } from '../../database/schema/sync';
@@ -108,13 +108,18 @@ export async function deleteReplacedRows(
   }
 }
 
-/** Stores `changes` with consecutive versions from `firstVersion`. */
+/**
+ * Stores `changes` with consecutive versions from `firstVersion`. `areAllNew` states that none of
+ * their IDs is stored, which saves PostgreSQL the conflict check of each row.
+ */
 export async function writeChanges(
   executor: QueryExecutor,
   userId: string,
   changes: Sized<SyncChange>[],
   firstVersion: number,
+  { areAllNew = false } = {},
 ): Promise<void> {
+  const writeRows = areAllNew ? insertRows : upsertRows;
   let version = firstVersion;
   for (const group of groupByTable(changes)) {
     const rows = group.map((change) => ({
@@ -128,6 +133,6 @@ export async function writeChanges(
       inheritedFields: change.inheritedFields,
       ...change.fields,
     }));
-    await upsertRows(executor, getChangeTable(group[0]), rows);
+    await writeRows(executor, getChangeTable(group[0]), rows);
   }
 }

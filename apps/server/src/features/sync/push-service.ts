@@ -79,7 +79,9 @@ async function storeChanges(
   const currentVersion = previousVersion + appliedChanges.length;
   await writeEarlierVersions(transaction, userId, earlierVersions, head.version + 1);
   await writeChanges(transaction, userId, amendedChanges, firstAmendedVersion);
-  await writeChanges(transaction, userId, appliedChanges, previousVersion + 1);
+  await writeChanges(transaction, userId, appliedChanges, previousVersion + 1, {
+    areAllNew: storedRecords.size === 0,
+  });
   await deleteReplacedRows(transaction, userId, resolutions);
 
   const writtenRows = [...earlierVersions, ...amendedChanges, ...appliedChanges];
