@@ -22,9 +22,16 @@ const GROUNDED_DRONE = {
   priorFlightCount: 41,
 };
 
+export const REPAIRED_DEFECT = {
+  ageDays: 25,
+  description: 'Chipped front left propeller',
+  checklistItemKey: 'propellers',
+};
+
 /** Gives `aircraft` two tasks and a repaired defect, and adds a drone that is grounded. */
 export function createSampleMaintenance(
   aircraft: AircraftReference,
+  noGoRunId: string,
   currentTime: Date,
 ): SampleRecord[] {
   function getPastTimes(dayCount: number): { date: string; createdAt: string } {
@@ -67,9 +74,10 @@ export function createSampleMaintenance(
       {
         ...defect,
         ...aircraft,
-        ...getPastTimes(25),
-        description: 'Chipped front left propeller',
-        checklistItemKey: 'propellers',
+        ...getPastTimes(REPAIRED_DEFECT.ageDays),
+        description: REPAIRED_DEFECT.description,
+        checklistItemKey: REPAIRED_DEFECT.checklistItemKey,
+        checklistRunId: noGoRunId,
       },
     ],
     [
@@ -77,7 +85,7 @@ export function createSampleMaintenance(
       randomUUID(),
       {
         ...aircraft,
-        ...getPastTimes(24),
+        ...getPastTimes(REPAIRED_DEFECT.ageDays - 1),
         work: 'Replaced both front propellers',
         parts: '2 propellers',
         performedBy: SAMPLE_ACCOUNT_NAME,

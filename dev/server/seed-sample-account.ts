@@ -1,14 +1,14 @@
-import { jobSnapshotSchema } from '@drone-pilot/domain/jobs/job';
 import { randomUUID } from 'node:crypto';
 import { getBuiltInTemplate } from '@drone-pilot/domain/checklists/built-in-templates';
 import { createCustomItemForm } from '@drone-pilot/domain/checklists/custom-item';
-import { completeRun } from '@drone-pilot/domain/checklists/run-transitions';
+import { completeRun, updateAnswer } from '@drone-pilot/domain/checklists/run-transitions';
 import { getAircraftReference } from '@drone-pilot/domain/fleet/aircraft-reference';
 import { droneFieldsSchema, type Drone } from '@drone-pilot/domain/fleet/drone';
+import { jobSnapshotSchema } from '@drone-pilot/domain/jobs/job';
 import { PROFILE_ID, profileFieldsSchema } from '@drone-pilot/domain/profile/profile';
 import type { RecordFields, RecordType } from '@drone-pilot/domain/sync/record-types';
 import { SYNC_PROTOCOL_VERSION, type SyncChange } from '@drone-pilot/domain/sync/sync-protocol';
-import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
+import { DAY_MS, getLocalDate, SECOND_MS } from '@drone-pilot/domain/values/time';
 import { signInWithGoogle } from '@drone-pilot/server/features/auth/sign-in-service';
 import { pushChanges } from '@drone-pilot/server/features/sync/push-service';
 import type { ServerDependencies } from '@drone-pilot/server/server-dependencies';
@@ -19,7 +19,7 @@ import {
   createSampleUses,
 } from './sample-batteries-and-incident';
 import { createSampleJob, createSiteJob } from './sample-job';
-import { createSampleMaintenance } from './sample-maintenance';
+import { createSampleMaintenance, REPAIRED_DEFECT } from './sample-maintenance';
 import { createSampleRun, getSampleNoon, type SampleSite } from './sample-run';
 
 const CERTIFICATE_NUMBER = '0000000';
@@ -66,7 +66,14 @@ const NIGHT_FLIGHT_INDEX = 5;
 const REGISTRATION_REMAINING_DAYS = 600;
 const TRAINING_AGE_MS = 300 * DAY_MS;
 
-function createSampleChanges(currentTime: Date): SyncChange[] {
+/** Returns a change to `fields` that replaces `change`. Null `fields` delete the record. */
+function createEdit(change: SyncChange, fields: RecordFields | null): SyncChange {
+  const updatedAt = new Date(Date.parse(change.updatedAt) + SECOND_MS).toISOString();
+  return { ...change, changeId: randomUUID(), updatedAt, fields };
+}
+
+/** Returns the changes of each push in order, since one push cannot change a record twice. */
+function createSampleBatches(currentTime: Date): SyncChange[][] {
   function createChange(recordType: RecordType, id: string, fields: RecordFields): SyncChange {
     return { recordType, id, updatedAt: currentTime.toISOString(), changeId: randomUUID(), fields };
   }
@@ -100,6 +107,18 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
     return runId;
   }
 
+  /** Adds the No-go run that found `REPAIRED_DEFECT`, and returns its ID. */
+  function addNoGoRun(drone: Drone, site: SampleSite): string {
+    const { ageDays, checklistItemKey, description } = REPAIRED_DEFECT;
+    const time = getSampleNoon(currentTime, -ageDays);
+    const template = getBuiltInTemplate(drone.type);
+    const run = createSampleRun(site, { template, profile, drone, currentTime: time });
+    const failedRun = updateAnswer(run, checklistItemKey, { result: 'fail', note: description });
+    const change = createChange('run', randomUUID(), completeRun(failedRun, time));
+    changes.push(change);
+    return change.id;
+  }
+
   for (const { drone, sites, intervalDays, startingCycleCounts } of SAMPLE_FLEET) {
     const droneId = randomUUID();
     const droneFields = droneFieldsSchema.parse({
@@ -118,8 +137,11 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
         createChange('job', randomUUID(), createSiteJob(sites[1], droneId, null)),
       );
       const aircraft = getAircraftReference({ ...drone, id: droneId });
+      const noGoRunId = addNoGoRun({ ...droneChange, ...droneFields }, sites[0]);
       changes.push(
-        ...createSampleMaintenance(aircraft, currentTime).map((record) => createChange(...record)),
+        ...createSampleMaintenance(aircraft, noGoRunId, currentTime).map((record) =>
+          createChange(...record),
+        ),
       );
     }
 
@@ -161,9 +183,15 @@ function createSampleChanges(currentTime: Date): SyncChange[] {
     }
   }
   const lastFlight = changes.find(({ recordType }) => recordType === 'log');
-  if (lastFlight)
-    changes.push(createChange('incident', randomUUID(), createSampleIncident(lastFlight)));
-  return changes;
+  if (!lastFlight) throw new Error('the sample changes have no log entry');
+  const duplicateFlight = { ...lastFlight, id: randomUUID(), changeId: randomUUID() };
+  const incident = createChange('incident', randomUUID(), createSampleIncident(lastFlight));
+  // The edit leaves an earlier version, and the deletion a row in Recently deleted.
+  const edits = [
+    createEdit(lastFlight, { ...lastFlight.fields, notes: 'Gusty on the last pass.' }),
+    createEdit(duplicateFlight, null),
+  ];
+  return [[...changes, incident, duplicateFlight], edits];
 }
 
 /** Fills the sample account unless it already has a profile. */
@@ -173,11 +201,12 @@ export async function seedSampleAccount(dependencies: ServerDependencies): Promi
     createFakeIdToken(SAMPLE_ACCOUNT_NAME),
   );
   if (profileChange) return;
-  const changes = createSampleChanges(dependencies.clock.getCurrentTime());
-  await pushChanges(dependencies, {
-    protocolVersion: SYNC_PROTOCOL_VERSION,
-    userId,
-    epoch: null,
-    changes,
-  });
+  for (const changes of createSampleBatches(dependencies.clock.getCurrentTime())) {
+    await pushChanges(dependencies, {
+      protocolVersion: SYNC_PROTOCOL_VERSION,
+      userId,
+      epoch: null,
+      changes,
+    });
+  }
 }
