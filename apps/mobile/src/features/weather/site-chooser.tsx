@@ -103,26 +103,38 @@ function LocationAccessButton({ location }: { location: DeviceLocation }): React
   );
 }
 
+interface SiteChooserProps {
+  /** The parent is a Section, so the chooser has no sheet or title of its own. */
+  isInSection?: boolean;
+}
+
 /** Without a current, precise position, says what stands in for it and offers the alternatives. */
-export function SiteChooser(): ReactNode {
+export function SiteChooser({ isInSection = false }: SiteChooserProps): ReactNode {
   const { manualSite, isLoading, deviceLocation } = useCurrentSite();
   const { status, fix } = deviceLocation;
   const currentTime = useCurrentTime();
   const colors = useColors();
 
+  function renderSheet(rows: ReactNode, title?: string): ReactNode {
+    return isInSection ? rows : <Section title={title}>{rows}</Section>;
+  }
+
   if (status === 'located') return null;
   if (status === 'lastKnown') {
     const age = formatAge(fix.receivedAt, currentTime);
-    return <Notice tone="neutral" message={`Weak GPS signal. Using your position from ${age}.`} />;
+    const notice = (
+      <Notice tone="neutral" message={`Weak GPS signal. Using your position from ${age}.`} />
+    );
+    return isInSection ? <SectionBlock>{notice}</SectionBlock> : notice;
   }
   if (status === 'locating' || isLoading) {
-    return (
-      <Section isPadded>
+    return renderSheet(
+      <SectionBlock>
         <View style={layoutStyles.row}>
           <ActivityIndicator aria-hidden color={colors.accent} />
           <Text color="textMuted">Locating…</Text>
         </View>
-      </Section>
+      </SectionBlock>,
     );
   }
 
@@ -133,12 +145,10 @@ export function SiteChooser(): ReactNode {
       <StationSearchField />
     </SectionBlock>
   );
-  if (!manualSite) return <Section title="Where are you flying?">{choices}</Section>;
-  return (
-    <Section>
-      <ManualSiteRow key={manualSite.name} site={manualSite} isFallback={status === 'unavailable'}>
-        {choices}
-      </ManualSiteRow>
-    </Section>
+  if (!manualSite) return renderSheet(choices, 'Where are you flying?');
+  return renderSheet(
+    <ManualSiteRow key={manualSite.name} site={manualSite} isFallback={status === 'unavailable'}>
+      {choices}
+    </ManualSiteRow>,
   );
 }

@@ -4,6 +4,7 @@ import { useContext, useLayoutEffect, type PropsWithChildren, type ReactNode } f
 import { View } from 'react-native';
 import { KeyboardStickyView } from '../keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PinnedTextScope } from '../text';
 import { createThemedStyles, layoutStyles, SPACING } from '../theme';
 
 export interface ScreenFrameProps extends PropsWithChildren {
@@ -51,7 +52,7 @@ export function ScreenFrame({
               onLayout={(event) => onFooterHeightChange?.(event.nativeEvent.layout.height)}
               style={[layoutStyles.column, styles.footerContent]}
             >
-              {footer}
+              <PinnedTextScope>{footer}</PinnedTextScope>
             </View>
           </View>
         </KeyboardStickyView>

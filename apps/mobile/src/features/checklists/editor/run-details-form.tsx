@@ -70,7 +70,7 @@ export function RunDetailsForm({ title }: { title: string }): ReactNode {
   return (
     <Screen title={title} footer={<Button label="Continue checklist" onPress={showSteps} />}>
       <Section title="Site">
-        <SiteChooser />
+        <SiteChooser isInSection />
         <SectionBlock>
           <TextField
             label="Site name"
@@ -87,7 +87,7 @@ export function RunDetailsForm({ title }: { title: string }): ReactNode {
         reference={texts.authorizationReference}
         onReferenceChange={(authorizationReference) => updateTexts({ authorizationReference })}
       />
-      <Section title="Aircraft">
+      <Section title="Drone">
         {drone && (
           <ListRow
             title={drone.nickname}

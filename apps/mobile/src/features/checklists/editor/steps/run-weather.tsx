@@ -40,7 +40,7 @@ export function RunWeather(): ReactNode {
   const weather = useWeather(position);
   return (
     <>
-      <SiteChooser />
+      <SiteChooser isInSection />
       <SectionBlock>
         <AttachmentNotice isStale={weather.isStale} />
         {weather.report?.source === 'sample' && <SampleDataNotice />}
