@@ -2,9 +2,9 @@ import {
   buildBriefingInput,
   buildWeather,
 } from '@drone-pilot/test/support/builders/briefing-builders';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { computeBriefing } from './compute-briefing';
-import { applyDataGap } from './data-gap';
+import { applyDataGap, mergeMissingDataFindings } from './data-gap';
 
 const GAP = { title: 'NOTAMs', detail: 'Stale.' };
 
@@ -33,4 +33,26 @@ it.each([
     { level },
     { level: 'unknown' },
   ]);
+});
+
+describe('mergeMissingDataFindings', () => {
+  const MISSING = { level: 'unknown', title: 'Stadiums', detail: 'Missing.', dataTimestamp: null };
+
+  it('joins the titles of findings that lack data for the same reason', () => {
+    const findings = mergeMissingDataFindings([MISSING, { ...MISSING, title: 'TFRs' }]);
+    expect(findings).toMatchObject([{ title: 'Stadiums, TFRs' }]);
+  });
+
+  it('keeps the link of a merged finding', () => {
+    const findings = mergeMissingDataFindings([MISSING, { ...MISSING, link: 'tfrList' }]);
+    expect(findings).toMatchObject([{ link: 'tfrList' }]);
+  });
+
+  it.each([
+    ['another reason', { detail: 'No weather report.' }],
+    ['another level', { level: 'caution' }],
+    ['old data', { dataTimestamp: '2027-01-05T18:00:00.000Z' }],
+  ])('keeps a finding with %s separate', (_case, fields) => {
+    expect(mergeMissingDataFindings([MISSING, { ...MISSING, ...fields }])).toHaveLength(2);
+  });
 });

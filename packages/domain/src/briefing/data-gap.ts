@@ -15,3 +15,25 @@ export function applyDataGap(findings: Finding[], gap: DataGap | null): Finding[
   const detail = lastKnownText ? `${gap.detail} Last known: ${lastKnownText}` : gap.detail;
   return [...notableFindings, { ...gap, level: 'unknown', detail }];
 }
+
+function isMissingData({ level, dataTimestamp }: Finding): boolean {
+  return level === 'unknown' && dataTimestamp === null;
+}
+
+/** For display: consecutive findings that lack data for the same reason become one, with all titles. */
+export function mergeMissingDataFindings(findings: Finding[]): Finding[] {
+  const mergedFindings: Finding[] = [];
+  for (const finding of findings) {
+    const previous = mergedFindings.at(-1);
+    if (previous?.detail === finding.detail && isMissingData(previous) && isMissingData(finding)) {
+      mergedFindings[mergedFindings.length - 1] = {
+        ...previous,
+        title: `${previous.title}, ${finding.title}`,
+        link: previous.link ?? finding.link,
+      };
+    } else {
+      mergedFindings.push(finding);
+    }
+  }
+  return mergedFindings;
+}

@@ -3,6 +3,7 @@ import {
   type Briefing,
   type Finding,
 } from '@drone-pilot/domain/briefing/briefing';
+import { mergeMissingDataFindings } from '@drone-pilot/domain/briefing/data-gap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RowContent } from '../../ui/layout/row-content';
@@ -28,8 +29,9 @@ export function FindingRows({
   hasCitations = true,
 }: FindingRowsProps): ReactNode {
   const styles = useStyles();
-  const links = hasLinks ? findings.map(getFindingLink) : [];
-  return findings.map((finding, index) => {
+  const rows = hasCitations ? findings : mergeMissingDataFindings(findings);
+  const links = hasLinks ? rows.map(getFindingLink) : [];
+  return rows.map((finding, index) => {
     // Consecutive findings with the same link show it once, after the last of them.
     const link = links[index]?.label !== links[index + 1]?.label && links[index];
     return (
