@@ -35,7 +35,7 @@ export function AircraftDetailsSection({
   windUnit,
 }: AircraftDetailsSectionProps): ReactNode {
   return (
-    <Section title="Aircraft">
+    <Section title="Drone">
       {listAircraftDetails(report, windUnit).map((detail) => (
         <DetailRow key={detail.label} {...detail} />
       ))}

@@ -26,7 +26,7 @@ export function DroneFormFields({ form, windUnit, isNewDrone }: DroneFormFieldsP
   const { values } = form;
   return (
     <>
-      <Section title="Aircraft" isPadded>
+      <Section title="Drone" isPadded>
         <TextField
           label="Nickname"
           autoCapitalize="words"

@@ -14,7 +14,7 @@ export function TrainingConsentSection(props: FieldBinding<boolean>): ReactNode 
     <Section isPadded>
       <SwitchField
         label="Share my training date"
-        hint="The owner sees when your Part 107 training lapses, and it appears in the report for the company's insurer. You can change this at any time."
+        hint="The owner's member list and the insurer's report then show when your Part 107 training lapses. You can change this at any time."
         {...props}
       />
     </Section>

@@ -47,7 +47,7 @@ export function AircraftSection({ form }: LogSectionProps): ReactNode {
   }
 
   return (
-    <Section title="Aircraft" isPadded>
+    <Section title="Drone" isPadded>
       {drones.length > 0 && (
         <ChoiceField
           label="Fleet drone"

@@ -53,7 +53,7 @@ export function DeleteAccountScreen(): ReactNode {
           This permanently deletes the flights, {jobNoun}s, checklist records, drones, batteries,
           maintenance records, incidents, profile and company membership of{' '}
           <Text variant="strong">{account.email}</Text>. Your other devices erase their copy when
-          they next connect. A company's aircraft keep their hours, with nothing about you.
+          they next connect. A company's drones keep their hours, with nothing about you.
         </Text>
         <IdentifierField
           label="Type DELETE to confirm"

@@ -123,7 +123,7 @@ export function RunSummaryBar(): ReactNode {
   );
   return (
     <Touchable
-      accessibilityHint="Opens the site and aircraft details"
+      accessibilityHint="Opens the site and drone details"
       onPress={() => setMode('editingDetails')}
       style={styles.bar}
     >

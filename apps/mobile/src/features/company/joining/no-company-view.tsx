@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { FieldRow } from '../../../forms/field-frame';
+import { View } from 'react-native';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Section } from '../../../ui/layout/section';
 import { Text } from '../../../ui/text';
+import { layoutStyles } from '../../../ui/theme';
 import { CompanyActionButton, OnlineButton } from '../company-action-button';
 import { CompanyFrame } from '../company-frame';
 import { PrivacySection } from '../privacy-section';
@@ -43,15 +44,21 @@ export function NoCompanyView({
   return (
     <CompanyFrame
       footer={
-        <FieldRow>
+        <View style={layoutStyles.wrappingRow}>
           <OnlineButton
             label="Create"
             variant="secondary"
             icon={Plus}
             onPress={() => router.push('/create-company')}
+            style={layoutStyles.fill}
           />
-          <OnlineButton label="Join" icon={Search} onPress={() => router.push('/join-company')} />
-        </FieldRow>
+          <OnlineButton
+            label="Join"
+            icon={Search}
+            onPress={() => router.push('/join-company')}
+            style={layoutStyles.fill}
+          />
+        </View>
       }
     >
       {requestedCompanies.length > 0 && (

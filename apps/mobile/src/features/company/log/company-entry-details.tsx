@@ -89,7 +89,7 @@ export function CompanyEntryDetails({
         <DetailRow label="Remote PIC" value={formatDuration(entry.remotePicMinutes)} />
         <DetailRow label="Flights" value={String(entry.flightCount)} />
       </Section>
-      <Section title="Aircraft">
+      <Section title="Drone">
         <DetailRow label="Model" value={entry.droneModel} />
         <DetailRow label="Type" value={DRONE_TYPE_LABELS[entry.droneType]} />
         <DetailRow label="Registration" value={entry.registration} />

@@ -20,7 +20,7 @@ const COLUMNS: TableColumn<CompanyLogRow>[] = [
     getText: ({ entry }) => joinDetails([entry.locationName, entry.jobReference]),
   },
   {
-    header: 'Aircraft',
+    header: 'Drone',
     flex: 3.5,
     getText: ({ entry }) => entry.droneModel || DRONE_TYPE_LABELS[entry.droneType],
   },

@@ -105,9 +105,9 @@ export function listAttentionItems(overview: CompanyOverview): AttentionItem[] {
 export function describeUnknownExpiries({ currency, aircraft }: CompanyOverview): string | null {
   const pilotCount = currency.pilots.filter((pilot) => !pilot.trainingExpiryDate).length;
   const aircraftCount = aircraft.filter((drone) => !drone.registrationExpiryDate).length;
-  const subjects = [
-    pilotCount > 0 && `the training of ${formatCount(pilotCount, 'pilot')}`,
-    aircraftCount > 0 && `the registration of ${formatCount(aircraftCount, 'drone')}`,
+  const sentences = [
+    pilotCount > 0 && `No training date for ${formatCount(pilotCount, 'pilot')}.`,
+    aircraftCount > 0 && `No registration date for ${formatCount(aircraftCount, 'drone')}.`,
   ].filter(Boolean);
-  return subjects.length > 0 ? `No date for ${subjects.join(' or ')}.` : null;
+  return sentences.length > 0 ? sentences.join(' ') : null;
 }

@@ -43,13 +43,13 @@ function ReportSummary({ report }: { report: InsurerReport }): ReactNode {
         <DetailRow label="Period" value={describeReportPeriod(report)} />
         <DetailRow label="Flying" value={describeUsage(total)} />
         <DetailRow label="Pilots" value={String(pilotRows.length)} />
-        <DetailRow label="Aircraft" value={String(aircraftRows.length)} />
+        <DetailRow label="Drones" value={String(aircraftRows.length)} />
         {total.flightCount > 0 && (
           <DetailRow label="Checklists" value={`${formatChecklistShare(total)} of flights`} />
         )}
       </Section>
       <Text variant="caption" color="textMuted">
-        The PDF lists hours and flights by pilot, aircraft and operation type, each member&apos;s
+        The PDF lists hours and flights by pilot, drone and operation type, each member&apos;s
         currency, and the fleet&apos;s maintenance.
       </Text>
     </>
