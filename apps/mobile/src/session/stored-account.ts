@@ -1,16 +1,14 @@
-import { signInResponseSchema } from '@drone-pilot/domain/auth/sign-in-protocol';
+import { accountIdentitySchema } from '@drone-pilot/domain/auth/account-identity';
 import { z } from 'zod';
 import type { DeviceStorage } from '../app-services';
 
 const STORAGE_KEY = 'account';
 
-const storedAccountSchema = signInResponseSchema
-  .omit({ profileChange: true, deletedUserIds: true })
-  .extend({
-    databaseName: z.string(),
-    /** The account has a profile on the server, or may have one, that its first download brings. */
-    expectsProfile: z.boolean().default(false),
-  });
+const storedAccountSchema = accountIdentitySchema.extend({
+  databaseName: z.string(),
+  /** The account has a profile on the server, or may have one, that its first download brings. */
+  expectsProfile: z.boolean().default(false),
+});
 
 /** The signed-in account. It is all that a cold start needs to open the pilot's data offline. */
 export type StoredAccount = z.infer<typeof storedAccountSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../values/id';
 import { syncChangeSchema } from '../sync/sync-protocol';
+import { accountIdentitySchema } from './account-identity';
 
 /** The code of the 409 response to an `idToken` that is not of `expectedGoogleUid`. */
 export const DIFFERENT_ACCOUNT_CODE = 'different_account';
@@ -14,14 +15,7 @@ export const signInRequestSchema = z.object({
 });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
-export const signInResponseSchema = z.object({
-  userId: idSchema,
-  googleUid: z.string(),
-  email: z.string(),
-  /** The name of the Google account, offered as the display name in Profile setup. */
-  googleName: z.string(),
-  /** Null for a browser, which receives the token as an httpOnly cookie. */
-  sessionToken: z.string().nullable(),
+export const signInResponseSchema = accountIdentitySchema.extend({
   /** Null for a new user. It lets a returning user skip Profile setup before the first pull. */
   profileChange: syncChangeSchema.nullable(),
   /** The `localUserIds` of deleted accounts. An ID that the server merely lacks is not included. */
