@@ -10,13 +10,16 @@ import { CompanySessionEffects } from '../features/company/company-session-effec
 import { JobReportRefresh } from '../features/jobs/job-report-refresh';
 import { ProfileContext } from '../features/profile/profile-context';
 import { SitePickerProvider } from '../features/search/site-picker-provider';
+import { LaunchSync } from '../session/launch-sync';
 import { useRecord } from '../session/local-queries';
 import { useSessionState } from '../session/session-provider';
 import { UserSessionContext } from '../session/user-session';
 import { IconButton } from '../ui/controls/button';
+import { DeferredContent } from '../ui/deferred-content';
 import { QueryContent } from '../ui/status/query-content';
 import { HEADER_OPTIONS } from './navigation-theme';
 import { DeferredScreenPreloader, getDeferredScreen } from './screen-loader';
+import { SiteStatusGate } from './site-status-gate';
 
 const ProfileSetupScreen = getDeferredScreen('ProfileSetupScreen');
 
@@ -44,21 +47,29 @@ function ProfileGate({ children }: PropsWithChildren): ReactNode {
   return (
     <>
       <Stack.Screen options={{ ...HEADER_OPTIONS, headerShown: profileQuery.data === null }} />
-      <QueryContent query={profileQuery}>
-        {(profile) =>
-          profile ? (
-            <ProfileContext value={profile}>
-              <AirspaceProvider>
-                <SitePickerProvider>{children}</SitePickerProvider>
-                <CompanySessionEffects />
-                <JobReportRefresh />
-              </AirspaceProvider>
-            </ProfileContext>
-          ) : (
-            <ProfileSetupScreen />
-          )
-        }
-      </QueryContent>
+      <SiteStatusGate>
+        <QueryContent query={profileQuery}>
+          {(profile) =>
+            profile ? (
+              <ProfileContext value={profile}>
+                <AirspaceProvider>
+                  <SitePickerProvider>{children}</SitePickerProvider>
+                  <DeferredContent>
+                    <CompanySessionEffects />
+                    <JobReportRefresh />
+                  </DeferredContent>
+                </AirspaceProvider>
+              </ProfileContext>
+            ) : (
+              <ProfileSetupScreen />
+            )
+          }
+        </QueryContent>
+        <DeferredContent>
+          <LaunchSync />
+          <DeferredScreenPreloader />
+        </DeferredContent>
+      </SiteStatusGate>
     </>
   );
 }
@@ -88,7 +99,6 @@ export function SignedInLayout(): ReactNode {
     <UserSessionContext key={session.account.userId} value={session}>
       <QueryClientProvider client={session.queryClient}>
         <SignedInNavigator />
-        <DeferredScreenPreloader />
       </QueryClientProvider>
     </UserSessionContext>
   );

@@ -8,8 +8,8 @@ let stopTriggers;
 beforeEach(() => {
   vi.useFakeTimers();
   focusManager.setFocused(true);
-  stopTriggers = startSyncTriggers({ requestSync });
   requestSync.mockClear();
+  stopTriggers = startSyncTriggers({ requestSync });
 });
 afterEach(() => {
   stopTriggers();

@@ -5,8 +5,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 const POLL_INTERVAL_MS = MINUTE_MS;
 
 /**
- * Requests a sync now, on reconnection, on return to the foreground, and every POLL_INTERVAL_MS in
- * the foreground. Returns the stop function.
+ * Requests a sync on reconnection, on return to the foreground, and every POLL_INTERVAL_MS in the
+ * foreground. Returns the stop function.
  */
 export function startSyncTriggers({ requestSync }: Pick<SyncScheduler, 'requestSync'>): () => void {
   function requestSyncIf(isAvailable: boolean): void {
@@ -15,7 +15,6 @@ export function startSyncTriggers({ requestSync }: Pick<SyncScheduler, 'requestS
   const unsubscribeFromNetwork = onlineManager.subscribe(requestSyncIf);
   const unsubscribeFromFocus = focusManager.subscribe(requestSyncIf);
   const timer = setInterval(() => requestSyncIf(focusManager.isFocused()), POLL_INTERVAL_MS);
-  void requestSync();
   return () => {
     unsubscribeFromNetwork();
     unsubscribeFromFocus();

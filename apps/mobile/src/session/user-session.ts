@@ -48,7 +48,7 @@ interface SessionListeners {
   onDatabaseCorrupt: () => void;
 }
 
-/** Opens the account's local data and starts syncing it. It never waits for the network. */
+/** Opens the account's local data and starts its sync triggers. It never waits for the network. */
 export async function openUserSession(
   services: AppServices,
   account: StoredAccount,

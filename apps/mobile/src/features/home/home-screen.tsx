@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../app-services';
 import { useUserSession } from '../../session/user-session';
+import { DeferredContent } from '../../ui/deferred-content';
 import { Screen } from '../../ui/layout/screen';
 import { BriefingCard } from '../briefing/briefing-card';
 import { useBriefingRefresh } from '../briefing/use-briefing-refresh';
@@ -32,14 +33,16 @@ export function HomeScreen(): ReactNode {
       {HomeHeader && <HomeHeader />}
       <SiteChooser />
       {site && <BriefingCard site={site} />}
-      <AttentionSection />
-      <NextJobsSection />
-      <NextStepsSection />
-      <FlightTimerCard />
-      <WeatherCard />
-      <FirstDownloadProgress />
-      <TotalsCard />
-      <RecentFlightsSection />
+      <DeferredContent>
+        <AttentionSection />
+        <NextJobsSection />
+        <NextStepsSection />
+        <FlightTimerCard />
+        <WeatherCard />
+        <FirstDownloadProgress />
+        <TotalsCard />
+        <RecentFlightsSection />
+      </DeferredContent>
     </Screen>
   );
 }
