@@ -4,6 +4,8 @@ import { answerAlertsWith, fillField, pressButton, saveForm } from '../user-acti
 import { callApi, createCompany } from './company-accounts';
 
 let company;
+/** True from the lost response until the next save, so that the device lacks the aircraft. */
+let isDownloadFailing;
 
 async function fillAircraftForm(nickname: string) {
   await fillField('Nickname', nickname);
@@ -18,7 +20,9 @@ async function addAircraftWithLostResponse() {
   const alertSpy = answerAlertsWith('Discard');
   services.fetch = async (url, init) => {
     const response = await sendRequest(url, init);
-    if (init.method === 'PUT' && alertSpy.mock.calls.length === 0) {
+    const isSave = init.method === 'PUT';
+    if (isSave) isDownloadFailing = alertSpy.mock.calls.length === 0;
+    if (isDownloadFailing && (isSave || String(url).endsWith('/fleet'))) {
       throw new TypeError('Network request failed');
     }
     return response;
@@ -36,6 +40,7 @@ async function reopenForm() {
 }
 
 async function reopenFormAfterDownload() {
+  isDownloadFailing = false;
   relaunchApp(company.owner, '/company/fleet');
   await screen.findByRole('button', { name: /^Thermal/ });
   await pressButton('Add drone');
@@ -47,6 +52,7 @@ async function listNicknames() {
 }
 
 beforeEach(async () => {
+  isDownloadFailing = false;
   company = await createCompany();
   await addAircraftWithLostResponse();
 });
