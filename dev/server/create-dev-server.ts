@@ -17,7 +17,7 @@ export interface DevServerOptions extends Partial<
   settings?: Partial<ServerSettings>;
 }
 
-export interface DevServer extends ServerDependencies {
+interface DevServer extends ServerDependencies {
   /** Not yet listening. */
   server: ApiServer;
   startJobs: () => Promise<void>;

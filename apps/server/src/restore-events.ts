@@ -22,7 +22,7 @@ const restoreEventSchema = z.discriminatedUnion('type', [
     wasRemoved: z.stringbool(),
   }),
 ]);
-export type RestoreEvent = z.infer<typeof restoreEventSchema>;
+type RestoreEvent = z.infer<typeof restoreEventSchema>;
 
 const loggedEventSchema = restoreEventSchema.and(z.object({ timestamp: timestampSchema }));
 export type LoggedRestoreEvent = z.infer<typeof loggedEventSchema>;

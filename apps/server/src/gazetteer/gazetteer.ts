@@ -9,7 +9,7 @@ import { buildNameIndex, searchNameIndexes, type NameIndex } from './name-index'
 const MAX_CITY_DISTANCE_NM = 30;
 const ZIP_CODE_PATTERN = /(?:^|\s)(\d{5})(?:-\d{4})?$/;
 
-export interface Gazetteer {
+interface Gazetteer {
   /** Searches the bundled places and `otherIndexes`. Returns the best match first. */
   searchPlaces: (text: string, otherIndexes: NameIndex[]) => Place[];
   findNearestCity: (position: Position) => Place | null;

@@ -8,7 +8,7 @@ const CELLS_PER_DEGREE = 120;
 
 export const GRID_CEILINGS_FT = [0, 50, 100, 150, 200, 250, 300, 350, 400] as const;
 
-export interface GridCellIndex {
+interface GridCellIndex {
   row: number;
   column: number;
 }

@@ -12,7 +12,7 @@ const MAX_QUANTITY = 50;
 type TextFieldName = 'serial' | 'startingCycleCount' | 'usageLimit';
 
 /** `quantity` is the number of batteries that the form adds. */
-export type BatteryFormValues = Omit<BatteryFields, TextFieldName> &
+type BatteryFormValues = Omit<BatteryFields, TextFieldName> &
   Record<TextFieldName | 'quantity', string>;
 
 export const EMPTY_BATTERY_FORM: BatteryFormValues = {

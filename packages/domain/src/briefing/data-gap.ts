@@ -2,7 +2,7 @@ import { partition } from 'remeda';
 import { isEmptyFinding, type Finding } from './briefing';
 
 /** Says that a source is missing, stale or could not be refreshed. */
-export type DataGap = Omit<Finding, 'level'>;
+type DataGap = Omit<Finding, 'level'>;
 
 /**
  * The rule for every source: `gap` always adds an unknown finding beside the `findings` of the saved

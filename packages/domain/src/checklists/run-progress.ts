@@ -2,7 +2,7 @@ import type { AnswerResult, ChecklistRunFields } from './checklist-run';
 import type { ChecklistItem, ChecklistSection } from './checklist-template';
 import { computeRiskScore, getRiskLevel, RISK_ACCEPTANCE_ITEM_KEY } from './risk';
 
-export type CompletionBlocker =
+type CompletionBlocker =
   | { reason: 'unansweredItem'; itemKey: string }
   | { reason: 'missingRiskRating' }
   | { reason: 'missingMitigationNote'; itemKey: string };

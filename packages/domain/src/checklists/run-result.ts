@@ -12,7 +12,7 @@ import type { ChecklistRunFields } from './checklist-run';
 /** Most severe first. 'neutral' is for what is unknown. */
 const CONDITION_TONES = ['danger', 'warning', 'neutral'] as const;
 
-export interface UnresolvedCondition {
+interface UnresolvedCondition {
   tone: (typeof CONDITION_TONES)[number];
   text: string;
 }

@@ -14,7 +14,7 @@ export type SwapCheckResult = 'pass' | 'fail';
 /** The results by item key. An unanswered item is absent. */
 export type SwapCheckAnswers = Partial<Record<string, SwapCheckResult>>;
 
-export type SwapCheckStatus = 'incomplete' | 'passed' | 'failed';
+type SwapCheckStatus = 'incomplete' | 'passed' | 'failed';
 
 const NOTE_PREFIX = 'Battery swap check after flight ';
 

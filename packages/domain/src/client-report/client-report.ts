@@ -37,7 +37,7 @@ const REPORT_CSS = `${RECORD_CSS}${DIAGRAM_CSS}
   .report footer { clear: both; padding-top: 4pt; }
   .appendix { page-break-before: always; }`;
 
-export interface ClientReport {
+interface ClientReport {
   run: ChecklistRun;
   /** The log entries that link to `run`. */
   entries: FlightLogFields[];

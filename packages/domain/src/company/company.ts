@@ -15,7 +15,7 @@ export const PLAN_STATUS_LABELS: Record<PlanStatus, string> = {
 export const MEMBERSHIP_STATUSES = ['pending', 'active', 'removed', 'left'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
 
-export const MIN_COMPANY_NAME_LENGTH = 2;
+const MIN_COMPANY_NAME_LENGTH = 2;
 export const MAX_COMPANY_NAME_LENGTH = 80;
 
 /** A single line, since the name also appears in the subject of an invite. */

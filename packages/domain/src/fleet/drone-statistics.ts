@@ -15,7 +15,7 @@ export function sumUsages(usages: FlightUsage[]): FlightUsage {
   };
 }
 
-export type PriorUsageFields = Pick<DroneFields, 'priorMinutes' | 'priorFlightCount'>;
+type PriorUsageFields = Pick<DroneFields, 'priorMinutes' | 'priorFlightCount'>;
 
 /** Returns the usage since the aircraft was new: `loggedUsage` and what preceded the logbook. */
 export function addPriorUsage(

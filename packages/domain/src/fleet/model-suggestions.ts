@@ -4,7 +4,7 @@ import { createWindLimitValues, type DroneFormValues } from './drone-form';
 
 const KNOTS_PER_METER_PER_SECOND = 3600 / 1852;
 
-export interface ModelSuggestion {
+interface ModelSuggestion {
   name: string;
   type: DroneType;
   weightGrams: number;

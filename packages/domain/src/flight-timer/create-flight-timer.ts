@@ -14,7 +14,7 @@ import { formatInSiteZone, getSiteDate } from '../values/site-time';
 import { getLocalDate } from '../values/time';
 import { isSameFlyingDay, type FlightTimer } from './flight-timer';
 
-export interface TimerSources {
+interface TimerSources {
   profile: ProfileFields;
   /** The day's full run. See `canLinkRun`. */
   run: ChecklistRun | null;

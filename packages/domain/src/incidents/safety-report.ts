@@ -7,7 +7,7 @@ const DAMAGE_THRESHOLD_USD = 500;
 
 export const FAA_REPORT_URL = 'https://faadronezone-access.faa.gov';
 
-export type SafetyEvent = Pick<
+type SafetyEvent = Pick<
   IncidentFields,
   'date' | 'hasSeriousInjury' | 'hasLossOfConsciousness' | 'propertyDamageUsd'
 >;

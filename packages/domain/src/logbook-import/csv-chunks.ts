@@ -9,7 +9,7 @@ export interface CsvDialect {
   newline: '\n' | '\r';
 }
 
-export interface CsvRow {
+interface CsvRow {
   /** Not trimmed. */
   cells: string[];
   hasInvalidQuotes: boolean;

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { getLocalDate } from '../values/time';
 
-export interface DateRangePreset {
+interface DateRangePreset {
   label: string;
   /** Inclusive. */
   startDate: string;

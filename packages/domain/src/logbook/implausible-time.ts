@@ -6,7 +6,7 @@ import { DURATION_FIELD_NAMES, type FlightLogFormValues } from './flight-log-for
 const MAX_PLAUSIBLE_FLIGHT_MINUTES = 2 * 60;
 const MAX_PLAUSIBLE_TOTAL_MINUTES = 10 * 60;
 
-export interface ImplausibleTime {
+interface ImplausibleTime {
   totalMinutes: number;
   /** The times read as minutes and seconds. Null unless the total has a colon. */
   correction: Partial<FlightLogFormValues> | null;

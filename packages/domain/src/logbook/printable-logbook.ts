@@ -26,7 +26,7 @@ const CSS = `
   .totals { display: flex; gap: 24pt; margin: 8pt 0; padding: 6pt 10pt; background: #d9eaee; }
   .totals b { display: block; font-size: 15pt; }`;
 
-export interface PrintableLogbook {
+interface PrintableLogbook {
   profile: ProfileFields;
   /** The entries that match `filter`, in any order. */
   entries: FlightLogFields[];

@@ -4,7 +4,7 @@ import type { Altitude } from '../airspace/altitude';
 const ACTIVATION_PATTERN =
   /\bAIRSPACE ([APRW]-?\d+[A-Z]?(?: HIGH| LOW)?|[A-Z\d' ]{1,40}? MOA) ACT\b(?: FL(\d+)| (\d+)FT( AGL)?)?/;
 
-export interface AreaActivation {
+interface AreaActivation {
   /** The result of `getAreaKey` for the special-use area's name. */
   areaKey: string;
   /** The surface if the notice gives none. */

@@ -8,7 +8,7 @@ import { WIND_UNITS, type WindUnit } from '../values/wind-speed';
 export const PROFILE_ID = '00000000-0000-0000-0000-000000000000';
 
 export const PILOT_CATEGORIES = ['part107', 'recreational'] as const;
-export type PilotCategory = (typeof PILOT_CATEGORIES)[number];
+type PilotCategory = (typeof PILOT_CATEGORIES)[number];
 
 export const PILOT_CATEGORY_LABELS: Record<PilotCategory, string> = {
   part107: 'Part 107',

@@ -22,7 +22,7 @@ const CAMERA_PATTERNS = [
   /#map=[\d.]+\/([-\d.]+)\/([-\d.]+)/,
 ];
 
-export interface LinkedPosition {
+interface LinkedPosition {
   position: Position;
   /** The link has no pin, and `position` is the center of its map. */
   isCamera: boolean;

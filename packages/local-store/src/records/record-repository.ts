@@ -15,7 +15,7 @@ export interface RecordEdit<Type extends RecordType> {
   fields: FieldsByRecordType[Type] | null;
 }
 
-export interface EditTransaction<Type extends RecordType> {
+interface EditTransaction<Type extends RecordType> {
   executor: QueryExecutor;
   /** Validates and stamps `edits`, and stores them as pending. An edit that changes nothing is skipped. */
   writeEdits: (edits: RecordEdit<Type>[]) => Promise<void>;

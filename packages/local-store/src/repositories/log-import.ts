@@ -6,7 +6,7 @@ import { importedLogs, logImports } from '../schema/log-imports';
 import { replaceRows } from '../sqlite/batch-statements';
 import { readReservedIds, separateStoredEntries } from './log-import-duplicates';
 
-export interface LogImportRequest extends BatchOptions {
+interface LogImportRequest extends BatchOptions {
   fileName: string;
   entries: ImportedEntry[];
 }

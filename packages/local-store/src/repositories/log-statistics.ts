@@ -12,7 +12,7 @@ export interface MonthlyTime {
   totalMinutes: number;
 }
 
-export interface MonthlyTimeQuery {
+interface MonthlyTimeQuery {
   filter: LocalLogbookFilter;
   isSimulator: boolean;
   lastMonth: string;

@@ -17,7 +17,7 @@ const MAX_CHUNK_LENGTH = 128 * 1024;
 const MIN_CHARTED_COUNT_RATIO = 0.8;
 const MIN_TFR_COUNT_RATIO = 0.5;
 
-export type DataSetCandidate = Omit<DataSet, 'version' | 'chunkCount'> & CollectedRecords;
+type DataSetCandidate = Omit<DataSet, 'version' | 'chunkCount'> & CollectedRecords;
 
 /** A record that exceeds MAX_CHUNK_LENGTH by itself gets its own chunk. */
 function serializeChunks(records: AirspaceRecord[]): string[] {

@@ -8,7 +8,7 @@ import { users } from '../../database/schema/users';
 export type CompanyRow = typeof companies.$inferSelect;
 
 /** The columns that identify a company. */
-export type CompanyKeyName = 'id' | 'ownerId' | 'checkoutReference' | 'inviteToken';
+type CompanyKeyName = 'id' | 'ownerId' | 'checkoutReference' | 'inviteToken';
 
 const MAX_SEARCH_RESULT_COUNT = 20;
 

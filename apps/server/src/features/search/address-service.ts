@@ -17,7 +17,7 @@ const ADDRESS_WORD_PATTERN = /\b(?![NS][EW]\b|[A-Z]{2}, \d{5}$)\w+/g;
 
 export type AddressDependencies = Pick<ServerDependencies, 'database' | 'geocoder'>;
 
-export interface AddressService {
+interface AddressService {
   /** Rejects with a 429 ApiError beyond a rate limit, and with a 503 one if the provider fails. */
   searchAddresses: (userId: string, address: string) => Promise<Place[]>;
 }

@@ -24,7 +24,7 @@ interface NearestReports<Report> {
   silentStations: Station[];
 }
 
-export interface WeatherService {
+interface WeatherService {
   getWeatherReport: (center: Position) => Promise<WeatherReport>;
 }
 

@@ -13,7 +13,7 @@ const CITY_AND_STATE_PATTERN = /([A-Z .'-]{1,40}), ([A-Z]{2})\b/g;
 const VICINITY_PATTERN = /VICINITY OF ([A-Z .'-]{1,40}?)(?: AND |[.,])/g;
 
 /** The location that the FAA files a notice under, such as "SEDALIA" and "MISSOURI". */
-export interface NoticeLocation {
+interface NoticeLocation {
   txtNameCity: string | null;
   txtNameUSState: string | null;
 }

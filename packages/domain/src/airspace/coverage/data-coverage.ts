@@ -5,7 +5,7 @@ import { compareWithUsBoundary } from './us-boundary';
 const BOUNDARY_UNCERTAINTY_NM = 0.1;
 
 /** `indeterminate` is too close to the bundled boundary to tell which side a position is on. */
-export type DataCoverage = 'inside' | 'indeterminate' | 'outside';
+type DataCoverage = 'inside' | 'indeterminate' | 'outside';
 
 const COVERAGE_WARNINGS: Record<DataCoverage, string | null> = {
   inside: null,

@@ -22,7 +22,7 @@ import {
 
 const TIMELINE_HOUR_COUNT = 7 * 24;
 
-export type TimelineInput = Pick<
+type TimelineInput = Pick<
   BriefingInput,
   'position' | 'currentTime' | 'pilot' | 'drone' | 'siteForecast' | 'airspace'
 >;

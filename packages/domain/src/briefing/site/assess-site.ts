@@ -34,7 +34,7 @@ const SITE_CHECKS = [
   FRIA_CHECK,
 ];
 
-export type SiteAssessment = Pick<Briefing, 'window'> &
+type SiteAssessment = Pick<Briefing, 'window'> &
   Required<Pick<Briefing, 'createdAt' | 'position' | 'siteStatus' | 'findings' | 'altitudeLimit'>>;
 
 /** Where the data does not cover the site, a check without a result means nothing. */

@@ -3,7 +3,7 @@ import { parseTimeCell } from './time-cell';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
 
-export interface LocalDateTime {
+interface LocalDateTime {
   date: string;
   minuteOfDay: number | null;
 }

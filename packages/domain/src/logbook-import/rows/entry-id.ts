@@ -5,7 +5,7 @@ import type { CellsByField } from '../import-fields';
 import { deriveUuid } from './derived-uuid';
 
 /** What the file says about a flight, before any default, fleet drone or time zone is applied. */
-export interface FlightIdentity {
+interface FlightIdentity {
   cells: CellsByField;
   takeoff: Takeoff;
   totalMinutes: number;

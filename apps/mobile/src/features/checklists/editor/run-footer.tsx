@@ -19,14 +19,14 @@ function RunProgress(): ReactNode {
   const failureCount = useRunState(({ run }) => listFailedItems(run).length);
   return (
     <View style={layoutStyles.row}>
-      <Text variant="code" maxFontSizeMultiplier={1.4}>
+      <Text variant="code">
         {answerCount} of {itemCount}
       </Text>
       <View style={layoutStyles.fill}>
         <ProgressBar label="Items answered" fraction={answerCount / itemCount} />
       </View>
       {failureCount > 0 && (
-        <Text variant="label" color="danger" maxFontSizeMultiplier={1.4}>
+        <Text variant="label" color="danger">
           {failureCount} failed
         </Text>
       )}

@@ -6,7 +6,7 @@ import type { QueryExecutor } from '../../../database/database';
 import { companyRecords } from '../../../database/schema/companies';
 
 /** Without `droneId`, it matches the records of every aircraft. */
-export interface RecordScope {
+interface RecordScope {
   companyId: string;
   droneId?: string;
   recordId?: string;

@@ -6,7 +6,7 @@ import { checkouts, companies, memberships } from '../../../database/schema/comp
 import { profiles } from '../../../database/schema/profiles';
 import { users } from '../../../database/schema/users';
 
-export type MembershipRow = typeof memberships.$inferSelect;
+type MembershipRow = typeof memberships.$inferSelect;
 
 export interface MembershipKey {
   companyId: string;
