@@ -1,8 +1,9 @@
+import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
 import { screen } from '@testing-library/react-native';
 import { buildDefect, buildTask } from '../../support/builders/maintenance-builders';
 import { buildDrone, buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
-import { pressControl } from '../user-actions';
+import { openTab, pressControl } from '../user-actions';
 import { createAircraftDevice } from './aircraft-fixtures';
 
 const RECORDS = {
@@ -43,4 +44,18 @@ it('opens a grounded drone from Home', async () => {
   await pressControl('button', /^Work quad · Grounded: Cracked arm/);
 
   expect(await screen.findByRole('button', { name: 'Log service' })).toBeOnTheScreen();
+});
+
+it('shows a task that became overdue while its tab was hidden', async () => {
+  const startDate = getLocalDate(new Date());
+  const maintenanceTask = buildTask({ startDate, intervalHours: null, intervalMonths: 1 });
+  const device = await createAircraftDevice({ maintenanceTask });
+  launchApp(device, '/checklist');
+  await screen.findByText('Work quad');
+  await openTab('More');
+  device.clock.advanceTime(40 * DAY_MS);
+
+  await openTab('Checklist');
+
+  expect(await screen.findByText(/^Overdue: Replace propellers/)).toBeOnTheScreen();
 });

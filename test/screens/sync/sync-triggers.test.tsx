@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 import { buildChange, buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
 import { createSignedInDevice } from '../test-account';
-import { returnToForeground } from '../user-actions';
+import { openTab, returnToForeground } from '../user-actions';
 
 function pushRemoteEntry({ apiClient, userId }, locationName) {
   const changes = [buildChange({ fields: buildLog({ locationName }) })];
@@ -36,4 +36,19 @@ it.each([
   act(() => fireTrigger(device));
 
   expect(await screen.findByText('After launch')).toBeOnTheScreen();
+});
+
+it('shows an entry that was pulled while the logbook was hidden', async () => {
+  const device = await createSignedInDevice();
+  launchApp(device, '/logbook');
+  await screen.findByText(/^No flights yet/);
+  await openTab('Home');
+  await pushRemoteEntry(device, 'Quarry');
+  act(returnToForeground);
+  await screen.findByText('Quarry');
+
+  await openTab('Logbook');
+
+  expect(await screen.findByRole('button', { name: /^Quarry/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/^No flights yet/)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { memo, useEffect, type ComponentType, type ReactNode } from 'react';
 import { preloadMap } from '../features/airspace/map-loader';
 import { QueryContent } from '../ui/status/query-content';
 
@@ -14,7 +14,7 @@ async function loadScreens(): Promise<DeferredScreens> {
 
 /** The returned component shows a loading or error state until the bundle of the screens is loaded. */
 export function getDeferredScreen(name: keyof DeferredScreens): ComponentType {
-  return function DeferredScreen(): ReactNode {
+  return memo(function DeferredScreen(): ReactNode {
     const { data, error, refetch } = useQuery({
       queryKey: ['deferred-screens'],
       queryFn: loadScreens,
@@ -33,7 +33,7 @@ export function getDeferredScreen(name: keyof DeferredScreens): ComponentType {
         {({ [name]: Screen }) => <Screen />}
       </QueryContent>
     );
-  };
+  });
 }
 
 /**

@@ -18,7 +18,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+import { refetchStaleLocalQueries } from './query-client';
 import { useUserSession } from './user-session';
 
 export const PAGE_SIZE = 50;
@@ -40,13 +42,20 @@ export function getLocalQueryOptions(topics: StoreTopic[], key: unknown[]): Loca
 
 /**
  * A hidden screen keeps its data and reads nothing. It catches up when it regains the focus.
- * `subscribed: false` would instead drop the query, and the screen would return empty.
+ * `subscribed: false` would instead drop the query, and the screen would return empty. `enabled` is
+ * a function, because `useIsFocused` would render the screen at each change of the focus.
  */
 export function useLocalQueryOptions(
   topics: StoreTopic[],
   key: unknown[],
-): LocalQueryOptions & { enabled: boolean } {
-  return { ...getLocalQueryOptions(topics, key), enabled: useIsFocused() };
+): LocalQueryOptions & { enabled: () => boolean } {
+  const { queryClient } = useUserSession();
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('focus', () => refetchStaleLocalQueries(queryClient)),
+    [navigation, queryClient],
+  );
+  return { ...getLocalQueryOptions(topics, key), enabled: () => navigation.isFocused() };
 }
 
 /** Reads from the local store. With `keepsPreviousData`, a new `key` shows no loading state. */

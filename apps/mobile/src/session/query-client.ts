@@ -58,6 +58,15 @@ export function createQueryClient(store: LocalStore): QueryClient {
   return queryClient;
 }
 
+/** Refetches the enabled local queries that have no data, or that a write has invalidated. */
+export function refetchStaleLocalQueries(queryClient: QueryClient): void {
+  void queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: (query) => query.meta?.topics !== undefined && query.isStaleByTime(Infinity),
+  });
+}
+
 /**
  * Empties the cache of a closed account. A late render or `setQueryData` recreates a query, whose
  * `gcTime` timer would keep the cache in memory, so those timers are canceled too.

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { getDeferredScreen } from '../../../navigation/screen-loader';
 
-export default memo(getDeferredScreen('MapScreen'));
+export default getDeferredScreen('MapScreen');

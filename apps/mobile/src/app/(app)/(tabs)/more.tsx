@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { getDeferredScreen } from '../../../navigation/screen-loader';
 
-export default memo(getDeferredScreen('MoreScreen'));
+export default getDeferredScreen('MoreScreen');
