@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -12,12 +12,16 @@ interface IconProps {
   size?: number;
 }
 
-/** A decorative icon, hidden from screen readers. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactNode {
+/** A decorative icon, hidden from screen readers. It is in `memo`, since it has about 10 components. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

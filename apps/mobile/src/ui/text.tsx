@@ -1,4 +1,4 @@
-import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, memo, useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, useColors, type ColorName } from './theme';
 
@@ -37,7 +37,12 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
   const maxFontScale = useContext(MaxFontScaleContext);
   // Without `minWidth`, a browser makes the text in a row as wide as its longest word.
@@ -49,4 +54,4 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
       style={[textStyles[variant], baseStyle, style]}
     />
   );
-}
+});

@@ -2,6 +2,7 @@ import type { LocalFlightLog } from '@drone-pilot/local-store/repositories/log-r
 import Tag from 'lucide-react-native/icons/tag';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { isDeepEqual } from 'remeda';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';
@@ -21,7 +22,10 @@ function CompanyTagLine({ companyId }: { companyId: string }): ReactNode {
   );
 }
 
-/** One of the pilot's own entries. It shows its tag and sync status and opens for editing. */
+/**
+ * One of the pilot's own entries. It shows its tag and sync status and opens for editing. The props
+ * are compared by value, because a query returns a new object for each entry whose index changes.
+ */
 export const LocalLogRow = memo(function LocalLogRow({
   entry,
 }: {
@@ -37,4 +41,4 @@ export const LocalLogRow = memo(function LocalLogRow({
       )}
     </LogRow>
   );
-});
+}, isDeepEqual);

@@ -10,20 +10,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useDebouncedText } from '../../forms/use-debounced-text';
-import { useUserSession } from '../../session/user-session';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/status/empty-state';
-import { PagedList } from '../../ui/layout/paged-list';
 import { ScreenFrame } from '../../ui/layout/screen-frame';
 import { openLogEntry } from '../log-entry/log-entry-route';
 import { FirstDownloadGate } from '../sync/first-download-gate';
 import { SyncStatusLine } from '../sync/sync-status-line';
 import { FlightKindTabs } from '../../components/logbook/flight-kind-tabs';
 import { ExportMenu } from './export-menu';
-import { LocalLogRow } from './local-log-row';
+import { LogList } from './log-list';
 import { LogbookControls } from './logbook-controls';
 import { LogbookMenu } from './logbook-menu';
-import { useFilterOptions, useLogbookTotals, useLogPages } from './logbook-queries';
+import { useFilterOptions, useLogbookTotals } from './logbook-queries';
 import { MonthlyHoursChart } from './monthly-hours-chart';
 import { NoMatchingFlights } from '../../components/logbook/no-matching-flights';
 import { TotalsBar } from '../../components/logbook/totals-bar';
@@ -34,15 +32,16 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 type MenuName = 'export' | 'actions';
 
+function FilteredTotals({ filter }: { filter: LocalLogbookFilter }): ReactNode {
+  return <TotalsBar totals={useLogbookTotals(filter).data} />;
+}
+
 export function LogbookScreen(): ReactNode {
-  const { syncScheduler } = useUserSession();
   const [isSimulator, setIsSimulator] = useState(false);
   const [openMenu, setOpenMenu] = useState<MenuName | null>(null);
   const [filter, setFilter] = useState<LocalLogbookFilter>({});
   const searchText = useDebouncedText(filter.searchText?.trim() ?? '', SEARCH_DEBOUNCE_MS);
   const appliedFilter = { ...filter, searchText };
-  const pagesQuery = useLogPages(appliedFilter, isSimulator);
-  const totals = useLogbookTotals(appliedFilter).data;
   const filterOptions = useFilterOptions().data;
   const csvExport = useCsvExport();
   const isFiltered = isFilterActive(appliedFilter);
@@ -118,7 +117,7 @@ export function LogbookScreen(): ReactNode {
           {openMenu === 'actions' && (
             <LogbookMenu filter={appliedFilter} onClose={() => setOpenMenu(null)} />
           )}
-          <TotalsBar totals={totals} />
+          <FilteredTotals filter={appliedFilter} />
           <FlightKindTabs isSimulator={isSimulator} onChange={setIsSimulator} />
         </>
       }
@@ -130,12 +129,11 @@ export function LogbookScreen(): ReactNode {
         />
       }
     >
-      <PagedList
-        query={pagesQuery}
+      <LogList
+        filter={appliedFilter}
+        isSimulator={isSimulator}
         header={header}
-        renderRow={(entry) => <LocalLogRow entry={entry} />}
         emptyState={emptyState}
-        onRefresh={syncScheduler.requestSync}
       />
     </ScreenFrame>
   );

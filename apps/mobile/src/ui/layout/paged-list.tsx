@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { QueryContent } from '../status/query-content';
 import { layoutStyles } from '../theme';
@@ -11,6 +11,7 @@ import { useColumnStyle } from '../wide-layout';
 interface PagedListProps<Row> {
   /** An infinite query whose `select` flattens the pages. */
   query: UseInfiniteQueryResult<Row[]>;
+  /** A new function renders every mounted row again. */
   renderRow: (row: Row) => ReactElement;
   emptyState: ReactNode;
   header?: ReactElement;
@@ -30,12 +31,16 @@ export function PagedList<Row extends { id: string }>({
   const canLoadPage = useIsFocused() && query.hasNextPage;
   // Without cancelRefetch: false, this would discard a refetch of the loaded pages.
   const loadNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<Row>) => renderRow(item),
+    [renderRow],
+  );
   return (
     <View style={[layoutStyles.fill, useColumnStyle()]}>
       <FlashList
         data={query.data}
         keyExtractor={(row) => row.id}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
         onEndReached={canLoadPage ? loadNextPage : undefined}
