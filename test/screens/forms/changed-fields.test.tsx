@@ -152,3 +152,18 @@ describe('a record that was deleted while its form was open', () => {
     expect(await record.readRecord()).toMatchObject(buildDrone({ serial: 'TYPED' }));
   });
 });
+
+it('warns if the draft cannot be stored', async () => {
+  const device = await createSignedInDevice();
+  launchApp(device, '/log-entry');
+  const connection = device.databases.get(`${device.userId}.db`);
+  const { executeStatement } = connection;
+  connection.executeStatement = async (sql, parameters) => {
+    if (/^insert .*"drafts"/.test(sql)) throw new Error('database or disk is full');
+    return executeStatement(sql, parameters);
+  };
+
+  await fillField('Location', 'Quarry');
+
+  expect(await screen.findByText(/^Couldn't keep a draft/)).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import {
   findDraft,
   saveDraft,
 } from '@drone-pilot/local-store/repositories/draft-repository';
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { isDeepEqual, isEmptyish, isPlainObject } from 'remeda';
 import { confirmAction, showAlert, type Confirmation } from '../platform/dialogs';
@@ -96,6 +96,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
   const [id] = useState(() => recordId ?? store.generateId());
   const [pristineValues, setPristineValues] = useState(initialValues);
   const [isDraftRestored, setIsDraftRestored] = useState(draft.storedValues !== null);
+  const [hasDraftWriteFailed, setHasDraftWriteFailed] = useState(false);
   const draftValues = isPlainObject(draft.storedValues) ? draft.storedValues : {};
   const changesRef = useRef<object>(draftValues);
 
@@ -139,14 +140,18 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
     await commitDraft(store, draft.key, recordType, { id, fields: null });
     onDelete?.();
   });
-  const draftWrite = useMutation({
-    mutationFn: (values: object | null) =>
-      values ? saveDraft(store, draft.key, values) : deleteDraft(store, draft.key),
-  });
+
+  /** With `useMutation`, each keystroke would render the form two more times. */
+  function writeDraft(values: object | null): void {
+    (values ? saveDraft(store, draft.key, values) : deleteDraft(store, draft.key)).then(
+      () => setHasDraftWriteFailed(false),
+      () => setHasDraftWriteFailed(true),
+    );
+  }
 
   function clearChanges(): void {
     changesRef.current = {};
-    draftWrite.mutate(null);
+    writeDraft(null);
   }
 
   const form: ValidatedForm<Values> = useValidatedForm<Values, Fields>({
@@ -156,14 +161,14 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
     onValuesChange(values, update) {
       if (isDeepEqual(values, pristineValues)) return clearChanges();
       changesRef.current = accumulateChanges(changesRef.current, update, pristineValues);
-      draftWrite.mutate(recordId ? changesRef.current : values);
+      writeDraft(recordId ? changesRef.current : values);
     },
   });
 
   const restoreStatus = isDraftRestored ? 'restored' : 'none';
   return {
     ...form,
-    draftStatus: draftWrite.isError ? 'writeFailed' : restoreStatus,
+    draftStatus: hasDraftWriteFailed ? 'writeFailed' : restoreStatus,
     discardDraft() {
       form.resetValues(pristineValues);
       clearChanges();

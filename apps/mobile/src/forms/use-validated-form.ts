@@ -50,8 +50,14 @@ export function useValidatedForm<Values extends object, Fields>({
       setFocusRequest(({ id }) => ({ id: id + 1, fieldName }));
     },
   });
-  const { values, isSubmitting, submissionAttempts } = useStore(form.store, (state) => state);
-  const result = submissionAttempts > 0 ? parseValues(values) : null;
+  // Each selector is as narrow as possible, because a change renders every field.
+  const values = useStore(form.store, (state) => state.values);
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const hasErrors = useStore(
+    form.store,
+    (state) => state.submissionAttempts > 0 && !parseValues(state.values).isValid,
+  );
+  const result = hasErrors ? parseValues(values) : null;
   const fieldErrors = result?.isValid === false ? result.fieldErrors : {};
 
   function setValues(update: object): void {
