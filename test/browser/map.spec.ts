@@ -45,3 +45,16 @@ test('a tap on the map shows the saved airspace offline', async ({ page, context
   const sheet = page.getByRole('region', { name: 'Selected point' });
   await expect(sheet.getByRole('heading', { name: 'Class B' })).toBeVisible();
 });
+
+test('the map takes the width of a window that was resized on another tab', async ({ page }) => {
+  await registerPilot(page);
+  await openTab(page, 'Map');
+  const canvas = page.locator('canvas');
+  await canvas.waitFor();
+  await openTab(page, 'More');
+  await page.setViewportSize({ width: 600, height: 844 });
+
+  await openTab(page, 'Map');
+
+  await expect(canvas).toHaveCSS('width', '600px');
+});

@@ -16,3 +16,14 @@ test('the database stays open when the browser goes back after a reload', async 
 
   await expect(page.getByRole('textbox', { name: 'Model' })).toHaveValue('eBee X');
 });
+
+test('the controls of a hidden tab cannot be reached', async ({ page }) => {
+  await signInAs(page, 'Sample pilot');
+  await openTab(page, 'More');
+  const fleetTitle = page.getByText('Fleet', { exact: true });
+  await fleetTitle.waitFor();
+
+  await openTab(page, 'Home');
+
+  await expect(fleetTitle).toBeHidden();
+});

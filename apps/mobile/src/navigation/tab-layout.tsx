@@ -5,10 +5,15 @@ import House from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon } from '../ui/icon';
 import { FONTS, useColors } from '../ui/theme';
 import { HEADER_OPTIONS } from './navigation-theme';
+
+// It is the default on a phone. Without it, a browser draws the hidden tabs and can focus them.
+if (Platform.OS === 'web') enableScreens();
 
 const TAB_BAR_HEIGHT = 58;
 

@@ -31,6 +31,19 @@ function reloadBasemap(map: MapLibreMap): void {
   source?.setUrl(source.url);
 }
 
+/** Unlike `trackResize`, it skips a map that is hidden or shown again, as at each navigation. */
+function trackContainerSize(map: MapLibreMap): void {
+  const [container, canvas] = [map.getContainer(), map.getCanvas()];
+  const observer = new ResizeObserver(() => {
+    const hasSameSize =
+      canvas.clientWidth === container.clientWidth &&
+      canvas.clientHeight === container.clientHeight;
+    if (!hasSameSize) map.resize().redraw();
+  });
+  observer.observe(container);
+  map.on('remove', () => observer.disconnect());
+}
+
 export function createWebMap(
   container: HTMLElement,
   mapStyle: StyleSpecification,
@@ -46,11 +59,13 @@ export function createWebMap(
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
     dragRotate: false,
+    trackResize: false,
     attributionControl: false,
     locale: { 'Map.Title': MAP_LABEL },
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  trackContainerSize(map);
 
   map.setMissingStyleImageResolver(async (imageId) => {
     const image = loadCeilingImages()[imageId];
