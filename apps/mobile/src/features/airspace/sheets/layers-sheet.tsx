@@ -4,7 +4,7 @@ import { SwitchField } from '../../../forms/switch-field';
 import { ListRow } from '../../../ui/layout/list-row';
 import { QueryContent } from '../../../ui/status/query-content';
 import { Section } from '../../../ui/layout/section';
-import { useLayerStatuses } from '../airspace-queries';
+import { useLayerStatuses, useTextOnlyTfrs } from '../airspace-queries';
 import { describeDataDate } from '../layer-status-text';
 import { LAYER_GROUP_LABELS, LAYER_GROUPS } from '../layer-groups';
 import { AreaLegend } from '../legend/area-legend';
@@ -21,6 +21,7 @@ interface LayersSheetProps {
 
 export function LayersSheet({ visibility, onClose }: LayersSheetProps): ReactNode {
   const statusesQuery = useLayerStatuses();
+  const textOnlyTfrs = useTextOnlyTfrs().data;
   return (
     <MapSheet title="Layers and legend" onClose={onClose}>
       {LAYER_GROUPS.map((group) => (
@@ -35,7 +36,7 @@ export function LayersSheet({ visibility, onClose }: LayersSheetProps): ReactNod
           <AreaLegend group={group} />
         </SheetRow>
       ))}
-      <TfrListLink />
+      <TfrListLink textOnlyTfrs={textOnlyTfrs} />
       <SheetRow>
         <Section title="Saved on this device">
           <QueryContent query={statusesQuery}>

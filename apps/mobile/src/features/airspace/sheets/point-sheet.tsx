@@ -59,7 +59,7 @@ export function PointSheet({ point, banners, onClose }: PointSheetProps): ReactN
       <QueryContent query={lookupQuery}>
         {(airspace) => <LookupResults position={position} airspace={airspace} banners={banners} />}
       </QueryContent>
-      <TfrListLink position={position} />
+      <TfrListLink textOnlyTfrs={lookupQuery.data?.textOnlyTfrs} position={position} />
     </MapSheet>
   );
 }

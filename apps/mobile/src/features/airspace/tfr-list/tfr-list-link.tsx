@@ -1,15 +1,20 @@
+import type { Tfr } from '@drone-pilot/domain/airspace/tfr';
 import type { Position } from '@drone-pilot/domain/values/position';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../../ui/layout/list-row';
-import { useTextOnlyTfrs } from '../airspace-queries';
 
 export const TFR_LIST_TITLE = 'TFRs not on the map';
 
-/** With `position`, the list starts with the notices nearest to it. */
-export function TfrListLink({ position }: { position?: Position }): ReactNode {
-  const tfrCount = useTextOnlyTfrs().data?.length ?? 0;
+interface TfrListLinkProps {
+  textOnlyTfrs: Tfr[] | undefined;
+  /** The list starts with the notices nearest to it. */
+  position?: Position;
+}
+
+export function TfrListLink({ textOnlyTfrs, position }: TfrListLinkProps): ReactNode {
+  const tfrCount = textOnlyTfrs?.length ?? 0;
   return (
     <ListRow
       icon={FileText}
