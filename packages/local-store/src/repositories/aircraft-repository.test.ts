@@ -48,6 +48,18 @@ it('sums the real flights of a drone', async () => {
   });
 });
 
+it('gives each drone of the fleet only its own records', async () => {
+  const { store, droneId, addRecord } = await createAircraft();
+  await addRecord('maintenanceTask', buildTask());
+  const [otherDroneId] = await addRecords(store, 'drone', [buildDrone()]);
+  await addRecords(store, 'defect', [buildDefect({ droneId: otherDroneId })]);
+
+  expect(await getFleetMaintenance(store)).toMatchObject({
+    [droneId]: { tasks: [{ droneId }], defects: [] },
+    [otherDroneId]: { tasks: [], defects: [{ droneId: otherDroneId }] },
+  });
+});
+
 describe('the usage of a task', () => {
   it.each([
     ['an earlier date', { date: '2026-04-09' }, 0],

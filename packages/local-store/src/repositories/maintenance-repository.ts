@@ -7,6 +7,7 @@ import {
   type MaintenanceRecords,
 } from '@drone-pilot/domain/maintenance/aircraft-status';
 import type { Defect } from '@drone-pilot/domain/maintenance/defect';
+import type { MaintenanceTask } from '@drone-pilot/domain/maintenance/maintenance-task';
 import { findIntervalStart, type IntervalStart } from '@drone-pilot/domain/maintenance/task-status';
 import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { and, eq, gt, gte, inArray, max, or, sum } from 'drizzle-orm';
@@ -20,6 +21,10 @@ import { findCompanyCopy } from './company-copy';
 interface LoggedUsage {
   loggedUsage: FlightUsage;
   lastFlightDate: string | null;
+}
+
+interface MaintenanceRows extends Omit<MaintenanceRecords, 'tasks'> {
+  tasks: MaintenanceTask[];
 }
 
 /** Sums the real flights of the drone after `start`, or all of them if `start` is null. */
@@ -52,34 +57,54 @@ export function getLoggedUsage(store: LocalStore, droneId: string): Promise<Logg
   return store.database.runQuery((executor) => readLoggedUsage(executor, droneId, null));
 }
 
+async function readMaintenanceRows(
+  executor: QueryExecutor,
+  droneIds: string[],
+): Promise<MaintenanceRows> {
+  return {
+    tasks: await executor
+      .select()
+      .from(maintenanceTasks)
+      .where(inArray(maintenanceTasks.droneId, droneIds)),
+    defects: await executor.select().from(defects).where(inArray(defects.droneId, droneIds)),
+    serviceEntries: await executor
+      .select()
+      .from(serviceEntries)
+      .where(inArray(serviceEntries.droneId, droneIds)),
+  };
+}
+
+function filterDroneRows(rows: MaintenanceRows, droneId: string): MaintenanceRows {
+  const isOfDrone = (row: { droneId: string }): boolean => row.droneId === droneId;
+  return {
+    tasks: rows.tasks.filter(isOfDrone),
+    defects: rows.defects.filter(isOfDrone),
+    serviceEntries: rows.serviceEntries.filter(isOfDrone),
+  };
+}
+
+/** All `rows` are of one aircraft. */
+async function addTaskUsage(
+  executor: QueryExecutor,
+  rows: MaintenanceRows,
+  drone: Drone | null,
+): Promise<MaintenanceRecords> {
+  const tasks: MaintenanceRecords['tasks'] = [];
+  for (const task of rows.tasks) {
+    const start = findIntervalStart(task, rows.serviceEntries);
+    const { loggedUsage } = await readLoggedUsage(executor, task.droneId, start);
+    tasks.push({ ...task, usage: start ? loggedUsage : addPriorUsage(drone, loggedUsage) });
+  }
+  return { ...rows, tasks };
+}
+
 /** `drone` is null if it was deleted. Its tasks are still read, since its history names them. */
 export async function readMaintenanceRecords(
   executor: QueryExecutor,
   droneId: string,
   drone: Drone | null,
 ): Promise<MaintenanceRecords> {
-  const records: MaintenanceRecords = {
-    tasks: [],
-    defects: await executor.select().from(defects).where(eq(defects.droneId, droneId)),
-    serviceEntries: await executor
-      .select()
-      .from(serviceEntries)
-      .where(eq(serviceEntries.droneId, droneId)),
-  };
-  const tasks = await executor
-    .select()
-    .from(maintenanceTasks)
-    .where(eq(maintenanceTasks.droneId, droneId));
-  for (const task of tasks) {
-    const start = findIntervalStart(task, records.serviceEntries);
-    const { loggedUsage } = await readLoggedUsage(executor, droneId, start);
-    records.tasks.push({ ...task, usage: start ? loggedUsage : addPriorUsage(drone, loggedUsage) });
-  }
-  return records;
-}
-
-function getMaintenanceRecords(store: LocalStore, drone: Drone): Promise<MaintenanceRecords> {
-  return store.database.runQuery((executor) => readMaintenanceRecords(executor, drone.id, drone));
+  return addTaskUsage(executor, await readMaintenanceRows(executor, [droneId]), drone);
 }
 
 /** Returns the records of each company aircraft and each maintained drone, by drone ID. */
@@ -96,12 +121,16 @@ export async function getFleetMaintenance(
       .from(drones)
       .where(or(...conditions));
   });
+  const droneIds = maintainedDrones.map(({ id }) => id);
+  const rows = await store.database.runQuery((executor) => readMaintenanceRows(executor, droneIds));
   const recordsByDroneId: Record<string, MaintenanceRecords> = Object.fromEntries(
     companyAircraft.map((records) => [records.drone.id, records]),
   );
   // Each drone is its own operation in the database queue, so a save never waits for the fleet.
   for (const drone of maintainedDrones) {
-    recordsByDroneId[drone.id] = await getMaintenanceRecords(store, drone);
+    recordsByDroneId[drone.id] = await store.database.runQuery((executor) =>
+      addTaskUsage(executor, filterDroneRows(rows, drone.id), drone),
+    );
   }
   return recordsByDroneId;
 }
@@ -113,7 +142,9 @@ export async function listAircraftAlerts(
 ): Promise<AircraftAlert[]> {
   const records =
     findCompanyAircraft(await findCompanyCopy(store), drone.id) ??
-    (await getMaintenanceRecords(store, drone));
+    (await store.database.runQuery((executor) =>
+      readMaintenanceRecords(executor, drone.id, drone),
+    ));
   return computeAircraftStatus(records, getLocalDate(store.clock.getCurrentTime())).alerts;
 }
 
