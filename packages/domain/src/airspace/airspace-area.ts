@@ -44,16 +44,20 @@ export const AREA_DEFAULTS = {
   endsAt: null,
 };
 
-/** Such as "NB Kitsap · ZSE 2". The bases themselves have areas without an en route center's ID. */
-const VESSEL_STANDOFF_NAME_PATTERN =
-  /^NB (Kitsap|King.?s Bay) · Z[A-Z]{2}\b|\bUS Territorial Waters Boundaries\b/;
+const VESSEL_STANDOFF_NAME_PATTERNS = [
+  // NOTAM FDC 5/6379. The bases themselves are other areas, such as "NB Kitsap-Bangor".
+  /^NB Kitsap · ZSE [12]$/,
+  /^NB King.s Bay · ZJX$/,
+  // NOTAM FDC 5/3402.
+  /\bUS Territorial Waters Boundaries-\d+$/,
+];
 
 /**
- * The FAA's security layer includes waters in which only the 3,000 ft around a Navy or Coast Guard
- * vessel are closed. No field marks them, so one that is renamed reads as a ban again.
+ * The FAA's security layer includes waters in which only the 3,000 ft around certain government
+ * vessels are closed. No field marks them, so one that is renamed or added reads as a ban.
  */
 export function isVesselStandoffArea({ name }: Pick<AirspaceArea, 'name'>): boolean {
-  return VESSEL_STANDOFF_NAME_PATTERN.test(name);
+  return VESSEL_STANDOFF_NAME_PATTERNS.some((pattern) => pattern.test(name));
 }
 
 export interface TimeWindow {

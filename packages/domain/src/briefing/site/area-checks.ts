@@ -31,7 +31,8 @@ const AREA_TEXTS = {
 
 const VESSEL_STANDOFF_TEXTS = {
   title: 'Security restriction near naval vessels',
-  instruction: 'Drone flights are banned within 3,000 ft of any Navy or Coast Guard vessel here.',
+  instruction:
+    'Drone flights are banned within 3,000 ft of any Navy, Coast Guard or Customs and Border Protection vessel here, even in port.',
 };
 
 function listAreaResults(input: SiteInput, kinds: (keyof typeof AREA_TEXTS)[]): SiteResult[] {

@@ -65,11 +65,20 @@ it.each([
   ['NB King’s Bay · ZJX', 'caution', 400],
   ['US Territorial Waters Boundaries-53', 'caution', 400],
   ['NB Kitsap-Bangor', 'restricted', 0],
-  ['NB Kitsap · Pier 2', 'restricted', 0],
+  ['NB Kitsap · ZSE 3', 'restricted', 0],
+  ['NB King’s Bay · ZJX Pier', 'restricted', 0],
 ])('rates the security area %s as %s with a limit of %i ft', (name, airspaceStatus, limitFt) => {
   const match = buildAreaMatch('security');
   match.area.name = name;
   expect(assessMatches([match])).toMatchObject({ airspaceStatus, limitFt });
+});
+
+it('names the Customs and Border Protection vessels of the territorial waters notice', () => {
+  const match = buildAreaMatch('security');
+  match.area.name = 'US Territorial Waters Boundaries-53';
+  expect(assessMatches([match]).findings).toContainEqual(
+    expect.objectContaining({ detail: expect.stringContaining('Customs and Border Protection') }),
+  );
 });
 
 it('rates a part-time restriction after its announced period as a caution', () => {
