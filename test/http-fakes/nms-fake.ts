@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { DAY_MS, MINUTE_MS, type Clock } from '@drone-pilot/domain/values/time';
-import {
-  buildNmsResponse,
-  type buildNmsFeature,
-} from '../support/builders/provider-report-builders';
+import { buildNmsFeature, buildNmsResponse } from '../support/builders/provider-report-builders';
 import { startHttpFake, type FakeRequest, type FakeResponse } from './http-fake';
 
 export const NMS_CREDENTIALS = { clientId: 'test-client', clientSecret: 'test-secret' };
@@ -84,7 +81,9 @@ export async function startNmsFake(clock: Clock) {
         !('cancelationDate' in notam)
       );
     });
-    return { body: gzipSync(JSON.stringify(features)) };
+    // No real file is empty. A cancellation notice changes no search result.
+    const cancellation = buildNmsFeature({ id: `${classification} cancellation`, type: 'C' });
+    return { body: gzipSync(JSON.stringify(features.length > 0 ? features : [cancellation])) };
   }
 
   const fake = await startHttpFake((request) => {

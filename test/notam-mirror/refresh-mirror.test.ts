@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { refreshNotamMirror } from '@drone-pilot/server/features/notams/refresh-mirror';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { CONTENT_PATH, QUERY_PATH, TOKEN_PATH } from '../http-fakes/nms-fake';
-import { buildNmsFeature } from '../support/builders/provider-report-builders';
+import { buildNmsFeature, buildNmsResponse } from '../support/builders/provider-report-builders';
 import { TEST_TIMESTAMP } from '../support/test-clock';
 import { createTestMirror, type TestMirror } from './test-mirror';
 
@@ -74,6 +74,11 @@ it('keeps its notices if a bulk load fails midway', async () => {
 it.each([[[]], [[{ newFormat: true }]]])('rejects the bulk load %j', async (body) => {
   mirror.fake.stubbedResponses.set(`${CONTENT_PATH}DOMESTIC`, { body });
   await expect(mirror.refreshAfter(DAY_MS)).rejects.toThrow('must be readable');
+});
+
+it.each(['FDC', 'MILITARY'])('rejects an empty %s file', async (fileName) => {
+  mirror.fake.stubbedResponses.set(`${CONTENT_PATH}${fileName}`, { body: buildNmsResponse([]) });
+  await expect(mirror.refreshAfter(DAY_MS)).rejects.toThrow('received 0 of 0');
 });
 
 it('keeps the changes that are newer than a bulk file', async () => {

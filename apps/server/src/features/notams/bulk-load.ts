@@ -45,16 +45,14 @@ function storeFile(
   fileIndex: number,
   { url }: BulkDownload,
 ): Promise<void> {
-  const isFirstFile = fileIndex === 0;
   return database.transaction(async (transaction) => {
-    if (isFirstFile && state.completeAt === null) {
+    if (fileIndex === 0 && state.completeAt === null) {
       await deleteOtherMirrorStates(transaction, notamSource.id);
       await deleteOldNotams(transaction, null);
     }
     await storeBulkFeatures(transaction, notamSource.streamBulkFile(url), {
       pulledAt: state.bulkRequestedAt,
       snapshotAt,
-      allowsEmpty: !isFirstFile,
     });
   });
 }

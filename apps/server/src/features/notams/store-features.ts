@@ -40,17 +40,16 @@ interface BulkFileOptions {
   pulledAt: string;
   /** Rows from the deltas since this time stay, because the file may lack those changes. */
   snapshotAt: string;
-  allowsEmpty: boolean;
 }
 
 /**
- * Stores a bulk file batch by batch. Rejects unless most records are readable: a file in a new
- * format must not replace the mirror.
+ * Stores a bulk file batch by batch. Rejects unless most records are readable: a file that is
+ * empty or in a new format must not replace the mirror.
  */
 export async function storeBulkFeatures(
   transaction: QueryExecutor,
   features: NotamFeatures,
-  { pulledAt, snapshotAt, allowsEmpty }: BulkFileOptions,
+  { pulledAt, snapshotAt }: BulkFileOptions,
 ): Promise<void> {
   const batch: NotamRecord[] = [];
   const supersedingRecords: NotamRecord[] = [];
@@ -65,7 +64,6 @@ export async function storeBulkFeatures(
     if (batch.length === BATCH_SIZE)
       await replaceNotams(transaction, batch.splice(0), pulledAt, snapshotAt);
   }
-  if (recordCount === 0 && allowsEmpty) return;
   if (readableCount <= recordCount / 2) {
     throw new Error(
       `most bulk records must be readable, received ${readableCount} of ${recordCount}`,
