@@ -85,11 +85,11 @@ it('adds a second aircraft once the fleet lists the first', async () => {
   expect(await listNicknames()).toEqual(['Thermal', 'Zoom']);
 });
 
-it('applies a later change in the draft to the listed aircraft', async () => {
-  await fillField('Nickname', 'Thermal 2');
+it('keeps the listed aircraft when a later draft is saved', async () => {
+  await fillField('Nickname', 'Zoom');
   await reopenFormAfterDownload();
 
   await saveForm();
 
-  expect(await listNicknames()).toEqual(['Thermal 2']);
+  expect(await listNicknames()).toEqual(['Thermal', 'Zoom']);
 });

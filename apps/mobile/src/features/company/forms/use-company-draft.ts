@@ -51,13 +51,12 @@ export function useCompanyDraft({
 }: CompanyDraftOptions): CompanyDraft {
   const { store } = useUserSession();
   const { recordId: storedId, isSubmitted, ...changes } = draftSchema.parse(draft.storedValues);
-  // The owner sees that the record was created, so the form is for another one.
-  const [isObsolete] = useState(
-    !recordId && isSubmitted === true && existingRecords.some(({ id }) => id === storedId),
-  );
+  // Once the owner sees that the record was created, the form is for another one.
+  const isCreated = !recordId && existingRecords.some(({ id }) => id === storedId);
+  const [isObsolete] = useState(isCreated && isSubmitted === true);
   const [isRestored, setIsRestored] = useState(!isObsolete && !isEmptyish(changes));
   const [newRecordId, setNewRecordId] = useState(() =>
-    isRestored && storedId ? storedId : store.generateId(),
+    isRestored && storedId && !isCreated ? storedId : store.generateId(),
   );
   const { mutate: writeDraft, isError } = useMutation({
     mutationFn: (values: object | null) =>
