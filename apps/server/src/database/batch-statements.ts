@@ -31,7 +31,10 @@ function buildInsertStatement(table: PgTable, columns: [string, PgColumn][], row
   return sql`insert into ${table} (${sql.raw(columnNames.join())}) select ${sql.join(selections, sql`, `)}`;
 }
 
-/** Sends each statement at once, so that PostgreSQL executes it while the next one is built. */
+/**
+ * PostgreSQL executes each statement while the next one is built: the second `execute` sends it,
+ * which Drizzle would otherwise do only when it is awaited.
+ */
 export async function insertRows(
   transaction: QueryExecutor,
   table: PgTable,
