@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { times } from 'remeda';
 import {
   chooseCsvFile,
@@ -49,7 +49,7 @@ test('a search narrows the logbook', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Quarry survey, Sunol/ }).first()).toBeVisible();
 });
 
-test('a logbook behind a form loads no further page', async ({ page }) => {
+async function openLongLogbook(page: Page) {
   const newerRows = times(120, (index) => `2026-03-07,Site ${index},1`);
   await registerPilot(page);
   await page.goto('/import');
@@ -59,6 +59,10 @@ test('a logbook behind a form loads no further page', async ({ page }) => {
   );
   await pressButton(page, 'Import 121 entries');
   await pressButton(page, 'View logbook');
+}
+
+test('a logbook behind a form loads no further page', async ({ page }) => {
+  await openLongLogbook(page);
 
   await page
     .getByRole('button', { name: /^Site / })
@@ -67,6 +71,25 @@ test('a logbook behind a form loads no further page', async ({ page }) => {
   await page.waitForTimeout(3000);
 
   await expect(page.getByText('Oldest site')).toHaveCount(0);
+});
+
+test('the logbook keeps its scroll position while it is hidden', async ({ page }) => {
+  await openLongLogbook(page);
+  await page
+    .getByRole('button', { name: /^Site / })
+    .first()
+    .hover();
+  const oldestTitle = page.getByText('Oldest site');
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(oldestTitle).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await oldestTitle.click();
+  await page.getByRole('textbox', { name: 'Location' }).waitFor();
+  await pressButton(page, 'Close');
+
+  await expect(oldestTitle).toBeInViewport();
 });
 
 test('a partly typed year does not filter the logbook', async ({ page }) => {

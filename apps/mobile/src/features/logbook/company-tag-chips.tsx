@@ -16,7 +16,9 @@ interface CompanyTagChipsProps {
 /** Filters by company tag. It renders nothing for a logbook without a tagged entry. */
 export function CompanyTagChips({ value, onChange }: CompanyTagChipsProps): ReactNode {
   const getCompanyName = useCompanyNames();
-  const companyIds = useLocalQuery(['log'], ['tagged-companies'], listTaggedCompanyIds).data ?? [];
+  const companyIds =
+    useLocalQuery(['log'], ['tagged-companies'], listTaggedCompanyIds, { keepsPreviousData: true })
+      .data ?? [];
   if (companyIds.length === 0 && !value) return null;
 
   function getLabel(chipValue: string): string {

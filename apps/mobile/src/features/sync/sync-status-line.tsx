@@ -25,6 +25,7 @@ export function SyncStatusLine(): ReactNode {
     [...RECORD_TYPES, 'syncStatus'],
     ['unsynced-counts'],
     countUnsyncedChanges,
+    { keepsPreviousData: true },
   );
   const { pendingCount = 0, rejectedCount = 0 } = countsQuery.data ?? {};
 

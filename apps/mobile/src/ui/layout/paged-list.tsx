@@ -1,10 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { QueryContent } from '../status/query-content';
 import { layoutStyles } from '../theme';
+import { ListVisibility } from './list-visibility';
 import { useRefreshControl } from './use-refresh-control';
 import { useColumnStyle } from '../wide-layout';
 
@@ -27,8 +27,6 @@ export function PagedList<Row extends { id: string }>({
   onRefresh,
 }: PagedListProps<Row>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
-  // In a browser, the rows of a hidden screen have no height, so its list is always at its end.
-  const canLoadPage = useIsFocused() && query.hasNextPage;
   // Without cancelRefetch: false, this would discard a refetch of the loaded pages.
   const loadNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false });
   const renderItem = useCallback(
@@ -37,21 +35,23 @@ export function PagedList<Row extends { id: string }>({
   );
   return (
     <View style={[layoutStyles.fill, useColumnStyle()]}>
-      <FlashList
-        data={query.data}
-        keyExtractor={(row) => row.id}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
-        onEndReached={canLoadPage ? loadNextPage : undefined}
-        onEndReachedThreshold={2}
-        // The default keeps the first visible row in place, which hides a new row above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        // The keyboard covers the last rows. On the web, any scroll would blur a search field.
-        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-        refreshControl={refreshControl}
-      />
+      <ListVisibility>
+        <FlashList
+          data={query.data}
+          keyExtractor={(row) => row.id}
+          renderItem={renderItem}
+          ListHeaderComponent={header}
+          ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+          onEndReached={query.hasNextPage ? loadNextPage : undefined}
+          onEndReachedThreshold={2}
+          // The default keeps the first visible row in place, which hides a new row above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          // The keyboard covers the last rows. On the web, any scroll would blur a search field.
+          keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+          refreshControl={refreshControl}
+        />
+      </ListVisibility>
     </View>
   );
 }
