@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { runInThisContext } from 'node:vm';
 import { FakeGoogleSignInButton } from '@drone-pilot/dev-mobile/fake-google-sign-in-button';
 import { createEventChannel } from '@drone-pilot/local-store/event-channel';
 import type { SqliteConnection } from '@drone-pilot/local-store/sqlite/sqlite-connection';
 import type { AppServices, LocationPermission } from '@drone-pilot/mobile/src/app-services';
 import { openSqlJsConnection } from '../support/sql-js-connection';
 import { createTestClock } from '../support/test-clock';
-
-// jest-expo replaces these globals with versions that need a native module.
-const { fetch: nodeFetch, Response: NodeResponse } = runInThisContext(
-  'globalThis',
-) as typeof globalThis;
+import { NodeResponse, sendServerRequest } from './server-requests';
 
 /** An in-memory phone. Its storage and databases outlive the app, so a test can restart the app. */
 export function createTestDevice(clock = createTestClock(new Date().toISOString())) {
@@ -44,7 +39,7 @@ export function createTestDevice(clock = createTestClock(new Date().toISOString(
       requestUrls.push(url);
       const stub = stubbedResponses.get(url.pathname);
       if (stub) return NodeResponse.json(stub.body, { status: stub.statusCode });
-      return nodeFetch(url.href, init);
+      return sendServerRequest(url, init);
     },
     subscribeToNetwork(listener) {
       listener(isOnline);
