@@ -21,7 +21,9 @@ const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  const [, { caller }] = preset.transform[SOURCE_FILE_PATTERN];
+  // As in the phone bundles, Babel then keeps classes and async functions instead of emitting ES5.
+  const babelOptions = { caller: { ...caller, engine: 'hermes' } };
   const transformer = ['<rootDir>/test/screens/babel-transformer.cjs', babelOptions];
   return {
     // It names the directory of the transform cache. The default depends on the checkout's path.
@@ -32,10 +34,13 @@ function createProject(platform) {
     testMatch: ['**/*.test.tsx'],
     transform: { [SOURCE_FILE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGE_PREFIXES.join('|')})`],
-    setupFiles: ['<rootDir>/test/screens/native-module-mocks.ts'],
+    setupFiles: [
+      '<rootDir>/test/screens/render-cost-mocks.ts',
+      '<rootDir>/test/screens/native-module-mocks.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/screens/configure-testing-library.ts'],
     // A lookup of a global is slow in Jest's vm context, so each module gets these as parameters.
-    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect', 'Symbol'],
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect'],
     clearMocks: true,
   };
 }
@@ -46,5 +51,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/screens/global-teardown.ts',
   // On a cold cache, the first test of a worker also transforms React Native.
   testTimeout: 300_000,
+  // The default leaves a core unused, although a worker often waits for the server.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };

@@ -1,6 +1,8 @@
 import { AppServicesContext } from '@drone-pilot/mobile/src/app-services';
 import { AppRouter } from '@drone-pilot/mobile/src/navigation/app-router';
 import { render, screen } from '@testing-library/react-native';
+// The router must load first. Its testing library replaces the link listener of expo-linking.
+import 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { TestDevice } from './test-device';
 
