@@ -6,7 +6,8 @@ import { SCREEN_SCENARIOS } from './screen-scenarios';
 declare const axe: typeof axeCore;
 
 async function findSeriousViolations(page: Page) {
-  await page.evaluate(axeCore.source);
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  if (!isAxeLoaded) await page.evaluate(axeCore.source);
   const violations = await page.evaluate(
     async () => (await axe.run({ resultTypes: ['violations'] })).violations,
   );
