@@ -40,6 +40,7 @@ const SAMPLE_FLEET = [
       { name: 'Cell tower, San Mateo', position: { lat: 37.49, lon: -122.36 } },
       { name: 'Bridge deck, Vallejo', position: { lat: 38.06, lon: -122.2 } },
     ],
+    lastFlightAgeDays: 1,
     intervalDays: 5,
     // The first battery reaches its limit with the sample flights.
     startingCycleCounts: [188, 64, 0],
@@ -57,6 +58,7 @@ const SAMPLE_FLEET = [
       { name: 'Quarry survey, Sunol', position: { lat: 37.59, lon: -121.88 } },
       { name: 'Vineyard map, Napa', position: { lat: 38.35, lon: -122.3 } },
     ],
+    lastFlightAgeDays: 2,
     intervalDays: 13,
     startingCycleCounts: [0, 0, 0],
   },
@@ -119,7 +121,13 @@ function createSampleBatches(currentTime: Date): SyncChange[][] {
     return change.id;
   }
 
-  for (const { drone, sites, intervalDays, startingCycleCounts } of SAMPLE_FLEET) {
+  for (const {
+    drone,
+    sites,
+    lastFlightAgeDays,
+    intervalDays,
+    startingCycleCounts,
+  } of SAMPLE_FLEET) {
     const droneId = randomUUID();
     const droneFields = droneFieldsSchema.parse({
       ...drone,
@@ -146,7 +154,7 @@ function createSampleBatches(currentTime: Date): SyncChange[][] {
     }
 
     for (let index = 0; index < FLIGHTS_PER_DRONE; index++) {
-      const flightTime = getSampleNoon(currentTime, -1 - index * intervalDays);
+      const flightTime = getSampleNoon(currentTime, -lastFlightAgeDays - index * intervalDays);
       const totalMinutes = 18 + (((index + intervalDays) * 17) % 70);
       const isSimulator = index % 9 === 8;
       const flightCount = Math.ceil(totalMinutes / 30);
