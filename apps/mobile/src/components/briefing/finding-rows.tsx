@@ -6,7 +6,7 @@ import {
 import { mergeMissingDataFindings } from '@drone-pilot/domain/briefing/data-gap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RowContent } from '../../ui/layout/row-content';
+import { RowContent } from '../../ui/row-content';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/controls/touchable';

@@ -7,7 +7,7 @@ import {
 } from '@drone-pilot/domain/checklists/swap-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RowContent } from '../../ui/layout/row-content';
+import { RowContent } from '../../ui/row-content';
 import { Notice } from '../../ui/status/notice';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';

@@ -10,7 +10,7 @@ import { HOUR_MS } from '@drone-pilot/domain/values/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/controls/chip';
-import { RowContent } from '../../ui/layout/row-content';
+import { RowContent } from '../../ui/row-content';
 import { ActionLink } from '../../ui/status/notice';
 import { Text } from '../../ui/text';
 import { layoutStyles, SPACING } from '../../ui/theme';

@@ -9,7 +9,7 @@ import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, SPACING } from '../theme';
 import { Touchable } from '../controls/touchable';
-import { RowContent } from './row-content';
+import { RowContent } from '../row-content';
 
 interface ListRowProps extends PropsWithChildren {
   title: string;

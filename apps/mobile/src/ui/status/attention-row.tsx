@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Icon, type IconComponent } from '../icon';
-import { RowContent } from '../layout/row-content';
+import { RowContent } from '../row-content';
 import { Text } from '../text';
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../theme';
 import { ActionLink, type Action } from './notice';

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from '../icon';
-import { RowContent } from '../layout/row-content';
+import { RowContent } from '../row-content';
 import { Text } from '../text';
 import { RADIUS, SPACING, useColors, type Tone } from '../theme';
 import { Touchable } from '../controls/touchable';

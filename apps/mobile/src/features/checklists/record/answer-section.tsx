@@ -7,7 +7,7 @@ import { getCarriedOverTimestamp } from '@drone-pilot/domain/checklists/recheck'
 import { formatRunTimestamp } from '@drone-pilot/domain/checklists/run-details';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RowContent } from '../../../ui/layout/row-content';
+import { RowContent } from '../../../ui/row-content';
 import { Badge } from '../../../ui/status/badge';
 import { Section } from '../../../ui/layout/section';
 import { Text } from '../../../ui/text';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LevelBadge } from '../../../../components/briefing/level-badge';
 import { Touchable } from '../../../../ui/controls/touchable';
-import { RowContent } from '../../../../ui/layout/row-content';
+import { RowContent } from '../../../../ui/row-content';
 import { Text } from '../../../../ui/text';
 import { createThemedStyles, layoutStyles, RADIUS, SPACING } from '../../../../ui/theme';
 import { openBriefing } from '../../../briefing/briefing-route';

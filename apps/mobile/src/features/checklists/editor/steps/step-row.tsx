@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../../../ui/controls/touchable';
-import { RowContent } from '../../../../ui/layout/row-content';
+import { RowContent } from '../../../../ui/row-content';
 import { Text } from '../../../../ui/text';
 import { createThemedStyles, layoutStyles, SPACING } from '../../../../ui/theme';
 import { useRunController } from '../state/run-context';

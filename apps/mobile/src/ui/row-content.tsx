@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { layoutStyles } from '../theme';
+import { layoutStyles } from './theme';
 
 /** The window width, at a font scale of 1, below which `trailing` would break the text's words. */
 const MIN_INLINE_WIDTH = 240;
