@@ -89,8 +89,12 @@ export function createRunController(
   let incompleteAuthorization: AuthorizationFormValues | null = null;
   let state = computeState();
 
+  function computeRun(): ChecklistRunFields {
+    return resumeRun(autosave.getRun(), site, store.clock.getCurrentTime());
+  }
+
   function computeState(): RunState {
-    const run = resumeRun(autosave.getRun(), site, store.clock.getCurrentTime());
+    const run = computeRun();
     const currentStepKey = selectedStepKey ?? findOpenStepKey(run);
     return { run, site, mode, currentStepKey, incompleteAuthorization };
   }
@@ -110,6 +114,10 @@ export function createRunController(
     autosave.addUpdate(kind, (run) =>
       editRun(resumeRun(run, editSite, editTime), editTime.toISOString()),
     );
+  }
+
+  function editText(editRun: RunEdit): void {
+    addEdit('text', editRun);
     publishState();
   }
 
@@ -120,9 +128,8 @@ export function createRunController(
   }
 
   function answerStep(editRun: RunEdit): void {
-    const stepKey = state.currentStepKey;
     addEdit('answer', editRun);
-    selectStep(findOpenStepKey(state.run, stepKey));
+    selectStep(findOpenStepKey(computeRun(), state.currentStepKey));
   }
 
   return {
@@ -145,13 +152,13 @@ export function createRunController(
     },
     rateRisk: (rating) => answerStep((run) => setRiskRating(run, rating)),
     markSoloFlight: () => answerStep(markSoloFlight),
-    setNote: (itemKey, note) => addEdit('text', (run) => updateAnswer(run, itemKey, { note })),
-    setTexts: (texts) => addEdit('text', (run) => ({ ...run, ...texts })),
+    setNote: (itemKey, note) => editText((run) => updateAnswer(run, itemKey, { note })),
+    setTexts: (texts) => editText((run) => ({ ...run, ...texts })),
     setAuthorization(values) {
       const result = values && parseAuthorizationForm(values);
       const authorization = result?.isValid ? result.fields : null;
       incompleteAuthorization = authorization ? null : values;
-      addEdit('text', (run) => ({ ...run, authorization }));
+      editText((run) => ({ ...run, authorization }));
     },
     async completeRun() {
       if (await autosave.flushUpdates()) await saveRunCompletion(store, initialRun.id, site);
