@@ -1,3 +1,4 @@
+import { setImmediate as waitForNextTask } from 'node:timers/promises';
 import { runInThisContext } from 'node:vm';
 
 // jest-expo replaces these globals with versions that need a native module.
@@ -12,6 +13,8 @@ export function sendServerRequest(url: URL, init?: RequestInit) {
 }
 
 /** Aborts the requests in flight, and every later request of this test file. */
-export function abortServerRequests() {
+export async function abortServerRequests() {
   testFileController.abort();
+  // The app's error handlers import modules lazily, which fails after Jest's teardown.
+  await waitForNextTask();
 }
