@@ -1,4 +1,5 @@
 // Jest runs the screen tests (*.test.tsx) on both component trees. Vitest runs *.test.ts.
+// V8 optimizes the app anew for each file, so `test:screens` passes flags that make this cheaper.
 const ESM_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',
