@@ -20,6 +20,39 @@ test('an open page shows a new screen after a release has removed its files', as
   await expect(page.getByText('No flights yet – tap + to log one')).toBeVisible();
 });
 
+test.describe('after the connection ended before the bundle of the screens arrived', () => {
+  test.beforeEach(async ({ page, context }) => {
+    await page.route(BUNDLE_URL, (route) => route.abort());
+    await Promise.all([page.waitForRequest(BUNDLE_URL), page.reload()]);
+    await context.setOffline(true);
+    await page.unroute(BUNDLE_URL);
+  });
+
+  test('a screen names the signal as the cause', async ({ page }) => {
+    await openTab(page, 'Logbook');
+
+    await expect(page.getByText('Check your signal')).toBeVisible();
+  });
+
+  test('a failed screen appears when the connection returns', async ({ page, context }) => {
+    await openTab(page, 'Logbook');
+    await page.getByText("Couldn't load this").waitFor();
+
+    await context.setOffline(false);
+
+    await expect(page.getByText('No flights yet – tap + to log one')).toBeVisible();
+  });
+
+  test('Home requests the bundle when the connection returns', async ({ page, context }) => {
+    const [response] = await Promise.all([
+      page.waitForResponse(BUNDLE_URL),
+      context.setOffline(false),
+    ]);
+
+    expect(response.ok()).toBe(true);
+  });
+});
+
 test.describe('without the bundle of the screens', () => {
   test.beforeEach(async ({ page }) => {
     await removeFiles(page, BUNDLE_URL);

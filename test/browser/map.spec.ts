@@ -1,8 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
+import { readPixel } from './map-inspection';
 import { fillField, openTab, pressButton, registerPilot } from './page-actions';
 
 /** Between the banners and the sheet, and clear of the selection marker. */
 const MAP_POINT = { x: 150, y: 330 };
+const TFR_COORDINATES = '37.8199, -122.4783';
 
 async function searchMap(page: Page, text: string) {
   await openTab(page, 'Map');
@@ -12,22 +14,14 @@ async function searchMap(page: Page, text: string) {
 
 /** Returns by how much red exceeds blue at MAP_POINT, from -255 to 255. */
 async function measureRedExcess(page: Page) {
-  const png = await page.screenshot({ clip: { ...MAP_POINT, width: 1, height: 1 } });
-  return page.evaluate(
-    async (bytes) => {
-      const context = new OffscreenCanvas(1, 1).getContext('2d')!;
-      context.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
-      const [red, , blue] = context.getImageData(0, 0, 1, 1).data;
-      return red - blue;
-    },
-    [...png],
-  );
+  const { red, blue } = await readPixel(page, MAP_POINT);
+  return red - blue;
 }
 
 test('an active TFR is drawn in red without a basemap', async ({ page }) => {
   await registerPilot(page);
 
-  await searchMap(page, '37.8199, -122.4783');
+  await searchMap(page, TFR_COORDINATES);
 
   await page.getByRole('heading', { name: 'Active TFR 9/0001' }).waitFor();
   await expect.poll(() => measureRedExcess(page)).toBeGreaterThan(50);
@@ -45,6 +39,26 @@ test('a tap on the map shows the saved airspace offline', async ({ page, context
   const sheet = page.getByRole('region', { name: 'Selected point' });
   await expect(sheet.getByRole('heading', { name: 'Class B' })).toBeVisible();
 });
+
+for (const [fileName, urlPattern] of [
+  ['bundle', '**/web-map-bundle-*.js'],
+  ['worker', '**/maplibre-gl-worker.mjs'],
+  ['labels', '**/ceiling-*.png'],
+]) {
+  test(`a map without its ${fileName} is drawn after a reconnection`, async ({ page, context }) => {
+    await context.route(urlPattern, (route) => route.abort());
+    await registerPilot(page);
+    await openTab(page, 'Map');
+    await page.getByText('Check your signal').waitFor();
+    await context.setOffline(true);
+    await context.unroute(urlPattern);
+
+    await context.setOffline(false);
+
+    await searchMap(page, TFR_COORDINATES);
+    await expect.poll(() => measureRedExcess(page)).toBeGreaterThan(50);
+  });
+}
 
 test('the map takes the width of a window that was resized on another tab', async ({ page }) => {
   await registerPilot(page);

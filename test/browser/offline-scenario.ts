@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { readPixel, waitForMapWorker } from './map-inspection';
 import {
   chooseGoogleAccount,
   completeRun,
@@ -11,6 +12,13 @@ import {
   waitForText,
 } from './page-actions';
 import type { InspectScreen } from './screen-inspection';
+
+/** The map opens at the device's position, whose marker is far darker than the empty map. */
+async function waitForPositionMarker(page: Page) {
+  const { x, y, width, height } = (await page.locator('canvas').boundingBox())!;
+  const center = { x: x + width / 2, y: y + height / 2 };
+  await expect.poll(async () => (await readPixel(page, center)).red).toBeLessThan(50);
+}
 
 /** The connection ends at Profile setup, so the device has no airspace, weather or company data. */
 export async function inspectOfflineScreens(page: Page, inspectScreen: InspectScreen) {
@@ -29,6 +37,7 @@ export async function inspectOfflineScreens(page: Page, inspectScreen: InspectSc
 
   await signInAs(page, generateAccountName());
   await waitForText(page, 'Wrong account?');
+  await waitForMapWorker(page);
   await page.context().setOffline(true);
   await pressButton(page, 'Save');
   await inspectAfterText('Home', 'Weather unknown.');
@@ -50,6 +59,7 @@ export async function inspectOfflineScreens(page: Page, inspectScreen: InspectSc
   await inspectAfterText('Logbook', 'waiting to sync');
 
   await openTab(page, 'Map');
+  await waitForPositionMarker(page);
   await inspectAfterText('Map', 'Offline.');
   await openTab(page, 'More');
   await pressButton(page, /^NOTAMs/);

@@ -3,6 +3,7 @@ import { appendFileSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import { sumBy } from 'remeda';
+import { waitForMapWorker } from '../browser/map-inspection';
 import { fillField, openTab, pressButton } from '../browser/page-actions';
 import { startServerProcess } from '../support/server-process';
 import { createTestServer } from '../support/test-server';
@@ -203,9 +204,7 @@ test('starts the map without a content security policy violation', async ({ page
   await registerPilot(page);
 
   await Promise.all([page.waitForRequest(/openfreemap/), openTab(page, 'Map')]);
-  await expect
-    .poll(() => page.workers().some((worker) => /maplibre/.test(worker.url())))
-    .toBe(true);
+  await waitForMapWorker(page);
 
   const messages = (await page.consoleMessages()).map((message) => message.text());
   expect(messages.filter((text) => text.includes('Content Security Policy'))).toEqual([]);

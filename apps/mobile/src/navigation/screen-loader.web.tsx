@@ -1,25 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
+import { onlineManager, useQuery } from '@tanstack/react-query';
 import { memo, useEffect, type ComponentType, type ReactNode } from 'react';
+import { createBundleLoader } from '../api/bundle-loader';
 import { preloadMap } from '../features/airspace/map-loader';
 import { QueryContent } from '../ui/status/query-content';
 
 type DeferredScreens = typeof import('./deferred-screens');
 
-let loadedScreens: DeferredScreens | undefined;
-
-async function loadScreens(): Promise<DeferredScreens> {
-  loadedScreens = await import('./deferred-screens');
-  return loadedScreens;
-}
+const { loadBundle, getLoadedBundle } = createBundleLoader(
+  'deferred-screens',
+  () => import('./deferred-screens'),
+);
 
 /** The returned component shows a loading or error state until the bundle of the screens is loaded. */
 export function getDeferredScreen(name: keyof DeferredScreens): ComponentType {
   return memo(function DeferredScreen(): ReactNode {
     const { data, error, refetch } = useQuery({
       queryKey: ['deferred-screens'],
-      queryFn: loadScreens,
-      initialData: loadedScreens,
-      staleTime: 'static',
+      queryFn: loadBundle,
+      initialData: getLoadedBundle,
+      staleTime: Infinity,
     });
 
     // A release may have removed this page's bundle. No form is open, since the forms are in it.
@@ -36,14 +35,21 @@ export function getDeferredScreen(name: keyof DeferredScreens): ComponentType {
   });
 }
 
+function preloadBundles(): void {
+  loadBundle().catch(() => undefined);
+  preloadMap();
+}
+
 /**
  * Loads the rest of the app, so that the page needs no script after it has lost its connection or
- * a release has replaced its files. After a failure, opening a screen requests its bundle again.
+ * a release has replaced its files. A failed download is repeated on reconnection.
  */
 export function DeferredScreenPreloader(): null {
   useEffect(() => {
-    loadScreens().catch(() => undefined);
-    preloadMap();
+    preloadBundles();
+    return onlineManager.subscribe((isOnline) => {
+      if (isOnline) preloadBundles();
+    });
   }, []);
   return null;
 }

@@ -1,2 +1,2 @@
 export { InteractiveMap } from './interactive-map';
-export { preloadWebMap } from './map-view/create-web-map';
+export { loadMapResources } from './map-view/create-web-map';

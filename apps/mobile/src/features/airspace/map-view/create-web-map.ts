@@ -3,26 +3,39 @@ import { onlineManager } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
 import { MapLibreMap, prewarm, setWorkerUrl, type VectorTileSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { mapValues, once } from 'remeda';
 import { CEILING_IMAGES } from '../map-style/ceiling-images';
 import { MAP_LABEL, MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../map-view-props';
 
 /** scripts/copy-maplibre-worker.ts puts this file in public/. */
 const WORKER_URL = '/maplibre-gl-worker.mjs';
 
-const loadCeilingImages = once(() =>
-  mapValues(CEILING_IMAGES, ({ source }) => {
-    const image = new Image();
-    image.src = Asset.fromModule(source).uri;
-    return image;
-  }),
-);
+/** By style image ID. */
+const ceilingImages = new Map<string, HTMLImageElement>();
 
-/** Fetches the worker and the images, so that the map can be opened after the connection is lost. */
-export function preloadWebMap(): void {
-  setWorkerUrl(WORKER_URL);
+async function loadCeilingImage(imageId: string, source: number): Promise<void> {
+  const image = new Image();
+  image.src = Asset.fromModule(source).uri;
+  await image.decode();
+  ceilingImages.set(imageId, image);
+}
+
+async function fetchWorkerScript(): Promise<Blob> {
+  const response = await fetch(WORKER_URL);
+  if (!response.ok) throw new Error(`HTTP ${response.status} from ${WORKER_URL}`);
+  return response.blob();
+}
+
+/**
+ * Must succeed before `createWebMap`. If maplibre-gl fetched its worker itself, a failure would go
+ * unreported and leave every later map of the page without airspace.
+ */
+export async function loadMapResources(): Promise<void> {
+  const [workerScript] = await Promise.all([
+    fetchWorkerScript(),
+    ...Object.entries(CEILING_IMAGES).map(([id, { source }]) => loadCeilingImage(id, source)),
+  ]);
+  setWorkerUrl(URL.createObjectURL(workerScript));
   prewarm();
-  loadCeilingImages();
 }
 
 /** maplibre-gl requests the TileJSON once, and does not retry after a failure. */
@@ -49,7 +62,6 @@ export function createWebMap(
   mapStyle: StyleSpecification,
   { center, zoom }: MapCamera,
 ): MapLibreMap {
-  preloadWebMap();
   const map = new MapLibreMap({
     container,
     style: mapStyle,
@@ -67,9 +79,8 @@ export function createWebMap(
   map.keyboard.disableRotation();
   trackContainerSize(map);
 
-  map.setMissingStyleImageResolver(async (imageId) => {
-    const image = loadCeilingImages()[imageId];
-    await image?.decode();
+  map.setMissingStyleImageResolver((imageId) => {
+    const image = ceilingImages.get(imageId);
     if (image && !map.hasImage(imageId)) map.addImage(imageId, image);
   });
   map.on('error', (event) => {
