@@ -1,8 +1,15 @@
-import { getLocalDate } from '@drone-pilot/domain/values/time';
+import { DAY_MS, getLocalDate } from '@drone-pilot/domain/values/time';
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 import { times } from 'remeda';
-import { answerAlertsWith, fillField, pressButton, pressControl } from '../user-actions';
+import {
+  answerAlertsWith,
+  fillField,
+  pressButton,
+  pressControl,
+  returnToForeground,
+} from '../user-actions';
 import { pickDate } from './date-picker-actions';
 import { launchWithEntries } from './logbook-fixtures';
 
@@ -59,6 +66,17 @@ describe('filters', () => {
     expect(await screen.findByLabelText('Flight 2.0 hours')).toBeOnTheScreen();
   });
 
+  it('counts a preset from today after weeks in the background', async () => {
+    const device = await launchWithEntries([{ date: getLocalDate(new Date()) }]);
+    await pressButton('Filter by date');
+    device.clock.advanceTime(40 * DAY_MS);
+    await act(async () => returnToForeground());
+
+    await pressControl('checkbox', 'Last 30 days');
+
+    expect(await screen.findByLabelText('Flight 0.0 hours')).toBeOnTheScreen();
+  });
+
   it('reports a reversed date range', async () => {
     await launchWithEntries(ENTRIES);
     await pressButton('Filter by date');
@@ -94,6 +112,18 @@ describe('chart', () => {
     await openChartEndingOn('2024-12-31');
 
     expect(await screen.findByLabelText('May 2024: 1.0 hours')).toBeOnTheScreen();
+  });
+
+  it('ends at the current month after weeks in the background', async () => {
+    const device = await launchWithEntries(ENTRIES);
+    await pressButton('Hours per month');
+    await screen.findByRole('button', { name: 'Earlier months' });
+    device.clock.advanceTime(40 * DAY_MS);
+
+    await act(async () => returnToForeground());
+
+    const month = format(device.clock.getCurrentTime(), 'MMM yyyy');
+    expect(await screen.findByLabelText(`${month}: 0.0 hours`)).toBeOnTheScreen();
   });
 
   it('pages to earlier months', async () => {

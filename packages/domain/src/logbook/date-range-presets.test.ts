@@ -7,7 +7,7 @@ it.each([
   ['This year', '2027-01-01', undefined],
   ['Last year', '2026-01-01', '2026-12-31'],
 ])('on 2027-01-05, %s is %s to %s', (label, startDate, endDate) => {
-  expect(listDateRangePresets(new Date('2027-01-05T23:30'))).toContainEqual({
+  expect(listDateRangePresets('2027-01-05')).toContainEqual({
     label,
     startDate,
     endDate,

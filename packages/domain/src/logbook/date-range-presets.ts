@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { getLocalDate } from '../values/time';
 
@@ -9,13 +10,14 @@ interface DateRangePreset {
   endDate: string | undefined;
 }
 
-/** Returns the common date ranges in the device's time zone. A count of days includes today. */
-export function listDateRangePresets(currentTime: Date): DateRangePreset[] {
-  const year = currentTime.getFullYear();
+/** Returns the common date ranges on `currentDate`, YYYY-MM-DD. A count of days includes today. */
+export function listDateRangePresets(currentDate: string): DateRangePreset[] {
+  const today = parseISO(currentDate);
+  const year = today.getFullYear();
   return [
     ...[30, 90].map((dayCount) => ({
       label: `Last ${dayCount} days`,
-      startDate: getLocalDate(subDays(currentTime, dayCount - 1)),
+      startDate: getLocalDate(subDays(today, dayCount - 1)),
       endDate: undefined,
     })),
     { label: 'This year', startDate: `${year}-01-01`, endDate: undefined },

@@ -2,9 +2,9 @@ import { listDateRangePresets } from '@drone-pilot/domain/logbook/date-range-pre
 import type { LogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useAppServices } from '../../app-services';
 import { Chip } from '../../ui/controls/chip';
 import { SPACING } from '../../ui/theme';
+import { useCurrentDate } from '../../ui/use-current-time';
 import { DateBoundField } from './date-bound-field';
 
 interface DateRangeFilterProps<Filter> {
@@ -17,7 +17,7 @@ export function DateRangeFilter<Filter extends LogbookFilter>({
   filter,
   onChange,
 }: DateRangeFilterProps<Filter>): ReactNode {
-  const presets = listDateRangePresets(useAppServices().clock.getCurrentTime());
+  const presets = listDateRangePresets(useCurrentDate());
   const { startDate, endDate } = filter;
   const isReversed = startDate !== undefined && endDate !== undefined && endDate < startDate;
   return (

@@ -1,18 +1,17 @@
 import type { LocalLogbookFilter } from '@drone-pilot/domain/logbook/logbook-filter';
 import { addToMonth, formatMonth, getMonth } from '@drone-pilot/domain/logbook/months';
-import { getLocalDate } from '@drone-pilot/domain/values/time';
 import { listMonthlyTimes } from '@drone-pilot/local-store/repositories/log-statistics';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAppServices } from '../../app-services';
 import { useLocalQuery } from '../../session/local-queries';
 import { IconButton } from '../../ui/controls/button';
 import { QueryContent } from '../../ui/status/query-content';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
+import { useCurrentDate } from '../../ui/use-current-time';
 import { FILTER_TOPICS } from './logbook-queries';
 import { MonthBars } from './month-bars';
 
@@ -25,9 +24,9 @@ interface MonthlyHoursChartProps {
 
 /** Starts with the 12 months up to the end of the filter's date range, or else up to today. */
 export function MonthlyHoursChart({ filter, isSimulator }: MonthlyHoursChartProps): ReactNode {
-  const { clock } = useAppServices();
+  const currentDate = useCurrentDate();
   const [monthOffset, setMonthOffset] = useState(0);
-  const endDate = filter.endDate ?? getLocalDate(clock.getCurrentTime());
+  const endDate = filter.endDate ?? currentDate;
   const lastMonth = addToMonth(getMonth(endDate), monthOffset);
   const parameters = { filter, isSimulator, lastMonth, monthCount: MONTH_COUNT };
   const query = useLocalQuery(
