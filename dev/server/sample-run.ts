@@ -13,6 +13,7 @@ import {
 import type { Position } from '@drone-pilot/domain/values/position';
 import { getSiteDate, parseSiteTime } from '@drone-pilot/domain/values/site-time';
 import { DAY_MS, getUtcDate } from '@drone-pilot/domain/values/time';
+import { roundPosition } from '@drone-pilot/domain/weather/area-report';
 import { createMetarSnapshot } from '@drone-pilot/domain/weather/metar-snapshot';
 import { fromKeys } from 'remeda';
 import { createSampleMetar } from './fakes/fake-weather-source';
@@ -62,7 +63,7 @@ function createSiteSnapshot(
         textOnlyTfrs: [],
       },
     }),
-    areaPosition: null,
+    areaPosition: roundPosition(position),
     metarSnapshot: createMetarSnapshot(weather, false),
     defaultSiteName: name,
   };
@@ -74,10 +75,8 @@ export function createSampleRun(
   options: Parameters<typeof createRun>[0],
 ): ChecklistRunFields {
   const { profile, drone, currentTime } = options;
-  const run = attachSite(
-    createRun(options),
-    createSiteSnapshot(site, { pilot: profile, drone, currentTime }),
-  );
+  const snapshot = createSiteSnapshot(site, { pilot: profile, drone, currentTime });
+  const run = attachSite({ ...createRun(options), areaPosition: snapshot.areaPosition }, snapshot);
   return listItems(run).reduce(
     (answeredRun, { key }) =>
       updateAnswer(answeredRun, key, { result: 'pass', answeredAt: run.startedAt }),

@@ -3,6 +3,7 @@ import { purchaseCompanyPlan, logTaggedFlight, registerFromInvite } from './comp
 import {
   fillField,
   generateAccountName,
+  openTab,
   pressButton,
   registerPilot,
   signInAs,
@@ -37,4 +38,20 @@ test("a long pilot name stays inside the company log's filter", async ({ page })
 
   const label = page.getByRole('button', { name: displayName }).getByText(displayName);
   await expect(label).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('for an owner in another time zone', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('the sample checklists are listed in the zone of their site', async ({ page }) => {
+    await signInAs(page, 'Chief pilot');
+    await openTab(page, 'More');
+    await pressButton(page, /^Company/);
+
+    await pressButton(page, /^Checklist records/);
+
+    await expect(page.getByRole('button', { name: /Levee survey/ }).first()).toContainText(
+      '12:00 PM P',
+    );
+  });
 });

@@ -8,8 +8,9 @@ import { html, renderPrintDocument, type Html } from '../printing/html';
 import type { ProfileFields } from '../profile/profile';
 import { formatDuration } from '../values/duration';
 import { formatPosition } from '../values/position';
+import { formatLabeledTimestamp } from '../values/site-time';
 import { formatCount, joinDetails } from '../values/text';
-import { formatCalendarDate, formatZonedTimestamp } from '../values/time';
+import { formatCalendarDate } from '../values/time';
 import type { Incident } from './incident';
 import { listIncidentDetails } from './incident-details';
 import { getReportStatus } from './safety-report';
@@ -74,7 +75,7 @@ function renderEntry(entry: FlightLog): Html {
     { label: 'Job', value: entry.jobReference },
     { label: 'Authorization', value: entry.authorizationReference },
     { label: 'Notes', value: entry.notes },
-    { label: 'Last saved', value: formatZonedTimestamp(entry.updatedAt) },
+    { label: 'Last saved', value: formatLabeledTimestamp(entry.updatedAt) },
   ];
   return renderDetails('Log entry', details);
 }

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { formatSiteTime, formatSiteTimestamp } from './site-time';
+import { formatLabeledTimestamp, formatSiteTime, formatSiteTimestamp } from './site-time';
 
 const TIMESTAMP = '2027-07-10T03:05:00.000Z';
 const DENVER = { lat: 39.74, lon: -104.99 };
@@ -28,4 +28,10 @@ it.each([
   vi.stubEnv('TZ', deviceZone);
 
   expect(formatSiteTimestamp(timestamp, PHOENIX)).toBe(expectedText);
+});
+
+it('names the zone of the device for a timestamp without a position', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+
+  expect(formatLabeledTimestamp(TIMESTAMP, null)).toBe('Jul 9, 2027, 8:05 PM PDT');
 });

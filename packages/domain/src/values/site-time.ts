@@ -3,7 +3,7 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Position } from './position';
-import { formatZonedTimestamp, getUtcDate } from './time';
+import { formatLocalTimestamp, getUtcDate } from './time';
 
 interface SiteZone {
   timeZone: string;
@@ -24,6 +24,8 @@ const CLOCK_OPTIONS = {
 
 /** Constructing a formatter costs far more than using it. */
 const zoneCache = new Map<string, SiteZone>();
+/** Keyed by UTC offset in minutes, because the device can change its zone while the app runs. */
+const deviceZoneNameCache = new Map<number, string>();
 
 function getZone(timeZone: string): SiteZone {
   const zone = zoneCache.get(timeZone) ?? {
@@ -45,10 +47,23 @@ function getSiteZone({ lat, lon }: Position): SiteZone {
   }
 }
 
-function getZoneName(time: Date, position: Position): string {
+function formatZoneName(time: Date, nameFormatter: Intl.DateTimeFormat): string | undefined {
+  return nameFormatter.formatToParts(time).find(({ type }) => type === 'timeZoneName')?.value;
+}
+
+function getSiteZoneName(time: Date, position: Position): string {
   const { nameFormatter, timeZone } = getSiteZone(position);
-  const parts = nameFormatter.formatToParts(time);
-  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+  return formatZoneName(time, nameFormatter) ?? timeZone;
+}
+
+function getDeviceZoneName(time: Date): string {
+  const offsetMinutes = time.getTimezoneOffset();
+  const zoneName =
+    deviceZoneNameCache.get(offsetMinutes) ??
+    formatZoneName(time, new Intl.DateTimeFormat('en-US', { timeZoneName: 'short' })) ??
+    format(time, 'O');
+  deviceZoneNameCache.set(offsetMinutes, zoneName);
+  return zoneName;
 }
 
 /** Returns a date whose UTC fields are what the clocks at `position` show at `time`. */
@@ -65,16 +80,18 @@ export function getSiteClockTime(time: Date, position: Position): Date {
 
 /**
  * Formats `time` in the zone of `position`. `pattern` takes the date tokens of date-fns, and H, h,
- * m, a and zzz. `formatInTimeZone` is an hour off where the device's own zone skips that hour.
+ * m, a and zzz, with a separator between any two. It takes no quoted text. `formatInTimeZone` is an
+ * hour off where the device's own zone skips that hour.
  */
 export function formatInSiteZone(time: Date | string, position: Position, pattern: string): string {
   const instant = new Date(time);
   const clockTime = getSiteClockTime(instant, position);
   // No zone skips an hour on this date.
   const timeOfDay = new Date(2001, 0, 1, clockTime.getUTCHours(), clockTime.getUTCMinutes());
+  // The time tokens become quoted text, so that only the date is left to format.
   const datePattern = pattern
     .replace(/H+|h+|m+|a/g, (token) => `'${format(timeOfDay, token)}'`)
-    .replace('zzz', () => `'${getZoneName(instant, position)}'`);
+    .replace('zzz', () => `'${getSiteZoneName(instant, position)}'`);
   return format(parseISO(getUtcDate(clockTime)), datePattern);
 }
 
@@ -95,7 +112,8 @@ export function formatSiteTimestamp(time: Date | string, position: Position): st
 
 /** Formats `timestamp` in the labeled zone of `position`, or without one in that of the device. */
 export function formatLabeledTimestamp(timestamp: string, position?: Position | null): string {
-  return position ? formatSiteTimestamp(timestamp, position) : formatZonedTimestamp(timestamp);
+  if (position) return formatSiteTimestamp(timestamp, position);
+  return `${formatLocalTimestamp(timestamp)} ${getDeviceZoneName(new Date(timestamp))}`;
 }
 
 /** Formats `time` as "1:05 PM PST", or with its date if `referenceTime` is on another day there. */

@@ -50,11 +50,6 @@ export function formatTimeOfDay(timeOfDay: string): string {
   return `${hour % 12 || 12}${timeOfDay.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** Like `formatLocalTimestamp`, with the UTC offset, for a reader in another time zone. */
-export function formatZonedTimestamp(timestamp: string): string {
-  return `${formatLocalTimestamp(timestamp)} ${format(new Date(timestamp), 'O')}`;
-}
-
 export function getAgeMs(timestamp: string, currentTime: Date): number {
   return currentTime.getTime() - Date.parse(timestamp);
 }
