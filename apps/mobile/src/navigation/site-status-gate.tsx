@@ -1,7 +1,8 @@
 import {
+  useCallback,
   useDeferredValue,
   useEffect,
-  useReducer,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -33,8 +34,9 @@ function SiteStatusLoader({ onEnd }: { onEnd: () => void }): null {
  * again for each input, and those renders would delay the remaining reads.
  */
 export function SiteStatusGate({ children }: PropsWithChildren): ReactNode {
-  const [isOpen, openGate] = useReducer(() => true, false);
-  // A query ends with its last observer, so the loader stays until `children` have mounted.
+  const [isOpen, setIsOpen] = useState(false);
+  const openGate = useCallback(() => setIsOpen(true), []);
+  // A query is removed with its last observer, so the loader stays until `children` mount.
   const hasMountedChildren = useDeferredValue(isOpen);
   return (
     <>

@@ -12,7 +12,7 @@ import { Icon } from '../ui/icon';
 import { FONTS, useColors } from '../ui/theme';
 import { HEADER_OPTIONS } from './navigation-theme';
 
-// It is the default on a phone. Without it, a browser draws the hidden tabs and can focus them.
+// A phone enables react-native-screens by default. Without it, a browser draws the hidden tabs.
 if (Platform.OS === 'web') enableScreens();
 
 const TAB_BAR_HEIGHT = 58;

@@ -41,7 +41,7 @@ export function getLocalQueryOptions(topics: StoreTopic[], key: unknown[]): Loca
 }
 
 /**
- * A hidden screen keeps its data and reads nothing. It catches up when it regains the focus.
+ * The query is disabled while its screen is hidden, and refetched on focus if it became stale.
  * `subscribed: false` would instead drop the query, and the screen would return empty. `enabled` is
  * a function, because `useIsFocused` would render the screen at each change of the focus.
  */

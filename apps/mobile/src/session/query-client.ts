@@ -42,7 +42,7 @@ export function createQueryClient(store: LocalStore): QueryClient {
 
   store.events.subscribe(({ topic }) => {
     const predicate = (query: Query): boolean => query.meta?.topics?.includes(topic) ?? false;
-    // A hidden screen does not refetch, so its read in progress would pass for a current result.
+    // A disabled query is not refetched, and the result of its earlier read would mark it fresh.
     void queryClient.cancelQueries({ predicate, type: 'inactive' });
     // Invalidation joins a first read in progress, which can predate the write, so it is repeated.
     const firstReads = queryClient

@@ -12,7 +12,7 @@ interface IconProps {
   size?: number;
 }
 
-/** A decorative icon, hidden from screen readers. It is in `memo`, since it has about 10 components. */
+/** A decorative icon, hidden from screen readers. `memo` skips the components of its SVG. */
 export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',

@@ -6,14 +6,17 @@ import { useAppServices } from '../app-services';
 
 type TimeComparison = (previousTime: Date, time: Date, intervalMs: number) => boolean;
 
-/** A new screen gets the focus just after it mounts, which must not render it again. */
+/** The tolerance keeps the focus event that follows a mount from rendering the screen again. */
 const isNearlySameTime: TimeComparison = (previousTime, time, intervalMs) =>
   Math.abs(time.getTime() - previousTime.getTime()) < intervalMs / 10;
 
 const isSameDate: TimeComparison = (previousTime, time) =>
   getLocalDate(previousTime) === getLocalDate(time);
 
-/** It avoids `useFocusEffect`, which renders its caller a second time after it mounts. */
+/**
+ * Returns the clock's time, and keeps the previous one while `isEquivalent` is true for the two.
+ * `useFocusEffect` would render the caller a second time after it mounts.
+ */
 function useClockTime(intervalMs: number, isEquivalent: TimeComparison): Date {
   const { clock } = useAppServices();
   const navigation = useNavigation();
