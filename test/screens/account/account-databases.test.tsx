@@ -3,6 +3,7 @@ import { weatherReportSchema } from '@drone-pilot/domain/weather/weather-report'
 import { applyRemoteChanges } from '@drone-pilot/local-store/sync/remote-changes';
 import { PERSISTED_QUERY_OPTIONS } from '@drone-pilot/mobile/src/api/query-persistence';
 import { WEATHER_PATH } from '@drone-pilot/mobile/src/features/weather/use-weather';
+import { createSessionController } from '@drone-pilot/mobile/src/session/session-controller';
 import { waitFor } from '@testing-library/react-native';
 import { buildChange, buildLog } from '../../support/builders/record-builders';
 import { launchApp } from '../launch-app';
@@ -140,4 +141,19 @@ it.each([
   const device = createTestDevice();
   await runSignedIn(device, randomUUID(), endSession);
   expect(device.services.documents.deleteTemporaryFiles).toHaveBeenCalled();
+});
+
+it("opens the database after the last write of an unmounted root's session", async () => {
+  const { services } = await createDeviceWithFlight();
+  const unmountedController = createSessionController(services);
+  await unmountedController.restoreSession();
+  const { store } = unmountedController.getState().session!;
+  void store.database.runTransaction(() => new Promise((resolve) => setImmediate(resolve)));
+  void unmountedController.closeSession();
+  const controller = createSessionController(services);
+
+  await controller.restoreSession();
+
+  expect(controller.getState().status).toBe('signedIn');
+  await controller.closeSession();
 });

@@ -1,8 +1,8 @@
 import { acknowledgementSchema } from '@drone-pilot/domain/api/acknowledgement';
 import { MINUTE_MS } from '@drone-pilot/domain/values/time';
 import { createEventChannel } from '@drone-pilot/local-store/event-channel';
-import pLimit from 'p-limit';
-import type { AppServices } from '../app-services';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { AppServices, SqliteService } from '../app-services';
 import { attemptSync } from './attempt-sync';
 import { sendPendingRevocation } from './session-revocation';
 import {
@@ -47,10 +47,17 @@ export interface SessionController {
   closeSession: () => Promise<void>;
 }
 
+/**
+ * Android mounts the root again when it recreates the activity. The new controller shares the queue
+ * of the previous one, so that it opens the database only after that one has closed it.
+ */
+const transitionQueues = new WeakMap<SqliteService, LimitFunction>();
+
 export function createSessionController(services: AppServices): SessionController {
   const stateEvents = createEventChannel<SessionState>();
   let state: SessionState = { status: 'loading', session: null };
-  const enqueueTransition = pLimit(1);
+  const enqueueTransition = transitionQueues.get(services.sqlite) ?? pLimit(1);
+  transitionQueues.set(services.sqlite, enqueueTransition);
 
   function handleAccountDeleted({ userId, databaseName }: StoredAccount): void {
     enqueueTransition(async () => {
