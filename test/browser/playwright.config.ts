@@ -7,7 +7,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   use: {
     ...CONTEXT_OPTIONS,
