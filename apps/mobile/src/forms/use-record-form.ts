@@ -4,9 +4,7 @@ import { findRecord } from '@drone-pilot/local-store/records/record-repository';
 import {
   commitDraft,
   commitDraftUpdate,
-  deleteDraft,
   findDraft,
-  saveDraft,
 } from '@drone-pilot/local-store/repositories/draft-repository';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
@@ -14,6 +12,7 @@ import { isDeepEqual, isEmptyish, isPlainObject } from 'remeda';
 import { confirmAction, showAlert, type Confirmation } from '../platform/dialogs';
 import { useLocalMutation, useLocalQuery } from '../session/local-queries';
 import { useUserSession } from '../session/user-session';
+import { useDraftWriter } from './use-draft-writer';
 import { useValidatedForm, type ValidatedForm } from './use-validated-form';
 
 export interface FormDraft {
@@ -96,7 +95,7 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
   const [id] = useState(() => recordId ?? store.generateId());
   const [pristineValues, setPristineValues] = useState(initialValues);
   const [isDraftRestored, setIsDraftRestored] = useState(draft.storedValues !== null);
-  const [hasDraftWriteFailed, setHasDraftWriteFailed] = useState(false);
+  const { writeDraft, hasWriteFailed } = useDraftWriter(draft.key);
   const draftValues = isPlainObject(draft.storedValues) ? draft.storedValues : {};
   const changesRef = useRef<object>(draftValues);
 
@@ -141,17 +140,9 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
     onDelete?.();
   });
 
-  /** With `useMutation`, each keystroke would render the form two more times. */
-  function writeDraft(values: object | null): void {
-    (values ? saveDraft(store, draft.key, values) : deleteDraft(store, draft.key)).then(
-      () => setHasDraftWriteFailed(false),
-      () => setHasDraftWriteFailed(true),
-    );
-  }
-
   function clearChanges(): void {
     changesRef.current = {};
-    writeDraft(null);
+    void writeDraft(null);
   }
 
   const form: ValidatedForm<Values> = useValidatedForm<Values, Fields>({
@@ -161,14 +152,14 @@ export function useRecordForm<Type extends RecordType, Values extends object>({
     onValuesChange(values, update) {
       if (isDeepEqual(values, pristineValues)) return clearChanges();
       changesRef.current = accumulateChanges(changesRef.current, update, pristineValues);
-      writeDraft(recordId ? changesRef.current : values);
+      void writeDraft(recordId ? changesRef.current : values);
     },
   });
 
   const restoreStatus = isDraftRestored ? 'restored' : 'none';
   return {
     ...form,
-    draftStatus: hasDraftWriteFailed ? 'writeFailed' : restoreStatus,
+    draftStatus: hasWriteFailed ? 'writeFailed' : restoreStatus,
     discardDraft() {
       form.resetValues(pristineValues);
       clearChanges();

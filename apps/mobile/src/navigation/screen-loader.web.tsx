@@ -1,7 +1,7 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { memo, useEffect, type ComponentType, type ReactNode } from 'react';
 import { createBundleLoader } from '../api/bundle-loader';
-import { preloadMap } from '../features/airspace/map-loader';
+import { preloadMap } from '../features/airspace/map-loader.web';
 import { QueryContent } from '../ui/status/query-content';
 
 type DeferredScreens = typeof import('./deferred-screens');

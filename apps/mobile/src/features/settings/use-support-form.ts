@@ -2,13 +2,12 @@ import { acknowledgementSchema } from '@drone-pilot/domain/api/acknowledgement';
 import {
   supportMessageSchema,
   type SupportMessage,
-  type SupportRequest,
 } from '@drone-pilot/domain/account/support-message';
 import { parseFormFields } from '@drone-pilot/domain/values/form';
-import { deleteDraft, saveDraft } from '@drone-pilot/local-store/repositories/draft-repository';
-import { useMutation } from '@tanstack/react-query';
+import { deleteDraft } from '@drone-pilot/local-store/repositories/draft-repository';
 import { useRef, useState } from 'react';
 import { z } from 'zod';
+import { useDraftWriter } from '../../forms/use-draft-writer';
 import type { FormDraft } from '../../forms/use-record-form';
 import { useValidatedForm, type ValidatedForm } from '../../forms/use-validated-form';
 import { useUserSession } from '../../session/user-session';
@@ -31,25 +30,20 @@ export function useSupportForm(draft: FormDraft): SupportForm {
   const [isSent, setIsSent] = useState(false);
   const { messageId: storedMessageId, ...initialValues } = draftSchema.parse(draft.storedValues);
   const messageIdRef = useRef(storedMessageId);
-  const draftWrite = useMutation({
-    mutationFn: (values: SupportRequest) =>
-      values.subject || values.body
-        ? saveDraft(store, draft.key, values)
-        : deleteDraft(store, draft.key),
-  });
+  const { writeDraft, hasWriteFailed } = useDraftWriter(draft.key);
   const form = useValidatedForm({
     initialValues,
     parseValues: (values) => parseFormFields(supportMessageSchema, values),
     errorTitle: "Couldn't send your message",
     onValuesChange(values) {
       messageIdRef.current = undefined;
-      draftWrite.mutate(values);
+      void writeDraft(values.subject || values.body ? values : null);
     },
     async onSubmit(message) {
       messageIdRef.current ??= store.generateId();
       const request = { ...message, messageId: messageIdRef.current };
       // A failed draft write shows its own notice, and must not stop the message.
-      await draftWrite.mutateAsync(request).catch(() => undefined);
+      await writeDraft(request);
       await apiClient.sendRequest('/support/messages', {
         method: 'POST',
         body: request,
@@ -59,5 +53,5 @@ export function useSupportForm(draft: FormDraft): SupportForm {
       setIsSent(true);
     },
   });
-  return { ...form, isSent, hasDraftWriteFailed: draftWrite.isError };
+  return { ...form, isSent, hasDraftWriteFailed: hasWriteFailed };
 }

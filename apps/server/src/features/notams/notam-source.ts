@@ -12,7 +12,7 @@ export interface NotamSource {
   maxBulkAgeMs: number;
   /** Obtains a token if necessary. It does not count as a pull. */
   ensureAccess: () => Promise<void>;
-  /** The files of one bulk load. The first is never empty. */
+  /** The files of one bulk load. None is ever empty. */
   bulkFileNames: string[];
   /** The provider issues each file once a day. */
   requestBulkFile: (fileName: string) => Promise<BulkDownload>;

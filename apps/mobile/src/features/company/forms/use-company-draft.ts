@@ -1,13 +1,9 @@
 import type { LocalStore } from '@drone-pilot/local-store/local-store';
-import {
-  deleteDraft,
-  listDraftKeys,
-  saveDraft,
-} from '@drone-pilot/local-store/repositories/draft-repository';
-import { useMutation } from '@tanstack/react-query';
+import { deleteDraft, listDraftKeys } from '@drone-pilot/local-store/repositories/draft-repository';
 import { useEffect, useState } from 'react';
 import { isEmptyish } from 'remeda';
 import { z } from 'zod';
+import { useDraftWriter } from '../../../forms/use-draft-writer';
 import type { FormDraft, RecordForm } from '../../../forms/use-record-form';
 import { useUserSession } from '../../../session/user-session';
 
@@ -58,30 +54,27 @@ export function useCompanyDraft({
   const [newRecordId, setNewRecordId] = useState(() =>
     isRestored && storedId && !isCreated ? storedId : store.generateId(),
   );
-  const { mutate: writeDraft, isError } = useMutation({
-    mutationFn: (values: object | null) =>
-      values ? saveDraft(store, draft.key, values) : deleteDraft(store, draft.key),
-  });
+  const { writeDraft, hasWriteFailed } = useDraftWriter(draft.key);
   useEffect(() => {
-    if (isObsolete) writeDraft(null);
+    if (isObsolete) void writeDraft(null);
   }, [isObsolete, writeDraft]);
 
   const id = recordId ?? newRecordId;
 
   function writeChanges(nextChanges: object, state: { isSubmitted: boolean }): void {
     const values = { ...nextChanges, ...state, recordId: id };
-    writeDraft(isEmptyish(nextChanges) ? null : values);
+    void writeDraft(isEmptyish(nextChanges) ? null : values);
   }
 
   const restoreStatus = isRestored ? 'restored' : 'none';
   return {
     recordId: id,
     restoredChanges: isRestored ? changes : {},
-    status: isError ? 'writeFailed' : restoreStatus,
+    status: hasWriteFailed ? 'writeFailed' : restoreStatus,
     saveChanges: (nextChanges) => writeChanges(nextChanges, { isSubmitted: false }),
     saveSubmission: (nextChanges) => writeChanges(nextChanges, { isSubmitted: true }),
     discardChanges() {
-      writeDraft(null);
+      void writeDraft(null);
       setIsRestored(false);
       setNewRecordId(store.generateId());
     },
