@@ -1,4 +1,6 @@
+import { getPreferenceTopic } from '@drone-pilot/local-store/repositories/preference-repository';
 import { isFirstDownloadComplete } from '@drone-pilot/local-store/sync/sync-checkpoint';
+import { LAST_SYNC_PREFERENCE } from '@drone-pilot/local-store/sync/sync-scheduler';
 import { useLocalQuery } from '../../session/local-queries';
 import { useSyncState } from './use-sync-state';
 
@@ -7,9 +9,11 @@ import { useSyncState } from './use-sync-state';
  * the store is read.
  */
 export function useIsFirstDownloadIncomplete(): boolean | undefined {
-  // The last page of a pull can be empty and emit no store event, so the key has the sync status.
+  // The last page of a pull can be empty and emit no store event, but each successful sync stores
+  // its time. The key has the sync status, because a sync that fails can have reset the download.
+  const topics = [getPreferenceTopic(LAST_SYNC_PREFERENCE)];
   const key = ['first-download', useSyncState().status];
-  return useLocalQuery([], key, async (store) => !(await isFirstDownloadComplete(store)), {
+  return useLocalQuery(topics, key, async (store) => !(await isFirstDownloadComplete(store)), {
     keepsPreviousData: true,
   }).data;
 }
